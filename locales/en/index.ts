@@ -1,0 +1,42 @@
+import { account, accountRefusals } from './account';
+import { alerts, alertsRefusals } from './alerts';
+import { common, commonRefusals } from './common';
+import { favourites } from './favourites';
+import { find } from './find';
+import { jobs, jobsRefusals } from './jobs';
+import { legal } from './legal';
+import { moderation, moderationRefusals } from './moderation';
+import { photos, photosRefusals } from './photos';
+import { places } from './places';
+import { profile, profileRefusals } from './profile';
+import { requests, requestsRefusals } from './requests';
+import { reviews, reviewsRefusals } from './reviews';
+import { safety } from './safety';
+
+export const en = {
+  ...common,
+  account,
+  alerts,
+  favourites,
+  find,
+  jobs,
+  legal,
+  moderation,
+  photos,
+  places,
+  profile,
+  requests,
+  reviews,
+  safety,
+  refusals: {
+    ...commonRefusals,
+    ...accountRefusals,
+    ...alertsRefusals,
+    ...jobsRefusals,
+    ...moderationRefusals,
+    ...photosRefusals,
+    ...profileRefusals,
+    ...requestsRefusals,
+    ...reviewsRefusals,
+  },
+};

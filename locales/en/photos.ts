@@ -1,0 +1,3 @@
+export const photos = {};
+
+export const photosRefusals = {};

@@ -1,0 +1,3 @@
+export const reviews = {};
+
+export const reviewsRefusals = {};

@@ -1,0 +1,25 @@
+import { createInstance, type TFunction } from 'i18next';
+import type { Language } from '@/types/user';
+import { en } from './en';
+import { ro } from './ro';
+
+/** Why the server refused. It can only name a reason that the app has words for. */
+export type RefusalReason = keyof typeof ro.refusals;
+
+export const i18n = createInstance({
+  lng: 'ro',
+  resources: { ro: { translation: ro }, en: { translation: en } },
+  initAsync: false,
+  // React escapes what it draws; e-mails and pages escape their own HTML.
+  interpolation: { escapeValue: false },
+});
+
+void i18n.init();
+
+export function translatorFor(language: Language): TFunction {
+  return i18n.getFixedT(language);
+}
+
+export function isRefusalReason(reason: unknown): reason is RefusalReason {
+  return typeof reason === 'string' && Object.hasOwn(ro.refusals, reason);
+}

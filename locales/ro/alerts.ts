@@ -1,0 +1,3 @@
+export const alerts = {};
+
+export const alertsRefusals = {};

@@ -1,0 +1,3 @@
+export const moderation = {};
+
+export const moderationRefusals = {};

@@ -1,0 +1,20 @@
+import type { ApplicationCalls } from './application';
+import type { InstallerCalls } from './installer';
+import type { ModerationCalls } from './moderation';
+import type { AlertCalls } from './notification';
+import type { RequestCalls } from './request';
+import type { ReviewCalls } from './review';
+import type { AccountCalls } from './user';
+
+/** Every server call. The app and the functions are both checked against it. */
+type Calls = AccountCalls &
+  AlertCalls &
+  ApplicationCalls &
+  InstallerCalls &
+  ModerationCalls &
+  RequestCalls &
+  ReviewCalls;
+
+export type CallName = keyof Calls;
+export type CallInput<Name extends CallName> = Parameters<Calls[Name]>[0];
+export type CallResult<Name extends CallName> = ReturnType<Calls[Name]>;

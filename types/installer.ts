@@ -1,0 +1,53 @@
+import type { Authorisation, Category } from './category';
+import type { Located, Point } from './place';
+
+/** Weekday 1 is Monday. An end before the start runs past midnight; 00:00–24:00 is all day. */
+export type WeeklySlot = { weekday: number; start: string; end: string };
+
+/** Romanian calendar days as `YYYY-MM-DD`, both included. */
+export type InactiveRange = { inactiveFrom: string | null; inactiveUntil: string | null };
+
+export type Rating = { ratingAvg: number; ratingCount: number };
+
+export type InstallerProfile = Located &
+  InactiveRange &
+  Rating & {
+    userId: string;
+    displayName: string;
+    isCompany: boolean;
+    companyName: string | null;
+    cui: string | null;
+    phone: string;
+    photoKey: string | null;
+    photoUrl: string | null;
+    workPhotoKeys: string[];
+    categories: Category[];
+    /** Declared by the installer; nobody has checked them. */
+    authorisations: Authorisation[];
+    description: string;
+    radiusKm: number;
+    schedule: WeeklySlot[];
+    takesEmergencies: boolean;
+    /** Visible reviews with one star, two stars and so on. */
+    starCounts: number[];
+    completedJobs: number;
+    hidden: boolean;
+    hiddenReason: string | null;
+  };
+
+export type ProfileInput = Point &
+  Pick<
+    InstallerProfile,
+    'displayName' | 'isCompany' | 'categories' | 'description' | 'phone' | 'placeId' | 'radiusKm' | 'schedule'
+  > &
+  Partial<
+    InactiveRange &
+      Pick<
+        InstallerProfile,
+        'companyName' | 'cui' | 'photoKey' | 'workPhotoKeys' | 'authorisations' | 'takesEmergencies'
+      >
+  >;
+
+export type InstallerCalls = {
+  saveProfile(input: ProfileInput): void;
+};

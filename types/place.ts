@@ -1,0 +1,34 @@
+export type Point = { lat: number; lng: number };
+
+/** `code` is ISO 3166-2, such as `RO-CJ`. */
+export type County = { code: string; name: string; seatId: number };
+
+export type Place = Point & {
+  id: number;
+  name: string;
+  county: string;
+  /** Set when the place belongs to a commune or town of another name. */
+  commune: string | null;
+  population: number;
+};
+
+/** What a stored document says about where it is. */
+export type Located = Point & { placeId: number; county: string; city: string };
+
+/** A point and its locality as someone chose them. `centre` means that only the locality is known. */
+export type ChosenLocation = Point & { placeId: number; source: 'device' | 'pin' | 'centre' };
+
+/** A county, a locality in it, or neither. */
+export type Area = { county: string | null; placeId: number | null };
+
+/** A place as bundled. */
+export type PlaceRow = [
+  id: number,
+  name: string,
+  county: string,
+  commune: string | null,
+  lat: number,
+  lng: number,
+  population: number,
+  searchKeys: string,
+];

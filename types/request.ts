@@ -1,0 +1,54 @@
+import type { Category } from './category';
+import type { Located, Point } from './place';
+
+export type RequestStatus = 'open' | 'assigned' | 'completed' | 'cancelled' | 'expired';
+export type CancelReason = 'by_household' | 'household_deleted' | 'installer_deleted' | 'removed';
+export type TimeWindow = { windowStart: Date; windowEnd: Date };
+
+/** Readable by installers, so its point is rounded to 0.01° and it holds no address or phone. */
+export type ServiceRequest = Located &
+  TimeWindow & {
+    id: string;
+    /** Null once the household has deleted its account. */
+    householdId: string | null;
+    /** First name and initial. */
+    householdName: string;
+    category: Category;
+    title: string;
+    description: string;
+    photoKeys: string[];
+    targetInstallerId: string | null;
+    status: RequestStatus;
+    cancelReason: CancelReason | null;
+    acceptedApplicationId: string | null;
+    acceptedInstallerId: string | null;
+    installerCannotCome: boolean;
+    notifiedCount: number;
+    applicationCount: number;
+    reviewId: string | null;
+    createdAt: Date;
+    closedAt: Date | null;
+  };
+
+export type RequestContact = Point & {
+  address: string;
+  phone: string;
+  householdId: string;
+  /** The one installer who may read this document, until `sharedUntil` when that is set. */
+  sharedWith: string | null;
+  sharedUntil: Date | null;
+};
+
+export type RequestInput = Point &
+  Pick<ServiceRequest, 'id' | 'category' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
+    address: string;
+    windowStart: string;
+    windowEnd: string;
+    targetInstallerId?: string | null;
+  };
+
+export type RequestCalls = {
+  postRequest(input: RequestInput): { notified: number };
+  cancelRequest(input: { requestId: string }): void;
+  completeRequest(input: { requestId: string }): void;
+};

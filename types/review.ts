@@ -1,0 +1,23 @@
+export type Review = {
+  id: string;
+  /** Null, like `householdId` and `authorName`, once the author has deleted their account. */
+  requestId: string | null;
+  householdId: string | null;
+  authorName: string | null;
+  installerId: string;
+  stars: number;
+  text: string;
+  reply: { text: string; createdAt: Date } | null;
+  hidden: boolean;
+  hiddenReason: string | null;
+  /** Set while a moderator keeps the reply out of this public document. */
+  replyHiddenReason: string | null;
+  createdAt: Date;
+};
+
+export type ReviewInput = { requestId: string; stars: number; text: string };
+
+export type ReviewCalls = {
+  createReview(input: ReviewInput): { reviewId: string };
+  editReview(input: ReviewInput): { reviewId: string };
+};

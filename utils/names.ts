@@ -1,0 +1,26 @@
+import type { InstallerProfile } from '@/types/installer';
+
+export function installerName(
+  profile: Pick<InstallerProfile, 'displayName' | 'isCompany' | 'companyName'>,
+): string {
+  return (profile.isCompany && profile.companyName) || profile.displayName;
+}
+
+function initial([first = '']: string): string {
+  return first.toUpperCase();
+}
+
+/** How a household is named to others: "Maria P." */
+export function shortName(displayName: string): string {
+  const [first = '', ...rest] = displayName.trim().split(/\s+/);
+  const last = rest.at(-1);
+  return last ? `${first} ${initial(last)}.` : first;
+}
+
+export function initials(name: string): string {
+  return name
+    .split(/[\s&-]+/)
+    .slice(0, 2)
+    .map(initial)
+    .join('');
+}
