@@ -1,0 +1,26 @@
+import { MATCHED_INSTALLERS, WORK_RADIUS_KM } from '@/constants/limits';
+import type { Category } from '@/types/category';
+import type { Point } from '@/types/place';
+import { isInactiveOn } from './availability';
+import type { Search } from './directory/search';
+import { wallClock } from './time';
+
+/** The nearest active installers of a category whose own work radius reaches the point. */
+export function matchingSearch(
+  request: Point & { category: Category },
+  excluded: ReadonlySet<string>,
+  now: Date,
+): Search {
+  const today = wallClock(now).day;
+  return {
+    origin: request,
+    radiusKm: WORK_RADIUS_KM.max,
+    order: 'nearest',
+    count: MATCHED_INSTALLERS,
+    accepts: (installer) =>
+      installer.categories.includes(request.category) &&
+      installer.distanceKm <= installer.radiusKm &&
+      !isInactiveOn(installer, today) &&
+      !excluded.has(installer.userId),
+  };
+}

@@ -1,0 +1,16 @@
+import type { Application } from '@/types/application';
+import type { RequestStatus, ServiceRequest } from '@/types/request';
+
+/** The schedule stores expiry only later, so every reader and every call works it out. */
+export function requestStatusAt(
+  request: Pick<ServiceRequest, 'status' | 'windowEnd'>,
+  now: Date,
+): RequestStatus {
+  return request.status === 'open' && request.windowEnd < now ? 'expired' : request.status;
+}
+
+/** The application as it stands once its request's expiry is counted. */
+export function applicationAt(application: Application, now: Date): Application {
+  const hasLapsed = application.status === 'pending' && application.request.windowEnd < now;
+  return hasLapsed ? { ...application, status: 'rejected', rejectionReason: 'request_expired' } : application;
+}
