@@ -1,0 +1,27 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccountContext } from '@/hooks/useAccount';
+import { createQueryClient } from '@/lib/queryClient';
+import { savedListsOf } from '@/lib/savedLists';
+import type { User } from '@/types/user';
+
+type AccountScopeProps = { account: User | null; children: ReactNode };
+
+/** The data of one account, or of nobody. Key it by the account, so that the next one starts afresh. */
+export function AccountScope({ account, children }: AccountScopeProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const [savedLists] = useState(() => savedListsOf(account?.id));
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return (
+    <AccountContext value={account}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={savedLists}>
+        <OnceRestored>{children}</OnceRestored>
+      </PersistQueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}

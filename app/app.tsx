@@ -1,0 +1,65 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Overlays } from '@/components/ui/Overlays';
+import { COLUMN_WIDTH } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { syncAccount } from '@/lib/accountSync';
+import { syncConnection } from '@/lib/connection';
+import { useSession } from '@/lib/session';
+import { i18n } from '@/locales';
+import { AccountScope } from './account-scope';
+import { Navigator } from './navigator';
+
+void preventAutoHideAsync();
+
+export function App(): ReactElement | null {
+  const styles = useStyles();
+  const [hasFonts, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_700Bold,
+    Inter_800ExtraBold,
+    ...Feather.font,
+  });
+  const { account, isRestored } = useSession();
+
+  useEffect(() => syncConnection(), []);
+  useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
+
+  if (!isRestored || !(hasFonts || fontError)) return null;
+  return (
+    <GestureHandlerRootView style={styles.window} onLayout={() => hide()}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <StatusBar style="auto" />
+          <View role="main" style={styles.column}>
+            <AccountScope key={account?.id} account={account}>
+              <Navigator account={account} />
+            </AccountScope>
+          </View>
+          <Overlays />
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  window: { flex: 1, backgroundColor: colors.quiet },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    backgroundColor: colors.page,
+  },
+}));

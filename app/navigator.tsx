@@ -1,0 +1,89 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { DeviceAlerts } from '@/components/alerts/DeviceAlerts';
+import { InboxBell } from '@/components/alerts/InboxBell';
+import { AppHeader } from '@/components/ui/AppHeader';
+import { APP_NAME, APP_SCHEME } from '@/constants/app';
+import { SCREEN_PATHS } from '@/constants/links';
+import { useTheme } from '@/hooks/useTheme';
+import type { StackRoutes } from '@/types/navigation';
+import type { User } from '@/types/user';
+import { RestrictedScreen } from './restricted';
+import { BlockedScreen } from './stack/blocked';
+import { HelpScreen } from './stack/help';
+import { InboxScreen } from './stack/inbox';
+import { InstallerProfileScreen } from './stack/installer-profile';
+import { JobDetailScreen } from './stack/job-detail';
+import { LegalScreen } from './stack/legal';
+import { ModerationScreen } from './stack/moderation';
+import { ModerationNoticeScreen } from './stack/moderation-notice';
+import { MyReviewsScreen } from './stack/my-reviews';
+import { NewRequestScreen } from './stack/new-request';
+import { ProfileEditorScreen } from './stack/profile-editor';
+import { RequestDetailScreen } from './stack/request-detail';
+import { SafetyScreen } from './stack/safety';
+import { TabNavigator } from './tabs/tab-navigator';
+import { WelcomeScreen } from './welcome';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Navigator({ account }: { account: User | null }): ReactElement {
+  const { colors, scheme } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.heading,
+      border: colors.border,
+      notification: colors.accent,
+    },
+  };
+  const linking: LinkingOptions<StackRoutes> = {
+    prefixes: [`${APP_SCHEME}://`],
+    config: { initialRouteName: account ? 'Tabs' : 'Welcome', screens: SCREEN_PATHS },
+  };
+  // A suspended account keeps only the explanation and the pages that anyone may read.
+  const member = account?.suspension ? null : account;
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => APP_NAME }}>
+      <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>
+        {account ? (
+          <Stack.Screen name="Tabs" component={member ? TabNavigator : RestrictedScreen} />
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+        )}
+        {member && (
+          <>
+            <Stack.Screen name="InstallerProfile" component={InstallerProfileScreen} />
+            <Stack.Screen name="Inbox" component={InboxScreen} />
+            <Stack.Screen name="Blocked" component={BlockedScreen} />
+            <Stack.Screen name="ModerationNotice" component={ModerationNoticeScreen} />
+          </>
+        )}
+        {member?.role === 'household' && (
+          <>
+            <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+            <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+          </>
+        )}
+        {member?.role === 'installer' && (
+          <>
+            <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+            <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+          </>
+        )}
+        {member?.moderator && <Stack.Screen name="Moderation" component={ModerationScreen} />}
+        <Stack.Screen name="Safety" component={SafetyScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+      </Stack.Navigator>
+      {member && <DeviceAlerts />}
+    </NavigationContainer>
+  );
+}

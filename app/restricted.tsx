@@ -1,0 +1,3 @@
+export function RestrictedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InboxScreen(): null {
+  return null;
+}

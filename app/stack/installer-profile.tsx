@@ -1,0 +1,3 @@
+export function InstallerProfileScreen(): null {
+  return null;
+}

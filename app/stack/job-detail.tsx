@@ -1,0 +1,3 @@
+export function JobDetailScreen(): null {
+  return null;
+}

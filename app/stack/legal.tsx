@@ -1,0 +1,3 @@
+export function LegalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ModerationNoticeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ModerationScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyReviewsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewRequestScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileEditorScreen(): null {
+  return null;
+}

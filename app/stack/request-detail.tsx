@@ -1,0 +1,3 @@
+export function RequestDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SafetyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindScreen(): null {
+  return null;
+}

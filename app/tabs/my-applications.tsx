@@ -1,0 +1,3 @@
+export function MyApplicationsScreen(): null {
+  return null;
+}

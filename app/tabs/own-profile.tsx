@@ -1,0 +1,3 @@
+export function OwnProfileScreen(): null {
+  return null;
+}

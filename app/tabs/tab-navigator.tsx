@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TabBar, TabPane } from '@/components/ui/TabBar';
+import { useAccount } from '@/hooks/useAccount';
+import type { TabRoutes } from '@/types/navigation';
+import { AccountScreen } from './account';
+import { FavouritesScreen } from './favourites';
+import { FindScreen } from './find';
+import { JobsScreen } from './jobs';
+import { MyApplicationsScreen } from './my-applications';
+import { OwnProfileScreen } from './own-profile';
+import { RequestsScreen } from './requests';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  const { role } = useAccount();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <TabPane {...props} />}
+    >
+      {role === 'household' ? (
+        <>
+          <Tab.Screen name="Find" component={FindScreen} />
+          <Tab.Screen name="Requests" component={RequestsScreen} />
+          <Tab.Screen name="Favourites" component={FavouritesScreen} />
+        </>
+      ) : (
+        <>
+          <Tab.Screen name="Jobs" component={JobsScreen} />
+          {/* Mounted from the start, as it keeps accepted jobs' addresses ready for offline use. */}
+          <Tab.Screen name="MyApplications" component={MyApplicationsScreen} options={{ lazy: false }} />
+          <Tab.Screen name="Profile" component={OwnProfileScreen} />
+        </>
+      )}
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

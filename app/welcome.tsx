@@ -1,0 +1,3 @@
+export function WelcomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeviceAlerts(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InboxBell(): null {
+  return null;
+}

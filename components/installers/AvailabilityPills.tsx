@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '@/components/ui/Pill';
+import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/availability';
+import { wallClock } from '@/domain/time';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import type { InactiveRange, InstallerProfile } from '@/types/installer';
+
+type AvailabilityPillsProps = {
+  installer: InactiveRange & Pick<InstallerProfile, 'schedule' | 'takesEmergencies' | 'radiusKm'>;
+  distanceKm?: number;
+};
+
+/** The answer to "who can come now?". It goes in a wrapping row. */
+export function AvailabilityPills({ installer, distanceKm }: AvailabilityPillsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clock = wallClock(useNow());
+  if (installer.inactiveUntil && isInactiveOn(installer, clock.day)) {
+    return (
+      <Pill
+        tone="warning"
+        label={t('availability.inactive', { date: format.date(installer.inactiveUntil) })}
+      />
+    );
+  }
+
+  const opening = nextOpening(installer.schedule, clock);
+  const opens = opening && wallClock(opening);
+  return (
+    <>
+      {isWorkingAt(installer.schedule, clock) ? (
+        <Pill tone="success" label={t('availability.workingNow')} />
+      ) : (
+        opens && (
+          <Pill
+            tone="warning"
+            label={t('availability.opens', { day: format.day(opens.day), time: opens.time })}
+          />
+        )
+      )}
+      {installer.takesEmergencies && <Pill tone="late" label={t('availability.emergencies')} />}
+      {distanceKm !== undefined && distanceKm <= installer.radiusKm && (
+        <Pill tone="info" label={t('availability.coversYou')} />
+      )}
+    </>
+  );
+}

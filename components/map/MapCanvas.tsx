@@ -1,0 +1,112 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import MapView, { Circle, Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import type { Point } from '@/types/place';
+import { reachOf, type MapCanvasProps } from './mapGeometry';
+import { useSpots, type DrawnSpot } from './useSpots';
+
+function coordinateOf({ lat, lng }: Point): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function regionAround(centre: Point, radiusKm: number): Region {
+  const reach = reachOf(centre, radiusKm);
+  return { ...coordinateOf(centre), latitudeDelta: reach.lat * 2, longitudeDelta: reach.lng * 2 };
+}
+
+export function MapCanvas({
+  centre: { lat, lng },
+  radiusKm,
+  drawsRadius,
+  pins,
+  selectedId,
+  onSelect,
+  onPressMap,
+}: MapCanvasProps): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { width } = useWindowDimensions();
+  const map = useRef<MapView>(null);
+  const framed = useMemo(() => regionAround({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
+  const [shown, setShown] = useState(framed);
+  // At zoom 0 the world's 360° are 256 points wide.
+  const zoom = Math.floor(Math.log2((360 * width) / (256 * shown.longitudeDelta)) + 0.1);
+  const spots = useSpots(pins, zoom, selectedId);
+
+  useEffect(() => {
+    map.current?.animateToRegion(framed);
+  }, [framed]);
+
+  const press = (spot: DrawnSpot): void => {
+    if (spot.zoomToPart) map.current?.animateCamera({ center: coordinateOf(spot), zoom: spot.zoomToPart });
+    else onSelect?.(spot.ids);
+  };
+
+  return (
+    <MapView
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={framed}
+      userInterfaceStyle={scheme}
+      toolbarEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={(region) => setShown(region)}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
+    >
+      {drawsRadius && (
+        <Circle
+          center={framed}
+          radius={radiusKm * 1000}
+          strokeColor={colors.accent}
+          fillColor={`${colors.accent}14`}
+        />
+      )}
+      {spots.map((spot) => (
+        // A marker that does not track changes is drawn once, so a new look needs a new key.
+        <Marker
+          key={`${spot.key}${spot.isSelected}${scheme}`}
+          accessibilityLabel={spot.label}
+          coordinate={coordinateOf(spot)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          tracksViewChanges={false}
+          onPress={() => press(spot)}
+        >
+          <View style={styles.target}>
+            <View style={[styles.disc, spot.isSelected && styles.selected]}>
+              {spot.ids.length > 1 ? (
+                <Text variant="pill" color="onPrimary" allowFontScaling={false}>
+                  {spot.ids.length}
+                </Text>
+              ) : (
+                <View style={styles.dot} />
+              )}
+            </View>
+          </View>
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 5 },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.primary,
+  },
+  selected: { backgroundColor: colors.accent },
+  dot: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: colors.onPrimary },
+}));

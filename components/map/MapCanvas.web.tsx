@@ -1,0 +1,94 @@
+import 'leaflet/dist/leaflet.css';
+import {
+  circle,
+  control,
+  latLng,
+  layerGroup,
+  map as createMap,
+  type Layer,
+  type Map as LeafletMap,
+} from 'leaflet';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTheme } from '@/hooks/useTheme';
+import { i18n } from '@/locales';
+import type { Point } from '@/types/place';
+import { countiesLayer, placeNamesLayer, spotMarker } from './browserLayers';
+import { MAX_ZOOM, type MapCanvasProps } from './mapGeometry';
+import { useSpots, type DrawnSpot } from './useSpots';
+
+function show(map: LeafletMap | null, makeLayer: (map: LeafletMap) => Layer): () => void {
+  const layer = map && makeLayer(map).addTo(map);
+  return () => void layer?.remove();
+}
+
+/** The browser's map draws bundled outlines and place names, and asks no tile service. */
+export function MapCanvas({
+  centre: { lat, lng },
+  radiusKm,
+  drawsRadius,
+  pins,
+  selectedId,
+  onSelect,
+  onPressMap,
+}: MapCanvasProps): ReactElement {
+  const { colors } = useTheme();
+  const [map, setMap] = useState<LeafletMap | null>(null);
+  const [view, setView] = useState({ zoom: MAX_ZOOM });
+  const spots = useSpots(pins, view.zoom, selectedId);
+
+  const attach = useCallback((node: HTMLDivElement) => {
+    // A zoom animation still running when the map is removed throws inside Leaflet.
+    const created = createMap(node, {
+      minZoom: 5,
+      maxZoom: MAX_ZOOM,
+      zoomSnap: 0.25,
+      zoomAnimation: false,
+      zoomControl: false,
+      attributionControl: false,
+    });
+    control
+      .zoom({ zoomInTitle: i18n.t('places.zoomIn'), zoomOutTitle: i18n.t('places.zoomOut') })
+      .addTo(created);
+    control.scale({ imperial: false }).addTo(created);
+    created.on('moveend', () => setView({ zoom: created.getZoom() }));
+    const resizes = new ResizeObserver(() => created.invalidateSize());
+    resizes.observe(node);
+    setMap(created);
+    return (): void => {
+      resizes.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  const pressMap = useEffectEvent((point: Point) => onPressMap?.({ lat: point.lat, lng: point.lng }));
+  const pressSpot = useEffectEvent((spot: DrawnSpot) =>
+    spot.zoomToPart ? map?.setView(spot, spot.zoomToPart) : onSelect?.(spot.ids),
+  );
+
+  useEffect(
+    () => void map?.fitBounds(latLng(lat, lng).toBounds(radiusKm * 2000), { animate: false }),
+    [map, lat, lng, radiusKm],
+  );
+  useEffect(() => void map?.on('click', (event) => pressMap(event.latlng)), [map]);
+  useEffect(() => show(map, () => countiesLayer(colors)), [map, colors]);
+  useEffect(() => show(map, (shown) => placeNamesLayer(shown, colors)), [map, view, colors]);
+  useEffect(() => {
+    const look = {
+      radius: radiusKm * 1000,
+      interactive: false,
+      weight: 1,
+      color: colors.accent,
+      fillOpacity: 0.08,
+    };
+    return show(drawsRadius ? map : null, () => circle([lat, lng], look));
+  }, [map, lat, lng, radiusKm, drawsRadius, colors]);
+  useEffect(
+    () =>
+      show(map, () =>
+        layerGroup(spots.map((spot) => spotMarker(spot, colors).on('click keypress', () => pressSpot(spot)))),
+      ),
+    [map, spots, colors],
+  );
+
+  return <div ref={attach} style={{ position: 'absolute', inset: 0, background: colors.quiet }} />;
+}

@@ -1,0 +1,3 @@
+export function HiddenProfileNotice(_: { reason: string | null }): null {
+  return null;
+}

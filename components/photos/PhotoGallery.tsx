@@ -1,0 +1,3 @@
+export function PhotoGallery(_: { photoKeys: string[] }): null {
+  return null;
+}

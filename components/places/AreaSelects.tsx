@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '@/components/ui/Select';
+import { COUNTIES } from '@/domain/counties';
+import { placesInCounty } from '@/domain/places';
+import type { Area } from '@/types/place';
+
+type AreaSelectsProps = {
+  value: Area;
+  onChange(area: Area): void;
+  /** Leaving one empty means "all", as in a filter. */
+  optional?: boolean;
+};
+
+const COUNTY_OPTIONS = COUNTIES.map(({ code, name }) => ({ value: code, label: name }));
+
+export function AreaSelects({
+  value: { county, placeId },
+  onChange,
+  optional,
+}: AreaSelectsProps): ReactElement {
+  const { t } = useTranslation();
+  const cityOptions = useMemo(
+    () =>
+      (county ? placesInCounty(county) : []).map(({ id, name, commune }) => ({
+        value: String(id),
+        label: commune ? `${name} (${commune})` : name,
+      })),
+    [county],
+  );
+  return (
+    <>
+      <Select
+        label={t('places.county')}
+        placeholder={t(optional ? 'places.anyCounty' : 'places.chooseCounty')}
+        options={COUNTY_OPTIONS}
+        value={county ?? ''}
+        onChange={(code) => onChange({ county: code || null, placeId: null })}
+      />
+      <Select
+        label={t('places.city')}
+        placeholder={t(optional ? 'places.anyCity' : 'places.chooseCity')}
+        options={cityOptions}
+        value={String(placeId ?? '')}
+        onChange={(id) => onChange({ county, placeId: Number(id) || null })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { SectionLabel } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { nearestPlace, placeById } from '@/domain/places';
+import { locateDevice, type LocationFailure } from '@/lib/location';
+import type { Area, ChosenLocation, Place } from '@/types/place';
+import { AreaSelects } from './AreaSelects';
+import { PlaceSearch } from './PlaceSearch';
+
+type PlaceChooserProps = {
+  onChoose(location: ChosenLocation): void;
+  /** Why the device's position was no use, when that is known already. */
+  failure?: LocationFailure;
+};
+
+/** The three ways to a locality: the device, its name, or county and city. */
+export function PlaceChooser({ onChoose, failure: knownFailure }: PlaceChooserProps): ReactElement {
+  const { t } = useTranslation();
+  const [county, setCounty] = useState<string | null>(null);
+  const device = useMutation({ mutationFn: locateDevice });
+  const failure = device.data ? device.data.failure : knownFailure;
+
+  // Given to `mutate`, the callback is dropped if a locality was chosen meanwhile.
+  const locate = (): void =>
+    device.mutate(undefined, {
+      onSuccess: ({ point }) =>
+        point && onChoose({ ...point, placeId: nearestPlace(point).id, source: 'device' }),
+    });
+  const pick = ({ id, lat, lng }: Place): void => onChoose({ placeId: id, lat, lng, source: 'centre' });
+  const changeArea = (area: Area): void => {
+    setCounty(area.county);
+    const place = area.placeId && placeById(area.placeId);
+    if (place) pick(place);
+  };
+
+  return (
+    <>
+      {failure === 'denied' ? (
+        <PermissionNotice message={t('places.denied')} />
+      ) : (
+        failure && <Notice tone="warning" announced message={t(`places.${failure}`)} />
+      )}
+      <Button
+        variant="tinted"
+        icon="navigation"
+        label={t('places.useDevice')}
+        busy={device.isPending}
+        onPress={locate}
+      />
+      <PlaceSearch county={county} onPick={pick} />
+      <SectionLabel title={t('places.orChoose')} />
+      <AreaSelects value={{ county, placeId: null }} onChange={changeArea} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { TextField } from '@/components/ui/TextField';
+import { searchPlaces } from '@/domain/places';
+import { useFormat } from '@/hooks/useFormat';
+import type { Place } from '@/types/place';
+
+type PlaceSearchProps = {
+  /** Its places are offered first. */
+  county: string | null;
+  onPick(place: Place): void;
+};
+
+const SHOWN = 6;
+
+export function PlaceSearch({ county, onPick }: PlaceSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [typed, setTyped] = useState('');
+  const text = useDeferredValue(typed.trim());
+  const found = useMemo(
+    () =>
+      [...new Set([...(county ? searchPlaces(text, county) : []), ...searchPlaces(text)])].slice(0, SHOWN),
+    [text, county],
+  );
+
+  const pick = (place: Place): void => {
+    setTyped('');
+    onPick(place);
+  };
+
+  return (
+    <Column gap="xs">
+      <TextField
+        label={t('places.search')}
+        placeholder={t('places.searchHint')}
+        hint={text && found.length === 0 ? t('places.noMatch') : undefined}
+        value={typed}
+        onChange={setTyped}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        onSubmitEditing={() => found[0] && pick(found[0])}
+      />
+      {found.map((place) => (
+        <MenuRow
+          key={place.id}
+          icon="map-pin"
+          label={place.name}
+          detail={format.whereabouts(place)}
+          onPress={() => pick(place)}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export function SafetyLink(): null {
+  return null;
+}

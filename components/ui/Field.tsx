@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export type FieldProps = { label: string; required?: boolean; hint?: string; error?: string };
+
+/** The label above a control, and its hint, error and counter below. */
+export function Field({
+  label,
+  required,
+  hint,
+  error,
+  counter,
+  children,
+}: FieldProps & { counter?: string; children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="label">
+        {label}
+        {required && (
+          <Text aria-hidden variant="label" color="danger">
+            {'\u00a0*'}
+          </Text>
+        )}
+      </Text>
+      {children}
+      {Boolean(error ?? hint ?? counter) && (
+        <Row top>
+          <Column grow>{error ? <FieldError message={error} /> : <Text variant="meta">{hint}</Text>}</Column>
+          {counter !== undefined && <Text variant="meta">{counter}</Text>}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="meta" color="danger">
+      {message}
+    </Text>
+  );
+}
+
+/** A ruled capital heading between the parts of a form. */
+export function SectionLabel({ title }: { title: string }): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.rule}>
+      <Text variant="pill" color="onQuiet" heading={2} style={styles.capitals}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+/** `box`, `invalid` and `typed` give every kind of input the same look. */
+export const useFieldStyles = themedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: 48,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+  typed: { fontFamily: TYPE.input.fontFamily, fontSize: TYPE.input.fontSize, color: colors.heading },
+  rule: {
+    paddingTop: SPACE.xs,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.chipBorder,
+  },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { useIsOnline } from '@/lib/connection';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useIsOnline()) return null;
+  return (
+    <Row role="status" aria-live="polite" testID="offline-banner" gap="xs" centred wrap style={styles.banner}>
+      <Icon name="wifi-off" size={16} tone="warning" />
+      <Text variant="metaBold" style={styles.words}>
+        {t('offline.title')}
+      </Text>
+      <Text variant="meta" style={styles.words}>
+        {t('offline.banner')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ tones }) => ({
+  banner: { padding: SPACE.sm, backgroundColor: tones.warning.fill },
+  words: { color: tones.warning.text },
+}));

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import type { Rating } from '@/types/installer';
+import { Row } from './Layout';
+import { Star } from './Star';
+import { Text } from './Text';
+
+export function RatingLine({ rating }: { rating: Rating }): ReactElement {
+  const { t } = useTranslation();
+  const average = useFormat().decimal(rating.ratingAvg);
+  if (rating.ratingCount === 0) return <Text variant="meta">{t('rating.none')}</Text>;
+
+  const reviews = t('rating.reviews', { count: rating.ratingCount });
+  return (
+    <Row accessible role="img" aria-label={t('rating.summary', { average, reviews })} gap="xs">
+      <Star />
+      <Text variant="meta">
+        <Text variant="metaBold">{average}</Text> · {reviews}
+      </Text>
+    </Row>
+  );
+}

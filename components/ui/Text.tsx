@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { TYPE, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+type Variant = keyof typeof TYPE;
+
+type TextProps = NativeTextProps & {
+  variant?: Variant;
+  color?: ColorName;
+  centred?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+};
+
+const QUIETER_COLORS: Partial<Record<Variant, ColorName>> = { body: 'body', label: 'body', meta: 'muted' };
+
+export function Text({ variant = 'body', color, centred, heading, style, ...rest }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const ink = { color: colors[color ?? QUIETER_COLORS[variant] ?? 'heading'] };
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={2}
+      style={[styles.wrapping, styles[variant], ink, centred && styles.centred, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});

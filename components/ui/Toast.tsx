@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { useToast } from '@/lib/toast';
+import { Text } from './Text';
+
+const BASE_MS = 2500;
+const MS_PER_CHARACTER = 50;
+
+/** At the top of the screen, where neither the keyboard nor a thumb hides it. */
+export function Toast(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { toast } = useToast();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(
+      () => useToast.setState({ toast: null }),
+      BASE_MS + toast.message.length * MS_PER_CHARACTER,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" testID="toast" style={[styles.place, { top: top + SPACE.sm }]}>
+      {toast && (
+        <Animated.View entering={FadeIn} style={styles.toast}>
+          <Text variant="label" color="onToast">
+            {toast.message}
+          </Text>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  place: {
+    position: 'absolute',
+    left: SPACE.md,
+    right: SPACE.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.toast,
+    boxShadow: SHADOW,
+  },
+}));

@@ -1,0 +1,41 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { isInactiveOn } from '@/domain/availability';
+import { wallClock } from '@/domain/time';
+import { isOnline } from '@/lib/connection';
+import { dial } from '@/lib/dialler';
+import { Refusal } from '@/lib/errors';
+import { showError } from '@/lib/toast';
+import type { InstallerProfile } from '@/types/installer';
+import { withTimeout } from '@/utils/timeout';
+import { installerQuery } from './useInstaller';
+
+/** How long a fresh number is worth waiting for when a saved one is at hand. */
+const PATIENCE_MS = 1500;
+
+/** Call from a row, which holds no number: it comes from the profile, saved or fetched. */
+export function useCallInstaller(installerId: string): { call(): void; isCalling: boolean } {
+  const queryClient = useQueryClient();
+  const query = installerQuery(installerId);
+
+  const findProfile = async (): Promise<InstallerProfile | null> => {
+    const saved = queryClient.getQueryData<InstallerProfile | null>(query.queryKey);
+    if (!isOnline()) {
+      if (saved === undefined) throw new Refusal('number_not_saved');
+      return saved;
+    }
+    const fresh = queryClient.fetchQuery(query);
+    return saved ? withTimeout(fresh, PATIENCE_MS).catch(() => saved) : fresh;
+  };
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      const profile = await findProfile();
+      if (!profile || isInactiveOn(profile, wallClock(new Date()).day))
+        throw new Refusal('installer_unavailable');
+      dial(profile.phone);
+    },
+    onError: showError,
+  });
+
+  return { call: () => mutate(), isCalling: isPending };
+}

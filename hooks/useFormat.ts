@@ -1,0 +1,7 @@
+import { useLanguage } from '@/lib/language';
+import { formatterFor, type Formatter } from '@/utils/format';
+import { useNow } from './useNow';
+
+export function useFormat(): Formatter {
+  return formatterFor(useLanguage(), useNow());
+}

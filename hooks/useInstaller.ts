@@ -1,0 +1,37 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { doc } from 'firebase/firestore';
+import { table } from '@/lib/collections';
+import { readDocument, watchDocument } from '@/lib/documents';
+import { isDenied } from '@/lib/errors';
+import { SAVED } from '@/lib/savedLists';
+import type { InstallerProfile } from '@/types/installer';
+import type { Loadable } from '@/types/loadable';
+import { useAccount } from './useAccount';
+import { useLive } from './useLive';
+
+/** Gives null for an installer who is hidden or deleted: others cannot tell the two apart. */
+export function installerQuery(installerId: string): UseQueryOptions<InstallerProfile | null> {
+  return {
+    ...SAVED,
+    queryKey: ['installer', installerId],
+    queryFn: () =>
+      readDocument(doc(table('installers'), installerId)).catch((error: unknown) => {
+        if (isDenied(error)) return null;
+        throw error;
+      }),
+  };
+}
+
+export function useInstaller(installerId: string): UseQueryResult<InstallerProfile | null> {
+  return useQuery(installerQuery(installerId));
+}
+
+/** The signed-in installer's own profile, live; null until it is first saved. */
+export function useOwnProfile(): Loadable<InstallerProfile | null> {
+  const { id } = useAccount();
+  return useLive({
+    queryKey: ['ownProfile'],
+    watch: watchDocument(doc(table('installers'), id)),
+    saved: true,
+  });
+}

@@ -1,0 +1,60 @@
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  onSnapshot,
+  runTransaction,
+  type DocumentReference,
+  type Query,
+  type Transaction,
+} from 'firebase/firestore';
+import { TIMEOUT_MS } from '@/constants/limits';
+import { withTimeout } from '@/utils/timeout';
+import { firestore } from './firebase';
+
+// Offline, Firestore answers from an empty cache, which would wipe a saved list. Everything here
+// passes on only what the server has confirmed.
+
+/** Starts a listener and returns the function that stops it. */
+export type Watch<T> = (onData: (data: T) => void, onError: (error: Error) => void) => () => void;
+
+const WITH_CONFIRMATIONS = { includeMetadataChanges: true };
+
+export async function readDocument<T>(ref: DocumentReference<T>): Promise<T | null> {
+  return (await withTimeout(getDocFromServer(ref), TIMEOUT_MS)).data() ?? null;
+}
+
+export async function readList<T>(query: Query<T>): Promise<T[]> {
+  return (await withTimeout(getDocsFromServer(query), TIMEOUT_MS)).docs.map((row) => row.data());
+}
+
+export function watchDocument<T>(ref: DocumentReference<T>): Watch<T | null> {
+  return (onData, onError) =>
+    onSnapshot(
+      ref,
+      WITH_CONFIRMATIONS,
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache) onData(snapshot.data() ?? null);
+      },
+      onError,
+    );
+}
+
+export function watchList<T>(query: Query<T>): Watch<T[]> {
+  return (onData, onError) =>
+    onSnapshot(
+      query,
+      WITH_CONFIRMATIONS,
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache) onData(snapshot.docs.map((row) => row.data()));
+      },
+      onError,
+    );
+}
+
+/** A plain write would wait out a lost connection and land much later; a transaction fails instead. */
+export async function writeNow(write: (transaction: Transaction) => unknown): Promise<void> {
+  await withTimeout(
+    runTransaction(firestore, async (transaction) => write(transaction), { maxAttempts: 1 }),
+    TIMEOUT_MS,
+  );
+}

@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import { describeError, isDenied } from './errors';
+
+export const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+
+export function showToast(message: string): void {
+  useToast.setState({ toast: { message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showError(error: unknown): void {
+  showToast(describeError(error));
+}
+
+export function showIfDenied(error: unknown): void {
+  if (isDenied(error)) showError(error);
+}
