@@ -1,0 +1,1 @@
+export { mediaFunctions, mediaKeeper } from '@/functions/src/gateways/unset';

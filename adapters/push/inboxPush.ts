@@ -1,0 +1,1 @@
+export { pushGateway } from '@/lib/gateways/unset';

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_ALERTS } from '@/constants/alerts';
+import { FORMAT_VERSION } from '@/constants/app';
+import { approximatePoint, distanceKm } from '@/domain/distance';
+import { locate } from '@/domain/places';
+import { ratingFrom } from '@/domain/ratings';
+import { instantAt, shiftDay, wallClock } from '@/domain/time';
+import { idOf } from '@/functions/src/platform/ids';
+import type { Application } from '@/types/application';
+import type { InstallerProfile } from '@/types/installer';
+import type { RequestContact, ServiceRequest } from '@/types/request';
+import type { Review } from '@/types/review';
+import type { User } from '@/types/user';
+import { installerName, shortName } from '@/utils/names';
+
+// Whole, ordinary documents for the demo and the tests to vary.
+
+export const CLUJ = { placeId: 681290, lat: 46.7667, lng: 23.6 };
+
+/** A Romanian clock time, some days from today. */
+export function daysFromNow(days: number, time: string): Date {
+  return instantAt(shiftDay(wallClock(new Date()).day, days), time);
+}
+
+export function sampleUser(fields: Partial<User> = {}): User {
+  return {
+    id: randomUUID(),
+    role: 'household',
+    displayName: 'Maria Popescu',
+    phone: '+40722000111',
+    provedPhone: null,
+    email: null,
+    language: 'ro',
+    alerts: DEFAULT_ALERTS,
+    moderator: false,
+    suspension: null,
+    formatVersion: FORMAT_VERSION,
+    createdAt: new Date(),
+    ...fields,
+  };
+}
+
+export function sampleProfile(
+  user: Pick<User, 'id' | 'displayName' | 'phone'>,
+  fields: Partial<InstallerProfile> = {},
+): InstallerProfile {
+  const starCounts = fields.starCounts ?? [0, 0, 0, 0, 0];
+  return {
+    ...locate({ ...CLUJ, ...fields }),
+    ...ratingFrom(starCounts),
+    userId: user.id,
+    displayName: user.displayName,
+    isCompany: false,
+    companyName: null,
+    cui: null,
+    phone: user.phone,
+    photoKey: null,
+    photoUrl: null,
+    workPhotoKeys: [],
+    categories: ['thermal'],
+    authorisations: [],
+    description: 'Reparații și revizii de centrale și calorifere.',
+    radiusKm: 25,
+    schedule: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '08:00', end: '18:00' })),
+    takesEmergencies: false,
+    inactiveFrom: null,
+    inactiveUntil: null,
+    starCounts,
+    completedJobs: 0,
+    hidden: false,
+    hiddenReason: null,
+    ...fields,
+  };
+}
+
+export function sampleRequest(household: User, fields: Partial<ServiceRequest> = {}): ServiceRequest {
+  return {
+    ...locate({ ...CLUJ, ...fields }),
+    id: randomUUID(),
+    householdId: household.id,
+    householdName: shortName(household.displayName),
+    category: 'thermal',
+    title: 'Centrala nu pornește',
+    description: 'Afișează eroarea E10 de aseară și nu mai avem apă caldă.',
+    photoKeys: [],
+    windowStart: daysFromNow(1, '09:00'),
+    windowEnd: daysFromNow(1, '12:00'),
+    targetInstallerId: null,
+    status: 'open',
+    cancelReason: null,
+    acceptedApplicationId: null,
+    acceptedInstallerId: null,
+    installerCannotCome: false,
+    notifiedCount: 0,
+    applicationCount: 0,
+    reviewId: null,
+    createdAt: new Date(),
+    closedAt: null,
+    ...fields,
+    ...approximatePoint({ ...CLUJ, ...fields }),
+  };
+}
+
+export function sampleContact(
+  household: User,
+  request: ServiceRequest,
+  fields: Partial<RequestContact> = {},
+): RequestContact {
+  return {
+    address: 'Str. Teilor nr. 14, bl. M3, sc. B, et. 4, ap. 52',
+    phone: household.phone,
+    lat: request.lat + 0.002,
+    lng: request.lng + 0.003,
+    householdId: household.id,
+    sharedWith: request.status === 'assigned' ? request.acceptedInstallerId : null,
+    sharedUntil: null,
+    ...fields,
+  };
+}
+
+export function sampleApplication(
+  profile: InstallerProfile,
+  request: ServiceRequest,
+  fields: Partial<Application> = {},
+): Application {
+  const { ratingAvg, ratingCount, photoKey, authorisations } = profile;
+  const { title, category, city, windowStart, windowEnd } = request;
+  return {
+    id: idOf('application', request.id, profile.userId),
+    requestId: request.id,
+    installerId: profile.userId,
+    householdId: request.householdId,
+    message: 'Pot trece la începutul intervalului.',
+    proposedAt: windowStart,
+    estimate: null,
+    status: 'pending',
+    rejectionReason: null,
+    outcome: null,
+    installer: {
+      name: installerName(profile),
+      distanceKm: distanceKm(profile, request),
+      ratingAvg,
+      ratingCount,
+      photoKey,
+      authorisations,
+    },
+    request: { title, category, city, windowStart, windowEnd },
+    createdAt: new Date(),
+    ...fields,
+  };
+}
+
+export function sampleReview(installerId: string, fields: Partial<Review> = {}): Review {
+  return {
+    id: fields.requestId ? idOf('review', fields.requestId) : randomUUID(),
+    requestId: null,
+    householdId: null,
+    authorName: 'Maria P.',
+    installerId,
+    stars: 5,
+    text: 'A venit repede și a lăsat curat.',
+    reply: null,
+    hidden: false,
+    hiddenReason: null,
+    replyHiddenReason: null,
+    createdAt: new Date(),
+    ...fields,
+  };
+}

@@ -1,0 +1,1 @@
+export { splitTile } from './splitTile';

@@ -1,0 +1,31 @@
+import { createTransport } from 'nodemailer';
+import { APP_NAME } from '@/constants/app';
+import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
+import { settings } from '../platform/settings';
+import { emailHtml, emailText, type Email } from './frame';
+
+/** Resolves once the mail server has taken the message. */
+export async function sendEmail(to: string, email: Email): Promise<void> {
+  const { SMTP_URL, MAIL_FROM, SUPPORT_EMAIL } = settings();
+  const transport = createTransport({
+    url: SMTP_URL,
+    // A password must never cross an unencrypted connection.
+    requireTLS: new URL(SMTP_URL).password !== '',
+    connectionTimeout: GATEWAY_TIMEOUT_MS,
+    greetingTimeout: GATEWAY_TIMEOUT_MS,
+    socketTimeout: GATEWAY_TIMEOUT_MS,
+  });
+  await transport.sendMail({
+    from: { name: APP_NAME, address: MAIL_FROM },
+    // As an object, the address is never parsed into several.
+    to: { name: '', address: to },
+    replyTo: SUPPORT_EMAIL,
+    subject: email.subject,
+    text: emailText(email),
+    html: emailHtml(email),
+    headers: email.unsubscribe && {
+      'List-Unsubscribe': `<${email.unsubscribe.url}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
+  });
+}

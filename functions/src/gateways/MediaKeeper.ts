@@ -1,0 +1,19 @@
+import type { Work } from '../platform/work';
+
+export type PhotoChange = {
+  ownerId: string;
+  /** The path of the request or profile that shows the photos. */
+  usedBy: string;
+  before: string[];
+  after: string[];
+};
+
+/** The server's side of `MediaStore`. */
+export interface MediaKeeper {
+  /**
+   * Records which photos a document shows, in the transaction that changes it. Refuses a key that
+   * is not the owner's upload. A photo that nothing shows any more is no longer served, and is removed.
+   */
+  changePhotos(work: Work, change: PhotoChange): Promise<void>;
+  removeAllOf(ownerId: string): Promise<void>;
+}

@@ -1,0 +1,7 @@
+import type { DeviceToken, PushAlert } from '@/types/notification';
+
+/** The server's side of `PushGateway`. */
+export interface PushSender {
+  /** `dead` means that the token will never work again. Any other failure rejects. */
+  send(device: DeviceToken, alert: PushAlert): Promise<'sent' | 'dead'>;
+}

@@ -1,0 +1,1 @@
+export { mediaFunctions as media } from '@gateway/media-keeper';

@@ -1,0 +1,32 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { FieldValue } from 'firebase-admin/firestore';
+import { collectionOf } from './collections';
+import { refusal } from './refusal';
+import type { Work } from './work';
+
+type HourOfCalls = { userId: string; count: number; expireAt: Date };
+
+export type CallRate = {
+  /** Reads outside the transaction, so one account's simultaneous calls never wait on each other. */
+  refuseIfSpent(): Promise<void>;
+  count(work: Work): void;
+};
+
+export const callRates = collectionOf<HourOfCalls>('callRates');
+
+export function callRate(userId: string, name: string, perHour: number): CallRate {
+  const hour = Math.floor(Date.now() / millisecondsInHour);
+  const ref = callRates.doc(`${userId}_${name}_${hour}`);
+  return {
+    refuseIfSpent: async () => {
+      if (((await ref.get()).data()?.count ?? 0) >= perHour)
+        throw refusal('resource-exhausted', 'too_many_calls');
+    },
+    count: (work) =>
+      work.merge(ref, {
+        userId,
+        count: FieldValue.increment(1),
+        expireAt: new Date((hour + 1) * millisecondsInHour),
+      }),
+  };
+}

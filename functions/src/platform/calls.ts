@@ -1,0 +1,112 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
+import type { Schema } from 'yup';
+import type { CallName, CallResult } from '@/types/calls';
+import type { Role, User } from '@/types/user';
+import { callRate } from './callRate';
+import { table } from './collections';
+import { cleanInput, refuseOversized } from './input';
+import { logFailure } from './log';
+import { refusal } from './refusal';
+import { RUNTIME } from './runtime';
+import { Work } from './work';
+
+type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+/** An adapter may add calls that the app's own source does not know. */
+type ResultOf<Name> = Name extends CallName ? CallResult<Name> : unknown;
+
+type Definition<Name, Input> = {
+  name: Name;
+  schema: Schema<Input>;
+  maxCharacters?: number;
+  runtime?: CallableOptions;
+};
+
+type Access = {
+  /** `member` is either role; `account` lets a suspended one in too. */
+  who: Role | 'moderator' | 'member' | 'account';
+  /** For each account. Refused calls count. */
+  perHour: number;
+};
+
+function guarded(
+  { name, maxCharacters, runtime }: Omit<Definition<string, unknown>, 'schema'>,
+  answer: (request: CallableRequest<unknown>) => Promise<unknown>,
+): Callable {
+  return onCall({ ...RUNTIME, ...runtime }, async (request) => {
+    try {
+      refuseOversized(request.data, maxCharacters);
+      return await answer(request);
+    } catch (error) {
+      if (error instanceof HttpsError) throw error;
+      // Firebase would log the whole error, and its message can quote what the caller typed.
+      logFailure(name, error);
+      throw refusal('unavailable', 'server_failed');
+    }
+  });
+}
+
+function admit(user: User | undefined, roleClaim: unknown, who: Access['who']): User {
+  // A deleted user's token works for up to an hour, so only the live document counts.
+  if (!user || user.role !== roleClaim) throw refusal('unauthenticated', 'signed_out');
+  if (who === 'account') return user;
+  if (user.suspension) throw refusal('permission-denied', 'account_suspended');
+  if (who === 'member' || who === user.role || (who === 'moderator' && user.moderator)) return user;
+  throw refusal('permission-denied', 'wrong_role');
+}
+
+/** A call that needs no sign-in, and so must limit its own rate. */
+export function publicCall<Name extends CallName, Input>(
+  definition: Definition<Name, Input>,
+  handle: (input: Input, request: CallableRequest<unknown>) => Promise<CallResult<Name>>,
+): Callable {
+  return guarded(definition, (request) => handle(cleanInput(definition.schema, request.data), request));
+}
+
+async function asCaller<Input, Result>(
+  { name, schema, who, perHour }: Definition<string, Input> & Access,
+  { auth, data }: CallableRequest<unknown>,
+  handle: (work: Work, caller: User, input: Input) => Promise<Result>,
+): Promise<Result> {
+  if (!auth) throw refusal('unauthenticated', 'signed_out');
+  const rate = callRate(auth.uid, name, perHour);
+  let mustCount = false;
+  try {
+    return await Work.run(async (work) => {
+      const [user] = await Promise.all([work.read(table('users').doc(auth.uid)), rate.refuseIfSpent()]);
+      const caller = admit(user, auth.token.role, who);
+      mustCount = true;
+      rate.count(work);
+      return handle(work, caller, cleanInput(schema, data, work.now));
+    });
+  } catch (error) {
+    // The refusal has undone the count along with everything else.
+    if (mustCount && error instanceof HttpsError) await Work.run(async (work) => rate.count(work));
+    throw error;
+  }
+}
+
+/** A signed-in call that is one transaction, from reading the caller to the last notification. */
+export function transactionCall<Name extends string, Input>(
+  definition: Definition<Name, Input> & Access,
+  handle: (work: Work, caller: User, input: Input) => Promise<ResultOf<Name>>,
+): Callable {
+  return guarded(definition, (request) => asCaller(definition, request, handle));
+}
+
+/** A signed-in call whose work is too long for a transaction, or reaches outside Firestore. */
+export function longCall<Name extends string, Input>(
+  definition: Definition<Name, Input> & Access,
+  handle: (caller: User, input: Input) => Promise<ResultOf<Name>>,
+): Callable {
+  return guarded(definition, async (request) => {
+    const admitted = await asCaller(definition, request, async (_, caller, input) => ({ caller, input }));
+    return handle(admitted.caller, admitted.input);
+  });
+}

@@ -1,0 +1,36 @@
+import { boolean, number, object, string, type InferType, type NumberSchema, type AnyObject } from 'yup';
+import { checkSettings, OPERATOR_SETTINGS, requiredSetting } from '@/domain/settings';
+import type { Environment } from '@/types/settings';
+import { once } from '@/utils/once';
+
+/** Kept in Functions secrets, never in a deployed file. */
+export const SECRET_NAMES = ['CODE_HASH_KEY', 'SMTP_URL'];
+
+function cap(standard: number): NumberSchema<number, AnyObject, number, 'd'> {
+  return number().integer().min(1).defined().default(standard).typeError('${path} must be a whole number');
+}
+
+export const SERVER_SETTINGS = object({
+  ...OPERATOR_SETTINGS,
+  CODE_HASH_KEY: requiredSetting().min(32),
+  SMTP_URL: requiredSetting().matches(/^smtps?:\/\//, '${path} must start with smtp:// or smtps://'),
+  MAIL_FROM: requiredSetting().email(),
+  FUNCTIONS_URL: requiredSetting().matches(
+    /^https?:\/\/.*[^/]$/,
+    '${path} must be an address with no final slash',
+  ),
+  SMS_ALERTS: boolean().default(false).typeError('${path} must be true or false'),
+  SMS_PREFIXES: string()
+    .default('+407')
+    .matches(/^\+\d+(,\+\d+)*$/, '${path} must look like +407,+373'),
+  CODES_PER_CALLER_HOUR: cap(30),
+  SMS_CODES_PER_DAY: cap(2000),
+});
+
+export type ServerSettings = InferType<typeof SERVER_SETTINGS>;
+
+export function readServerSettings(env: Environment): ServerSettings {
+  return checkSettings(SERVER_SETTINGS, env);
+}
+
+export const settings = once(() => readServerSettings(process.env));

@@ -1,0 +1,51 @@
+import type { DocumentReference, Query, Transaction, UpdateData } from 'firebase-admin/firestore';
+import { firestore } from './firebase';
+
+/**
+ * One transaction. Firestore wants every read before the first write, so writes wait here until the
+ * end, and steps from different features can follow one another. A read never sees those writes.
+ */
+export class Work {
+  private readonly writes: (() => unknown)[] = [];
+
+  private constructor(
+    private readonly transaction: Transaction,
+    readonly now: Date,
+  ) {}
+
+  /** The steps may run more than once, so they must send nothing. */
+  static run<T>(steps: (work: Work) => Promise<T>): Promise<T> {
+    return firestore.runTransaction(async (transaction) => {
+      const work = new Work(transaction, new Date());
+      const result = await steps(work);
+      work.writes.forEach((write) => write());
+      return result;
+    });
+  }
+
+  async read<T>(ref: DocumentReference<T>): Promise<T | undefined> {
+    return (await this.transaction.get(ref)).data();
+  }
+
+  async list<T>(query: Query<T>): Promise<T[]> {
+    return (await this.transaction.get(query)).docs.map((row) => row.data());
+  }
+
+  set<T>(ref: DocumentReference<T>, document: NoInfer<T>): void {
+    this.writes.push(() => this.transaction.set(ref, document));
+  }
+
+  /** Fails the transaction if the document does not exist. */
+  update<T>(ref: DocumentReference<T>, fields: NoInfer<Partial<T> | UpdateData<T>>): void {
+    this.writes.push(() => this.transaction.update(ref, fields as object));
+  }
+
+  /** Creates the document if it does not exist. */
+  merge<T>(ref: DocumentReference<T>, fields: NoInfer<UpdateData<T>>): void {
+    this.writes.push(() => this.transaction.set(ref.withConverter(null), fields as object, { merge: true }));
+  }
+
+  delete(ref: DocumentReference<unknown>): void {
+    this.writes.push(() => this.transaction.delete(ref));
+  }
+}

@@ -1,0 +1,46 @@
+require('tsx/cjs');
+require('./test/support/stack');
+const expoPreset = require('jest-expo/jest-preset');
+const { appGateways, serverGateways } = require('./scripts/gateways');
+
+const gateways = Object.entries({ ...appGateways(process.env), ...serverGateways(process.env) });
+
+const shared = {
+  moduleNameMapper: {
+    ...Object.fromEntries(gateways.map(([alias, file]) => [`^${alias}$`, file])),
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/.run'],
+};
+
+const node = {
+  ...shared,
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  setupFiles: ['<rootDir>/test/support/seededProperties.ts'],
+};
+
+module.exports = {
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  projects: [
+    { ...node, displayName: 'domain', testMatch: ['<rootDir>/test/domain/**/*.test.ts'] },
+    {
+      ...node,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
+      setupFiles: [...node.setupFiles, '<rootDir>/test/support/ownProject.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/serverSetup.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      resolver: '<rootDir>/test/screens/support/resolver.js',
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+      ),
+      setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.tsx'],
+    },
+  ],
+};

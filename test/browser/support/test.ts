@@ -1,0 +1,69 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { CLUJ } from '@/dev/sampleDocuments';
+import type { Point } from '@/types/place';
+import { clearData } from '../../support/data';
+import { appUrl } from '../../support/stack';
+import { signedInStorage } from './signIn';
+
+type Device = BrowserContextOptions & {
+  path?: string;
+  /** Where the device is: the centre of Cluj-Napoca unless given, and null for location denied. */
+  at?: Point | null;
+};
+
+/** Opens the app on a device that shares no storage with any other. */
+export type OpenApp = (user: { id: string } | null, device?: Device) => Promise<Page>;
+
+// What the browser and Firebase say by themselves when a request is refused or the connection is cut.
+const NOT_OURS = /Failed to load resource|@firebase\/(firestore|auth)/;
+
+export const test = base.extend<{ openApp: OpenApp }>({
+  openApp: async ({ browser }, provide) => {
+    await clearData();
+    const contexts: BrowserContext[] = [];
+    const complaints: string[] = [];
+
+    await provide(async (user, { path = '/', at = CLUJ, ...options } = {}) => {
+      const context = await browser.newContext({
+        storageState: user ? await signedInStorage(user.id) : undefined,
+        geolocation: at ? { latitude: at.lat, longitude: at.lng } : undefined,
+        permissions: [
+          'local-network-access',
+          'clipboard-read',
+          'clipboard-write',
+          ...(at ? ['geolocation'] : []),
+        ],
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
+          complaints.push(message.text());
+      });
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(complaints, 'the console stays free of errors and warnings').toEqual([]);
+  },
+});
+
+/** Starts the app again with no connection. Its own files still load, as they would from a phone's disk. */
+export async function restartOffline(page: Page) {
+  await page
+    .context()
+    .route(`${appUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.context().setOffline(true);
+  await page.reload();
+}
+
+export { expect };

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { runCommand, shutDown, startProcess } from '@/dev/stack/processes';
+import { installChromium } from './support/chromium';
+import { startServices, WEB_BUILD } from './support/services';
+
+type Step = { command: string; needsServices?: boolean };
+
+const STEPS: Record<string, Step> = {
+  format: { command: 'prettier --check --cache .' },
+  lint: { command: 'eslint --max-warnings 0 .' },
+  types: { command: 'tsc --noEmit' },
+  domain: { command: 'jest --selectProjects domain' },
+  bundles: {
+    command: 'expo export --platform android --platform ios --no-bytecode --output-dir .run/native',
+  },
+  web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
+  server: { command: 'jest --selectProjects server', needsServices: true },
+  screens: { command: 'jest --selectProjects screens --runInBand', needsServices: true },
+  browser: { command: 'playwright test', needsServices: true },
+};
+
+async function passes(name: string) {
+  const started = Date.now();
+  console.log(`\n▶ ${name}`);
+  const [exitCode] = await once(
+    startProcess(STEPS[name].command, [], { shell: true, stdio: ['ignore', 'inherit', 'inherit'] }),
+    'exit',
+  );
+  console.log(`${exitCode === 0 ? '✓' : '✗'} ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
+  return exitCode === 0;
+}
+
+runCommand(async () => {
+  const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+  const unknown = names.find((name) => !(name in STEPS));
+  if (unknown)
+    throw new Error(`There is no step "${unknown}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
+  if (names.includes('browser')) installChromium();
+
+  const failed = [];
+  let services;
+  for (const name of names) {
+    if (STEPS[name].needsServices) await (services ??= startServices());
+    if (!(await passes(name))) failed.push(name);
+  }
+  console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}.` : `\nPassed: ${names.join(', ')}.`);
+  await shutDown(failed.length > 0 ? 1 : 0);
+});

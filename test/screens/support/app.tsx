@@ -1,0 +1,36 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
+import { App } from '@/app/app';
+import { auth as adminAuth, firestore as adminFirestore } from '@/functions/src/platform/firebase';
+import { auth, firestore } from '@/lib/firebase';
+import { useSession } from '@/lib/session';
+import { clearData } from '../../support/data';
+import { phone } from './phone';
+
+beforeEach(async () => {
+  phone.reset();
+  await clearData();
+});
+
+afterEach(() =>
+  act(async () => {
+    await signOut(auth);
+    useSession.setState({ account: null });
+  }),
+);
+
+afterAll(async () => {
+  await terminate(firestore);
+  await deleteApp(auth.app);
+  await adminFirestore.terminate();
+});
+
+/** Renders the whole native app, signed in as this user if one is given. */
+export async function openApp(user: { id: string } | null) {
+  if (user) await signInWithCustomToken(auth, await adminAuth.createCustomToken(user.id));
+  render(<App />);
+  await screen.findAllByText('Vine Meșterul');
+  if (user) await screen.findByRole('tab', { name: 'Account' });
+}

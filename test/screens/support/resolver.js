@@ -1,0 +1,11 @@
+const resolveForReactNative = require(require('jest-expo/jest-preset').resolver);
+
+// Firestore's React Native build needs a browser's network stack; its Node build reaches the emulator.
+const NODE_BUILDS = /^(firebase\/|@firebase\/(firestore|functions|util)$)/;
+const SERVER_PACKAGES =
+  /node_modules\/(firebase-admin|firebase-functions|@google-cloud|google-|gaxios|@grpc|jwks-rsa|protobufjs)|\/functions\/src/;
+
+module.exports = (name, options) =>
+  NODE_BUILDS.test(name) || SERVER_PACKAGES.test(options.basedir)
+    ? options.defaultResolver(name, { ...options, conditions: ['node', 'require', 'default'] })
+    : resolveForReactNative(name, options);

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import {
+  CLUJ,
+  daysFromNow,
+  sampleApplication,
+  sampleContact,
+  sampleProfile,
+  sampleRequest,
+  sampleUser,
+} from '@/dev/sampleDocuments';
+import { EARTH_RADIUS_KM, RADIANS } from '@/domain/distance';
+import { storeProfile } from '@/functions/src/directory/storeProfile';
+import { contactRef, table } from '@/functions/src/platform/collections';
+import { auth } from '@/functions/src/platform/firebase';
+import { Work } from '@/functions/src/platform/work';
+import type { Application } from '@/types/application';
+import type { InstallerProfile } from '@/types/installer';
+import type { RequestInput, ServiceRequest } from '@/types/request';
+import type { User } from '@/types/user';
+
+export type Installer = User & { profile: InstallerProfile };
+
+export async function clearData() {
+  const { GCLOUD_PROJECT, FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+  const project = `emulator/v1/projects/${GCLOUD_PROJECT}`;
+  for (const url of [
+    `${FIRESTORE_EMULATOR_HOST}/${project}/databases/(default)/documents`,
+    `${FIREBASE_AUTH_EMULATOR_HOST}/${project}/accounts`,
+  ]) {
+    let response;
+    // 409: a trigger from the last test still holds a lock.
+    do response = await fetch(`http://${url}`, { method: 'DELETE', headers: { connection: 'close' } });
+    while (response.status === 409);
+    if (!response.ok) throw new Error(`Clearing ${url} answered ${response.status}.`);
+  }
+}
+
+/** The point that many kilometres north of the centre of Cluj-Napoca, where all test data lies. */
+export function kmNorth(km: number) {
+  return { lat: CLUJ.lat + km / EARTH_RADIUS_KM / RADIANS, lng: CLUJ.lng };
+}
+
+/** An account that speaks English, as the specification does. A household, unless `role` says otherwise. */
+export async function addUser(fields: Partial<User> = {}) {
+  const user = sampleUser({ language: 'en', ...fields });
+  await auth.createUser({ uid: user.id });
+  await Promise.all([
+    auth.setCustomUserClaims(user.id, { role: user.role }),
+    table('users').doc(user.id).set(user),
+  ]);
+  return user;
+}
+
+export async function addInstaller(
+  fields: Partial<InstallerProfile> = {},
+  account: Partial<User> = {},
+): Promise<Installer> {
+  const user = await addUser({
+    role: 'installer',
+    displayName: fields.displayName ?? 'Ioan Mureșan',
+    phone: '+40744000222',
+    ...account,
+  });
+  const profile = sampleProfile(user, fields);
+  await Work.run((work) => storeProfile(work, undefined, profile));
+  return { ...user, profile };
+}
+
+/** Stored directly, so it can be in any state or back-dated. `requestInput` is for posting one. */
+export async function addRequest(household: User, fields: Partial<ServiceRequest> = {}) {
+  const request = sampleRequest(household, fields);
+  await Promise.all([
+    table('requests').doc(request.id).set(request),
+    contactRef(request.id).set(sampleContact(household, request)),
+  ]);
+  return request;
+}
+
+export async function addApplication(
+  installer: Installer,
+  request: ServiceRequest,
+  fields: Partial<Application> = {},
+) {
+  const application = sampleApplication(installer.profile, request, fields);
+  await table('applications').doc(application.id).set(application);
+  return application;
+}
+
+export function requestInput(fields: Partial<RequestInput> = {}): RequestInput {
+  return {
+    ...CLUJ,
+    id: randomUUID(),
+    category: 'thermal',
+    title: 'Boiler will not start',
+    description: 'It has shown error E10 since last night.',
+    photoKeys: [],
+    address: 'Str. Teilor nr. 14',
+    windowStart: daysFromNow(1, '09:00').toISOString(),
+    windowEnd: daysFromNow(1, '12:00').toISOString(),
+    ...fields,
+  };
+}
+
+export async function inboxOf({ id }: { id: string }) {
+  return (await table('notifications').where('userId', '==', id).get()).docs.map((row) => row.data());
+}
