@@ -5,6 +5,7 @@ import {
   runTransaction,
   type DocumentReference,
   type Query,
+  type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase/firestore';
 import { TIMEOUT_MS } from '@/constants/limits';
@@ -39,16 +40,21 @@ export function watchDocument<T>(ref: DocumentReference<T>): Watch<T | null> {
     );
 }
 
-export function watchList<T>(query: Query<T>): Watch<T[]> {
+export function watchSnapshots<T>(query: Query<T>): Watch<QueryDocumentSnapshot<T>[]> {
   return (onData, onError) =>
     onSnapshot(
       query,
       WITH_CONFIRMATIONS,
       (snapshot) => {
-        if (!snapshot.metadata.fromCache) onData(snapshot.docs.map((row) => row.data()));
+        if (!snapshot.metadata.fromCache) onData(snapshot.docs);
       },
       onError,
     );
+}
+
+export function watchList<T>(query: Query<T>): Watch<T[]> {
+  return (onData, onError) =>
+    watchSnapshots(query)((found) => onData(found.map((row) => row.data())), onError);
 }
 
 /** A plain write would wait out a lost connection and land much later; a transaction fails instead. */

@@ -10,7 +10,7 @@ import { Column } from './Layout';
 import { LoadState, type EmptyStateProps } from './LoadState';
 import { Notice } from './Notice';
 
-type ListProps<T> = {
+export type ListProps<T> = {
   source: Loadable<T[]> & Partial<Paged<T>>;
   keyOf(row: T): string;
   renderRow(row: T): ReactElement;
