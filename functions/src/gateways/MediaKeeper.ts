@@ -2,7 +2,7 @@ import type { Work } from '../platform/work';
 
 export type PhotoChange = {
   ownerId: string;
-  /** The path of the request or profile that shows the photos. */
+  /** The path of the request, profile or report that shows the photos. */
   usedBy: string;
   before: string[];
   after: string[];
@@ -15,5 +15,8 @@ export interface MediaKeeper {
    * is not the owner's upload. A photo that nothing shows any more is no longer served, and is removed.
    */
   changePhotos(work: Work, change: PhotoChange): Promise<void>;
+  /** For a deleted account. Photos that a report shows stay until the report lets go of them. */
   removeAllOf(ownerId: string): Promise<void>;
+  /** Null when the store has no address that other devices could use. */
+  urlOf(key: string): string | null;
 }

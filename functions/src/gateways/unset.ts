@@ -13,6 +13,7 @@ export const mediaKeeper: MediaKeeper = {
       throw refusal('failed-precondition', 'photos_unavailable');
   },
   removeAllOf: async () => undefined,
+  urlOf: () => null,
 };
 
 /** The functions that a media module needs deployed. */
