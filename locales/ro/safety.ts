@@ -1,1 +1,55 @@
-export const safety = {};
+export const safety = {
+  title: 'În caz de pericol',
+  link: { title: 'Miroase a gaz sau a fum?', message: 'Vedeți ce faceți acum.' },
+  first: {
+    title: 'Întâi ieșiți, apoi sunați.',
+    message: 'Dacă miroase a gaz, nu mai folosiți telefonul până nu ajungeți afară.',
+  },
+  call: 'Sună la 112',
+  followDispatcher:
+    'Apelul la 112 este gratuit. Spuneți ce s-a întâmplat și unde sunteți, apoi urmați indicațiile dispecerului.',
+  hazards: {
+    gas: {
+      title: 'Miros de gaz',
+      signs: 'Miroase a ouă stricate sau se aude un șuierat lângă o țeavă, un aparat ori o butelie.',
+      steps: [
+        'Nu aprindeți nicio flacără și nu fumați. Nu atingeți întrerupătoare, prize sau sonerii și nu folosiți telefonul înăuntru.',
+        'Dacă puteți pe loc, deschideți larg ferestrele și închideți robinetul de gaz.',
+        'Ieșiți cu toții din clădire, pe scări. Anunțați vecinii bătând la ușă.',
+        'De afară, sunați la 112, apoi la distribuitorul de gaze.',
+        'Nu vă întoarceți până nu vă spun echipele de intervenție și nu redeschideți singuri gazul.',
+      ],
+    },
+    monoxide: {
+      title: 'Monoxid de carbon',
+      signs:
+        'Nu are miros. Sună detectorul sau aveți dureri de cap, amețeli, greață ori somnolență când arde soba sau centrala.',
+      steps: [
+        'Ieșiți imediat cu toții la aer curat.',
+        'Dacă vă sunt în drum, deschideți ușile și ferestrele și opriți aparatul.',
+        'Sunați la 112 și spuneți că bănuiți monoxid de carbon, chiar dacă afară vă simțiți mai bine.',
+        'Nu intrați înapoi fără acordul pompierilor. Nu folosiți aparatul până nu este verificat de o firmă autorizată.',
+      ],
+    },
+    fire: {
+      title: 'Scântei sau fum',
+      signs: 'O priză, un aparat sau tabloul electric scoate scântei, fum ori miros de ars.',
+      steps: [
+        'Nu turnați apă și nu atingeți aparatul, firele sau o persoană aflată sub tensiune.',
+        'Opriți curentul de la siguranța generală, doar dacă ajungeți la ea fără pericol.',
+        'Dacă este fum sau foc, ieșiți aplecați și închideți ușile în urmă. Nu luați liftul.',
+        'De afară, sunați la 112. Nu vă întoarceți după lucruri.',
+      ],
+    },
+    flood: {
+      title: 'Inundație',
+      signs: 'S-a spart o țeavă sau curge apă din tavan, din perete ori dintr-un aparat.',
+      steps: [
+        'Nu călcați în apa care a ajuns la prize, cabluri sau aparate.',
+        'Opriți curentul de la tablou, doar dacă tabloul, mâinile și locul în care stați sunt uscate.',
+        'Închideți robinetul principal de apă, de obicei aflat lângă apometru. Anunțați vecinii și administratorul.',
+        'Dacă apa crește, a ajuns la instalația electrică sau se lasă tavanul, ieșiți și sunați la 112.',
+      ],
+    },
+  },
+};

@@ -4,7 +4,7 @@ import { THEMES } from '@/constants/theme';
 import type { Language } from '@/types/user';
 import { settings } from '../platform/settings';
 
-type Link = { label: string; url: string };
+export type Link = { label: string; url: string };
 
 /** What a template gives. All of it is plain text: the frame alone makes HTML. */
 export type Email = {
@@ -20,7 +20,7 @@ export type Email = {
 
 const { colors } = THEMES.light;
 
-function signature(): string {
+export function signature(): string {
   const { OPERATOR_NAME, OPERATOR_ADDRESS, SUPPORT_EMAIL } = settings();
   return [OPERATOR_NAME, OPERATOR_ADDRESS, SUPPORT_EMAIL].join(' · ');
 }
