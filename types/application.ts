@@ -35,6 +35,8 @@ export type ApplicationInput = {
 
 export type ApplicationCalls = {
   applyToRequest(input: ApplicationInput): { applicationId: string };
+  editApplication(input: ApplicationInput): { applicationId: string };
   withdrawApplication(input: { applicationId: string }): void;
   acceptApplication(input: { applicationId: string }): void;
+  reportCannotCome(input: { applicationId: string }): void;
 };

@@ -1,0 +1,48 @@
+import { notify } from '../alerts/notify';
+import { blockedEitherWay } from '../moderation/blocks';
+import { transactionCall } from '../platform/calls';
+import { contactRef, table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { liveApplications } from '../requests/endRequest';
+import { applicationIdSchema, readApplicationOf, readOpenRequest, refuseUnlessPending } from './checks';
+
+async function isInGoodStanding(work: Work, installerId: string): Promise<boolean> {
+  const [user, profile] = await Promise.all([
+    work.read(table('users').doc(installerId)),
+    work.read(table('installers').doc(installerId)),
+  ]);
+  return user?.suspension === null && profile?.hidden === false;
+}
+
+export const acceptApplication = transactionCall(
+  { name: 'acceptApplication', who: 'household', perHour: 120, schema: applicationIdSchema },
+  async (work, caller, { applicationId }) => {
+    const chosen = await readApplicationOf(work, caller, applicationId);
+    if (chosen.status === 'accepted') return;
+    const { requestId, installerId } = chosen;
+    const request = await readOpenRequest(work, requestId);
+    refuseUnlessPending(chosen, work.now);
+    const [applications, blocked, mayBeChosen] = await Promise.all([
+      liveApplications(work, requestId),
+      blockedEitherWay(work, caller.id),
+      isInGoodStanding(work, installerId),
+    ]);
+    if (!mayBeChosen || blocked.has(installerId))
+      throw refusal('failed-precondition', 'installer_unavailable');
+
+    work.update(table('requests').doc(requestId), {
+      status: 'assigned',
+      acceptedApplicationId: applicationId,
+      acceptedInstallerId: installerId,
+    });
+    work.update(contactRef(requestId), { sharedWith: installerId, sharedUntil: null });
+    for (const { id, installerId: userId } of applications) {
+      const status = id === applicationId ? 'accepted' : 'rejected';
+      const rejectionReason = status === 'rejected' ? 'other_chosen' : null;
+      work.update(table('applications').doc(id), { status, rejectionReason });
+      if (!blocked.has(userId))
+        notify(work, { userId, type: `application_${status}`, targetId: requestId, about: request });
+    }
+  },
+);

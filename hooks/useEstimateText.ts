@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/lib/language';
+import type { Estimate } from '@/types/application';
+import { formatAmounts } from '@/utils/amounts';
+
+/** An estimate in words: `150–250 lei`, `După constatare`, or that none was given. */
+export function useEstimateText(): (estimate: Estimate | null) => string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (estimate) => {
+    if (!estimate) return t('jobs.estimate.none');
+    if (estimate.kind === 'after_inspection') return t('jobs.estimate.afterInspection');
+    return t('jobs.estimate.lei', { amount: formatAmounts(estimate, language) });
+  };
+}
