@@ -14,3 +14,8 @@ export function applicationAt(application: Application, now: Date): Application 
   const hasLapsed = application.status === 'pending' && application.request.windowEnd < now;
   return hasLapsed ? { ...application, status: 'rejected', rejectionReason: 'request_expired' } : application;
 }
+
+/** Installers answer what they read, so the first application fixes a request. */
+export function isEditable(request: ServiceRequest, now: Date): boolean {
+  return requestStatusAt(request, now) === 'open' && request.applicationCount === 0;
+}

@@ -28,6 +28,8 @@ export type ServiceRequest = Located &
     reviewId: string | null;
     createdAt: Date;
     closedAt: Date | null;
+    /** When its contact document and photos were erased, a year after it closed. */
+    erasedAt: Date | null;
   };
 
 export type RequestContact = Point & {
@@ -45,10 +47,15 @@ export type RequestInput = Point &
     windowStart: string;
     windowEnd: string;
     targetInstallerId?: string | null;
+    /** An assigned request to cancel in the commit that posts this one. */
+    replacesId?: string | null;
   };
+
+export type AddressParts = Record<'street' | 'number' | 'block' | 'stair' | 'floor' | 'flat', string>;
 
 export type RequestCalls = {
   postRequest(input: RequestInput): { notified: number };
+  editRequest(input: RequestInput): { notified: number };
   cancelRequest(input: { requestId: string }): void;
   completeRequest(input: { requestId: string }): void;
 };

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '@/components/ui/Pill';
+import { REQUEST_TONES } from '@/constants/requests';
+import { requestStatusAt } from '@/domain/status';
+import { useNow } from '@/hooks/useNow';
+import type { ServiceRequest } from '@/types/request';
+
+type RequestStatusPillProps = { request: Pick<ServiceRequest, 'status' | 'windowEnd'> };
+
+export function RequestStatusPill({ request }: RequestStatusPillProps): ReactElement {
+  const { t } = useTranslation();
+  const status = requestStatusAt(request, useNow());
+  return <Pill tone={REQUEST_TONES[status]} label={t(`requests.status.${status}`)} />;
+}

@@ -1,0 +1,21 @@
+import type { RequestStatus } from '@/types/request';
+import type { Tone } from './theme';
+
+/** For each household. The day is any 24 hours. */
+export const REQUEST_QUOTA = { open: 10, perDay: 20 };
+
+export const WINDOW_LIMITS = { minHoursToEnd: 1, maxDaysToStart: 60 };
+
+/** How long after completion the accepted installer keeps the address and phone number. */
+export const CONTACT_SHARED_DAYS = 30;
+
+/** How long after a request closes its address, phone number and photos are kept. */
+export const PRIVATE_DATA_MONTHS = 12;
+
+export const REQUEST_TONES: Record<RequestStatus, Tone> = {
+  open: 'info',
+  assigned: 'chosen',
+  completed: 'success',
+  cancelled: 'danger',
+  expired: 'late',
+};

@@ -1,0 +1,59 @@
+/** No longer than anything it hides, so masked text still fits its field. */
+export const MASK = '[•••]';
+
+function anyOf(...patterns: string[]): string {
+  return `(?:${patterns.join('|')})`;
+}
+
+const MAILBOX = '[\\wăâîșțşţ.%+-]{1,64}';
+const HOST = '[a-z\\dăâîșț-]{1,63}';
+const AT = ' ?(?:@|[([](?:at|arond|@)[)\\]]| a ?rond ) ?';
+const DOT = ' ?(?:[.,]|[([](?:dot|punct|\\.)[)\\]]| (?:dot|punct) ) ?';
+const ENDING = `${DOT}(?:ro|com|net|org|eu)\\b`;
+const PROVIDER = '(?:gmail|yahoo|ymail|hotmail|outlook|icloud|protonmail)\\b';
+
+const EMAIL = new RegExp(
+  MAILBOX +
+    anyOf(
+      `@(?:${HOST}\\.){1,4}[a-z]{2,}`,
+      // Once spaced or spelled out, only a known provider or ending tells an address from "2 bar @ 60. Apoi".
+      `(?:${AT}| at )${PROVIDER}(?:${ENDING}|(?:\\.[a-z]{2,3}\\b)*)`,
+      `${AT}${HOST}${ENDING}`,
+    ),
+  'gi',
+);
+
+const GAP = '[\\s()./_*\\u2010-\\u2015-]{0,3}';
+// The letter O is often typed for a zero.
+const NEXT_DIGIT = `(?:${GAP}(?:\\d|o(?![a-np-z])))`;
+const COUNTRY_CODE = `(?:\\+ ?|00 ?)?4${GAP}0${GAP}(?:0${GAP})?`;
+
+const PHONE = anyOf(
+  `(?:${COUNTRY_CODE}|0${GAP}|\\bo)[237]${NEXT_DIGIT}{8}`,
+  // A mobile without its zero, and a foreign number.
+  '(?<![a-z]|\\d[ .-])7[2-9]\\d(?:[ .-]?\\d{3}){2}(?! ?(?:lei|ron)\\b)',
+  `(?:\\+ ?|00)[1-9](?:${GAP}\\d){9,12}`,
+);
+
+const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const YEAR = '20[0-4]\\d';
+
+// "07.01.2027 12:00" has the digits of a mobile number, so no number may start inside one of these.
+const HARMLESS = anyOf(
+  `\\b${DAY}[./-]${MONTH}[./-](?:${YEAR}\\b|\\d\\d\\b(?![./-]\\d))`,
+  `\\b${MONTH}[./]${YEAR}\\b(?![./]\\d)`,
+  `\\b${YEAR}-\\d\\d-\\d\\d\\b`,
+  '\\b(?:cod(?:ul)?|model(?:ul)?|seri[ea]|serial|s/?n)[ :.#]{0,3}(?![0o]7|0{0,2}407)[a-z]{0,4}\\d+',
+);
+
+const NUMBER = new RegExp(`(${HARMLESS})|(?:\\((?=[+\\d]{2,5}\\)))?(?<!\\d)${PHONE}(?!\\d)`, 'gi');
+
+/** Hides phone numbers and e-mail addresses. Error codes, model numbers, dates and prices stay. */
+export function maskContacts(text: string): string {
+  return text.replace(EMAIL, MASK).replace(NUMBER, (_, harmless?: string) => harmless ?? MASK);
+}
+
+export function holdsContacts(text: string): boolean {
+  return maskContacts(text) !== text;
+}

@@ -1,0 +1,57 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import { isDeepStrictEqual } from 'node:util';
+import { requestSchema, type CheckedRequest } from '@/domain/requestSchema';
+import { isEditable, requestStatusAt } from '@/domain/status';
+import type { RefusalReason } from '@/locales';
+import type { ServiceRequest } from '@/types/request';
+import type { User } from '@/types/user';
+import { transactionCall } from '../platform/calls';
+import { contactRef, table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { alertInstallers, alreadyAlerted } from './audience';
+import { privateContent, publicContent } from './content';
+import { ownRequest } from './ownRequest';
+
+type Revision = { stored: ServiceRequest; input: CheckedRequest; reasonIfTooLate: RefusalReason };
+
+function alreadyHolds(document: object | undefined, fields: object): boolean {
+  return isDeepStrictEqual({ ...document }, { ...document, ...fields });
+}
+
+/** Makes a stored request say what the input says. If it does already, that succeeds in any status. */
+export async function revise(
+  work: Work,
+  caller: User,
+  { stored, input, reasonIfTooLate }: Revision,
+): Promise<{ notified: number }> {
+  const ref = table('requests').doc(stored.id);
+  const [shown, kept] = [publicContent(input), privateContent(input)];
+  if (alreadyHolds(stored, shown) && alreadyHolds(await work.read(contactRef(stored.id)), kept))
+    return { notified: stored.notifiedCount };
+  if (!isEditable(stored, work.now)) throw refusal('failed-precondition', reasonIfTooLate);
+
+  const [told] = await Promise.all([
+    alreadyAlerted(work, stored.id, 'new_request'),
+    mediaKeeper.changePhotos(work, {
+      ownerId: caller.id,
+      usedBy: ref.path,
+      before: stored.photoKeys,
+      after: input.photoKeys,
+    }),
+  ]);
+  const notifiedCount = stored.notifiedCount + (await alertInstallers(work, caller.id, input, told));
+  work.update(ref, { ...shown, notifiedCount });
+  work.update(contactRef(stored.id), kept);
+  return { notified: notifiedCount };
+}
+
+export const editRequest = transactionCall(
+  { name: 'editRequest', who: 'household', perHour: 30, schema: requestSchema },
+  async (work, caller, input) => {
+    const stored = await ownRequest(work, caller, input.id);
+    const isOpen = requestStatusAt(stored, work.now) === 'open';
+    const reasonIfTooLate = isOpen ? 'request_has_applications' : 'request_past_editing';
+    return revise(work, caller, { stored, input, reasonIfTooLate });
+  },
+);

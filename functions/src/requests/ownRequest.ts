@@ -1,0 +1,22 @@
+import type { ServiceRequest } from '@/types/request';
+import type { User } from '@/types/user';
+import { table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+
+/** Undefined when no request has this id. Another household's is refused. */
+export async function findOwnRequest(
+  work: Work,
+  caller: User,
+  id: string,
+): Promise<ServiceRequest | undefined> {
+  const request = await work.read(table('requests').doc(id));
+  if (request && request.householdId !== caller.id) throw refusal('permission-denied', 'request_of_another');
+  return request;
+}
+
+export async function ownRequest(work: Work, caller: User, id: string): Promise<ServiceRequest> {
+  const request = await findOwnRequest(work, caller, id);
+  if (!request) throw refusal('not-found', 'not_found');
+  return request;
+}

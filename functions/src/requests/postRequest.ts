@@ -1,0 +1,85 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import { subHours } from 'date-fns/subHours';
+import { REQUEST_QUOTA } from '@/constants/requests';
+import { requestSchema } from '@/domain/requestSchema';
+import { requestStatusAt } from '@/domain/status';
+import type { User } from '@/types/user';
+import { shortName } from '@/utils/names';
+import { transactionCall } from '../platform/calls';
+import { contactRef, table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { alertInstallers } from './audience';
+import { privateContent, publicContent } from './content';
+import { revise } from './editRequest';
+import { cancel } from './endRequest';
+import { findOwnRequest, ownRequest } from './ownRequest';
+
+/** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
+async function refuseOverQuota(work: Work, householdId: string): Promise<void> {
+  const own = table('requests').where('householdId', '==', householdId);
+  const lastDay = own.where('createdAt', '>', subHours(work.now, 24)).orderBy('createdAt', 'desc');
+  const [open, recent] = await Promise.all([
+    work.list(own.where('status', '==', 'open')),
+    work.list(lastDay.limit(REQUEST_QUOTA.perDay)),
+  ]);
+  if (recent.length >= REQUEST_QUOTA.perDay)
+    throw refusal('resource-exhausted', 'too_many_requests_today', { max: REQUEST_QUOTA.perDay });
+  if (open.filter((request) => requestStatusAt(request, work.now) === 'open').length >= REQUEST_QUOTA.open)
+    throw refusal('resource-exhausted', 'too_many_open_requests', { max: REQUEST_QUOTA.open });
+}
+
+/** Resolves to the installer who had the job, if any: they are not asked again. */
+async function cancelReplaced(work: Work, caller: User, replacesId: string): Promise<string[]> {
+  const replaced = await ownRequest(work, caller, replacesId);
+  if (replaced.status !== 'assigned' || !replaced.acceptedInstallerId) return [];
+  await cancel(work, replaced, 'by_household');
+  return [replaced.acceptedInstallerId];
+}
+
+export const postRequest = transactionCall(
+  { name: 'postRequest', who: 'household', perHour: 60, schema: requestSchema },
+  async (work, caller, input) => {
+    const { id, photoKeys, replacesId } = input;
+    const stored = await findOwnRequest(work, caller, id);
+    // The reply to an earlier try was lost, and the form may have been changed since.
+    if (stored) return revise(work, caller, { stored, input, reasonIfTooLate: 'request_already_posted' });
+
+    const ref = table('requests').doc(id);
+    await refuseOverQuota(work, caller.id);
+    await mediaKeeper.changePhotos(work, {
+      ownerId: caller.id,
+      usedBy: ref.path,
+      before: [],
+      after: photoKeys,
+    });
+    const spared = replacesId ? await cancelReplaced(work, caller, replacesId) : [];
+    const notified = await alertInstallers(work, caller.id, input, spared);
+
+    work.set(ref, {
+      ...publicContent(input),
+      id,
+      householdId: caller.id,
+      householdName: shortName(caller.displayName),
+      status: 'open',
+      cancelReason: null,
+      acceptedApplicationId: null,
+      acceptedInstallerId: null,
+      installerCannotCome: false,
+      notifiedCount: notified,
+      applicationCount: 0,
+      reviewId: null,
+      createdAt: work.now,
+      closedAt: null,
+      erasedAt: null,
+    });
+    work.set(contactRef(id), {
+      ...privateContent(input),
+      phone: caller.phone,
+      householdId: caller.id,
+      sharedWith: null,
+      sharedUntil: null,
+    });
+    return { notified };
+  },
+);

@@ -1,0 +1,87 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
+import type { Query } from 'firebase-admin/firestore';
+import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
+import { requestStatusAt } from '@/domain/status';
+import type { NotificationType } from '@/types/notification';
+import type { ServiceRequest } from '@/types/request';
+import { notify } from '../alerts/notify';
+import { contactRef, table } from '../platform/collections';
+import { forEachFound } from '../platform/forEachFound';
+import { scheduled } from '../platform/schedule';
+import { Work } from '../platform/work';
+import { alreadyAlerted } from './audience';
+import { liveApplications } from './endRequest';
+
+/** Well inside the life of an inbox row, which is the record that a reminder was sent. */
+const REMINDER_DAYS = 7;
+
+/** Each request is read again in its own transaction, as it may have changed since the query found it. */
+function forEachRequest(
+  query: Query<ServiceRequest>,
+  handle: (work: Work, request: ServiceRequest) => Promise<void>,
+): Promise<number> {
+  return forEachFound(query, ({ ref }) =>
+    Work.run(async (work) => {
+      const request = await work.read(ref);
+      if (request) await handle(work, request);
+    }),
+  );
+}
+
+function alertHousehold(work: Work, request: ServiceRequest, type: NotificationType): void {
+  if (request.householdId)
+    notify(work, { userId: request.householdId, type, targetId: request.id, about: request });
+}
+
+async function expire(work: Work, request: ServiceRequest): Promise<void> {
+  if (requestStatusAt(request, work.now) === request.status) return;
+  work.update(table('requests').doc(request.id), { status: 'expired', closedAt: request.windowEnd });
+  for (const { id } of await liveApplications(work, request.id))
+    work.update(table('applications').doc(id), { status: 'rejected', rejectionReason: 'request_expired' });
+  alertHousehold(work, request, 'request_expired');
+}
+
+async function remind(work: Work, request: ServiceRequest): Promise<void> {
+  if (request.status !== 'assigned' || request.installerCannotCome) return;
+  const reminded = await alreadyAlerted(work, request.id, 'completion_reminder');
+  if (reminded.length === 0) alertHousehold(work, request, 'completion_reminder');
+}
+
+async function erase(work: Work, { id, householdId, photoKeys }: ServiceRequest): Promise<void> {
+  const ref = table('requests').doc(id);
+  // A deleted household's photos went with its account.
+  if (householdId)
+    await mediaKeeper.changePhotos(work, {
+      ownerId: householdId,
+      usedBy: ref.path,
+      before: photoKeys,
+      after: [],
+    });
+  work.update(ref, { photoKeys: [], erasedAt: work.now });
+  work.delete(contactRef(id));
+}
+
+export const expireRequests = scheduled('expireRequests', 'every 15 minutes', (now) =>
+  forEachRequest(table('requests').where('status', '==', 'open').where('windowEnd', '<', now), expire),
+);
+
+export const remindToComplete = scheduled('remindToComplete', '0 10,15,20 * * *', (now) =>
+  forEachRequest(
+    table('requests')
+      .where('status', '==', 'assigned')
+      .where('windowEnd', '<', now)
+      .where('windowEnd', '>', subDays(now, REMINDER_DAYS)),
+    remind,
+  ),
+);
+
+export const eraseClosedRequests = scheduled('eraseClosedRequests', 'every day 04:30', (now) =>
+  forEachRequest(
+    table('requests')
+      .where('erasedAt', '==', null)
+      .where('closedAt', '<=', subMonths(now, PRIVATE_DATA_MONTHS)),
+    erase,
+  ),
+);
