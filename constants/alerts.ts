@@ -1,4 +1,30 @@
-import type { AlertPreferences } from '@/types/notification';
+export const NOTIFICATION_TYPES = [
+  'new_request',
+  'new_application',
+  'application_accepted',
+  'application_rejected',
+  'request_cancelled',
+  'review_received',
+  'request_expired',
+  'completion_reminder',
+  'installer_cannot_come',
+  'moderation_notice',
+] as const;
 
-export const DEFAULT_ALERTS: AlertPreferences = { push: true, email: true, sms: true, quietHours: false };
+export const DEFAULT_ALERTS = { push: true, email: true, sms: true, quietHours: false };
 export const INBOX_DAYS = 90;
+
+/** In Romanian time. */
+export const QUIET_HOURS = { from: '22:00', until: '07:00' };
+
+/** The bell counts this far, and then adds a plus. */
+export const MAX_BELL_COUNT = 9;
+
+/** For each account. One more replaces the device that has gone unused the longest. */
+export const MAX_DEVICES = 10;
+
+/** The wait after each failed attempt. Even the first outlasts an attempt, so two never overlap. */
+export const RETRY_MINUTES = [2, 10, 30, 120];
+
+/** An older alert is no longer news, and stays in the inbox only. */
+export const DELIVERY_HOURS = 24;

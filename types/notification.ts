@@ -1,20 +1,11 @@
+import type { NOTIFICATION_TYPES } from '@/constants/alerts';
 import type { Category } from './category';
 
 /**
  * `targetId` is a request's id, except for `review_received` (the review's) and
  * `moderation_notice` (the notice's).
  */
-export type NotificationType =
-  | 'new_request'
-  | 'new_application'
-  | 'application_accepted'
-  | 'application_rejected'
-  | 'request_cancelled'
-  | 'review_received'
-  | 'request_expired'
-  | 'completion_reminder'
-  | 'installer_cannot_come'
-  | 'moderation_notice';
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export type Notification = {
   id: string;
@@ -30,10 +21,13 @@ export type Notification = {
 
 export type AlertPreferences = { push: boolean; email: boolean; sms: boolean; quietHours: boolean };
 
-export type PushAlert = Pick<Notification, 'id' | 'type' | 'targetId'> & { title: string; body: string };
+/** Enough to open an alert and mark it read. */
+export type AlertLink = Pick<Notification, 'id' | 'type' | 'targetId'>;
 
-export type DeviceToken = { userId: string; token: string; platform: 'ios' | 'android' };
+export type PushAlert = AlertLink & { title: string; body: string };
+
+export type DeviceToken = { userId: string; token: string; platform: 'ios' | 'android'; registeredAt: Date };
 
 export type AlertCalls = {
-  registerDevice(input: Omit<DeviceToken, 'userId'>): { deviceId: string };
+  registerDevice(input: Pick<DeviceToken, 'token' | 'platform'>): { deviceId: string };
 };

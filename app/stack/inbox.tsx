@@ -1,3 +1,41 @@
-export function InboxScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InboxRow } from '@/components/alerts/InboxRow';
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { useInbox, useMarkAllRead, useOpenAlert, useUnreadCount } from '@/hooks/useInbox';
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  const inbox = useInbox();
+  const hasUnread = useUnreadCount() > 0;
+  const markAllRead = useMarkAllRead();
+  const open = useOpenAlert();
+  return (
+    <Screen title={t('alerts.title')}>
+      <List
+        source={inbox}
+        keyOf={({ id }) => id}
+        renderRow={(notification) => (
+          <InboxRow notification={notification} onPress={() => open(notification)} />
+        )}
+        header={
+          hasUnread && (
+            <Button
+              small
+              variant="tinted"
+              icon="check"
+              label={t('alerts.inbox.markAllRead')}
+              busy={markAllRead.isRunning}
+              onPress={markAllRead.run}
+            />
+          )
+        }
+        empty={{ icon: 'bell', title: t('alerts.inbox.empty'), message: t(`alerts.inbox.emptyFor.${role}`) }}
+      />
+    </Screen>
+  );
 }

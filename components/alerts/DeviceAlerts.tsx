@@ -1,3 +1,34 @@
-export function DeviceAlerts(): null {
-  return null;
+import { pushGateway } from '@gateway/push';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { quietUntil } from '@/domain/alerts/timing';
+import { useAccount } from '@/hooks/useAccount';
+import { useAlertPermission } from '@/hooks/useAlertSettings';
+import { useOpenAlert } from '@/hooks/useInbox';
+import { bestEffort } from '@/lib/alerts/bestEffort';
+import { registerDevice } from '@/lib/alerts/device';
+import { tray } from '@/lib/alerts/tray';
+import { useIsOnline } from '@/lib/connection';
+import type { PushAlert } from '@/types/notification';
+import { TimelyPermissionRequest } from './TimelyPermissionRequest';
+
+/** Joins the push gateway, the device's tray and the navigator. Mount it once, while signed in. */
+export function DeviceAlerts(): ReactElement | null {
+  const { id, alerts } = useAccount();
+  const isOnline = useIsOnline();
+  const { permission } = useAlertPermission();
+  const isAllowed = permission === 'granted';
+
+  const open = useEffectEvent(useOpenAlert());
+  const show = useEffectEvent((alert: PushAlert) => {
+    if (isAllowed && alerts.push && !quietUntil(alerts, new Date())) void bestEffort(tray.show(alert));
+  });
+
+  useEffect(() => tray.onTap((link) => void open(link)), []);
+  useEffect(() => pushGateway?.onReceive((alert) => show(alert)), []);
+  // Even with push turned off, so that the token is taken from whoever used this phone before.
+  useEffect(() => {
+    if (isAllowed && isOnline) registerDevice(id);
+  }, [id, isAllowed, isOnline]);
+
+  return pushGateway && alerts.push && permission === 'askable' ? <TimelyPermissionRequest /> : null;
 }

@@ -1,8 +1,11 @@
 import type { PushAlert } from '@/types/notification';
 
 export interface PushGateway {
-  /** Resolves to this device's token. */
+  /** Resolves to this device's token. It is called at every start, once notifications are allowed. */
   register(): Promise<string>;
-  /** Returns the function that stops listening. */
+  /**
+   * Hands over each alert that arrives while the app runs, for the app to show. Returns the function
+   * that stops listening.
+   */
   onReceive(handler: (alert: PushAlert) => void): () => void;
 }

@@ -1,1 +1,1 @@
-export {};
+export { registerDevice } from './registerDevice';

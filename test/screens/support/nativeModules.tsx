@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import './notifications';
 import { phone as mockPhone } from './phone';
 
 // Only the phone's native modules are doubled. Firebase is real, and talks to the emulators.

@@ -1,0 +1,22 @@
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { DELIVERY_HOURS, QUIET_HOURS, RETRY_MINUTES } from '@/constants/alerts';
+import type { AlertPreferences, Notification } from '@/types/notification';
+import { instantAt, shiftDay, wallClock } from '../time';
+
+/** When this person's quiet hours end, or null if they may be alerted now. */
+export function quietUntil({ quietHours }: AlertPreferences, now: Date): Date | null {
+  const { day, time } = wallClock(now);
+  if (!quietHours || (time >= QUIET_HOURS.until && time < QUIET_HOURS.from)) return null;
+  return instantAt(time < QUIET_HOURS.until ? day : shiftDay(day, 1), QUIET_HOURS.until);
+}
+
+/** When to try again should this attempt, counted from 1, fail. Null for the last. */
+export function retryAfter(attempt: number, now: Date): Date | null {
+  const minutes = RETRY_MINUTES[attempt - 1];
+  return minutes === undefined ? null : addMinutes(now, minutes);
+}
+
+export function isNews({ read, createdAt }: Notification, now: Date): boolean {
+  return !read && now < addHours(createdAt, DELIVERY_HOURS);
+}

@@ -1,0 +1,59 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { doc } from 'firebase/firestore';
+import { useTranslation } from 'react-i18next';
+import { alertTarget } from '@/domain/alerts/target';
+import { bestEffort } from '@/lib/alerts/bestEffort';
+import { inboxRows, markAllRead, markRead, watchUnread } from '@/lib/alerts/inbox';
+import { tray } from '@/lib/alerts/tray';
+import { table } from '@/lib/collections';
+import { isOnline } from '@/lib/connection';
+import { readDocument } from '@/lib/documents';
+import { isDenied } from '@/lib/errors';
+import { showToast } from '@/lib/toast';
+import type { Paged } from '@/types/loadable';
+import type { AlertLink, Notification } from '@/types/notification';
+import { useAccount } from './useAccount';
+import { useAction, type Action } from './useAction';
+import { useLive } from './useLive';
+import { useLivePages } from './useLivePages';
+
+export function useInbox(): Paged<Notification> {
+  return useLivePages({ queryKey: ['inbox'], rows: inboxRows(useAccount().id), saved: true });
+}
+
+/** Stops counting just past `MAX_BELL_COUNT`. */
+export function useUnreadCount(): number {
+  const watch = watchUnread(useAccount().id);
+  return useLive({ queryKey: ['unreadAlerts'], watch, saved: true }).data?.length ?? 0;
+}
+
+export function useMarkAllRead(): Action<void> {
+  const { id } = useAccount();
+  return useAction(async () => {
+    await markAllRead(id);
+    await bestEffort(tray.dismissAll());
+  });
+}
+
+// The rules deny a hidden review and a deleted one alike.
+function isReviewGone(reviewId: string): Promise<boolean> {
+  return readDocument(doc(table('reviews'), reviewId)).then((review) => review === null, isDenied);
+}
+
+/** Opens an alert's target and marks it read. Offline it still opens, and stays unread. */
+export function useOpenAlert(): (link: AlertLink) => Promise<void> {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  const navigation = useNavigation();
+  return async (link) => {
+    void bestEffort(tray.dismiss(link.id));
+    if (isOnline()) {
+      void bestEffort(markRead([link]));
+      // Every other target has a screen of its own, which says when it is gone.
+      if (link.type === 'review_received' && (await isReviewGone(link.targetId)))
+        return showToast(t('alerts.inbox.reviewGone'));
+    }
+    const { name, params } = alertTarget(link, role);
+    navigation.dispatch(CommonActions.navigate(name, params));
+  };
+}

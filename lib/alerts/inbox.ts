@@ -1,0 +1,36 @@
+import { doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { MAX_BELL_COUNT } from '@/constants/alerts';
+import { MAX_LIST_SIZE } from '@/constants/limits';
+import type { Notification } from '@/types/notification';
+import { table } from '../collections';
+import { readList, watchList, writeNow, type Watch } from '../documents';
+
+/** One more than the bell counts, to tell that there are more. */
+export const UNREAD_WATCHED = MAX_BELL_COUNT + 1;
+
+export function inboxRows(uid: string): Query<Notification> {
+  return query(table('notifications'), where('userId', '==', uid), orderBy('createdAt', 'desc'));
+}
+
+function newestUnread(uid: string, count: number): Query<Notification> {
+  return query(inboxRows(uid), where('read', '==', false), limit(count));
+}
+
+/** Firestore serves equal queries from one listener, so any number of watchers cost the reads of one. */
+export function watchUnread(uid: string): Watch<Notification[]> {
+  return watchList(newestUnread(uid, UNREAD_WATCHED));
+}
+
+export function markRead(rows: Pick<Notification, 'id'>[]): Promise<void> {
+  return writeNow((transaction) =>
+    rows.forEach(({ id }) => transaction.update(doc(table('notifications'), id), { read: true })),
+  );
+}
+
+export async function markAllRead(uid: string): Promise<void> {
+  let rows: Notification[];
+  do {
+    rows = await readList(newestUnread(uid, MAX_LIST_SIZE));
+    if (rows.length > 0) await markRead(rows);
+  } while (rows.length === MAX_LIST_SIZE);
+}
