@@ -1,3 +1,184 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Moderation',
+  deletedAccount: 'Deleted account',
+  noText: 'No text',
+  stars_one: 'One star',
+  stars_other: '{{count}} stars',
+  hidden: 'Hidden',
+  reason: 'Reason',
+  kinds: {
+    profile: 'Profile',
+    review: 'Review',
+    reply: 'Reply',
+    request: 'Request',
+    application: 'Application',
+    account: 'Account',
+  },
+  reasons: {
+    abuse: { name: 'Abuse', hint: 'Insults, threats, hatred or indecent pictures' },
+    fraud: { name: 'False or a scam', hint: 'Made-up claims, or a trick to get money' },
+    personal_data: { name: 'Personal data', hint: 'Someone’s address, number or picture' },
+    spam: { name: 'Spam', hint: 'Advertising, or nothing to do with the work' },
+    other: { name: 'Something else', hint: 'Tell us in a few words' },
+  },
+  report: {
+    open: {
+      profile: 'Report this profile',
+      review: 'Report this review',
+      reply: 'Report this reply',
+      request: 'Report this request',
+      application: 'Report this application',
+    },
+    intro: 'A moderator will look at it. We do not tell its author who reported it.',
+    chooseReason: 'Choose a reason.',
+    details: 'Details',
+    explain: 'Tell us what is wrong.',
+    send: 'Send report',
+    sent: 'Thank you. Your report has been sent.',
+  },
+  blocks: {
+    title: 'Blocked',
+    block: 'Block',
+    blockNamed: 'Block {{name}}',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    question: 'Block {{name}}?',
+    effect: {
+      household:
+        'They leave your lists and cannot apply to your requests. If you accepted them for a job, they lose your address and number in the app; cancel the request as well, so that they do not come. We do not tell them about the block.',
+      installer:
+        'They leave your lists, and you get no more requests from them. Any job still to do for them is called off. We do not tell them about the block.',
+    },
+    blocked: 'You blocked {{name}}',
+    unblocked: 'You unblocked {{name}}',
+    since: 'Blocked {{age}}',
+    intro: 'These people are left out of your lists and cannot work with you. They are not told.',
+    empty: 'You have not blocked anyone',
+    emptyHint: 'To block someone, tap the flag on their profile, request or application.',
+  },
+  counts: {
+    waiting: 'Waiting',
+    hiddenProfiles: 'Hidden profiles',
+    hiddenReviews: 'Hidden reviews',
+    suspended: 'Suspended accounts',
+  },
+  views: { queue: 'Queue', profiles: 'Profiles', reviews: 'Reviews', suspended: 'Suspended', log: 'Log' },
+  queue: {
+    reports_one: 'One report',
+    reports_other: '{{count}} reports',
+    own: 'This concerns you, so another moderator will decide.',
+    empty: 'No reports are waiting',
+    emptyHint: 'New ones appear here, the oldest first.',
+  },
+  profiles: {
+    search: 'Name, company or phone number',
+    hint: 'Type whole words. With nothing typed, the hidden profiles are listed.',
+    find: 'Search',
+    noneHidden: 'No profile is hidden',
+    noneFound: 'No profile matches',
+    noneFoundHint: 'Try one word of the name, or the phone number.',
+  },
+  reviews: {
+    hiddenOnly: 'Hidden only',
+    of: 'About {{name}}',
+    show: 'See their reviews',
+    replyTo: 'Reply to {{name}}',
+    empty: 'No reviews here',
+  },
+  suspended: { empty: 'No account is suspended' },
+  log: {
+    by: 'Decided by {{name}}',
+    empty: 'No decisions yet',
+    emptyHint: 'Each decision stays here for 12 months, and nobody can change it.',
+  },
+  actions: {
+    hide: { name: 'Hide', hint: 'Others no longer see it. It can be restored.', done: 'Content hidden' },
+    remove: {
+      name: 'Remove',
+      hint: 'It is closed, and its text and photos are erased for good.',
+      done: 'Content removed',
+    },
+    restore: { name: 'Restore', hint: 'Others see it again.', done: 'Content restored' },
+    dismiss: {
+      name: 'Dismiss the reports',
+      hint: 'Nothing changes, and the author is not told.',
+      done: 'Reports dismissed',
+    },
+    suspend: {
+      name: 'Suspend the account',
+      hint: 'Its owner cannot use the app. Their live requests, applications and jobs are ended.',
+      done: 'Account suspended',
+    },
+    lift: {
+      name: 'Lift the suspension',
+      hint: 'Its owner can use the app again.',
+      done: 'Suspension lifted',
+    },
+  },
+  decision: {
+    asReported: 'As it was reported',
+    asNow: 'As it is now',
+    gone: 'It has since been deleted.',
+    reports: 'Reports',
+    title: 'Decision',
+    chooseAction: 'Choose a decision.',
+    reasonForAuthor: 'The author will read this.',
+    reasonForLog: 'Only moderators will read this.',
+    apply: 'Apply decision',
+    question: '{{action}}?',
+    wordings: {
+      abuse: { name: 'Abuse', text: 'Insults, threats and indecent content are not allowed.' },
+      fraud: { name: 'Misleading', text: 'False or misleading information is not allowed.' },
+      personal_data: { name: 'Personal data', text: 'Other people’s personal data may not be published.' },
+      spam: { name: 'Spam', text: 'Advertising and unrelated content are not allowed.' },
+      fine: { name: 'Within the rules', text: 'We checked, and no rule was broken.' },
+    },
+  },
+  notice: {
+    title: 'Moderation decision',
+    taken: {
+      profile: {
+        title: 'Your profile is hidden',
+        effect: 'Households cannot find you, and you cannot see new jobs or apply.',
+      },
+      review: {
+        title: 'Your review was hidden',
+        effect: 'Others cannot see it, and it does not count in the rating.',
+      },
+      reply: { title: 'Your reply was hidden', effect: 'It is no longer shown under the review.' },
+      request: {
+        title: 'Your request was removed',
+        effect: 'It is closed, and its text and photos are no longer shown.',
+      },
+      application: {
+        title: 'Your application was removed',
+        effect: 'It cannot be accepted, and its message is no longer shown.',
+      },
+      account: {
+        title: 'Your account is suspended',
+        effect:
+          'You cannot use the app until a moderator lifts the suspension. Your live requests, applications and jobs were ended.',
+      },
+    },
+    undone: {
+      restore: {
+        title: 'Your content was restored',
+        effect: 'A moderator looked again, and it is no longer hidden.',
+      },
+      lift: { title: 'Your suspension was lifted', effect: 'You can use the app again.' },
+    },
+    appeal: 'If you think this is a mistake, write to {{email}} and a person will look again.',
+    write: 'Write to us',
+    copied: 'E-mail address copied',
+    terms: 'Read the terms',
+    outlives: 'Deleting the account does not end the suspension.',
+  },
+};
 
-export const moderationRefusals = {};
+export const moderationRefusals = {
+  report_own: 'You cannot report what you wrote yourself.',
+  block_self: 'You cannot block yourself.',
+  too_many_blocks: 'You can block at most {{max}} people. Unblock someone in Account first.',
+  own_matter: 'This concerns you, so another moderator must decide.',
+  already_decided: 'Another moderator has just decided this.',
+};

@@ -1,1 +1,4 @@
-export {};
+export { blockUser, unblockUser } from './blockUser';
+export { inspectContent, moderate } from './moderate';
+export { countModeration, listSuspended } from './overview';
+export { eraseOldReports, reportContent } from './reportContent';

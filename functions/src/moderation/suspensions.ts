@@ -1,5 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { MODERATION_MONTHS } from '@/constants/moderation';
+import { keptUntil } from '@/domain/moderation';
 import type { User } from '@/types/user';
 import { collectionOf } from '../platform/collections';
 import type { Work } from '../platform/work';
@@ -12,7 +11,7 @@ const keptSuspensions = collectionOf<KeptSuspension>('keptSuspensions');
 /** For an account that is being deleted: its suspension, if it has one, waits for its next sign-up. */
 export function keepSuspension(work: Work, { suspension }: User, identifierHashes: string[]): void {
   if (!suspension) return;
-  const expireAt = addMonths(work.now, MODERATION_MONTHS);
+  const expireAt = keptUntil(work.now);
   for (const hash of identifierHashes) work.set(keptSuspensions.doc(hash), { suspension, expireAt });
 }
 

@@ -1,0 +1,33 @@
+import type { Application } from '@/types/application';
+import type { InstallerProfile } from '@/types/installer';
+import type { Content } from '@/types/moderation';
+import type { ServiceRequest } from '@/types/request';
+import type { Review } from '@/types/review';
+import { installerName } from '@/utils/names';
+
+export function contentBy(authorName: string | null, parts: Partial<Content> = {}): Content {
+  return { authorName, title: '', text: '', stars: null, photoKeys: [], ...parts };
+}
+
+export function profileContent(profile: InstallerProfile): Content {
+  const { photoKey, workPhotoKeys, description } = profile;
+  const photoKeys = [...new Set(photoKey ? [photoKey, ...workPhotoKeys] : workPhotoKeys)];
+  return contentBy(installerName(profile), { text: description, photoKeys });
+}
+
+export function reviewContent({ authorName, text, stars }: Review): Content {
+  return contentBy(authorName, { text, stars });
+}
+
+export function requestContent({ householdName, title, description, photoKeys }: ServiceRequest): Content {
+  return contentBy(householdName || null, { title, text: description, photoKeys });
+}
+
+export function applicationContent({ installer, message }: Application): Content {
+  return contentBy(installer.name || null, { text: message });
+}
+
+/** Equal for equal content, whatever order its fields were stored in. */
+export function versionOf({ authorName, title, text, stars, photoKeys }: Content): string {
+  return JSON.stringify([authorName, title, text, stars, photoKeys]);
+}

@@ -1,0 +1,59 @@
+import { object } from 'yup';
+import { MAX_BLOCKS } from '@/constants/moderation';
+import { idField } from '@/domain/fields';
+import type { User } from '@/types/user';
+import { transactionCall } from '../platform/calls';
+import { contactRef, table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { stopSharingContact } from '../requests/endRequest';
+import { blockRef } from './blocks';
+import { callOffJob } from './callOffJob';
+import { publicName } from './publicName';
+
+const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;
+
+async function separate(work: Work, blocker: User, blockedId: string): Promise<void> {
+  const isInstaller = blocker.role === 'installer';
+  const [installerId, householdId] = isInstaller ? [blocker.id, blockedId] : [blockedId, blocker.id];
+  const jobs = await work.list(
+    table('applications')
+      .where('installerId', '==', installerId)
+      .where('householdId', '==', householdId)
+      .where('status', '==', 'accepted'),
+  );
+  for (const job of jobs) {
+    if ((await work.read(contactRef(job.requestId)))?.sharedWith) stopSharingContact(work, job.requestId);
+    // Or the household would wait at home for someone who has blocked it.
+    if (isInstaller) callOffJob(work, job);
+  }
+}
+
+export const blockUser = transactionCall(
+  { name: 'blockUser', ...ACCESS },
+  async (work, blocker, { userId }) => {
+    if (userId === blocker.id) throw refusal('failed-precondition', 'block_self');
+    const [blocked, blocks] = await Promise.all([
+      work.read(table('users').doc(userId)),
+      work.list(table('blocks').where('blockerId', '==', blocker.id).limit(MAX_BLOCKS)),
+    ]);
+    if (blocks.some(({ blockedId }) => blockedId === userId)) return;
+    if (!blocked) throw refusal('not-found', 'not_found');
+    if (blocks.length >= MAX_BLOCKS)
+      throw refusal('resource-exhausted', 'too_many_blocks', { max: MAX_BLOCKS });
+
+    work.set(blockRef(blocker.id, userId), {
+      blockerId: blocker.id,
+      blockedId: userId,
+      blockedName: await publicName(work, blocked),
+      createdAt: work.now,
+    });
+    await separate(work, blocker, userId);
+  },
+);
+
+/** An address that the block took away is not shared again. */
+export const unblockUser = transactionCall(
+  { name: 'unblockUser', ...ACCESS },
+  async (work, blocker, { userId }) => work.delete(blockRef(blocker.id, userId)),
+);

@@ -1,0 +1,34 @@
+import { contentBy, profileContent } from '@/domain/reportedContent';
+import { storeProfile } from '../../directory/storeProfile';
+import { table } from '../../platform/collections';
+import type { Work } from '../../platform/work';
+import { publicName } from '../publicName';
+import type { Subject } from './subject';
+
+export async function accountSubject(work: Work, id: string): Promise<Subject | null> {
+  const user = await work.read(table('users').doc(id));
+  if (!user) return null;
+  const content = contentBy(await publicName(work, user));
+  return { authorId: id, counterpartId: null, content, isVisibleTo: () => false, measures: {} };
+}
+
+export async function profileSubject(work: Work, id: string): Promise<Subject | null> {
+  const [profile, user] = await Promise.all([
+    work.read(table('installers').doc(id)),
+    work.read(table('users').doc(id)),
+  ]);
+  if (!profile) return null;
+
+  const isSuspended = Boolean(user?.suspension);
+  const hideFor = (hiddenReason: string | null): Promise<void> =>
+    storeProfile(work, profile, { ...profile, hidden: isSuspended || hiddenReason !== null, hiddenReason });
+  // A suspension hides the profile too, but gives it no reason of its own and so can be lifted apart.
+  const isHiddenItself = isSuspended ? profile.hiddenReason !== null : profile.hidden;
+  return {
+    authorId: id,
+    counterpartId: null,
+    content: profileContent(profile),
+    isVisibleTo: () => !profile.hidden,
+    measures: isHiddenItself ? { restore: () => hideFor(null) } : { hide: hideFor },
+  };
+}
