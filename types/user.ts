@@ -21,6 +21,8 @@ export type User = {
   createdAt: Date;
 };
 
+export type IdentifierKind = 'email' | 'provedPhone';
+export type AccountDetails = Pick<User, 'displayName' | 'phone'>;
 export type SignUp = { role: Role; displayName: string; phone?: string; acceptsTerms: boolean };
 
 export type AccountCalls = {
@@ -30,6 +32,11 @@ export type AccountCalls = {
     code: string;
     signUp?: SignUp;
     language?: Language;
+    /** A secret of the caller's making. A retry that repeats it is answered again, though the code is spent. */
+    attemptId?: string;
   }): { token: string } | { needsSignUp: true };
+  updateAccount(input: AccountDetails): void;
+  addIdentifier(input: { identifier: string; code: string }): void;
+  exportMyData(input: Record<string, never>): { json: string };
   deleteAccount(input: { alsoReviews?: boolean }): void;
 };

@@ -1,3 +1,124 @@
-export const account = {};
+export const account = {
+  welcome: {
+    tagline: 'Something broken at home?\nFind the nearest installer.',
+    title: 'Sign in',
+  },
+  identifier: {
+    either: { label: 'Phone or e-mail', placeholder: '07xx xxx xxx' },
+    provedPhone: { label: 'Mobile number', placeholder: '07xx xxx xxx' },
+    email: { label: 'E-mail', placeholder: 'name@example.com' },
+    hint: 'We will send you a {{digits}}-digit code. No password.',
+    send: 'Send the code',
+  },
+  code: {
+    title: 'Enter the code',
+    sentTo: { provedPhone: 'We sent an SMS to', email: 'We sent an e-mail to' },
+    label: '{{digits}}-digit code',
+    hint: {
+      provedPhone: 'It works for {{minutes}} minutes.',
+      email: 'It works for {{minutes}} minutes. Check your spam folder too.',
+    },
+    confirm: 'Confirm',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'We sent a new code.',
+    change: { provedPhone: 'Change the number', email: 'Change the address' },
+  },
+  signUp: {
+    title: 'Create your account',
+    role: 'How will you use the app?',
+    roleHint: 'This cannot be changed later. The other role needs a new account.',
+    acceptsTerms: 'I accept the terms and have read the privacy policy',
+    submit: 'Create account',
+  },
+  roles: {
+    household: { name: 'Household', hint: 'I need an installer for my home.' },
+    installer: { name: 'Installer', hint: 'I offer services, on my own or as a company.' },
+  },
+  details: {
+    title: 'Your details',
+    edit: 'Edit your details',
+    name: 'Full name',
+    phone: 'Contact phone',
+    nameHint: {
+      household: 'Installers see only your first name and initial.',
+      installer: 'The name that households see is set in your profile.',
+    },
+    phoneHint: {
+      household: 'Only the installer whom you accept sees it.',
+      installer: 'The number that households call is set in your profile.',
+    },
+    saved: 'Your details are saved.',
+    moderator: 'Moderator',
+  },
+  methods: {
+    title: 'You sign in with',
+    add: { provedPhone: 'Add a mobile number', email: 'Add an e-mail' },
+    why: 'A second way to sign in and to get alerts.',
+    added: 'Added. You can now sign in with it too.',
+  },
+  language: { title: 'Language', ro: 'Română', en: 'English' },
+  links: { blocked: 'Blocked', moderation: 'Moderation' },
+  download: {
+    action: 'Download my data',
+    detail: 'A file with the data in your account',
+    busy: 'Preparing the file…',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Saved lists and unsent drafts are removed from this device. Your account stays as it is.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    warning: 'This cannot be undone.',
+    household:
+      'Your open and assigned requests are cancelled. Your details, addresses, photos, favourites and alerts are erased. Your reviews stay, without your name.',
+    installer:
+      'Your applications are withdrawn and your accepted jobs are cancelled; those households are told. Your profile, photos, replies and alerts are erased.',
+    alsoReviews: 'Also delete my reviews',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted.',
+  },
+  deletionPage: {
+    intro:
+      'Delete your Vine Meșterul account and its data here, without the app. First we send a code to the phone number or e-mail that you sign in with.',
+    household: 'If you are a household',
+    installer: 'If you are an installer',
+    noAccount: 'No account signs in with {{identifier}}, so there was nothing to delete.',
+    startAgain: 'Start again',
+  },
+  message: {
+    sms: '{{code}} is your Vine Meșterul code. It works for {{minutes}} minutes. Never share it with anyone.',
+    subject: '{{code}} is your Vine Meșterul code',
+    heading: 'Your code',
+    lifetime: 'It works once, for {{minutes}} minutes. Never share it: nobody from our team will ask for it.',
+    notYou: 'If you did not ask for a code, you can ignore this message.',
+  },
+  problems: {
+    identifier: 'Enter a mobile number or an e-mail address.',
+    email: 'Enter a whole e-mail address, such as name@example.com.',
+    mobile: 'Enter a 10-digit mobile number that starts with 07.',
+    landline: 'A landline cannot receive the code. Use a mobile number or an e-mail address.',
+    noSmsThere: 'We cannot send an SMS to this number. Use a Romanian mobile or an e-mail address.',
+    emailOnly: 'Codes are sent only by e-mail. Enter your e-mail address.',
+    code: 'Enter the {{digits}} digits of the code.',
+    role: 'Choose Household or Installer.',
+    name: 'Write your name in letters.',
+    terms: 'Accept the terms to create an account.',
+  },
+};
 
-export const accountRefusals = {};
+export const accountRefusals = {
+  code_wrong: 'That code is wrong. Check it and try again.',
+  code_replaced: 'That is an older code. Use the newest one that we sent.',
+  code_expired: 'The code has expired or was already used. Ask for a new one.',
+  code_exhausted: 'Too many wrong tries for this code. Ask for a new one.',
+  code_delayed: 'Too many wrong codes. Try again in {{count}} min.',
+  too_many_codes: 'You have asked for too many codes in an hour. Try again in {{count}} min.',
+  code_not_sent: 'We could not send the code. Try again in a moment.',
+  sms_paused: 'We cannot send codes by SMS right now. Use an e-mail address, or try again tomorrow.',
+  identifier_taken: 'This number or address belongs to another account.',
+  identifier_already_set: 'Your account already has another one for signing in.',
+};

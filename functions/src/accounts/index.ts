@@ -1,1 +1,4 @@
-export {};
+export { deleteAccount, finishDeletions } from './deletion/deleteAccount';
+export { addIdentifier, updateAccount } from './details';
+export { exportMyData } from './exportMyData';
+export { requestCode, verifyCode } from './signIn';

@@ -25,6 +25,7 @@ export const SERVER_SETTINGS = object({
     .matches(/^\+\d+(,\+\d+)*$/, '${path} must look like +407,+373'),
   CODES_PER_CALLER_HOUR: cap(30),
   SMS_CODES_PER_DAY: cap(2000),
+  TRUSTED_PROXIES: cap(1),
 });
 
 export type ServerSettings = InferType<typeof SERVER_SETTINGS>;

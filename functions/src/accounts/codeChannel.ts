@@ -1,0 +1,45 @@
+import { smsGateway } from '@gateway/sms';
+import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
+import { CODE } from '@/constants/signIn';
+import { identifierKind } from '@/domain/identifiers';
+import { problem } from '@/domain/problems';
+import { withoutDiacritics } from '@/domain/text';
+import { translatorFor } from '@/locales';
+import type { Language } from '@/types/user';
+import { withTimeout } from '@/utils/timeout';
+import { sendEmail } from '../email/sendEmail';
+import { signInCodeEmail } from '../email/templates/signInCode';
+import { logFailure } from '../platform/log';
+import { invalidInput, refusal } from '../platform/refusal';
+import { settings } from '../platform/settings';
+import { spendSmsQuota } from './quotas';
+
+type CodeChannel = (code: string) => Promise<void>;
+
+async function handOver(sending: Promise<void>): Promise<void> {
+  try {
+    await withTimeout(sending, GATEWAY_TIMEOUT_MS);
+  } catch (error) {
+    logFailure('sendCode', error);
+    throw refusal('unavailable', 'code_not_sent');
+  }
+}
+
+/** How a code reaches this identifier. Refuses a number that this deployment does not text. */
+export function codeChannel(identifier: string, language: Language): CodeChannel {
+  if (identifierKind(identifier) === 'email')
+    return (code) => handOver(sendEmail(identifier, signInCodeEmail(code, language)));
+
+  const gateway = smsGateway;
+  if (!gateway) throw invalidInput({ identifier: problem('account.problems.emailOnly') });
+  const prefixes = settings().SMS_PREFIXES.split(',');
+  if (!prefixes.some((prefix) => identifier.startsWith(prefix)))
+    throw invalidInput({ identifier: problem('account.problems.noSmsThere') });
+
+  return async (code) => {
+    await spendSmsQuota();
+    const text = translatorFor(language)('account.message.sms', { code, minutes: CODE.minutes });
+    // One diacritic would cut an SMS part from 160 characters to 70.
+    await handOver(gateway.send(identifier, withoutDiacritics(text)));
+  };
+}

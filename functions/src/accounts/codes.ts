@@ -1,0 +1,82 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { HttpsError } from 'firebase-functions/https';
+import { CODE } from '@/constants/signIn';
+import {
+  addCode,
+  guessCode,
+  NO_CODES,
+  withdrawCode,
+  type CodeHistory,
+  type CodeRefusal,
+} from '@/domain/oneTimeCodes';
+import type { Language } from '@/types/user';
+import { collectionOf } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import { Work } from '../platform/work';
+import { codeChannel } from './codeChannel';
+import { identifierHash, keyedHash } from './keyedHash';
+
+type Proof = { identifier: string; code: string; attemptId?: string };
+
+export function codesRef(identifier: string): DocumentReference<CodeHistory & { expireAt: Date }> {
+  return collectionOf<CodeHistory & { expireAt: Date }>('signInCodes').doc(identifierHash(identifier));
+}
+
+async function readHistory(work: Work, identifier: string): Promise<CodeHistory> {
+  return (await work.read(codesRef(identifier))) ?? NO_CODES;
+}
+
+function storeHistory(work: Work, identifier: string, history: CodeHistory): void {
+  work.set(codesRef(identifier), { ...history, expireAt: addDays(work.now, 1) });
+}
+
+function errorOf({ reason, values }: CodeRefusal): HttpsError {
+  // Only the refusals that ask for a wait carry values.
+  return refusal(values ? 'resource-exhausted' : 'invalid-argument', reason, values);
+}
+
+/** It never looks for an account, so a known identifier and an unknown one get the same reply. */
+export async function sendCode(identifier: string, language: Language): Promise<void> {
+  const send = codeChannel(identifier, language);
+  const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
+  const hash = keyedHash('code', identifier, code);
+
+  await Work.run(async (work) => {
+    const { history, refused } = addCode(await readHistory(work, identifier), hash, work.now);
+    if (refused) throw errorOf(refused);
+    storeHistory(work, identifier, history);
+  });
+  try {
+    await send(code);
+  } catch (error) {
+    await Work.run(async (work) =>
+      storeHistory(work, identifier, withdrawCode(await readHistory(work, identifier), hash)),
+    );
+    throw error;
+  }
+}
+
+/**
+ * Runs `whenProved` in the transaction that spends a right code. If it throws or resolves to null,
+ * the code stays usable.
+ */
+export async function redeemCode<T>(
+  { identifier, code, attemptId = randomUUID() }: Proof,
+  whenProved: (work: Work) => Promise<T>,
+): Promise<T> {
+  const guess = { hash: keyedHash('code', identifier, code), attempt: keyedHash('attempt', attemptId) };
+  const outcome = await Work.run(async (work): Promise<{ refused: CodeRefusal } | { result: T }> => {
+    const before = await readHistory(work, identifier);
+    const { history, refused } = guessCode(before, guess, work.now);
+    if (history !== before) storeHistory(work, identifier, history);
+    // Thrown here, a refusal would undo the count of wrong guesses.
+    if (refused) return { refused };
+    const result = await whenProved(work);
+    if (result === null) storeHistory(work, identifier, { ...history, sent: before.sent });
+    return { result };
+  });
+  if ('refused' in outcome) throw errorOf(outcome.refused);
+  return outcome.result;
+}

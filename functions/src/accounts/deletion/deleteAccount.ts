@@ -1,0 +1,81 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import { deleteAccountSchema } from '@/domain/accountInput';
+import { identifiersOf } from '@/domain/identifiers';
+import type { User } from '@/types/user';
+import { storeProfile } from '../../directory/storeProfile';
+import { keepSuspension } from '../../moderation/suspensions';
+import { longCall } from '../../platform/calls';
+import { collectionOf, table } from '../../platform/collections';
+import { forEachFound } from '../../platform/forEachFound';
+import { logFailure } from '../../platform/log';
+import { scheduled } from '../../platform/schedule';
+import { Work } from '../../platform/work';
+import { deleteAuthUser } from '../authUser';
+import { codesRef } from '../codes';
+import { heldFor, HOLDINGS } from '../holdings';
+import { identifierRef } from '../identifiers';
+import { identifierHash } from '../keyedHash';
+import { HOUSEHOLD_STEPS } from './household';
+import { INSTALLER_STEPS } from './installer';
+import type { Deletion, DeletionStep } from './steps';
+
+const deletions = collectionOf<Deletion>('deletions');
+
+const eraseHoldings: DeletionStep = async ({ userId }) => {
+  for (const holding of HOLDINGS.filter(({ erased }) => erased))
+    await forEachFound(heldFor(userId, holding), ({ ref }) => ref.delete());
+};
+
+const anonymiseReports: DeletionStep = ({ userId }) =>
+  forEachFound(heldFor(userId, { collection: 'reports', owner: 'reporterId' }), ({ ref }) =>
+    ref.update({ reporterId: null }),
+  );
+
+// These come after a role's own steps, which still consult the blocks and may draw alerts to the inbox.
+const LAST_STEPS: DeletionStep[] = [
+  eraseHoldings,
+  anonymiseReports,
+  ({ userId }) => deleteAuthUser(userId),
+  ({ userId }) => mediaKeeper.removeAllOf(userId),
+];
+
+/** After this one transaction the account can do nothing, cannot be found, and is bound to be erased. */
+export async function closeAccount(work: Work, user: User, alsoReviews: boolean): Promise<Deletion> {
+  const deletion = { userId: user.id, role: user.role, alsoReviews, startedAt: work.now };
+  const identifiers = identifiersOf(user);
+  work.set(deletions.doc(user.id), deletion);
+  work.delete(table('users').doc(user.id));
+  for (const identifier of identifiers) {
+    work.delete(identifierRef(identifier));
+    work.delete(codesRef(identifier));
+  }
+  keepSuspension(work, user, identifiers.map(identifierHash));
+  await storeProfile(work, await work.read(table('installers').doc(user.id)), undefined);
+  return deletion;
+}
+
+async function erase(deletion: Deletion): Promise<void> {
+  const ownSteps = deletion.role === 'household' ? HOUSEHOLD_STEPS : INSTALLER_STEPS;
+  for (const step of [...ownSteps, ...LAST_STEPS]) await step(deletion);
+  await deletions.doc(deletion.userId).delete();
+}
+
+/** A failure is not the person's to retry: their account is gone, and the schedule does the rest. */
+export function eraseNowOrLater(deletion: Deletion): Promise<void> {
+  return erase(deletion).catch((error: unknown) => logFailure('eraseAccount', error));
+}
+
+export const deleteAccount = longCall(
+  { name: 'deleteAccount', who: 'account', perHour: 10, schema: deleteAccountSchema },
+  async (caller, { alsoReviews }) => {
+    const deletion = await Work.run(async (work) => {
+      const user = await work.read(table('users').doc(caller.id));
+      return user && closeAccount(work, user, alsoReviews);
+    });
+    if (deletion) await eraseNowOrLater(deletion);
+  },
+);
+
+export const finishDeletions = scheduled('finishDeletions', 'every 10 minutes', () =>
+  forEachFound(deletions, (found) => erase(found.data())),
+);

@@ -1,0 +1,43 @@
+import { contactRef, table } from '../../platform/collections';
+import { cancel } from '../../requests/endRequest';
+import { storeReview } from '../../reviews/storeReview';
+import { changeEach, type DeletionStep } from './steps';
+
+const UNDER_WAY = ['open', 'assigned'];
+
+const cancelRequests: DeletionStep = ({ userId }) =>
+  changeEach(
+    table('requests').where('householdId', '==', userId).where('status', 'in', UNDER_WAY),
+    async (work, request) => {
+      if (UNDER_WAY.includes(request.status)) await cancel(work, request, 'household_deleted');
+    },
+  );
+
+const anonymiseRequests: DeletionStep = ({ userId }) =>
+  changeEach(table('requests').where('householdId', '==', userId), async (work, { id }) => {
+    for (const application of await work.list(table('applications').where('requestId', '==', id))) {
+      work.update(table('applications').doc(application.id), {
+        householdId: null,
+        // An installer's message may greet the household by name.
+        message: '',
+        request: { ...application.request, title: '' },
+      });
+    }
+    work.update(table('requests').doc(id), {
+      householdId: null,
+      householdName: '',
+      title: '',
+      description: '',
+      photoKeys: [],
+      reviewId: null,
+    });
+    work.delete(contactRef(id));
+  });
+
+const releaseReviews: DeletionStep = ({ userId, alsoReviews }) =>
+  changeEach(table('reviews').where('householdId', '==', userId), (work, before) => {
+    const after = { ...before, householdId: null, authorName: null, requestId: null };
+    return storeReview(work, alsoReviews ? { before } : { before, after });
+  });
+
+export const HOUSEHOLD_STEPS = [cancelRequests, anonymiseRequests, releaseReviews];

@@ -1,0 +1,46 @@
+import { accountDetailsSchema, proofSchema } from '@/domain/accountInput';
+import { identifierKind } from '@/domain/identifiers';
+import { shortName } from '@/utils/names';
+import { inheritedSuspension } from '../moderation/suspensions';
+import { longCall, transactionCall } from '../platform/calls';
+import { contactRef, table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import { redeemCode } from './codes';
+import { storeAccount } from './createAccount';
+import { ownerOf } from './identifiers';
+import { identifierHash } from './keyedHash';
+
+/** A correction also reaches the requests under way, so that the installer calls the right number. */
+export const updateAccount = transactionCall(
+  { name: 'updateAccount', who: 'member', perHour: 30, schema: accountDetailsSchema },
+  async (work, caller, { displayName, phone }) => {
+    const underWay = await work.list(
+      table('requests').where('householdId', '==', caller.id).where('status', 'in', ['open', 'assigned']),
+    );
+    work.update(table('users').doc(caller.id), { displayName, phone });
+    for (const { id } of underWay) {
+      work.update(table('requests').doc(id), { householdName: shortName(displayName) });
+      work.update(contactRef(id), { phone });
+    }
+  },
+);
+
+/** Takes a code from `requestCode`. */
+export const addIdentifier = longCall(
+  { name: 'addIdentifier', who: 'member', perHour: 30, schema: proofSchema },
+  async (caller, proof) => {
+    const { identifier } = proof;
+    const kind = identifierKind(identifier);
+    if (caller[kind] === identifier) return;
+
+    await redeemCode(proof, async (work) => {
+      const user = await work.read(table('users').doc(caller.id));
+      if (!user) throw refusal('unauthenticated', 'signed_out');
+      // Replacing one would let whoever borrows a signed-in phone lock its owner out.
+      if (user[kind]) throw refusal('failed-precondition', 'identifier_already_set');
+      if ((await ownerOf(work, identifier)) || (await inheritedSuspension(work, identifierHash(identifier))))
+        throw refusal('already-exists', 'identifier_taken');
+      storeAccount(work, { ...user, [kind]: identifier });
+    });
+  },
+);

@@ -1,0 +1,43 @@
+import { signOut } from 'firebase/auth';
+import { wallClock } from '@/domain/time';
+import { callServer } from '@/lib/callServer';
+import { askToConfirm } from '@/lib/confirm';
+import { refusalOf } from '@/lib/errors';
+import { auth } from '@/lib/firebase';
+import { saveJsonFile } from '@/lib/saveFile';
+import { signedInUid } from '@/lib/session';
+import { showToast } from '@/lib/toast';
+import { i18n } from '@/locales';
+import { useAccount } from './useAccount';
+import { useAction, type Action } from './useAction';
+
+export function useDownloadMyData(): Action<void> {
+  return useAction(async () => {
+    const { json } = await callServer('exportMyData', {});
+    await saveJsonFile(`vine-mesterul-${wallClock(new Date()).day}.json`, json);
+  });
+}
+
+/** Works offline. The end of the session is what wipes the account's data from the phone. */
+export async function askToSignOut(): Promise<void> {
+  const confirmed = await askToConfirm({
+    title: i18n.t('account.signOut.title'),
+    message: i18n.t('account.signOut.message'),
+    confirmLabel: i18n.t('account.signOut.action'),
+  });
+  if (!confirmed) return;
+  await signOut(auth);
+}
+
+export function useDeleteAccount(): Action<{ alsoReviews: boolean }> {
+  const { id } = useAccount();
+  return useAction(async (choice) => {
+    await callServer('deleteAccount', choice).catch((error: unknown) => {
+      // When only the reply was lost, the account's listener or a retry finds it gone.
+      const isGone = signedInUid() !== id || refusalOf(error) === 'signed_out';
+      if (!isGone) throw error;
+    });
+    if (signedInUid() === id) await signOut(auth);
+    showToast(i18n.t('account.deletion.done'));
+  });
+}
