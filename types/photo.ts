@@ -1,2 +1,13 @@
-/** A photo in a form. It is plain JSON, so it can be kept in a draft. One already stored is just its key. */
-export type DraftPhoto = { key: string; localUri?: string };
+/** A photo in a form. It is plain JSON, so it can be kept in a draft; its copy on the phone is found by its key. */
+export type DraftPhoto = { key: string };
+
+export type PhotoSize = 'full' | 'thumbnail';
+export type PhotoOrigin = 'camera' | 'gallery';
+
+/** As the picker describes it. Its sides may be swapped, or zero. */
+export type PickedPhoto = { uri: string; width: number; height: number; mimeType?: string };
+
+export type Upload =
+  | { stage: 'preparing' | 'waiting' | 'sending' }
+  | { stage: 'stored'; at: number }
+  | { stage: 'failed'; error: unknown };

@@ -1,28 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/useTheme';
 import { initials } from '@/utils/names';
+import { Thumbnail, useThumbnailStyles } from './Thumbnail';
 
 type AvatarProps = { name: string; photoKey?: string | null; size?: number };
 
-export function Avatar({ name, size = 56 }: AvatarProps): ReactElement {
+export function Avatar({ name, photoKey, size = 56 }: AvatarProps): ReactElement {
+  const { frame } = useThumbnailStyles();
+  const { colors } = useTheme();
+  const letters = (
+    <Text variant={size > 64 ? 'screenTitle' : 'section'} color="accent" maxFontSizeMultiplier={1}>
+      {initials(name)}
+    </Text>
+  );
   return (
-    <View aria-hidden style={[useStyles().tile, { width: size, height: size }]}>
-      <Text variant={size > 64 ? 'screenTitle' : 'section'} color="accent" maxFontSizeMultiplier={1}>
-        {initials(name)}
-      </Text>
+    <View aria-hidden style={[frame, { width: size, height: size, backgroundColor: colors.accentTint }]}>
+      {photoKey ? <Thumbnail photoKey={photoKey} placeholder={letters} /> : letters}
     </View>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.input,
-    backgroundColor: colors.accentTint,
-  },
-}));

@@ -1,13 +1,81 @@
-import type { DraftPhoto } from '@/types/photo';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePhotoPicking, type PhotoList } from '@/hooks/usePhotoPicking';
+import { askToConfirm } from '@/lib/confirm';
+import { describeError } from '@/lib/errors';
+import { arePhotosAvailable } from '@/lib/photos/sources';
+import { startUploads, useUploads } from '@/lib/photos/uploads';
+import type { DraftPhoto, PhotoOrigin } from '@/types/photo';
+import { AddPhotoTile, PhotoTile } from './PhotoTile';
+import { PhotoViewer } from './PhotoViewer';
+import { UploadStatus } from './UploadStatus';
 
-type PhotoFieldProps = {
-  label: string;
-  max: number;
-  value: DraftPhoto[];
-  onChange(photos: DraftPhoto[]): void;
-  error?: string;
-};
+type PhotoFieldProps = PhotoList & { error?: string };
 
-export function PhotoField(_: PhotoFieldProps): null {
-  return null;
+export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | null {
+  const { label, max, value } = list;
+  const { t } = useTranslation();
+  const uploads = useUploads();
+  const { setback, checkRoom, pick, remove } = usePhotoPicking(list);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [shownKey, setShownKey] = useState<string | null>(null);
+  if (!arePhotosAvailable) return null;
+
+  const addition = max > 1 ? 'several' : value.length > 0 ? 'replacement' : 'one';
+  const count = { number: value.length, total: max };
+
+  const pickFrom = async (origin: PhotoOrigin): Promise<void> => {
+    // iOS cannot open the picker over a sheet that is closing, so the sheet waits behind it.
+    await pick(origin);
+    setIsChoosing(false);
+  };
+
+  const askToRemove = async (photo: DraftPhoto): Promise<void> => {
+    const isSure = await askToConfirm({
+      title: t('photos.remove.title'),
+      message: t('photos.remove.message'),
+      confirmLabel: t('photos.remove.confirm'),
+      destructive: true,
+    });
+    if (isSure) remove(photo);
+  };
+
+  return (
+    <Field label={label} error={setback.error ? describeError(setback.error) : error}>
+      <Row wrap top role="group" aria-label={label}>
+        {value.map((photo, index) => {
+          const stage = uploads[photo.key]?.stage;
+          return (
+            <PhotoTile
+              key={photo.key}
+              photoKey={photo.key}
+              number={index + 1}
+              stage={stage}
+              onPress={() => (stage === 'failed' ? startUploads([photo]) : setShownKey(photo.key))}
+              onRemove={() => askToRemove(photo)}
+            />
+          );
+        })}
+        <AddPhotoTile
+          label={t(`photos.add.${addition}.label`, count)}
+          caption={t(`photos.add.${addition}.caption`, count)}
+          onPress={() => setIsChoosing(checkRoom())}
+        />
+      </Row>
+      <UploadStatus photos={value} />
+      {setback.denied && <PermissionNotice message={t(`photos.denied.${setback.denied}`)} />}
+      {isChoosing && (
+        <Sheet title={label} onClose={() => setIsChoosing(false)}>
+          <MenuRow icon="camera" label={t('photos.camera')} onPress={() => pickFrom('camera')} />
+          <MenuRow icon="image" label={t('photos.gallery')} onPress={() => pickFrom('gallery')} />
+        </Sheet>
+      )}
+      <PhotoViewer photoKeys={value.map(({ key }) => key)} shownKey={shownKey} onShow={setShownKey} />
+    </Field>
+  );
 }

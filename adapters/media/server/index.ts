@@ -1,1 +1,7 @@
-export { mediaFunctions, mediaKeeper } from '@/functions/src/gateways/unset';
+import { photo } from './serve';
+import { sweep } from './sweep';
+import { remove, upload } from './uploads';
+
+export { mediaKeeper } from './keeper';
+
+export const mediaFunctions = { upload, remove, photo, sweep };

@@ -1,0 +1,42 @@
+import { requestStatusAt } from '@/domain/status';
+import { table } from '@/functions/src/platform/collections';
+import type { PhotoSize } from '@/types/photo';
+import type { User } from '@/types/user';
+import { fileRef, isReport, media, type Media } from './documents';
+
+async function isListed(installerId: string): Promise<boolean> {
+  return (await table('installers').doc(installerId).get()).data()?.hidden === false;
+}
+
+// Blocks play no part: a photo that failed to load would tell an installer who had blocked them.
+async function maySeeRequest(viewer: User, requestId: string): Promise<boolean> {
+  if (viewer.role !== 'installer') return false;
+  const request = (await table('requests').doc(requestId).get()).data();
+  if (!request) return false;
+  if (request.acceptedInstallerId === viewer.id) return true;
+  return requestStatusAt(request, new Date()) === 'open' && isListed(viewer.id);
+}
+
+async function maySeeThrough(viewer: User, path: string): Promise<boolean> {
+  const [collection, id = ''] = path.split('/');
+  if (collection === 'requests') return maySeeRequest(viewer, id);
+  if (collection === 'installers') return viewer.moderator || isListed(id);
+  return isReport(path) && viewer.moderator;
+}
+
+async function maySee(viewer: User, { ownerId, usedBy }: Media): Promise<boolean> {
+  if (ownerId === viewer.id) return true;
+  if (viewer.suspension) return false;
+  // Newest first: of the requests that share a photo, the last is the one still open.
+  for (const path of [...usedBy].reverse()) {
+    if (await maySeeThrough(viewer, path)) return true;
+  }
+  return false;
+}
+
+/** A photo that the viewer may not see is answered like one that does not exist. */
+export async function photoFor(viewer: User, key: string, size: PhotoSize): Promise<Buffer | undefined> {
+  const stored = (await media.doc(key).get()).data();
+  if (!stored || !(await maySee(viewer, stored))) return undefined;
+  return (await fileRef(key, size).get()).data()?.jpeg;
+}

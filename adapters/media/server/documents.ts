@@ -1,0 +1,33 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { collectionOf } from '@/functions/src/platform/collections';
+import type { Work } from '@/functions/src/platform/work';
+import type { PhotoSize } from '@/types/photo';
+
+export type Media = {
+  /** Null once the owner has deleted their account and only a report keeps the photo. */
+  ownerId: string | null;
+  /** The paths of the requests, profile and reports that show it. */
+  usedBy: string[];
+  /** When the sweep next checks whether anything shows it. */
+  sweepAt: Date | null;
+  createdAt: Date;
+};
+
+export const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
+
+export const media = collectionOf<Media>('media');
+
+const files = collectionOf<{ jpeg: Buffer }>('mediaFiles');
+
+export function fileRef(key: string, size: PhotoSize): DocumentReference<{ jpeg: Buffer }> {
+  return files.doc(`${key}_${size}`);
+}
+
+export function isReport(path: string): boolean {
+  return path.startsWith('reports/');
+}
+
+export function erase(work: Work, key: string): void {
+  work.delete(media.doc(key));
+  PHOTO_SIZES.forEach((size) => work.delete(fileRef(key, size)));
+}

@@ -1,0 +1,39 @@
+import { secondsInYear } from 'date-fns/constants';
+import { onRequest } from 'firebase-functions/https';
+import { object, string } from 'yup';
+import { idField } from '@/domain/fields';
+import { table } from '@/functions/src/platform/collections';
+import { auth } from '@/functions/src/platform/firebase';
+import { logFailure } from '@/functions/src/platform/log';
+import { RUNTIME } from '@/functions/src/platform/runtime';
+import type { User } from '@/types/user';
+import { photoFor } from './access';
+import { PHOTO_SIZES } from './documents';
+
+const QUERY = object({ key: idField(), size: string().required().oneOf(PHOTO_SIZES) }).strict();
+
+const PHOTO_HEADERS = {
+  'Content-Type': 'image/jpeg',
+  'Cache-Control': `private, max-age=${secondsInYear}, immutable`,
+  'X-Content-Type-Options': 'nosniff',
+};
+
+async function viewerOf(authorization = ''): Promise<User | undefined> {
+  const token = await auth.verifyIdToken(authorization.replace(/^Bearer /, '')).catch(() => undefined);
+  if (!token) return undefined;
+  const user = (await table('users').doc(token.uid).get()).data();
+  return user?.role === token.role ? user : undefined;
+}
+
+export const photo = onRequest({ ...RUNTIME, cors: true }, async ({ headers, query }, response) => {
+  response.set('Cache-Control', 'no-store');
+  try {
+    const viewer = await viewerOf(headers.authorization);
+    const jpeg = viewer && QUERY.isValidSync(query) && (await photoFor(viewer, query.key, query.size));
+    if (jpeg) response.set(PHOTO_HEADERS).send(jpeg);
+    else response.sendStatus(viewer ? 404 : 401);
+  } catch (error) {
+    logFailure('media-photo', error);
+    response.sendStatus(503);
+  }
+});
