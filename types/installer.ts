@@ -1,8 +1,11 @@
 import type { Authorisation, Category } from './category';
 import type { Located, Point } from './place';
 
-/** Weekday 1 is Monday. An end before the start runs past midnight; 00:00–24:00 is all day. */
-export type WeeklySlot = { weekday: number; start: string; end: string };
+/** As `HH:mm`. An end before the start runs past midnight; 00:00–24:00 is all day. */
+export type Hours = { start: string; end: string };
+
+/** Weekday 1 is Monday. */
+export type WeeklySlot = Hours & { weekday: number };
 
 /** Romanian calendar days as `YYYY-MM-DD`, both included. */
 export type InactiveRange = { inactiveFrom: string | null; inactiveUntil: string | null };

@@ -16,8 +16,10 @@ export type Review = {
 };
 
 export type ReviewInput = { requestId: string; stars: number; text: string };
+export type ReplyInput = { reviewId: string; text: string };
 
 export type ReviewCalls = {
   createReview(input: ReviewInput): { reviewId: string };
   editReview(input: ReviewInput): { reviewId: string };
+  replyToReview(input: ReplyInput): void;
 };

@@ -1,1 +1,22 @@
-export const favourites = {};
+export const favourites = {
+  none: 'No favourites yet',
+  empty: 'Tap the heart on a profile to save it.',
+  find: 'Find an installer',
+  add: 'Add to favourites',
+  remove: 'Remove from favourites',
+  added: 'Saved to Favourites.',
+  removed: 'Removed from Favourites.',
+  profile: 'Profile',
+  profileOf: 'Profile of {{name}}',
+  lists: {
+    none: 'Not in a list',
+    all: 'Saved installers',
+    choose: 'List',
+    chooseFor: 'List for {{name}}',
+    title: 'Move to a list',
+    newList: 'New list',
+    example: 'Home, Parents, Holiday house',
+    hint: 'A list lasts for as long as it has someone in it.',
+    create: 'Create list',
+  },
+};

@@ -1,3 +1,70 @@
-export const reviews = {};
+export const reviews = {
+  title: 'Reviews',
+  mine: 'My reviews',
+  none: 'No reviews yet',
+  noneHint: 'A household can leave one after a job is completed through the app.',
+  formerUser: 'Former user',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  verdicts: { 1: 'Very poor', 2: 'Poor', 3: 'Fair', 4: 'Good', 5: 'Excellent' },
+  starsMissing: 'Choose from 1 to 5 stars.',
+  contactsMasked: 'Phone numbers and e-mail addresses in this text will be hidden.',
+  invitation: {
+    title: 'How did the job go?',
+    message: 'Your review of {{name}} helps other households choose.',
+    action: 'Leave a review',
+  },
+  own: {
+    title: 'Your review',
+    edit: 'Edit review',
+    editableUntil: 'You can edit it until {{date}}, {{time}}.',
+    hidden: 'A moderator has hidden this review',
+  },
+  form: {
+    rating: 'Rating',
+    tapAStar: 'Tap a star',
+    text: 'Your experience (optional)',
+    example: 'Were they on time? Was the price as agreed?',
+    signedAs: 'Public, signed “{{name}}”',
+    submit: 'Submit',
+    published: 'Thank you for your review.',
+    saved: 'Review saved.',
+  },
+  reply: {
+    title: "Installer's reply",
+    action: 'Reply',
+    actionFor: 'Reply to {{name}}',
+    text: 'Your reply',
+    once: 'You can reply once. The reply is public and cannot be changed.',
+    submit: 'Publish reply',
+    published: 'Your reply is published.',
+    hidden: 'A moderator has hidden your reply',
+  },
+  whyReal: {
+    title: 'Why reviews are real',
+    job: {
+      title: 'Only after a job',
+      text: 'A review can come only from the household that posted a request, chose this installer and marked the job completed.',
+    },
+    once: {
+      title: 'One for each job',
+      text: 'Its author can change it for {{days}} days. The installer can reply once, and cannot change or remove it.',
+    },
+    unpaid: {
+      title: 'Nobody pays',
+      text: 'Reviews appear at once, newest first, good or bad. The rating is the plain average of their stars.',
+    },
+    moderated: {
+      title: 'Abuse is removed',
+      text: 'We do not inspect the work itself. Anyone can report a review, and one that a moderator hides no longer counts.',
+    },
+  },
+};
 
-export const reviewsRefusals = {};
+export const reviewsRefusals = {
+  review_before_completion: 'You can leave a review once the job is completed.',
+  already_reviewed: 'You have already reviewed this job.',
+  review_locked: 'A review can be edited only in its first {{days}} days.',
+  reviewed_installer_gone: 'This installer has deleted their account and can no longer be reviewed.',
+  already_replied: 'You have already replied to this review.',
+};

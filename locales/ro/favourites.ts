@@ -1,1 +1,22 @@
-export const favourites = {};
+export const favourites = {
+  none: 'Încă nu aveți favoriți',
+  empty: 'Atingeți inima de pe un profil ca să îl salvați.',
+  find: 'Caută un meșter',
+  add: 'Adaugă la favoriți',
+  remove: 'Scoate de la favoriți',
+  added: 'Salvat la Favoriți.',
+  removed: 'Scos de la Favoriți.',
+  profile: 'Profil',
+  profileOf: 'Profil: {{name}}',
+  lists: {
+    none: 'Fără listă',
+    all: 'Meșteri salvați',
+    choose: 'Listă',
+    chooseFor: 'Listă pentru {{name}}',
+    title: 'Mută într-o listă',
+    newList: 'Listă nouă',
+    example: 'Acasă, La părinți, La țară',
+    hint: 'O listă rămâne cât timp are cel puțin un meșter.',
+    create: 'Creează lista',
+  },
+};

@@ -1,1 +1,2 @@
-export {};
+export { clearEndedInactivity } from './clearEndedInactivity';
+export { saveProfile } from './saveProfile';
