@@ -31,6 +31,10 @@ export function composeAddress(parts: AddressParts): string {
     .join(', ');
 }
 
+export function withLocality(address: string, city: string): string {
+  return address ? `${address}, ${city}` : city;
+}
+
 /** A stored address, back in the form's fields. */
 export function splitAddress(address: string): AddressParts {
   const [, street = '', number = '', block = '', stair = '', floor = '', flat = ''] =

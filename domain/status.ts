@@ -16,6 +16,14 @@ export function applicationAt(application: Application, now: Date): Application 
 }
 
 /** Installers answer what they read, so the first application fixes a request. */
-export function isEditable(request: ServiceRequest, now: Date): boolean {
-  return requestStatusAt(request, now) === 'open' && request.applicationCount === 0;
+export function obstacleToEditing(
+  request: ServiceRequest,
+  now: Date,
+): 'request_past_editing' | 'request_has_applications' | null {
+  if (requestStatusAt(request, now) !== 'open') return 'request_past_editing';
+  return request.applicationCount > 0 ? 'request_has_applications' : null;
+}
+
+export function needsAnotherInstaller(request: ServiceRequest): boolean {
+  return request.status === 'assigned' && request.installerCannotCome;
 }

@@ -1,3 +1,33 @@
-export function NewRequestScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormFromRequest } from '@/components/requests/FormFromRequest';
+import { PostRequestForm } from '@/components/requests/PostRequestForm';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/types/navigation';
+
+export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>): ReactElement {
+  const { t } = useTranslation();
+  const { installerId, editId, copyId } = route.params ?? {};
+  const originalId = editId ?? copyId;
+
+  const showRequest = (requestId: string): void => {
+    // On a weak signal the person may have moved on before the answer came.
+    if (navigation.isFocused()) navigation.popTo('RequestDetail', { requestId });
+  };
+
+  return (
+    <Screen title={t(editId ? 'requests.form.editTitle' : 'requests.form.newTitle')}>
+      <ScrollBody>
+        {originalId ? (
+          <FormFromRequest
+            requestId={originalId}
+            purpose={editId ? 'edit' : 'repost'}
+            onSaved={showRequest}
+          />
+        ) : (
+          <PostRequestForm installerId={installerId} onSaved={showRequest} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

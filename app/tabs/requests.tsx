@@ -1,3 +1,53 @@
-export function RequestsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestCard } from '@/components/requests/RequestCard';
+import { Button } from '@/components/ui/Button';
+import { GroupedList, type Group } from '@/components/ui/GroupedList';
+import { TabTitle } from '@/components/ui/TitleRow';
+import { REQUEST_STATUSES, REQUEST_TONES } from '@/constants/requests';
+import { requestStatusAt } from '@/domain/status';
+import { useNow } from '@/hooks/useNow';
+import { useOwnRequests } from '@/hooks/useOwnRequests';
+import type { ServiceRequest } from '@/types/request';
+
+export function RequestsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requests = useOwnRequests();
+  const now = useNow();
+
+  const groupsOf = (rows: ServiceRequest[]): Group<ServiceRequest>[] =>
+    REQUEST_STATUSES.map((status) => ({
+      title: t(`requests.list.groups.${status}`),
+      tone: REQUEST_TONES[status],
+      rows: rows.filter((request) => requestStatusAt(request, now) === status),
+    }));
+
+  const isEmpty = requests.data?.length === 0;
+  const newRequest = (
+    <Button
+      small={!isEmpty}
+      variant="accent"
+      icon="plus"
+      label={t('requests.form.newTitle')}
+      onPress={() => navigation.navigate('NewRequest')}
+    />
+  );
+
+  return (
+    <GroupedList
+      source={requests}
+      groupsOf={groupsOf}
+      keyOf={(request) => request.id}
+      renderRow={(request) => <RequestCard request={request} />}
+      header={<TabTitle title={t('tabs.Requests')} action={!isEmpty && newRequest} />}
+      empty={{
+        icon: 'clipboard',
+        title: t('requests.list.emptyTitle'),
+        message: t('requests.list.emptyMessage'),
+        action: newRequest,
+      }}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { isDeepStrictEqual } from 'node:util';
 import { requestSchema, type CheckedRequest } from '@/domain/requestSchema';
-import { isEditable, requestStatusAt } from '@/domain/status';
+import { obstacleToEditing } from '@/domain/status';
 import type { RefusalReason } from '@/locales';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
@@ -13,7 +13,7 @@ import { alertInstallers, alreadyAlerted } from './audience';
 import { privateContent, publicContent } from './content';
 import { ownRequest } from './ownRequest';
 
-type Revision = { stored: ServiceRequest; input: CheckedRequest; reasonIfTooLate: RefusalReason };
+type Revision = { stored: ServiceRequest; input: CheckedRequest; reasonIfTooLate?: RefusalReason };
 
 function alreadyHolds(document: object | undefined, fields: object): boolean {
   return isDeepStrictEqual({ ...document }, { ...document, ...fields });
@@ -29,7 +29,8 @@ export async function revise(
   const [shown, kept] = [publicContent(input), privateContent(input)];
   if (alreadyHolds(stored, shown) && alreadyHolds(await work.read(contactRef(stored.id)), kept))
     return { notified: stored.notifiedCount };
-  if (!isEditable(stored, work.now)) throw refusal('failed-precondition', reasonIfTooLate);
+  const obstacle = obstacleToEditing(stored, work.now);
+  if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
 
   const [told] = await Promise.all([
     alreadyAlerted(work, stored.id, 'new_request'),
@@ -48,10 +49,6 @@ export async function revise(
 
 export const editRequest = transactionCall(
   { name: 'editRequest', who: 'household', perHour: 30, schema: requestSchema },
-  async (work, caller, input) => {
-    const stored = await ownRequest(work, caller, input.id);
-    const isOpen = requestStatusAt(stored, work.now) === 'open';
-    const reasonIfTooLate = isOpen ? 'request_has_applications' : 'request_past_editing';
-    return revise(work, caller, { stored, input, reasonIfTooLate });
-  },
+  async (work, caller, input) =>
+    revise(work, caller, { stored: await ownRequest(work, caller, input.id), input }),
 );

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { draftToEdit, type WholeRequest } from '@/domain/requestDraft';
+import { obstacleToEditing } from '@/domain/status';
+import { useNow } from '@/hooks/useNow';
+import { useRequestForm } from '@/hooks/useRequestForm';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { showToast } from '@/lib/toast';
+import { RequestFormCard } from './RequestFormCard';
+
+type EditRequestFormProps = { original: WholeRequest; onSaved(requestId: string): void };
+
+export function EditRequestForm({ original, onSaved }: EditRequestFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [initialValues] = useState(() => draftToEdit(original));
+  const obstacle = obstacleToEditing(original.request, useNow());
+  const form = useRequestForm({
+    call: 'editRequest',
+    initialValues,
+    onSaved: ({ id }) => {
+      showToast(t('requests.form.saved'));
+      onSaved(id);
+    },
+  });
+  useUnsavedGuard(form.isDirty && !form.isSubmitting);
+
+  return (
+    <>
+      {obstacle && <Notice announced tone="warning" message={t(`refusals.${obstacle}`)} />}
+      <RequestFormCard form={form} submitLabel={t('common.save')} onSubmit={form.submit} />
+    </>
+  );
+}

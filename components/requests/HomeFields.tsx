@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LocationField } from '@/components/places/LocationField';
+import { IconLine } from '@/components/ui/Fact';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { Row } from '@/components/ui/Layout';
+import { TextField } from '@/components/ui/TextField';
+import { composeAddress, withLocality } from '@/domain/address';
+import { locate } from '@/domain/places';
+import type { RequestDraft } from '@/domain/requestDraft';
+import type { Form } from '@/hooks/useForm';
+import type { AddressParts } from '@/types/request';
+
+type PartProps = { label: string; value: string; onChange(value: string): void };
+
+const SHORT_PARTS = ['number', 'block', 'stair', 'floor', 'flat'] as const;
+
+/** An address that is known already takes one line, until it is tapped. */
+export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
+  const { t } = useTranslation();
+  const { address, location } = form.values;
+  const [isOpen, setIsOpen] = useState(location === null);
+  const [placeError, addressError] = [form.errorOf('placeId'), form.errorOf('address')];
+  if (!isOpen && (placeError ?? addressError)) setIsOpen(true);
+
+  const part = (name: keyof AddressParts): PartProps => ({
+    label: t(`requests.form.addressParts.${name}`),
+    value: address[name],
+    onChange: (value) => form.change({ address: { ...address, [name]: value } }),
+  });
+
+  if (!isOpen && location) {
+    return (
+      <FieldButton
+        icon="map-pin"
+        label={t('requests.form.address')}
+        value={withLocality(composeAddress(address), locate(location).city)}
+        placeholder={t('places.chooseCity')}
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  }
+  return (
+    <>
+      <LocationField
+        {...form.field('location')}
+        required
+        label={t('requests.form.locality')}
+        error={placeError}
+      />
+      <TextField
+        {...part('street')}
+        placeholder={t('requests.form.streetExample')}
+        error={addressError}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Row wrap style={styles.parts}>
+        {SHORT_PARTS.map((name) => (
+          <View key={name} style={styles.part}>
+            <TextField {...part(name)} autoCapitalize="characters" autoCorrect={false} style={styles.input} />
+          </View>
+        ))}
+      </Row>
+      <IconLine icon="lock" text={t('requests.form.addressPrivacy')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { alignItems: 'flex-end' },
+  part: { flexGrow: 1, minWidth: '30%' },
+  // The label alone decides how narrow a field may get.
+  input: { width: 0, minWidth: '100%' },
+});

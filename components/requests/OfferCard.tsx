@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { Avatar } from '@/components/photos/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact, IconLine } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { RatingLine } from '@/components/ui/RatingLine';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCallInstaller } from '@/hooks/useCallInstaller';
+import { useEstimateText } from '@/hooks/useEstimateText';
+import { useFormat } from '@/hooks/useFormat';
+import { useAcceptOffer } from '@/hooks/useRequestActions';
+import type { Application } from '@/types/application';
+
+/** An application as the household compares it: the same facts in the same places on every card. */
+export function OfferCard({ offer }: { offer: Application }): ReactElement {
+  const { id, installer, installerId, status } = offer;
+  const { name } = installer;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const estimateText = useEstimateText();
+  const accept = useAcceptOffer(offer);
+  const { call, isCalling } = useCallInstaller(installerId, { evenIfAway: status === 'accepted' });
+
+  return (
+    <Card testID="offer-card">
+      <Row top>
+        <Touchable
+          accessibilityHint={t('requests.offers.opensProfile')}
+          style={styles.installer}
+          onPress={() => navigation.navigate('InstallerProfile', { installerId })}
+        >
+          <Row gap="md" wrap>
+            <Avatar name={name} photoKey={installer.photoKey} size={44} />
+            <Column gap="none" style={styles.words}>
+              <Text variant="section">{name}</Text>
+              <Row wrap>
+                <RatingLine rating={installer} />
+                <IconLine accent icon="map-pin" text={format.distance(installer.distanceKm)} />
+              </Row>
+            </Column>
+          </Row>
+        </Touchable>
+        <ReportButton target={{ kind: 'application', id }} author={{ id: installerId, name }} />
+      </Row>
+      {(status !== 'pending' || installer.authorisations.length > 0) && (
+        <Row wrap gap="xs">
+          {status !== 'pending' && (
+            <Pill
+              tone={status === 'accepted' ? 'success' : 'danger'}
+              label={t(`jobs.application.status.${status}`)}
+            />
+          )}
+          {installer.authorisations.map((kind) => (
+            <Pill key={kind} label={t(`authorisations.${kind}.declared`)} />
+          ))}
+        </Row>
+      )}
+      <Row wrap>
+        <Fact label={t('requests.offers.comes')} value={format.moment(offer.proposedAt)} />
+        <Fact label={t('requests.offers.estimate')} value={estimateText(offer.estimate)} />
+      </Row>
+      {offer.message !== '' && <Text>{offer.message}</Text>}
+      {(status === 'pending' || status === 'accepted') && (
+        <Row wrap>
+          <Button
+            grow
+            variant={status === 'accepted' ? 'accent' : 'outline'}
+            icon="phone"
+            label={t('call.action')}
+            spokenLabel={t('call.named', { name })}
+            busy={isCalling}
+            onPress={call}
+          />
+          {status === 'pending' && (
+            <Button
+              {...accept}
+              grow
+              variant="accent"
+              label={t('requests.offers.accept')}
+              spokenLabel={t('requests.offers.acceptNamed', { name })}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ installer: { flex: 1 }, words: { flexGrow: 1, flexBasis: 150, gap: 2 } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { withLocality } from '@/domain/address';
+import { useFormat } from '@/hooks/useFormat';
+import type { ServiceRequest } from '@/types/request';
+import { RequestStatusPill } from './RequestStatusPill';
+
+type RequestHeadingProps = { request: ServiceRequest; address?: string; large?: boolean };
+
+/** What, where and when, as both the list and the detail screen begin. */
+export function RequestHeading({ request, address = '', large }: RequestHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Column gap="sm">
+      <Row wrap gap="xs">
+        <RequestStatusPill request={request} />
+        <Pill label={t(`categories.${request.category}.short`)} />
+      </Row>
+      <Text variant={large ? 'detailTitle' : 'cardTitle'} heading={large ? 2 : undefined}>
+        {request.title || t('requests.detail.removedTitle')}
+      </Text>
+      <Column gap="xs">
+        <IconLine accent icon="map-pin" text={withLocality(address, request.city)} />
+        <IconLine icon="clock" text={format.window(request)} />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NearestToCall } from '@/components/find/NearestToCall';
+import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { RequestReview } from '@/components/reviews/RequestReview';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Fact';
+import { List } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
+import type { OfferOrder } from '@/domain/offerOrder';
+import { requestStatusAt } from '@/domain/status';
+import { useNow } from '@/hooks/useNow';
+import { useOffers } from '@/hooks/useOffers';
+import { useWholeRequest } from '@/hooks/useRequest';
+import type { ServiceRequest } from '@/types/request';
+import { OfferCard } from './OfferCard';
+import { OffersHeading } from './OffersHeading';
+import { RequestActions } from './RequestActions';
+import { RequestHeading } from './RequestHeading';
+import { RequestNotice } from './RequestNotice';
+
+/** A household's request above the applications to it. */
+export function RequestOverview({ request }: { request: ServiceRequest }): ReactElement {
+  const { t } = useTranslation();
+  const [order, setOrder] = useState<OfferOrder>('time');
+  const offers = useOffers(request, order);
+  const contact = useWholeRequest(request).data?.contact;
+  const isOpen = requestStatusAt(request, useNow()) === 'open';
+  const shown = offers.data ?? [];
+  const pending = shown.filter((offer) => offer.status === 'pending');
+  const chosen = shown.find((offer) => offer.id === request.acceptedApplicationId);
+
+  const header = (
+    <>
+      <Card testID="request-summary">
+        <RequestHeading large request={request} address={contact?.address} />
+        {request.description !== '' && <Text>{request.description}</Text>}
+        <PhotoGallery photoKeys={request.photoKeys} />
+        {request.erasedAt && (
+          <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />
+        )}
+        <RequestNotice request={request} />
+        <RequestActions request={request} />
+      </Card>
+      {request.status === 'completed' && chosen && (
+        <RequestReview request={request} installerName={chosen.installer.name} />
+      )}
+      {shown.length > 0 && (
+        <OffersHeading
+          count={offers.hasNextPage ? request.applicationCount : shown.length}
+          isSortable={pending.length > 1}
+          order={order}
+          onSort={setOrder}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {pending.some((offer) => offer.estimate?.kind === 'amount') && (
+        <IconLine icon="info" text={t('requests.offers.notBinding')} />
+      )}
+      {isOpen && offers.data && pending.length === 0 && (
+        <NearestToCall origin={request} category={request.category} />
+      )}
+    </>
+  );
+
+  return (
+    <List
+      source={offers}
+      keyOf={(offer) => offer.id}
+      renderRow={(offer) => <OfferCard offer={offer} />}
+      header={header}
+      footer={footer}
+      empty={{
+        icon: 'inbox',
+        title: t(isOpen ? 'requests.offers.noneYet' : 'requests.offers.none'),
+        message: isOpen ? t('requests.detail.waiting') : undefined,
+      }}
+    />
+  );
+}

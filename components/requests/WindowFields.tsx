@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { IconLine } from '@/components/ui/Fact';
+import { FieldError } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Layout';
+import { MomentField } from '@/components/ui/MomentField';
+import { presetTiming, type RequestDraft } from '@/domain/requestDraft';
+import { WINDOW_PRESETS, withStart } from '@/domain/requestWindow';
+import type { Form } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
+
+export function WindowFields({ form }: { form: Form<RequestDraft> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCustom = form.values.preset === null;
+  return (
+    <>
+      <Row wrap role="radiogroup" aria-label={t('requests.form.when')}>
+        {WINDOW_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={t(`requests.form.windows.${preset}`)}
+            selected={form.values.preset === preset}
+            onPress={() => form.change(presetTiming(preset, new Date()))}
+          />
+        ))}
+        <Chip
+          role="radio"
+          icon="calendar"
+          label={t('requests.form.windows.custom')}
+          selected={isCustom}
+          onPress={() => form.change({ preset: null })}
+        />
+      </Row>
+      {isCustom ? (
+        <>
+          <MomentField
+            {...form.field('windowStart')}
+            label={t('requests.form.start')}
+            onChange={(start) => form.change(withStart(form.values, start))}
+          />
+          <MomentField
+            {...form.field('windowEnd')}
+            label={t('requests.form.end')}
+            hint={t('requests.form.romanianTime')}
+          />
+        </>
+      ) : (
+        <>
+          <IconLine icon="clock" text={format.window(form.values)} />
+          <FieldError message={form.errorOf('windowEnd')} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { DraftPhoto } from '@/types/photo';
+import type { ChosenLocation } from '@/types/place';
+import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
+import { composeAddress, isLocalityCentre, splitAddress } from './address';
+import { endsTooSoon, presetWindow, type WindowPreset } from './requestWindow';
+import type { Fault } from './symptoms';
+
+export type Home = { address: AddressParts; location: ChosenLocation | null };
+
+/** No preset means a window chosen by hand. */
+type Timing = TimeWindow & { preset: WindowPreset | null };
+
+/** The values of the request form. The id is made once, so that a retry finds the first try. */
+export type RequestDraft = Fault &
+  Home &
+  Timing & { id: string; photos: DraftPhoto[]; targetInstallerId: string | null; replacesId: string | null };
+
+/** A stored request with its contact document, which is null once erased. */
+export type WholeRequest = { request: ServiceRequest; contact: RequestContact | null };
+
+const NO_HOME: Home = { address: splitAddress(''), location: null };
+
+export function presetTiming(preset: WindowPreset, now: Date): Timing {
+  return { preset, ...presetWindow(preset, now) };
+}
+
+export function blankDraft(id: string, lastHome: Home | null, now: Date): RequestDraft {
+  return {
+    ...(lastHome ?? NO_HOME),
+    ...presetTiming('tomorrowMorning', now),
+    id,
+    symptom: null,
+    category: null,
+    title: '',
+    description: '',
+    photos: [],
+    targetInstallerId: null,
+    replacesId: null,
+  };
+}
+
+function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
+  const point = { placeId, lat, lng };
+  return {
+    address: splitAddress(address),
+    location: { ...point, source: isLocalityCentre(point) ? 'centre' : 'pin' },
+  };
+}
+
+export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
+  const { id, category, title, description, windowStart, windowEnd, targetInstallerId } = request;
+  return {
+    ...{ id, category, title, description, windowStart, windowEnd, targetInstallerId },
+    ...(contact ? homeOf(request.placeId, contact) : NO_HOME),
+    photos: request.photoKeys.map((key) => ({ key })),
+    symptom: null,
+    preset: null,
+    replacesId: null,
+  };
+}
+
+/** For "Post again". The blank draft gives the id, and whatever of the original is no longer of use. */
+export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: Date): RequestDraft {
+  const { request, contact } = original;
+  const { id, address, location, preset, windowStart, windowEnd } = blank;
+  return {
+    ...draftToEdit(original),
+    ...(!contact && { address, location }),
+    ...(endsTooSoon(request.windowEnd, now) && { preset, windowStart, windowEnd }),
+    ...(request.status === 'assigned' && { replacesId: request.id, targetInstallerId: null }),
+    id,
+  };
+}
+
+/** "Tomorrow" in a draft from last week still means tomorrow. */
+export function resumedDraft(draft: RequestDraft, now: Date): RequestDraft {
+  return draft.preset ? { ...draft, ...presetTiming(draft.preset, now) } : draft;
+}
+
+/** The draft in the shape of `requestSchema`, which drops the fields that only the form needs. */
+export function inputOf(draft: RequestDraft): object {
+  return {
+    ...draft,
+    ...draft.location,
+    address: composeAddress(draft.address),
+    photoKeys: draft.photos.map((photo) => photo.key),
+    windowStart: draft.windowStart.toISOString(),
+    windowEnd: draft.windowEnd.toISOString(),
+  };
+}

@@ -1,0 +1,42 @@
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { table } from '@/lib/collections';
+import { watchList } from '@/lib/documents';
+import type { Paged } from '@/types/loadable';
+import type { RequestStatus, ServiceRequest } from '@/types/request';
+import { useAccount } from './useAccount';
+import { useLive } from './useLive';
+import { useLivePages } from './useLivePages';
+
+function useOwnQuery(): Query<ServiceRequest> {
+  return query(table('requests'), where('householdId', '==', useAccount().id));
+}
+
+function useRequestsIn(...statuses: RequestStatus[]): Paged<ServiceRequest> {
+  return useLivePages({
+    queryKey: ['ownRequests', ...statuses],
+    rows: query(useOwnQuery(), where('status', 'in', statuses), orderBy('createdAt', 'desc')),
+    saved: true,
+  });
+}
+
+/** Closed requests are paged apart, so that no number of them hides one that is still under way. */
+export function useOwnRequests(): Paged<ServiceRequest> {
+  const underWay = useRequestsIn('open', 'assigned');
+  const closed = useRequestsIn('completed', 'cancelled', 'expired');
+  // For a moment, one that has just closed can be in both.
+  const closedIds = new Set(closed.data?.map(({ id }) => id));
+  return {
+    ...(underWay.hasNextPage ? underWay : closed),
+    data: underWay.data &&
+      closed.data && [...underWay.data.filter(({ id }) => !closedIds.has(id)), ...closed.data],
+    error: underWay.error ?? closed.error,
+    refetch: () => [underWay, closed].forEach((source) => source.refetch()),
+  };
+}
+
+/** Whether a draft reached the server after all. A query, as the rules deny getting a missing request. */
+export function useIsPosted(draftId: string | null): boolean {
+  const posted = query(useOwnQuery(), where('id', '==', draftId), limit(1));
+  const { data } = useLive({ queryKey: ['postedDraft', draftId], watch: draftId ? watchList(posted) : null });
+  return Boolean(data?.length);
+}

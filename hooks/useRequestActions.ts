@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { callServer } from '@/lib/callServer';
+import { askToConfirm } from '@/lib/confirm';
+import { haptics } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
+import type { Application } from '@/types/application';
+import type { ServiceRequest } from '@/types/request';
+import { useAction } from './useAction';
+
+/** Spread into the `Button` that starts it. */
+type Decision = { onPress(): Promise<void>; busy: boolean };
+
+function useDecision(
+  question: Parameters<typeof askToConfirm>[0],
+  perform: () => Promise<unknown>,
+  doneMessage: string,
+): Decision {
+  const { run, isRunning } = useAction(perform);
+  return {
+    busy: isRunning,
+    onPress: async () => {
+      if (!(await askToConfirm(question)) || !(await run())) return;
+      haptics.success();
+      showToast(doneMessage);
+    },
+  };
+}
+
+export function useCancelRequest({ id, status }: ServiceRequest): Decision {
+  const { t } = useTranslation();
+  return useDecision(
+    {
+      title: t('requests.cancel.title'),
+      message: t(status === 'assigned' ? 'requests.cancel.assigned' : 'requests.cancel.open'),
+      confirmLabel: t('requests.cancel.confirm'),
+      cancelLabel: t('requests.cancel.keep'),
+      destructive: true,
+    },
+    () => callServer('cancelRequest', { requestId: id }),
+    t('requests.cancel.done'),
+  );
+}
+
+export function useCompleteRequest({ id }: ServiceRequest): Decision {
+  const { t } = useTranslation();
+  return useDecision(
+    {
+      title: t('requests.complete.title'),
+      message: t('requests.complete.message'),
+      confirmLabel: t('requests.complete.confirm'),
+      cancelLabel: t('requests.complete.notYet'),
+    },
+    () => callServer('completeRequest', { requestId: id }),
+    t('requests.complete.done'),
+  );
+}
+
+export function useAcceptOffer({ id, installer }: Application): Decision {
+  const { t } = useTranslation();
+  return useDecision(
+    {
+      title: t('requests.offers.acceptTitle'),
+      message: t('requests.offers.acceptMessage', { name: installer.name }),
+      confirmLabel: t('requests.offers.acceptConfirm'),
+    },
+    () => callServer('acceptApplication', { applicationId: id }),
+    t('requests.offers.accepted'),
+  );
+}
