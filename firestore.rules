@@ -148,6 +148,10 @@ service cloud.firestore {
       allow get: if isMember();
     }
 
+    match /listings/{uid} {
+      allow list: if asksForAPage() && isMember();
+    }
+
     match /tiles/{id} {
       allow get: if isMember();
       allow list: if request.query.limit <= 30 && isMember();

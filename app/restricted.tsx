@@ -1,3 +1,31 @@
-export function RestrictedScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountExits } from '@/components/account/AccountExits';
+import { Explanation } from '@/components/moderation/Explanation';
+import { SafetyLink } from '@/components/safety/SafetyLink';
+import { Column } from '@/components/ui/Layout';
+import { ScrollBody } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/useAccount';
+
+/** All that a suspended account sees. */
+export function RestrictedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { suspension } = useAccount();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Column grow style={{ paddingBottom: bottom }}>
+      <ScrollBody>
+        {suspension && (
+          <Explanation action="suspend" kind="account" reason={suspension.reason} createdAt={suspension.at} />
+        )}
+        <SafetyLink />
+        <AccountExits />
+        <Text variant="meta" centred>
+          {t('moderation.notice.outlives')}
+        </Text>
+      </ScrollBody>
+    </Column>
+  );
 }

@@ -31,3 +31,15 @@ export function applicationContent({ installer, message }: Application): Content
 export function versionOf({ authorName, title, text, stars, photoKeys }: Content): string {
   return JSON.stringify([authorName, title, text, stars, photoKeys]);
 }
+
+type Version<T> = { content: Content; reports: T[] };
+
+/** Content can be edited between two reports, so each version is shown with its own. */
+export function byVersion<T extends { content: Content }>(reports: T[]): Map<string, Version<T>> {
+  const versions = new Map<string, Version<T>>();
+  for (const report of reports) {
+    const key = versionOf(report.content);
+    versions.set(key, { content: report.content, reports: [...(versions.get(key)?.reports ?? []), report] });
+  }
+  return versions;
+}

@@ -51,11 +51,16 @@ export type DecisionInput = {
   reason: string;
 };
 
-/** Null once that account is deleted. */
-type Named = { id: string; name: string } | null;
+export type Person = { id: string; name: string };
 
 /** A row of the log. */
-export type Decision = DecisionInput & { moderator: Named; author: Named; createdAt: Date; expireAt: Date };
+export type Decision = DecisionInput & {
+  /** Null, as `author` is, once that account is deleted. */
+  moderator: Person | null;
+  author: Person | null;
+  createdAt: Date;
+  expireAt: Date;
+};
 
 /** A decision as the person affected reads it. It names neither moderator nor reporter. */
 export type ModerationNotice = Pick<Decision, 'reason' | 'createdAt' | 'expireAt'> & {

@@ -1,3 +1,50 @@
-export function ModerationScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CountTiles } from '@/components/moderation/CountTiles';
+import { DecisionSheet } from '@/components/moderation/DecisionSheet';
+import { DecisionLog } from '@/components/moderation/lists/DecisionLog';
+import { FoundProfiles } from '@/components/moderation/lists/FoundProfiles';
+import { FoundReviews } from '@/components/moderation/lists/FoundReviews';
+import { Queue } from '@/components/moderation/lists/Queue';
+import { SuspendedAccounts } from '@/components/moderation/lists/SuspendedAccounts';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import type { ModerationTarget, Person } from '@/types/moderation';
+
+const VIEWS = ['queue', 'profiles', 'reviews', 'suspended', 'log'] as const;
+
+type Shown = { view: (typeof VIEWS)[number]; installer?: Person };
+
+export function ModerationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [{ view, installer }, show] = useState<Shown>({ view: 'queue' });
+  const [target, setTarget] = useState<ModerationTarget | null>(null);
+
+  const showReviews = (of?: Person): void => {
+    setTarget(null);
+    show({ view: 'reviews', installer: of });
+  };
+  const header = (
+    <>
+      <CountTiles />
+      <Segments
+        options={VIEWS.map((value) => ({ value, label: t(`moderation.views.${value}`) }))}
+        value={view}
+        onChange={(chosen) => show({ view: chosen })}
+      />
+    </>
+  );
+  const list = { header, onOpen: setTarget };
+  return (
+    <Screen title={t('moderation.title')}>
+      {view === 'queue' && <Queue {...list} />}
+      {view === 'profiles' && <FoundProfiles {...list} />}
+      {view === 'reviews' && <FoundReviews {...list} installer={installer} onShowAll={() => showReviews()} />}
+      {view === 'suspended' && <SuspendedAccounts {...list} />}
+      {view === 'log' && <DecisionLog {...list} />}
+      {target && (
+        <DecisionSheet target={target} onShowReviews={showReviews} onClose={() => setTarget(null)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,22 @@
-export function HiddenProfileNotice(_: { reason: string | null }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Notice } from '@/components/ui/Notice';
+import { Appeal } from './Appeal';
+
+export function HiddenProfileNotice({ reason }: { reason: string | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Notice
+        tone="warning"
+        icon="eye-off"
+        title={t('moderation.notice.taken.profile.title')}
+        message={t('moderation.notice.taken.profile.effect')}
+      />
+      {reason !== null && <Fact label={t('moderation.reason')} value={reason} />}
+      <Appeal />
+    </Card>
+  );
 }

@@ -1,7 +1,6 @@
 export const moderation = {
   title: 'Moderation',
   deletedAccount: 'Deleted account',
-  noText: 'No text',
   stars_one: 'One star',
   stars_other: '{{count}} stars',
   hidden: 'Hidden',
@@ -73,7 +72,6 @@ export const moderation = {
   profiles: {
     search: 'Name, company or phone number',
     hint: 'Type whole words. With nothing typed, the hidden profiles are listed.',
-    find: 'Search',
     noneHidden: 'No profile is hidden',
     noneFound: 'No profile matches',
     noneFoundHint: 'Try one word of the name, or the phone number.',
@@ -119,7 +117,6 @@ export const moderation = {
     asReported: 'As it was reported',
     asNow: 'As it is now',
     gone: 'It has since been deleted.',
-    reports: 'Reports',
     title: 'Decision',
     chooseAction: 'Choose a decision.',
     reasonForAuthor: 'The author will read this.',
@@ -180,5 +177,5 @@ export const moderationRefusals = {
   block_self: 'You cannot block yourself.',
   too_many_blocks: 'You can block at most {{max}} people. Unblock someone in Account first.',
   own_matter: 'This concerns you, so another moderator must decide.',
-  already_decided: 'Another moderator has just decided this.',
+  already_decided: 'This has already been decided. Look at it again.',
 };

@@ -1,7 +1,6 @@
 export const moderation = {
   title: 'Moderare',
   deletedAccount: 'Cont șters',
-  noText: 'Fără text',
   stars_one: 'O stea',
   stars_few: '{{count}} stele',
   stars_other: '{{count}} de stele',
@@ -81,7 +80,6 @@ export const moderation = {
   profiles: {
     search: 'Nume, firmă sau număr de telefon',
     hint: 'Scrieți cuvinte întregi. Cât timp câmpul este gol, vedeți profilurile ascunse.',
-    find: 'Caută',
     noneHidden: 'Niciun profil nu este ascuns',
     noneFound: 'Niciun profil nu se potrivește',
     noneFoundHint: 'Încercați un singur cuvânt din nume sau numărul de telefon.',
@@ -131,7 +129,6 @@ export const moderation = {
     asReported: 'La momentul raportării',
     asNow: 'Cum arată acum',
     gone: 'Conținutul a fost șters între timp.',
-    reports: 'Raportări',
     title: 'Decizie',
     chooseAction: 'Alegeți o decizie.',
     reasonForAuthor: 'Autorul va citi acest motiv.',
@@ -193,5 +190,5 @@ export const moderationRefusals = {
   block_self: 'Nu vă puteți bloca propriul cont.',
   too_many_blocks: 'Puteți bloca cel mult {{max}} de persoane. Deblocați mai întâi pe cineva din Cont.',
   own_matter: 'Vă privește, așa că trebuie să decidă alt moderator.',
-  already_decided: 'Alt moderator tocmai a luat o decizie aici.',
+  already_decided: 'S-a luat deja o decizie aici. Verificați din nou.',
 };

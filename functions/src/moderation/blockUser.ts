@@ -25,7 +25,7 @@ async function separate(work: Work, blocker: User, blockedId: string): Promise<v
   for (const job of jobs) {
     if ((await work.read(contactRef(job.requestId)))?.sharedWith) stopSharingContact(work, job.requestId);
     // Or the household would wait at home for someone who has blocked it.
-    if (isInstaller) callOffJob(work, job);
+    if (isInstaller) await callOffJob(work, job);
   }
 }
 

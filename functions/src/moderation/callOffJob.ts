@@ -3,18 +3,15 @@ import { notify } from '../alerts/notify';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { stopSharingContact } from '../requests/endRequest';
+import { isBlockedBetween } from './blocks';
 
 /** If this is a job still to be done, tells the household that its installer will not come. */
-export function callOffJob(work: Work, application: Application): void {
-  const { id, requestId, householdId, status, outcome } = application;
+export async function callOffJob(work: Work, application: Application): Promise<void> {
+  const { id, requestId, installerId, householdId, status, outcome, request } = application;
   if (status !== 'accepted' || outcome !== null || !householdId) return;
   work.update(table('applications').doc(id), { outcome: 'cannot_come' });
   work.update(table('requests').doc(requestId), { installerCannotCome: true });
   stopSharingContact(work, requestId);
-  notify(work, {
-    userId: householdId,
-    type: 'installer_cannot_come',
-    targetId: requestId,
-    about: application.request,
-  });
+  if (!(await isBlockedBetween(work, installerId, householdId)))
+    notify(work, { userId: householdId, type: 'installer_cannot_come', targetId: requestId, about: request });
 }

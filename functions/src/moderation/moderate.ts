@@ -86,7 +86,9 @@ export const inspectContent = transactionCall(
 export const moderate = transactionCall(
   { name: 'moderate', schema: decisionSchema, who: 'moderator', perHour: 600 },
   async (work, moderator, input) => {
-    if (await work.read(decisions.doc(input.id))) return;
+    const earlier = await work.read(decisions.doc(input.id));
+    if (earlier?.action === input.action) return;
+    if (earlier) throw refusal('failed-precondition', 'already_decided');
     const { content, author, openCase, measures } = await readMatter(work, moderator, input.target);
     const measure = measures[input.action];
     if (!measure)

@@ -24,7 +24,7 @@ async function endApplicationsOf(work: Work, installerId: string): Promise<void>
   for (const application of applications) {
     if (applicationAt(application, work.now).status === 'pending')
       work.update(table('applications').doc(application.id), { status: 'withdrawn' });
-    else callOffJob(work, application);
+    else await callOffJob(work, application);
   }
 }
 

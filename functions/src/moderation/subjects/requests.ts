@@ -25,8 +25,8 @@ async function removeRequest(work: Work, request: ServiceRequest): Promise<void>
     });
 }
 
-function removeApplication(work: Work, application: Application): void {
-  callOffJob(work, application);
+async function removeApplication(work: Work, application: Application): Promise<void> {
+  await callOffJob(work, application);
   work.update(table('applications').doc(application.id), {
     status: 'rejected',
     rejectionReason: 'removed',

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useBlockedIds } from '@/hooks/useBlocks';
+import { callServer } from '@/lib/callServer';
+import { askToConfirm } from '@/lib/confirm';
+import { showToast } from '@/lib/toast';
+import type { Person } from '@/types/moderation';
+
+type BlockButtonProps = { person: Person; onDone?(): void; grow?: boolean; small?: boolean };
+
+/** Blocks a person, after a question, or unblocks one who is blocked. */
+export function BlockButton({ person: { id, name }, onDone, ...size }: BlockButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  const change = useBlockedIds().has(id) ? 'unblock' : 'block';
+  const action = useAction(async () => {
+    await callServer(`${change}User`, { userId: id });
+    onDone?.();
+    showToast(t(`moderation.blocks.${change}ed`, { name }));
+  });
+
+  const confirmBlock = (): Promise<boolean> =>
+    askToConfirm({
+      title: t('moderation.blocks.question', { name }),
+      message: t(`moderation.blocks.effect.${role}`),
+      confirmLabel: t('moderation.blocks.block'),
+      destructive: true,
+    });
+  return (
+    <Button
+      {...size}
+      variant={change === 'block' ? 'dangerTinted' : 'tinted'}
+      icon={change === 'block' ? 'slash' : 'unlock'}
+      label={t(`moderation.blocks.${change}`)}
+      spokenLabel={t(`moderation.blocks.${change}Named`, { name })}
+      busy={action.isRunning}
+      onPress={async () => (change === 'unblock' || (await confirmBlock())) && action.run()}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { MAX_COUNTED } from '@/constants/moderation';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useModerationCounts } from '@/hooks/useModeration';
+import { themedStyles } from '@/hooks/useTheme';
+
+const TILES = ['waiting', 'hiddenProfiles', 'hiddenReviews', 'suspended'] as const;
+const TILE_WIDTH = 80;
+
+function written(count: number | undefined): string {
+  return count === MAX_COUNTED ? `${MAX_COUNTED - 1}+` : String(count ?? '–');
+}
+
+export function CountTiles(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { data } = useModerationCounts();
+  return (
+    <Row wrap>
+      {TILES.map((name) => (
+        <View
+          key={name}
+          accessible
+          testID={`count-${name}`}
+          style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
+        >
+          <Text variant="detailTitle" color={name === 'waiting' && data?.waiting ? 'danger' : 'heading'}>
+            {written(data?.[name])}
+          </Text>
+          <Text variant="pill" color="onQuiet" centred>
+            {t(`moderation.counts.${name}`)}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

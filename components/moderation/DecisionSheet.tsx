@@ -1,0 +1,97 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { LoadState } from '@/components/ui/LoadState';
+import { Sheet } from '@/components/ui/Sheet';
+import { decisionSchema } from '@/domain/moderation';
+import { useForm } from '@/hooks/useForm';
+import { useDecide, useInspection } from '@/hooks/useModeration';
+import { askToConfirm } from '@/lib/confirm';
+import { refusalOf } from '@/lib/errors';
+import { showError, showToast } from '@/lib/toast';
+import type { ModerationAction, ModerationTarget, Person } from '@/types/moderation';
+import { ACTION_LOOKS } from './actionLooks';
+import { Choices } from './Choices';
+import { Evidence } from './Evidence';
+import { ReasonField } from './ReasonField';
+
+type DecisionSheetProps = {
+  target: ModerationTarget;
+  onShowReviews(installer: Person): void;
+  onClose(): void;
+};
+
+/** What these end cannot be brought back. */
+const IRREVERSIBLE: ModerationAction[] = ['remove', 'suspend'];
+
+export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const inspection = useInspection(target);
+  const decide = useDecide();
+  const [id] = useState(randomUUID);
+
+  const confirm = (action: ModerationAction): Promise<boolean> =>
+    askToConfirm({
+      title: t('moderation.decision.question', { action: t(`moderation.actions.${action}.name`) }),
+      message: t(`moderation.actions.${action}.hint`),
+      confirmLabel: t(`moderation.actions.${action}.name`),
+      destructive: true,
+    });
+  const form = useForm({
+    initialValues: { id, target, action: undefined as ModerationAction | undefined, reason: '' },
+    schema: decisionSchema,
+    onSubmit: async (decision) => {
+      if (IRREVERSIBLE.includes(decision.action) && !(await confirm(decision.action))) return;
+      await decide(decision);
+      onClose();
+      showToast(t(`moderation.actions.${decision.action}.done`));
+    },
+    onError: (error) => {
+      showError(error);
+      if (refusalOf(error) === 'already_decided') inspection.refetch();
+    },
+  });
+
+  const options = (inspection.data?.actions ?? []).map((value) => ({
+    value,
+    label: t(`moderation.actions.${value}.name`),
+    hint: t(`moderation.actions.${value}.hint`),
+    icon: ACTION_LOOKS[value].icon,
+  }));
+  const canDecide = options.length > 0;
+  const name = target.kind === 'profile' ? inspection.data?.content?.authorName : null;
+  return (
+    <Sheet
+      title={t(`moderation.kinds.${target.kind}`)}
+      onClose={onClose}
+      hasUnsavedWork={form.values.reason !== ''}
+      actions={
+        canDecide && (
+          <Button
+            grow
+            variant="accent"
+            label={t('moderation.decision.apply')}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        )
+      }
+    >
+      {inspection.data ? <Evidence inspection={inspection.data} /> : <LoadState source={inspection} />}
+      {name ? (
+        <Button
+          small
+          variant="tinted"
+          icon="star"
+          label={t('moderation.reviews.show')}
+          onPress={() => onShowReviews({ id: target.id, name })}
+        />
+      ) : null}
+      {canDecide && (
+        <Choices label={t('moderation.decision.title')} options={options} {...form.field('action')} />
+      )}
+      {form.values.action && <ReasonField action={form.values.action} {...form.field('reason')} />}
+    </Sheet>
+  );
+}

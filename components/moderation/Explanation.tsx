@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/hooks/useTheme';
+import type { ModerationNotice } from '@/types/moderation';
+import { ACTION_LOOKS } from './actionLooks';
+import { Appeal } from './Appeal';
+
+type ExplanationProps = Pick<ModerationNotice, 'action' | 'kind' | 'reason' | 'createdAt'> & {
+  excerpt?: string;
+};
+
+/** Tells the person affected what was decided, why, and whom to write to. */
+export function Explanation({ action, kind, reason, createdAt, excerpt }: ExplanationProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { tones } = useTheme();
+  const { icon, tone } = ACTION_LOOKS[action];
+  const isGoodNews = action === 'restore' || action === 'lift';
+  const words = isGoodNews ? (`undone.${action}` as const) : (`taken.${kind}` as const);
+  return (
+    <Card>
+      <Column centred gap="sm" style={styles.heading}>
+        <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
+          <Icon name={icon} size={32} tone={tone} />
+        </View>
+        <Text variant="detailTitle" heading={1} centred maxFontSizeMultiplier={1.5}>
+          {t(`moderation.notice.${words}.title`)}
+        </Text>
+        <Text centred>{t(`moderation.notice.${words}.effect`)}</Text>
+        <Text variant="meta">{format.moment(createdAt)}</Text>
+      </Column>
+      {excerpt ? <Fact label={t(`moderation.kinds.${kind}`)} value={excerpt} /> : null}
+      <Fact label={t('moderation.reason')} value={reason} />
+      {!isGoodNews && (
+        <>
+          <Appeal />
+          <Button
+            variant="link"
+            label={t('moderation.notice.terms')}
+            onPress={() => navigation.navigate('Legal', { page: 'terms' })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACE.sm },
+  disc: { padding: SPACE.lg, borderRadius: RADIUS.round },
+});

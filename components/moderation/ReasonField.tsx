@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { TextField } from '@/components/ui/TextField';
+import { DECISION_REASON_LENGTH } from '@/constants/moderation';
+import type { ModerationAction } from '@/types/moderation';
+
+type ReasonFieldProps = {
+  action: ModerationAction;
+  value: string;
+  onChange(reason: string): void;
+  error?: string;
+};
+
+const BREACHES = ['abuse', 'fraud', 'personal_data', 'spam'] as const;
+
+/** The reason for a decision, with the usual wordings one tap away. */
+export function ReasonField({ action, ...field }: ReasonFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const wordings = ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : (['fine'] as const);
+  return (
+    <>
+      <TextField
+        multiline
+        required
+        label={t('moderation.reason')}
+        hint={t(
+          action === 'dismiss' ? 'moderation.decision.reasonForLog' : 'moderation.decision.reasonForAuthor',
+        )}
+        limit={DECISION_REASON_LENGTH.max}
+        {...field}
+      />
+      <Row wrap>
+        {wordings.map((wording) => {
+          const sentence = t(`moderation.decision.wordings.${wording}.text`);
+          const isUsed = field.value.includes(sentence);
+          const toggled = isUsed ? field.value.replace(sentence, '') : `${field.value} ${sentence}`;
+          return (
+            <Chip
+              key={wording}
+              label={t(`moderation.decision.wordings.${wording}.name`)}
+              selected={isUsed}
+              onPress={() => field.onChange(toggled.trim())}
+            />
+          );
+        })}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/ui/List';
+import { TextField } from '@/components/ui/TextField';
+import { formatPhone } from '@/domain/phones';
+import { profileContent } from '@/domain/reportedContent';
+import { useFoundProfiles } from '@/hooks/useModeration';
+import { EntryCard, type EntryListProps } from './EntryCard';
+
+export function FoundProfiles({ header, onOpen }: EntryListProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <List
+      source={useFoundProfiles(text)}
+      header={
+        <>
+          {header}
+          <TextField
+            label={t('moderation.profiles.search')}
+            hint={t('moderation.profiles.hint')}
+            value={text}
+            onChange={setText}
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        </>
+      }
+      keyOf={({ userId }) => userId}
+      renderRow={(profile) => (
+        <EntryCard
+          target={{ kind: 'profile', id: profile.userId }}
+          content={profileContent(profile)}
+          hidden={profile.hidden}
+          footnote={`${profile.city} · ${formatPhone(profile.phone)}`}
+          onOpen={onOpen}
+        />
+      )}
+      empty={
+        text.trim()
+          ? {
+              icon: 'search',
+              title: t('moderation.profiles.noneFound'),
+              message: t('moderation.profiles.noneFoundHint'),
+            }
+          : { icon: 'eye', title: t('moderation.profiles.noneHidden') }
+      }
+    />
+  );
+}
