@@ -7,8 +7,8 @@ import { problem } from './problems';
 import { STARS } from './ratings';
 
 export const REVIEW_EDIT_DAYS = 14;
-export const REPLY_LENGTH = { min: 1, max: TEXT_LENGTH.review.max };
 
+const REPLY_LENGTH = { ...TEXT_LENGTH.review, min: 1 };
 const NO_STARS = problem('reviews.starsMissing');
 
 export const reviewSchema = object({

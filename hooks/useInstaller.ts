@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { doc } from 'firebase/firestore';
 import { table } from '@/lib/collections';
 import { readDocument, watchDocument } from '@/lib/documents';
@@ -24,6 +24,12 @@ export function installerQuery(installerId: string): UseQueryOptions<InstallerPr
 
 export function useInstaller(installerId: string): UseQueryResult<InstallerProfile | null> {
   return useQuery(installerQuery(installerId));
+}
+
+/** For after an action that changes a profile, whose saved copy would otherwise still count as fresh. */
+export function useRefreshInstaller(): (installerId: string) => Promise<void> {
+  const queryClient = useQueryClient();
+  return (installerId) => queryClient.invalidateQueries({ queryKey: installerQuery(installerId).queryKey });
 }
 
 /** The signed-in installer's own profile, live; null until it is first saved. */

@@ -1,3 +1,5 @@
+import type { InstallerProfile } from './installer';
+
 export type Favourite = {
   householdId: string;
   installerId: string;
@@ -5,3 +7,6 @@ export type Favourite = {
   list: string | null;
   createdAt: Date;
 };
+
+/** `profile` is null for an installer who is hidden or deleted. */
+export type FavouriteInstaller = Favourite & { profile: InstallerProfile | null };

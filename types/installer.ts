@@ -19,6 +19,8 @@ export type InstallerProfile = Located &
     displayName: string;
     isCompany: boolean;
     companyName: string | null;
+    /** The words of both names, folded, by which a moderator finds it. */
+    nameWords: string[];
     cui: string | null;
     phone: string;
     photoKey: string | null;

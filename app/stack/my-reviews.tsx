@@ -1,3 +1,19 @@
-export function MyReviewsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RatingCard } from '@/components/profile/RatingCard';
+import { ReviewList } from '@/components/reviews/ReviewList';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { useOwnProfile } from '@/hooks/useInstaller';
+import { useReviews } from '@/hooks/useReviews';
+
+export function MyReviewsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const reviews = useReviews(useAccount().id);
+  const profile = useOwnProfile().data;
+  return (
+    <Screen title={t('reviews.mine')}>
+      <ReviewList source={reviews} header={profile && <RatingCard profile={profile} />} />
+    </Screen>
+  );
 }

@@ -1,3 +1,22 @@
-export function ProfileEditorScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileEditor } from '@/components/profile/editor/ProfileEditor';
+import { LoadState } from '@/components/ui/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { useOwnProfile } from '@/hooks/useInstaller';
+
+export function ProfileEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  return (
+    <Screen title={t(profile.data ? 'profile.editor.title' : 'profile.setUp.title')}>
+      {profile.data === undefined ? (
+        <ScrollBody>
+          <LoadState source={profile} />
+        </ScrollBody>
+      ) : (
+        <ProfileEditor profile={profile.data} />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,21 @@
-export function OwnProfileScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OwnProfile } from '@/components/profile/OwnProfile';
+import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { LoadState } from '@/components/ui/LoadState';
+import { ScrollBody } from '@/components/ui/Screen';
+import { TabTitle } from '@/components/ui/TitleRow';
+import { useOwnProfile } from '@/hooks/useInstaller';
+
+export function OwnProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  return (
+    <ScrollBody>
+      <TabTitle title={t('tabs.Profile')} />
+      {profile.data === undefined && <LoadState source={profile} />}
+      {profile.data === null && <SetUpProfilePrompt />}
+      {profile.data && <OwnProfile profile={profile.data} />}
+    </ScrollBody>
+  );
 }

@@ -3,14 +3,15 @@ export const profile = {
   request: 'Request this installer',
   about: 'About',
   area: 'Service area',
-  areaValue: '{{city}}, {{radius}}',
-  areaDetail: 'Works up to {{radius}} from {{city}} ({{county}}).',
+  areaValue: '{{city}}, {{radiusKm}} km',
+  areaDetail: 'Works up to {{radiusKm}} km from {{place}}.',
   completedJobs: 'Completed jobs',
   declaredCui: 'CUI (declared)',
   contactPerson: 'Contact person',
   workPhotos: 'Work photos',
   declaredNote: 'Declared by the installer and not checked by us. Ask to see the papers before work begins.',
   previewNote: 'This is how households see your profile.',
+  hiddenNote: 'This profile is hidden, so households cannot see it.',
   gone: {
     title: 'This installer is no longer available',
     message: 'The profile has been removed from the app.',
@@ -86,9 +87,8 @@ export const profile = {
     ended: 'Your profile is active.',
   },
   own: {
-    edit: 'Edit profile',
     preview: 'Preview',
-    rating: 'Average rating',
+    rating: 'Rating',
     reviewsHint: 'Read them and reply',
   },
   checklist: {

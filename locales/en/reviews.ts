@@ -36,7 +36,6 @@ export const reviews = {
     actionFor: 'Reply to {{name}}',
     text: 'Your reply',
     once: 'You can reply once. The reply is public and cannot be changed.',
-    submit: 'Publish reply',
     published: 'Your reply is published.',
     hidden: 'A moderator has hidden your reply',
   },

@@ -37,7 +37,6 @@ export const reviews = {
     actionFor: 'Răspunde: {{name}}',
     text: 'Răspunsul dvs.',
     once: 'Puteți răspunde o singură dată. Răspunsul este public și nu se poate modifica.',
-    submit: 'Publică',
     published: 'Răspunsul dvs. este publicat.',
     hidden: 'Un moderator v-a ascuns răspunsul',
   },

@@ -1,6 +1,7 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
 import { inWeekOrder } from '@/domain/availability';
+import { nameWordsOf } from '@/domain/nameWords';
 import { locate } from '@/domain/places';
 import { profileSchema } from '@/domain/profileSchema';
 import { ratingFrom, STARS } from '@/domain/ratings';
@@ -37,6 +38,7 @@ export const saveProfile = transactionCall(
       ...input,
       ...locate({ placeId: input.placeId, lat: toFiveDecimals(input.lat), lng: toFiveDecimals(input.lng) }),
       userId: caller.id,
+      nameWords: nameWordsOf(input),
       photoUrl: input.photoKey && mediaKeeper.urlOf(input.photoKey),
       categories: CATEGORIES.filter((category) => input.categories.includes(category)),
       authorisations: AUTHORISATIONS.filter((kind) => input.authorisations.includes(kind)),

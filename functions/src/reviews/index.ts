@@ -1,1 +1,3 @@
-export {};
+export { createReview } from './createReview';
+export { editReview } from './editReview';
+export { replyToReview } from './replyToReview';

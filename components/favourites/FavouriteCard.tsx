@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InstallerCard } from '@/components/installers/InstallerCard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useSetFavourite } from '@/hooks/useFavourites';
+import type { FavouriteInstaller } from '@/types/favourite';
+import { installerName } from '@/utils/names';
+import { HeartButton } from './HeartButton';
+
+type FavouriteCardProps = { favourite: FavouriteInstaller; isBlocked: boolean; onChooseList(): void };
+
+export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteCardProps): ReactElement {
+  const { installerId, profile } = favourite;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const setFavourite = useAction(useSetFavourite(installerId));
+  const heart = <HeartButton isFavourite onToggle={() => setFavourite.run(false)} />;
+
+  // The row stays, since a hidden profile can be restored and a block lifted.
+  if (!profile || isBlocked) {
+    return (
+      <Card testID="absent-favourite">
+        <Row gap="md">
+          <Column grow gap="xs">
+            <Text variant="label">
+              {profile
+                ? t('profile.blocked.title', { name: installerName(profile) })
+                : t('profile.gone.title')}
+            </Text>
+            <Text variant="meta">{t(profile ? 'profile.blocked.message' : 'profile.gone.message')}</Text>
+          </Column>
+          {heart}
+        </Row>
+      </Card>
+    );
+  }
+
+  const name = installerName(profile);
+  return (
+    <InstallerCard installer={{ ...profile, name }}>
+      <Row>
+        <Row grow wrap>
+          <Button
+            grow
+            small
+            variant="tinted"
+            icon="user"
+            label={t('favourites.profile')}
+            spokenLabel={t('favourites.profileOf', { name })}
+            onPress={() => navigation.navigate('InstallerProfile', { installerId })}
+          />
+          <Button
+            grow
+            small
+            variant="quiet"
+            icon="folder"
+            label={t('favourites.lists.choose')}
+            spokenLabel={t('favourites.lists.chooseFor', { name })}
+            onPress={onChooseList}
+          />
+        </Row>
+        {heart}
+      </Row>
+    </InstallerCard>
+  );
+}

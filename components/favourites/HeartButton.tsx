@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import heart from '@/assets/images/heart.png';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { haptics } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
+
+type HeartButtonProps = {
+  isFavourite: boolean;
+  /** Resolves to whether it succeeded. */
+  onToggle(): Promise<boolean>;
+};
+
+export function HeartButton({ isFavourite, onToggle }: HeartButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const toggle = async (): Promise<void> => {
+    haptics.choice();
+    if (await onToggle()) showToast(t(isFavourite ? 'favourites.removed' : 'favourites.added'));
+  };
+  return (
+    <Touchable
+      aria-label={t(isFavourite ? 'favourites.remove' : 'favourites.add')}
+      onPress={toggle}
+      style={[styles.button, isFavourite && styles.chosen]}
+    >
+      {isFavourite ? (
+        <Image source={heart} accessibilityLabel="" tintColor={colors.danger} style={styles.heart} />
+      ) : (
+        <Icon name="heart" color="primary" />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  button: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+  chosen: { borderColor: tones.danger.fill, backgroundColor: tones.danger.fill },
+  heart: { width: 22, height: 22 },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { slotOn } from '@/domain/availability';
+import { wallClock } from '@/domain/time';
+import { useHoursText } from '@/hooks/useHoursText';
+import { useNow } from '@/hooks/useNow';
+import type { InstallerProfile } from '@/types/installer';
+
+export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const hoursText = useHoursText();
+  const { weekday } = wallClock(useNow());
+  const { description, city, radiusKm, authorisations, cui } = profile;
+  return (
+    <Card title={t('profile.about')}>
+      {description !== '' && <Text>{description}</Text>}
+      <Row wrap gap="xs">
+        {profile.categories.map((category) => (
+          <Pill key={category} label={t(`categories.${category}.name`)} />
+        ))}
+      </Row>
+      <Row wrap>
+        <Fact label={t('profile.area')} value={t('profile.areaValue', { city, radiusKm })} />
+        <Fact label={t('time.today')} value={hoursText(slotOn(profile.schedule, weekday))} />
+        <Fact label={t('profile.completedJobs')} value={String(profile.completedJobs)} />
+        {cui !== null && <Fact label={t('profile.declaredCui')} value={cui} />}
+        {profile.isCompany && <Fact label={t('profile.contactPerson')} value={profile.displayName} />}
+      </Row>
+      {authorisations.length > 0 && (
+        <Column gap="sm">
+          <Text variant="label" color="heading" heading={3}>
+            {t('profile.editor.authorisations')}
+          </Text>
+          <Row wrap gap="xs">
+            {authorisations.map((kind) => (
+              <Pill key={kind} tone="chosen" label={t(`authorisations.${kind}.declared`)} />
+            ))}
+          </Row>
+          <Text variant="meta">{t('profile.declaredNote')}</Text>
+        </Column>
+      )}
+    </Card>
+  );
+}

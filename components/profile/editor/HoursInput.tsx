@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ClockInput } from '@/components/ui/ClockInput';
+import { FieldError } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { ALL_DAY, isAllDay, runsPastMidnight, USUAL_HOURS } from '@/domain/availability';
+import type { Hours } from '@/types/installer';
+
+type HoursInputProps = { day: string; value: Hours; error?: string; onChange(hours: Hours): void };
+
+const EDGES = ['start', 'end'] as const;
+
+export function HoursInput({ day, value, error, onChange }: HoursInputProps): ReactElement {
+  const { t } = useTranslation();
+  const allDay = isAllDay(value);
+  return (
+    <Column gap="xs" role="group" aria-label={day}>
+      <Row wrap>
+        {!allDay &&
+          EDGES.map((edge) => (
+            <View key={edge} style={styles.time}>
+              <ClockInput
+                mode="time"
+                label={t(`profile.schedule.${edge}Of`, { day })}
+                value={value[edge]}
+                invalid={Boolean(error)}
+                onChange={(time) => onChange({ ...value, [edge]: time || value[edge] })}
+              />
+            </View>
+          ))}
+        <Chip
+          label={t('profile.schedule.allDay')}
+          selected={allDay}
+          onPress={() => onChange(allDay ? USUAL_HOURS : ALL_DAY)}
+        />
+      </Row>
+      {runsPastMidnight(value) && <Text variant="meta">{t('profile.schedule.endsNextDay')}</Text>}
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 104 } });

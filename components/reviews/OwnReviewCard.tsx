@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { editableUntil, isEditableAt } from '@/domain/reviews';
+import { wallClock } from '@/domain/time';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import type { Review } from '@/types/review';
+import { ReviewBody } from './ReviewBody';
+import { ReviewReply } from './ReviewReply';
+
+type OwnReviewCardProps = { review: Review; onEdit(): void };
+
+export function OwnReviewCard({ review, onEdit }: OwnReviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isEditable = isEditableAt(review, useNow());
+  const { day, time } = wallClock(editableUntil(review));
+  return (
+    <Card title={t('reviews.own.title')} gap="sm" testID="own-review">
+      {review.hidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off"
+          title={t('reviews.own.hidden')}
+          message={review.hiddenReason ?? undefined}
+        />
+      )}
+      <ReviewBody review={review} />
+      <ReviewReply review={review} />
+      {isEditable && (
+        <>
+          <Text variant="meta">{t('reviews.own.editableUntil', { date: format.date(day), time })}</Text>
+          <Button small variant="tinted" icon="edit-2" label={t('reviews.own.edit')} onPress={onEdit} />
+        </>
+      )}
+    </Card>
+  );
+}

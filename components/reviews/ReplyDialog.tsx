@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { replySchema } from '@/domain/reviews';
+import { useForm } from '@/hooks/useForm';
+import { callServer } from '@/lib/callServer';
+import { showToast } from '@/lib/toast';
+import type { Review } from '@/types/review';
+import { PublicTextField } from './PublicTextField';
+import { ReviewBody } from './ReviewBody';
+import { WritingDialog } from './WritingDialog';
+
+type ReplyDialogProps = { review: Review; onClose(): void };
+
+export function ReplyDialog({ review, onClose }: ReplyDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { reviewId: review.id, text: '' },
+    schema: replySchema,
+    onSubmit: async (input) => {
+      await callServer('replyToReview', input);
+      showToast(t('reviews.reply.published'));
+      onClose();
+    },
+  });
+  return (
+    <WritingDialog title={t('reviews.reply.action')} form={form} onClose={onClose}>
+      <ReviewBody review={review} />
+      <PublicTextField
+        required
+        label={t('reviews.reply.text')}
+        hint={t('reviews.reply.once')}
+        {...form.field('text')}
+      />
+    </WritingDialog>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/ui/Layout';
+import { Star } from '@/components/ui/Star';
+import { Text } from '@/components/ui/Text';
+import { STARS } from '@/domain/ratings';
+import type { Review } from '@/types/review';
+
+export function ReviewBody({ review: { stars, text } }: { review: Review }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <Row accessible role="img" aria-label={t('reviews.stars', { count: stars })} gap="xs">
+        {STARS.map((star) => (
+          <Star key={star} lit={star <= stars} />
+        ))}
+      </Row>
+      {text !== '' && <Text>{text}</Text>}
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormat } from '@/hooks/useFormat';
+import { themedStyles } from '@/hooks/useTheme';
+import type { Review } from '@/types/review';
+
+export function ReviewReply({ review: { id, installerId, reply } }: { review: Review }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const isOwn = useAccount().id === installerId;
+  if (!reply) return null;
+
+  return (
+    <Column gap="xs" style={styles.reply} testID="review-reply">
+      <Row>
+        <Column grow gap="none">
+          <Text variant="metaBold">{t('reviews.reply.title')}</Text>
+          <Text variant="meta" color="onQuiet">
+            {format.age(reply.createdAt)}
+          </Text>
+        </Column>
+        {!isOwn && <ReportButton target={{ kind: 'reply', id }} />}
+      </Row>
+      <Text>{reply.text}</Text>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  reply: { padding: SPACE.md, borderRadius: RADIUS.button, backgroundColor: colors.quiet },
+}));

@@ -1,0 +1,24 @@
+import { object } from 'yup';
+import type { Favourite } from '@/types/favourite';
+import { lineField } from './fields';
+import { withoutDiacritics } from './text';
+
+/** firestore.rules holds the same limits. */
+export const LIST_NAME_LENGTH = { min: 1, max: 40 };
+
+export const listNameSchema = object({ list: lineField(LIST_NAME_LENGTH) });
+
+function comparable(name: string): string {
+  return withoutDiacritics(name).toLowerCase();
+}
+
+/** A list exists for as long as a favourite names it. In alphabetical order. */
+export function listNamesOf(favourites: Pick<Favourite, 'list'>[]): string[] {
+  const names = new Set(favourites.flatMap(({ list }) => list ?? []));
+  return [...names].sort((a, b) => (comparable(a) < comparable(b) ? -1 : 1));
+}
+
+/** Typing "acasa" means the list "Acasă", not a second one. */
+export function matchListName(typed: string, names: string[]): string {
+  return names.find((name) => comparable(name) === comparable(typed)) ?? typed;
+}

@@ -1,0 +1,22 @@
+import { maskContacts } from '@/domain/masking';
+import { isEditableAt, REVIEW_EDIT_DAYS, reviewSchema } from '@/domain/reviews';
+import { transactionCall } from '../platform/calls';
+import { refusal } from '../platform/refusal';
+import { reviewRef } from './reviewRef';
+import { storeReview } from './storeReview';
+
+export const editReview = transactionCall(
+  { name: 'editReview', who: 'household', perHour: 30, schema: reviewSchema },
+  async (work, caller, { requestId, stars, text: typed }) => {
+    const text = maskContacts(typed);
+    const before = await work.read(reviewRef(requestId));
+    if (before?.householdId !== caller.id) throw refusal('not-found', 'not_found');
+
+    if (before.stars !== stars || before.text !== text) {
+      if (!isEditableAt(before, work.now))
+        throw refusal('failed-precondition', 'review_locked', { days: REVIEW_EDIT_DAYS });
+      await storeReview(work, { before, after: { ...before, stars, text } });
+    }
+    return { reviewId: before.id };
+  },
+);

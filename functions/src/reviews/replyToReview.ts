@@ -1,0 +1,18 @@
+import { maskContacts } from '@/domain/masking';
+import { isAnswered, replySchema } from '@/domain/reviews';
+import { transactionCall } from '../platform/calls';
+import { table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
+import { storeReview } from './storeReview';
+
+export const replyToReview = transactionCall(
+  { name: 'replyToReview', who: 'installer', perHour: 60, schema: replySchema },
+  async (work, caller, { reviewId, text: typed }) => {
+    const text = maskContacts(typed);
+    const before = await work.read(table('reviews').doc(reviewId));
+    if (before?.installerId !== caller.id || before.hidden) throw refusal('not-found', 'not_found');
+    if (before.reply?.text === text) return;
+    if (isAnswered(before)) throw refusal('already-exists', 'already_replied');
+    await storeReview(work, { before, after: { ...before, reply: { text, createdAt: work.now } } });
+  },
+);

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { profileSchema } from '@/domain/profileSchema';
+import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
+import { wallClock } from '@/domain/time';
+import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
+import { showToast } from '@/lib/toast';
+import type { InstallerProfile } from '@/types/installer';
+import type { DraftPhoto } from '@/types/photo';
+import { useAccount } from './useAccount';
+import { useForm, type Form } from './useForm';
+import { useNow } from './useNow';
+import { useSaveProfile } from './useSaveProfile';
+import { useUnsavedGuard } from './useUnsavedGuard';
+
+export type ProfileForm = Form<ProfileValues>;
+
+function photosOf({ portrait, workPhotos }: ProfileValues): DraftPhoto[] {
+  return [...portrait, ...workPhotos];
+}
+
+/** The editor's form. It leaves the screen once saved, and asks before leaving otherwise. */
+export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const navigation = useNavigation();
+  const save = useSaveProfile();
+  const today = wallClock(useNow()).day;
+  const [isSaved, setIsSaved] = useState(false);
+  const storedValues = profile ? valuesOf(profile, today) : firstValues(account);
+
+  const form: ProfileForm = useForm({
+    initialValues: storedValues,
+    schema: profileSchema,
+    toInput: inputOf,
+    onSubmit: async (input) => {
+      await finishUploads(photosOf(form.values));
+      await save(input);
+      showToast(t(profile ? 'profile.editor.saved' : 'profile.setUp.published'));
+      setIsSaved(true);
+    },
+  });
+  useUnsavedGuard(form.isDirty && !isSaved);
+
+  // The form may have opened on a saved copy that another device has changed since.
+  const followProfile = useEffectEvent(() => form.isDirty || form.reset(storedValues));
+  useEffect(() => void followProfile(), [profile]);
+
+  const releasePhotos = useEffectEvent(() => releaseLocalCopies(photosOf(form.values)));
+  useEffect(() => () => void releasePhotos(), []);
+
+  // An effect, so that the guard has been lifted by then.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return form;
+}
