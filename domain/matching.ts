@@ -1,8 +1,9 @@
 import { MATCHED_INSTALLERS, WORK_RADIUS_KM } from '@/constants/limits';
 import type { Category } from '@/types/category';
 import type { Point } from '@/types/place';
+import type { Search } from '@/types/search';
+import { ANYWHERE } from './areas';
 import { isInactiveOn } from './availability';
-import type { Search } from './directory/search';
 import { wallClock } from './time';
 
 /** The nearest active installers of a category whose own work radius reaches the point. */
@@ -17,8 +18,9 @@ export function matchingSearch(
     radiusKm: WORK_RADIUS_KM.max,
     order: 'nearest',
     count: MATCHED_INSTALLERS,
+    categories: [request.category],
+    area: ANYWHERE,
     accepts: (installer) =>
-      installer.categories.includes(request.category) &&
       installer.distanceKm <= installer.radiusKm &&
       !isInactiveOn(installer, today) &&
       !excluded.has(installer.userId),

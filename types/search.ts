@@ -1,5 +1,6 @@
+import type { Category } from './category';
 import type { InactiveRange, InstallerProfile, Rating } from './installer';
-import type { Located } from './place';
+import type { Area, ChosenLocation, Located, Point } from './place';
 
 /** What a list needs to filter, rank and draw an installer. It never holds a phone number. */
 export type InstallerRow = Located &
@@ -7,13 +8,41 @@ export type InstallerRow = Located &
   Rating &
   Pick<
     InstallerProfile,
-    'userId' | 'photoKey' | 'categories' | 'authorisations' | 'radiusKm' | 'schedule' | 'takesEmergencies'
-  > & { name: string };
+    'userId' | 'photoKey' | 'categories' | 'radiusKm' | 'schedule' | 'takesEmergencies'
+  > & {
+    name: string;
+  };
 
 export type FoundInstaller = InstallerRow & { distanceKm: number };
+
+export type Order = 'nearest' | 'topRated';
+
+/** Asks for the first `count` installers within the radius that `accepts` lets through. */
+export type Search = {
+  origin: Point;
+  radiusKm: number;
+  order: Order;
+  count: number;
+  /** An installer needs one of these; none means any. */
+  categories: Category[];
+  area: Area;
+  accepts(installer: FoundInstaller): boolean;
+};
+
+/** What a household can choose on Find. */
+export type Filters = Pick<Search, 'radiusKm' | 'order' | 'categories' | 'area'> & {
+  workingNow: boolean;
+  emergencies: boolean;
+};
+
+/** Where Find measures from. It carries its locality's name, so drawing it needs no list of places. */
+export type Origin = Located & ChosenLocation;
 
 /** One encoded row for each installer's uid. */
 export type Tile = { formatVersion: number; rows: Record<string, string> };
 
 /** `splits` is JSON, as Firestore stores no nested arrays. */
 export type StoredTree = { formatVersion: number; root: string; splits: string };
+
+/** One installer's encoded row, with the fields that a query can pick it by. */
+export type Listing = Point & { formatVersion: number; tags: string[]; rank: number; row: string };

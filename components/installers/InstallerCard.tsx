@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
-import { Pill } from '@/components/ui/Pill';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,12 +15,19 @@ import { wallClock } from '@/domain/time';
 import { useCallInstaller } from '@/hooks/useCallInstaller';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
 import { AvailabilityPills } from './AvailabilityPills';
+import { CategoryPills } from './CategoryPills';
 
-type InstallerCardProps = { installer: InstallerRow & { distanceKm?: number }; children?: ReactNode };
+type InstallerCardProps = {
+  installer: InstallerRow & { distanceKm?: number };
+  /** The categories being searched for, which the row names first. */
+  sought?: Category[];
+  children?: ReactNode;
+};
 
-export function InstallerCard({ installer, children }: InstallerCardProps): ReactElement {
+export function InstallerCard({ installer, sought = [], children }: InstallerCardProps): ReactElement {
   const { userId, name, city, distanceKm } = installer;
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,12 +37,12 @@ export function InstallerCard({ installer, children }: InstallerCardProps): Reac
 
   return (
     <Card gap="sm" testID="installer-card">
-      <Row>
+      <Row top>
         <Touchable
           style={styles.summary}
           onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}
         >
-          <Row gap="md" wrap>
+          <Row gap="md" wrap top>
             <Avatar name={name} photoKey={installer.photoKey} />
             <Column gap="none" style={styles.words}>
               <Text variant="section">{name}</Text>
@@ -46,6 +52,9 @@ export function InstallerCard({ installer, children }: InstallerCardProps): Reac
                 icon="map-pin"
                 text={distanceKm === undefined ? city : `${format.distance(distanceKm)} · ${city}`}
               />
+              {distanceKm !== undefined && distanceKm <= installer.radiusKm && (
+                <IconLine icon="check" text={t('availability.coversYou')} />
+              )}
             </Column>
           </Row>
         </Touchable>
@@ -61,13 +70,12 @@ export function InstallerCard({ installer, children }: InstallerCardProps): Reac
         )}
       </Row>
       <Row wrap gap="xs">
-        <AvailabilityPills installer={installer} distanceKm={distanceKm} />
-        {installer.categories.map((category) => (
-          <Pill key={category} label={t(`categories.${category}.short`)} />
-        ))}
-        {installer.authorisations.map((kind) => (
-          <Pill key={kind} label={t(`authorisations.${kind}.declared`)} />
-        ))}
+        <AvailabilityPills installer={installer} />
+        <CategoryPills
+          categories={installer.categories}
+          sought={sought}
+          room={installer.takesEmergencies ? 1 : 2}
+        />
       </Row>
       {children}
     </Card>

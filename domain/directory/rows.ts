@@ -1,6 +1,7 @@
-import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
+import { CATEGORIES } from '@/constants/categories';
+import type { Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
-import type { InstallerRow } from '@/types/search';
+import type { InstallerRow, Tile } from '@/types/search';
 import { installerName } from '@/utils/names';
 import { locate } from '../places';
 
@@ -10,7 +11,6 @@ type PackedRow = [
   lng: number,
   placeId: number,
   categories: number,
-  authorisations: number,
   takesEmergencies: number,
   radiusKm: number,
   ratingAvg: number,
@@ -21,13 +21,13 @@ type PackedRow = [
   inactiveUntil?: string | null,
 ];
 
-// A bit for each position in the list, so these lists may only grow at their end.
-function toBits<T>(all: readonly T[], chosen: T[]): number {
-  return chosen.reduce((bits, item) => bits | (1 << all.indexOf(item)), 0);
+// A bit for each position in the list of categories, which may therefore only grow at its end.
+function packCategories(categories: Category[]): number {
+  return categories.reduce((bits, category) => bits | (1 << CATEGORIES.indexOf(category)), 0);
 }
 
-function fromBits<T>(all: readonly T[], bits: number): T[] {
-  return all.filter((_, index) => bits & (1 << index));
+function unpackCategories(bits: number): Category[] {
+  return CATEGORIES.filter((_, index) => bits & (1 << index));
 }
 
 /** Each distinct span, then its weekdays: `0800170012345 090013006`. */
@@ -58,8 +58,7 @@ export function encodeRow(profile: InstallerProfile): string {
     profile.lat,
     profile.lng,
     profile.placeId,
-    toBits(CATEGORIES, profile.categories),
-    toBits(AUTHORISATIONS, profile.authorisations),
+    packCategories(profile.categories),
     Number(profile.takesEmergencies),
     profile.radiusKm,
     profile.ratingAvg,
@@ -73,24 +72,13 @@ export function encodeRow(profile: InstallerProfile): string {
 }
 
 export function decodeRow(userId: string, text: string): InstallerRow {
-  const [name, lat, lng, placeId, categories, authorisations, takesEmergencies, ...rest] = JSON.parse(
-    text,
-  ) as PackedRow;
-  const [
-    radiusKm,
-    ratingAvg,
-    ratingCount,
-    schedule,
-    photoKey = null,
-    inactiveFrom = null,
-    inactiveUntil = null,
-  ] = rest;
+  const [name, lat, lng, placeId, categories, takesEmergencies, ...rest] = JSON.parse(text) as PackedRow;
+  const [radiusKm, ratingAvg, ratingCount, schedule, ...optional] = rest;
+  const [photoKey = null, inactiveFrom = null, inactiveUntil = null] = optional;
   return {
-    ...locate({ placeId, lat, lng }),
     userId,
     name,
-    categories: fromBits(CATEGORIES, categories),
-    authorisations: fromBits(AUTHORISATIONS, authorisations),
+    categories: unpackCategories(categories),
     takesEmergencies: takesEmergencies === 1,
     radiusKm,
     ratingAvg,
@@ -99,5 +87,10 @@ export function decodeRow(userId: string, text: string): InstallerRow {
     photoKey,
     inactiveFrom,
     inactiveUntil,
+    ...locate({ placeId, lat, lng }),
   };
+}
+
+export function decodeTile({ rows }: Tile): InstallerRow[] {
+  return Object.entries(rows).map(([userId, text]) => decodeRow(userId, text));
 }

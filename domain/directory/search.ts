@@ -1,40 +1,33 @@
-import type { Point } from '@/types/place';
-import type { FoundInstaller, InstallerRow } from '@/types/search';
-import { distanceKm, exactKm, RADIANS } from '../distance';
-import { ORDERS, type Order } from '../ranking';
-import { FIRST_TREE, leavesOf, type Box, type Tree } from './tree';
+import type { FoundInstaller, InstallerRow, Search } from '@/types/search';
+import { localityOf } from '../areas';
+import { answerAmong } from '../ranking';
+import { leastKm, MARGIN_KM } from './boxes';
+import { searchListings, type ReadListings } from './listings';
+import { leavesOf, NO_TREE, type Tree } from './tree';
 
 export type DirectoryReader = {
   /** With `reload`, never a copy that was held before. */
   tree(reload: boolean): Promise<Tree>;
   /** The rows of those tiles that exist. */
   tiles(ids: string[]): Promise<Map<string, InstallerRow[]>>;
-};
-
-export type Search = {
-  origin: Point;
-  radiusKm: number;
-  order: Order;
-  count: number;
-  accepts(installer: FoundInstaller): boolean;
+  /** Spares some searches many tiles. The answers are the same without it. */
+  listings?: ReadListings;
 };
 
 const FIRST_BATCH = 4;
 const BATCH_GROWTH = 3;
 const MAX_RESTARTS = 5;
 
-// A row up to 0.05 km further rounds to the same distance, and may be filed a hair outside its tile.
-const MARGIN_KM = 0.051;
+/** Top rated must see the whole circle; past this many tiles, asking by rank moves far fewer bytes. */
+const TOP_RATED_TILES = 20;
+const TOP_RATED_PAGES = 4;
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-function leastKm(origin: Point, { min, max }: Box): number {
-  const lng = clamp(origin.lng, min.lng, max.lng);
-  // The nearest point of another meridian lies a little toward the pole.
-  const lat = Math.atan(Math.tan(origin.lat * RADIANS) / Math.cos((lng - origin.lng) * RADIANS)) / RADIANS;
-  return exactKm(origin, { lat: clamp(lat, min.lat, max.lat), lng });
+/** How many pages of listings are worth trying before the tiles that are still unread. */
+function listingPages({ order, area, count }: Search, unread: number, found: number | null): number {
+  if (order === 'topRated') return unread > TOP_RATED_TILES ? TOP_RATED_PAGES : 0;
+  // A village never fills a page, so only reading the whole circle would prove that it has nobody else.
+  const isSmallLocality = localityOf(area) !== null && found !== null && found < Math.min(count, unread);
+  return isSmallLocality ? 1 : 0;
 }
 
 /** Null when a tile is missing, which means that it has split since the tree was read. */
@@ -43,38 +36,35 @@ async function searchTree(
   reader: DirectoryReader,
   search: Search,
 ): Promise<FoundInstaller[] | null> {
-  const { origin, radiusKm, order, count, accepts } = search;
+  const { origin, radiusKm, order, count } = search;
   let unread = leavesOf(tree)
     .map(({ id, box }) => ({ id, km: leastKm(origin, box) }))
     .sort((a, b) => a.km - b.km);
-  let best: FoundInstaller[] = [];
+  let best: FoundInstaller[] | null = null;
 
   for (let size = order === 'nearest' ? FIRST_BATCH : Infinity; ; size *= BATCH_GROWTH) {
-    const reachKm = (order === 'nearest' ? best[count - 1]?.distanceKm : undefined) ?? radiusKm;
+    const reachKm: number = (order === 'nearest' ? best?.[count - 1]?.distanceKm : undefined) ?? radiusKm;
     unread = unread.filter(({ km }) => km <= reachKm + MARGIN_KM);
-    const ids = unread.splice(0, size).map(({ id }) => id);
-    if (ids.length === 0) return best;
+    if (unread.length === 0) return best ?? [];
 
+    const pages = listingPages(search, unread.length, best && best.length);
+    const listed = reader.listings && (await searchListings(reader.listings, search, pages));
+    if (listed) return listed;
+
+    const ids = unread.splice(0, size).map(({ id }) => id);
     const tiles = await reader.tiles(ids);
     if (tiles.size < ids.length) return null;
-    const found = [...tiles.values()]
-      .flat()
-      .map((row) => ({ ...row, distanceKm: distanceKm(origin, row) }))
-      .filter((installer) => installer.distanceKm <= radiusKm && accepts(installer));
-    // Someone who moved between two reads is in both tiles.
-    const distinct = new Map([...best, ...found].map((installer) => [installer.userId, installer]));
-    best = [...distinct.values()].sort(ORDERS[order]).slice(0, count);
+    best = answerAmong([best ?? [], ...tiles.values()].flat(), search);
   }
 }
 
-/** The exact first `count` installers, from as few tiles as prove that no other comes before them. */
+/** The exact first `count` installers, from as few reads as prove that no other comes before them. */
 export async function searchDirectory(reader: DirectoryReader, search: Search): Promise<FoundInstaller[]> {
   for (let restarts = 0; restarts <= MAX_RESTARTS; restarts += 1) {
     const tree = await reader.tree(restarts > 0);
-    const found = await searchTree(tree, reader, search);
+    if (restarts > 0 && tree === NO_TREE) return [];
+    const found = tree === NO_TREE ? null : await searchTree(tree, reader, search);
     if (found) return found;
-    // Before the first profile is saved there is neither a tree nor a tile.
-    if (restarts > 0 && tree === FIRST_TREE) return [];
   }
   throw new Error('The directory names a tile that does not exist.');
 }

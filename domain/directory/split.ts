@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '@/constants/app';
 import type { Point } from '@/types/place';
 import type { Tile } from '@/types/search';
 import { RADIANS } from '../distance';
@@ -7,7 +8,7 @@ import { routingPoint, type Axis, type Branch } from './tree';
 export const TILE_CAPACITY = 128;
 
 type FiledRow = Point & { userId: string; text: string };
-type Partition = { splits: Branch; tiles: Map<string, Tile['rows']> };
+type Partition = { splits: Branch; tiles: Map<string, Tile> };
 
 function sortedAlong(rows: FiledRow[], axis: Axis): number[] {
   return rows.map((row) => row[axis]).sort((a, b) => a - b);
@@ -36,7 +37,8 @@ export function partition(tileId: string, rows: Tile['rows']): Partition {
   const tiles: Partition['tiles'] = new Map();
   const divide = (id: string, filed: FiledRow[]): Branch => {
     if (filed.length <= TILE_CAPACITY) {
-      tiles.set(id, Object.fromEntries(filed.map(({ userId, text }) => [userId, text])));
+      const own = Object.fromEntries(filed.map(({ userId, text }) => [userId, text]));
+      tiles.set(id, { formatVersion: FORMAT_VERSION, rows: own });
       return 0;
     }
     const [axis, at] = medianOfLongerSide(filed);

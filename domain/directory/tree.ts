@@ -1,6 +1,7 @@
 import { FORMAT_VERSION } from '@/constants/app';
 import type { Point } from '@/types/place';
 import type { StoredTree } from '@/types/search';
+import type { Box } from './boxes';
 
 export type Axis = keyof Point;
 
@@ -10,18 +11,18 @@ export type Branch = 0 | [axis: Axis, at: number, low: Branch, high: Branch];
 /** A tile's id is `root`, then a 0 or 1 for each split on the way to it. A rebuilt tree gets a new root. */
 export type Tree = { root: string; splits: Branch };
 
-export type Box = { min: Point; max: Point };
-export type Leaf = { id: string; box: Box };
+type Leaf = { id: string; box: Box };
 
-export const FIRST_TREE: Tree = { root: 't', splits: 0 };
+/** Before the first profile is saved there is neither a tree nor a tile. */
+export const NO_TREE: Tree = { root: 't', splits: 0 };
 
 const ROMANIA: Box = { min: { lat: 43, lng: 20 }, max: { lat: 49, lng: 31 } };
 
 /** About 0.1 m. */
-export const MAX_OFFSET_DEGREES = 1e-6;
+const MAX_OFFSET_DEGREES = 1e-6;
 
 export function parseTree(stored: StoredTree | null | undefined): Tree {
-  return stored ? { root: stored.root, splits: JSON.parse(stored.splits) as Branch } : FIRST_TREE;
+  return stored ? { root: stored.root, splits: JSON.parse(stored.splits) as Branch } : NO_TREE;
 }
 
 export function storedTree({ root, splits }: Tree): StoredTree {

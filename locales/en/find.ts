@@ -1,1 +1,50 @@
-export const find = {};
+export const find = {
+  newRequest: 'New Request',
+  callMeanwhile: 'Meanwhile, call someone nearby',
+  onMap_one: 'The first installer is on the map',
+  onMap_other: 'The first {{count}} are on the map',
+  order: { nearest: 'Nearest', topRated: 'Top rated' },
+  origin: {
+    label: 'Search near',
+    question: 'Where do you need an installer?',
+    reason: 'We use the place to show you the nearest installers. They do not see where you search from.',
+    locating: 'Finding where you are…',
+    choose: 'Choose the locality',
+    lastKnown: 'We could not tell where you are now, so we search near your last position.',
+  },
+  filters: {
+    title: 'Filters',
+    radius: 'Distance',
+    categories: 'Categories',
+    installers: 'Installers',
+    area: 'Only from a county or city',
+    workingNowHint: 'Within their working hours at this moment',
+    emergenciesHint: 'Can be called for urgent faults',
+    topRatedHint: 'Highest rating first, with at least {{reviews}}',
+    reset: 'Reset',
+    apply: 'Show results',
+    remove: 'Remove filter: {{filter}}',
+  },
+  empty: {
+    title: 'No installers match; widen the radius.',
+    widen: 'Search within {{distance}}',
+    nobody: 'Nobody matches even within {{distance}}. Try another place or fewer filters.',
+    clear: 'Clear filters',
+  },
+  ranking: {
+    title: 'How results are ranked',
+    nearest: {
+      title: 'By distance',
+      text: 'Nearest goes by the straight line from your place to the installer’s base. At the same distance the higher rating comes first, then more reviews.',
+    },
+    topRated: {
+      title: 'By rating',
+      text: 'Top rated shows only installers with at least {{reviews}}: the highest average first, then more reviews, then the nearest. Only a household whose job was completed through the app can leave a review.',
+    },
+    listed: {
+      title: 'Who is listed',
+      text: 'Everyone who matches your filters, except installers who are away, hidden by a moderator or blocked by you. “Covers your area” means that you are inside the radius they work in.',
+    },
+    unpaid: { title: 'No paid places', text: 'Nobody can pay to be listed or to appear higher.' },
+  },
+};

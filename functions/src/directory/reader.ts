@@ -1,24 +1,26 @@
-import { decodeRow } from '@/domain/directory/rows';
+import { decodeTile } from '@/domain/directory/rows';
 import type { DirectoryReader } from '@/domain/directory/search';
-import { parseTree } from '@/domain/directory/tree';
-import type { Tile } from '@/types/search';
-import { table } from '../platform/collections';
+import { NO_TREE, parseTree } from '@/domain/directory/tree';
+import type { Listing, Tile } from '@/types/search';
+import { collectionOf, table } from '../platform/collections';
 import { firestore } from '../platform/firebase';
 
 export const treeRef = table('directory').doc('tree');
+export const listings = collectionOf<Listing>('listings');
+
+// A tile's id is never used twice, so an outdated tree always shows itself by a missing tile.
+let heldTree = NO_TREE;
 
 /** Reads outside any transaction, so that posting a request never holds up a profile's save. */
 export const directoryReader: DirectoryReader = {
-  tree: async () => parseTree((await treeRef.get()).data()),
+  tree: async (reload) => {
+    if (reload) heldTree = parseTree((await treeRef.get()).data());
+    return heldTree;
+  },
   tiles: async (ids) => {
-    const tiles = (await firestore.getAll(...ids.map((id) => table('tiles').doc(id)))).filter(
-      (tile) => tile.exists,
-    );
+    const tiles = await firestore.getAll(...ids.map((id) => table('tiles').doc(id)));
     return new Map(
-      tiles.map((tile) => [
-        tile.id,
-        Object.entries((tile.data() as Tile).rows).map(([userId, text]) => decodeRow(userId, text)),
-      ]),
+      tiles.filter((tile) => tile.exists).map((tile) => [tile.id, decodeTile(tile.data() as Tile)]),
     );
   },
 };

@@ -1,5 +1,4 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { FORMAT_VERSION } from '@/constants/app';
 import { partition, TILE_CAPACITY } from '@/domain/directory/split';
 import { parseTree, storedTree, withSplit } from '@/domain/directory/tree';
 import type { Tile } from '@/types/search';
@@ -16,9 +15,10 @@ export function splitIfOverfull(tileId: string): Promise<void> {
   return Work.run(async (work) => {
     const ref = table('tiles').doc(tileId);
     const [tree, tile] = await Promise.all([work.read(treeRef), work.read(ref)]);
-    if (!isOverfull(tile)) return;
+    // A tile left over from before a rebuild is no part of this tree.
+    if (!tree || !tileId.startsWith(tree.root) || !isOverfull(tile)) return;
     const { splits, tiles } = partition(tileId, tile.rows);
-    tiles.forEach((rows, id) => work.set(table('tiles').doc(id), { formatVersion: FORMAT_VERSION, rows }));
+    tiles.forEach((part, id) => work.set(table('tiles').doc(id), part));
     work.delete(ref);
     work.set(treeRef, storedTree(withSplit(parseTree(tree), tileId, splits)));
   });

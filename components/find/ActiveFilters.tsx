@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { NO_FILTERS } from '@/domain/find';
+import { placeById } from '@/domain/places';
+import { useFormat } from '@/hooks/useFormat';
+import type { FilterProps } from './filterProps';
+
+/** The filters that would otherwise be out of sight in the sheet, each one tap from gone. */
+export function ActiveFilters({ filters, onChange }: FilterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { county, placeId } = filters.area;
+  const labels = {
+    area: placeId ? placeById(placeId)?.name : county && format.whereabouts({ county, commune: null }),
+    workingNow: filters.workingNow && t('availability.workingNow'),
+    emergencies: filters.emergencies && t('availability.emergencies'),
+  };
+
+  const buttons = (['area', 'workingNow', 'emergencies'] as const).flatMap((name) =>
+    labels[name] ? (
+      <Button
+        key={name}
+        small
+        variant="tinted"
+        icon="x"
+        label={labels[name]}
+        spokenLabel={t('find.filters.remove', { filter: labels[name] })}
+        onPress={() => onChange({ ...filters, [name]: NO_FILTERS[name] })}
+      />
+    ) : (
+      []
+    ),
+  );
+  return buttons.length > 0 ? <Row wrap>{buttons}</Row> : null;
+}

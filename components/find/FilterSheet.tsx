@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaSelects } from '@/components/places/AreaSelects';
+import { PlaceSearch } from '@/components/places/PlaceSearch';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SectionLabel } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { DEFAULT_RADIUS_KM, RADII_KM, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import { NO_FILTERS, withArea } from '@/domain/find';
+import { useFormat } from '@/hooks/useFormat';
+import type { Area } from '@/types/place';
+import type { Filters } from '@/types/search';
+import { CategoryChips } from './CategoryChips';
+import type { FilterProps } from './filterProps';
+
+export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [draft, setDraft] = useState(filters);
+  const [ownRadiusKm, setOwnRadiusKm] = useState(filters.radiusKm);
+
+  const change = (changed: Partial<Filters>): void => {
+    setDraft({ ...draft, ...changed });
+    setOwnRadiusKm(changed.radiusKm ?? ownRadiusKm);
+  };
+  const chooseArea = (area: Area): void => setDraft(withArea(draft, area, ownRadiusKm));
+  const reset = (): void => change({ ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM });
+  const apply = (): void => {
+    onClose();
+    onChange(draft);
+  };
+
+  const actions = (
+    <>
+      <Button grow variant="quiet" label={t('find.filters.reset')} onPress={reset} />
+      <Button grow variant="accent" label={t('find.filters.apply')} onPress={apply} />
+    </>
+  );
+  return (
+    <Sheet title={t('find.filters.title')} onClose={onClose} actions={actions}>
+      <SectionLabel title={t('find.filters.radius')} />
+      <Row wrap gap="xs" role="radiogroup" aria-label={t('find.filters.radius')}>
+        {RADII_KM.map((radiusKm) => (
+          <Chip
+            key={radiusKm}
+            role="radio"
+            label={format.distance(radiusKm)}
+            selected={radiusKm === draft.radiusKm}
+            onPress={() => change({ radiusKm })}
+          />
+        ))}
+      </Row>
+
+      <SectionLabel title={t('find.filters.categories')} />
+      <Row wrap>
+        <CategoryChips filters={draft} onChange={setDraft} />
+      </Row>
+
+      <SectionLabel title={t('find.filters.installers')} />
+      <SwitchRow
+        label={t('availability.workingNow')}
+        hint={t('find.filters.workingNowHint')}
+        value={draft.workingNow}
+        onChange={(workingNow) => change({ workingNow })}
+      />
+      <SwitchRow
+        label={t('availability.emergencies')}
+        hint={t('find.filters.emergenciesHint')}
+        value={draft.emergencies}
+        onChange={(emergencies) => change({ emergencies })}
+      />
+      <SwitchRow
+        label={t('find.order.topRated')}
+        hint={t('find.filters.topRatedHint', {
+          reviews: t('rating.reviews', { count: TOP_RATED_MIN_REVIEWS }),
+        })}
+        value={draft.order === 'topRated'}
+        onChange={(isOn) => change({ order: isOn ? 'topRated' : 'nearest' })}
+      />
+
+      <SectionLabel title={t('find.filters.area')} />
+      <PlaceSearch
+        county={draft.area.county}
+        onPick={({ county, id }) => chooseArea({ county, placeId: id })}
+      />
+      <AreaSelects optional value={draft.area} onChange={chooseArea} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LocationPicker } from '@/components/places/LocationPicker';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipStrip } from '@/components/ui/Chip';
+import { IconLine } from '@/components/ui/Fact';
+import { FieldButton } from '@/components/ui/FieldButton';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import type { FindChoices } from '@/hooks/useFindChoices';
+import { useFormat } from '@/hooks/useFormat';
+import type { Origin } from '@/types/search';
+import { ActiveFilters } from './ActiveFilters';
+import { CategoryChips } from './CategoryChips';
+import { FilterSheet } from './FilterSheet';
+
+type SearchPanelProps = FindChoices & { origin: Origin };
+
+export function SearchPanel({
+  origin,
+  failure,
+  moveTo,
+  filters,
+  setFilters,
+}: SearchPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [sheet, setSheet] = useState<'origin' | 'filters' | null>(null);
+  const close = (): void => setSheet(null);
+
+  return (
+    <Card gap="sm">
+      <Row wrap>
+        <View style={styles.origin}>
+          <FieldButton
+            icon={origin.source === 'device' ? 'navigation' : 'map-pin'}
+            label={t('find.origin.label')}
+            value={`${origin.city} · ${format.distance(filters.radiusKm)}`}
+            placeholder={t('places.chooseCity')}
+            onPress={() => setSheet('origin')}
+          />
+        </View>
+        <Button
+          small
+          variant="outline"
+          icon="sliders"
+          label={t('find.filters.title')}
+          style={styles.filters}
+          onPress={() => setSheet('filters')}
+        />
+      </Row>
+      {failure && <IconLine icon="alert-circle" text={t('find.origin.lastKnown')} />}
+      <ChipStrip>
+        <CategoryChips filters={filters} onChange={setFilters} />
+      </ChipStrip>
+      <ActiveFilters filters={filters} onChange={setFilters} />
+
+      {sheet === 'origin' && (
+        <Sheet title={t('find.origin.label')} onClose={close}>
+          <LocationPicker
+            onChoose={(location) => {
+              close();
+              moveTo(location);
+            }}
+          />
+        </Sheet>
+      )}
+      {sheet === 'filters' && <FilterSheet filters={filters} onChange={setFilters} onClose={close} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { flexGrow: 1, flexBasis: 160 },
+  filters: { alignSelf: 'stretch' },
+});

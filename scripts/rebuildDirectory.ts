@@ -1,0 +1,18 @@
+import { parseArgs } from 'node:util';
+
+const USAGE = 'Usage: npm run admin:rebuild-directory -- --project <id>';
+
+async function rebuild(): Promise<void> {
+  const { project } = parseArgs({ options: { project: { type: 'string' } } }).values;
+  if (!project) throw new Error(USAGE);
+
+  // The server's code takes its project from here as it loads, before any default.
+  process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: project });
+  const { rebuildDirectory } = await import('@/functions/src/directory/rebuild');
+  console.log(`The directory of ${project} lists ${await rebuildDirectory()} installers.`);
+}
+
+rebuild().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});
