@@ -6,7 +6,7 @@ import { locate, nearestPlace } from '@/domain/places';
 import { locateDevice, type DeviceLocation, type LocationFailure } from '@/lib/location';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
-import { useRemembered } from './useRemembered';
+import { useRememberedOrigin } from './useKnownOrigin';
 
 export type OriginState = {
   /** Undefined while the remembered one is read; null while there is none. */
@@ -23,10 +23,10 @@ function originAt(location: ChosenLocation): Origin {
   return { ...locate(location), source: location.source };
 }
 
-/** Where Find measures from: the device, until the household chooses a place. It is kept in the secure store. */
+/** Where Find measures from: the device, until the household chooses a place. */
 export function useOrigin(): OriginState {
   const queryClient = useQueryClient();
-  const [origin, remember] = useRemembered<Origin>('findOrigin', { secure: true });
+  const [origin, remember] = useRememberedOrigin();
   const followsDevice = origin === null || origin?.source === 'device';
   const { data: device } = useQuery({
     queryKey: DEVICE_POSITION,
