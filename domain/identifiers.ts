@@ -1,6 +1,6 @@
 import { string, type StringSchema } from 'yup';
 import type { IdentifierKind, User } from '@/types/user';
-import { dialledDigits, parsePhone } from './phones';
+import { dialledDigits, formatPhone, parsePhone } from './phones';
 import { problem } from './problems';
 import { cleanLine } from './text';
 
@@ -13,6 +13,10 @@ const FOREIGN_NUMBER = /^\+(?!40)[1-9]\d{7,14}$/;
 
 export function identifierKind(identifier: string): IdentifierKind {
   return identifier.includes('@') ? 'email' : 'provedPhone';
+}
+
+export function formatIdentifier(identifier: string): string {
+  return identifierKind(identifier) === 'email' ? identifier : formatPhone(identifier);
 }
 
 export function identifiersOf(user: Pick<User, IdentifierKind>): string[] {

@@ -23,6 +23,11 @@ export type CodeOutcome = { history: CodeHistory; refused?: CodeRefusal };
 
 export const NO_CODES: CodeHistory = { sent: [], failures: 0, waitUntil: null };
 
+/** Whether a refusal means that the code in hand will never work. */
+export function needsNewCode(reason: RefusalReason | undefined): boolean {
+  return reason === 'code_expired' || reason === 'code_exhausted' || reason === 'code_replaced';
+}
+
 function minutesUntil(moment: Date, now: Date): { count: number } {
   return { count: differenceInMinutes(moment, now, { roundingMethod: 'ceil' }) };
 }

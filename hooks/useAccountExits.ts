@@ -1,5 +1,6 @@
 import { signOut } from 'firebase/auth';
 import { wallClock } from '@/domain/time';
+import { unregisterDevice } from '@/lib/alerts/device';
 import { callServer } from '@/lib/callServer';
 import { askToConfirm } from '@/lib/confirm';
 import { refusalOf } from '@/lib/errors';
@@ -26,6 +27,7 @@ export async function askToSignOut(): Promise<void> {
     confirmLabel: i18n.t('account.signOut.action'),
   });
   if (!confirmed) return;
+  await unregisterDevice();
   await signOut(auth);
 }
 

@@ -1,3 +1,40 @@
-export function AccountScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountExits } from '@/components/account/AccountExits';
+import { DetailsCard } from '@/components/account/DetailsCard';
+import { LanguageCard } from '@/components/account/LanguageCard';
+import { SignInMethods } from '@/components/account/SignInMethods';
+import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { ScrollBody } from '@/components/ui/Screen';
+import { TabTitle } from '@/components/ui/TitleRow';
+import { useAccount } from '@/hooks/useAccount';
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { moderator } = useAccount();
+  return (
+    <ScrollBody>
+      <TabTitle title={t('tabs.Account')} />
+      <DetailsCard />
+      <SignInMethods />
+      <AlertSettings />
+      <LanguageCard />
+      <Card gap="xs">
+        {moderator && (
+          <MenuRow
+            icon="shield"
+            label={t('account.links.moderation')}
+            onPress={() => navigate('Moderation')}
+          />
+        )}
+        <MenuRow icon="slash" label={t('account.links.blocked')} onPress={() => navigate('Blocked')} />
+        <MenuRow icon="help-circle" label={t('legal.help.link')} onPress={() => navigate('Help')} />
+      </Card>
+      <AccountExits />
+    </ScrollBody>
+  );
 }

@@ -1,14 +1,13 @@
 export const account = {
-  welcome: {
-    tagline: 'Something broken at home?\nFind the nearest installer.',
-    title: 'Sign in',
-  },
+  tagline: 'Something broken at home?\nFind the nearest installer.',
   identifier: {
+    title: 'Sign in',
     either: { label: 'Phone or e-mail', placeholder: '07xx xxx xxx' },
     provedPhone: { label: 'Mobile number', placeholder: '07xx xxx xxx' },
     email: { label: 'E-mail', placeholder: 'name@example.com' },
     hint: 'We will send you a {{digits}}-digit code. No password.',
     send: 'Send the code',
+    haveCode: 'I already have a code',
   },
   code: {
     title: 'Enter the code',
@@ -87,6 +86,7 @@ export const account = {
     household: 'If you are a household',
     installer: 'If you are an installer',
     noAccount: 'No account signs in with {{identifier}}, so there was nothing to delete.',
+    kept: 'Only reported content and the mark of a suspension are kept, for 12 months. You can create a new account at any time.',
     startAgain: 'Start again',
   },
   message: {

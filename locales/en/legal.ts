@@ -1,1 +1,191 @@
-export const legal = {};
+export const legal = {
+  contact: {
+    title: 'Contact',
+    write: 'Write to us',
+    noMailApp: 'No e-mail app could be opened. Write to {{email}}.',
+  },
+  help: {
+    title: 'Help',
+    link: 'Help and legal',
+    summary: 'A question, a complaint or trouble signing in? Write to {{email}}, in Romanian or English.',
+    sections: [
+      {
+        heading: 'What does it cost?',
+        paragraphs: [
+          'The app is free for households and installers. You agree the price of the work with the installer and pay them directly.',
+        ],
+      },
+      {
+        heading: 'My code has not arrived',
+        paragraphs: [
+          'Check the number or address, and your spam folder. You can ask for five codes an hour, and only the newest works.',
+        ],
+      },
+      {
+        heading: 'Who sees my address and phone number?',
+        paragraphs: [
+          'Only the installer whom you accept. The others see your locality and a point rounded to about 1 km.',
+        ],
+      },
+      {
+        heading: 'Are installers checked?',
+        paragraphs: [
+          'Authorisations are declared by each installer, and we do not check them. Ask to see the papers, above all for work on gas, boilers and wiring. A review can come only from a household whose request that installer completed.',
+        ],
+      },
+      {
+        heading: 'How do I change my role?',
+        paragraphs: [
+          'A role cannot be changed. Create another account with a different number or e-mail, or delete this one and sign up again.',
+        ],
+      },
+      {
+        heading: 'I am an installer and will be away',
+        paragraphs: [
+          'Choose “Go inactive” in your profile and pick the dates. You leave the search results and come back by yourself when they end.',
+        ],
+      },
+      {
+        heading: 'Someone is behaving badly',
+        paragraphs: [
+          'Report their profile, review, request or application, and a moderator will look at it. You can also block them; they are not told.',
+        ],
+      },
+    ],
+  },
+  terms: {
+    title: 'Terms',
+    about: 'The rules for using the app',
+    summary:
+      'We put households and installers in touch. The work, its price and its warranty are agreed between them.',
+    sections: [
+      {
+        heading: 'Who we are',
+        paragraphs: [
+          'Vine Meșterul is run by {{name}}, {{address}}, registered as {{registration}}. Users and authorities can reach us at {{email}}.',
+        ],
+      },
+      {
+        heading: 'The service',
+        paragraphs: [
+          'The app is free. We do not employ the installers, take no payment or commission, and are no party to your agreement. An estimate in an application is not binding.',
+          'This is not an emergency service, and we cannot promise that an installer will answer. In danger, call 112.',
+        ],
+      },
+      {
+        heading: 'Your account',
+        paragraphs: [
+          'You must be at least 18 and give true details. The role that you choose cannot be changed. Keep your codes to yourself. You can delete your account at any time.',
+        ],
+      },
+      {
+        heading: 'Installers',
+        paragraphs: [
+          'You answer for holding the authorisations that your work needs, and for your taxes, warranties and duties to consumers. We show what you declare without checking it.',
+          'Results are ordered by distance or, on request, by rating. Nobody can pay for a better place.',
+        ],
+      },
+      {
+        heading: 'What you post',
+        paragraphs: [
+          'Post nothing illegal, false, threatening or insulting, no advertising, and nobody else’s personal data or photos. A review must describe your own experience of that job, and may not be bought.',
+          'What you post stays yours. You allow us to store it and show it in the app so that the service can work.',
+        ],
+      },
+      {
+        heading: 'Moderation',
+        paragraphs: [
+          'Any user can report content. A person, never a program, decides whether to hide it or suspend the account, and we give the reason. To contest a decision, write to {{email}}.',
+        ],
+      },
+      {
+        heading: 'Liability and disputes',
+        paragraphs: [
+          'As far as the law allows, we do not answer for the work, for what users post or for interruptions. Nothing here limits your rights as a consumer.',
+          'Romanian law applies. You may turn to the National Authority for Consumer Protection (anpc.ro) or to the courts. We will announce any change to these terms at least 15 days ahead.',
+        ],
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy',
+    fullTitle: 'Privacy policy',
+    about: 'What we keep, who sees it, and your rights',
+    summary:
+      'A household’s address and phone number go only to the installer whom it accepts. We sell no data and show no advertising.',
+    sections: [
+      {
+        heading: 'Who is responsible',
+        paragraphs: [
+          'The controller of your data is {{name}}, {{address}}, registered as {{registration}}. Write to {{email}} about anything on this page.',
+        ],
+      },
+      {
+        heading: 'What we use, and why',
+        paragraphs: [
+          'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, reviews and favourites; your alerts and the tokens of the devices that receive them.',
+          'For our legitimate interest in a safe, working service (article 6(1)(f)): reports, blocks and moderators’ decisions; counts of attempts for each account and IP address; technical logs; and crash reports, from which personal data is removed.',
+          'With your permission, the device’s position orders the search results. We store a position only when you put it in a request or a profile. Location data is removed from photos.',
+        ],
+      },
+      {
+        heading: 'Who sees it',
+        paragraphs: [
+          'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial.',
+          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the request is cancelled or for 30 days after it is completed. Moderators never see them.',
+        ],
+      },
+      {
+        heading: 'Who works for us',
+        paragraphs: [
+          'Google (Firebase, for accounts and data, and Google Maps), Sentry (crash reports), and the providers that deliver our e-mail, SMS and notifications. Where one of them handles data outside the European Economic Area, it does so under an adequacy decision or standard contractual clauses.',
+        ],
+      },
+      {
+        heading: 'How long we keep it',
+        paragraphs: [
+          'Account data: until you delete the account. A request’s exact address, phone number and photos: 12 months after it closes. Alerts: 90 days. Records of sign-in codes: about two days.',
+          'After deletion, reviews stay without their author, unless you choose to delete them too, and past requests and applications stay without your name or text. Reported content with the decisions on it and, for a suspended account, a keyed hash of its phone number and e-mail are kept for 12 months.',
+        ],
+      },
+      {
+        heading: 'Your rights',
+        paragraphs: [
+          'In Account you can correct your details, download your data and delete your account. To restrict or object to a use of your data, or for any other request, write to {{email}}; we answer within a month.',
+          'You may complain to the Romanian data protection authority, ANSPDCP (dataprotection.ro).',
+        ],
+      },
+    ],
+  },
+  credits: {
+    title: 'Data credits',
+    about: 'The open data and type that the app is built on',
+    summary:
+      'The app includes the work below. We selected, corrected and simplified the data; its authors do not endorse the app.',
+    sections: [
+      {
+        heading: 'Localities',
+        paragraphs: [
+          'GeoNames (geonames.org) and the SimpleMaps World Cities Database (simplemaps.com/data/world-cities), both under CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+        ],
+      },
+      {
+        heading: 'County outlines',
+        paragraphs: ['Natural Earth (naturalearthdata.com), in the public domain.'],
+      },
+      {
+        heading: 'Romania’s border',
+        paragraphs: [
+          '© OpenStreetMap contributors, by way of geo-maps, under the Open Database License, ODbL (openstreetmap.org/copyright).',
+        ],
+      },
+      {
+        heading: 'Type and icons',
+        paragraphs: [
+          'Inter, © The Inter Project Authors, under the SIL Open Font License 1.1 (openfontlicense.org).',
+          'Feather, © Cole Bemis, under the MIT License (feathericons.com).',
+        ],
+      },
+    ],
+  },
+};

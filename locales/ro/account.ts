@@ -1,14 +1,13 @@
 export const account = {
-  welcome: {
-    tagline: 'S-a stricat ceva în casă?\nGăsiți cel mai apropiat meșter.',
-    title: 'Intrați în cont',
-  },
+  tagline: 'S-a stricat ceva în casă?\nGăsiți cel mai apropiat meșter.',
   identifier: {
+    title: 'Intrați în cont',
     either: { label: 'Telefon sau e-mail', placeholder: '07xx xxx xxx' },
     provedPhone: { label: 'Număr de mobil', placeholder: '07xx xxx xxx' },
     email: { label: 'E-mail', placeholder: 'nume@exemplu.ro' },
     hint: 'Vă trimitem un cod de {{digits}} cifre. Fără parolă.',
     send: 'Trimite codul',
+    haveCode: 'Am deja un cod',
   },
   code: {
     title: 'Introduceți codul',
@@ -88,6 +87,7 @@ export const account = {
     household: 'Dacă sunteți client',
     installer: 'Dacă sunteți meșter',
     noAccount: 'Nu există niciun cont pentru {{identifier}}, așa că nu am avut ce șterge.',
+    kept: 'Păstrăm doar conținutul raportat și evidența unei suspendări, timp de 12 luni. Vă puteți crea oricând un cont nou.',
     startAgain: 'Ia-o de la început',
   },
   message: {

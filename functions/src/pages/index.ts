@@ -1,1 +1,2 @@
-export {};
+export { deleteAccountPage } from './deleteAccountPage';
+export { privacyPage } from './privacyPage';

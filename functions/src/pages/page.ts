@@ -2,6 +2,7 @@ import escape from 'escape-html';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { APP_NAME } from '@/constants/app';
 import type { Language } from '@/types/user';
+import type { TextSection } from '@/utils/legalTexts';
 import { signature, type Link } from '../email/frame';
 import { formHtml, type PageForm } from './form';
 import { PAGE_STYLE } from './style';
@@ -17,7 +18,7 @@ export type Page = {
   /** What went wrong, in a red box. */
   problem?: string;
   paragraphs?: string[];
-  sections?: { heading: string; paragraphs: string[] }[];
+  sections?: TextSection[];
   /** Posts to the page's own address, query included. */
   form?: PageForm;
   /** Drawn as a button. */

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/photos/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatPhone } from '@/domain/phones';
+import { useAccount } from '@/hooks/useAccount';
+import { DetailsSheet } from './DetailsSheet';
+
+export function DetailsCard(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, phone, role, moderator } = useAccount();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={displayName} size={72} />
+        <Column grow gap="xs">
+          <Text variant="cardTitle" heading={2}>
+            {displayName}
+          </Text>
+          <IconLine icon="phone" text={formatPhone(phone)} />
+          <Row wrap gap="xs">
+            <Pill label={t(`account.roles.${role}.name`)} />
+            {moderator && <Pill tone="chosen" label={t('account.details.moderator')} />}
+          </Row>
+        </Column>
+      </Row>
+      <Button
+        small
+        variant="tinted"
+        icon="edit-2"
+        label={t('account.details.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <DetailsSheet onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}

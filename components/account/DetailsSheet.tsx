@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { accountDetailsSchema } from '@/domain/accountInput';
+import { formatPhone } from '@/domain/phones';
+import { useAccount } from '@/hooks/useAccount';
+import { useForm } from '@/hooks/useForm';
+import { callServer } from '@/lib/callServer';
+import { showToast } from '@/lib/toast';
+import { ContactPhoneField, NameField } from './DetailFields';
+
+export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { role, displayName, phone } = useAccount();
+  const form = useForm({
+    initialValues: { displayName, phone: formatPhone(phone) },
+    schema: accountDetailsSchema,
+    onSubmit: async (details) => {
+      await callServer('updateAccount', details);
+      onClose();
+      showToast(t('account.details.saved'));
+    },
+  });
+  const save = <Button grow label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />;
+  return (
+    <Sheet title={t('account.details.title')} hasUnsavedWork={form.isDirty} onClose={onClose} actions={save}>
+      <NameField {...form.field('displayName')} of={role} />
+      <ContactPhoneField {...form.field('phone')} of={role} />
+    </Sheet>
+  );
+}

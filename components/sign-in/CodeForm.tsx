@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { CODE } from '@/constants/signIn';
+import { FONTS, TYPE } from '@/constants/theme';
+import { isWholeCode, proofSchema, readCode } from '@/domain/accountInput';
+import { formatIdentifier, identifierKind } from '@/domain/identifiers';
+import { needsNewCode } from '@/domain/oneTimeCodes';
+import { useSignInForm } from '@/hooks/useSignInForm';
+import { refusalOf } from '@/lib/errors';
+import { ResendButton } from './ResendButton';
+import { SubmitOrRetry } from './SubmitOrRetry';
+
+type CodeFormProps = {
+  identifier: string;
+  earlierFailure?: unknown;
+  onCode(code: string): Promise<void>;
+  onBack(): void;
+};
+
+export function CodeForm({ identifier, earlierFailure, onCode, onBack }: CodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const kind = identifierKind(identifier);
+  const blank = { identifier, code: '' };
+  const form = useSignInForm(
+    { initialValues: blank, schema: proofSchema, onSubmit: ({ code }) => onCode(code) },
+    earlierFailure,
+  );
+  const code = form.field('code');
+
+  const submit = useEffectEvent(() => form.submit());
+  useEffect(() => {
+    if (isWholeCode(code.value)) submit();
+  }, [code.value]);
+
+  const clear = (): void => {
+    form.reset(blank);
+    form.setFailure(null);
+  };
+
+  return (
+    <>
+      <Column accessible gap="none">
+        <Text centred>{t(`account.code.sentTo.${kind}`)}</Text>
+        <Text variant="section" centred>
+          {formatIdentifier(identifier)}
+        </Text>
+      </Column>
+      <TextField
+        {...code}
+        onChange={(typed) => code.onChange(readCode(typed))}
+        label={t('account.code.label', { digits: CODE.digits })}
+        hint={t(`account.code.hint.${kind}`, { minutes: CODE.minutes })}
+        autoFocus
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+        style={styles.digits}
+      />
+      <SubmitOrRetry label={t('account.code.confirm')} form={form} />
+      <ResendButton
+        identifier={identifier}
+        skipsWait={needsNewCode(refusalOf(form.failure))}
+        onSent={clear}
+      />
+      <Button variant="link" icon="arrow-left" label={t(`account.code.change.${kind}`)} onPress={onBack} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: {
+    fontFamily: FONTS.bold,
+    fontSize: TYPE.screenTitle.fontSize,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { CODE } from '@/constants/signIn';
+import { requestCodeSchema } from '@/domain/accountInput';
+import { identifierField } from '@/domain/identifiers';
+import { useSignInForm } from '@/hooks/useSignInForm';
+import { callServer } from '@/lib/callServer';
+import { refusalOf } from '@/lib/errors';
+import { useLanguage } from '@/lib/language';
+import type { IdentifierKind } from '@/types/user';
+import { SubmitOrRetry } from './SubmitOrRetry';
+
+type IdentifierFormProps = { only?: IdentifierKind; initial?: string; onSent(identifier: string): void };
+
+const KEYBOARDS = {
+  either: { inputMode: 'email', autoComplete: 'username' },
+  email: { inputMode: 'email', autoComplete: 'email' },
+  provedPhone: { inputMode: 'tel', autoComplete: 'tel' },
+} as const;
+
+export function IdentifierForm({ only, initial = '', onSent }: IdentifierFormProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const identifier = identifierField(only);
+  const form = useSignInForm({
+    initialValues: { identifier: initial },
+    schema: requestCodeSchema.shape({ identifier }),
+    toInput: (values) => ({ ...values, language }),
+    onSubmit: async (input) => {
+      await callServer('requestCode', input);
+      onSent(input.identifier);
+    },
+  });
+  const kind = only ?? 'either';
+  const typed = form.values.identifier;
+
+  return (
+    <>
+      <TextField
+        {...form.field('identifier')}
+        {...KEYBOARDS[kind]}
+        label={t(`account.identifier.${kind}.label`)}
+        placeholder={t(`account.identifier.${kind}.placeholder`)}
+        hint={t('account.identifier.hint', { digits: CODE.digits })}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitOrRetry label={t('account.identifier.send')} form={form} />
+      {refusalOf(form.failure) === 'too_many_codes' && identifier.isValidSync(typed) && (
+        <Button
+          variant="link"
+          label={t('account.identifier.haveCode')}
+          onPress={() => onSent(identifier.cast(typed))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactPhoneField, NameField } from '@/components/account/DetailFields';
+import { Button } from '@/components/ui/Button';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Field, FieldError } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Layout';
+import { ROLES } from '@/constants/signIn';
+import { verifyCodeSchema } from '@/domain/accountInput';
+import { identifierKind, needsContactPhone } from '@/domain/identifiers';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useSignInForm } from '@/hooks/useSignInForm';
+import { askToDiscard } from '@/hooks/useUnsavedGuard';
+import type { Role, SignUp } from '@/types/user';
+import { SubmitOrRetry } from './SubmitOrRetry';
+
+type SignUpFormProps = {
+  identifier: string;
+  code: string;
+  onSignUp(code: string, signUp?: SignUp): Promise<void>;
+  onBack(): void;
+};
+
+const ROLE_ICONS = { household: 'home', installer: 'tool' } as const;
+
+export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useSignInForm({
+    initialValues: { role: null as Role | null, displayName: '', phone: '', acceptsTerms: false },
+    schema: verifyCodeSchema,
+    toInput: (signUp) => ({ identifier, code, signUp }),
+    onSubmit: ({ signUp }) => onSignUp(code, signUp ?? undefined),
+  });
+  const { role, acceptsTerms } = form.values;
+  const leave = async (): Promise<void> => {
+    if (!form.isDirty || (await askToDiscard())) onBack();
+  };
+  useAndroidBack(leave);
+
+  return (
+    <>
+      <Field
+        required
+        label={t('account.signUp.role')}
+        hint={t('account.signUp.roleHint')}
+        error={form.errorOf('signUp.role')}
+      >
+        <Column role="radiogroup" aria-label={t('account.signUp.role')} gap="sm">
+          {ROLES.map((choice) => (
+            <ChoiceCard
+              key={choice}
+              icon={ROLE_ICONS[choice]}
+              label={t(`account.roles.${choice}.name`)}
+              hint={t(`account.roles.${choice}.hint`)}
+              selected={choice === role}
+              onPress={() => form.change({ role: choice })}
+            />
+          ))}
+        </Column>
+      </Field>
+      <NameField {...form.field('displayName')} error={form.errorOf('signUp.displayName')} of={role} />
+      {needsContactPhone(identifier) && (
+        <ContactPhoneField {...form.field('phone')} error={form.errorOf('signUp.phone')} of={role} />
+      )}
+      <Column gap="xs">
+        <ChoiceCard
+          role="checkbox"
+          label={t('account.signUp.acceptsTerms')}
+          selected={acceptsTerms}
+          onPress={() => form.change({ acceptsTerms: !acceptsTerms })}
+        />
+        <FieldError message={form.errorOf('signUp.acceptsTerms')} />
+        <Row wrap centred gap="none">
+          {(['terms', 'privacy'] as const).map((page) => (
+            <Button
+              key={page}
+              variant="link"
+              label={t(`legal.${page}.title`)}
+              onPress={() => navigation.navigate('Legal', { page })}
+            />
+          ))}
+        </Row>
+      </Column>
+      <SubmitOrRetry label={t('account.signUp.submit')} form={form} />
+      <Button
+        variant="link"
+        icon="arrow-left"
+        label={t(`account.code.change.${identifierKind(identifier)}`)}
+        onPress={leave}
+      />
+    </>
+  );
+}

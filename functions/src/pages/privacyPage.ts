@@ -1,0 +1,16 @@
+import { operatorFrom } from '@/domain/settings';
+import { translatorFor } from '@/locales';
+import { legalText } from '@/utils/legalTexts';
+import { settings } from '../platform/settings';
+import { pageUrl, publicPage } from './publicPage';
+
+export const privacyPage = publicPage((language) => {
+  const t = translatorFor(language);
+  const { summary, sections } = legalText('privacy', language, operatorFrom(settings()));
+  return {
+    title: t('legal.privacy.fullTitle'),
+    paragraphs: [summary],
+    sections,
+    links: [{ label: t('account.deletion.action'), url: pageUrl('deleteAccountPage', language) }],
+  };
+});
