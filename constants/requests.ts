@@ -1,4 +1,3 @@
-import type { RequestStatus } from '@/types/request';
 import type { Tone } from './theme';
 
 /** For each household. The day is any 24 hours. */
@@ -12,7 +11,10 @@ export const CONTACT_SHARED_DAYS = 30;
 /** How long after a request closes its address, phone number and photos are kept. */
 export const PRIVATE_DATA_MONTHS = 12;
 
-export const REQUEST_TONES: Record<RequestStatus, Tone> = {
+/** In the order that lists group them. */
+export const REQUEST_STATUSES = ['open', 'assigned', 'completed', 'expired', 'cancelled'] as const;
+
+export const REQUEST_TONES: Record<(typeof REQUEST_STATUSES)[number], Tone> = {
   open: 'info',
   assigned: 'chosen',
   completed: 'success',

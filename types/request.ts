@@ -1,7 +1,8 @@
+import type { REQUEST_STATUSES } from '@/constants/requests';
 import type { Category } from './category';
 import type { Located, Point } from './place';
 
-export type RequestStatus = 'open' | 'assigned' | 'completed' | 'cancelled' | 'expired';
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 export type CancelReason = 'by_household' | 'household_deleted' | 'installer_deleted' | 'removed';
 export type TimeWindow = { windowStart: Date; windowEnd: Date };
 

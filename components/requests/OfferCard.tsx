@@ -21,8 +21,9 @@ import type { Application } from '@/types/application';
 /** An application as the household compares it: the same facts in the same places on every card. */
 export function OfferCard({ offer }: { offer: Application }): ReactElement {
   const { id, installer, installerId, status } = offer;
-  const { name } = installer;
   const { t } = useTranslation();
+  const isDeleted = installer.name === '';
+  const name = isDeleted ? t('requests.offers.deletedAccount') : installer.name;
   const format = useFormat();
   const navigation = useNavigation();
   const estimateText = useEstimateText();
@@ -34,6 +35,7 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
       <Row top>
         <Touchable
           accessibilityHint={t('requests.offers.opensProfile')}
+          disabled={isDeleted}
           style={styles.installer}
           onPress={() => navigation.navigate('InstallerProfile', { installerId })}
         >
@@ -48,7 +50,9 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
             </Column>
           </Row>
         </Touchable>
-        <ReportButton target={{ kind: 'application', id }} author={{ id: installerId, name }} />
+        {!isDeleted && (
+          <ReportButton target={{ kind: 'application', id }} author={{ id: installerId, name }} />
+        )}
       </Row>
       {(status !== 'pending' || installer.authorisations.length > 0) && (
         <Row wrap gap="xs">
@@ -68,7 +72,7 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
         <Fact label={t('requests.offers.estimate')} value={estimateText(offer.estimate)} />
       </Row>
       {offer.message !== '' && <Text>{offer.message}</Text>}
-      {(status === 'pending' || status === 'accepted') && (
+      {!isDeleted && (status === 'pending' || status === 'accepted') && (
         <Row wrap>
           <Button
             grow

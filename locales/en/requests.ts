@@ -171,6 +171,7 @@ export const requests = {
     comes: 'Comes',
     estimate: 'Estimate',
     notBinding: 'Estimates are not binding. Agree the final price with the installer.',
+    deletedAccount: 'Deleted account',
     opensProfile: 'Opens the profile',
     accept: 'Accept',
     acceptNamed: 'Accept: {{name}}',

@@ -174,6 +174,7 @@ export const requests = {
     comes: 'Vine',
     estimate: 'Estimare',
     notBinding: 'Estimările sunt orientative. Prețul final îl stabiliți cu meșterul.',
+    deletedAccount: 'Cont șters',
     opensProfile: 'Deschide profilul',
     accept: 'Acceptă oferta',
     acceptNamed: 'Acceptă oferta: {{name}}',
