@@ -1,8 +1,11 @@
+import type { InactiveRange } from '@/types/installer';
 import type { JobFilters, WorkArea } from '@/types/job';
 import type { Point } from '@/types/place';
 import type { ServiceRequest } from '@/types/request';
-import type { Box } from './directory/tree';
-import { distanceKm, EARTH_RADIUS_KM, RADIANS } from './distance';
+import { isInactiveOn } from './availability';
+import { boxAround, type Box } from './directory/boxes';
+import { distanceKm } from './distance';
+import { wallClock } from './time';
 
 type Posted = Pick<ServiceRequest, 'lat' | 'lng' | 'category' | 'targetInstallerId'>;
 
@@ -10,15 +13,9 @@ export const NO_JOB_FILTERS: JobFilters = { category: null, radiusKm: null };
 
 /** Matching measures to the exact point, and the rounded one that installers see can lie this much further. */
 const ROUNDED_POINT_KM = 0.7;
-/** A distance is rounded to 0.1 km before it is tested. */
-const ROUNDED_DISTANCE_KM = 0.05;
-
-function outerKm(radiusKm: number): number {
-  return radiusKm + ROUNDED_POINT_KM + ROUNDED_DISTANCE_KM;
-}
 
 function isWithin(radiusKm: number, base: Point, request: Point): boolean {
-  return distanceKm(base, request) < outerKm(radiusKm);
+  return distanceKm(base, request) <= radiusKm + ROUNDED_POINT_KM;
 }
 
 /** Whether this installer sees the request in Jobs and may apply to it. */
@@ -29,6 +26,16 @@ export function isInReach(area: WorkArea, request: Posted): boolean {
   );
 }
 
+/** What in the installer's own settings keeps them from applying, if anything does. */
+export function obstacleToApplying(
+  profile: WorkArea & InactiveRange,
+  request: Posted,
+  now: Date,
+): 'applicant_inactive' | 'job_out_of_reach' | null {
+  if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
+  return isInReach(profile, request) ? null : 'job_out_of_reach';
+}
+
 export function passesJobFilters(base: Point, { category, radiusKm }: JobFilters, request: Posted): boolean {
   return (
     (category === null || category === request.category) &&
@@ -37,9 +44,6 @@ export function passesJobFilters(base: Point, { category, radiusKm }: JobFilters
 }
 
 /** The smallest box that holds every request within the radius. */
-export function jobsBox({ lat, lng }: Point, radiusKm: number): Box {
-  const angle = outerKm(radiusKm) / EARTH_RADIUS_KM;
-  const north = angle / RADIANS;
-  const east = Math.asin(Math.sin(angle) / Math.cos(lat * RADIANS)) / RADIANS;
-  return { min: { lat: lat - north, lng: lng - east }, max: { lat: lat + north, lng: lng + east } };
+export function jobsBox(base: Point, radiusKm: number): Box {
+  return boxAround(base, radiusKm + ROUNDED_POINT_KM);
 }

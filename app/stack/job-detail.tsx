@@ -1,3 +1,65 @@
-export function JobDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JobContactCard, JobLocationCard } from '@/components/jobs/JobLocation';
+import { JobOffer } from '@/components/jobs/JobOffer';
+import { JobSummary } from '@/components/jobs/JobSummary';
+import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
+import { ReportButton } from '@/components/moderation/ReportButton';
+import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { LoadState } from '@/components/ui/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { useOwnProfile } from '@/hooks/useInstaller';
+import { useListedJob } from '@/hooks/useJobs';
+import { useOwnApplication } from '@/hooks/useOwnApplications';
+import { useRequest } from '@/hooks/useRequest';
+import type { InstallerProfile } from '@/types/installer';
+import type { ScreenProps } from '@/types/navigation';
+
+type JobDetailProps = { requestId: string; profile: InstallerProfile };
+
+export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactElement {
+  const { requestId } = route.params;
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  if (profile.data) return <JobDetail key={requestId} requestId={requestId} profile={profile.data} />;
+  return (
+    <Screen title={t('jobs.detail.title')}>
+      <ScrollBody>
+        {profile.data === null ? <SetUpProfilePrompt /> : <LoadState source={profile} />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const live = useRequest(requestId);
+  const listed = useListedJob(requestId);
+  const application = useOwnApplication(requestId);
+  const request = live.data === undefined ? listed : live.data;
+  const isChosen = application.data?.status === 'accepted';
+
+  const report = request?.householdId && (
+    <ReportButton
+      target={{ kind: 'request', id: requestId }}
+      author={{ id: request.householdId, name: request.householdName }}
+    />
+  );
+  return (
+    <Screen title={t('jobs.detail.title')} action={report}>
+      <ScrollBody>
+        {profile.hidden && <HiddenProfileNotice reason={profile.hiddenReason} />}
+        {request ? (
+          <>
+            <JobSummary request={request} base={profile} />
+            {isChosen && <JobContactCard request={request} />}
+            <JobOffer request={request} profile={profile} application={application} />
+            {!isChosen && <JobLocationCard request={request} />}
+          </>
+        ) : (
+          <LoadState source={live} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,3 +1,26 @@
-export function JobsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JobBoard } from '@/components/jobs/JobBoard';
+import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
+import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { LoadState } from '@/components/ui/LoadState';
+import { ScrollBody } from '@/components/ui/Screen';
+import { TabTitle } from '@/components/ui/TitleRow';
+import { useOwnProfile } from '@/hooks/useInstaller';
+
+export function JobsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const source = useOwnProfile();
+  const profile = source.data;
+  // The key drops filters that were chosen for another work area.
+  if (profile && !profile.hidden)
+    return <JobBoard key={[profile.radiusKm, ...profile.categories].join()} profile={profile} />;
+  return (
+    <ScrollBody>
+      <TabTitle title={t('tabs.Jobs')} />
+      {profile === undefined && <LoadState source={source} />}
+      {profile === null && <SetUpProfilePrompt />}
+      {profile && <HiddenProfileNotice reason={profile.hiddenReason} />}
+    </ScrollBody>
+  );
 }

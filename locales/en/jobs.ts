@@ -3,7 +3,6 @@ export const jobs = {
     category: 'Category',
     all: 'All',
     distance: 'Distance',
-    distanceNow: 'Distance: {{distance}}',
     within: 'Within {{distance}}',
     wholeArea: 'My whole area ({{distance}})',
   },
@@ -37,9 +36,6 @@ export const jobs = {
   },
   detail: {
     title: 'Job Detail',
-    postedBy: 'Posted by {{name}}',
-    window: 'Availability window',
-    location: 'Location',
     approximate: 'Approximate location',
     approximateHint:
       'The point is rounded to about 1 km. Only the accepted installer sees the address and phone.',
@@ -52,14 +48,12 @@ export const jobs = {
   apply: {
     title: 'Can you take this job?',
     action: 'Apply',
-    actionHint: 'Choose the time, and add a price and a message.',
     quick: 'Send now: {{time}}',
     quickHint: 'In one tap, with no estimate or message.',
     quickHintWithMessage: 'In one tap, with your last message: “{{message}}”',
     time: 'When can you come?',
     windowHint: 'The household’s window: {{window}}',
     otherTime: 'Another time',
-    proposedTime: 'Proposed time',
     outsideWindow: 'Choose a time inside the household’s window.',
     timePassed: 'That time has passed. Choose a later one.',
     clash: 'Close to a job you were accepted for',
@@ -89,7 +83,7 @@ export const jobs = {
   },
   application: {
     title: 'Your application',
-    comes: 'You come',
+    time: 'Proposed time',
     status: { pending: 'Pending', accepted: 'Accepted', rejected: 'Rejected', withdrawn: 'Withdrawn' },
     reasons: {
       other_chosen: 'The household chose another installer.',
@@ -97,7 +91,7 @@ export const jobs = {
       request_expired: 'The request expired before anyone was chosen.',
       removed: 'A moderator removed this application.',
       completed: 'The household marked the job as completed.',
-      cannot_come: 'You said that you cannot come.',
+      cannot_come: 'You are no longer going to this job.',
     },
   },
   withdraw: {
@@ -122,7 +116,6 @@ export const jobs = {
     all: 'All',
     agenda: 'Agenda',
     groups: { pending: 'Pending', accepted: 'Accepted', rejected: 'Rejected', withdrawn: 'Withdrawn' },
-    earlier: 'Earlier, not yet completed',
     findJobs: 'See jobs',
     empty: {
       all: { title: 'No applications yet', message: 'Apply to a job, and follow the answer here.' },

@@ -3,7 +3,6 @@ export const jobs = {
     category: 'Categorie',
     all: 'Toate',
     distance: 'Distanță',
-    distanceNow: 'Distanță: {{distance}}',
     within: 'Până la {{distance}}',
     wholeArea: 'Toată zona mea ({{distance}})',
   },
@@ -40,9 +39,6 @@ export const jobs = {
   },
   detail: {
     title: 'Detalii lucrare',
-    postedBy: 'Publicată de {{name}}',
-    window: 'Clientul este disponibil',
-    location: 'Unde',
     approximate: 'Loc aproximativ',
     approximateHint: 'Punctul este rotunjit la circa 1 km. Doar meșterul ales vede adresa și telefonul.',
     contact: 'Adresă și telefon',
@@ -54,14 +50,12 @@ export const jobs = {
   apply: {
     title: 'Puteți prelua lucrarea?',
     action: 'Fă o ofertă',
-    actionHint: 'Alegeți ora și adăugați un preț și un mesaj.',
     quick: 'Trimite acum: {{time}}',
     quickHint: 'Dintr-o atingere, fără estimare și fără mesaj.',
     quickHintWithMessage: 'Dintr-o atingere, cu ultimul dvs. mesaj: „{{message}}”',
     time: 'Când puteți veni?',
     windowHint: 'Intervalul clientului: {{window}}',
     otherTime: 'Altă oră',
-    proposedTime: 'Data și ora propuse',
     outsideWindow: 'Alegeți o oră din intervalul clientului.',
     timePassed: 'Ora aceasta a trecut. Alegeți una mai târzie.',
     clash: 'Aveți altă lucrare în jurul acestei ore',
@@ -91,7 +85,7 @@ export const jobs = {
   },
   application: {
     title: 'Oferta dvs.',
-    comes: 'Ajungeți',
+    time: 'Ora propusă',
     status: { pending: 'În așteptare', accepted: 'Acceptată', rejected: 'Neacceptată', withdrawn: 'Retrasă' },
     reasons: {
       other_chosen: 'Clientul a ales alt meșter.',
@@ -99,7 +93,7 @@ export const jobs = {
       request_expired: 'Cererea a expirat înainte să fie ales un meșter.',
       removed: 'Un moderator a eliminat această ofertă.',
       completed: 'Clientul a marcat lucrarea ca finalizată.',
-      cannot_come: 'Ați anunțat că nu mai puteți veni.',
+      cannot_come: 'Nu mai mergeți la această lucrare.',
     },
   },
   withdraw: {
@@ -123,7 +117,6 @@ export const jobs = {
     all: 'Toate',
     agenda: 'Agendă',
     groups: { pending: 'În așteptare', accepted: 'Acceptate', rejected: 'Neacceptate', withdrawn: 'Retrase' },
-    earlier: 'Mai vechi, nefinalizate',
     findJobs: 'Vezi lucrările',
     empty: {
       all: {

@@ -1,7 +1,5 @@
 import { applicationSchema } from '@/domain/applications';
-import { isInactiveOn } from '@/domain/availability';
-import { isInReach } from '@/domain/jobs';
-import { wallClock } from '@/domain/time';
+import { obstacleToApplying } from '@/domain/jobs';
 import { notify } from '../alerts/notify';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
@@ -19,9 +17,8 @@ export const applyToRequest = transactionCall(
     if (earlier) throw refusal('already-exists', 'already_applied');
 
     const { profile, request } = await readOfferSides(work, caller.id, input.requestId);
-    if (isInactiveOn(profile, wallClock(work.now).day))
-      throw refusal('failed-precondition', 'applicant_inactive');
-    if (!isInReach(profile, request)) throw refusal('failed-precondition', 'job_out_of_reach');
+    const obstacle = obstacleToApplying(profile, request, work.now);
+    if (obstacle) throw refusal('failed-precondition', obstacle);
 
     const { id, householdId, title, category, city, windowStart, windowEnd } = request;
     work.set(ref, {

@@ -1,9 +1,7 @@
-import { notify } from '../alerts/notify';
-import { isBlockedBetween } from '../moderation/blocks';
+import { callOffJob } from '../moderation/callOffJob';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
-import { stopSharingContact } from '../requests/endRequest';
 import { applicationIdSchema, readApplicationOf } from './checks';
 
 /** The request stays assigned: whether to cancel it and post again is the household's choice. */
@@ -11,21 +9,12 @@ export const reportCannotCome = transactionCall(
   { name: 'reportCannotCome', who: 'installer', perHour: 60, schema: applicationIdSchema },
   async (work, caller, { applicationId }) => {
     const application = await readApplicationOf(work, caller, applicationId);
-    const { requestId, householdId, status, outcome, request } = application;
+    const { requestId, status, outcome } = application;
     if (outcome === 'cannot_come') return;
-    const stored = await work.read(table('requests').doc(requestId));
-    if (status !== 'accepted' || stored?.status !== 'assigned' || !householdId)
+    const request = await work.read(table('requests').doc(requestId));
+    if (status !== 'accepted' || request?.status !== 'assigned')
       throw refusal('failed-precondition', 'visit_not_ahead');
 
-    work.update(table('applications').doc(applicationId), { outcome: 'cannot_come' });
-    work.update(table('requests').doc(requestId), { installerCannotCome: true });
-    stopSharingContact(work, requestId);
-    if (!(await isBlockedBetween(work, caller.id, householdId)))
-      notify(work, {
-        userId: householdId,
-        type: 'installer_cannot_come',
-        targetId: requestId,
-        about: request,
-      });
+    await callOffJob(work, application);
   },
 );

@@ -1,0 +1,84 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Fact, IconLine } from '@/components/ui/Fact';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useStepBack } from '@/hooks/useApplicationActions';
+import { useEstimateText } from '@/hooks/useEstimateText';
+import { useFormat } from '@/hooks/useFormat';
+import type { Application } from '@/types/application';
+import { ApplySheet } from './ApplySheet';
+
+type ApplicationTermsProps = {
+  application: Application;
+  /** Shown in place of the installer's own message. */
+  children?: ReactNode;
+};
+
+/** What an installer offered, how it ended, and what they can still do about it. It goes in a card. */
+export function ApplicationTerms({ application, children }: ApplicationTermsProps): ReactElement {
+  const { id, requestId, request, status, message, proposedAt, estimate } = application;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const estimateText = useEstimateText();
+  const withdraw = useStepBack('withdraw');
+  const cannotCome = useStepBack('cannotCome');
+  const [isEditing, setIsEditing] = useState(false);
+  const ending = application.outcome ?? application.rejectionReason;
+
+  return (
+    <>
+      <Row wrap>
+        <Fact label={t('jobs.application.time')} value={format.moment(proposedAt)} />
+        <Fact label={t('jobs.estimate.label')} value={estimateText(estimate)} />
+      </Row>
+      {children ?? (message !== '' && <Text>{message}</Text>)}
+      {ending && (
+        <IconLine
+          icon={ending === 'completed' ? 'check-circle' : 'info'}
+          text={t(`jobs.application.reasons.${ending}`)}
+        />
+      )}
+      {status === 'pending' && (
+        <Row wrap>
+          <Button
+            grow
+            small
+            variant="tinted"
+            icon="edit-2"
+            label={t('common.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+          <Button
+            grow
+            small
+            variant="dangerTinted"
+            icon="corner-up-left"
+            label={t('jobs.withdraw.action')}
+            busy={withdraw.isRunning}
+            onPress={() => withdraw.run(id)}
+          />
+        </Row>
+      )}
+      {status === 'accepted' && !ending && (
+        <Button
+          small
+          variant="quiet"
+          icon="x-circle"
+          label={t('jobs.cannotCome.action')}
+          busy={cannotCome.isRunning}
+          onPress={() => cannotCome.run(id)}
+        />
+      )}
+      {isEditing && (
+        <ApplySheet
+          requestId={requestId}
+          window={request}
+          editing={application}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatPhone } from '@/domain/phones';
+import { dial } from '@/lib/dialler';
+import type { JobContact } from '@/types/job';
+
+type HouseholdContactProps = { contact: JobContact; city: string };
+
+export function HouseholdContact({ contact: { address, phone }, city }: HouseholdContactProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="md">
+      <Column gap="xs" style={styles.words}>
+        <Text selectable variant="label" color="heading">
+          {address ? `${address}, ${city}` : t('jobs.detail.pinOnly')}
+        </Text>
+        <Text selectable>{formatPhone(phone)}</Text>
+      </Column>
+      <Button variant="accent" icon="phone" label={t('call.action')} onPress={() => dial(phone)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 170 } });

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/ui/Fact';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { distanceKm } from '@/domain/distance';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormat } from '@/hooks/useFormat';
+import type { Point } from '@/types/place';
+import type { ServiceRequest } from '@/types/request';
+
+type JobFactProps = { request: ServiceRequest };
+
+/** They go in a wrapping row. */
+export function JobPills({ request }: JobFactProps): ReactElement {
+  const { t } = useTranslation();
+  const isAskedFor = request.targetInstallerId === useAccount().id;
+  return (
+    <>
+      {isAskedFor && <Pill tone="chosen" label={t('jobs.card.askedForYou')} />}
+      <Pill label={t(`categories.${request.category}.short`)} />
+    </>
+  );
+}
+
+export function JobWhereabouts({ request, base }: JobFactProps & { base: Point }): ReactElement {
+  const { t } = useTranslation();
+  // The point is only good to a kilometre, so tenths would mislead.
+  const distance = useFormat().distance(Math.max(1, Math.round(distanceKm(base, request))));
+  return (
+    <IconLine accent icon="map-pin" text={t('jobs.card.whereabouts', { distance, city: request.city })} />
+  );
+}
+
+/** Whether the lead is still worth an answer: its age, and how many have answered. */
+export function JobActivity({ request: { createdAt, applicationCount: count } }: JobFactProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const applicants = count > 0 ? t('jobs.card.applicants', { count }) : t('jobs.card.noApplicants');
+  return <Text variant="meta">{`${format.age(createdAt)} · ${applicants}`}</Text>;
+}

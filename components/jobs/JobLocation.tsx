@@ -1,0 +1,58 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PinMap } from '@/components/map/PinMap';
+import { Card } from '@/components/ui/Card';
+import { LoadState } from '@/components/ui/LoadState';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useJobContact } from '@/hooks/useJobContacts';
+import type { Point } from '@/types/place';
+import type { ServiceRequest } from '@/types/request';
+import { HouseholdContact } from './HouseholdContact';
+
+type JobLocationProps = { request: ServiceRequest };
+type HomeMapProps = { point: Point; precision: 'approximate' | 'exact' };
+
+const MAP_HEIGHT = 200;
+const SHOWN_KM = { approximate: 1, exact: 0.4 };
+
+export function JobLocationCard({ request }: JobLocationProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('jobs.detail.approximate')}>
+      <HomeMap point={request} precision="approximate" />
+      <Text variant="meta">{t('jobs.detail.approximateHint')}</Text>
+    </Card>
+  );
+}
+
+/** For the accepted installer alone. */
+export function JobContactCard({ request }: JobLocationProps): ReactElement {
+  const { t } = useTranslation();
+  const contact = useJobContact(request.id);
+  if (contact.data === null)
+    return <Notice tone="neutral" icon="lock" message={t('jobs.detail.contactEnded')} />;
+  if (!contact.data) return <LoadState source={contact} />;
+  return (
+    <Card title={t('jobs.detail.contact')}>
+      <HouseholdContact contact={contact.data} city={request.city} />
+      <HomeMap point={contact.data} precision="exact" />
+    </Card>
+  );
+}
+
+function HomeMap({ point, precision }: HomeMapProps): ReactElement {
+  const { lat, lng } = point;
+  const label = useTranslation().t(`jobs.detail.${precision}`);
+  const pins = useMemo(() => [{ id: 'home', lat, lng, label }], [lat, lng, label]);
+  return (
+    <PinMap
+      height={MAP_HEIGHT}
+      centre={point}
+      radiusKm={SHOWN_KM[precision]}
+      drawsRadius={precision === 'approximate'}
+      pins={pins}
+      selectedId="home"
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { RequestStatusPill } from '@/components/requests/RequestStatusPill';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import type { Point } from '@/types/place';
+import type { ServiceRequest } from '@/types/request';
+import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
+
+type JobSummaryProps = { request: ServiceRequest; base: Point };
+
+export function JobSummary({ request, base }: JobSummaryProps): ReactElement {
+  const { title, description, category, householdName, photoKeys } = request;
+  const { t } = useTranslation();
+  const format = useFormat();
+  // A request that was removed, or whose household has left, keeps no text or name.
+  return (
+    <Card testID="job-summary">
+      <Row wrap gap="xs">
+        <RequestStatusPill request={request} />
+        <JobPills request={request} />
+      </Row>
+      <Text variant="detailTitle" heading={2}>
+        {title || t(`categories.${category}.name`)}
+      </Text>
+      <Column gap="xs">
+        <JobWhereabouts request={request} base={base} />
+        <IconLine icon="clock" text={format.window(request)} />
+        {householdName !== '' && <IconLine icon="user" text={householdName} />}
+      </Column>
+      {description !== '' && <Text selectable>{description}</Text>}
+      {photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
+      <JobActivity request={request} />
+    </Card>
+  );
+}

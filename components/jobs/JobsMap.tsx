@@ -1,0 +1,57 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PinMap } from '@/components/map/PinMap';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/lib/connection';
+import type { Job } from '@/types/job';
+import type { Paged } from '@/types/loadable';
+import type { Point } from '@/types/place';
+import { JobCard } from './JobCard';
+
+type JobsMapProps = { jobs: Paged<Job>; base: Point; radiusKm: number };
+
+export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
+  const { t } = useTranslation();
+  const hasMore = useIsOnline() && jobs.hasNextPage;
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const pins = useMemo(
+    () => jobs.data?.map(({ id, lat, lng, title }) => ({ id, lat, lng, label: title })) ?? [],
+    [jobs.data],
+  );
+  const chosen = jobs.data?.filter(({ id }) => chosenIds.includes(id)) ?? [];
+  const close = (): void => setChosenIds([]);
+
+  return (
+    <>
+      <PinMap
+        drawsRadius
+        centre={base}
+        radiusKm={radiusKm}
+        pins={pins}
+        selectedId={chosen[0]?.id}
+        onSelect={setChosenIds}
+      />
+      <Text variant="meta" centred>
+        {t('jobs.map.hint')}
+      </Text>
+      {hasMore && (
+        <Button
+          variant="quiet"
+          label={t('common.showMore')}
+          busy={jobs.isFetchingNextPage}
+          onPress={jobs.fetchNextPage}
+        />
+      )}
+      {/* Rounded points often coincide, so one pin can stand for several jobs. */}
+      {chosen.length > 0 && (
+        <Sheet title={t('jobs.map.here', { count: chosen.length })} onClose={close}>
+          {chosen.map((job) => (
+            <JobCard key={job.id} job={job} base={base} onOpen={close} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

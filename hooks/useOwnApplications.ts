@@ -1,0 +1,59 @@
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { instantAt, shiftDay, wallClock } from '@/domain/time';
+import { applicationAt } from '@/domain/status';
+import { table } from '@/lib/collections';
+import { watchList } from '@/lib/documents';
+import type { Application } from '@/types/application';
+import type { Loadable, Paged } from '@/types/loadable';
+import { useAccount } from './useAccount';
+import { useLive } from './useLive';
+import { useLivePages } from './useLivePages';
+import { useNow } from './useNow';
+
+const AGENDA_SIZE = 100;
+/** Work can outlast its window, but many households never mark it completed. */
+const OVERDUE_DAYS = 7;
+
+function useOwnRows(): Query<Application> {
+  return query(table('applications'), where('installerId', '==', useAccount().id));
+}
+
+/** The signed-in installer's applications, newest first. */
+export function useOwnApplications(): Paged<Application> {
+  const now = useNow();
+  const source = useLivePages({
+    queryKey: ['ownApplications'],
+    rows: query(useOwnRows(), orderBy('createdAt', 'desc')),
+    saved: true,
+  });
+  return { ...source, data: source.data?.map((application) => applicationAt(application, now)) };
+}
+
+/** Accepted jobs that are still to be done, soonest first. */
+export function useAgenda(): Loadable<Application[]> {
+  const since = instantAt(shiftDay(wallClock(useNow()).day, -OVERDUE_DAYS), '00:00');
+  const ahead = query(
+    useOwnRows(),
+    where('status', '==', 'accepted'),
+    where('outcome', '==', null),
+    where('proposedAt', '>=', since),
+    orderBy('proposedAt'),
+    limit(AGENDA_SIZE),
+  );
+  return useLive({ queryKey: ['agenda'], watch: watchList(ahead), variant: since.getTime(), saved: true });
+}
+
+/** The signed-in installer's application to one request; null when they have not applied. */
+export function useOwnApplication(requestId: string): Loadable<Application | null> {
+  const now = useNow();
+  const planned = useAgenda().data?.find((application) => application.requestId === requestId);
+  // A query, because the rules deny reading a document that does not exist.
+  const source = useLive({
+    queryKey: ['ownApplication', requestId],
+    watch: watchList(query(useOwnRows(), where('requestId', '==', requestId), limit(1))),
+    saved: true,
+  });
+  // Offline, the agenda is newer than what was saved when this job was last opened.
+  const application = planned ?? (source.data && (source.data[0] ?? null));
+  return { ...source, data: application && applicationAt(application, now) };
+}

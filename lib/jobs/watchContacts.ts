@@ -1,0 +1,35 @@
+import type { JobContact } from '@/types/job';
+import { contactRef } from '../collections';
+import { watchDocument, type Watch } from '../documents';
+import { isDenied } from '../errors';
+
+/** By request id. Null where the household no longer shares it. */
+export type JobContacts = Record<string, JobContact | null>;
+
+/** The rules end the listener when access ends, which here is an answer and not a failure. */
+export function watchContact(requestId: string): Watch<JobContact | null> {
+  return (onData, onError) =>
+    watchDocument(contactRef(requestId))(
+      (found) =>
+        onData(found && { address: found.address, phone: found.phone, lat: found.lat, lng: found.lng }),
+      (error) => (isDenied(error) ? onData(null) : onError(error)),
+    );
+}
+
+/** Answers once all of them have, and on every change after that. */
+export function watchContacts(requestIds: string[]): Watch<JobContacts> {
+  return (onData, onError) => {
+    const answers = new Map<string, JobContact | null>();
+    const passOnIfWhole = (): void => {
+      if (answers.size === requestIds.length) onData(Object.fromEntries(answers));
+    };
+    const stops = requestIds.map((id) =>
+      watchContact(id)((contact) => {
+        answers.set(id, contact);
+        passOnIfWhole();
+      }, onError),
+    );
+    passOnIfWhole();
+    return () => stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { applicationSchemaFor } from '@/domain/applications';
+import { approximatePoint, distanceKm, EARTH_RADIUS_KM, RADIANS } from '@/domain/distance';
+import { checkInput } from '@/domain/fields';
+import { isInReach, jobsBox } from '@/domain/jobs';
+import { instantAt, wallClock } from '@/domain/time';
+import { bestTime, clashWith, suggestedTimes } from '@/domain/visitTimes';
+import type { WorkArea } from '@/types/job';
+
+const MINUTE = 60_000;
+const between = (min: number, max: number) =>
+  fc.integer({ min: min * 1e6, max: max * 1e6 }).map((millionths) => millionths / 1e6);
+
+/** A work area, and a home within a kilometre of its edge. */
+const nearTheEdge = fc
+  .tuple(between(44, 48), between(21, 29), fc.integer({ min: 5, max: 100 }), between(0, 360), between(-1, 1))
+  .map(([lat, lng, radiusKm, bearing, beyondKm]) => {
+    const area: WorkArea = { userId: 'me', lat, lng, radiusKm, categories: ['thermal'] };
+    const degrees = (radiusKm + beyondKm) / EARTH_RADIUS_KM / RADIANS;
+    const home = {
+      lat: lat + degrees * Math.cos(bearing * RADIANS),
+      lng: lng + (degrees * Math.sin(bearing * RADIANS)) / Math.cos(lat * RADIANS),
+    };
+    const request = { ...approximatePoint(home), category: 'thermal' as const, targetInstallerId: null };
+    return { area, home, request };
+  });
+
+test('an installer whom matching alerts can always see the job, though its point is rounded', () => {
+  fc.assert(
+    fc.property(nearTheEdge, ({ area, home, request }) => {
+      fc.pre(distanceKm(area, home) <= area.radiusKm);
+      return isInReach(area, request);
+    }),
+    { numRuns: 3000 },
+  );
+});
+
+test('the box holds every job in reach', () => {
+  fc.assert(
+    fc.property(nearTheEdge, ({ area, request }) => {
+      fc.pre(isInReach(area, request));
+      const { min, max } = jobsBox(area, area.radiusKm);
+      return (
+        min.lat <= request.lat && request.lat <= max.lat && min.lng <= request.lng && request.lng <= max.lng
+      );
+    }),
+    { numRuns: 3000 },
+  );
+});
+
+describe('suggested times', () => {
+  const at = (time: string, day = '2027-01-08') => instantAt(day, time);
+  const morning = { windowStart: at('09:00'), windowEnd: at('12:00') };
+  const shown = (times: Date[]) => times.map((time) => wallClock(time).time).join(' ');
+
+  test('start with the window, and leave time to get there', () => {
+    expect(shown(suggestedTimes(morning, at('06:00')))).toBe('09:00 09:30 10:00 10:30 11:00 11:30');
+    expect(shown(suggestedTimes(morning, at('10:10')))).toBe('11:00 11:30');
+    expect(shown(suggestedTimes(morning, at('11:50')))).toBe('12:00');
+    expect(suggestedTimes(morning, at('12:01'))).toEqual([]);
+  });
+
+  test('skip the night in a long window, but not in an urgent one', () => {
+    const evening = at('22:00', '2027-01-07');
+    const until = (windowEnd: Date) => shown(suggestedTimes({ windowStart: evening, windowEnd }, evening));
+    expect(until(at('22:00'))).toBe('08:00 10:00 12:00 14:00 16:00 18:00');
+    expect(until(at('00:30'))).toBe('22:30 23:00 23:30 00:00');
+  });
+
+  test('are all accepted by the server, and an open window always has one', () => {
+    const minutes = (min: number, max: number) => fc.integer({ min, max }).map((count) => count * MINUTE);
+    const left = fc.oneof(minutes(0, 1500), minutes(0, 90_000));
+    fc.assert(
+      fc.property(minutes(0, 525_600), left, minutes(1, 10_000), (intoYear, untilEnd, length) => {
+        const now = new Date(Date.parse('2027-01-01') + intoYear);
+        const windowEnd = new Date(now.getTime() + untilEnd);
+        const window = { windowStart: new Date(windowEnd.getTime() - length), windowEnd };
+        const times = suggestedTimes(window, now);
+        for (const time of times)
+          checkInput(applicationSchemaFor(window), { requestId: 'r', proposedAt: time.toISOString() }, now);
+        return times.length >= 1 && times.length <= 6;
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test('step around an accepted job when they can', () => {
+    const agenda = [{ proposedAt: at('08:30') }];
+    expect(clashWith(agenda, at('10:29'))).toBe(agenda[0]);
+    expect(bestTime(morning, agenda, at('06:00'))).toEqual(at('10:30'));
+    expect(bestTime(morning, [{ proposedAt: at('10:00') }], at('06:00'))).toEqual(at('09:00'));
+  });
+});

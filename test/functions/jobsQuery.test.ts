@@ -1,0 +1,89 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { CLUJ, sampleRequest } from '@/dev/sampleDocuments';
+import { distanceKm } from '@/domain/distance';
+import { NO_JOB_FILTERS } from '@/domain/jobs';
+import { table } from '@/functions/src/platform/collections';
+import { firestore as adminFirestore } from '@/functions/src/platform/firebase';
+import { listedJobs } from '@/lib/jobs/listedJobs';
+import { readJobsPage, type JobsPage } from '@/lib/jobs/readJobs';
+import type { JobFilters } from '@/types/job';
+import type { ServiceRequest } from '@/types/request';
+import { addApplication, addInstaller, addUser, type Installer } from '../support/data';
+
+const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, 'jobs');
+const firestore = getFirestore(app);
+const now = new Date();
+let installer: Installer;
+let requests: ServiceRequest[];
+
+beforeAll(async () => {
+  const household = await addUser();
+  installer = await addInstaller({ categories: ['thermal', 'water'], radiusKm: 25 });
+  requests = Array.from({ length: 300 }, (_, index) =>
+    sampleRequest(household, {
+      lat: CLUJ.lat + 0.3 * Math.sin(index * 7),
+      lng: CLUJ.lng + 0.4 * Math.sin(index * 13),
+      category: (['thermal', 'water', 'electrical'] as const)[index % 3],
+      targetInstallerId: index % 41 === 0 ? installer.id : null,
+      applicationCount: 1,
+      // Fives share a moment, so that pages end among equals.
+      createdAt: new Date(now.getTime() - Math.floor(index / 5) * 60_000),
+      ...(index % 17 === 1 && { status: 'assigned' }),
+      ...(index % 19 === 1 && { windowEnd: new Date(now.getTime() - 1) }),
+    }),
+  );
+  const batch = adminFirestore.batch();
+  requests.forEach((request) => batch.set(table('requests').doc(request.id), request));
+  await Promise.all([batch.commit(), addApplication(installer, requests[41])]);
+
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST!.split(':');
+  connectFirestoreEmulator(firestore, host, Number(port), {
+    mockUserToken: { sub: installer.id, role: 'installer' },
+  });
+});
+
+afterAll(() => deleteApp(app));
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+const isTargeted = (request: ServiceRequest) => request.targetInstallerId !== null;
+
+async function readAll(filters: JobFilters) {
+  const pages: JobsPage[] = [];
+  do pages.push(await readJobsPage(firestore, installer.profile, filters, pages.at(-1)?.next));
+  while (pages.at(-1)!.next);
+  return { pages, jobs: listedJobs(pages, installer.profile, filters, now) };
+}
+
+function expectedIds(belongs: (request: ServiceRequest) => boolean) {
+  return idsOf(
+    requests.filter((request) => request.status === 'open' && request.windowEnd >= now && belongs(request)),
+  ).sort();
+}
+
+test('the pages hold exactly the open jobs in reach, newest first', async () => {
+  const { pages, jobs } = await readAll(NO_JOB_FILTERS);
+
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages[0].jobs).toHaveLength(
+    30 + requests.filter((row) => isTargeted(row) && row.status === 'open').length,
+  );
+  expect(idsOf(jobs).sort()).toEqual(
+    expectedIds(
+      (request) =>
+        isTargeted(request) || (request.category !== 'electrical' && distanceKm(CLUJ, request) <= 25.7),
+    ),
+  );
+  const times = jobs.map(({ createdAt }) => createdAt.getTime());
+  expect(times).toEqual([...times].sort((a, b) => b - a));
+  expect(idsOf(jobs.filter(({ hasApplied }) => hasApplied))).toEqual([requests[41].id]);
+});
+
+test('filters narrow by category and distance', async () => {
+  const { jobs } = await readAll({ category: 'water', radiusKm: 10 });
+
+  expect(jobs.length).toBeGreaterThan(0);
+  expect(idsOf(jobs).sort()).toEqual(
+    expectedIds((request) => request.category === 'water' && distanceKm(CLUJ, request) <= 10.7),
+  );
+});

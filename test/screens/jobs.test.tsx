@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sampleContact } from '@/dev/sampleDocuments';
+import { contactRef, table } from '@/functions/src/platform/collections';
+import { addApplication, addInstaller, addRequest, addUser } from '../support/data';
+import { openApp } from './support/app';
+import { phone } from './support/phone';
+
+const keychainText = () => [...phone.keychain.values()].join('');
+const pinned = () => screen.getByTestId('native-marker').props.coordinate;
+
+test('the pin is rounded until acceptance; the address then lives in the secure store while it is shared', async () => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  const request = await addRequest(household);
+  const application = await addApplication(installer, request);
+  const contact = sampleContact(household, request);
+  await openApp(installer);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Map' }));
+  fireEvent.press(await screen.findByTestId('native-marker'));
+  fireEvent.press(await screen.findByTestId('job-card'));
+  await screen.findByTestId('own-application');
+  expect(pinned()).toEqual({ latitude: 46.77, longitude: 23.6 });
+
+  await act(async () => {
+    await contactRef(request.id).update({ sharedWith: installer.id });
+    await table('applications').doc(application.id).update({ status: 'accepted' });
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+  expect(phone.openedUrls).toEqual([`tel:${household.phone}`]);
+  expect(pinned()).toEqual({ latitude: contact.lat, longitude: contact.lng });
+  await waitFor(() => expect(keychainText()).toContain(contact.address));
+  const plainText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await plainText()).toContain('\\"status\\":\\"accepted\\"'));
+  expect(await plainText()).not.toMatch(/Teilor|722000111/);
+
+  await act(() => contactRef(request.id).update({ sharedWith: null }));
+  await screen.findByText('You no longer have access to the address and phone number.');
+  await waitFor(() => expect(keychainText()).not.toMatch(/Teilor|722000111/));
+});
