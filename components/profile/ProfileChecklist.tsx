@@ -1,4 +1,3 @@
-import { mediaStore } from '@gateway/media-store';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Text } from '@/components/ui/Text';
 import { profileChecklist, type ProfileStep } from '@/domain/profileChecklist';
+import { arePhotosAvailable } from '@/lib/photos/sources';
 import type { InstallerProfile } from '@/types/installer';
 import { Meter } from './Meter';
 
@@ -22,7 +22,7 @@ const ICONS: Record<ProfileStep, IconName> = {
 export function ProfileChecklist({ profile }: { profile: InstallerProfile }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const steps = profileChecklist(profile, { withPhotos: mediaStore !== null });
+  const steps = profileChecklist(profile, { withPhotos: arePhotosAvailable });
   const missing = steps.filter(({ isDone }) => !isDone);
   if (missing.length === 0) return null;
 

@@ -36,7 +36,7 @@ export function StarPicker({ value, error, onChange }: StarPickerProps): ReactEl
         <FieldError message={error} />
       ) : (
         <Text variant={chosen ? 'metaBold' : 'meta'}>
-          {t(chosen ? `reviews.verdicts.${chosen}` : 'reviews.form.tapAStar')}
+          {t(chosen ? `reviews.verdicts.stars${chosen}` : 'reviews.form.tapAStar')}
         </Text>
       )}
     </Column>

@@ -6,7 +6,7 @@ export const reviews = {
   formerUser: 'Former user',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
-  verdicts: { 1: 'Very poor', 2: 'Poor', 3: 'Fair', 4: 'Good', 5: 'Excellent' },
+  verdicts: { stars1: 'Very poor', stars2: 'Poor', stars3: 'Fair', stars4: 'Good', stars5: 'Excellent' },
   starsMissing: 'Choose from 1 to 5 stars.',
   contactsMasked: 'Phone numbers and e-mail addresses in this text will be hidden.',
   invitation: {

@@ -7,7 +7,13 @@ export const reviews = {
   stars_one: '{{count}} stea',
   stars_few: '{{count}} stele',
   stars_other: '{{count}} de stele',
-  verdicts: { 1: 'Foarte slab', 2: 'Slab', 3: 'Acceptabil', 4: 'Bine', 5: 'Excelent' },
+  verdicts: {
+    stars1: 'Foarte slab',
+    stars2: 'Slab',
+    stars3: 'Acceptabil',
+    stars4: 'Bine',
+    stars5: 'Excelent',
+  },
   starsMissing: 'Alegeți între 1 și 5 stele.',
   contactsMasked: 'Numerele de telefon și adresele de e-mail din acest text vor fi ascunse.',
   invitation: {

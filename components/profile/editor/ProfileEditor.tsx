@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -34,6 +34,7 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
   const { t } = useTranslation();
   const styles = useStyles();
   const form = useProfileForm(profile);
+  const [attempts, setAttempts] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const faultySection = useRef<View>(null);
@@ -45,7 +46,12 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
     faultySection.current?.measureLayout(page.current, (_, y) =>
       scroller.current?.scrollTo({ y, animated: false }),
     );
-  }, [form.isSubmitting]);
+  }, [attempts, form.isSubmitting]);
+
+  const save = (): void => {
+    setAttempts(attempts + 1);
+    form.submit();
+  };
 
   return (
     <>
@@ -73,7 +79,7 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
           variant="accent"
           label={t(profile ? 'common.save' : 'profile.setUp.publish')}
           busy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={save}
         />
       </View>
     </>

@@ -1,0 +1,95 @@
+import { instantAt, shiftDay } from '@/domain/time';
+import { formatterFor } from '@/utils/format';
+import { addInstaller, addUser, kmNorth } from '../support/data';
+import { profileOf } from '../support/profiles';
+import { expect, test } from './support/test';
+
+test('a new installer is led through the set-up, then previews and edits the profile', async ({
+  openApp,
+}) => {
+  const installer = await addUser({ role: 'installer', displayName: 'Ioan Mureșan' });
+  const page = await openApp(installer);
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+
+  await expect(field('Display name')).toHaveValue('Ioan Mureșan');
+  await button('Save and publish').click();
+  await expect(page.getByText('Choose at least one category.')).toBeInViewport();
+
+  await page.getByRole('switch', { name: 'I work as a company' }).click();
+  await field('Company name').fill('Termo Ardeal SRL');
+  await field('CUI').fill('18547291');
+  await expect(page.getByText('The check digit does not match.')).toBeVisible();
+  await field('CUI').fill('RO 18 547 290');
+  await page.getByRole('checkbox', { name: 'Thermal' }).click();
+  await page.getByRole('checkbox', { name: 'ISCIR' }).click();
+  await page.getByRole('button', { name: 'Base location' }).click();
+  await field('Search for the locality').fill('cluj');
+  await page
+    .getByRole('button', { name: /Cluj-Napoca/ })
+    .first()
+    .click();
+  await button('Done').click();
+  await field('Work radius (km)').fill('35');
+  await page.getByLabel('Friday: start time').selectOption('20:00');
+  await page.getByLabel('Friday: end time').selectOption('02:00');
+  await page.getByRole('switch', { name: 'Saturday' }).click();
+  await page.getByRole('group', { name: 'Saturday' }).getByRole('checkbox', { name: 'All day' }).click();
+  await page.getByRole('switch', { name: 'I take emergencies' }).click();
+  await button('Save and publish').click();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByTestId('profile-header')).toContainText(/Termo Ardeal SRL.*New.*Takes emergencies/);
+  await page.getByRole('button', { name: 'Preview' }).click();
+  for (const fact of ['ISCIR (declared)', '18547290', 'Cluj-Napoca, 35 km'])
+    await expect(page.getByText(fact, { exact: true })).toBeVisible();
+  await expect(page.getByTestId('schedule-day')).toContainText([
+    'Thursday08:00–18:00',
+    'Friday20:00–02:00 (next day)',
+    'SaturdayAll day',
+    'SundayClosed',
+  ]);
+  await button('Back').click();
+
+  await page.getByRole('button', { name: 'Describe your work' }).click();
+  await field('Description').fill('Boilers and radiators since 2009.');
+  await button('Back').click();
+  await button('Keep editing').click();
+  await button('Save').click();
+  await expect(page.getByTestId('profile-checklist')).toContainText('3 of 5 done');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await expect(page.getByText('Boilers and radiators since 2009.')).toBeVisible();
+});
+
+test('acceptance 5: an installer inactive for 7 days is absent from Find, and back on day 8', async ({
+  openApp,
+}) => {
+  const installer = await addInstaller({ displayName: 'Ioan Mureșan', ...kmNorth(2) });
+  await addInstaller({ displayName: 'Vasile Pop', ...kmNorth(4) });
+  const own = await openApp(installer, { path: '/profile/edit' });
+  await own.getByRole('switch', { name: 'Go inactive' }).click();
+  const today = await own.getByLabel('First day away').inputValue();
+  const lastDay = shiftDay(today, 7);
+  await own.getByLabel('Last day away').fill(lastDay);
+  await own.getByRole('button', { name: 'Save', exact: true }).click();
+  await own.getByRole('tab', { name: 'Profile' }).click();
+
+  const page = await openApp(await addUser());
+  const rows = page.getByTestId('installer-card');
+  await expect(rows).toHaveText([/Vasile Pop/]);
+  await page.goto(`/installers/${installer.id}`);
+  const header = page.getByTestId('profile-header');
+  await expect(header).toContainText(`Unavailable until ${formatterFor('en', new Date()).date(lastDay)}`);
+  await expect(header.getByRole('button', { name: 'Call' })).toHaveCount(0);
+
+  await page.clock.setFixedTime(instantAt(lastDay, '23:59'));
+  await page.goto('/find');
+  await expect(rows).toHaveText([/Vasile Pop/]);
+  await page.clock.setFixedTime(instantAt(shiftDay(today, 8), '00:00'));
+  await page.reload();
+  await expect(rows).toHaveText([/Ioan Mureșan/, /Vasile Pop/]);
+
+  await own.getByRole('button', { name: 'Become active now' }).click();
+  await expect(own.getByRole('button', { name: 'Change dates' })).toBeHidden();
+  expect(await profileOf(installer)).toMatchObject({ inactiveFrom: null, inactiveUntil: null });
+});
