@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/app';
+import { startCrashReports } from '@/lib/crashReports';
 
+startCrashReports();
 registerRootComponent(App);

@@ -1,4 +1,4 @@
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccountContext } from '@/hooks/useAccount';
@@ -12,7 +12,6 @@ type AccountScopeProps = { account: User | null; children: ReactNode };
 export function AccountScope({ account, children }: AccountScopeProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const [savedLists] = useState(() => savedListsOf(account?.id));
-  useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <AccountContext value={account}>
       <PersistQueryClientProvider client={queryClient} persistOptions={savedLists}>
@@ -23,5 +22,8 @@ export function AccountScope({ account, children }: AccountScopeProps): ReactEle
 }
 
 function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  const queryClient = useQueryClient();
+  // Inside the provider, so that it has stopped saving before the cache is emptied.
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   return useIsRestoring() ? null : children;
 }

@@ -2,10 +2,11 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Feather from '@expo/vector-icons/Feather';
+import { ErrorBoundary } from '@sentry/react-native';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,6 +19,7 @@ import { syncConnection } from '@/lib/connection';
 import { useSession } from '@/lib/session';
 import { i18n } from '@/locales';
 import { AccountScope } from './account-scope';
+import { CrashedScreen } from './crashed';
 import { Navigator } from './navigator';
 
 void preventAutoHideAsync();
@@ -31,6 +33,7 @@ export function App(): ReactElement | null {
     ...Feather.font,
   });
   const { account, isRestored } = useSession();
+  const [hasCrashed, setHasCrashed] = useState(false);
 
   useEffect(() => syncConnection(), []);
   useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
@@ -42,9 +45,14 @@ export function App(): ReactElement | null {
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
           <View role="main" style={styles.column}>
-            <AccountScope key={account?.id} account={account}>
-              <Navigator account={account} />
-            </AccountScope>
+            <ErrorBoundary
+              onReset={() => setHasCrashed(true)}
+              fallback={({ resetError }) => <CrashedScreen onRestart={resetError} />}
+            >
+              <AccountScope key={account?.id} account={account}>
+                <Navigator account={account} startsAtHome={hasCrashed} />
+              </AccountScope>
+            </ErrorBoundary>
           </View>
           <Overlays />
         </I18nextProvider>

@@ -28,7 +28,13 @@ import { WelcomeScreen } from './welcome';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function Navigator({ account }: { account: User | null }): ReactElement {
+type NavigatorProps = {
+  account: User | null;
+  /** Ignores the link that opened the app, which may lead back to a screen that crashed. */
+  startsAtHome: boolean;
+};
+
+export function Navigator({ account, startsAtHome }: NavigatorProps): ReactElement {
   const { colors, scheme } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -42,15 +48,21 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
       notification: colors.accent,
     },
   };
+  const home = account ? 'Tabs' : 'Welcome';
   const linking: LinkingOptions<StackRoutes> = {
     prefixes: [`${APP_SCHEME}://`],
-    config: { initialRouteName: account ? 'Tabs' : 'Welcome', screens: SCREEN_PATHS },
+    config: { initialRouteName: home, screens: SCREEN_PATHS },
   };
   // A suspended account keeps only the explanation and the pages that anyone may read.
   const member = account?.suspension ? null : account;
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => APP_NAME }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={startsAtHome ? { routes: [{ name: home }] } : undefined}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
       <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>
         {account ? (
           <Stack.Screen name="Tabs" component={member ? TabNavigator : RestrictedScreen} />

@@ -3,6 +3,7 @@ import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/constants/app';
+import { deployedFunctionsUrl } from '@/domain/settings';
 import { authPersistence } from './authPersistence';
 import { settings } from './settings';
 
@@ -11,7 +12,7 @@ const { firebase, emulators } = settings;
 /** A function answers at `${functionsUrl}/<its name>`. */
 export const functionsUrl = emulators.functions
   ? `http://${emulators.functions}/${firebase.projectId}/${FUNCTIONS_REGION}`
-  : `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`;
+  : deployedFunctionsUrl(firebase.projectId);
 
 const app = initializeApp(firebase);
 

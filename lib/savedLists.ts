@@ -3,9 +3,12 @@ import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react
 import { FORMAT_VERSION } from '@/constants/app';
 import { fromJson, toJson } from '@/utils/storedDates';
 import { accountStorage } from './accountStorage';
+import { signedInUid } from './session';
 
 /** Spread into a query's options to keep its result on the phone. Never for an address or a household's number. */
 export const SAVED = { meta: { saved: true }, gcTime: Infinity };
+
+const STORAGE_NAME = 'lists';
 
 // Android cannot read back an AsyncStorage entry over 2 MB, and a character can take three bytes.
 const MAX_CHARACTERS = 600_000;
@@ -37,7 +40,7 @@ export function savedListsOf(uid: string | undefined): Omit<PersistQueryClientOp
   return {
     persister: createAsyncStoragePersister({
       storage: uid ? accountStorage(uid) : null,
-      key: 'lists',
+      key: STORAGE_NAME,
       serialize,
       deserialize: fromJson,
     }),
@@ -48,4 +51,9 @@ export function savedListsOf(uid: string | undefined): Omit<PersistQueryClientOp
       shouldDehydrateQuery: ({ meta, state }) => meta?.saved === true && state.data !== undefined,
     },
   };
+}
+
+export async function forgetSavedLists(): Promise<void> {
+  const uid = signedInUid();
+  if (uid) await accountStorage(uid).removeItem(STORAGE_NAME);
 }

@@ -41,6 +41,7 @@ export function functionsUrlOf({ projectId, host, ports }: Stack): string {
 export function environmentOf(stack: Stack): Record<string, string> {
   const { projectId, host, ports } = stack;
   return {
+    BUILD_PROFILE: 'development',
     FIREBASE_PROJECT_ID: projectId,
     FIREBASE_API_KEY: 'demo-key',
     FIREBASE_APP_ID: 'demo-app',

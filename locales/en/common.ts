@@ -32,6 +32,12 @@ export const common = {
     denied: 'You do not have access to this.',
     unknown: 'Something went wrong. Try again.',
   },
+  crash: {
+    title: 'The app ran into a problem',
+    message:
+      'Your account and requests are safe. If it happens again, write to {{email}}. In danger, call 112.',
+    restart: 'Start again',
+  },
   tabs: {
     Find: 'Find',
     Requests: 'Requests',

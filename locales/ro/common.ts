@@ -32,6 +32,12 @@ export const common = {
     denied: 'Nu aveți acces la aceste informații.',
     unknown: 'Ceva nu a mers. Încercați din nou.',
   },
+  crash: {
+    title: 'Aplicația a întâmpinat o problemă',
+    message:
+      'Contul și cererile dvs. sunt în siguranță. Dacă se repetă, scrieți-ne la {{email}}. În caz de pericol, sunați la 112.',
+    restart: 'Pornește din nou',
+  },
   tabs: {
     Find: 'Caută',
     Requests: 'Cereri',

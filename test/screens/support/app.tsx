@@ -9,6 +9,10 @@ import { useSession } from '@/lib/session';
 import { clearData } from '../../support/data';
 import { phone } from './phone';
 
+// A real server answers when it likes, so updates outside `act` are expected here.
+const logError = console.error;
+console.error = (...parts) => String(parts[0]).includes('not wrapped in act') || logError(...parts);
+
 beforeEach(async () => {
   phone.reset();
   await clearData();

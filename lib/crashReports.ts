@@ -1,0 +1,49 @@
+import { init, type ErrorEvent, type Exception } from '@sentry/react-native';
+import { settings } from './settings';
+
+// The engine words these from names in the code. Any other message may quote what someone typed.
+const ENGINE_ERRORS = ['TypeError', 'ReferenceError', 'RangeError'];
+
+function scrubException({ type = 'Error', value, stacktrace, mechanism }: Exception): Exception {
+  const message = ENGINE_ERRORS.includes(type) ? value?.replace(/\S*[\d@]\S*/g, '…') : undefined;
+  return {
+    type,
+    value: message,
+    stacktrace,
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  };
+}
+
+/** Keeps a fixed list of fields, so whatever a later Sentry adds stays on the phone too. */
+function scrub(event: ErrorEvent): ErrorEvent {
+  const {
+    type,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    dist,
+    environment,
+    sdk,
+    debug_meta,
+    contexts,
+  } = event;
+  return {
+    ...{ type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta },
+    contexts: { os: contexts?.os, device: { model: contexts?.device?.model } },
+    exception: { values: event.exception?.values?.map(scrubException) },
+  };
+}
+
+export function startCrashReports(): void {
+  init({
+    dsn: settings.sentryDsn,
+    enabled: settings.sentryDsn !== undefined,
+    sendDefaultPii: false,
+    // Breadcrumbs record console output and request URLs, on the native side too.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    beforeSend: scrub,
+  });
+}
