@@ -1,21 +1,18 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { settings } from '@/lib/settings';
-import { showToast } from '@/lib/toast';
+import { writeToSupport } from '@/lib/writeToSupport';
 
 export function ContactCard(): ReactElement {
   const { t } = useTranslation();
   const { name, address, registration, email } = settings.operator;
-  const write = (): Promise<unknown> =>
-    openURL(`mailto:${email}`).catch(() => showToast(t('legal.contact.noMailApp', { email })));
   return (
     <Card title={t('legal.contact.title')}>
       <Text selectable>{t('legal.help.summary', { email })}</Text>
-      <Button small variant="tinted" icon="mail" label={t('legal.contact.write')} onPress={write} />
+      <Button small variant="tinted" icon="mail" label={t('legal.contact.write')} onPress={writeToSupport} />
       <Text selectable variant="meta">
         {[name, registration, address].join(' · ')}
       </Text>

@@ -2,7 +2,6 @@ export const legal = {
   contact: {
     title: 'Contact',
     write: 'Write to us',
-    noMailApp: 'No e-mail app could be opened. Write to {{email}}.',
   },
   help: {
     title: 'Help',

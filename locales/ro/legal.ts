@@ -2,7 +2,6 @@ export const legal = {
   contact: {
     title: 'Contact',
     write: 'Scrie-ne',
-    noMailApp: 'Nu am putut deschide o aplicație de e-mail. Scrieți-ne la {{email}}.',
   },
   help: {
     title: 'Ajutor',

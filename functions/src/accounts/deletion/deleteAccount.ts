@@ -1,9 +1,12 @@
 import { mediaKeeper } from '@gateway/media-keeper';
+import type { Query } from 'firebase-admin/firestore';
 import { deleteAccountSchema } from '@/domain/accountInput';
 import { identifiersOf } from '@/domain/identifiers';
 import type { User } from '@/types/user';
 import { storeProfile } from '../../directory/storeProfile';
+import { eraseModerationData } from '../../moderation/personalData';
 import { keepSuspension } from '../../moderation/suspensions';
+import { callRates } from '../../platform/callRate';
 import { longCall } from '../../platform/calls';
 import { collectionOf, table } from '../../platform/collections';
 import { forEachFound } from '../../platform/forEachFound';
@@ -12,7 +15,6 @@ import { scheduled } from '../../platform/schedule';
 import { Work } from '../../platform/work';
 import { deleteAuthUser } from '../authUser';
 import { codesRef } from '../codes';
-import { heldFor, HOLDINGS } from '../holdings';
 import { identifierRef } from '../identifiers';
 import { identifierHash } from '../keyedHash';
 import { HOUSEHOLD_STEPS } from './household';
@@ -21,20 +23,20 @@ import type { Deletion, DeletionStep } from './steps';
 
 const deletions = collectionOf<Deletion>('deletions');
 
-const eraseHoldings: DeletionStep = async ({ userId }) => {
-  for (const holding of HOLDINGS.filter(({ erased }) => erased))
-    await forEachFound(heldFor(userId, holding), ({ ref }) => ref.delete());
+const eraseOwnDocuments: DeletionStep = async ({ userId }) => {
+  const owned: Query<unknown>[] = [
+    table('deviceTokens').where('userId', '==', userId),
+    table('favourites').where('householdId', '==', userId),
+    table('notifications').where('userId', '==', userId),
+    callRates.where('userId', '==', userId),
+  ];
+  for (const query of owned) await forEachFound(query, ({ ref }) => ref.delete());
 };
-
-const anonymiseReports: DeletionStep = ({ userId }) =>
-  forEachFound(heldFor(userId, { collection: 'reports', owner: 'reporterId' }), ({ ref }) =>
-    ref.update({ reporterId: null }),
-  );
 
 // These come after a role's own steps, which still consult the blocks and may draw alerts to the inbox.
 const LAST_STEPS: DeletionStep[] = [
-  eraseHoldings,
-  anonymiseReports,
+  eraseOwnDocuments,
+  ({ userId }) => eraseModerationData(userId),
   ({ userId }) => deleteAuthUser(userId),
   ({ userId }) => mediaKeeper.removeAllOf(userId),
 ];

@@ -1,7 +1,8 @@
+import { changeEach } from '../../platform/changeEach';
 import { contactRef, table } from '../../platform/collections';
 import { cancel } from '../../requests/endRequest';
 import { storeReview } from '../../reviews/storeReview';
-import { changeEach, type DeletionStep } from './steps';
+import type { DeletionStep } from './steps';
 
 const UNDER_WAY = ['open', 'assigned'];
 

@@ -1,7 +1,8 @@
+import { changeEach } from '../../platform/changeEach';
 import { table } from '../../platform/collections';
 import { cancel } from '../../requests/endRequest';
 import { storeReview } from '../../reviews/storeReview';
-import { changeEach, type DeletionStep } from './steps';
+import type { DeletionStep } from './steps';
 
 // Ending and anonymising are one transaction, so an acceptance at the same moment is either seen or refused.
 const endApplications: DeletionStep = ({ userId }) =>

@@ -1,0 +1,16 @@
+import type { Query } from 'firebase-admin/firestore';
+import { forEachFound } from './forEachFound';
+import { Work } from './work';
+
+/** Each document is read again in its own transaction, as it may have changed since the query found it. */
+export function changeEach<T>(
+  query: Query<T>,
+  change: (work: Work, document: T) => Promise<void>,
+): Promise<number> {
+  return forEachFound(query, ({ ref }) =>
+    Work.run(async (work) => {
+      const document = await work.read(ref);
+      if (document) await change(work, document);
+    }),
+  );
+}

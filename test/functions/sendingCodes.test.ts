@@ -1,0 +1,104 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { smsGateway } from '@gateway/sms';
+import { requestCode } from '@/functions/src';
+import { settings } from '@/functions/src/platform/settings';
+import { call, refusalOf } from '../support/calls';
+import { clearData } from '../support/data';
+import { lastCodeSentTo, messagesTo } from '../support/mailbox';
+import { newEmail, newMobile, passMinutes } from '../support/signIn';
+
+const SENT = 'not refused';
+
+function ask(identifier: string, forwardedFor = '192.0.2.1') {
+  return refusalOf(
+    requestCode.run({ data: { identifier }, rawRequest: { headers: { 'x-forwarded-for': forwardedFor } } }),
+  );
+}
+
+async function withMailServer(onConnection: (socket: Socket) => void, check: () => Promise<void>) {
+  const server = createServer(onConnection).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  jest.replaceProperty(settings(), 'SMTP_URL', `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  await check().finally(() => server.close());
+}
+
+/** The caps start afresh on the hour and at midnight. */
+async function startCounting() {
+  await clearData();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('of many requests at once, only those that make five in the hour are sent', async () => {
+  const email = newEmail();
+  for (let sent = 0; sent < 4; sent++) await ask(email);
+  const outcomes = await Promise.all(Array.from({ length: 4 }, () => ask(email)));
+
+  expect(outcomes.sort()).toEqual([SENT, ...Array(3).fill('too_many_codes')]);
+  expect(await messagesTo(email)).toHaveLength(5);
+  await passMinutes(email, 60);
+  expect(await ask(email)).toBe(SENT);
+});
+
+test.each([
+  [
+    'the last proxy’s entry',
+    ['198.51.100.7', '192.0.2.5, 198.51.100.7', '192.0.2.6,198.51.100.7', '198.51.100.8'],
+  ],
+  ['an IPv6 network', ['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:DB8::2', '2001:db8:0:1::1']],
+])('a caller is capped by %s', async (_, headers) => {
+  await startCounting();
+  jest.replaceProperty(settings(), 'CODES_PER_CALLER_HOUR', 2);
+  const outcomes = [];
+  for (const header of headers) outcomes.push(await ask(newEmail(), header));
+  expect(outcomes).toEqual([SENT, SENT, 'too_many_calls', SENT]);
+});
+
+test('SMS stops at the day’s cap, and e-mail carries on', async () => {
+  await startCounting();
+  jest.replaceProperty(settings(), 'SMS_CODES_PER_DAY', 1);
+  const late = newMobile();
+  expect([await ask(newMobile()), await ask(late), await ask(newEmail())]).toEqual([
+    SENT,
+    'sms_paused',
+    SENT,
+  ]);
+  expect(await messagesTo(late)).toEqual([]);
+});
+
+test('a foreign mobile is texted only when its prefix is in the settings', async () => {
+  expect(await ask('+373 69 123 456')).toBe('invalid_input');
+  jest.replaceProperty(settings(), 'SMS_PREFIXES', '+407,+3736');
+  expect(await ask('+373 69 123 456')).toBe(SENT);
+});
+
+test('while mail and SMS are down the caller is told, and loses neither the last code nor the hour’s five', async () => {
+  const identifiers = [newEmail(), newMobile()];
+  for (const identifier of identifiers) await ask(identifier);
+  jest.spyOn(smsGateway!, 'send').mockRejectedValue(new Error('The gateway is down.'));
+
+  await withMailServer(
+    (socket) => socket.end('421 Service not available\r\n').resume(),
+    async () => {
+      for (const identifier of identifiers) {
+        for (let tries = 0; tries < 5; tries++) expect(await ask(identifier)).toBe('code_not_sent');
+        const code = await lastCodeSentTo(identifier);
+        expect(await call(null, 'verifyCode', { identifier, code })).toEqual({ needsSignUp: true });
+      }
+    },
+  );
+});
+
+test('mail and SMS that hang are given up on', async () => {
+  jest.spyOn(smsGateway!, 'send').mockReturnValue(new Promise(() => undefined));
+  await withMailServer(
+    (socket) => socket.resume(),
+    async () =>
+      expect(await Promise.all([ask(newEmail()), ask(newMobile())])).toEqual([
+        'code_not_sent',
+        'code_not_sent',
+      ]),
+  );
+});

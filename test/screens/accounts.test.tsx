@@ -1,0 +1,43 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { settings } from '@/lib/settings';
+import { lastCodeSentTo } from '../support/mailbox';
+import { addAccount } from '../support/signIn';
+import { openApp } from './support/app';
+import { phone } from './support/phone';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+test('the safety card dials 112 before sign-in and with no connection', async () => {
+  await openApp(null);
+  await act(async () => phone.setConnected(false));
+  fireEvent.press(screen.getByText('Smell gas or smoke?'));
+  fireEvent.press(await screen.findByText('Call 112'));
+
+  expect(screen.getByText(/use no phone indoors/)).toBeTruthy();
+  expect(phone.openedUrls).toEqual(['tel:112']);
+  await act(async () => phone.setConnected(true));
+});
+
+test('with no SMS gateway an e-mail signs in; a shared export leaves the phone at sign-out', async () => {
+  jest.replaceProperty(settings, 'smsSignIn', false);
+  const { id, email } = await addAccount();
+  await openApp(null);
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  fireEvent.press(screen.getByText('Send the code'));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), await lastCodeSentTo(email));
+
+  fireEvent.press(await screen.findByText('Account'));
+  fireEvent.press(await screen.findByText('Download my data'));
+  expect(screen.queryByText('Add a mobile number')).toBeNull();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
+  expect(JSON.parse(await file.text()).account.id).toBe(id);
+
+  fireEvent.press(screen.getByText('Sign out'));
+  fireEvent.press(await screen.findByLabelText('Sign out'));
+  await screen.findByText('Sign in');
+  expect(file.exists).toBe(false);
+  await waitFor(() => expect([...phone.keychain.values()].join('')).not.toContain(id));
+});
