@@ -1,0 +1,163 @@
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { LISTED, MEMBERS, type Member, type World } from './world';
+
+export const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
+export type Operation = (typeof OPERATIONS)[number];
+
+/** One stored document, and who may do what with it. An operation that is not named is allowed to nobody. */
+export type Row = Partial<Record<Operation, readonly Member[]>> & {
+  path: string;
+  /** For a document that the world does not hold already. */
+  document?: object;
+  /** The equality filters of the query that lists it. */
+  where?: Record<string, unknown>;
+  maxListed?: number;
+  /** What `create` tries: by default, a copy under another id. */
+  created?: { path: string; document: object };
+  /** What `update` tries. */
+  change?: object;
+  /** What a suspended account can still do. */
+  whileSuspended?: Operation[];
+};
+
+const SERVER_ONLY = [
+  'callRates',
+  'deletions',
+  'deliveries',
+  'identifiers',
+  'keptSuspensions',
+  'media',
+  'mediaFiles',
+  'reports',
+  'signInCodes',
+  'signInQuotas',
+  'withheldReplies',
+];
+
+export function favourite(householdId: string, installerId: string) {
+  const document = { householdId, installerId, list: null, createdAt: serverTimestamp() };
+  return { path: `favourites/${householdId}_${installerId}`, document };
+}
+
+function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Record<string, Row> {
+  const { open, assigned, assignedToHidden, cancelled, completed, longCompleted } = requests;
+  const own = { householdId: people.owner.id };
+  const rated = { installerId: people.acceptedInstaller.id };
+  const application = { path: `applications/${open.applicationId}`, get: ['owner', 'applicant'] } as const;
+  const hiddenReview = { path: `reviews/${hiddenReviewId}`, get: ['owner', 'moderator'] } as const;
+  const readers = ['owner', ...LISTED] as const;
+  return {
+    'a profile': {
+      path: `installers/${people.applicant.id}`,
+      get: MEMBERS,
+      where: { hidden: false },
+      list: ['moderator'],
+    },
+    'a hidden profile': {
+      path: `installers/${people.hiddenInstaller.id}`,
+      get: ['hiddenInstaller', 'moderator'],
+      list: ['moderator'],
+    },
+    'an open request': { path: open.path, get: readers, where: { status: 'open' }, list: LISTED },
+    'an assigned request': { path: assigned.path, get: readers, where: own, list: ['owner'] },
+    'a cancelled request': { path: cancelled.path, get: readers, where: { status: 'cancelled' } },
+    'the job of an installer hidden since': {
+      path: assignedToHidden.path,
+      get: [...readers, 'hiddenInstaller'],
+    },
+    'the address of an open request': { path: open.contactPath, get: ['owner'], where: own },
+    'the address of an assigned request': { path: assigned.contactPath, get: ['owner', 'acceptedInstaller'] },
+    'the address for an installer hidden since': {
+      path: assignedToHidden.contactPath,
+      get: ['owner', 'hiddenInstaller'],
+    },
+    'the address of a cancelled request': { path: cancelled.contactPath, get: ['owner'] },
+    'the address of a job just completed': {
+      path: completed.contactPath,
+      get: ['owner', 'acceptedInstaller'],
+    },
+    'the address of a job long completed': { path: longCompleted.contactPath, get: ['owner'] },
+    'an application among its author’s': {
+      ...application,
+      where: { installerId: people.applicant.id },
+      list: ['applicant'],
+    },
+    'an application among its household’s': { ...application, where: own, list: ['owner'] },
+    'a review': {
+      path: `reviews/${reviewId}`,
+      get: MEMBERS,
+      where: { ...rated, hidden: false },
+      list: MEMBERS,
+    },
+    'a hidden review among its installer’s': { ...hiddenReview, where: rated, list: ['moderator'] },
+    'a hidden review among its author’s': { ...hiddenReview, where: own, list: ['owner', 'moderator'] },
+  };
+}
+
+function ownRows({ people: { owner, applicant, otherInstaller } }: World): Record<string, Row> {
+  const mine = ['owner'] as const;
+  const owned = { userId: owner.id };
+  const saved = favourite(owner.id, applicant.id);
+  const block = {
+    path: `blocks/${owner.id}_${otherInstaller.id}`,
+    document: { blockerId: owner.id, blockedId: otherInstaller.id },
+  };
+  return {
+    'a user': {
+      path: `users/${owner.id}`,
+      get: mine,
+      whileSuspended: ['get'],
+      where: { id: owner.id },
+      change: { displayName: 'Ana Pop' },
+      update: mine,
+    },
+    'a favourite': {
+      path: saved.path,
+      document: { ...saved.document, createdAt: new Date() },
+      where: { householdId: owner.id },
+      created: favourite(owner.id, otherInstaller.id),
+      change: { list: 'Casa de la țară' },
+      ...Object.fromEntries(OPERATIONS.map((operation) => [operation, mine])),
+    },
+    'a notification': {
+      path: `notifications/${owner.id}`,
+      document: { ...owned, type: 'new_application', read: false },
+      get: mine,
+      where: owned,
+      list: mine,
+      change: { read: true },
+      update: mine,
+    },
+    'a device token': {
+      path: `deviceTokens/${owner.id}`,
+      document: owned,
+      get: mine,
+      where: owned,
+      delete: mine,
+      whileSuspended: ['get', 'delete'],
+    },
+    'a block among those made': { ...block, where: { blockerId: owner.id }, list: mine },
+    'a block among those received': { ...block, where: { blockedId: otherInstaller.id } },
+    'a moderator’s notice': { path: `notices/${owner.id}`, document: owned, get: mine, where: owned },
+  };
+}
+
+export function rowsOf(world: World): Record<string, Row> {
+  const { id } = world.people.owner;
+  const document = { userId: id, ownerId: id, reporterId: id };
+  return {
+    ...marketRows(world),
+    ...ownRows(world),
+    'a case': { path: 'cases/one', document: {}, list: ['moderator'] },
+    'a decision': { path: 'decisions/one', document: {}, list: ['moderator'] },
+    'the directory’s tree': { path: 'directory/tree', document: {}, get: MEMBERS },
+    'a tile': { path: 'tiles/one', document: {}, get: MEMBERS, list: MEMBERS, maxListed: 30 },
+    'a listing': { path: 'listings/one', document: {}, list: MEMBERS },
+    ...Object.fromEntries(
+      [...SERVER_ONLY, 'unheardOf'].map((name) => [
+        `the server’s ${name}`,
+        { path: `${name}/${id}`, document, where: { userId: id } },
+      ]),
+    ),
+  };
+}
