@@ -75,7 +75,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: light.accent }],
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: light.accent, defaultChannel: 'alerts' },
+    ],
     [
       'react-native-maps',
       { androidGoogleMapsApiKey: settings.mapKeys.android, iosGoogleMapsApiKey: settings.mapKeys.ios },

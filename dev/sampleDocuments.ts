@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
 import { approximatePoint, distanceKm } from '@/domain/distance';
+import { nameWordsOf } from '@/domain/nameWords';
 import { locate } from '@/domain/places';
 import { ratingFrom } from '@/domain/ratings';
 import { instantAt, shiftDay, wallClock } from '@/domain/time';
@@ -50,6 +51,7 @@ export function sampleProfile(
     ...ratingFrom(starCounts),
     userId: user.id,
     displayName: user.displayName,
+    nameWords: nameWordsOf({ ...user, ...fields }),
     isCompany: false,
     companyName: null,
     cui: null,
@@ -96,6 +98,7 @@ export function sampleRequest(household: User, fields: Partial<ServiceRequest> =
     reviewId: null,
     createdAt: new Date(),
     closedAt: null,
+    erasedAt: null,
     ...fields,
     ...approximatePoint({ ...CLUJ, ...fields }),
   };

@@ -17,6 +17,7 @@ const STEPS: Record<string, Step> = {
   server: { command: 'jest --selectProjects server', needsServices: true },
   screens: { command: 'jest --selectProjects screens --runInBand', needsServices: true },
   browser: { command: 'playwright test', needsServices: true },
+  indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },
 };
 
 async function passes(name: string) {

@@ -21,6 +21,7 @@ export function MapCanvas({
   centre: { lat, lng },
   radiusKm,
   drawsRadius,
+  still,
   pins,
   selectedId,
   onSelect,
@@ -52,6 +53,9 @@ export function MapCanvas({
       style={StyleSheet.absoluteFill}
       initialRegion={framed}
       userInterfaceStyle={scheme}
+      pointerEvents={still ? 'none' : 'auto'}
+      scrollEnabled={!still}
+      zoomEnabled={!still}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}

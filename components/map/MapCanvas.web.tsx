@@ -9,8 +9,12 @@ import {
   type Map as LeafletMap,
 } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { i18n } from '@/locales';
 import type { Point } from '@/types/place';
 import { countiesLayer, placeNamesLayer, spotMarker } from './browserLayers';
 import { MAX_ZOOM, type MapCanvasProps } from './mapGeometry';
@@ -26,11 +30,13 @@ export function MapCanvas({
   centre: { lat, lng },
   radiusKm,
   drawsRadius,
+  still,
   pins,
   selectedId,
   onSelect,
   onPressMap,
 }: MapCanvasProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [view, setView] = useState({ zoom: MAX_ZOOM });
@@ -46,9 +52,6 @@ export function MapCanvas({
       zoomControl: false,
       attributionControl: false,
     });
-    control
-      .zoom({ zoomInTitle: i18n.t('places.zoomIn'), zoomOutTitle: i18n.t('places.zoomOut') })
-      .addTo(created);
     control.scale({ imperial: false }).addTo(created);
     created.on('moveend', () => setView({ zoom: created.getZoom() }));
     const resizes = new ResizeObserver(() => created.invalidateSize());
@@ -90,5 +93,33 @@ export function MapCanvas({
     [map, spots, colors],
   );
 
-  return <div ref={attach} style={{ position: 'absolute', inset: 0, background: colors.quiet }} />;
+  return (
+    <>
+      <div
+        ref={attach}
+        inert={still}
+        style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.quiet }}
+      />
+      {!still && (
+        <Column gap="xs" style={styles.zoom}>
+          <Button
+            iconOnly
+            variant="outline"
+            icon="plus"
+            label={t('places.zoomIn')}
+            onPress={() => map?.zoomIn()}
+          />
+          <Button
+            iconOnly
+            variant="outline"
+            icon="minus"
+            label={t('places.zoomOut')}
+            onPress={() => map?.zoomOut()}
+          />
+        </Column>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ zoom: { position: 'absolute', top: SPACE.sm, right: SPACE.sm } });

@@ -29,7 +29,7 @@ export function PinMap({ height, ...canvas }: PinMapProps): ReactElement {
       testID="map"
       style={[styles.frame, height ? { height } : styles.fill]}
     >
-      <MapCanvas {...canvas} />
+      <MapCanvas still={!canvas.onSelect && !canvas.onPressMap} {...canvas} />
     </View>
   );
 }

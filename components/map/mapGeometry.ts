@@ -9,6 +9,8 @@ export type MapCanvasProps = {
   centre: Point;
   radiusKm: number;
   drawsRadius?: boolean;
+  /** A picture that ignores touches, so that the page around it still scrolls. */
+  still?: boolean;
   pins: Pin[];
   selectedId?: string | null;
   /** One id, or several for pins that no zoom can part. */

@@ -12,8 +12,8 @@ type ChipProps = {
   selected: boolean;
   onPress(): void;
   icon?: IconName;
-  /** `radio` when only one of its group can be chosen. */
-  role?: 'checkbox' | 'radio';
+  /** `radio` when only one of its group can be chosen, and `button` when it opens something. */
+  role?: 'checkbox' | 'radio' | 'button';
 };
 
 export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: ChipProps): ReactElement {
@@ -27,7 +27,7 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={selected}
+      aria-checked={role === 'button' ? undefined : selected}
       onPress={choose}
       style={[styles.chip, selected && styles.selected]}
     >

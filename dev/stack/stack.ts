@@ -49,6 +49,7 @@ export function environmentOf(stack: Stack): Record<string, string> {
     FIRESTORE_EMULATOR_ADDRESS: `${host}:${ports.firestore}`,
     FUNCTIONS_EMULATOR_ADDRESS: `${host}:${ports.functions}`,
     FUNCTIONS_URL: functionsUrlOf(stack),
+    ...(host === LOOPBACK && { APP_LINK_PREFIX: `http://${host}:${ports.app}/` }),
     OPERATOR_NAME: 'Vine Meșterul Demo SRL',
     OPERATOR_ADDRESS: 'Str. Exemplului nr. 1, Cluj-Napoca',
     OPERATOR_REGISTRATION: 'J12/0000/2027',

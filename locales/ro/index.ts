@@ -1,5 +1,5 @@
 import { account, accountRefusals } from './account';
-import { alerts, alertsRefusals } from './alerts';
+import { alerts } from './alerts';
 import { common, commonRefusals } from './common';
 import { favourites } from './favourites';
 import { find } from './find';
@@ -31,7 +31,6 @@ export const ro = {
   refusals: {
     ...commonRefusals,
     ...accountRefusals,
-    ...alertsRefusals,
     ...jobsRefusals,
     ...moderationRefusals,
     ...photosRefusals,

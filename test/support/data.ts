@@ -20,20 +20,7 @@ import type { User } from '@/types/user';
 
 export type Installer = User & { profile: InstallerProfile };
 
-export async function clearData() {
-  const { GCLOUD_PROJECT, FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  const project = `emulator/v1/projects/${GCLOUD_PROJECT}`;
-  for (const url of [
-    `${FIRESTORE_EMULATOR_HOST}/${project}/databases/(default)/documents`,
-    `${FIREBASE_AUTH_EMULATOR_HOST}/${project}/accounts`,
-  ]) {
-    let response;
-    // 409: a trigger from the last test still holds a lock.
-    do response = await fetch(`http://${url}`, { method: 'DELETE', headers: { connection: 'close' } });
-    while (response.status === 409);
-    if (!response.ok) throw new Error(`Clearing ${url} answered ${response.status}.`);
-  }
-}
+export { clearData } from '@/dev/stack/clearData';
 
 /** The point that many kilometres north of the centre of Cluj-Napoca, where all test data lies. */
 export function kmNorth(km: number) {

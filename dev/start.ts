@@ -1,0 +1,55 @@
+import { demoStack, isForPhone } from './demoStack';
+import { setTimeout } from 'node:timers/promises';
+import { APP_NAME, APP_SCHEME } from '@/constants/app';
+import { LOGINS } from './logins';
+import { startMailbox } from './mailbox/server';
+import { seedDemo } from './seed/seedDemo';
+import { startEmulators } from './stack/emulators';
+import { runCommand, shutDown, startProcess } from './stack/processes';
+import { startTicker } from './ticker';
+
+const { host, ports } = demoStack;
+const appUrl = `http://${host}:${ports.app}`;
+
+/** Resolves once the browser's bundle is built, so that the first visit does not wait on a blank page. */
+async function startExpo(): Promise<void> {
+  const expo = startProcess(
+    'expo',
+    ['start', '--dev-client', isForPhone ? '--lan' : '--localhost', '--port', String(ports.app)],
+    {
+      // Expo listens on `localhost`, which may otherwise mean IPv6 alone.
+      env: { ...process.env, NODE_OPTIONS: '--dns-result-order=ipv4first' },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  expo.on('exit', () => void shutDown(1));
+
+  let page: Response | null = null;
+  while (!page) page = await fetch(appUrl).catch(() => setTimeout(500, null));
+  const bundle = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  await (await fetch(`${appUrl}${bundle}`)).arrayBuffer();
+}
+
+async function startServer(): Promise<void> {
+  await startMailbox(demoStack);
+  await startEmulators(demoStack, ['--import', 'data', '--export-on-exit']);
+  await seedDemo();
+  startTicker(demoStack);
+}
+
+runCommand(async () => {
+  console.log('Starting the emulators, the mailbox and Expo…');
+  await Promise.all([startServer(), startExpo()]);
+  console.log(`
+${APP_NAME} is running. Ctrl+C stops it and keeps the data.
+
+  In a browser         ${appUrl}
+  Development build    ${APP_SCHEME}://expo-development-client/?url=${encodeURIComponent(appUrl)}
+  Mailbox, for codes   http://${host}:${ports.mailbox}
+
+Test logins:
+${Object.entries(LOGINS)
+  .map(([role, email]) => `  ${role.padEnd(20)} ${email}`)
+  .join('\n')}
+`);
+});
