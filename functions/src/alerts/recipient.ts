@@ -1,0 +1,26 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isNews } from '@/domain/alerts/timing';
+import { requestStatusAt } from '@/domain/status';
+import type { Notification } from '@/types/notification';
+import type { User } from '@/types/user';
+import { isBlockedBetween } from '../moderation/blocks';
+import { table } from '../platform/collections';
+import { Work } from '../platform/work';
+
+/** An alert held back by quiet hours or a failure may outlive the job that it offers. */
+async function isDeadLead({ type, targetId, userId, createdAt }: Notification, now: Date): Promise<boolean> {
+  if (type !== 'new_request' || differenceInMinutes(now, createdAt) < 1) return false;
+  return Work.run(async (work) => {
+    const request = await work.read(table('requests').doc(targetId));
+    if (!request?.householdId || requestStatusAt(request, now) !== 'open') return true;
+    return isBlockedBetween(work, userId, request.householdId);
+  });
+}
+
+/** Null once an alert is no longer worth sending. */
+export async function recipientOf(notification: Notification, now: Date): Promise<User | null> {
+  if (!isNews(notification, now)) return null;
+  const user = (await table('users').doc(notification.userId).get()).data();
+  if (!user || (user.suspension && notification.type !== 'moderation_notice')) return null;
+  return (await isDeadLead(notification, now)) ? null : user;
+}

@@ -1,0 +1,56 @@
+import { pushSender } from '@gateway/push-sender';
+import { smsGateway } from '@gateway/sms';
+import { pushAlert, smsAlert } from '@/domain/alerts/wording';
+import type { Notification } from '@/types/notification';
+import type { User } from '@/types/user';
+import { sendEmail } from '../email/sendEmail';
+import { alertEmail } from '../email/templates/alert';
+import { settings } from '../platform/settings';
+import { devicesOf } from './devices';
+import { openAlertUrl } from './openAlert';
+import { unsubscribeUrl } from './unsubscribe';
+
+/** One way to reach a person: their e-mail, their number, or one of their devices. */
+export type Route = { name: string; channel: 'email' | 'sms' | 'push'; send(): Promise<void> };
+
+function emailRoutes(notification: Notification, user: User): Route[] {
+  const { alerts, email, language } = user;
+  if (!alerts.email || !email) return [];
+  const urls = { open: openAlertUrl(notification, user), unsubscribe: unsubscribeUrl(user) };
+  return [
+    {
+      name: 'email',
+      channel: 'email',
+      send: () => sendEmail(email, alertEmail(notification, language, urls)),
+    },
+  ];
+}
+
+function smsRoutes(notification: Notification, { alerts, provedPhone, language }: User): Route[] {
+  const gateway = settings().SMS_ALERTS && smsGateway;
+  if (!gateway || !alerts.sms || !provedPhone) return [];
+  return [
+    { name: 'sms', channel: 'sms', send: () => gateway.send(provedPhone, smsAlert(notification, language)) },
+  ];
+}
+
+async function pushRoutes(notification: Notification, { id, alerts, language }: User): Promise<Route[]> {
+  const sender = alerts.push && pushSender;
+  if (!sender) return [];
+  return (await devicesOf(id).get()).docs.map((device) => ({
+    name: device.id,
+    channel: 'push',
+    send: async () => {
+      if ((await sender.send(device.data(), pushAlert(notification, language))) === 'dead')
+        await device.ref.delete();
+    },
+  }));
+}
+
+export async function routesTo(user: User, notification: Notification): Promise<Route[]> {
+  return [
+    ...emailRoutes(notification, user),
+    ...smsRoutes(notification, user),
+    ...(await pushRoutes(notification, user)),
+  ];
+}

@@ -1,0 +1,20 @@
+import { alertWords } from '@/domain/alerts/wording';
+import { translatorFor } from '@/locales';
+import type { Notification } from '@/types/notification';
+import type { Language } from '@/types/user';
+import type { Email } from '../frame';
+
+type Urls = { open: string; unsubscribe: string };
+
+export function alertEmail(notification: Notification, language: Language, urls: Urls): Email {
+  const t = translatorFor(language);
+  const { title, topic, advice } = alertWords(notification, language);
+  return {
+    language,
+    subject: topic ? `${title}: ${topic}` : title,
+    heading: title,
+    paragraphs: topic ? [topic, advice] : [advice],
+    action: { label: t('alerts.mail.open'), url: urls.open },
+    unsubscribe: { label: t('alerts.mail.unsubscribe'), url: urls.unsubscribe },
+  };
+}

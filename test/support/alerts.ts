@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { table } from '@/functions/src/platform/collections';
+import type { Notification } from '@/types/notification';
+
+/** Stored directly, so it can be read already or back-dated. */
+export async function addAlert(user: { id: string }, fields: Partial<Notification> = {}) {
+  const alert: Notification = {
+    id: randomUUID(),
+    userId: user.id,
+    type: 'request_cancelled',
+    targetId: randomUUID(),
+    about: { category: 'thermal', city: 'Cluj-Napoca' },
+    read: false,
+    createdAt: new Date(),
+    expireAt: new Date('2099-01-01'),
+    ...fields,
+  };
+  await table('notifications').doc(alert.id).set(alert);
+  return alert;
+}
+
+export async function tokensOf({ id }: { id: string }) {
+  return (await table('deviceTokens').where('userId', '==', id).get()).docs.map((row) => row.data().token);
+}
