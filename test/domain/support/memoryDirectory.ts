@@ -1,0 +1,46 @@
+import { listingOf } from '@/domain/directory/listings';
+import { decodeRow, decodeTile, encodeRow } from '@/domain/directory/rows';
+import type { DirectoryReader } from '@/domain/directory/search';
+import { partition } from '@/domain/directory/split';
+import type { InstallerProfile } from '@/types/installer';
+import { once } from '@/utils/once';
+
+/** The directory of these profiles, which counts what it would cost to read. */
+export function memoryDirectory(profiles: InstallerProfile[], root = 't') {
+  const listed = profiles.filter(({ hidden }) => !hidden);
+  const { splits, tiles } = partition(
+    root,
+    Object.fromEntries(listed.map((profile) => [profile.userId, encodeRow(profile)])),
+  );
+  const decoded = new Map([...tiles].map(([id, tile]) => [id, decodeTile(tile)]));
+  const listings = once(() =>
+    listed.map((profile) => ({ ...listingOf(profile), id: profile.userId })).sort((a, b) => b.rank - a.rank),
+  );
+  const cost = { reads: 0, roundTrips: 0 };
+  const charge = (documents: number) => {
+    cost.reads += Math.max(documents, 1);
+    cost.roundTrips += 1;
+  };
+
+  const reader: Required<DirectoryReader> = {
+    tree: async () => ({ root, splits }),
+    tiles: async (ids) => {
+      charge(ids.length);
+      return new Map(ids.filter((id) => decoded.has(id)).map((id) => [id, decoded.get(id)!]));
+    },
+    listings: async ({ box: { min, max }, tags, size, after }) => {
+      const matching = listings().filter(
+        ({ lat, lng, tags: own }) =>
+          lat >= min.lat &&
+          lat <= max.lat &&
+          lng >= min.lng &&
+          lng <= max.lng &&
+          tags.some((tag) => own.includes(tag)),
+      );
+      const page = matching.slice(matching.findIndex(({ id }) => id === after?.userId) + 1).slice(0, size);
+      charge(page.length);
+      return page.map(({ id, row }) => decodeRow(id, row));
+    },
+  };
+  return { reader, cost, tiles: decoded };
+}
