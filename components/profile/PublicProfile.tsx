@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { distanceKm } from '@/domain/distance';
 import { useAccount } from '@/hooks/useAccount';
+import { useKnownOrigin } from '@/hooks/useKnownOrigin';
 import type { InstallerProfile } from '@/types/installer';
 import { AboutCard } from './AboutCard';
 import { ProfileActions } from './ProfileActions';
@@ -16,6 +18,7 @@ import { ServiceAreaCard } from './ServiceAreaCard';
 export function PublicProfile({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
   const isPreview = useAccount().id === profile.userId;
+  const origin = useKnownOrigin();
   return (
     <>
       {profile.hidden ? (
@@ -23,7 +26,7 @@ export function PublicProfile({ profile }: { profile: InstallerProfile }): React
       ) : (
         isPreview && <Notice tone="info" icon="eye" message={t('profile.previewNote')} />
       )}
-      <ProfileHeader profile={profile}>
+      <ProfileHeader profile={profile} distanceKm={origin ? distanceKm(origin, profile) : undefined}>
         <ProfileActions profile={profile} />
       </ProfileHeader>
       <AboutCard profile={profile} />
