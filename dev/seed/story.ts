@@ -162,7 +162,7 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
   });
   await call(rival, 'reportContent', {
     target: { kind: 'review', id: reviewId },
-    reason: 'abusive',
+    reason: 'abuse',
     details: 'Mă jignește și nu spune nimic despre lucrare.',
   });
   await call(neighbour, 'reportContent', {
