@@ -1,6 +1,5 @@
 import { callOffJob } from '../moderation/callOffJob';
 import { transactionCall } from '../platform/calls';
-import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import { applicationIdSchema, readApplicationOf } from './checks';
 
@@ -9,12 +8,10 @@ export const reportCannotCome = transactionCall(
   { name: 'reportCannotCome', who: 'installer', perHour: 60, schema: applicationIdSchema },
   async (work, caller, { applicationId }) => {
     const application = await readApplicationOf(work, caller, applicationId);
-    const { requestId, status, outcome } = application;
+    const { status, outcome } = application;
     if (outcome === 'cannot_come') return;
-    const request = await work.read(table('requests').doc(requestId));
-    if (status !== 'accepted' || request?.status !== 'assigned')
+    if (status !== 'accepted' || outcome === 'completed')
       throw refusal('failed-precondition', 'visit_not_ahead');
-
     await callOffJob(work, application);
   },
 );
