@@ -36,5 +36,5 @@ export async function openApp(user: { id: string } | null) {
   if (user) await signInWithCustomToken(auth, await adminAuth.createCustomToken(user.id));
   render(<App />);
   await screen.findAllByText('Vine Meșterul');
-  if (user) await screen.findByRole('tab', { name: 'Account' });
+  if (user) await screen.findByRole('tab', { name: 'Account', includeHiddenElements: true });
 }
