@@ -18,15 +18,17 @@ export type RequestDraft = Fault &
 /** A stored request with its contact document, which is null once erased. */
 export type WholeRequest = { request: ServiceRequest; contact: RequestContact | null };
 
-const NO_HOME: Home = { address: splitAddress(''), location: null };
+export function unaddressedHome(location: ChosenLocation | null): Home {
+  return { address: splitAddress(''), location };
+}
 
 export function presetTiming(preset: WindowPreset, now: Date): Timing {
   return { preset, ...presetWindow(preset, now) };
 }
 
-export function blankDraft(id: string, lastHome: Home | null, now: Date): RequestDraft {
+export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
   return {
-    ...(lastHome ?? NO_HOME),
+    ...home,
     ...presetTiming('tomorrowMorning', now),
     id,
     symptom: null,
@@ -51,7 +53,7 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
   const { id, category, title, description, windowStart, windowEnd, targetInstallerId } = request;
   return {
     ...{ id, category, title, description, windowStart, windowEnd, targetInstallerId },
-    ...(contact ? homeOf(request.placeId, contact) : NO_HOME),
+    ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
     photos: request.photoKeys.map((key) => ({ key })),
     symptom: null,
     preset: null,

@@ -28,8 +28,13 @@ function instantField(): StringSchema<string> {
   return string().required(message).test('instant', message, isInstant);
 }
 
+function isPinned({ source = 'pin', ...point }: RequestInput): boolean {
+  return source === 'pin' && !isLocalityCentre(point);
+}
+
 export const requestSchema = object({
   ...locationFields(),
+  source: string().oneOf(['device', 'pin', 'centre'] as const),
   id: idField().uuid(),
   category: categoryField(),
   title: lineField(TEXT_LENGTH.requestTitle),
@@ -38,7 +43,7 @@ export const requestSchema = object({
   address: lineField(TEXT_LENGTH.address).test(
     'findable',
     problem('requests.problems.addressOrPin'),
-    (address, { parent }) => address !== '' || !isLocalityCentre(parent as RequestInput),
+    (address, { parent }) => address !== '' || isPinned(parent as RequestInput),
   ),
   windowStart: instantField().test(
     'soon enough',

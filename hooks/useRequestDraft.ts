@@ -3,10 +3,12 @@ import {
   blankDraft,
   draftToRepost,
   resumedDraft,
+  unaddressedHome,
   type Home,
   type RequestDraft,
   type WholeRequest,
 } from '@/domain/requestDraft';
+import { useRememberedOrigin } from './useKnownOrigin';
 import { useRemembered } from './useRemembered';
 
 export type DraftOrigin = { original?: WholeRequest; installerId?: string };
@@ -23,11 +25,12 @@ export function useRequestDraft({ original, installerId }: DraftOrigin): DraftSt
   const name = original ? `requestDraft.${original.request.id}` : 'requestDraft';
   const [kept, keep] = useRemembered<RequestDraft>(name, { secure: true });
   const [lastHome, rememberHome] = useRemembered<Home>('lastHome', { secure: true });
-  if (kept === undefined || lastHome === undefined) return undefined;
+  const [searchedNear] = useRememberedOrigin();
+  if (kept === undefined || lastHome === undefined || searchedNear === undefined) return undefined;
 
   const start = (now: Date): RequestDraft => {
     if (kept) return resumedDraft(kept, now);
-    const blank = blankDraft(randomUUID(), lastHome, now);
+    const blank = blankDraft(randomUUID(), lastHome ?? unaddressedHome(searchedNear), now);
     return original ? draftToRepost(original, blank, now) : blank;
   };
   return {

@@ -1,6 +1,6 @@
 import type { REQUEST_STATUSES } from '@/constants/requests';
 import type { Category } from './category';
-import type { Located, Point } from './place';
+import type { ChosenLocation, Located, Point } from './place';
 
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 export type CancelReason = 'by_household' | 'household_deleted' | 'installer_deleted' | 'removed';
@@ -45,6 +45,8 @@ export type RequestContact = Point & {
 export type RequestInput = Point &
   Pick<ServiceRequest, 'id' | 'category' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
     address: string;
+    /** How the point was chosen. Only a pin can stand in for the address. */
+    source?: ChosenLocation['source'];
     windowStart: string;
     windowEnd: string;
     targetInstallerId?: string | null;

@@ -20,7 +20,8 @@ const SHORT_PARTS = ['number', 'block', 'stair', 'floor', 'flat'] as const;
 export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
   const { address, location } = form.values;
-  const [isOpen, setIsOpen] = useState(location === null);
+  const written = composeAddress(address);
+  const [isOpen, setIsOpen] = useState(written === '' && location?.source !== 'pin');
   const [placeError, addressError] = [form.errorOf('placeId'), form.errorOf('address')];
   if (!isOpen && (placeError ?? addressError)) setIsOpen(true);
 
@@ -35,7 +36,7 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
       <FieldButton
         icon="map-pin"
         label={t('requests.form.address')}
-        value={withLocality(composeAddress(address), locate(location).city)}
+        value={withLocality(written, locate(location).city)}
         placeholder={t('places.chooseCity')}
         onPress={() => setIsOpen(true)}
       />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ApplicationStatusPill } from '@/components/applications/ApplicationStatusPill';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { Avatar } from '@/components/photos/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -56,12 +57,7 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
       </Row>
       {(status !== 'pending' || installer.authorisations.length > 0) && (
         <Row wrap gap="xs">
-          {status !== 'pending' && (
-            <Pill
-              tone={status === 'accepted' ? 'success' : 'danger'}
-              label={t(`jobs.application.status.${status}`)}
-            />
-          )}
+          {status !== 'pending' && <ApplicationStatusPill status={status} />}
           {installer.authorisations.map((kind) => (
             <Pill key={kind} label={t(`authorisations.${kind}.declared`)} />
           ))}

@@ -2,21 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { CardFoot } from '@/components/ui/CardFoot';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
 import { needsAnotherInstaller } from '@/domain/status';
 import { useFormat } from '@/hooks/useFormat';
 import { usePrimeRequest } from '@/hooks/useRequest';
-import { themedStyles } from '@/hooks/useTheme';
 import type { ServiceRequest } from '@/types/request';
 import { RequestHeading } from './RequestHeading';
 
 export function RequestCard({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
   const prime = usePrimeRequest();
@@ -31,7 +27,7 @@ export function RequestCard({ request }: { request: ServiceRequest }): ReactElem
     <Card testID="request-card" onPress={open}>
       <RequestHeading request={request} />
       {needsAnotherInstaller(request) && <Notice tone="warning" title={t('requests.detail.cannotCome')} />}
-      <Row spread wrap style={styles.foot}>
+      <CardFoot label={t('requests.list.view')}>
         <Text variant="meta">
           {count > 0 ? (
             <Text variant="metaBold">{t('requests.offers.count', { count })}</Text>
@@ -40,17 +36,7 @@ export function RequestCard({ request }: { request: ServiceRequest }): ReactElem
           )}
           {` · ${format.age(request.createdAt)}`}
         </Text>
-        <Row gap="xs">
-          <Text variant="metaBold" color="accent">
-            {t('requests.list.view')}
-          </Text>
-          <Icon name="chevron-right" size={16} color="accent" />
-        </Row>
-      </Row>
+      </CardFoot>
     </Card>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  foot: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
-}));

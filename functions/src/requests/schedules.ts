@@ -1,34 +1,20 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
-import type { Query } from 'firebase-admin/firestore';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import { requestStatusAt } from '@/domain/status';
 import type { NotificationType } from '@/types/notification';
 import type { ServiceRequest } from '@/types/request';
 import { notify } from '../alerts/notify';
+import { changeEach } from '../platform/changeEach';
 import { contactRef, table } from '../platform/collections';
-import { forEachFound } from '../platform/forEachFound';
 import { scheduled } from '../platform/schedule';
-import { Work } from '../platform/work';
+import type { Work } from '../platform/work';
 import { alreadyAlerted } from './audience';
 import { liveApplications } from './endRequest';
 
 /** Well inside the life of an inbox row, which is the record that a reminder was sent. */
 const REMINDER_DAYS = 7;
-
-/** Each request is read again in its own transaction, as it may have changed since the query found it. */
-function forEachRequest(
-  query: Query<ServiceRequest>,
-  handle: (work: Work, request: ServiceRequest) => Promise<void>,
-): Promise<number> {
-  return forEachFound(query, ({ ref }) =>
-    Work.run(async (work) => {
-      const request = await work.read(ref);
-      if (request) await handle(work, request);
-    }),
-  );
-}
 
 function alertHousehold(work: Work, request: ServiceRequest, type: NotificationType): void {
   if (request.householdId)
@@ -64,11 +50,11 @@ async function erase(work: Work, { id, householdId, photoKeys }: ServiceRequest)
 }
 
 export const expireRequests = scheduled('expireRequests', 'every 15 minutes', (now) =>
-  forEachRequest(table('requests').where('status', '==', 'open').where('windowEnd', '<', now), expire),
+  changeEach(table('requests').where('status', '==', 'open').where('windowEnd', '<', now), expire),
 );
 
 export const remindToComplete = scheduled('remindToComplete', '0 10,15,20 * * *', (now) =>
-  forEachRequest(
+  changeEach(
     table('requests')
       .where('status', '==', 'assigned')
       .where('windowEnd', '<', now)
@@ -78,7 +64,7 @@ export const remindToComplete = scheduled('remindToComplete', '0 10,15,20 * * *'
 );
 
 export const eraseClosedRequests = scheduled('eraseClosedRequests', 'every day 04:30', (now) =>
-  forEachRequest(
+  changeEach(
     table('requests')
       .where('erasedAt', '==', null)
       .where('closedAt', '<=', subMonths(now, PRIVATE_DATA_MONTHS)),

@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { daysFromNow } from '@/dev/sampleDocuments';
+import { addAcceptedJob, storedApplication, storedRequest } from '../support/applications';
+import { call } from '../support/calls';
+import { addInstaller, addRequest, addUser, kmNorth } from '../support/data';
+import { addUpload } from '../support/pictures';
+import { expect, restartOffline, test } from './support/test';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const summary = (page: Page) => page.getByTestId('request-summary');
+
+test('acceptance 9: accepting one application rejects the other and shows the winner the address', async ({
+  openApp,
+}) => {
+  const household = await addUser();
+  const ana = await addInstaller({
+    displayName: 'Ana Pop',
+    ...kmNorth(9),
+    starCounts: [0, 0, 0, 0, 3],
+    authorisations: ['iscir'],
+  });
+  const ioan = await addInstaller(kmNorth(2));
+  const request = await addRequest(household);
+  const page = await openApp(household, { path: `/requests/${request.id}` });
+  const offers = page.getByTestId('offer-card');
+  await expect(page.getByText('No applications yet')).toBeVisible();
+
+  const apply = (installer, time: string, estimate: object) =>
+    call(installer, 'applyToRequest', {
+      requestId: request.id,
+      message: 'I have the part.',
+      proposedAt: daysFromNow(1, time),
+      estimate,
+    });
+  await apply(ana, '11:00', { kind: 'amount', minLei: 150, maxLei: 250 });
+  const { applicationId } = await apply(ioan, '09:30', { kind: 'after_inspection' });
+  await expect(offers).toHaveText([
+    /Ioan.*09:30.*After inspection/,
+    /Ana.*5\.0.*ISCIR \(declared\).*11:00.*150–250 lei/,
+  ]);
+  await expect(button(page, 'Edit')).toBeHidden();
+  for (const [order, first] of [
+    ['Cheapest', 'Ana'],
+    ['Nearest', 'Ioan'],
+    ['Best rated', 'Ana'],
+  ]) {
+    await page.getByRole('radio', { name: order }).click();
+    await expect(offers.first()).toContainText(first);
+  }
+
+  const winner = await openApp(ana, { path: `/jobs/${request.id}` });
+  await expect(winner.getByTestId('own-application')).toContainText('Pending');
+  await expect(winner.getByText('Str. Teilor')).toBeHidden();
+  await button(page, 'Accept: Ana Pop').click();
+  await button(page, 'Yes, accept').click();
+
+  await expect(summary(page)).toContainText('Assigned');
+  await expect(offers).toHaveText([/Ana.*Accepted/, /Ioan.*Rejected/]);
+  expect((await storedApplication({ id: applicationId })).status).toBe('rejected');
+  await expect(winner.getByText('Str. Teilor nr. 14, bl. M3')).toBeVisible();
+
+  await button(page, 'Mark as completed').click();
+  await button(page, 'Yes, it is finished').click();
+  await expect(summary(page)).toContainText('Completed');
+  await expect(button(page, 'Leave a review')).toBeVisible();
+});
+
+test('when the installer cannot come, posting again cancels the old request and keeps its photos', async ({
+  openApp,
+}) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  const { request, application } = await addAcceptedJob(household, installer, {
+    photoKeys: [await addUpload(household)],
+  });
+  await call(installer, 'reportCannotCome', { applicationId: application.id });
+  const page = await openApp(household, { path: '/requests' });
+
+  await page.getByText('The installer can no longer come').click();
+  await button(page, 'Cancel and post again').click();
+  await button(page, 'Post the request').click();
+
+  await expect(summary(page)).toContainText(/Open.*Centrala nu pornește.*Str. Teilor nr. 14/);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  expect((await storedRequest(request)).status).toBe('cancelled');
+
+  await button(page, 'Cancel request').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(summary(page)).toContainText(/Cancelled.*You cancelled this request.*Post again/);
+});
+
+test('Requests groups by status, keeps old live ones ahead of closed ones, and opens offline', async ({
+  openApp,
+}) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  const createdAt = daysFromNow(-40, '09:00');
+  await addRequest(household, { title: 'Still open', createdAt });
+  await addRequest(household, {
+    title: 'Lapsed',
+    createdAt,
+    windowStart: createdAt,
+    windowEnd: daysFromNow(-1, '12:00'),
+  });
+  const { request } = await addAcceptedJob(household, installer, { title: 'Under way', createdAt });
+  await Promise.all(Array.from({ length: 25 }, () => addRequest(household, { status: 'cancelled' })));
+  const page = await openApp(household, { path: '/requests' });
+  const cards = page.getByTestId('request-card');
+  await expect(cards).toContainText([
+    /Open.*Still open/,
+    /Assigned.*Under way/,
+    /Expired.*Lapsed/,
+    /Cancelled/,
+  ]);
+
+  await test.step('an action on a request that has just changed says what happened', async () => {
+    await cards.nth(1).click();
+    await button(page, 'Cancel request').click();
+    await call(household, 'completeRequest', { requestId: request.id });
+    await button(page, 'Yes, cancel it').click();
+    await expect(page.getByText('This request has already been completed.')).toBeVisible();
+    await expect(summary(page)).toContainText(/Completed.*Str. Teilor/);
+    await button(page, 'Back').click();
+  });
+
+  const saved = () => page.evaluate((key) => localStorage.getItem(key), `account.${household.id}.lists`);
+  await expect.poll(saved).toContain('"status":"completed"');
+  expect(await saved()).not.toContain('Teilor');
+  await restartOffline(page);
+  await cards.first().click();
+  await expect(summary(page)).toContainText(/Open.*Still open/);
+});

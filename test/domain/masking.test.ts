@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import { holdsContacts, MASK, maskContacts } from '@/domain/masking';
+
+test.each([
+  '0722123456',
+  '0722 123 456',
+  '0722.123.456',
+  '0722-123-456',
+  '0722 - 123 - 456',
+  '0722/12.34.56',
+  '07 22 12 34 56',
+  '07.11.22.33.44',
+  '0 7 2 2 1 2 3 4 5 6',
+  '+40722123456',
+  '+40 (0) 722 123 456',
+  '+4 0722 123 456',
+  '(+40) 722 123 456',
+  '0040 722 123 456',
+  '40722123456',
+  '722 123 456',
+  'O722 1O3 456',
+  '(0264) 123 456',
+  '021 312 34 56',
+  '0364-123456',
+  '+39 333 123 4567',
+  '0049 151 23456789',
+  'maria.popescu@gmail.com',
+  'Ștefan_77+casa@firma-mea.co.uk',
+  'maria @ yahoo . com',
+  'maria@yahoo,com',
+  'maria@gmail',
+  'maria(at)firma(dot)ro',
+  'maria arond firma punct ro',
+  'maria at gmail dot com',
+])('%s is hidden', (contact) => {
+  expect(maskContacts(`Mă găsiți la ${contact}, după 18.`)).toBe(`Mă găsiți la ${MASK}, după 18.`);
+});
+
+test.each([
+  ['tel:0722123456.', `tel:${MASK}.`],
+  ['Tel0722123456', `Tel${MASK}`],
+  ['0722123456/0744123456', `${MASK}/${MASK}`],
+  ['Eroare E10 0722 123 456', `Eroare E10 ${MASK}`],
+  ['Seria 0722123456', `Seria ${MASK}`],
+  ['Sunați (0722123456) azi', `Sunați (${MASK}) azi`],
+  ['Din 07.01.2027 0722123456', `Din 07.01.2027 ${MASK}`],
+])('only the number in "%s" is hidden', (text, masked) => {
+  expect(maskContacts(text)).toBe(masked);
+});
+
+test.each([
+  'Eroare E10, apoi F.28 și 501',
+  'Vaillant VUW 246/5-3, piesa 0020039057',
+  'Bosch 7736900123 sau 8 716 010 797',
+  'Seria 0312345678, cod 722123456',
+  'S/N 21184500100219610001005412N5',
+  'Liber pe 07.01.2027 12:00 sau 02.03.2027 10.30',
+  'Montată 15.07.2021 1200 lei, revizie 07/2024 1500 lei',
+  'Între 07.01.27 09.00 și 2027-02-15 120000',
+  'Acasă între 07:30-12:30 și 07.30 - 09.00',
+  'Buget 1.200 - 1.500 lei, maximum 2 000',
+  'Aparat de 12000 BTU, 230V @ 50Hz, 2 bar @ 60. Apoi scade',
+  'Bought at emag.ro in 2020',
+])('"%s" stays as it is', (text) => {
+  expect(maskContacts(text)).toBe(text);
+});
+
+const typedMobile = fc
+  .array(fc.tuple(fc.constantFrom('', '', ' ', '-'), fc.nat(9)), { minLength: 7, maxLength: 7 })
+  .map((digits) => `072${digits.flat().join('')}`);
+
+test('a mobile number is hidden however it is grouped', () => {
+  fc.assert(
+    fc.property(fc.constantFrom('', '+4', '004'), typedMobile, (prefix, mobile) => {
+      expect(maskContacts(`Sunați la ${prefix}${mobile} seara`)).toBe(`Sunați la ${MASK} seara`);
+    }),
+  );
+});
+
+test('masked text is no longer than before, and has nothing left to hide', () => {
+  const word = fc.oneof(typedMobile, fc.constantFrom('a@b.ro', 'E10', '200 lei', '07.01.2027', 'și'));
+  fc.assert(
+    fc.property(fc.array(word), (words) => {
+      const text = words.join(', ');
+      expect(maskContacts(text).length).toBeLessThanOrEqual(text.length);
+      expect(holdsContacts(maskContacts(text))).toBe(false);
+    }),
+  );
+});
