@@ -23,6 +23,7 @@ module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
   projects: [
+    { ...node, displayName: 'release', testMatch: ['<rootDir>/test/release/*.test.ts'] },
     { ...node, displayName: 'domain', testMatch: ['<rootDir>/test/domain/**/*.test.ts'] },
     {
       ...node,

@@ -1,24 +1,24 @@
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
-import * as functions from '@/functions/src';
 import type { CallName, CallResult } from '@/types/calls';
 
 type Caller = { id: string; role?: string } | null;
-
-/** Runs a callable's real handler in this process, against the emulators. `media-upload` names a grouped one. */
-export function callHandler<Name extends string>(
+type Call = <Name extends string>(
   caller: Caller,
   name: Name,
-  input: unknown = {},
-): Promise<CallResult<Name & CallName>> {
-  const callable = name
-    .split('-')
-    .reduce<unknown>((group, part) => (group as Record<string, unknown>)[part], functions);
-  const request = {
-    data: JSON.parse(JSON.stringify(input)) as unknown,
-    auth: caller ? { uid: caller.id, token: { role: caller.role } } : undefined,
-    rawRequest: { ip: '127.0.0.1', headers: {} },
+  input?: unknown,
+) => Promise<CallResult<Name & CallName>>;
+
+/** Runs callables' real handlers in this process, against the emulators. `media-upload` names a grouped one. */
+export function handlerCaller(functions: () => object): Call {
+  return (caller, name, input = {}) => {
+    const callable = name
+      .split('-')
+      .reduce<unknown>((group, part) => (group as Record<string, unknown>)[part], functions());
+    const request = {
+      data: JSON.parse(JSON.stringify(input)) as unknown,
+      auth: caller ? { uid: caller.id, token: { role: caller.role } } : undefined,
+      rawRequest: { ip: '127.0.0.1', headers: {} },
+    };
+    return (callable as CallableFunction<unknown, Promise<never>>).run(request as unknown as CallableRequest);
   };
-  return (callable as CallableFunction<unknown, Promise<CallResult<Name & CallName>>>).run(
-    request as unknown as CallableRequest,
-  );
 }

@@ -1,5 +1,5 @@
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
-import * as functions from '@/functions/src';
+import { builtFunctions } from './builtFunctions';
 import { functionsUrlOf, type Stack } from './stack/stack';
 
 const TICK_MS = 60_000;
@@ -14,7 +14,7 @@ function scheduledNames(group: object): string[] {
 /** The emulator fires no schedule, so the demo runs each of them every minute. */
 export function startTicker(stack: Stack): void {
   const tick = async (): Promise<void> => {
-    for (const name of scheduledNames(functions)) {
+    for (const name of scheduledNames(builtFunctions())) {
       const response = await fetch(`${functionsUrlOf(stack)}/${name}-0`, { method: 'POST' }).catch(
         () => null,
       );

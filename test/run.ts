@@ -10,9 +10,7 @@ const STEPS: Record<string, Step> = {
   lint: { command: 'eslint --max-warnings 0 .' },
   types: { command: 'tsc --noEmit' },
   domain: { command: 'jest --selectProjects domain' },
-  bundles: {
-    command: 'expo export --platform android --platform ios --no-bytecode --output-dir .run/native',
-  },
+  release: { command: 'jest --selectProjects release --testTimeout 900000' },
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
   screens: { command: 'jest --selectProjects screens --runInBand', needsServices: true },

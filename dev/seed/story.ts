@@ -5,7 +5,8 @@ import { table } from '@/functions/src/platform/collections';
 import type { Estimate } from '@/types/application';
 import type { RequestInput } from '@/types/request';
 import type { User } from '@/types/user';
-import { callHandler as call } from '../callHandler';
+import { builtFunctions } from '../builtFunctions';
+import { handlerCaller } from '../callHandler';
 import { LOGINS } from '../logins';
 import { CLUJ, daysFromNow, sampleUser } from '../sampleDocuments';
 import type { Country } from './country';
@@ -16,6 +17,8 @@ import { drawPicture, type Picture } from './pictures';
 
 export type Cast = Record<'maria' | 'ioan' | 'neighbour' | 'company' | 'rival', User>;
 type Job = { id: string; household: User; days: number };
+
+const call = handlerCaller(builtFunctions);
 
 const HOME = {
   ...CLUJ,

@@ -3,7 +3,7 @@ import type { Environment } from '../../types/settings';
 import { ROOT } from '../gateways';
 
 const OUR_SETTINGS =
-  /^(FIREBASE_(API_KEY|PROJECT_ID|APP_ID)|(OPERATOR|SMS|GOOGLE_MAPS)_\w+|(MEDIA|PUSH)_\w+_MODULE|\w+_EMULATOR_(ADDRESS|HOST)|SUPPORT_EMAIL|MAIL_FROM|SMTP_URL|CODE_HASH_KEY|FUNCTIONS_URL|SENTRY_DSN)$/;
+  /^(FIREBASE_(API_KEY|PROJECT_ID|APP_ID)|(OPERATOR|SMS|GOOGLE_MAPS)_\w+|(MEDIA|PUSH)_\w+_MODULE|\w+_EMULATOR_(ADDRESS|HOST)|SUPPORT_EMAIL|MAIL_FROM|SMTP_URL|CODE_HASH_KEY|FUNCTIONS_URL|APP_LINK_PREFIX|SENTRY_DSN)$/;
 const PLACEHOLDER = /change.?me|placeholder|^your[-_ ]|^demo-|^todo$|\bexample\.(com|org|net)\b|\.example\b/i;
 const THIS_MACHINE = /\b(localhost|127\.\d+\.\d+\.\d+|0\.0\.0\.0|10\.0\.2\.2)\b|\[::1\]/;
 
@@ -36,7 +36,8 @@ export function refuseUnfitSettings(env: Environment): void {
     const fault = OUR_SETTINGS.test(name) && value && faultOf(name, value.trim());
     return fault ? [`${name} ${fault}`] : [];
   });
-  const missing = NEEDED_FOR_RELEASE.filter((name) => !env[name]?.trim()).map((name) => `${name} is missing`);
+  const needed = [...NEEDED_FOR_RELEASE, ...(env.MEDIA_STORE_MODULE ? ['MEDIA_KEEPER_MODULE'] : [])];
+  const missing = needed.filter((name) => !env[name]?.trim()).map((name) => `${name} is missing`);
   if (unfit.length + missing.length > 0)
     throw new Error(`These settings cannot be released:\n- ${[...missing, ...unfit].join('\n- ')}`);
 }

@@ -1,4 +1,7 @@
-export { callHandler as call } from '@/dev/callHandler';
+import { handlerCaller } from '@/dev/callHandler';
+import * as functions from '@/functions/src';
+
+export const call = handlerCaller(() => functions);
 
 /** The reason that a call was refused for, or `not refused`. */
 export function refusalOf(attempt: Promise<unknown>) {
