@@ -12,8 +12,14 @@ import { installerQuery } from './useInstaller';
 /** How long a fresh number is worth waiting for when a saved one is at hand. */
 const PATIENCE_MS = 1500;
 
-/** Call from a row, which holds no number: it comes from the profile, saved or fetched. */
-export function useCallInstaller(installerId: string): { call(): void; isCalling: boolean } {
+/**
+ * Call from a row, which holds no number: it comes from the profile, saved or fetched. `evenIfAway` is for
+ * an accepted job, which carries on while its installer is inactive.
+ */
+export function useCallInstaller(
+  installerId: string,
+  { evenIfAway = false } = {},
+): { call(): void; isCalling: boolean } {
   const queryClient = useQueryClient();
   const query = installerQuery(installerId);
 
@@ -30,7 +36,7 @@ export function useCallInstaller(installerId: string): { call(): void; isCalling
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const profile = await findProfile();
-      if (!profile || isInactiveOn(profile, wallClock(new Date()).day))
+      if (!profile || (!evenIfAway && isInactiveOn(profile, wallClock(new Date()).day)))
         throw new Refusal('installer_unavailable');
       dial(profile.phone);
     },

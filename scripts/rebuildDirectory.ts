@@ -1,8 +1,9 @@
 import { parseArgs } from 'node:util';
+import { runScript } from './runScript';
 
 const USAGE = 'Usage: npm run admin:rebuild-directory -- --project <id>';
 
-async function rebuild(): Promise<void> {
+runScript(async () => {
   const { project } = parseArgs({ options: { project: { type: 'string' } } }).values;
   if (!project) throw new Error(USAGE);
 
@@ -10,9 +11,4 @@ async function rebuild(): Promise<void> {
   process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: project });
   const { rebuildDirectory } = await import('@/functions/src/directory/rebuild');
   console.log(`The directory of ${project} lists ${await rebuildDirectory()} installers.`);
-}
-
-rebuild().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 });

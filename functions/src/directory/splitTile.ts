@@ -11,7 +11,7 @@ function isOverfull(tile: Tile | undefined): tile is Tile {
   return Object.keys(tile?.rows ?? {}).length > TILE_CAPACITY;
 }
 
-export function splitIfOverfull(tileId: string): Promise<void> {
+function splitIfOverfull(tileId: string): Promise<void> {
   return Work.run(async (work) => {
     const ref = table('tiles').doc(tileId);
     const [tree, tile] = await Promise.all([work.read(treeRef), work.read(ref)]);

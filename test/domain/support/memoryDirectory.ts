@@ -5,6 +5,8 @@ import { partition } from '@/domain/directory/split';
 import type { InstallerProfile } from '@/types/installer';
 import { once } from '@/utils/once';
 
+export const idsOf = (found: { userId: string }[] | null) => found?.map(({ userId }) => userId);
+
 /** The directory of these profiles, which counts what it would cost to read. */
 export function memoryDirectory(profiles: InstallerProfile[], root = 't') {
   const listed = profiles.filter(({ hidden }) => !hidden);
