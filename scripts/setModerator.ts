@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { parsePhone } from '@/domain/phones';
 import type { User } from '@/types/user';
+import { runScript } from './runScript';
 
 const USAGE = 'Usage: npm run admin:moderator -- --project <id> --user <e-mail, phone or uid> [--remove]';
 
@@ -13,7 +14,7 @@ function fieldNaming(user: string): [field: keyof User, value: string] {
   return e164 ? ['provedPhone', e164] : ['id', user];
 }
 
-async function setModerator(): Promise<void> {
+runScript(async () => {
   const { project, user, remove } = parseArgs({
     options: { project: { type: 'string' }, user: { type: 'string' }, remove: { type: 'boolean' } },
   }).values;
@@ -26,9 +27,4 @@ async function setModerator(): Promise<void> {
 
   await account.ref.update({ moderator: !remove });
   console.log(`${account.get('displayName')} is ${remove ? 'no longer' : 'now'} a moderator in ${project}.`);
-}
-
-setModerator().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 });

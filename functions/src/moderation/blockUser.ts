@@ -3,12 +3,11 @@ import { MAX_BLOCKS } from '@/constants/moderation';
 import { idField } from '@/domain/fields';
 import type { User } from '@/types/user';
 import { transactionCall } from '../platform/calls';
-import { contactRef, table } from '../platform/collections';
+import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { stopSharingContact } from '../requests/endRequest';
 import { blockRef } from './blocks';
-import { callOffJob } from './callOffJob';
+import { callOffJob, takeContactBack } from './callOffJob';
 import { publicName } from './publicName';
 
 const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;
@@ -23,7 +22,7 @@ async function separate(work: Work, blocker: User, blockedId: string): Promise<v
       .where('status', '==', 'accepted'),
   );
   for (const job of jobs) {
-    if ((await work.read(contactRef(job.requestId)))?.sharedWith) stopSharingContact(work, job.requestId);
+    await takeContactBack(work, job);
     // Or the household would wait at home for someone who has blocked it.
     if (isInstaller) await callOffJob(work, job);
   }

@@ -1,6 +1,6 @@
 import type { Application } from '@/types/application';
 import { notify } from '../alerts/notify';
-import { table } from '../platform/collections';
+import { contactRef, table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { stopSharingContact } from '../requests/endRequest';
 import { isBlockedBetween } from './blocks';
@@ -14,4 +14,10 @@ export async function callOffJob(work: Work, application: Application): Promise<
   stopSharingContact(work, requestId);
   if (!(await isBlockedBetween(work, installerId, householdId)))
     notify(work, { userId: householdId, type: 'installer_cannot_come', targetId: requestId, about: request });
+}
+
+/** Also for a completed job, whose contact document may have been erased since. */
+export async function takeContactBack(work: Work, { requestId, installerId }: Application): Promise<void> {
+  if ((await work.read(contactRef(requestId)))?.sharedWith === installerId)
+    stopSharingContact(work, requestId);
 }

@@ -5,7 +5,7 @@ import type { ServiceRequest } from '@/types/request';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import { cancel } from '../../requests/endRequest';
-import { callOffJob } from '../callOffJob';
+import { callOffJob, takeContactBack } from '../callOffJob';
 import type { Subject } from './subject';
 
 async function removeRequest(work: Work, request: ServiceRequest): Promise<void> {
@@ -27,6 +27,7 @@ async function removeRequest(work: Work, request: ServiceRequest): Promise<void>
 
 async function removeApplication(work: Work, application: Application): Promise<void> {
   await callOffJob(work, application);
+  await takeContactBack(work, application);
   work.update(table('applications').doc(application.id), {
     status: 'rejected',
     rejectionReason: 'removed',

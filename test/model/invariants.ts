@@ -1,0 +1,132 @@
+import { isDeepStrictEqual } from 'node:util';
+import { encodeRow } from '@/domain/directory/rows';
+import { tileIdOf } from '@/domain/directory/tree';
+import type { Action } from './model';
+import type { Observed } from './observe';
+
+// These need only what is stored and which actions were ever sent, not their order, so they
+// hold however many calls ran at once. Each returns what is wrong.
+
+type Invariant = (state: Observed, wasSent: (...words: unknown[]) => boolean) => string[];
+
+const unlessEqual = (subject: string, found: unknown, expected: unknown) =>
+  isDeepStrictEqual(found, expected)
+    ? []
+    : [`${subject}: ${JSON.stringify(found)}, not ${JSON.stringify(expected)}`];
+
+const oneAccepted: Invariant = ({ requests, applications }) =>
+  requests.flatMap(({ id, status, acceptedApplicationId }) => {
+    const own = applications.filter(({ requestId }) => requestId === id);
+    const idsWith = (wanted: string) => own.filter((one) => one.status === wanted).map((one) => one.id);
+    const chosen = own.find((one) => one.id === acceptedApplicationId);
+    const hasOne = ['assigned', 'completed'].includes(status) && chosen?.rejectionReason !== 'removed';
+    return [
+      ...unlessEqual(`accepted for ${id}`, idsWith('accepted'), hasOne ? [acceptedApplicationId] : []),
+      ...(status === 'open' ? [] : unlessEqual(`pending for ${status} ${id}`, idsWith('pending'), [])),
+    ];
+  });
+
+const rightReaders: Invariant = ({ requests, applications, users, blocks, readers }, wasSent) =>
+  requests.flatMap(({ id, householdId, acceptedApplicationId, acceptedInstallerId: installerId }) => {
+    const members = (...ids: unknown[]) =>
+      users
+        .filter((user) => ids.includes(user.id) && !user.suspension)
+        .map((user) => user.id)
+        .sort();
+    const chosen = applications.find((one) => one.id === acceptedApplicationId);
+    const pair = [householdId, installerId];
+    const isBlocked = blocks.some(
+      ({ blockerId, blockedId }) => pair.includes(blockerId) && pair.includes(blockedId),
+    );
+    const isEntitled =
+      householdId && chosen?.status === 'accepted' && chosen.outcome !== 'cannot_come' && !isBlocked;
+    // Each of these takes the address away for good, and can leave no trace once it is over.
+    const mayHaveLostIt =
+      wasSent('block', ...pair) || wasSent('suspend', installerId) || wasSent('cannotCome', id);
+    const reads = isEntitled && (!mayHaveLostIt || readers[id].includes(installerId!));
+    return unlessEqual(`readers of ${id}`, readers[id], members(householdId, reads && installerId));
+  });
+
+const trueRatings: Invariant = ({ profiles, reviews, requests }) =>
+  profiles.flatMap(({ userId, ratingAvg, ratingCount, completedJobs }) => {
+    const visible = reviews.filter(({ installerId, hidden }) => installerId === userId && !hidden);
+    const tenths = visible.reduce((sum, { stars }) => sum + stars * 10, 0);
+    const jobs = requests.filter((one) => one.status === 'completed' && one.acceptedInstallerId === userId);
+    const expected = [
+      visible.length,
+      visible.length && Math.round(tenths / visible.length) / 10,
+      jobs.length,
+    ];
+    return unlessEqual(
+      `reviews, rating and jobs of ${userId}`,
+      [ratingCount, ratingAvg, completedJobs],
+      expected,
+    );
+  });
+
+const alertsOnce: Invariant = ({ alerts, users, requests, applications, reviews }, wasSent) => {
+  const living = new Set<unknown>(users.map(({ id }) => id));
+  const [due, sent] = [new Map<string, number>(), new Map<string, number>()];
+  const count = (tally: typeof due, userId: unknown, ...what: string[]) => {
+    const key = [userId, ...what].join(' ');
+    if (living.has(userId)) tally.set(key, (tally.get(key) ?? 0) + 1);
+  };
+  const surelyHears = ({ householdId, installerId }) =>
+    householdId && !wasSent('block', householdId, installerId);
+  const rejections = { other_chosen: 'application_rejected', request_cancelled: 'request_cancelled' };
+
+  for (const { userId, type, targetId } of alerts) count(sent, userId, type, targetId);
+  for (const { id, householdId, acceptedInstallerId, status, cancelReason } of requests) {
+    count(due, acceptedInstallerId, 'application_accepted', id);
+    if (status === 'expired') count(due, householdId, 'request_expired', id);
+    if (cancelReason === 'installer_deleted') count(due, householdId, 'request_cancelled', id);
+  }
+  for (const application of applications) {
+    const { requestId, householdId, installerId, rejectionReason } = application;
+    count(due, householdId, 'new_application', requestId);
+    if (rejectionReason! in rejections && surelyHears(application))
+      count(due, installerId, rejections[rejectionReason!], requestId);
+  }
+  for (const { id, installerId } of reviews.filter(surelyHears))
+    count(due, installerId, 'review_received', id);
+  return [
+    ...[...new Set([...due.keys(), ...sent.keys()])].flatMap((key) =>
+      unlessEqual(key, sent.get(key) ?? 0, due.get(key) ?? 1),
+    ),
+    // An alert's id is made from what it says, so one sent twice shows as written over.
+    ...alerts
+      .filter(({ isRewritten }) => isRewritten)
+      .map(({ userId, type }) => `${userId} was sent ${type} twice`),
+  ];
+};
+
+const trueDirectory: Invariant = ({ profiles, users, tree, tiles, listings }) => {
+  const listed = profiles.filter(({ hidden }) => !hidden);
+  const rows = [
+    ...tiles.flatMap((tile) => Object.entries(tile.rows).map(([id, row]) => `${tile.path} ${id} ${row}`)),
+    ...listings.map(({ path, row }) => `${path} ${row}`),
+  ];
+  const expected = listed.flatMap((profile) => [
+    `tiles/${tileIdOf(tree, profile)} ${profile.userId} ${encodeRow(profile)}`,
+    `listings/${profile.userId} ${encodeRow(profile)}`,
+  ]);
+  const lapsed = listed.filter(({ userId }) => users.find(({ id }) => id === userId)?.suspension !== null);
+  return [
+    ...unlessEqual('the directory', rows.sort(), expected.sort()),
+    ...unlessEqual('listed though suspended or deleted', lapsed, []),
+  ];
+};
+
+export function brokenInvariants(state: Observed, history: Action[]) {
+  const keyOf = (...words: unknown[]) => words.map(String).sort().join();
+  const sent = new Set(
+    history.flatMap(({ kind, by, personId, jobId }) => [
+      keyOf(kind, by, personId),
+      keyOf(kind, personId),
+      keyOf(kind, jobId),
+    ]),
+  );
+  return [oneAccepted, rightReaders, trueRatings, alertsOnce, trueDirectory].flatMap((invariant) =>
+    invariant(state, (...words) => sent.has(keyOf(...words))),
+  );
+}
