@@ -1,9 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import { FORMAT_VERSION } from '@/constants/app';
+import { table } from '@/functions/src/platform/collections';
 import { auth as adminAuth } from '@/functions/src/platform/firebase';
+import { toJson } from '@/utils/storedDates';
 import { appUrl } from '../../support/stack';
 
-/** A browser's storage as Firebase leaves it after a sign-in, to spare each test the code screens. */
+/** A browser's storage as the app leaves it after a sign-in, to spare each test the code screens. */
 export async function signedInStorage(uid: string) {
   const app = initializeApp({ apiKey: process.env.FIREBASE_API_KEY }, uid);
   const auth = initializeAuth(app);
@@ -14,5 +17,7 @@ export async function signedInStorage(uid: string) {
     value: JSON.stringify({ ...user.toJSON(), appName: '[DEFAULT]' }),
   };
   await deleteApp(app);
-  return { cookies: [], origins: [{ origin: appUrl, localStorage: [entry] }] };
+  const account = (await table('users').doc(uid).get()).data();
+  const session = { name: 'session', value: toJson({ state: { account }, version: FORMAT_VERSION }) };
+  return { cookies: [], origins: [{ origin: appUrl, localStorage: [entry, session] }] };
 }
