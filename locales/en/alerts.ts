@@ -69,5 +69,3 @@ export const alerts = {
     failedTitle: 'This could not be saved',
   },
 };
-
-export const alertsRefusals = {};

@@ -71,5 +71,3 @@ export const alerts = {
     failedTitle: 'Nu am putut salva',
   },
 };
-
-export const alertsRefusals = {};
