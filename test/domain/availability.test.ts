@@ -24,7 +24,7 @@ const anyMoment = fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-
 const minuteOfWeek = (weekday: number, time: string) => (weekday - 1) * DAY + minutesOfDay(time);
 const dayAt = (instant: string) => wallClock(new Date(instant)).day;
 
-test('fault: inactive until 2027-01-17 is away at 21:59Z that day and back at 22:00Z', () => {
+test('time away includes both its days, and counts as planned until it has ended', () => {
   const range = { inactiveFrom: '2027-01-10', inactiveUntil: '2027-01-17' };
   const moments = ['2027-01-09T21:59Z', '2027-01-09T22:00Z', '2027-01-17T21:59Z', '2027-01-17T22:00Z'];
   expect(moments.map((moment) => isInactiveOn(range, dayAt(moment)))).toEqual([false, true, true, false]);

@@ -1,6 +1,8 @@
 import { subHours } from 'date-fns/subHours';
-import { TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import { searchDirectory } from '@/domain/directory/search';
+import { findSearch, NO_FILTERS } from '@/domain/find';
 import { MASK } from '@/domain/masking';
+import { directoryReader } from '@/functions/src/directory/reader';
 import { blockRef } from '@/functions/src/moderation/blocks';
 import { table } from '@/functions/src/platform/collections';
 import { Work } from '@/functions/src/platform/work';
@@ -146,14 +148,19 @@ test('many reviews at once, some sent twice, each count once', async () => {
   expect(await inboxOf(installer)).toHaveLength(8);
 }, 120_000);
 
-test('fault: with stars 5, 5 and 2, hiding the 2 leaves 5.0 from two reviews, too few for Top rated', async () => {
-  const installer = await addInstaller({ starCounts: [0, 0, 0, 0, 2] });
+test('fault: with stars 5, 5 and 2, hiding the 2 leaves 5.0 from two reviews, out of Top rated', async () => {
+  const installer = await addInstaller({ starCounts: [0, 0, 0, 0, 2], categories: ['water'] });
+  const topRated = findSearch({ ...NO_FILTERS, order: 'topRated', categories: ['water'], radiusKm: 10 }, 20, {
+    origin: installer.profile,
+    blocked: new Set(),
+    now: new Date(),
+  });
   const { id } = await addReview(installer, { stars: 2 });
-  expect(await directoryRowsOf(installer)).toMatchObject([
-    { ratingAvg: 4, ratingCount: TOP_RATED_MIN_REVIEWS },
-  ]);
+  expect(await searchDirectory(directoryReader, topRated)).toMatchObject([{ ratingAvg: 4, ratingCount: 3 }]);
+
   await changeReview(id, { hidden: true });
   expect(await directoryRowsOf(installer)).toMatchObject([{ ratingAvg: 5, ratingCount: 2 }]);
+  expect(await searchDirectory(directoryReader, topRated)).toEqual([]);
 });
 
 test('fault: hiding the only review twice leaves no reviews, and nothing negative', async () => {
