@@ -163,7 +163,7 @@ export const requests = {
     done: 'The request was completed',
   },
   offers: {
-    count_one: 'One application',
+    count_one: '{{count}} application',
     count_other: '{{count}} applications',
     none: 'No applications',
     noneYet: 'No applications yet',

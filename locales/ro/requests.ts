@@ -165,7 +165,7 @@ export const requests = {
     done: 'Cererea a fost finalizată',
   },
   offers: {
-    count_one: 'O ofertă',
+    count_one: '{{count}} ofertă',
     count_few: '{{count}} oferte',
     count_other: '{{count}} de oferte',
     none: 'Nicio ofertă',
