@@ -27,7 +27,7 @@ export const account = {
     title: 'Creați-vă contul',
     role: 'Cum veți folosi aplicația?',
     roleHint: 'Alegerea nu se mai poate schimba. Pentru celălalt rol vă trebuie un cont nou.',
-    acceptsTerms: 'Accept termenii și am citit politica de confidențialitate',
+    acceptsTerms: 'Accept termenii și am citit politica privind datele personale',
     submit: 'Creează contul',
   },
   roles: {
@@ -113,7 +113,7 @@ export const account = {
 };
 
 export const accountRefusals = {
-  code_wrong: 'Codul este greșit. Verificați-l și încercați din nou.',
+  code_wrong: 'Codul este greșit. Verificați cifrele și încercați din nou.',
   code_replaced: 'Acesta este un cod mai vechi. Folosiți ultimul cod primit.',
   code_expired: 'Codul a expirat sau a fost deja folosit. Cereți unul nou.',
   code_exhausted: 'Ați greșit acest cod de prea multe ori. Cereți unul nou.',

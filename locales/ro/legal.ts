@@ -108,7 +108,7 @@ export const legal = {
     ],
   },
   privacy: {
-    title: 'Confidențialitate',
+    title: 'Date personale',
     fullTitle: 'Politica de confidențialitate',
     about: 'Ce păstrăm, cine vede și ce drepturi aveți',
     summary:

@@ -89,7 +89,8 @@ test('a sign-up that outlasts its code is finished by the next code', async ({ o
 });
 
 test('an account is corrected, given a phone, downloaded and deleted', async ({ openApp }) => {
-  const page = await openApp(await addAccount(), { path: '/account' });
+  const page = await openApp(await addAccount());
+  await page.getByRole('tab', { name: 'Account' }).click();
   const mobile = newMobile();
   await press(page, 'Edit your details');
   await page.getByLabel('Full name').fill('Maria Ionescu');
@@ -125,7 +126,8 @@ test('fault: A signs out, B signs in, the connection is cut, and nothing of A’
   const [a, b] = [await addAccount({ displayName: 'Zenovia Pop' }), await addAccount()];
   await addRequest(a, { title: 'Zenovia’s boiler' });
   await addRequest(b, { title: 'Dripping tap' });
-  const page = await openApp(a, { path: '/requests' });
+  const page = await openApp(a);
+  await page.getByRole('tab', { name: 'Requests' }).click();
   await expect.poll(() => storageOf(page)).toContain('Zenovia’s boiler');
 
   await page.context().setOffline(true);

@@ -32,7 +32,10 @@ async function upload(owner) {
 /** A household and an installer who have used the whole app together: an open, an assigned and a reviewed job. */
 async function sharedHistory() {
   const household = await addAccount({ displayName: 'Zenovia Pop' });
-  const installer = await addInstaller({ displayName: 'Xenofon Rus' }, { email: newEmail() });
+  const installer = await addInstaller(
+    { displayName: 'Xenofon Rus' },
+    { email: newEmail(), phone: '+40755000333' },
+  );
   const { profile, ...account } = installer;
   await createAccount(account);
   await upload(installer);

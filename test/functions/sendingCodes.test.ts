@@ -8,6 +8,8 @@ import { clearData } from '../support/data';
 import { lastCodeSentTo, messagesTo } from '../support/mailbox';
 import { newEmail, newMobile, passMinutes } from '../support/signIn';
 
+jest.mock('@/functions/src/platform/log');
+
 const SENT = 'not refused';
 
 function ask(identifier: string, forwardedFor = '192.0.2.1') {
@@ -18,6 +20,8 @@ function ask(identifier: string, forwardedFor = '192.0.2.1') {
 
 async function withMailServer(onConnection: (socket: Socket) => void, check: () => Promise<void>) {
   const server = createServer(onConnection).listen(0, '127.0.0.1');
+  // The client may reset a connection that it has given up on.
+  server.on('connection', (socket) => socket.on('error', () => socket.destroy()));
   await once(server, 'listening');
   jest.replaceProperty(settings(), 'SMTP_URL', `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`);
   await check().finally(() => server.close());

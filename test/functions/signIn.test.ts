@@ -7,6 +7,8 @@ import { lastCodeSentTo, messagesTo } from '../support/mailbox';
 import { addAccount, newEmail, newMobile, passMinutes, wrongCodeFor } from '../support/signIn';
 import { collectionsHolding } from '../support/storedText';
 
+jest.mock('@/functions/src/platform/log');
+
 const signUp = { role: 'installer', displayName: ' Ion  Rus ', phone: '0264 123 456', acceptsTerms: true };
 
 async function codeFor(identifier: string) {
