@@ -77,14 +77,6 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
   return { data: jobs, error, refetch: startOver, hasNextPage, isFetchingNextPage, fetchNextPage };
 }
 
-/** A job as a saved list holds it, so that it opens at once, and offline. */
-export function useListedJob(requestId: string): Job | undefined {
-  return useQueryClient()
-    .getQueriesData<Pages>(EVERY_LIST)
-    .flatMap(([, held]) => held?.pages.flatMap(({ jobs }) => jobs) ?? [])
-    .find(({ id }) => id === requestId);
-}
-
 /** Shows a new application in every list without reading its pages again. */
 export function markJobApplied(queryClient: QueryClient, requestId: string): void {
   const mark = (job: Job): Job =>

@@ -9,7 +9,6 @@ import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { useOwnProfile } from '@/hooks/useInstaller';
-import { useListedJob } from '@/hooks/useJobs';
 import { useOwnApplication } from '@/hooks/useOwnApplications';
 import { useRequest } from '@/hooks/useRequest';
 import type { InstallerProfile } from '@/types/installer';
@@ -33,11 +32,10 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
 
 function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
   const { t } = useTranslation();
-  const live = useRequest(requestId);
-  const listed = useListedJob(requestId);
+  const source = useRequest(requestId);
   const application = useOwnApplication(requestId);
-  const request = live.data === undefined ? listed : live.data;
-  const isChosen = application.data?.status === 'accepted';
+  const request = source.data;
+  const accepted = application.data?.status === 'accepted' ? application.data : null;
 
   const report = request?.householdId && (
     <ReportButton
@@ -49,16 +47,15 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
     <Screen title={t('jobs.detail.title')} action={report}>
       <ScrollBody>
         {profile.hidden && <HiddenProfileNotice reason={profile.hiddenReason} />}
+        {request && <JobSummary request={request} base={profile} />}
+        {/* The address is kept offline even for a job that was never opened on this phone. */}
+        {accepted && <JobContactCard requestId={requestId} city={accepted.request.city} />}
         {request ? (
-          <>
-            <JobSummary request={request} base={profile} />
-            {isChosen && <JobContactCard request={request} />}
-            <JobOffer request={request} profile={profile} application={application} />
-            {!isChosen && <JobLocationCard request={request} />}
-          </>
+          <JobOffer request={request} profile={profile} application={application} />
         ) : (
-          <LoadState source={live} />
+          <LoadState source={source} />
         )}
+        {request && !accepted && <JobLocationCard point={request} />}
       </ScrollBody>
     </Screen>
   );

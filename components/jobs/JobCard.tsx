@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
+import { CardFoot } from '@/components/ui/CardFoot';
 import { IconLine } from '@/components/ui/Fact';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/hooks/useTheme';
+import { usePrimeRequest } from '@/hooks/useRequest';
 import type { Job } from '@/types/job';
 import type { Point } from '@/types/place';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
@@ -20,9 +19,10 @@ export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const primeRequest = usePrimeRequest();
   const open = (): void => {
     onOpen?.();
+    primeRequest(job);
     navigation.navigate('JobDetail', { requestId: job.id });
   };
 
@@ -41,19 +41,9 @@ export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
           <IconLine icon="image" text={t('jobs.card.photos', { count: job.photoKeys.length })} />
         )}
       </Column>
-      <Row spread wrap style={styles.foot}>
+      <CardFoot label={t('jobs.card.open')}>
         <JobActivity request={job} />
-        <Row gap="xs">
-          <Text variant="metaBold" color="accent">
-            {t('jobs.card.open')}
-          </Text>
-          <Icon name="chevron-right" size={16} color="accent" />
-        </Row>
-      </Row>
+      </CardFoot>
     </Card>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  foot: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
-}));

@@ -7,35 +7,34 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useJobContact } from '@/hooks/useJobContacts';
 import type { Point } from '@/types/place';
-import type { ServiceRequest } from '@/types/request';
 import { HouseholdContact } from './HouseholdContact';
 
-type JobLocationProps = { request: ServiceRequest };
+type JobContactCardProps = { requestId: string; city: string };
 type HomeMapProps = { point: Point; precision: 'approximate' | 'exact' };
 
 const MAP_HEIGHT = 200;
 const SHOWN_KM = { approximate: 1, exact: 0.4 };
 
-export function JobLocationCard({ request }: JobLocationProps): ReactElement {
+export function JobLocationCard({ point }: { point: Point }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card title={t('jobs.detail.approximate')}>
-      <HomeMap point={request} precision="approximate" />
+      <HomeMap point={point} precision="approximate" />
       <Text variant="meta">{t('jobs.detail.approximateHint')}</Text>
     </Card>
   );
 }
 
 /** For the accepted installer alone. */
-export function JobContactCard({ request }: JobLocationProps): ReactElement {
+export function JobContactCard({ requestId, city }: JobContactCardProps): ReactElement {
   const { t } = useTranslation();
-  const contact = useJobContact(request.id);
+  const contact = useJobContact(requestId);
   if (contact.data === null)
     return <Notice tone="neutral" icon="lock" message={t('jobs.detail.contactEnded')} />;
   if (!contact.data) return <LoadState source={contact} />;
   return (
     <Card title={t('jobs.detail.contact')}>
-      <HouseholdContact contact={contact.data} city={request.city} />
+      <HouseholdContact contact={contact.data} city={city} />
       <HomeMap point={contact.data} precision="exact" />
     </Card>
   );

@@ -25,7 +25,7 @@ export const jobs = {
     open: 'View job',
   },
   map: {
-    hint: 'Tap a pin to see the job. Locations are approximate.',
+    hint: 'Tap a pin. Locations are approximate.',
     here_one: '{{count}} job here',
     here_other: '{{count}} jobs here',
   },

@@ -27,7 +27,7 @@ export const jobs = {
     open: 'Vezi lucrarea',
   },
   map: {
-    hint: 'Atingeți un punct ca să vedeți lucrarea. Locurile sunt aproximative.',
+    hint: 'Atingeți un punct. Locurile sunt aproximative.',
     here_one: 'O lucrare aici',
     here_few: '{{count}} lucrări aici',
     here_other: '{{count}} de lucrări aici',

@@ -1,5 +1,5 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { deleteApp } from 'firebase/app';
+import type { Firestore } from 'firebase/firestore';
 import { CLUJ, sampleRequest } from '@/dev/sampleDocuments';
 import { distanceKm } from '@/domain/distance';
 import { NO_JOB_FILTERS } from '@/domain/jobs';
@@ -10,10 +10,10 @@ import { readJobsPage, type JobsPage } from '@/lib/jobs/readJobs';
 import type { JobFilters } from '@/types/job';
 import type { ServiceRequest } from '@/types/request';
 import { addApplication, addInstaller, addUser, type Installer } from '../support/data';
+import { phoneFirestore } from '../support/phoneFirestore';
 
-const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, 'jobs');
-const firestore = getFirestore(app);
 const now = new Date();
+let firestore: Firestore;
 let installer: Installer;
 let requests: ServiceRequest[];
 
@@ -36,14 +36,10 @@ beforeAll(async () => {
   const batch = adminFirestore.batch();
   requests.forEach((request) => batch.set(table('requests').doc(request.id), request));
   await Promise.all([batch.commit(), addApplication(installer, requests[41])]);
-
-  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST!.split(':');
-  connectFirestoreEmulator(firestore, host, Number(port), {
-    mockUserToken: { sub: installer.id, role: 'installer' },
-  });
+  firestore = phoneFirestore(installer);
 });
 
-afterAll(() => deleteApp(app));
+afterAll(() => deleteApp(firestore.app));
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 const isTargeted = (request: ServiceRequest) => request.targetInstallerId !== null;
