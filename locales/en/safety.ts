@@ -1,6 +1,6 @@
 export const safety = {
   title: 'In an emergency',
-  link: { title: 'Smell gas or smoke?', message: 'See what to do now.' },
+  link: { short: 'Gas or smoke?', title: 'Smell gas or smoke?', message: 'See what to do now.' },
   first: {
     title: 'Get out first, then call.',
     message: 'If you smell gas, stop using this phone until you are outside.',

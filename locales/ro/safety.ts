@@ -1,6 +1,6 @@
 export const safety = {
   title: 'În caz de pericol',
-  link: { title: 'Miroase a gaz sau a fum?', message: 'Vedeți ce faceți acum.' },
+  link: { short: 'Gaz sau fum?', title: 'Miroase a gaz sau a fum?', message: 'Vedeți ce faceți acum.' },
   first: {
     title: 'Întâi ieșiți, apoi sunați.',
     message: 'Dacă miroase a gaz, nu mai folosiți telefonul până nu ajungeți afară.',

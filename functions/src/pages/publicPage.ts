@@ -26,7 +26,7 @@ export function publicPage(
     const { links = [], ...content } = await describe(language, request);
     const otherLanguage = {
       label: translatorFor(language)('common.otherLanguage'),
-      url: `?lang=${language === 'ro' ? 'en' : 'ro'}`,
+      url: `?${new URLSearchParams({ ...(request.query as Record<string, string>), lang: language === 'ro' ? 'en' : 'ro' })}`,
     };
     sendPage(response, { ...content, language, links: [...links, otherLanguage] });
   });

@@ -1,4 +1,5 @@
 import { boolean, number, object, string, type InferType, type NumberSchema, type AnyObject } from 'yup';
+import { APP_SCHEME } from '@/constants/app';
 import { checkSettings, OPERATOR_SETTINGS, requiredSetting } from '@/domain/settings';
 import type { Environment } from '@/types/settings';
 import { once } from '@/utils/once';
@@ -19,6 +20,9 @@ export const SERVER_SETTINGS = object({
     /^https?:\/\/.*[^/]$/,
     '${path} must be an address with no final slash',
   ),
+  APP_LINK_PREFIX: string()
+    .default(`${APP_SCHEME}://`)
+    .matches(/^[a-z]+:\/\/(\S+\/)?$/, '${path} must be an address that ends with a slash'),
   SMS_ALERTS: boolean().default(false).typeError('${path} must be true or false'),
   SMS_PREFIXES: string()
     .default('+407')
