@@ -8,7 +8,7 @@ type ChoicesProps<T> = {
   label: string;
   options: { value: T; label: string; hint: string; icon?: IconName }[];
   value: T | undefined;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   error?: string;
 };
 
