@@ -5,9 +5,9 @@ import type { DevicePhotos } from './DevicePhotos';
 
 const MIME_TYPES: MediaFile['mimeType'][] = ['image/jpeg', 'image/png'];
 
-// iOS moves the document folder when the app is updated, so no draft remembers a path.
+// The cache folder is left out of backups. iOS moves it on an update, so no draft remembers a path.
 function copiesFolder(): Directory {
-  return new Directory(Paths.document, 'draft-photos');
+  return new Directory(Paths.cache, 'draft-photos');
 }
 
 function copyFile(key: string, mimeType: MediaFile['mimeType']): File {

@@ -62,10 +62,9 @@ async function send(key: string, copy: MediaFile): Promise<void> {
 
 async function queueCopy(key: string): Promise<void> {
   const copy = await onDevice.copyOf(key);
-  // A photo with no copy came from a saved request or profile.
-  if (!copy) return;
-  useUploads.setState({ [key]: { stage: 'waiting' } });
-  await inSendingTurn(() => send(key, copy));
+  // A photo with no copy was saved earlier, or the phone has freed space. The server knows which.
+  useUploads.setState({ [key]: copy ? { stage: 'waiting' } : undefined });
+  if (copy) await inSendingTurn(() => send(key, copy));
 }
 
 async function finishUpload({ key }: DraftPhoto): Promise<void> {
