@@ -15,12 +15,11 @@ async function smallPhotos(count: number) {
 }
 
 async function describeFault(page: Page) {
+  // The form starts from the locality that Find knows.
+  await expect(page.getByRole('button', { name: 'Search near: Cluj-Napoca' })).toBeVisible();
   await openNewRequest(page);
   await page.getByRole('radio', { name: 'Boiler' }).click();
   await page.getByRole('radio', { name: 'Tomorrow 9–12' }).click();
-  await page.getByRole('button', { name: /^Locality/ }).click();
-  await page.getByRole('button', { name: 'Use my location' }).click();
-  await button(page, 'Done').click();
   await page.getByRole('textbox', { name: 'Street' }).fill('Str. Teilor');
 }
 
