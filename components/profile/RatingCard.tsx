@@ -27,7 +27,7 @@ export function RatingCard({ profile }: { profile: InstallerProfile }): ReactEle
           {stars}
         </Text>
         <Meter value={count} total={profile.ratingCount} color="star" />
-        <Text variant="meta" style={[styles.figure, styles.count]}>
+        <Text variant="meta" maxFontSizeMultiplier={1.4} style={[styles.figure, styles.count]}>
           {count}
         </Text>
       </Row>
@@ -51,5 +51,5 @@ export function RatingCard({ profile }: { profile: InstallerProfile }): ReactEle
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
   figure: { fontVariant: ['tabular-nums'] },
-  count: { minWidth: 28, textAlign: 'right' },
+  count: { minWidth: 36, textAlign: 'right' },
 });

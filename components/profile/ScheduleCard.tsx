@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -25,9 +26,11 @@ export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactE
         ? ({ variant: 'label', color: 'accent' } as const)
         : ({ color: hours ? 'body' : 'muted' } as const);
     return (
-      <Row key={weekday} accessible spread wrap gap="xs" testID="schedule-day">
+      <Row key={weekday} accessible wrap gap="xs" testID="schedule-day">
         <Text {...look}>{format.weekday(weekday)}</Text>
-        <Text {...look}>{hoursText(hours)}</Text>
+        <Text {...look} style={styles.hours}>
+          {hoursText(hours)}
+        </Text>
       </Row>
     );
   };
@@ -48,3 +51,5 @@ export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ hours: { flexGrow: 1, textAlign: 'right' } });

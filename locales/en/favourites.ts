@@ -15,7 +15,7 @@ export const favourites = {
     chooseFor: 'List for {{name}}',
     title: 'Move to a list',
     newList: 'New list',
-    example: 'Home, Parents, Holiday house',
+    example: 'Home, Parents',
     hint: 'A list lasts for as long as it has someone in it.',
     create: 'Create list',
   },

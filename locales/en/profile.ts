@@ -59,7 +59,7 @@ export const profile = {
     what: 'What you do',
     categories: 'Categories',
     description: 'Description',
-    descriptionExample: 'What you fit and repair, the brands you know, your years in the trade',
+    descriptionExample: 'Work, brands, experience',
     authorisations: 'Authorisations',
     authorisationsHint: 'Shown as declared by you. Choose only those that you hold.',
     where: 'Where you work',

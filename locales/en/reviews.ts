@@ -24,7 +24,7 @@ export const reviews = {
     rating: 'Rating',
     tapAStar: 'Tap a star',
     text: 'Your experience (optional)',
-    example: 'Were they on time? Was the price as agreed?',
+    example: 'Timekeeping, price, quality',
     signedAs: 'Public, signed “{{name}}”',
     submit: 'Submit',
     published: 'Thank you for your review.',

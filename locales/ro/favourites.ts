@@ -15,7 +15,7 @@ export const favourites = {
     chooseFor: 'Listă pentru {{name}}',
     title: 'Mută într-o listă',
     newList: 'Listă nouă',
-    example: 'Acasă, La părinți, La țară',
+    example: 'Acasă, La țară',
     hint: 'O listă rămâne cât timp are cel puțin un meșter.',
     create: 'Creează lista',
   },

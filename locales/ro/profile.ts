@@ -59,7 +59,7 @@ export const profile = {
     what: 'Ce lucrări faceți',
     categories: 'Categorii',
     description: 'Descriere',
-    descriptionExample: 'Ce montați și reparați, ce mărci cunoașteți, de câți ani lucrați',
+    descriptionExample: 'Lucrări, mărci, experiență',
     authorisations: 'Autorizații',
     authorisationsHint: 'Apar ca declarate de dvs. Alegeți-le doar pe cele pe care le aveți.',
     where: 'Unde lucrați',
