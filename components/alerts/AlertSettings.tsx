@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -30,12 +31,20 @@ export function AlertSettings(): ReactElement {
 
   const switchFor = (name: Preference, hint?: string): ReactElement => {
     const obstacle = obstacleTo(name, account);
+    // Not a disabled switch, whose dimmed words would be hard to read.
+    if (obstacle)
+      return (
+        <Column gap="none">
+          <Text variant="label">{t(`alerts.settings.${name}`)}</Text>
+          <Text variant="meta">{t(`alerts.settings.${obstacle}`)}</Text>
+        </Column>
+      );
     return (
       <SwitchRow
         label={t(`alerts.settings.${name}`)}
-        hint={obstacle ? t(`alerts.settings.${obstacle}`) : hint}
-        value={preferences[name] && !obstacle}
-        disabled={isSaving || obstacle !== null}
+        hint={hint}
+        value={preferences[name]}
+        disabled={isSaving}
         onChange={(isOn) => choose({ name, isOn })}
       />
     );

@@ -110,9 +110,8 @@ test.each([
 
     await send(await addAlert(user));
     stops[1]!();
-    await Promise.all(
-      earlier.slice(6).map(({ id }) => table('notifications').doc(id).update({ read: true })),
-    );
+    // In turn: simultaneous commits make the emulator garble an open gRPC listener.
+    for (const { id } of earlier.slice(6)) await table('notifications').doc(id).update({ read: true });
     await send(await addAlert(user));
     await bell(8);
     stops[0]!();
