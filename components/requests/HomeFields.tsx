@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LocationField } from '@/components/places/LocationField';
 import { IconLine } from '@/components/ui/Fact';
 import { FieldButton } from '@/components/ui/FieldButton';
@@ -15,10 +15,12 @@ import type { AddressParts } from '@/types/request';
 type PartProps = { label: string; value: string; onChange(value: string): void };
 
 const SHORT_PARTS = ['number', 'block', 'stair', 'floor', 'flat'] as const;
+const SHORT_PART_WIDTH = 80;
 
 /** An address that is known already takes one line, until it is tapped. */
 export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { address, location } = form.values;
   const written = composeAddress(address);
   const [isOpen, setIsOpen] = useState(written === '' && location?.source !== 'pin');
@@ -60,8 +62,8 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
       />
       <Row wrap style={styles.parts}>
         {SHORT_PARTS.map((name) => (
-          <View key={name} style={styles.part}>
-            <TextField {...part(name)} autoCapitalize="characters" autoCorrect={false} style={styles.input} />
+          <View key={name} style={[styles.part, { minWidth: SHORT_PART_WIDTH * fontScale }]}>
+            <TextField {...part(name)} autoCapitalize="characters" autoCorrect={false} />
           </View>
         ))}
       </Row>
@@ -72,7 +74,5 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
 
 const styles = StyleSheet.create({
   parts: { alignItems: 'flex-end' },
-  part: { flexGrow: 1, minWidth: '30%' },
-  // The label alone decides how narrow a field may get.
-  input: { width: 0, minWidth: '100%' },
+  part: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -29,6 +29,8 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const isOpen = requestStatusAt(request, useNow()) === 'open';
   const shown = offers.data ?? [];
   const pending = shown.filter((offer) => offer.status === 'pending');
+  // While there is something to accept, cancelling steps back behind the applications.
+  const isChoosing = pending.length > 0;
   const chosen = shown.find((offer) => offer.id === request.acceptedApplicationId);
 
   const header = (
@@ -41,7 +43,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
           <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />
         )}
         <RequestNotice request={request} />
-        <RequestActions request={request} />
+        {!isChoosing && <RequestActions request={request} />}
       </Card>
       {request.status === 'completed' && chosen && (
         <RequestReview request={request} installerName={chosen.installer.name} />
@@ -61,9 +63,8 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       {pending.some((offer) => offer.estimate?.kind === 'amount') && (
         <IconLine icon="info" text={t('requests.offers.notBinding')} />
       )}
-      {isOpen && offers.data && pending.length === 0 && (
-        <NearestToCall origin={request} category={request.category} />
-      )}
+      {isChoosing && <RequestActions request={request} />}
+      {isOpen && offers.data && !isChoosing && <NearestToCall origin={request} category={request.category} />}
     </>
   );
 

@@ -57,7 +57,7 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   await expect(summary(page)).toContainText('Assigned');
   await expect(offers).toHaveText([/Ana.*Accepted/, /Ioan.*Rejected/]);
   expect((await storedApplication({ id: applicationId })).status).toBe('rejected');
-  await expect(winner.getByText('Str. Teilor nr. 14, bl. M3')).toBeVisible();
+  await expect(winner.getByText('Str. Teilor nr. 14, bl. M3').filter({ visible: true })).toBeVisible();
 
   await button(page, 'Mark as completed').click();
   await button(page, 'Yes, it is finished').click();
