@@ -94,4 +94,4 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ installer: { flex: 1 }, words: { flexGrow: 1, flexBasis: 150, gap: 2 } });
+const styles = StyleSheet.create({ installer: { flex: 1 }, words: { flexGrow: 1, flexBasis: 170, gap: 2 } });
