@@ -15,11 +15,11 @@ type SentCode = {
 /** One identifier's last hour of codes, oldest first. Only the newest can work. */
 export type CodeHistory = { sent: SentCode[]; failures: number; waitUntil: Date | null };
 
-export type Guess = { hash: string; attempt: string };
+type Guess = { hash: string; attempt: string };
 export type CodeRefusal = { reason: RefusalReason; values?: { count: number } };
 
 /** The history to store, which a refusal can change too. */
-export type CodeOutcome = { history: CodeHistory; refused?: CodeRefusal };
+type CodeOutcome = { history: CodeHistory; refused?: CodeRefusal };
 
 export const NO_CODES: CodeHistory = { sent: [], failures: 0, waitUntil: null };
 

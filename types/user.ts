@@ -22,7 +22,7 @@ export type User = {
 };
 
 export type IdentifierKind = 'email' | 'provedPhone';
-export type AccountDetails = Pick<User, 'displayName' | 'phone'>;
+type AccountDetails = Pick<User, 'displayName' | 'phone'>;
 export type SignUp = { role: Role; displayName: string; phone?: string; acceptsTerms: boolean };
 
 export type AccountCalls = {

@@ -7,7 +7,7 @@ import { signature, type Link } from '../email/frame';
 import { formHtml, type PageForm } from './form';
 import { PAGE_STYLE } from './style';
 
-export type PageResponse = Parameters<HttpsFunction>[1];
+type PageResponse = Parameters<HttpsFunction>[1];
 
 /** All of it is plain text: the page alone makes HTML. */
 export type Page = {
