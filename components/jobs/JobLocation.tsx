@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { PinMap } from '@/components/map/PinMap';
 import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/LoadState';
@@ -13,7 +14,9 @@ type JobContactCardProps = { requestId: string; city: string };
 type HomeMapProps = { point: Point; precision: 'approximate' | 'exact' };
 
 const MAP_HEIGHT = 200;
-const SHOWN_KM = { approximate: 1, exact: 0.4 };
+// The browser's map has no streets, so it stands back far enough to show the localities around.
+const HAS_STREETS = Platform.OS !== 'web';
+const SHOWN_KM = HAS_STREETS ? { approximate: 1, exact: 0.4 } : { approximate: 8, exact: 8 };
 
 export function JobLocationCard({ point }: { point: Point }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ function HomeMap({ point, precision }: HomeMapProps): ReactElement {
       height={MAP_HEIGHT}
       centre={point}
       radiusKm={SHOWN_KM[precision]}
-      drawsRadius={precision === 'approximate'}
+      drawsRadius={HAS_STREETS && precision === 'approximate'}
       pins={pins}
       selectedId="home"
     />
