@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CountTiles } from '@/components/moderation/CountTiles';
 import { DecisionSheet } from '@/components/moderation/DecisionSheet';
 import { DecisionLog } from '@/components/moderation/lists/DecisionLog';
@@ -7,8 +8,9 @@ import { FoundProfiles } from '@/components/moderation/lists/FoundProfiles';
 import { FoundReviews } from '@/components/moderation/lists/FoundReviews';
 import { Queue } from '@/components/moderation/lists/Queue';
 import { SuspendedAccounts } from '@/components/moderation/lists/SuspendedAccounts';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
-import { Segments } from '@/components/ui/Segments';
+import { SPACE } from '@/constants/theme';
 import type { ModerationTarget, Person } from '@/types/moderation';
 
 const VIEWS = ['queue', 'profiles', 'reviews', 'suspended', 'log'] as const;
@@ -24,19 +26,22 @@ export function ModerationScreen(): ReactElement {
     setTarget(null);
     show({ view: 'reviews', installer: of });
   };
-  const header = (
-    <>
-      <CountTiles />
-      <Segments
-        options={VIEWS.map((value) => ({ value, label: t(`moderation.views.${value}`) }))}
-        value={view}
-        onChange={(chosen) => show({ view: chosen })}
-      />
-    </>
-  );
-  const list = { header, onOpen: setTarget };
+  const list = { header: <CountTiles />, onOpen: setTarget };
   return (
     <Screen title={t('moderation.title')}>
+      <View role="radiogroup" aria-label={t('moderation.title')} style={styles.views}>
+        <ChipStrip>
+          {VIEWS.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`moderation.views.${name}`)}
+              selected={name === view}
+              onPress={() => show({ view: name })}
+            />
+          ))}
+        </ChipStrip>
+      </View>
       {view === 'queue' && <Queue {...list} />}
       {view === 'profiles' && <FoundProfiles {...list} />}
       {view === 'reviews' && <FoundReviews {...list} installer={installer} onShowAll={() => showReviews()} />}
@@ -48,3 +53,7 @@ export function ModerationScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+});

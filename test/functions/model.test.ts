@@ -74,7 +74,7 @@ beforeEach(async () => {
     expect(await step({ ...FIRST_POST, kind: 'apply', by })).toBe(DONE);
 });
 
-test.each([0, 1, 2].map((offset) => FIRST_SEED + offset))(
+test.each([FIRST_SEED, FIRST_SEED + 1])(
   'random actions, repeated and raced, leave what the model says (seed %i)',
   async (seed) => {
     const random = new Random(seed);

@@ -12,7 +12,7 @@ import {
   storedRequest,
 } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
-import { addApplication, addInstaller, addRequest, addUser, clearData, inboxOf } from '../support/data';
+import { addApplication, addInstaller, addRequest, clearData, inboxOf } from '../support/data';
 import { lastCodeSentTo } from '../support/mailbox';
 import { addModerator, decide, report } from '../support/moderation';
 import { addReview, directoryRowsOf, profileOf } from '../support/profiles';

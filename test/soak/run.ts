@@ -3,10 +3,11 @@ import '../support/ownProject';
 import { parseArgs } from 'node:util';
 import { Random } from '@/dev/random';
 import { runCommand, shutDown } from '@/dev/stack/processes';
+import { finishDeletions } from '@/functions/src';
 import { withTimeout } from '@/utils/timeout';
 import { chooseAction } from '../model/choices';
 import { brokenInvariants } from '../model/invariants';
-import { play, type Action, type Model, type Part, type Person } from '../model/model';
+import { play, type Action, type Kind, type Model, type Part, type Person } from '../model/model';
 import { observe } from '../model/observe';
 import { DONE, join, send } from '../model/server';
 import { loadRules } from '../support/rules';
@@ -18,11 +19,38 @@ const ROUND = 500;
 const ROUND_LIMIT_MS = 10 * 60_000;
 const REPEATED = 0.1;
 
+/**
+ * These query inside their transaction. On the emulator, dozens at once time each other out even when
+ * they share no document. So they take turns among themselves, while racing every other call.
+ */
+const QUERYING: Kind[] = [
+  'post',
+  'accept',
+  'cancel',
+  'expire',
+  'block',
+  'deleteAccount',
+  'removeRequest',
+  'suspend',
+];
+
 const model: Model = { people: {}, jobs: {}, blocks: new Set(), alerts: [] };
 const history: Action[] = [];
 const totals = { joined: 0, done: 0, retries: 0 };
 
 const joinAs = (part: Part) => join(model, part, `${part}${totals.joined++}`);
+
+const lastInLane = new Map<string, ReturnType<typeof send>>();
+
+function sendInTurn(action: Action) {
+  const { kind, jobId } = action;
+  // Every installer would apply to a new request in the same instant, and each lost lock takes the emulator seconds.
+  const lane = kind === 'apply' ? jobId : QUERYING.includes(kind) && 'querying';
+  if (!lane) return send(model, action);
+  const reply = Promise.resolve(lastInLane.get(lane)).then(() => send(model, action));
+  lastInLane.set(lane, reply);
+  return reply;
+}
 
 /** Acts without a pause until the round is over. Resolves to who sits in this place by then. */
 async function keepActing(first: Person, until: number, random: Random) {
@@ -31,7 +59,7 @@ async function keepActing(first: Person, until: number, random: Random) {
   while (history.length < until) {
     action = action && random.chance(REPEATED) ? action : chooseAction(model, person, random);
     history.push(action);
-    const { answer, retries } = await send(model, action);
+    const { answer, retries } = await sendInTurn(action);
     totals.retries += retries;
     totals.done += Number(answer === DONE);
     // Here the model only suggests what to do next: the true order of so many calls is not known.
@@ -66,6 +94,8 @@ runCommand(async () => {
       Promise.all(acting.map((person) => keepActing(person, until, random))),
       ROUND_LIMIT_MS,
     );
+    // A deletion that was cut short is the schedule's to finish.
+    await finishDeletions.run({ scheduleTime: new Date().toISOString() });
     const state = await observe(model);
     const broken = brokenInvariants(state, history);
     if (broken.length > 0) throw new Error(`Broken after ${until} actions:\n${broken.join('\n')}`);
