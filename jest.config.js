@@ -37,9 +37,10 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      testEnvironment: '<rootDir>/test/screens/support/environment.js',
       resolver: '<rootDir>/test/screens/support/resolver.js',
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+        pattern.replace('(?!(', '(?!(supercluster|kdbush|@firebase/firestore|'),
       ),
       setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.tsx'],
     },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import type { ListableStorage } from '@/types/storage';
+import { oneAtATime } from '@/utils/oneAtATime';
 
 // SecureStore can fail on values over 2 KB, so a value is kept in parts. The list of parts lives in
 // AsyncStorage: switching it makes a write atomic, and it goes with the app, while iOS keeps its
@@ -9,13 +10,7 @@ const INDEX_PREFIX = 'secure-parts:';
 const PART = /[\s\S]{1,500}/gu;
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
-function inTurn<T>(task: () => Promise<T>): Promise<T> {
-  const result = lastTask.then(task, task);
-  lastTask = result;
-  return result;
-}
+const inTurn = oneAtATime();
 
 async function partNames(key: string): Promise<string[]> {
   return JSON.parse((await AsyncStorage.getItem(INDEX_PREFIX + key)) ?? '[]') as string[];

@@ -63,7 +63,11 @@ test('Android asks only for the permissions we use, is never backed up, and has 
 
 test('iOS explains exactly three permissions, in both languages, and has its scheme, scenes and map key', () => {
   const info = generated('ios', '/Info.plist');
-  expect(info.match(/NS\w+UsageDescription/g)?.sort()).toEqual(Object.keys(PERMISSION_TEXTS.ro).sort());
+  // The development client's own permission is removed by a step of every release build.
+  expect(generated('ios', 'project.pbxproj')).toContain('Strip Local Network Keys for Release');
+  expect(info.match(/NS(?!LocalNetwork)\w+UsageDescription/g)?.sort()).toEqual(
+    Object.keys(PERMISSION_TEXTS.ro).sort(),
+  );
   for (const expected of ['>vinemesterul<', '>Vine Meșterul<', 'UIApplicationSceneManifest', 'ios-maps-key'])
     expect(info).toContain(expected);
   for (const language of ['ro', 'en']) {

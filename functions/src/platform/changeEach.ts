@@ -1,4 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
+import { oneAtATime } from '@/utils/oneAtATime';
 import { forEachFound } from './forEachFound';
 import { Work } from './work';
 
@@ -7,10 +8,14 @@ export function changeEach<T>(
   query: Query<T>,
   change: (work: Work, document: T) => Promise<void>,
 ): Promise<number> {
+  // Run together, these transactions would only wait on each other's locks.
+  const inTurn = oneAtATime();
   return forEachFound(query, ({ ref }) =>
-    Work.run(async (work) => {
-      const document = await work.read(ref);
-      if (document) await change(work, document);
-    }),
+    inTurn(() =>
+      Work.run(async (work) => {
+        const document = await work.read(ref);
+        if (document) await change(work, document);
+      }),
+    ),
   );
 }

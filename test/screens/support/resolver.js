@@ -1,7 +1,7 @@
 const resolveForReactNative = require(require('jest-expo/jest-preset').resolver);
 
-// Firestore's React Native build needs a browser's network stack; its Node build reaches the emulator.
-const NODE_BUILDS = /^(firebase\/|@firebase\/(firestore|functions|util)$)/;
+// Jest needs CommonJS, which these offer only to Node. Auth and Firestore run their React Native builds.
+const NODE_BUILDS = /^(firebase\/|@firebase\/(functions|util)$)/;
 const SERVER_PACKAGES =
   /node_modules\/(firebase-admin|firebase-functions|@google-cloud|google-|gaxios|@grpc|jwks-rsa|protobufjs)|\/functions\/src/;
 
