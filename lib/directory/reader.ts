@@ -44,18 +44,22 @@ function listingsQuery(firestore: Firestore, { box: { min, max }, tags, size, af
   );
 }
 
-async function readEntries<T>(from: Query): Promise<[id: string, document: T][]> {
-  const { docs } = await withTimeout(getDocsFromServer(from), TIMEOUT_MS);
-  return docs.map((found) => [found.id, found.data() as T]);
-}
-
 /** The directory as a phone reads it. The tree is kept in `storage`, and fetched only once it proves outdated. */
-export function createDirectoryReader(firestore: Firestore, storage: TextStorage): Required<DirectoryReader> {
+export function createDirectoryReader(
+  firestore: Firestore,
+  storage: TextStorage,
+  timeout = TIMEOUT_MS,
+): Required<DirectoryReader> {
+  const readEntries = async <T>(from: Query): Promise<[id: string, document: T][]> => {
+    const { docs } = await withTimeout(getDocsFromServer(from), timeout);
+    return docs.map((found) => [found.id, found.data() as T]);
+  };
+
   const keptTree = async (): Promise<Tree> =>
     parseTree(JSON.parse((await storage.getItem(TREE_KEY)) ?? 'null') as StoredTree | null);
 
   const fetchTree = async (): Promise<Tree> => {
-    const found = await withTimeout(getDocFromServer(doc(firestore, 'directory/tree')), TIMEOUT_MS);
+    const found = await withTimeout(getDocFromServer(doc(firestore, 'directory/tree')), timeout);
     const stored = (found.data() ?? null) as StoredTree | null;
     // A phone with no room left can still search.
     await storage.setItem(TREE_KEY, JSON.stringify(stored)).catch(() => undefined);
