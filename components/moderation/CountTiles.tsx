@@ -9,7 +9,8 @@ import { useModerationCounts } from '@/hooks/useModeration';
 import { themedStyles } from '@/hooks/useTheme';
 
 const TILES = ['waiting', 'hiddenProfiles', 'hiddenReviews', 'suspended'] as const;
-const TILE_WIDTH = 80;
+/** Narrower than this, the tiles stand two by two. */
+const ONE_ROW_WIDTH = 375;
 
 function written(count: number | undefined): string {
   return count === MAX_COUNTED ? `${MAX_COUNTED - 1}+` : String(count ?? '–');
@@ -18,17 +19,13 @@ function written(count: number | undefined): string {
 export function CountTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < ONE_ROW_WIDTH ? '45%' : '20%';
   const { data } = useModerationCounts();
   return (
     <Row wrap>
       {TILES.map((name) => (
-        <View
-          key={name}
-          accessible
-          testID={`count-${name}`}
-          style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
-        >
+        <View key={name} accessible testID={`count-${name}`} style={[styles.tile, { flexBasis }]}>
           <Text variant="detailTitle" color={name === 'waiting' && data?.waiting ? 'danger' : 'heading'}>
             {written(data?.[name])}
           </Text>

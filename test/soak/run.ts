@@ -14,10 +14,12 @@ import { loadRules } from '../support/rules';
 import { startServices } from '../support/services';
 
 const ACCOUNTS: Record<Part, number> = { household: 28, installer: 18, moderator: 4 };
-/** The invariants speak of finished calls, so everyone pauses for a check after this many. */
-const ROUND = 500;
+/** The invariants speak of finished calls, so everyone pauses for a check after this many each. */
+const TURNS = 10;
 const ROUND_LIMIT_MS = 10 * 60_000;
 const REPEATED = 0.1;
+/** After these an account would only be refused, so a new one takes its place. */
+const SPENT = ['account_suspended', 'too_many_calls', 'too_many_requests_today'];
 
 /**
  * These query inside their transaction. On the emulator, dozens at once time each other out even when
@@ -52,11 +54,11 @@ function sendInTurn(action: Action) {
   return reply;
 }
 
-/** Acts without a pause until the round is over. Resolves to who sits in this place by then. */
+/** Takes its turns without a pause. Resolves to who sits in this place by then. */
 async function keepActing(first: Person, until: number, random: Random) {
   let person = first;
   let action: Action | undefined;
-  while (history.length < until) {
+  for (let turn = 0; turn < TURNS && history.length < until; turn += 1) {
     action = action && random.chance(REPEATED) ? action : chooseAction(model, person, random);
     history.push(action);
     const { answer, retries } = await sendInTurn(action);
@@ -64,10 +66,10 @@ async function keepActing(first: Person, until: number, random: Random) {
     totals.done += Number(answer === DONE);
     // Here the model only suggests what to do next: the true order of so many calls is not known.
     if (answer === DONE) play(model, action);
-    // Refusals are quick, so an account that can do no more would use up the round.
-    if (person.standing === 'deleted' || answer === 'too_many_calls' || answer === 'too_many_requests_today')
+    if (person.standing === 'deleted' || SPENT.includes(answer)) {
       person = await joinAs(person.part);
-    if (answer === 'account_suspended') person = await joinAs(person.part);
+      action = undefined;
+    }
   }
   return person;
 }
@@ -89,21 +91,20 @@ runCommand(async () => {
     for (let index = 0; index < count; index += 1) acting.push(await joinAs(part as Part));
 
   while (history.length < actions) {
-    const until = Math.min(history.length + ROUND, actions);
     acting = await withTimeout(
-      Promise.all(acting.map((person) => keepActing(person, until, random))),
+      Promise.all(acting.map((person) => keepActing(person, actions, random))),
       ROUND_LIMIT_MS,
     );
     // A deletion that was cut short is the schedule's to finish.
     await finishDeletions.run({ scheduleTime: new Date().toISOString() });
     const state = await observe(model);
     const broken = brokenInvariants(state, history);
-    if (broken.length > 0) throw new Error(`Broken after ${until} actions:\n${broken.join('\n')}`);
+    if (broken.length > 0) throw new Error(`Broken after ${history.length} actions:\n${broken.join('\n')}`);
     const held = ['requests', 'applications', 'reviews', 'alerts'].map(
       (name) => `${state[name].length} ${name}`,
     );
     console.log(
-      `${until}/${actions} after ${Math.round((Date.now() - started) / 1000)} s: ${held.join(', ')}`,
+      `${history.length}/${actions} after ${Math.round((Date.now() - started) / 1000)} s: ${held.join(', ')}`,
     );
   }
   console.log(
