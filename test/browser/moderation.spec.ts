@@ -25,6 +25,7 @@ async function expectAccessible(page: Page) {
 test('a household reports and blocks an installer, a moderator hides the profile, and the installer reads why', async ({
   openApp,
 }) => {
+  test.slow();
   const installer = await addInstaller({ description: 'Pay me first, in cash.' });
   const household = await openApp(await addUser(), { path: `/installers/${installer.id}` });
   const moderator = await openApp(await addModerator(), { path: '/moderation' });
