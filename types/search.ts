@@ -45,4 +45,4 @@ export type Tile = { formatVersion: number; rows: Record<string, string> };
 export type StoredTree = { formatVersion: number; root: string; splits: string };
 
 /** One installer's encoded row, with the fields that a query can pick it by. */
-export type Listing = Point & { formatVersion: number; tags: string[]; rank: number; row: string };
+export type RankedRow = Point & { formatVersion: number; tags: string[]; rank: number; row: string };

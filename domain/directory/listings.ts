@@ -1,7 +1,7 @@
 import { FORMAT_VERSION } from '@/constants/app';
 import { MAX_LIST_SIZE, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
 import type { InstallerProfile, Rating } from '@/types/installer';
-import type { FoundInstaller, InstallerRow, Listing, Search } from '@/types/search';
+import type { FoundInstaller, InstallerRow, RankedRow, Search } from '@/types/search';
 import { localityOf } from '../areas';
 import { answerAmong } from '../ranking';
 import { boxAround, type Box } from './boxes';
@@ -26,7 +26,7 @@ export function rankOf({ ratingAvg, ratingCount }: Rating): number {
   return ratingCount < TOP_RATED_MIN_REVIEWS ? 0 : Math.round(ratingAvg * 10) * 1e6 + ratingCount;
 }
 
-export function listingOf(profile: InstallerProfile): Listing {
+export function listingOf(profile: InstallerProfile): RankedRow {
   const { lat, lng, county, placeId, categories } = profile;
   const tags = tagsOf([ANY, county, placeId], [ANY, ...categories]);
   return { formatVersion: FORMAT_VERSION, tags, rank: rankOf(profile), lat, lng, row: encodeRow(profile) };

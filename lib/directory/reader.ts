@@ -18,7 +18,7 @@ import { rankOf, type ListingsPage } from '@/domain/directory/listings';
 import { decodeRow, decodeTile } from '@/domain/directory/rows';
 import type { DirectoryReader } from '@/domain/directory/search';
 import { NO_TREE, parseTree, type Tree } from '@/domain/directory/tree';
-import type { Listing, StoredTree, Tile } from '@/types/search';
+import type { RankedRow, StoredTree, Tile } from '@/types/search';
 import type { TextStorage } from '@/types/storage';
 import { chunks } from '@/utils/chunks';
 import { withTimeout } from '@/utils/timeout';
@@ -76,6 +76,8 @@ export function createDirectoryReader(
       return new Map(tiles.map(([id, tile]) => [id, decodeTile(tile)]));
     },
     listings: async (page) =>
-      (await readEntries<Listing>(listingsQuery(firestore, page))).map(([id, { row }]) => decodeRow(id, row)),
+      (await readEntries<RankedRow>(listingsQuery(firestore, page))).map(([id, { row }]) =>
+        decodeRow(id, row),
+      ),
   };
 }
