@@ -7,6 +7,7 @@ import { locate } from '@/domain/places';
 import { ratingFrom } from '@/domain/ratings';
 import { instantAt, shiftDay, wallClock } from '@/domain/time';
 import { idOf } from '@/functions/src/platform/ids';
+import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { RequestContact, ServiceRequest } from '@/types/request';
@@ -155,7 +156,7 @@ export function sampleApplication(
 
 export function sampleReview(installerId: string, fields: Partial<Review> = {}): Review {
   return {
-    id: fields.requestId ? idOf('review', fields.requestId) : randomUUID(),
+    id: fields.requestId ? reviewIdOf(fields.requestId) : randomUUID(),
     requestId: null,
     householdId: null,
     authorName: 'Maria P.',

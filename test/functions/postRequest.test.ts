@@ -194,6 +194,20 @@ test('an edit tells those who match only now, and nobody twice', async () => {
   expect((await contactRef(input.id).get()).data().address).toBe(edited.address);
 });
 
+test('an edit tells nobody more once a request has reached 40 installers', async () => {
+  const electrician = await addInstaller({ categories: ['electrical'] });
+  const edit = async (notifiedCount: number) => {
+    const { id } = await addRequest(household, { notifiedCount });
+    await call(household, 'editRequest', requestInput({ id, category: 'electrical' }));
+    return stored({ id });
+  };
+
+  expect(await edit(40)).toMatchObject({ category: 'electrical', notifiedCount: 40 });
+  expect(await inboxOf(electrician)).toEqual([]);
+  expect(await edit(39)).toMatchObject({ notifiedCount: 40 });
+  expect(await inboxOf(electrician)).toHaveLength(1);
+});
+
 test("another household's request cannot be overwritten, edited, replaced or closed", async () => {
   const theirs = await addRequest(await addUser());
   const { id } = theirs;

@@ -68,6 +68,19 @@ test('completing counts one job, and leaves the installer the address for 30 day
   expect(await attempt('cancelRequest', request)).toBe('request_already_completed');
 });
 
+test('a job that its installer called off can be completed and reviewed, but is not counted for them', async () => {
+  const { request, application } = await addAssigned();
+  await call(installer, 'reportCannotCome', { applicationId: application.id });
+
+  await call(household, 'completeRequest', { requestId: request.id });
+  await call(household, 'createReview', { requestId: request.id, stars: 1, text: 'Never came.' });
+
+  expect((await read('requests', request)).status).toBe('completed');
+  expect((await read('applications', application)).outcome).toBe('cannot_come');
+  expect(await read('installers', installer)).toMatchObject({ completedJobs: 0, ratingCount: 1 });
+  expect((await contactOf(request)).sharedWith).toBeNull();
+});
+
 test('of cancelling and completing at the same moment, only one happens', async () => {
   const { request } = await addAssigned();
 

@@ -5,7 +5,9 @@ import { MASK } from '@/domain/masking';
 import { directoryReader } from '@/functions/src/directory/reader';
 import { blockRef } from '@/functions/src/moderation/blocks';
 import { table } from '@/functions/src/platform/collections';
+import { settings } from '@/functions/src/platform/settings';
 import { Work } from '@/functions/src/platform/work';
+import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import { storeReview } from '@/functions/src/reviews/storeReview';
 import type { Review } from '@/types/review';
 import { call, refusalOf } from '../support/calls';
@@ -44,6 +46,17 @@ test('a review moves the rating and alerts the installer once; a different secon
   expect(await profileOf(installer)).toMatchObject({ ratingCount: 3, ratingAvg: 4.7 });
   expect(await directoryRowsOf(installer)).toMatchObject([{ ratingCount: 3, ratingAvg: 4.7 }]);
   expect(await inboxOf(installer)).toMatchObject([{ type: 'review_received', targetId: reviewId }]);
+});
+
+test('a review’s id cannot be traced to its request without the server’s key', async () => {
+  const { requestId, send } = await completedJob();
+  const { reviewId } = await send('createReview', 4);
+  expect(reviewIdOf(requestId)).toBe(reviewId);
+
+  const key = jest.replaceProperty(settings(), 'CODE_HASH_KEY', 'a guess');
+  const guessed = reviewIdOf(requestId);
+  key.restore();
+  expect(guessed).not.toBe(reviewId);
 });
 
 test('only its household reviews a request, once completed, with whole stars', async () => {

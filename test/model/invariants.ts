@@ -51,7 +51,9 @@ const trueRatings: Invariant = ({ profiles, reviews, requests }) =>
   profiles.flatMap(({ userId, ratingAvg, ratingCount, completedJobs }) => {
     const visible = reviews.filter(({ installerId, hidden }) => installerId === userId && !hidden);
     const tenths = visible.reduce((sum, { stars }) => sum + stars * 10, 0);
-    const jobs = requests.filter((one) => one.status === 'completed' && one.acceptedInstallerId === userId);
+    const jobs = requests.filter(
+      (one) => one.status === 'completed' && one.acceptedInstallerId === userId && !one.installerCannotCome,
+    );
     const expected = [
       visible.length,
       visible.length && Math.round(tenths / visible.length) / 10,

@@ -1,5 +1,5 @@
 import { REQUEST_QUOTA } from '@/constants/requests';
-import { idOf } from '@/functions/src/platform/ids';
+import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { ApplicationStatus } from '@/types/application';
 import type { Category } from '@/types/category';
 import type { NotificationType } from '@/types/notification';
@@ -152,7 +152,7 @@ const EFFECTS = {
     if (job.householdId !== by || job.status !== 'completed' || job.review) return;
     if (model.people[job.installerId!].standing === 'deleted') return;
     job.review = { stars: roll, hidden: false };
-    tell(model, job.installerId!, 'review_received', idOf('review', job.id), by);
+    tell(model, job.installerId!, 'review_received', reviewIdOf(job.id), by);
   },
   editReview({ job, by, roll }: Scene) {
     if (job.householdId === by && job.review) job.review.stars = roll;

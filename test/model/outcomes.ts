@@ -1,4 +1,4 @@
-import { idOf } from '@/functions/src/platform/ids';
+import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { Model } from './model';
 import type { Observed } from './observe';
 
@@ -12,7 +12,7 @@ export function expectedOutcome({ people, jobs, alerts }: Model) {
       ...(isShared ? [householdId, installerId!] : [householdId])
         .filter((reader) => people[reader].standing === 'member')
         .map((reader) => `${id} shows its address to ${reader}`),
-      ...(review ? [`review ${idOf('review', id)} gives ${review.stars}, hidden: ${review.hidden}`] : []),
+      ...(review ? [`review ${reviewIdOf(id)} gives ${review.stars}, hidden: ${review.hidden}`] : []),
     ],
   );
   const standings = Object.values(people)

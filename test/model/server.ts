@@ -2,7 +2,7 @@ import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
 import { expireRequests } from '@/functions/src';
 import { applicationIdOf } from '@/functions/src/applications/offer';
 import { table } from '@/functions/src/platform/collections';
-import { idOf } from '@/functions/src/platform/ids';
+import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import { Work } from '@/functions/src/platform/work';
 import { call, refusalOf } from '../support/calls';
 import { addInstaller, addUser, kmNorth, requestInput } from '../support/data';
@@ -61,8 +61,8 @@ function callOf({ kind, id, by, jobId: requestId, personId, roll }: Action) {
     block: ['blockUser', { userId: personId }],
     unblock: ['unblockUser', { userId: personId }],
     deleteAccount: ['deleteAccount', { alsoReviews: roll > 3 }],
-    hideReview: decision('hide', 'review', idOf('review', requestId)),
-    restoreReview: decision('restore', 'review', idOf('review', requestId)),
+    hideReview: decision('hide', 'review', reviewIdOf(requestId)),
+    restoreReview: decision('restore', 'review', reviewIdOf(requestId)),
     hideProfile: decision('hide', 'profile', personId),
     restoreProfile: decision('restore', 'profile', personId),
     removeRequest: decision('remove', 'request', requestId),

@@ -7,7 +7,7 @@ import { withoutDiacritics } from '@/domain/text';
 import { translatorFor } from '@/locales';
 import type { Language } from '@/types/user';
 import { withTimeout } from '@/utils/timeout';
-import { sendEmail } from '../email/sendEmail';
+import { sendBySmtp } from '../email/sendBySmtp';
 import { signInCodeEmail } from '../email/templates/signInCode';
 import { logFailure } from '../platform/log';
 import { invalidInput, refusal } from '../platform/refusal';
@@ -28,7 +28,7 @@ async function handOver(sending: Promise<void>): Promise<void> {
 /** How a code reaches this identifier. Refuses a number that this deployment does not text. */
 export function codeChannel(identifier: string, language: Language): CodeChannel {
   if (identifierKind(identifier) === 'email')
-    return (code) => handOver(sendEmail(identifier, signInCodeEmail(code, language)));
+    return (code) => handOver(sendBySmtp(identifier, signInCodeEmail(code, language)));
 
   const gateway = smsGateway;
   if (!gateway) throw invalidInput({ identifier: problem('account.problems.emailOnly') });

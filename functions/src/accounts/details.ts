@@ -5,6 +5,7 @@ import { inheritedSuspension } from '../moderation/suspensions';
 import { longCall, transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
+import { requestsUnderWay } from '../requests/ownRequest';
 import { redeemCode } from './codes';
 import { storeAccount } from './createAccount';
 import { ownerOf } from './identifiers';
@@ -14,9 +15,7 @@ import { identifierHash } from './keyedHash';
 export const updateAccount = transactionCall(
   { name: 'updateAccount', who: 'member', perHour: 30, schema: accountDetailsSchema },
   async (work, caller, { displayName, phone }) => {
-    const underWay = await work.list(
-      table('requests').where('householdId', '==', caller.id).where('status', 'in', ['open', 'assigned']),
-    );
+    const underWay = await work.list(requestsUnderWay(caller.id));
     work.update(table('users').doc(caller.id), { displayName, phone });
     for (const { id } of underWay) {
       work.update(table('requests').doc(id), { householdName: shortName(displayName) });

@@ -1,4 +1,4 @@
 export { deliverAlert, retryAlerts } from './deliver';
 export { openAlert } from './openAlert';
 export { registerDevice } from './registerDevice';
-export { unsubscribe } from './unsubscribe';
+export { stopEmailAlerts } from './stopEmailAlerts';

@@ -1,16 +1,13 @@
 import { string } from 'yup';
 import { APP_NAME } from '@/constants/app';
+import { ROLES } from '@/constants/signIn';
 import { alertLinkSchema, alertPath } from '@/domain/alerts/target';
 import type { AlertLink } from '@/types/notification';
 import type { User } from '@/types/user';
 import { settings } from '../platform/settings';
 import { linkPage, linkPageUrl } from './linkPage';
 
-const schema = alertLinkSchema.shape({
-  role: string()
-    .required()
-    .oneOf(['household', 'installer'] as const),
-});
+const schema = alertLinkSchema.shape({ role: string().required().oneOf(ROLES) });
 
 export function openAlertUrl({ id, type, targetId }: AlertLink, { role, language }: User): string {
   return linkPageUrl('openAlert', { id, type, targetId, role }, language);

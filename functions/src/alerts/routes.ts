@@ -3,12 +3,12 @@ import { smsGateway } from '@gateway/sms';
 import { pushAlert, smsAlert } from '@/domain/alerts/wording';
 import type { Notification } from '@/types/notification';
 import type { User } from '@/types/user';
-import { sendEmail } from '../email/sendEmail';
+import { sendBySmtp } from '../email/sendBySmtp';
 import { alertEmail } from '../email/templates/alert';
 import { settings } from '../platform/settings';
 import { devicesOf } from './devices';
 import { openAlertUrl } from './openAlert';
-import { unsubscribeUrl } from './unsubscribe';
+import { stopEmailAlertsUrl } from './stopEmailAlerts';
 
 /** One way to reach a person: their e-mail, their number, or one of their devices. */
 export type Route = { name: string; channel: 'email' | 'sms' | 'push'; send(): Promise<void> };
@@ -16,12 +16,12 @@ export type Route = { name: string; channel: 'email' | 'sms' | 'push'; send(): P
 function emailRoutes(notification: Notification, user: User): Route[] {
   const { alerts, email, language } = user;
   if (!alerts.email || !email) return [];
-  const urls = { open: openAlertUrl(notification, user), unsubscribe: unsubscribeUrl(user) };
+  const urls = { open: openAlertUrl(notification, user), unsubscribe: stopEmailAlertsUrl(user) };
   return [
     {
       name: 'email',
       channel: 'email',
-      send: () => sendEmail(email, alertEmail(notification, language, urls)),
+      send: () => sendBySmtp(email, alertEmail(notification, language, urls)),
     },
   ];
 }

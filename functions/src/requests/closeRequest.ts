@@ -32,11 +32,10 @@ export const completeRequest = transactionCall(
     if (!acceptedApplicationId || !acceptedInstallerId)
       throw refusal('failed-precondition', 'request_without_installer');
 
-    work.update(table('requests').doc(requestId), {
-      status: 'completed',
-      installerCannotCome: false,
-      closedAt: work.now,
-    });
+    work.update(table('requests').doc(requestId), { status: 'completed', closedAt: work.now });
+    // Calling off earns no completed job. The household may still review, or it would be a way to dodge that.
+    if (request.installerCannotCome) return;
+
     work.update(contactRef(requestId), { sharedUntil: addDays(work.now, CONTACT_SHARED_DAYS) });
     work.update(table('applications').doc(acceptedApplicationId), { outcome: 'completed' });
     const profile = await work.read(table('installers').doc(acceptedInstallerId));

@@ -1,5 +1,6 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { isDeepStrictEqual } from 'node:util';
+import { MATCHED_INSTALLERS } from '@/constants/limits';
 import { requestSchema, type CheckedRequest } from '@/domain/requestSchema';
 import { obstacleToEditing } from '@/domain/status';
 import type { RefusalReason } from '@/locales';
@@ -14,6 +15,9 @@ import { privateContent, publicContent } from './content';
 import { ownRequest } from './ownRequest';
 
 type Revision = { stored: ServiceRequest; input: CheckedRequest; reasonIfTooLate?: RefusalReason };
+
+/** Past this an edit alerts nobody, or one request moved from town to town would get round the daily quota. */
+const ENOUGH_ALERTED = 2 * MATCHED_INSTALLERS;
 
 function alreadyHolds(document: object | undefined, fields: object): boolean {
   return isDeepStrictEqual({ ...document }, { ...document, ...fields });
@@ -41,7 +45,9 @@ export async function revise(
       after: input.photoKeys,
     }),
   ]);
-  const notifiedCount = stored.notifiedCount + (await alertInstallers(work, caller.id, input, told));
+  const added =
+    stored.notifiedCount < ENOUGH_ALERTED ? await alertInstallers(work, caller.id, input, told) : 0;
+  const notifiedCount = stored.notifiedCount + added;
   work.update(ref, { ...shown, notifiedCount });
   work.update(contactRef(stored.id), kept);
   return { notified: notifiedCount };

@@ -1,18 +1,14 @@
 import { changeEach } from '../../platform/changeEach';
 import { contactRef, table } from '../../platform/collections';
 import { cancel } from '../../requests/endRequest';
+import { requestsUnderWay, UNDER_WAY } from '../../requests/ownRequest';
 import { storeReview } from '../../reviews/storeReview';
 import type { DeletionStep } from './steps';
 
-const UNDER_WAY = ['open', 'assigned'];
-
 const cancelRequests: DeletionStep = ({ userId }) =>
-  changeEach(
-    table('requests').where('householdId', '==', userId).where('status', 'in', UNDER_WAY),
-    async (work, request) => {
-      if (UNDER_WAY.includes(request.status)) await cancel(work, request, 'household_deleted');
-    },
-  );
+  changeEach(requestsUnderWay(userId), async (work, request) => {
+    if (UNDER_WAY.includes(request.status)) await cancel(work, request, 'household_deleted');
+  });
 
 const anonymiseRequests: DeletionStep = ({ userId }) =>
   changeEach(table('requests').where('householdId', '==', userId), async (work, { id }) => {

@@ -5,7 +5,7 @@ import { settings } from '../platform/settings';
 import { emailHtml, emailText, type Email } from './frame';
 
 /** Resolves once the mail server has taken the message. */
-export async function sendEmail(to: string, email: Email): Promise<void> {
+export async function sendBySmtp(to: string, email: Email): Promise<void> {
   const { SMTP_URL, MAIL_FROM, SUPPORT_EMAIL } = settings();
   const transport = createTransport({
     url: SMTP_URL,

@@ -8,7 +8,7 @@ import { Work } from '../platform/work';
 import { linkPage, linkPageUrl } from './linkPage';
 
 function signatureOf(userId: string): string {
-  return keyedHash('unsubscribe', userId);
+  return keyedHash('stopEmailAlerts', userId);
 }
 
 function isSigned({ user, signature }: { user: unknown; signature: unknown }): boolean {
@@ -19,11 +19,11 @@ function isSigned({ user, signature }: { user: unknown; signature: unknown }): b
 
 const schema = object({ user: idField(), signature: string().required() }).test('signed', isSigned);
 
-export function unsubscribeUrl({ id, language }: User): string {
-  return linkPageUrl('unsubscribe', { user: id, signature: signatureOf(id) }, language);
+export function stopEmailAlertsUrl({ id, language }: User): string {
+  return linkPageUrl('stopEmailAlerts', { user: id, signature: signatureOf(id) }, language);
 }
 
-export const unsubscribe = linkPage(schema, async ({ user }, t, method) => {
+export const stopEmailAlerts = linkPage(schema, async ({ user }, t, method) => {
   // Mail scanners fetch every link, so only a POST changes anything.
   if (method !== 'POST')
     return {
