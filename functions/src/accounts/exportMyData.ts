@@ -22,7 +22,10 @@ async function householdData(userId: string): Promise<object> {
       contact: (await contactRef(request.id).get()).data(),
     })),
     reviews: await collect(table('reviews').where('householdId', '==', userId)),
-    favourites: await collect(table('favourites').where('householdId', '==', userId)),
+    favourites: await collect(table('favourites').where('householdId', '==', userId), (favourite) => {
+      const { installerId, list, createdAt } = favourite.data();
+      return { installerId, list, createdAt };
+    }),
   };
 }
 
