@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <Column gap="lg" style={styles.column}>
               <Column centred gap="sm" style={styles.brand}>
                 <Logo size={80} />
-                <Text variant="brand" heading={1} centred maxFontSizeMultiplier={1.3}>
+                <Text variant="brand" heading={1} centred>
                   {APP_NAME}
                 </Text>
                 <Text variant="input" color="onQuiet" centred>

@@ -104,8 +104,24 @@ export const TYPE = {
   pill: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
+/** Small text doubles with the system's setting. Larger text grows less, so that it stays in proportion. */
+export const MAX_FONT_SCALE: Record<keyof typeof TYPE, number> = {
+  brand: 1.3,
+  screenTitle: 1.4,
+  detailTitle: 1.5,
+  cardTitle: 1.7,
+  section: 1.8,
+  input: 1.8,
+  body: 2,
+  label: 2,
+  meta: 2,
+  metaBold: 2,
+  pill: 2,
+};
+
 export const RADIUS = { button: 10, input: 12, card: 14, dialog: 16, signIn: 20, round: 999 };
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const CARD_PADDING = 14;
 export const SHADOW = '0 2px 4px rgba(0, 0, 0, 0.08)';
 export const PRESSED_OPACITY = 0.85;
 export const TOUCH_TARGET = 44;

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
+import { Ornament } from '@/components/ui/Ornament';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatPhone } from '@/domain/phones';
@@ -18,7 +19,9 @@ export function DetailsCard(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={displayName} size={72} />
+        <Ornament>
+          <Avatar name={displayName} size={72} />
+        </Ornament>
         <Column grow gap="xs">
           <Text variant="cardTitle" heading={2}>
             {displayName}

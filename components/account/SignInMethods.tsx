@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
 import { formatIdentifier, identifierKind, identifiersOf } from '@/domain/identifiers';
 import { useAccount } from '@/hooks/useAccount';
@@ -22,7 +23,9 @@ export function SignInMethods(): ReactElement {
     <Card title={t('account.methods.title')}>
       {identifiersOf(account).map((identifier) => (
         <Row key={identifier} gap="md">
-          <Icon name={ICONS[identifierKind(identifier)]} color="muted" />
+          <Ornament>
+            <Icon name={ICONS[identifierKind(identifier)]} color="muted" />
+          </Ornament>
           <Text color="heading">{formatIdentifier(identifier)}</Text>
         </Row>
       ))}

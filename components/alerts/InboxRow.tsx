@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { alertWords } from '@/domain/alerts/wording';
@@ -38,9 +39,11 @@ export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement
   return (
     <Card onPress={onPress} style={!read && styles.unread} testID="alert">
       <Row top gap="md">
-        <View style={[styles.avatar, { backgroundColor: tones[tone].fill }]}>
-          <Icon name={icon} size={24} tone={tone} />
-        </View>
+        <Ornament>
+          <View style={[styles.avatar, { backgroundColor: tones[tone].fill }]}>
+            <Icon name={icon} size={24} tone={tone} />
+          </View>
+        </Ornament>
         <Column grow gap="xs">
           <Row top spread>
             <Text variant="section" color={read ? 'onQuiet' : 'heading'}>

@@ -36,6 +36,7 @@ export function ApplyCard({ request, onApply }: ApplyCardProps): ReactElement {
         onPress={() => (isOnline() ? onApply() : showToast(t('refusals.offline')))}
       />
       <Button
+        small
         variant="tinted"
         icon="zap"
         label={t('jobs.apply.quick', { time: format.moment(time) })}

@@ -9,7 +9,9 @@ import { IconLine } from '@/components/ui/Fact';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
+import { CARD_PADDING } from '@/constants/theme';
 import type { FindChoices } from '@/hooks/useFindChoices';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import type { Origin } from '@/types/search';
 import { ActiveFilters } from './ActiveFilters';
@@ -17,6 +19,8 @@ import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
 
 type SearchPanelProps = FindChoices & { origin: Origin };
+
+const ORIGIN_WIDTH = 160;
 
 export function SearchPanel({
   origin,
@@ -27,13 +31,14 @@ export function SearchPanel({
 }: SearchPanelProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const fontScale = useFontScale();
   const [sheet, setSheet] = useState<'origin' | 'filters' | null>(null);
   const close = (): void => setSheet(null);
 
   return (
     <Card gap="sm">
       <Row wrap>
-        <View style={styles.origin}>
+        <View style={[styles.origin, { flexBasis: ORIGIN_WIDTH * fontScale }]}>
           <FieldButton
             icon={origin.source === 'device' ? 'navigation' : 'map-pin'}
             label={t('find.origin.label')}
@@ -52,7 +57,7 @@ export function SearchPanel({
         />
       </Row>
       {failure && <IconLine icon="alert-circle" text={t('find.origin.lastKnown')} />}
-      <ChipStrip>
+      <ChipStrip inset={CARD_PADDING}>
         <CategoryChips filters={filters} onChange={setFilters} />
       </ChipStrip>
       <ActiveFilters filters={filters} onChange={setFilters} />
@@ -73,6 +78,7 @@ export function SearchPanel({
 }
 
 const styles = StyleSheet.create({
-  origin: { flexGrow: 1, flexBasis: 160 },
-  filters: { alignSelf: 'stretch' },
+  // The button widens only once it has a line to itself.
+  origin: { flexGrow: 100, flexShrink: 1 },
+  filters: { flexGrow: 1, alignSelf: 'stretch' },
 });

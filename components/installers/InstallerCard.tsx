@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
+import { Ornament } from '@/components/ui/Ornament';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +15,7 @@ import { isInactiveOn } from '@/domain/availability';
 import { wallClock } from '@/domain/time';
 import { useCallInstaller } from '@/hooks/useCallInstaller';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useNow } from '@/hooks/useNow';
 import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
@@ -34,6 +36,18 @@ export function InstallerCard({ installer, sought = [], children }: InstallerCar
   const navigation = useNavigation();
   const { call, isCalling } = useCallInstaller(userId);
   const isAway = isInactiveOn(installer, wallClock(useNow()).day);
+  const isCramped = useIsCramped();
+  const callButton = !isAway && (
+    <Button
+      iconOnly={!isCramped}
+      variant="accent"
+      icon="phone"
+      label={t('call.action')}
+      spokenLabel={t('call.named', { name })}
+      busy={isCalling}
+      onPress={call}
+    />
+  );
 
   return (
     <Card gap="sm" testID="installer-card">
@@ -42,8 +56,10 @@ export function InstallerCard({ installer, sought = [], children }: InstallerCar
           style={styles.summary}
           onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}
         >
-          <Row gap="md" wrap top>
-            <Avatar name={name} photoKey={installer.photoKey} />
+          <Row gap="md" top>
+            <Ornament>
+              <Avatar name={name} photoKey={installer.photoKey} />
+            </Ornament>
             <Column gap="none" style={styles.words}>
               <Text variant="section">{name}</Text>
               <RatingLine rating={installer} />
@@ -58,16 +74,7 @@ export function InstallerCard({ installer, sought = [], children }: InstallerCar
             </Column>
           </Row>
         </Touchable>
-        {!isAway && (
-          <Button
-            iconOnly
-            variant="accent"
-            icon="phone"
-            label={t('call.named', { name })}
-            busy={isCalling}
-            onPress={call}
-          />
-        )}
+        {!isCramped && callButton}
       </Row>
       <Row wrap gap="xs">
         <AvailabilityPills installer={installer} />
@@ -77,9 +84,10 @@ export function InstallerCard({ installer, sought = [], children }: InstallerCar
           room={installer.takesEmergencies ? 1 : 2}
         />
       </Row>
+      {isCramped && callButton}
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1 }, words: { flexGrow: 1, flexBasis: 150, gap: 2 } });
+const styles = StyleSheet.create({ summary: { flex: 1 }, words: { flex: 1, gap: 2 } });

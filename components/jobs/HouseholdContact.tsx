@@ -20,9 +20,15 @@ export function HouseholdContact({ contact: { address, phone }, city }: Househol
         </Text>
         <Text selectable>{formatPhone(phone)}</Text>
       </Column>
-      <Button variant="accent" icon="phone" label={t('call.action')} onPress={() => dial(phone)} />
+      <Button
+        variant="accent"
+        icon="phone"
+        label={t('call.action')}
+        style={styles.call}
+        onPress={() => dial(phone)}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 170 } });
+const styles = StyleSheet.create({ words: { flexGrow: 100, flexBasis: 170 }, call: { flexGrow: 1 } });

@@ -34,7 +34,7 @@ export function JobBoard({ profile }: { profile: InstallerProfile }): ReactEleme
   // With nothing to pin, the list says why: loading, failed or empty.
   if (view === 'map' && jobs.data?.length) {
     return (
-      <ScrollView contentContainerStyle={styles.mapPage}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.mapPage}>
         {header}
         <JobsMap jobs={jobs} base={profile} radiusKm={filters.radiusKm ?? profile.radiusKm} />
       </ScrollView>

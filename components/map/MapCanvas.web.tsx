@@ -98,7 +98,7 @@ export function MapCanvas({
       <div
         ref={attach}
         inert={still}
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.quiet }}
+        style={{ position: 'absolute', inset: 0, zIndex: 0, fontSize: 12, background: colors.quiet }}
       />
       {!still && (
         <Column gap="xs" style={styles.zoom}>

@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { MAX_COUNTED } from '@/constants/moderation';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useModerationCounts } from '@/hooks/useModeration';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -19,7 +20,8 @@ function written(count: number | undefined): string {
 export function CountTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexBasis = width / fontScale < ONE_ROW_WIDTH ? '45%' : '20%';
   const { data } = useModerationCounts();
   return (

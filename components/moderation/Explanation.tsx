@@ -34,7 +34,7 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
         <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
           <Icon name={icon} size={32} tone={tone} />
         </View>
-        <Text variant="detailTitle" heading={1} centred maxFontSizeMultiplier={1.5}>
+        <Text variant="detailTitle" heading={1} centred>
           {t(`moderation.notice.${words}.title`)}
         </Text>
         <Text centred>{t(`moderation.notice.${words}.effect`)}</Text>

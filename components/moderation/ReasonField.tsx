@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
+import { Revealed } from '@/components/ui/Scroller';
 import { TextField } from '@/components/ui/TextField';
 import { DECISION_REASON_LENGTH } from '@/constants/moderation';
 import type { ModerationAction } from '@/types/moderation';
@@ -20,7 +21,7 @@ export function ReasonField({ action, ...field }: ReasonFieldProps): ReactElemen
   const { t } = useTranslation();
   const wordings = ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : (['fine'] as const);
   return (
-    <>
+    <Revealed cue={action}>
       <TextField
         multiline
         required
@@ -46,6 +47,6 @@ export function ReasonField({ action, ...field }: ReasonFieldProps): ReactElemen
           );
         })}
       </Row>
-    </>
+    </Revealed>
   );
 }

@@ -5,12 +5,16 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import type { InstallerProfile } from '@/types/installer';
 
+const COUNTER_WIDTH = 90;
+
 function Counter({ value, label }: { value: string | number; label: string }): ReactElement {
+  const flexBasis = COUNTER_WIDTH * useFontScale();
   return (
-    <Card style={styles.counter}>
+    <Card style={[styles.counter, { flexBasis }]}>
       <Column accessible centred gap="none">
         <Text variant="screenTitle" color="accent">
           {value}
@@ -37,5 +41,5 @@ export function ProfileCounters({ profile }: { profile: InstallerProfile }): Rea
 }
 
 const styles = StyleSheet.create({
-  counter: { flexGrow: 1, minWidth: '27%', maxWidth: '100%', paddingHorizontal: SPACE.sm },
+  counter: { flexGrow: 1, alignSelf: 'stretch', maxWidth: '100%', paddingHorizontal: SPACE.xs },
 });

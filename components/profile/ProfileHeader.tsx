@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AvailabilityPills } from '@/components/installers/AvailabilityPills';
 import { Avatar } from '@/components/photos/Avatar';
 import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
@@ -26,19 +27,12 @@ export function ProfileHeader({ profile, distanceKm, children }: ProfileHeaderPr
         <View style={styles.portrait}>
           <Avatar name={name} photoKey={profile.photoKey} size={80} />
         </View>
-        <Text variant="detailTitle" heading={2} centred maxFontSizeMultiplier={1.5}>
+        <Text variant="detailTitle" heading={2} centred>
           {name}
         </Text>
-        <Row wrap centred gap="xs">
+        <Row wrap centred>
           <RatingLine rating={profile} />
-          {distanceKm !== undefined && (
-            <Text variant="meta">
-              {'· '}
-              <Text variant="metaBold" color="accent">
-                {format.distance(distanceKm)}
-              </Text>
-            </Text>
-          )}
+          {distanceKm !== undefined && <IconLine accent icon="map-pin" text={format.distance(distanceKm)} />}
         </Row>
         <Row wrap centred gap="xs">
           <AvailabilityPills installer={profile} distanceKm={distanceKm} />

@@ -8,14 +8,17 @@ import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { STARS } from '@/domain/ratings';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { InstallerProfile } from '@/types/installer';
 import { Meter } from './Meter';
 
 const BEST_FIRST = [...STARS].reverse();
+const COUNT_WIDTH = 28;
 
 /** The chart of stars that heads a list of reviews. */
 export function RatingCard({ profile }: { profile: InstallerProfile }): ReactElement | null {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   if (profile.ratingCount === 0) return null;
 
   const renderBar = (stars: number): ReactElement => {
@@ -27,7 +30,7 @@ export function RatingCard({ profile }: { profile: InstallerProfile }): ReactEle
           {stars}
         </Text>
         <Meter value={count} total={profile.ratingCount} color="star" />
-        <Text variant="meta" maxFontSizeMultiplier={1.4} style={[styles.figure, styles.count]}>
+        <Text variant="meta" style={[styles.figure, styles.count, { minWidth: COUNT_WIDTH * fontScale }]}>
           {count}
         </Text>
       </Row>
@@ -51,5 +54,5 @@ export function RatingCard({ profile }: { profile: InstallerProfile }): ReactEle
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
   figure: { fontVariant: ['tabular-nums'] },
-  count: { minWidth: 36, textAlign: 'right' },
+  count: { textAlign: 'right' },
 });

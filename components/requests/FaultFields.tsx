@@ -6,6 +6,7 @@ import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
+import { CARD_PADDING } from '@/constants/theme';
 import { holdsContacts } from '@/domain/masking';
 import type { RequestDraft } from '@/domain/requestDraft';
 import { speaksOfDanger } from '@/domain/safety';
@@ -20,7 +21,7 @@ export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElemen
   const texts = [form.values.title, form.values.description];
   return (
     <>
-      <ChipStrip>
+      <ChipStrip inset={CARD_PADDING}>
         {SYMPTOMS.map((symptom) => (
           <Chip
             key={symptom.name}

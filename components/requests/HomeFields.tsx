@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LocationField } from '@/components/places/LocationField';
 import { IconLine } from '@/components/ui/Fact';
 import { FieldButton } from '@/components/ui/FieldButton';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { composeAddress, withLocality } from '@/domain/address';
 import { locate } from '@/domain/places';
 import type { RequestDraft } from '@/domain/requestDraft';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Form } from '@/hooks/useForm';
 import type { AddressParts } from '@/types/request';
 
@@ -20,7 +21,7 @@ const SHORT_PART_WIDTH = 80;
 /** An address that is known already takes one line, until it is tapped. */
 export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { address, location } = form.values;
   const written = composeAddress(address);
   const [isOpen, setIsOpen] = useState(written === '' && location?.source !== 'pin');

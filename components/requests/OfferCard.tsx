@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact, IconLine } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
+import { Ornament } from '@/components/ui/Ornament';
 import { Pill } from '@/components/ui/Pill';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
@@ -40,8 +41,10 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
           style={styles.installer}
           onPress={() => navigation.navigate('InstallerProfile', { installerId })}
         >
-          <Row gap="md" wrap>
-            <Avatar name={name} photoKey={installer.photoKey} size={44} />
+          <Row gap="md" top>
+            <Ornament>
+              <Avatar name={name} photoKey={installer.photoKey} size={44} />
+            </Ornament>
             <Column gap="none" style={styles.words}>
               <Text variant="section">{name}</Text>
               <Row wrap>
@@ -94,4 +97,4 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ installer: { flex: 1 }, words: { flexGrow: 1, flexBasis: 170, gap: 2 } });
+const styles = StyleSheet.create({ installer: { flex: 1 }, words: { flex: 1, gap: 2 } });

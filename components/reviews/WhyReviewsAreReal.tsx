@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Ornament } from '@/components/ui/Ornament';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { REVIEW_EDIT_DAYS } from '@/domain/reviews';
@@ -29,7 +30,9 @@ export function WhyReviewsAreReal(): ReactElement {
         <Sheet title={t('reviews.whyReal.title')} onClose={() => setIsOpen(false)}>
           {POINTS.map(([point, icon]) => (
             <Row key={point} top gap="md">
-              <Icon name={icon} color="accent" />
+              <Ornament>
+                <Icon name={icon} color="accent" />
+              </Ornament>
               <Column grow gap="none">
                 <Text variant="label" color="heading">
                   {t(`reviews.whyReal.${point}.title`)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, type ColorName } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,9 @@ const INK = {
   link: 'accent',
   plain: 'body',
 } satisfies Record<string, ColorName>;
+
+/** This many characters fit on one line beside an icon, however large the text. */
+const SHORT_LABEL = 12;
 
 type ButtonProps = {
   label: string;
@@ -52,6 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const ink = INK[variant];
   const small = props.small ?? variant === 'link';
+  const hasRoomForIcon = !useIsCramped() || iconOnly || label.length <= SHORT_LABEL;
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -69,7 +74,7 @@ export function Button(props: ButtonProps): ReactElement {
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} size={small ? 16 : 20} />
+        icon && hasRoomForIcon && <Icon name={icon} color={ink} size={small ? 16 : 20} />
       )}
       {!iconOnly && (
         <Text variant={small ? 'label' : 'section'} color={ink} centred>

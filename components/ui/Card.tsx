@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { CARD_PADDING, RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,7 +38,7 @@ export function Card({ children, title, gap = 'md', onPress, style, testID }: Ca
 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
-    padding: 14,
+    padding: CARD_PADDING,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,

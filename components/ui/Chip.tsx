@@ -16,6 +16,12 @@ type ChipProps = {
   role?: 'checkbox' | 'radio' | 'button';
 };
 
+type ChipStripProps = {
+  /** The padding around the strip. It runs on through that, so that the next chip shows at the edge. */
+  inset?: number;
+  children: ReactNode;
+};
+
 export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: ChipProps): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onSelected' : 'body';
@@ -40,15 +46,15 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
 }
 
 /** Chips in one line that scrolls sideways. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+export function ChipStrip({ inset = SPACE.md, children }: ChipStripProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
+      style={[styles.strip, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.stripContent, { paddingHorizontal: inset }]}
     >
       {children}
     </ScrollView>
@@ -60,7 +66,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.round,
     borderWidth: 1,

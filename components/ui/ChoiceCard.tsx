@@ -3,6 +3,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,7 +38,7 @@ export function ChoiceCard({
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
-      {icon && <Icon name={icon} color={ink} />}
+      <Ornament>{icon && <Icon name={icon} color={ink} />}</Ornament>
       <Column grow gap="none">
         <Text variant="label" color="heading">
           {label}

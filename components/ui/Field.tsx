@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { themedStyles } from '@/hooks/useTheme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 export type FieldProps = { label: string; required?: boolean; hint?: string; error?: string };
+
+/** With less room than this for a hint or error, the counter moves under it. */
+const NOTE_WIDTH = 120;
 
 /** The label above a control, and its hint, error and counter below. */
 export function Field({
@@ -17,6 +21,7 @@ export function Field({
   children,
 }: FieldProps & { counter?: string; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
+  const fontScale = useFontScale();
   return (
     <View style={styles.field}>
       <Text variant="label">
@@ -29,8 +34,10 @@ export function Field({
       </Text>
       {children}
       {Boolean(error ?? hint ?? counter) && (
-        <Row top>
-          <Column grow>{error ? <FieldError message={error} /> : <Text variant="meta">{hint}</Text>}</Column>
+        <Row top wrap>
+          <Column style={[styles.note, { flexBasis: (error ?? hint) ? NOTE_WIDTH * fontScale : 0 }]}>
+            {error ? <FieldError message={error} /> : <Text variant="meta">{hint}</Text>}
+          </Column>
           {counter !== undefined && <Text variant="meta">{counter}</Text>}
         </Row>
       )}
@@ -62,6 +69,7 @@ export function SectionLabel({ title }: { title: string }): ReactElement {
 /** `box`, `invalid` and `typed` give every kind of input the same look. */
 export const useFieldStyles = themedStyles(({ colors }) => ({
   field: { gap: 6 },
+  note: { flexGrow: 1, flexShrink: 1 },
   box: {
     minHeight: 48,
     paddingHorizontal: SPACE.md,

@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/theme';
 import { useFieldStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,7 +37,7 @@ export function FieldButton({
       onPress={onPress}
       style={[field.box, styles.row, invalid && field.invalid]}
     >
-      {icon && <Icon name={icon} size={16} color="accent" />}
+      <Ornament>{icon && <Icon name={icon} size={16} color="accent" />}</Ornament>
       <Column grow>
         <Text variant="input" color={value ? 'heading' : 'muted'}>
           {value ?? placeholder}

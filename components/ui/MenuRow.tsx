@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -8,9 +11,11 @@ type MenuRowProps = { icon: IconName; label: string; detail?: string; danger?: b
 
 export function MenuRow({ icon, label, detail, danger, onPress }: MenuRowProps): ReactElement {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={onPress} style={styles.row}>
       <Row gap="md">
-        <Icon name={icon} color={danger ? 'danger' : 'accent'} />
+        <Ornament>
+          <Icon name={icon} color={danger ? 'danger' : 'accent'} />
+        </Ornament>
         <Column grow gap="none">
           <Text variant="label" color={danger ? 'danger' : 'heading'}>
             {label}
@@ -22,3 +27,5 @@ export function MenuRow({ icon, label, detail, danger, onPress }: MenuRowProps):
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.xs } });

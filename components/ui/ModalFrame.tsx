@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { AboveKeyboard } from './Screen';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 export type ModalFrameProps = {
@@ -55,20 +56,14 @@ export function ModalFrame({
               <Row style={styles.heading}>
                 <GestureDetector gesture={flickDown}>
                   <View collapsable={false} style={styles.title}>
-                    <Text variant="cardTitle" heading={1} maxFontSizeMultiplier={1.5}>
+                    <Text variant="cardTitle" heading={1}>
                       {title}
                     </Text>
                   </View>
                 </GestureDetector>
                 <Button iconOnly variant="plain" icon="x" label={t('common.close')} onPress={onClose} />
               </Row>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <Scroller contentStyle={styles.content}>{children}</Scroller>
               {Boolean(actions) && (
                 <Row wrap style={styles.actions}>
                   {actions}
@@ -98,7 +93,7 @@ const useStyles = themedStyles(({ colors }) => ({
   dialog: { maxWidth: 440, borderRadius: RADIUS.dialog },
   heading: { paddingTop: SPACE.xs, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   title: { flex: 1, paddingVertical: SPACE.md },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   actions: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,

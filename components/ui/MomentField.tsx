@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { instantAt, wallClock, type WallClock } from '@/domain/time';
+import { useFontScale } from '@/hooks/useFontScale';
 import { ClockInput } from './ClockInput';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Layout';
@@ -8,9 +9,12 @@ import { useTranslation } from 'react-i18next';
 
 type MomentFieldProps = FieldProps & { value: Date; onChange(moment: Date): void };
 
+const WIDTHS = { day: 170, time: 110 };
+
 /** A day and a time on Romania's clock. */
 export function MomentField({ value, onChange, ...field }: MomentFieldProps): ReactElement {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const shown = wallClock(value);
   const { label } = field;
   const invalid = Boolean(field.error);
@@ -19,7 +23,7 @@ export function MomentField({ value, onChange, ...field }: MomentFieldProps): Re
   return (
     <Field {...field}>
       <Row wrap>
-        <View style={styles.day}>
+        <View style={[styles.day, { flexBasis: WIDTHS.day * fontScale }]}>
           <ClockInput
             mode="date"
             label={t('time.dayOf', { label })}
@@ -28,7 +32,7 @@ export function MomentField({ value, onChange, ...field }: MomentFieldProps): Re
             onChange={(day) => change({ day })}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, { flexBasis: WIDTHS.time * fontScale }]}>
           <ClockInput
             mode="time"
             label={t('time.timeOf', { label })}
@@ -43,6 +47,6 @@ export function MomentField({ value, onChange, ...field }: MomentFieldProps): Re
 }
 
 const styles = StyleSheet.create({
-  day: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 110 },
+  day: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,7 +39,9 @@ export function Notice({
   const frame = [styles.notice, { backgroundColor: fill, borderColor: `${text}33` }];
   const words = (
     <Row gap="md">
-      <Icon name={icon ?? ICONS[tone] ?? 'info'} tone={tone} />
+      <Ornament>
+        <Icon name={icon ?? ICONS[tone] ?? 'info'} tone={tone} />
+      </Ornament>
       <Column grow gap="none" {...(announced && { role: 'alert', 'aria-live': 'assertive' })}>
         {title !== undefined && (
           <Text variant="label" style={{ color: text }}>

@@ -29,7 +29,7 @@ export function NumberDialog(): ReactElement | null {
   );
   return (
     <ModalFrame dialog title={t('call.action')} onClose={close} actions={copy}>
-      <Text selectable variant="screenTitle" centred>
+      <Text selectable variant="screenTitle" centred maxFontSizeMultiplier={1.1}>
         {formatPhone(phone)}
       </Text>
       <Text centred>{t('call.cannotDial')}</Text>

@@ -1,11 +1,11 @@
-import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
+import { Scroller } from './Scroller';
 import { TitleRow } from './TitleRow';
 
 type ScreenProps = { title: string; action?: ReactNode; children: ReactNode };
-type ScrollBodyProps = { children: ReactNode; ref?: Ref<ScrollView> };
 
 /** A pushed screen: the title strip, then a `ScrollBody` or a `List`, clear of the keyboard and the home bar. */
 export function Screen({ title, action, children }: ScreenProps): ReactElement {
@@ -35,21 +35,15 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-export function ScrollBody({ children, ref }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={styles.fill}
-      contentContainerStyle={styles.content}
-    >
+    <Scroller style={styles.fill} contentStyle={styles.content}>
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.xl },
+  content: { padding: SPACE.md, paddingBottom: SPACE.xl },
 });

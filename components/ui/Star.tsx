@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import star from '@/assets/images/star.png';
@@ -5,14 +6,15 @@ import { useTheme } from '@/hooks/useTheme';
 
 type StarProps = { size?: number; lit?: boolean };
 
-/** Feather has only an outlined star. */
+/** Feather has only an outlined star, so the lit one is a picture. */
 export function Star({ size = 16, lit = true }: StarProps): ReactElement {
   const { colors } = useTheme();
+  if (!lit) return <Feather aria-hidden name="star" size={size} color={colors.inputBorder} />;
   return (
     <Image
       source={star}
       accessibilityLabel=""
-      tintColor={lit ? colors.star : colors.inputBorder}
+      tintColor={colors.star}
       style={{ width: size, height: size }}
     />
   );

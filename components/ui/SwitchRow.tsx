@@ -44,7 +44,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xs },
   track: { width: 48, padding: 3, borderRadius: RADIUS.round, backgroundColor: colors.inputBorder },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: colors.card },

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { TYPE, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPE, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { fontScaleLimit } from './fontScaleLimit';
 
 type Variant = keyof typeof TYPE;
 
@@ -21,7 +22,7 @@ export function Text({ variant = 'body', color, centred, heading, style, ...rest
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={2}
+      {...fontScaleLimit(rest.maxFontSizeMultiplier ?? MAX_FONT_SCALE[variant])}
       style={[styles.wrapping, styles[variant], ink, centred && styles.centred, style]}
       {...rest}
     />

@@ -1,8 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACE } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
+import { fontScaleLimit } from './fontScaleLimit';
 
 type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> & {
@@ -12,6 +14,8 @@ type TextFieldProps = FieldProps &
     limit?: number;
     ref?: Ref<TextInput>;
   };
+
+const MULTILINE_HEIGHT = 104;
 
 export function TextField({
   label,
@@ -25,6 +29,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { box, invalid, typed } = useFieldStyles();
   const { colors } = useTheme();
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE.input);
   return (
     <Field
       label={label}
@@ -38,14 +43,14 @@ export function TextField({
         aria-required={required}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
-        maxFontSizeMultiplier={2}
+        {...fontScaleLimit(MAX_FONT_SCALE.input)}
         onChangeText={onChange}
         placeholderTextColor={colors.muted}
         style={[
           box,
           typed,
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * fontScale }],
           Boolean(error) && invalid,
           style,
         ]}
@@ -57,5 +62,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { paddingVertical: SPACE.md },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

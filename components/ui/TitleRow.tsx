@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { AccountContext } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
@@ -34,8 +34,8 @@ export function TitleRow({ title, action }: TitleProps): ReactElement {
 /** The heading of a tab, with its main control beside it. */
 export function TabTitle({ title, action }: TitleProps): ReactElement {
   return (
-    <Row spread wrap>
-      <Text variant="screenTitle" heading={1} maxFontSizeMultiplier={1.5}>
+    <Row spread wrap style={useStyles().tab}>
+      <Text variant="screenTitle" heading={1}>
         {title}
       </Text>
       {action}
@@ -51,5 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   title: { flex: 1 },
+  tab: { minHeight: TOUCH_TARGET },
   action: { minWidth: 48 },
 }));

@@ -66,7 +66,7 @@ export const jobs = {
   estimate: {
     label: 'Estimate',
     field: 'Estimate in lei',
-    placeholder: 'e.g. 200 or 150-250',
+    placeholder: '200 or 150-250',
     hint: 'Optional, and not binding.',
     lei: '{{amount}} lei',
     afterInspection: 'After inspection',

@@ -1,6 +1,6 @@
 export const places = {
   search: 'Search for the locality',
-  searchHint: 'City, commune or village',
+  searchHint: 'City or village',
   noMatch: 'We did not find that locality. Try the name of its commune.',
   county: 'County',
   city: 'City',

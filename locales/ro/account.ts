@@ -19,7 +19,7 @@ export const account = {
     },
     confirm: 'Confirmă',
     resend: 'Trimite alt cod',
-    resendIn: 'Alt cod în {{seconds}} s',
+    resendIn: 'Alt cod în {{seconds}}\u00a0s',
     resent: 'V-am trimis un cod nou.',
     change: { provedPhone: 'Schimbă numărul', email: 'Schimbă adresa' },
   },
@@ -88,7 +88,7 @@ export const account = {
     installer: 'Dacă sunteți meșter',
     noAccount: 'Nu există niciun cont pentru {{identifier}}, așa că nu am avut ce șterge.',
     kept: 'Păstrăm doar conținutul raportat și evidența unei suspendări, timp de 12 luni. Vă puteți crea oricând un cont nou.',
-    startAgain: 'Ia-o de la început',
+    startAgain: 'Începe din nou',
   },
   message: {
     sms: '{{code}} este codul dvs. Vine Meșterul. Este valabil {{minutes}} minute. Nu îl spuneți nimănui.',

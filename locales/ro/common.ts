@@ -82,7 +82,7 @@ export const common = {
   availability: {
     workingNow: 'Lucrează acum',
     opens: '{{day}} de la {{time}}',
-    emergencies: 'Ia urgențe',
+    emergencies: 'Preia urgențe',
     coversYou: 'Acoperă zona dvs.',
     inactive: 'Indisponibil până pe {{date}}',
   },

@@ -3,9 +3,9 @@ export const favourites = {
   empty: 'Atingeți inima de pe un profil ca să îl salvați.',
   find: 'Caută un meșter',
   add: 'Adaugă la favoriți',
-  remove: 'Scoate de la favoriți',
+  remove: 'Scoate din favoriți',
   added: 'Salvat la Favoriți.',
-  removed: 'Scos de la Favoriți.',
+  removed: 'Scos din Favoriți.',
   profile: 'Profil',
   profileOf: 'Profil: {{name}}',
   lists: {

@@ -1,7 +1,7 @@
 export const moderation = {
   title: 'Moderare',
   deletedAccount: 'Cont șters',
-  stars_one: 'O stea',
+  stars_one: '{{count}} stea',
   stars_few: '{{count}} stele',
   stars_other: '{{count}} de stele',
   hidden: 'Conținut ascuns',
@@ -54,7 +54,7 @@ export const moderation = {
     since: 'Cont blocat {{age}}',
     intro: 'Aceste persoane nu apar în listele dvs. și nu pot lucra cu dvs. Ele nu sunt anunțate.',
     empty: 'Nu ați blocat pe nimeni',
-    emptyHint: 'Ca să blocați pe cineva, apăsați stegulețul de pe profilul, cererea sau oferta sa.',
+    emptyHint: 'Ca să blocați pe cineva, atingeți stegulețul de pe profilul, cererea sau oferta sa.',
   },
   counts: {
     waiting: 'De verificat',
@@ -70,7 +70,7 @@ export const moderation = {
     log: 'Jurnal',
   },
   queue: {
-    reports_one: 'O raportare',
+    reports_one: '{{count}} raportare',
     reports_few: '{{count}} raportări',
     reports_other: '{{count}} de raportări',
     own: 'Vă privește, așa că va decide alt moderator.',
@@ -176,8 +176,7 @@ export const moderation = {
       },
       lift: { title: 'Suspendarea a fost ridicată', effect: 'Puteți folosi din nou aplicația.' },
     },
-    appeal:
-      'Dacă credeți că este o greșeală, scrieți-ne la {{email}} și cineva din echipă va verifica din nou.',
+    appeal: 'Dacă vi se pare o greșeală, scrieți-ne la {{email}} și cineva din echipă va verifica din nou.',
     write: 'Scrie-ne',
     copied: 'Adresa de e-mail a fost copiată',
     terms: 'Citește termenii',

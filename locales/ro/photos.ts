@@ -19,7 +19,7 @@ export const photos = {
     failed: 'Fotografia {{number}} nu s-a trimis. Încearcă din nou',
   },
   progress: 'Se trimit fotografiile… {{done}} din {{total}} gata',
-  failed_one: 'O fotografie nu s-a trimis',
+  failed_one: '{{count}} fotografie nu s-a trimis',
   failed_few: '{{count}} fotografii nu s-au trimis',
   failed_other: '{{count}} de fotografii nu s-au trimis',
   retry: 'Trimite din nou',

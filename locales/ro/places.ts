@@ -1,6 +1,6 @@
 export const places = {
   search: 'Căutați localitatea',
-  searchHint: 'Oraș, comună sau sat',
+  searchHint: 'Oraș sau sat',
   noMatch: 'Nu am găsit această localitate. Încercați numele comunei.',
   county: 'Județ',
   city: 'Localitate',

@@ -40,7 +40,7 @@ export const profile = {
     why: 'Spuneți ce lucrări faceți și unde. După ce salvați profilul, apăreți în căutări și aflați de lucrările din apropiere.',
     start: 'Completează profilul',
     welcome: 'Bun venit! A mai rămas un pas',
-    essentials: 'Acum sunt necesare doar câmpurile cu *. Restul pot aștepta.',
+    essentials: 'Acum sunt necesare doar câmpurile cu *. Celelalte pot aștepta.',
     publish: 'Salvează și publică',
     published: 'Profilul dvs. este publicat.',
   },
@@ -68,12 +68,12 @@ export const profile = {
       'Județul, localitatea și punctul de pe hartă. Punctul este public, așa că nu trebuie să fie locuința dvs.',
     radius: 'Rază de lucru (km)',
     radiusHint: 'Vă anunțăm cererile aflate până la această distanță.',
-    emergencies: 'Iau urgențe',
+    emergencies: 'Preiau urgențe',
     emergenciesHint: 'Clienții vă pot suna și în afara programului.',
   },
   inactivity: {
     title: 'Pauză',
-    start: 'Ia o pauză',
+    start: 'Fă o pauză',
     explanation:
       'În aceste zile nu apăreți în căutări, nu primiți cereri noi și nu puteți trimite oferte. Lucrările acceptate continuă.',
     menuHint: 'Profil inactiv în concediu sau când aveți prea mult de lucru',

@@ -44,7 +44,7 @@ export const requests = {
       floor: 'Etaj',
       flat: 'Apartament',
     },
-    streetExample: 'De exemplu, Str. Teilor',
+    streetExample: 'ex. Str. Teilor',
     windows: {
       urgent: 'Urgent',
       tomorrowMorning: 'Mâine 9–12',

@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ClockInput } from '@/components/ui/ClockInput';
 import { FieldError } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ALL_DAY, isAllDay, runsPastMidnight, USUAL_HOURS } from '@/domain/availability';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Hours } from '@/types/installer';
 
 type HoursInputProps = { day: string; value: Hours; error?: string; onChange(hours: Hours): void };
 
 const EDGES = ['start', 'end'] as const;
+const TIME_WIDTH = 104;
 
 export function HoursInput({ day, value, error, onChange }: HoursInputProps): ReactElement {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const allDay = isAllDay(value);
   return (
     <Column gap="xs" role="group" aria-label={day}>
       <Row wrap>
         {!allDay &&
           EDGES.map((edge) => (
-            <View key={edge} style={styles.time}>
+            <View key={edge} style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * fontScale }}>
               <ClockInput
                 mode="time"
                 label={t(`profile.schedule.${edge}Of`, { day })}
@@ -42,5 +45,3 @@ export function HoursInput({ day, value, error, onChange }: HoursInputProps): Re
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 104 } });

@@ -1,11 +1,12 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
+import { Revealed } from '@/components/ui/Scroller';
 import { SPACE } from '@/constants/theme';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { themedStyles } from '@/hooks/useTheme';
@@ -35,18 +36,7 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
   const styles = useStyles();
   const form = useProfileForm(profile);
   const [attempts, setAttempts] = useState(0);
-  const scroller = useRef<ScrollView>(null);
-  const page = useRef<View>(null);
-  const faultySection = useRef<View>(null);
   const firstFaulty = SECTIONS.find(({ inputs }) => inputs.some(form.errorOf));
-
-  // The form is several screens long, so a refused save brings its first problem into view.
-  useEffect(() => {
-    if (form.isSubmitting || !page.current) return;
-    faultySection.current?.measureLayout(page.current, (_, y) =>
-      scroller.current?.scrollTo({ y, animated: false }),
-    );
-  }, [attempts, form.isSubmitting]);
 
   const save = (): void => {
     setAttempts(attempts + 1);
@@ -55,24 +45,22 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
 
   return (
     <>
-      <ScrollBody ref={scroller}>
-        <View ref={page} collapsable={false} style={styles.page}>
-          {!profile && (
-            <Notice tone="info" title={t('profile.setUp.welcome')} message={t('profile.setUp.essentials')} />
-          )}
-          {SECTIONS.map((section) => (
-            <View
-              key={section.title}
-              ref={section === firstFaulty ? faultySection : undefined}
-              collapsable={false}
-            >
-              <Card>
-                <SectionLabel title={t(section.title)} />
-                <section.Fields form={form} />
-              </Card>
-            </View>
-          ))}
-        </View>
+      <ScrollBody>
+        {!profile && (
+          <Notice tone="info" title={t('profile.setUp.welcome')} message={t('profile.setUp.essentials')} />
+        )}
+        {SECTIONS.map((section) => (
+          <Revealed
+            key={section.title}
+            cue={form.isSubmitting ? null : attempts}
+            when={section === firstFaulty}
+          >
+            <Card>
+              <SectionLabel title={t(section.title)} />
+              <section.Fields form={form} />
+            </Card>
+          </Revealed>
+        ))}
       </ScrollBody>
       <View style={styles.footer}>
         <Button
@@ -87,7 +75,6 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { gap: SPACE.md },
   footer: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

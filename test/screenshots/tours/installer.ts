@@ -1,0 +1,73 @@
+import { shiftDay, wallClock } from '@/domain/time';
+import { table } from '@/functions/src/platform/collections';
+import { dialog, type Tour } from '../scene';
+
+export const installer: Tour = {
+  name: 'installer',
+  user: ({ ioan }) => ioan,
+  scenes: [
+    { name: 'jobs', shows: ({ page }) => page.getByTestId('job-card') },
+    dialog('job-distance', ({ press }) => press('25 km')),
+    {
+      name: 'jobs-map',
+      act: ({ press, t }) => press(t('common.map'), 'radio'),
+      shows: ({ page }) => page.getByTestId('map'),
+      leave: ({ press, t }) => press(t('common.list'), 'radio'),
+    },
+    {
+      name: 'job',
+      act: ({ press, requests }) => press(requests.unanswered.description),
+      shows: ({ page, t }) => page.getByText(t('jobs.apply.title')),
+    },
+    dialog('apply', ({ press, t }) => press(t('jobs.apply.action'))),
+    {
+      name: 'applications',
+      act: async ({ press, t }) => {
+        await press(t('common.back'));
+        await press(t('tabs.MyApplications'), 'tab');
+      },
+      shows: ({ page, words }) => page.getByText(words.address),
+    },
+    dialog('cannot-come', ({ press, t }) => press(t('jobs.cannotCome.action'))),
+    {
+      name: 'agenda',
+      act: ({ press, t }) => press(t('jobs.mine.agenda'), 'radio'),
+      shows: ({ page, words }) => page.getByText(words.address),
+    },
+    {
+      name: 'job-accepted',
+      act: ({ press, requests }) => press(requests.assigned.title),
+      shows: ({ page, t }) => page.getByText(t('jobs.detail.contact')),
+      leave: ({ press, t }) => press(t('common.back')),
+    },
+    {
+      name: 'own-profile',
+      act: ({ press, t }) => press(t('tabs.Profile'), 'tab'),
+      shows: ({ page }) => page.getByTestId('profile-counters'),
+    },
+    dialog('time-away', ({ press, t }) => press(t('profile.inactivity.start'))),
+    {
+      name: 'profile-editor',
+      act: ({ press, t }) => press(t('profile.editor.title')),
+      shows: ({ page }) => page.getByRole('textbox'),
+      leave: ({ press, t }) => press(t('common.back')),
+    },
+    {
+      name: 'own-profile-away',
+      // As when the company's other phone starts the pause.
+      act: ({ ioan }) => {
+        const { day } = wallClock(new Date());
+        return table('installers')
+          .doc(ioan.id)
+          .update({ inactiveFrom: day, inactiveUntil: shiftDay(day, 7) });
+      },
+      shows: ({ page, t }) => page.getByText(t('profile.inactivity.endNow')),
+    },
+    {
+      name: 'my-reviews',
+      act: ({ press, t }) => press(t('reviews.mine')),
+      shows: ({ page }) => page.getByTestId('review-card'),
+    },
+    dialog('reply', ({ press, t }) => press(t('reviews.reply.action'))),
+  ],
+};

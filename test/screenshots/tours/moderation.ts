@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { table } from '@/functions/src/platform/collections';
+import type { ModerationAction, ModerationTarget } from '@/types/moderation';
+import { call } from '../../support/calls';
+import { addModerator, report } from '../../support/moderation';
+import { dialog, type Scene, type Tour } from '../scene';
+
+const REASON = 'Informațiile false sau înșelătoare nu sunt permise.';
+
+async function decide(action: ModerationAction, target: ModerationTarget) {
+  await call(await addModerator(), 'moderate', { id: randomUUID(), action, target, reason: REASON });
+}
+
+function list(view: 'profiles' | 'reviews' | 'suspended' | 'log', prepare?: Scene['act']): Scene {
+  return {
+    name: `moderation-${view}`,
+    act: async (stage) => {
+      await prepare?.(stage);
+      await stage.press(stage.t(`moderation.views.${view}`), 'radio');
+    },
+    shows: ({ page }) => page.getByTestId('moderation-entry'),
+  };
+}
+
+export const moderator: Tour = {
+  name: 'moderator',
+  user: ({ newcomer }) => newcomer,
+  scenes: [
+    {
+      name: 'queue-empty',
+      path: () => '/account',
+      act: async ({ newcomer, press, t }) => {
+        await table('users').doc(newcomer.id).update({ moderator: true });
+        await press(t('account.links.moderation'));
+      },
+      shows: ({ page, t }) => page.getByText(t('moderation.queue.empty')),
+    },
+    {
+      name: 'queue',
+      act: async ({ maria, company, rival, requests }) => {
+        await report(maria, { kind: 'profile', id: company.id }, 'fraud', 'Nu are autorizația declarată.');
+        await report(rival, { kind: 'request', id: requests.open.id }, 'spam');
+      },
+      shows: ({ page }) => page.getByTestId('moderation-entry').nth(1),
+    },
+    dialog(
+      'decision',
+      async ({ press, t, words }) => {
+        await press(words.company);
+        await press(t('moderation.actions.hide.name'), 'radio');
+      },
+      ({ page }) => page.getByRole('dialog').getByRole('textbox'),
+    ),
+    list('profiles', ({ company }) => decide('hide', { kind: 'profile', id: company.id })),
+    list('reviews'),
+    list('suspended', ({ rival }) => decide('suspend', { kind: 'profile', id: rival.id })),
+    list('log'),
+  ],
+};
+
+export const moderated: Tour = {
+  name: 'moderated',
+  user: ({ rival }) => rival,
+  scenes: [
+    {
+      name: 'profile-hidden',
+      act: ({ rival }) => decide('hide', { kind: 'profile', id: rival.id }),
+      shows: ({ page }) => page.getByText(REASON),
+    },
+    {
+      name: 'moderation-notice',
+      act: async ({ press, t }) => {
+        await press(t('alerts.title'));
+        await press(t('alerts.types.moderation_notice.title'));
+      },
+      shows: ({ page, t }) => page.getByText(t('moderation.notice.terms')),
+    },
+    {
+      name: 'restricted',
+      act: ({ rival }) => decide('suspend', { kind: 'profile', id: rival.id }),
+      shows: ({ page, t }) => page.getByText(t('moderation.notice.outlives')),
+    },
+  ],
+};
