@@ -1,5 +1,7 @@
 import { object } from 'yup';
-import type { Favourite } from '@/types/favourite';
+import type { Favourite, InstallerCopy } from '@/types/favourite';
+import type { InstallerProfile } from '@/types/installer';
+import { decodeRow, encodeRow } from './directory/rows';
 import { lineField } from './fields';
 import { withoutDiacritics } from './text';
 
@@ -21,4 +23,10 @@ export function listNamesOf(favourites: Pick<Favourite, 'list'>[]): string[] {
 /** Typing "acasa" means the list "Acasă", not a second one. */
 export function matchListName(typed: string, names: string[]): string {
   return names.find((name) => comparable(name) === comparable(typed)) ?? typed;
+}
+
+/** What a row on Find shows, and the number. Of a hidden or deleted installer a favourite keeps nothing. */
+export function installerCopyOf(profile: InstallerProfile | null | undefined): InstallerCopy | null {
+  if (!profile || profile.hidden) return null;
+  return { ...decodeRow(profile.userId, encodeRow(profile)), phone: profile.phone };
 }

@@ -5,16 +5,17 @@ import { isOnline } from '@/lib/connection';
 import { dial } from '@/lib/dialler';
 import { Refusal } from '@/lib/errors';
 import { showError } from '@/lib/toast';
-import type { InstallerProfile } from '@/types/installer';
+import type { InactiveRange, InstallerProfile } from '@/types/installer';
 import { withTimeout } from '@/utils/timeout';
+import { savedFavourite } from './useFavourites';
 import { installerQuery } from './useInstaller';
 
 /** How long a fresh number is worth waiting for when a saved one is at hand. */
 const PATIENCE_MS = 1500;
 
 /**
- * Call from a row, which holds no number: it comes from the profile, saved or fetched. `evenIfAway` is for
- * an accepted job, which carries on while its installer is inactive.
+ * Call from a row, which holds no number: it comes from the profile, saved or fetched, or from a favourite.
+ * `evenIfAway` is for an accepted job, which carries on while its installer is inactive.
  */
 export function useCallInstaller(
   installerId: string,
@@ -23,8 +24,10 @@ export function useCallInstaller(
   const queryClient = useQueryClient();
   const query = installerQuery(installerId);
 
-  const findProfile = async (): Promise<InstallerProfile | null> => {
-    const saved = queryClient.getQueryData<InstallerProfile | null>(query.queryKey);
+  const findProfile = async (): Promise<(InactiveRange & { phone: string }) | null> => {
+    const saved =
+      savedFavourite(queryClient, installerId)?.installer ??
+      queryClient.getQueryData<InstallerProfile | null>(query.queryKey);
     if (!isOnline()) {
       if (saved === undefined) throw new Refusal('number_not_saved');
       return saved;

@@ -1,9 +1,10 @@
-import { useQueries, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { useQueries, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { doc, orderBy, query, serverTimestamp, where, type DocumentReference } from 'firebase/firestore';
 import { useState } from 'react';
+import { installerCopyOf } from '@/domain/favourites';
 import { table } from '@/lib/collections';
 import { watchDocument, writeNow } from '@/lib/documents';
+import type { Pages } from '@/lib/watchPages';
 import type { Favourite, FavouriteInstaller } from '@/types/favourite';
 import type { Paged } from '@/types/loadable';
 import { useAccount } from './useAccount';
@@ -12,18 +13,17 @@ import { installerQuery } from './useInstaller';
 import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 
+const FAVOURITES = ['favourites'];
 const FAVOURITES_PAGE = 50;
-/** Each profile costs a read, and Call checks the one that it dials anyway. */
-const PROFILE_STALE_MS = 10 * millisecondsInMinute;
 
 function useFavouriteRef(installerId: string): DocumentReference<Favourite> {
   return doc(table('favourites'), `${useAccount().id}_${installerId}`);
 }
 
-/** Newest first, each with its profile, which stays on the phone so that it can be called offline. */
-export function useFavourites(): Paged<FavouriteInstaller> {
-  const favourites = useLivePages({
-    queryKey: ['favourites'],
+/** Newest first. They stay on the phone with their numbers, so that they can be called offline. */
+export function useStoredFavourites(): Paged<Favourite> {
+  return useLivePages({
+    queryKey: FAVOURITES,
     rows: query(
       table('favourites'),
       where('householdId', '==', useAccount().id),
@@ -32,21 +32,28 @@ export function useFavourites(): Paged<FavouriteInstaller> {
     pageSize: FAVOURITES_PAGE,
     saved: true,
   });
-  // Got one by one: the rules let nobody list profiles, as that would hand out every phone number.
-  const profiles = useQueries({
-    queries: (favourites.data ?? []).map(({ installerId }) => ({
-      ...installerQuery(installerId),
-      staleTime: PROFILE_STALE_MS,
-    })),
-  });
-  const known = favourites.data?.flatMap((favourite, index) => {
-    const profile = profiles[index]?.data;
-    return profile === undefined ? [] : { ...favourite, profile };
+}
+
+export function savedFavourite(queryClient: QueryClient, installerId: string): Favourite | undefined {
+  return queryClient
+    .getQueryData<Pages<Favourite>>(FAVOURITES)
+    ?.rows.find((favourite) => favourite.installerId === installerId);
+}
+
+export function useFavourites(): Paged<FavouriteInstaller> {
+  const favourites = useStoredFavourites();
+  // Until the server's copy arrives, the profile on which the heart was just tapped stands in.
+  const waiting = (favourites.data ?? []).filter(({ installer }) => installer === undefined);
+  const profiles = useQueries({ queries: waiting.map(({ installerId }) => installerQuery(installerId)) });
+  const known = favourites.data?.flatMap((favourite) => {
+    const profile = profiles[waiting.indexOf(favourite)]?.data;
+    const installer = profile === undefined ? favourite.installer : installerCopyOf(profile);
+    return installer === undefined ? [] : { ...favourite, installer };
   });
 
   return {
     ...favourites,
-    data: profiles.length > 0 && known?.length === 0 ? undefined : known,
+    data: waiting.length > 0 && known?.length === 0 ? undefined : known,
     error: favourites.error ?? profiles.find(({ error }) => error)?.error,
     refetch: () => Promise.all([favourites, ...profiles].map(({ refetch }) => refetch())),
   };

@@ -14,6 +14,7 @@ import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow } from '@/types/search';
 import { useAccount } from './useAccount';
 import { useBlockedIds } from './useBlocks';
+import { useStoredFavourites } from './useFavourites';
 import { installerQuery } from './useInstaller';
 import { useNow } from './useNow';
 
@@ -22,9 +23,10 @@ const SAVED_ROWS = ['installerRows'];
 
 const NUMBERS_KEPT_READY = 3;
 
-/** Rows hold no number, so the nearest profiles are fetched ahead for a call with no connection. */
+/** Rows hold no number, so favourites and the nearest profiles are fetched ahead for a call offline. */
 function useNumbersReady(found: FoundInstaller[] | undefined): void {
   const queryClient = useQueryClient();
+  useStoredFavourites();
   useEffect(() => {
     for (const { userId } of [...(found ?? [])].sort(ORDERS.nearest).slice(0, NUMBERS_KEPT_READY))
       void queryClient.prefetchQuery({ ...installerQuery(userId), staleTime: millisecondsInHour });

@@ -1,4 +1,6 @@
-import type { InstallerProfile } from './installer';
+import type { InstallerRow } from './search';
+
+export type InstallerCopy = InstallerRow & { phone: string };
 
 export type Favourite = {
   householdId: string;
@@ -6,7 +8,8 @@ export type Favourite = {
   /** The name of the household's list that holds it; null for none. */
   list: string | null;
   createdAt: Date;
+  /** Only the server writes it, a moment after the heart. Null for an installer who is hidden or deleted. */
+  installer?: InstallerCopy | null;
 };
 
-/** `profile` is null for an installer who is hidden or deleted. */
-export type FavouriteInstaller = Favourite & { profile: InstallerProfile | null };
+export type FavouriteInstaller = Required<Favourite>;

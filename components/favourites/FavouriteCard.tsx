@@ -9,30 +9,27 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useSetFavourite } from '@/hooks/useFavourites';
 import type { FavouriteInstaller } from '@/types/favourite';
-import { installerName } from '@/utils/names';
 import { HeartButton } from './HeartButton';
 
 type FavouriteCardProps = { favourite: FavouriteInstaller; isBlocked: boolean; onChooseList(): void };
 
 export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteCardProps): ReactElement {
-  const { installerId, profile } = favourite;
+  const { installerId, installer } = favourite;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setFavourite = useAction(useSetFavourite(installerId));
   const heart = <HeartButton isFavourite onToggle={() => setFavourite.run(false)} />;
 
   // The row stays, since a hidden profile can be restored and a block lifted.
-  if (!profile || isBlocked) {
+  if (!installer || isBlocked) {
     return (
       <Card testID="absent-favourite">
         <Row gap="md">
           <Column grow gap="xs">
             <Text variant="label">
-              {profile
-                ? t('profile.blocked.title', { name: installerName(profile) })
-                : t('profile.gone.title')}
+              {installer ? t('profile.blocked.title', { name: installer.name }) : t('profile.gone.title')}
             </Text>
-            <Text variant="meta">{t(profile ? 'profile.blocked.message' : 'profile.gone.message')}</Text>
+            <Text variant="meta">{t(installer ? 'profile.blocked.message' : 'profile.gone.message')}</Text>
           </Column>
           {heart}
         </Row>
@@ -40,9 +37,9 @@ export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteC
     );
   }
 
-  const name = installerName(profile);
+  const { name } = installer;
   return (
-    <InstallerCard installer={{ ...profile, name }}>
+    <InstallerCard installer={installer}>
       <Row>
         <Row grow wrap>
           <Button

@@ -1,7 +1,6 @@
-import { table } from '@/functions/src/platform/collections';
 import { blockRef } from '@/functions/src/moderation/blocks';
-import { addInstaller, addUser } from '../support/data';
-import { changeProfile, dayFromToday } from '../support/profiles';
+import { addInstaller, addUser, kmNorth } from '../support/data';
+import { addFavourite, changeProfile, dayFromToday } from '../support/profiles';
 import { expect, restartOffline, test } from './support/test';
 
 const EMPTY = 'Tap the heart on a profile to save it.';
@@ -33,13 +32,7 @@ test('favourites keep their lists, explain who is away or gone, and can be calle
   const installers = [];
   for (const displayName of ['Ioan Activ', 'Vasile Plecat', 'Dan Ascuns', 'Radu Șters', 'Emil Blocat']) {
     const installer = await addInstaller({ displayName });
-    const favourite = {
-      householdId: household.id,
-      installerId: installer.id,
-      list: null,
-      createdAt: new Date(),
-    };
-    await table('favourites').doc(`${household.id}_${installer.id}`).set(favourite);
+    await addFavourite(household, installer);
     installers.push(installer);
   }
   const [, away, hidden, deleted, blocked] = installers;
@@ -81,5 +74,17 @@ test('favourites keep their lists, explain who is away or gone, and can be calle
   await button('Remove from favourites').first().click();
   await expect(page.getByText('You are offline.')).toBeVisible();
   await button('Call Ioan Activ').click();
+  await expect(page.getByText('+40 744 000 222')).toBeVisible();
+});
+
+test('a favourite can be called offline although its tab was never opened', async ({ openApp }) => {
+  const household = await addUser();
+  await addFavourite(household, await addInstaller({ displayName: 'Ioan Departe', ...kmNorth(60) }));
+  const page = await openApp(household);
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('Ioan Departe'));
+
+  await restartOffline(page);
+  await page.getByRole('tab', { name: 'Favourites' }).click();
+  await page.getByRole('button', { name: 'Call Ioan Departe' }).click();
   await expect(page.getByText('+40 744 000 222')).toBeVisible();
 });

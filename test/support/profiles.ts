@@ -49,3 +49,10 @@ export async function addReview({ id }: { id: string }, fields: Partial<Review> 
   await Work.run((work) => storeReview(work, { after: review }));
   return review;
 }
+
+/** As the heart stores it, before the server has copied the installer in. */
+export async function addFavourite(household: { id: string }, installer: { id: string }) {
+  const ref = table('favourites').doc(`${household.id}_${installer.id}`);
+  await ref.set({ householdId: household.id, installerId: installer.id, list: null, createdAt: new Date() });
+  return ref;
+}

@@ -97,6 +97,7 @@ export function edgeChecks(world: World): Record<string, Check[]> {
           { createdAt: new Date(0) },
           { householdId: otherHousehold.id },
           { installerId: acceptedInstaller.id },
+          { installer: null },
         ].map((fault) => ({ ...fresh.document, ...fault })),
       ),
       check(false, 'of nobody', creating(favourite(owner.id, 'nobody'))),

@@ -113,7 +113,7 @@ function ownRows({ people: { owner, applicant, otherInstaller } }: World): Recor
     },
     'a favourite': {
       path: saved.path,
-      document: { ...saved.document, createdAt: new Date() },
+      document: { ...saved.document, createdAt: new Date(), installer: { phone: applicant.phone } },
       where: { householdId: owner.id },
       created: favourite(owner.id, otherInstaller.id),
       change: { list: 'Casa de la țară' },
