@@ -1,4 +1,5 @@
 import type { Located, Place, PlaceRow, Point } from '@/types/place';
+import { chunks } from '@/utils/chunks';
 import { once } from '@/utils/once';
 import { exactKm } from './distance';
 import { keyMatcher, looseKeyMatcher } from './placeKeys';
@@ -6,6 +7,10 @@ import { readingsOf } from './placeQuery';
 
 type SearchablePlace = Place & { keys: string };
 
+/** Places with their keys joined, so that one look rules them all out. */
+type Block = { places: SearchablePlace[]; keys: string };
+
+const BLOCK_SIZE = 64;
 const MAX_RESULTS = 30;
 
 /** Every locality, in alphabetical order. */
@@ -30,7 +35,7 @@ export function placeById(id: number): Place | undefined {
   return placesById().get(id);
 }
 
-export function placesInCounty(county: string): Place[] {
+export function placesInCounty(county: string): SearchablePlace[] {
   return allPlaces().filter((place) => place.county === county);
 }
 
@@ -47,17 +52,33 @@ export function locate({ placeId, lat, lng }: Point & { placeId: number }): Loca
   return { placeId, lat, lng, county: place.county, city: place.name };
 }
 
+const blocksByCounty = new Map<string | undefined, Block[]>();
+
+function blocksOf(county: string | undefined): Block[] {
+  const blocks =
+    blocksByCounty.get(county) ??
+    chunks(county ? placesInCounty(county) : allPlaces(), BLOCK_SIZE).map((places) => ({
+      places,
+      keys: places.map(({ keys }) => keys).join(''),
+    }));
+  blocksByCounty.set(county, blocks);
+  return blocks;
+}
+
 function rank(weigh: (keys: string) => number, county: string | undefined): Place[] {
-  const found: { place: Place; score: number }[] = [];
-  allPlaces().forEach((place) => {
-    const weight = county && place.county !== county ? 0 : weigh(place.keys);
-    // Places without a known population count as the smallest that the source lists.
-    if (weight > 0) found.push({ place, score: weight * Math.max(place.population, 500) });
-  });
-  return found
-    .sort((a, b) => b.score - a.score)
-    .slice(0, MAX_RESULTS)
-    .map(({ place }) => place);
+  let best: { place: Place; score: number }[] = [];
+  let scoreToBeat = 0;
+  for (const { places, keys } of blocksOf(county)) {
+    if (weigh(keys) === 0) continue;
+    places.forEach((place) => {
+      // Places without a known population count as the smallest that the source lists.
+      const score = weigh(place.keys) * Math.max(place.population, 500);
+      if (score > scoreToBeat) best.push({ place, score });
+    });
+    best = best.sort((a, b) => b.score - a.score).slice(0, MAX_RESULTS);
+    scoreToBeat = best[MAX_RESULTS - 1]?.score ?? 0;
+  }
+  return best.map(({ place }) => place);
 }
 
 /** Localities for a name as people type it, the closest match and largest place first. */
