@@ -1,15 +1,17 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
+import { TIMEOUT_MS } from '@/constants/limits';
 import { wipeSignedOutAccounts } from './accountStorage';
 import { table } from './collections';
 import { useConnection } from './connection';
+import { isDenied } from './errors';
 import { auth } from './firebase';
 import { setLanguage } from './language';
 import { useSession } from './session';
 
 function followUser(uid: string): () => void {
   const leave = (): void => void signOut(auth);
-  return onSnapshot(
+  let stop = onSnapshot(
     doc(table('users'), uid),
     { includeMetadataChanges: true },
     (snapshot) => {
@@ -21,8 +23,15 @@ function followUser(uid: string): () => void {
       useSession.setState({ account });
       setLanguage(account.language);
     },
-    leave,
+    (error) => {
+      if (isDenied(error)) return leave();
+      // Any other failure is the server's, and must not cost the person their drafts and saved lists.
+      useConnection.setState({ reachesServer: false });
+      const timer = setTimeout(() => (stop = followUser(uid)), TIMEOUT_MS);
+      stop = (): void => clearTimeout(timer);
+    },
   );
+  return () => stop();
 }
 
 /** Keeps the session equal to the signed-in user's document, and ends it when that is gone. */

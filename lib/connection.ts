@@ -17,13 +17,22 @@ export function useIsOnline(): boolean {
   return useConnection(isOnline);
 }
 
+/** A phone cuts the connection of an app in the background. Firestore takes the two steps in order. */
+function reconnectIfCut(): void {
+  const { hasNetwork, reachesServer } = useConnection.getState();
+  if (hasNetwork && !reachesServer) void Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+}
+
 /** Tells Firestore and React Query when the network or the app comes and goes. */
 export function syncConnection(): () => void {
   onlineManager.setEventListener((setOnline) =>
     useConnection.subscribe((connection) => setOnline(isOnline(connection))),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      if (state === 'active') reconnectIfCut();
+    });
     return () => subscription.remove();
   });
   return onNetworkChange((hasNetwork) => {
