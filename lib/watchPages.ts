@@ -28,11 +28,8 @@ function watchFirst<T>(rows: Query<T>, count: number): Watch<T[]> {
   };
 }
 
-/** The first `count` rows of a query, and whether any follow. */
+/** The first `count` rows of a query. More may follow a full page; reading on to be sure would cost each time. */
 export function watchPages<T>(rows: Query<T>, count: number): Watch<Pages<T>> {
   return (onData, onError) =>
-    watchFirst(rows, count + 1)(
-      (found) => onData({ rows: found.slice(0, count), hasMore: found.length > count }),
-      onError,
-    );
+    watchFirst(rows, count)((found) => onData({ rows: found, hasMore: found.length === count }), onError);
 }
