@@ -5,10 +5,14 @@ import type { Environment } from '@/types/settings';
 import { ROOT, serverGateways } from './gateways';
 
 /** Bundles the functions with the shared rules and the chosen gateways into `<folder>/lib`. */
-export function functionsBuild(env: Environment, folder: string): BuildOptions {
+export function functionsBuild(
+  env: Environment,
+  folder: string,
+  entryPoint = 'functions/src/index.ts',
+): BuildOptions {
   return {
     absWorkingDir: ROOT,
-    entryPoints: ['functions/src/index.ts'],
+    entryPoints: [entryPoint],
     outfile: path.join(folder, manifest.main),
     bundle: true,
     platform: 'node',

@@ -15,7 +15,7 @@ const MISSING_JAVA = `The Firestore emulator needs Java 17 or newer. Install it 
   sudo apt install default-jre-headless
   brew install --cask temurin`;
 
-async function buildFunctions(folder: string): Promise<void> {
+async function buildFunctions(folder: string, entryPoint?: string): Promise<void> {
   readServerSettings(process.env);
   mkdirSync(folder, { recursive: true });
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(manifest));
@@ -24,7 +24,7 @@ async function buildFunctions(folder: string): Promise<void> {
     path.join(folder, '.secret.local'),
     SECRET_NAMES.map((name) => `${name}=${process.env[name]}\n`).join(''),
   );
-  const build = await context(functionsBuild(process.env, folder));
+  const build = await context(functionsBuild(process.env, folder, entryPoint));
   onShutdown(() => build.dispose());
   await build.rebuild();
   await build.watch();
@@ -61,11 +61,11 @@ function pathPreferringInstalled(): string {
 }
 
 /** Resolves once Auth, Firestore and Functions answer. The stack's environment must be set already. */
-export async function startEmulators(stack: Stack, flags: string[] = []): Promise<void> {
+export async function startEmulators(stack: Stack, flags: string[] = [], entryPoint?: string): Promise<void> {
   if (spawnSync('java', ['-version']).status !== 0) throw new Error(MISSING_JAVA);
   const folder = folderOf(stack);
   const logFile = path.join(folder, 'emulators.log');
-  await buildFunctions(path.join(folder, 'functions'));
+  await buildFunctions(path.join(folder, 'functions'), entryPoint);
   writeConfiguration(stack);
 
   // With the inspector on, all functions share one process instead of cold-starting one each.

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { table } from '@/functions/src/platform/collections';
 import type { Notification } from '@/types/notification';
 
-/** Stored directly, so it can be read already or back-dated. */
-export async function addAlert(user: { id: string }, fields: Partial<Notification> = {}) {
-  const alert: Notification = {
+export function sampleAlert(user: { id: string }, fields: Partial<Notification> = {}): Notification {
+  return {
     id: randomUUID(),
     userId: user.id,
     type: 'request_cancelled',
@@ -15,6 +14,11 @@ export async function addAlert(user: { id: string }, fields: Partial<Notificatio
     expireAt: new Date('2099-01-01'),
     ...fields,
   };
+}
+
+/** Stored directly, so it can be read already or back-dated. */
+export async function addAlert(user: { id: string }, fields: Partial<Notification> = {}) {
+  const alert = sampleAlert(user, fields);
   await table('notifications').doc(alert.id).set(alert);
   return alert;
 }

@@ -10,12 +10,16 @@ import { testStack } from './stack';
 export const WEB_BUILD = '.run/web';
 
 /** The emulators, the mailbox and a server for the exported web app. */
-export async function startServices() {
+export async function startServices(functionsEntry?: string) {
   rmSync(USAGE_FOLDER, { recursive: true, force: true });
   mkdirSync(WEB_BUILD, { recursive: true });
   const web = createServer(sirv(WEB_BUILD, { single: true, dev: true, etag: true })).listen(
     testStack.ports.app,
     testStack.listenOn,
   );
-  await Promise.all([once(web, 'listening'), startMailbox(testStack), startEmulators(testStack)]);
+  await Promise.all([
+    once(web, 'listening'),
+    startMailbox(testStack),
+    startEmulators(testStack, [], functionsEntry),
+  ]);
 }

@@ -1,0 +1,48 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The parts of google.firestore.v1's ListenRequest and ListenResponse that matter here. */
+type Message = {
+  addTarget?: { targetId: number };
+  removeTarget?: number;
+  targetChange?: { targetChangeType?: string; targetIds?: number[] };
+  documentChange?: { document: { name: string }; targetIds?: number[] };
+};
+
+type Query = { id: number; documents: Set<string>; isAnswered: boolean };
+
+/** What a page asks of Firestore, as seen on the wire. Call it before the page loads. */
+export async function watchTraffic(page: Page) {
+  const open = new Map<number, Query>();
+  let asked: Query[] = [];
+  const among = (ids: number[] = []) => ids.flatMap((id) => open.get(id) ?? []);
+
+  const record = ({ addTarget, removeTarget, targetChange, documentChange }: Message) => {
+    if (addTarget) {
+      const query = { id: addTarget.targetId, documents: new Set<string>(), isAnswered: false };
+      open.set(query.id, query);
+      asked.push(query);
+    }
+    if (removeTarget) open.delete(removeTarget);
+    among(documentChange?.targetIds).forEach(({ documents }) => documents.add(documentChange!.document.name));
+    if (['CURRENT', 'REMOVE'].includes(targetChange?.targetChangeType ?? ''))
+      among(targetChange?.targetIds).forEach((query) => (query.isAnswered = true));
+  };
+  await page.exposeFunction('onFirestoreMessages', (messages: Message[]) => messages.forEach(record));
+
+  return {
+    openListeners: () => open.size,
+    /** Waits for every answer, and counts from the call before. A query that finds nothing is billed one read. */
+    async cost() {
+      await expect
+        .poll(() => [...open.values()].every(({ isAnswered }) => isAnswered), { timeout: 60_000 })
+        .toBe(true);
+      // A query that is taken up again after a lost connection keeps its id, and is not billed again.
+      const queries = [...new Map(asked.map((query) => [query.id, query])).values()];
+      asked = [];
+      return {
+        queries: queries.length,
+        reads: queries.reduce((sum, { documents }) => sum + Math.max(1, documents.size), 0),
+      };
+    },
+  };
+}
