@@ -6,7 +6,7 @@ import { ErrorBoundary } from '@sentry/react-native';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -21,6 +21,7 @@ import { i18n } from '@/locales';
 import { AccountScope } from './account-scope';
 import { CrashedScreen } from './crashed';
 import { Navigator } from './navigator';
+import { forgetLink } from './opening-link';
 
 void preventAutoHideAsync();
 
@@ -33,7 +34,6 @@ export function App(): ReactElement | null {
     ...Feather.font,
   });
   const { account, isRestored } = useSession();
-  const [hasCrashed, setHasCrashed] = useState(false);
 
   useEffect(() => syncConnection(), []);
   useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
@@ -46,11 +46,11 @@ export function App(): ReactElement | null {
           <StatusBar style="auto" />
           <View role="main" style={styles.column}>
             <ErrorBoundary
-              onReset={() => setHasCrashed(true)}
+              onReset={forgetLink}
               fallback={({ resetError }) => <CrashedScreen onRestart={resetError} />}
             >
               <AccountScope key={account?.id} account={account}>
-                <Navigator account={account} startsAtHome={hasCrashed} />
+                <Navigator account={account} />
               </AccountScope>
             </ErrorBoundary>
           </View>

@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DeviceAlerts } from '@/components/alerts/DeviceAlerts';
 import { InboxBell } from '@/components/alerts/InboxBell';
 import { AppHeader } from '@/components/ui/AppHeader';
@@ -9,6 +14,7 @@ import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/useTheme';
 import type { StackRoutes } from '@/types/navigation';
 import type { User } from '@/types/user';
+import { forgetLink, waitingPath } from './opening-link';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
 import { HelpScreen } from './stack/help';
@@ -28,13 +34,7 @@ import { WelcomeScreen } from './welcome';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-type NavigatorProps = {
-  account: User | null;
-  /** Ignores the link that opened the app, which may lead back to a screen that crashed. */
-  startsAtHome: boolean;
-};
-
-export function Navigator({ account, startsAtHome }: NavigatorProps): ReactElement {
+export function Navigator({ account }: { account: User | null }): ReactElement {
   const { colors, scheme } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -53,6 +53,9 @@ export function Navigator({ account, startsAtHome }: NavigatorProps): ReactEleme
     prefixes: [`${APP_SCHEME}://`],
     config: { initialRouteName: home, screens: SCREEN_PATHS },
   };
+  const [initialState] = useState(
+    () => getStateFromPath(waitingPath(), linking.config) ?? { routes: [{ name: home }] },
+  );
   // A suspended account keeps only the explanation and the pages that anyone may read.
   const member = account?.suspension ? null : account;
 
@@ -60,7 +63,8 @@ export function Navigator({ account, startsAtHome }: NavigatorProps): ReactEleme
     <NavigationContainer
       theme={theme}
       linking={linking}
-      initialState={startsAtHome ? { routes: [{ name: home }] } : undefined}
+      initialState={initialState}
+      onReady={account ? forgetLink : undefined}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>

@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useAlertPermission } from '@/hooks/useAlertSettings';
 import { useOwnProfile } from '@/hooks/useInstaller';
@@ -16,10 +16,9 @@ function OnceListed(): ReactElement | null {
 
 function OncePosted(): ReactElement | null {
   const navigator = use(NavigationContainerRefContext);
-  const [screen, setScreen] = useState<string>();
-  useEffect(
-    () => navigator?.addListener('state', () => setScreen(navigator.getCurrentRoute()?.name)),
-    [navigator],
+  const screen = useSyncExternalStore(
+    (onChange) => navigator?.addListener('state', onChange) ?? (() => undefined),
+    () => navigator?.isReady() && navigator.getCurrentRoute()?.name,
   );
   return screen === 'RequestDetail' ? <AskOnce /> : null;
 }

@@ -9,7 +9,7 @@ import { unregisterDevice } from '@/lib/alerts/device';
 import { auth } from '@/lib/firebase';
 import type { Notification, PushAlert } from '@/types/notification';
 import { addAlert, tokensOf } from '../support/alerts';
-import { addInstaller, addRequest, addUser } from '../support/data';
+import { addInstaller, addRequest, addUser, inboxOf } from '../support/data';
 import { openApp } from './support/app';
 import { notifications } from './support/notifications';
 
@@ -51,9 +51,7 @@ test('the tap that starts the app opens its request, where a household is asked 
   Object.assign(notifications, { permission: 'askable', answer: 'askable' });
   const household = await addUser();
   const request = await addRequest(household);
-  // Read already: a change that arrives while listeners open can make the emulator garble their stream.
   const { id, type, targetId } = await addAlert(household, {
-    read: true,
     type: 'new_application',
     targetId: request.id,
   });
@@ -62,6 +60,7 @@ test('the tap that starts the app opens its request, where a household is asked 
   await openApp(household);
 
   await screen.findByText(request.title);
+  await waitFor(async () => expect(await inboxOf(household)).toMatchObject([{ read: true }]));
   await waitFor(() => expect(notifications.timesAsked).toBe(1));
 
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));

@@ -61,6 +61,7 @@ jest.mock('expo-location', () => ({
 }));
 
 jest.mock('expo-linking', () => ({
+  getLinkingURL: () => null,
   openSettings: async () => void mockPhone.openedUrls.push('app-settings:'),
   openURL: async (url: string) => {
     if (url.startsWith('tel:') && !mockPhone.canCall) throw new Error('No app handles tel:.');

@@ -1,0 +1,18 @@
+import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
+import { signedInUid } from '@/lib/session';
+
+// A link waits here until someone is signed in, so that an e-mail's button survives the sign-in.
+let waiting = getLinkingURL();
+
+Linking.addEventListener('url', ({ url }) => {
+  if (!signedInUid()) waiting = url;
+});
+
+export function waitingPath(): string {
+  return waiting?.replace(/^(https?:\/\/[^/]+|[\w+-]+:\/)/, '') ?? '/';
+}
+
+export function forgetLink(): void {
+  waiting = null;
+}
