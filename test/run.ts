@@ -3,18 +3,20 @@ import { runCommand, shutDown, startProcess } from '@/dev/stack/processes';
 import { installChromium } from './support/chromium';
 import { startServices, WEB_BUILD } from './support/services';
 
-type Step = { command: string; needsServices?: boolean };
+type Step = { command: string; needsServices?: boolean; onlyByName?: boolean };
 
 const STEPS: Record<string, Step> = {
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
   types: { command: 'tsc --noEmit' },
+  unused: { command: 'knip' },
   domain: { command: 'jest --selectProjects domain' },
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
   screens: { command: 'jest --selectProjects screens --runInBand', needsServices: true },
   browser: { command: 'playwright test', needsServices: true },
+  taps: { command: 'playwright test --grep taps:', needsServices: true, onlyByName: true },
   indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },
 };
 
@@ -30,7 +32,10 @@ async function passes(name: string) {
 }
 
 runCommand(async () => {
-  const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+  const names =
+    process.argv.length > 2
+      ? process.argv.slice(2)
+      : Object.keys(STEPS).filter((name) => !STEPS[name].onlyByName);
   const unknown = names.find((name) => !(name in STEPS));
   if (unknown)
     throw new Error(`There is no step "${unknown}". Choose from: ${Object.keys(STEPS).join(', ')}.`);

@@ -2,7 +2,7 @@ import type { InstallerProfile, Rating } from './installer';
 import type { ServiceRequest } from './request';
 
 export type ApplicationStatus = 'pending' | 'accepted' | 'rejected' | 'withdrawn';
-export type RejectionReason = 'other_chosen' | 'request_cancelled' | 'request_expired' | 'removed';
+type RejectionReason = 'other_chosen' | 'request_cancelled' | 'request_expired' | 'removed';
 
 /** Never binding. */
 export type Estimate = { kind: 'amount'; minLei: number; maxLei: number } | { kind: 'after_inspection' };

@@ -16,7 +16,7 @@ export type Review = {
 };
 
 export type ReviewInput = { requestId: string; stars: number; text: string };
-export type ReplyInput = { reviewId: string; text: string };
+type ReplyInput = { reviewId: string; text: string };
 
 export type ReviewCalls = {
   createReview(input: ReviewInput): { reviewId: string };

@@ -13,7 +13,7 @@ const DEV_TRACES = {
   'an emulator address': /demo-vine-mesterul|(localhost|127\.0\.0\.1|10\.0\.2\.2):(5001|8025|8080|9099)\b/,
 };
 
-export function refuseDevTraces(folder: string): void {
+function refuseDevTraces(folder: string): void {
   const scripts = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.js'),
   );

@@ -24,7 +24,7 @@ export function releaseEnvironment(): Environment {
   return { ...process.env, ...parseEnv(readFileSync(settings, 'utf8')) };
 }
 
-export function deploymentOf(env: Environment): Deployment {
+function deploymentOf(env: Environment): Deployment {
   refuseUnfitSettings(env);
   const { projectId } = readAppSettings(env).firebase;
   const { smsGateway } = createRequire(__filename)(serverGateways(env)['@gateway/sms'] ?? '') as {

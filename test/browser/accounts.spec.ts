@@ -5,21 +5,11 @@ import { table } from '@/functions/src/platform/collections';
 import { addRequest } from '../support/data';
 import { lastCodeSentTo } from '../support/mailbox';
 import { addAccount, newEmail, newMobile, passMinutes, wrongCodeFor } from '../support/signIn';
+import { askForCode, enterCode } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last().click();
 const storageOf = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function askForCode(page: Page, identifier: string, label = 'Phone or e-mail') {
-  await page.getByRole('textbox', { name: label }).fill(identifier);
-  await press(page, 'Send the code');
-}
-
-async function enterCode(page: Page, identifier: string, codeFor = lastCodeSentTo) {
-  const field = page.getByLabel('6-digit code');
-  await field.waitFor();
-  await field.fill(`${await codeFor(identifier)} is your code. It works for 10 minutes.`);
-}
 
 test('a household signs up by phone through a mistyped number, a wrong code and lost replies', async ({
   openApp,

@@ -6,9 +6,9 @@ import { addAlert } from '../support/alerts';
 import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser, inboxOf, requestInput } from '../support/data';
 import { messagesTo } from '../support/mailbox';
+import { button } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const preferencesOf = async ({ id }: { id: string }) => (await table('users').doc(id).get()).data()?.alerts;
 const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000);
 

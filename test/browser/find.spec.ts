@@ -4,12 +4,12 @@ import { searchPlaces } from '@/domain/places';
 import { rebuildDirectory } from '@/functions/src/directory/rebuild';
 import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addUser, kmNorth } from '../support/data';
+import { button } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
 const ALWAYS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
 
 const rows = (page: Page) => page.getByTestId('installer-card');
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const pins = (page: Page) => page.getByTestId('map').locator('.leaflet-marker-icon[role=button]');
 
 async function filter(page: Page, choose: (sheet: ReturnType<Page['getByRole']>) => Promise<unknown>) {

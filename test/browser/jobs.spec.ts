@@ -5,10 +5,9 @@ import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser, kmNorth } from '../support/data';
+import { button, radio } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const stored = (page: Page, key: string) => page.evaluate((name) => localStorage.getItem(name) ?? '', key);
 

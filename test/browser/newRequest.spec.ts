@@ -3,11 +3,9 @@ import { MASK } from '@/domain/masking';
 import { table } from '@/functions/src/platform/collections';
 import { alertTypesOf } from '../support/applications';
 import { addInstaller, addUser, kmNorth } from '../support/data';
+import { button, input, radio } from './support/controls';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-const input = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const summary = (page: Page) => page.getByTestId('request-summary');
 
 async function describeBoilerFault(page: Page) {

@@ -4,9 +4,9 @@ import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addUser } from '../support/data';
 import { factsOf, locatedPhoto, plainPicture, sidewaysPhoto, storedKeysOf } from '../support/pictures';
 import { chooseFromGallery, openNewRequest, photoFile, UPLOAD_URL } from './support/photos';
+import { button } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const uploadedTiles = (page: Page) => button(page, /^Photo \d, uploaded$/);
 const galleryTiles = (page: Page) => button(page, /^Photo \d of \d$/);
 

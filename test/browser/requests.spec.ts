@@ -4,9 +4,9 @@ import { addAcceptedJob, storedApplication, storedRequest } from '../support/app
 import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser, kmNorth } from '../support/data';
 import { addUpload } from '../support/pictures';
+import { button } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const summary = (page: Page) => page.getByTestId('request-summary');
 
 test('acceptance 9: accepting one application rejects the other and shows the winner the address', async ({

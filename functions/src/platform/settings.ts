@@ -11,7 +11,7 @@ function cap(standard: number): NumberSchema<number, AnyObject, number, 'd'> {
   return number().integer().min(1).defined().default(standard).typeError('${path} must be a whole number');
 }
 
-export const SERVER_SETTINGS = object({
+const SERVER_SETTINGS = object({
   ...OPERATOR_SETTINGS,
   CODE_HASH_KEY: requiredSetting().min(32),
   SMTP_URL: requiredSetting().matches(/^smtps?:\/\//, '${path} must start with smtp:// or smtps://'),
