@@ -14,7 +14,8 @@ const STEPS: Record<string, Step> = {
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
-  screens: { command: 'jest --selectProjects screens --runInBand', needsServices: true },
+  // Firestore's last long poll can outlive the tests.
+  screens: { command: 'jest --selectProjects screens --runInBand --forceExit', needsServices: true },
   browser: { command: 'playwright test', needsServices: true },
   taps: { command: 'playwright test --grep taps:', needsServices: true, onlyByName: true },
   indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },

@@ -1,4 +1,4 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { Filter, type DocumentReference } from 'firebase-admin/firestore';
 import type { Block } from '@/types/moderation';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
@@ -15,9 +15,7 @@ export async function isBlockedBetween(work: Work, one: string, other: string): 
 
 /** Everyone whom this user has blocked or been blocked by. */
 export async function blockedEitherWay(work: Work, userId: string): Promise<Set<string>> {
-  const [made, received] = await Promise.all([
-    work.list(table('blocks').where('blockerId', '==', userId)),
-    work.list(table('blocks').where('blockedId', '==', userId)),
-  ]);
-  return new Set([...made.map((block) => block.blockedId), ...received.map((block) => block.blockerId)]);
+  const either = Filter.or(Filter.where('blockerId', '==', userId), Filter.where('blockedId', '==', userId));
+  const blocks = await work.list(table('blocks').where(either));
+  return new Set(blocks.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId)));
 }

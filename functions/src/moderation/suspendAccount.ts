@@ -4,12 +4,11 @@ import { storeProfile } from '../directory/storeProfile';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { cancel } from '../requests/endRequest';
+import { requestsUnderWay } from '../requests/ownRequest';
 import { callOffJob } from './callOffJob';
 
 async function cancelRequestsOf(work: Work, householdId: string): Promise<void> {
-  const requests = await work.list(
-    table('requests').where('householdId', '==', householdId).where('status', 'in', ['open', 'assigned']),
-  );
+  const requests = await work.list(requestsUnderWay(householdId));
   const live = requests.filter((request) => requestStatusAt(request, work.now) !== 'expired');
   await Promise.all(live.map((request) => cancel(work, request, 'removed')));
 }

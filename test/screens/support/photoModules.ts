@@ -36,6 +36,7 @@ async function render(uri: string, size: { width?: number; height?: number } | u
 }
 
 /** Stands in for expo-image-manipulator, on jest-expo's in-memory file system. */
+/** @public Loaded through `jest.requireActual`. */
 export const manipulatorDouble = {
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
