@@ -83,11 +83,9 @@ export async function startEmulators(stack: Stack, flags: string[] = [], entryPo
     ],
     {
       cwd: folder,
-      // `CI` keeps the CLI from fetching its message of the day.
       env: {
         ...process.env,
         PATH: pathPreferringInstalled(),
-        CI: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },
       stdio: ['ignore', 'pipe', 'pipe'],

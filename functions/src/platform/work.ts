@@ -1,5 +1,13 @@
-import type { DocumentReference, Query, Transaction, UpdateData } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  Transaction,
+  UpdateData,
+} from 'firebase-admin/firestore';
 import { firestore } from './firebase';
+
+type Reads = { refs: DocumentReference<unknown>[]; found: Promise<DocumentSnapshot<unknown>[]> };
 
 /**
  * One transaction. Firestore wants every read before the first write, so writes wait here until the
@@ -7,6 +15,7 @@ import { firestore } from './firebase';
  */
 export class Work {
   private readonly writes: (() => unknown)[] = [];
+  private unsentReads: Reads | undefined;
 
   private constructor(
     private readonly transaction: Transaction,
@@ -23,8 +32,20 @@ export class Work {
     });
   }
 
+  /** Documents that are asked for together travel in one request. */
   async read<T>(ref: DocumentReference<T>): Promise<T | undefined> {
-    return (await this.transaction.get(ref)).data();
+    const { refs, found } = (this.unsentReads ??= this.gatherReads());
+    const index = refs.push(ref) - 1;
+    return (await found)[index]?.data() as T | undefined;
+  }
+
+  private gatherReads(): Reads {
+    const refs: Reads['refs'] = [];
+    const found = Promise.resolve().then(() => {
+      this.unsentReads = undefined;
+      return this.transaction.getAll(...refs);
+    });
+    return { refs, found };
   }
 
   async list<T>(query: Query<T>): Promise<T[]> {

@@ -5,6 +5,7 @@ import { nameWordsOf } from '@/domain/nameWords';
 import { locate } from '@/domain/places';
 import { profileSchema } from '@/domain/profileSchema';
 import { ratingFrom, STARS } from '@/domain/ratings';
+import { profileContent } from '@/domain/reportedContent';
 import type { InstallerProfile } from '@/types/installer';
 import { storeProfile } from '../directory/storeProfile';
 import { transactionCall } from '../platform/calls';
@@ -22,10 +23,6 @@ const FIRST_STANDING = {
 /** About a metre. More digits would only lengthen the directory's rows. */
 function toFiveDecimals(degrees: number): number {
   return Math.round(degrees * 1e5) / 1e5;
-}
-
-function photoKeysOf({ photoKey, workPhotoKeys }: InstallerProfile): string[] {
-  return photoKey ? [photoKey, ...workPhotoKeys] : workPhotoKeys;
 }
 
 export const saveProfile = transactionCall(
@@ -48,8 +45,8 @@ export const saveProfile = transactionCall(
       mediaKeeper.changePhotos(work, {
         ownerId: caller.id,
         usedBy: ref.path,
-        before: before ? photoKeysOf(before) : [],
-        after: photoKeysOf(after),
+        before: before ? profileContent(before).photoKeys : [],
+        after: profileContent(after).photoKeys,
       }),
       storeProfile(work, before, after),
     ]);
