@@ -57,7 +57,7 @@ async function shown(target) {
 }
 
 window.takeStep = async ({ tap, until }) => {
-  const control = tap && (await shown(tap)).find((element) => ['button', 'tab'].includes(element.role));
+  const control = tap && (await shown(tap)).find((element) => element.dir !== 'auto');
   const started = control ? performance.now() : 0;
   (control?.querySelector('[role=button]') ?? control)?.click();
   await nextFrame();

@@ -2,13 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 /** The parts of google.firestore.v1's ListenRequest and ListenResponse that matter here. */
 type Message = {
-  addTarget?: { targetId: number };
+  addTarget?: { targetId: number; query?: object; documents?: object };
   removeTarget?: number;
   targetChange?: { targetChangeType?: string; targetIds?: number[] };
   documentChange?: { document: { name: string }; targetIds?: number[] };
 };
 
-type Query = { id: number; documents: Set<string>; isAnswered: boolean };
+type Query = { text: string; documents: Set<string>; isAnswered: boolean };
 
 /** What a page asks of Firestore, as seen on the wire. Call it before the page loads. */
 export async function watchTraffic(page: Page) {
@@ -18,8 +18,9 @@ export async function watchTraffic(page: Page) {
 
   const record = ({ addTarget, removeTarget, targetChange, documentChange }: Message) => {
     if (addTarget) {
-      const query = { id: addTarget.targetId, documents: new Set<string>(), isAnswered: false };
-      open.set(query.id, query);
+      const text = JSON.stringify(addTarget.query ?? addTarget.documents);
+      const query = { text, documents: new Set<string>(), isAnswered: false };
+      open.set(addTarget.targetId, query);
       asked.push(query);
     }
     if (removeTarget) open.delete(removeTarget);
@@ -32,12 +33,11 @@ export async function watchTraffic(page: Page) {
   return {
     openListeners: () => open.size,
     /** Waits for every answer, and counts from the call before. A query that finds nothing is billed one read. */
-    async cost() {
+    async cost({ withRepeats = true } = {}) {
       await expect
         .poll(() => [...open.values()].every(({ isAnswered }) => isAnswered), { timeout: 60_000 })
         .toBe(true);
-      // A query that is taken up again after a lost connection keeps its id, and is not billed again.
-      const queries = [...new Map(asked.map((query) => [query.id, query])).values()];
+      const queries = withRepeats ? asked : [...new Map(asked.map((query) => [query.text, query])).values()];
       asked = [];
       return {
         queries: queries.length,

@@ -1,0 +1,28 @@
+import { addLongLists } from '../support/longLists';
+import { expect, test } from './support/test';
+import { PROBE, ROLES, take, TOURS } from './support/tour';
+import { watchTraffic } from './support/traffic';
+
+/** Twice a page, so that a list which read all its rows, or something for each, would break its budget. */
+const ROWS = 40;
+
+/** For a whole tour, as a query may start just after the screen that wants it has been drawn. */
+const BUDGETS = { household: { queries: 22, reads: 172 }, installer: { queries: 17, reads: 95 } };
+
+test('no screen reads more than a page of its list, or anything for each row', async ({ openApp }) => {
+  const accounts = await addLongLists(ROWS);
+  for (const role of ROLES) {
+    const page = await openApp(accounts[role], { path: 'about:blank' });
+    await page.addInitScript(PROBE);
+    const traffic = await watchTraffic(page);
+    await page.goto('/');
+    for (const step of TOURS[role]) await take(page, step);
+
+    // How often a query is repeated depends on the machine's speed.
+    const { queries, reads } = await traffic.cost({ withRepeats: false });
+    expect.soft(queries, `${role}'s queries`).toBeLessThanOrEqual(BUDGETS[role].queries);
+    expect.soft(reads, `${role}'s reads`).toBeLessThanOrEqual(BUDGETS[role].reads);
+    expect(reads, 'the probe sees the rows').toBeGreaterThan(queries + ROWS);
+    await page.close();
+  }
+});
