@@ -3,7 +3,6 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { table } from '@/functions/src/platform/collections';
 import { addRequest } from '../support/data';
-import { lastCodeSentTo } from '../support/mailbox';
 import { addAccount, newEmail, newMobile, passMinutes, wrongCodeFor } from '../support/signIn';
 import { askForCode, enterCode } from './support/controls';
 import { expect, restartOffline, test } from './support/test';

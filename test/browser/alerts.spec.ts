@@ -1,5 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { table } from '@/functions/src/platform/collections';
 import { addAlert } from '../support/alerts';

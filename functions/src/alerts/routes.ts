@@ -1,3 +1,4 @@
+/* eslint-disable import/no-duplicates -- the two aliases are one file only until a build maps them */
 import { pushSender } from '@gateway/push-sender';
 import { smsGateway } from '@gateway/sms';
 import { pushAlert, smsAlert } from '@/domain/alerts/wording';
