@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { App } from '@/app/app';
 import { CLUJ } from '@/dev/sampleDocuments';
@@ -78,5 +78,6 @@ test('saved rows are drawn before location or network answer, and do not give aw
   await disableNetwork(firestore);
   render(<App />);
   await screen.findByText('2 km · Cluj-Napoca');
-  await act(() => enableNetwork(firestore));
+  screen.unmount();
+  await enableNetwork(firestore);
 });
