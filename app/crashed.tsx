@@ -19,6 +19,7 @@ export function CrashedScreen({ onRestart }: { onRestart(): void }): ReactElemen
     <SafeAreaView style={styles.page}>
       <ScrollBody>
         <EmptyState
+          heading={1}
           icon="alert-triangle"
           title={t('crash.title')}
           message={t('crash.message', { email: settings.operator.email })}

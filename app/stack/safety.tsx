@@ -2,19 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HazardCard } from '@/components/safety/HazardCard';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
 import { dial } from '@/lib/dialler';
 
 const EMERGENCY_NUMBER = '112';
 
 export function SafetyScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Screen title={t('safety.title')}>
       <ScrollBody>
@@ -27,18 +24,14 @@ export function SafetyScreen(): ReactElement {
           {t('safety.followDispatcher')}
         </Text>
       </ScrollBody>
-      <Column style={styles.footer}>
+      <PinnedFooter>
         <Button
           variant="danger"
           icon="phone"
           label={t('safety.call')}
           onPress={() => dial(EMERGENCY_NUMBER)}
         />
-      </Column>
+      </PinnedFooter>
     </Screen>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  footer: { padding: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
-}));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { withLocality } from '@/domain/address';
 import { formatPhone } from '@/domain/phones';
 import { dial } from '@/lib/dialler';
 import type { JobContact } from '@/types/job';
@@ -16,7 +17,7 @@ export function HouseholdContact({ contact: { address, phone }, city }: Househol
     <Row wrap gap="md">
       <Column gap="xs" style={styles.words}>
         <Text selectable variant="label" color="heading">
-          {address ? `${address}, ${city}` : t('jobs.detail.pinOnly')}
+          {address ? withLocality(address, city) : t('jobs.detail.pinOnly')}
         </Text>
         <Text selectable>{formatPhone(phone)}</Text>
       </Column>

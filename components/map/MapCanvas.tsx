@@ -34,7 +34,7 @@ export function MapCanvas({
   const framed = useMemo(() => regionAround({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
   const [shown, setShown] = useState(framed);
   // At zoom 0 the world's 360° are 256 points wide.
-  const zoom = Math.floor(Math.log2((360 * width) / (256 * shown.longitudeDelta)) + 0.1);
+  const zoom = Math.floor(Math.log2((360 * width) / (256 * Math.abs(shown.longitudeDelta))) + 0.1);
   const spots = useSpots(pins, zoom, selectedId);
 
   useEffect(() => {
@@ -83,7 +83,8 @@ export function MapCanvas({
           tracksViewChanges={false}
           onPress={() => press(spot)}
         >
-          <View style={styles.target}>
+          {/* Android sizes a marker by its first native view. */}
+          <View collapsable={false} style={styles.target}>
             <View style={[styles.disc, spot.isSelected && styles.selected]}>
               {spot.ids.length > 1 ? (
                 <Text variant="pill" color="onPrimary" allowFontScaling={false}>

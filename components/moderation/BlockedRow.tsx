@@ -7,7 +7,7 @@ import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Block } from '@/types/moderation';
-import { BlockButton } from './BlockButton';
+import { BlockToggle } from './BlockToggle';
 
 export function BlockedRow({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function BlockedRow({ block }: { block: Block }): ReactElement {
           <Text variant="meta">{t('moderation.blocks.since', { age })}</Text>
         </Column>
       </Row>
-      <BlockButton small person={{ id: block.blockedId, name: block.blockedName }} />
+      <BlockToggle small person={{ id: block.blockedId, name: block.blockedName }} />
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function CountTiles(): ReactElement {
           <Text variant="detailTitle" color={name === 'waiting' && data?.waiting ? 'danger' : 'heading'}>
             {written(data?.[name])}
           </Text>
-          <Text variant="pill" color="onQuiet" centred>
+          <Text variant="pill" color="onQuiet" centred maxFontSizeMultiplier={1.8}>
             {t(`moderation.counts.${name}`)}
           </Text>
         </View>

@@ -10,7 +10,7 @@ import { useForm } from '@/hooks/useForm';
 import { callServer } from '@/lib/callServer';
 import { showToast } from '@/lib/toast';
 import type { Person, ReportReason, ReportTarget } from '@/types/moderation';
-import { BlockButton } from './BlockButton';
+import { BlockToggle } from './BlockToggle';
 import { Choices } from './Choices';
 
 type ReportSheetProps = { target: ReportTarget; author?: Person; onClose(): void };
@@ -35,7 +35,7 @@ export function ReportSheet({ target, author, onClose }: ReportSheetProps): Reac
   // A block takes the author's row, and this sheet with it, off the screen: a report once begun goes first.
   const actions = (
     <>
-      {author && !form.isDirty && <BlockButton grow person={author} onDone={onClose} />}
+      {author && !form.isDirty && <BlockToggle grow person={author} onDone={onClose} />}
       <Button
         grow
         variant="accent"

@@ -30,9 +30,8 @@ export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | 
   const count = { number: value.length, total: max };
 
   const pickFrom = async (origin: PhotoOrigin): Promise<void> => {
-    // iOS cannot open the picker over a sheet that is closing, so the sheet waits behind it.
-    await pick(origin);
     setIsChoosing(false);
+    await pick(origin);
   };
 
   const askToRemove = async (photo: DraftPhoto): Promise<void> => {

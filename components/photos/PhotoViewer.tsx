@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Layer } from '@/components/ui/Layer';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -26,7 +25,7 @@ export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const animation = useReducedMotion() ? 'none' : 'fade';
+
   if (shownKey === null || !photoKeys.includes(shownKey)) return null;
 
   const index = photoKeys.indexOf(shownKey);
@@ -34,14 +33,7 @@ export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): 
   const step = (by: number): void => onShow(photoKeys.at((index + by) % photoKeys.length) ?? null);
   const close = (): void => onShow(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('photos.viewer')}
-      animationType={animation}
-      onRequestClose={close}
-    >
+    <Layer label={t('photos.viewer')} onClose={close}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.top}>
@@ -58,7 +50,7 @@ export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): 
           </Row>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { slotOn } from '@/domain/availability';
@@ -18,7 +19,7 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
   const { description, city, radiusKm, authorisations, cui } = profile;
   return (
     <Card title={t('profile.about')}>
-      {description !== '' && <Text>{description}</Text>}
+      <LongText text={description} />
       <Row wrap gap="xs">
         {profile.categories.map((category) => (
           <Pill key={category} label={t(`categories.${category}.name`)} />

@@ -6,7 +6,7 @@ import { RequestReview } from '@/components/reviews/RequestReview';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Fact';
 import { List } from '@/components/ui/List';
-import { Text } from '@/components/ui/Text';
+import { LongText } from '@/components/ui/LongText';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import type { OfferOrder } from '@/domain/offerOrder';
 import { requestStatusAt } from '@/domain/status';
@@ -37,7 +37,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
     <>
       <Card testID="request-summary">
         <RequestHeading large request={request} address={contact?.address} />
-        {request.description !== '' && <Text>{request.description}</Text>}
+        <LongText text={request.description} />
         <PhotoGallery photoKeys={request.photoKeys} />
         {request.erasedAt && (
           <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Star } from '@/components/ui/Star';
-import { Text } from '@/components/ui/Text';
 import { STARS } from '@/domain/ratings';
 import type { Review } from '@/types/review';
 
@@ -15,7 +15,7 @@ export function ReviewBody({ review: { stars, text } }: { review: Review }): Rea
           <Star key={star} lit={star <= stars} />
         ))}
       </Row>
-      {text !== '' && <Text>{text}</Text>}
+      <LongText text={text} />
     </Column>
   );
 }

@@ -40,14 +40,20 @@ export function LoadState({ source, empty }: LoadStateProps): ReactElement {
   );
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  heading,
+}: EmptyStateProps & { heading?: 1 }): ReactElement {
   const styles = useStyles();
   return (
     <Column centred aria-live="polite" style={styles.empty}>
       <View style={styles.disc}>
         <Icon name={icon} size={32} color="accent" />
       </View>
-      <Text variant="section" centred>
+      <Text variant="section" heading={heading} centred>
         {title}
       </Text>
       {message !== undefined && <Text centred>{message}</Text>}

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Row } from './Layout';
 import { AboveKeyboard } from './Screen';
 import { Scroller } from './Scroller';
@@ -35,14 +35,7 @@ export function ModalFrame({
   const { top, bottom } = useSafeAreaInsets();
   const flickDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <AboveKeyboard>
           <View style={[styles.stage, dialog && styles.dialogStage, { paddingTop: top + SPACE.lg }]}>
@@ -74,7 +67,7 @@ export function ModalFrame({
         </AboveKeyboard>
         {overlays}
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { themedStyles } from '@/hooks/useTheme';
 import { useIsOnline } from '@/lib/connection';
 import { Icon } from './Icon';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   if (useIsOnline()) return null;
   return (
     <Row role="status" aria-live="polite" testID="offline-banner" gap="xs" centred wrap style={styles.banner}>
@@ -17,9 +19,11 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="metaBold" style={styles.words}>
         {t('offline.title')}
       </Text>
-      <Text variant="meta" style={styles.words}>
-        {t('offline.banner')}
-      </Text>
+      {!isCramped && (
+        <Text variant="meta" style={styles.words}>
+          · {t('offline.banner')}
+        </Text>
+      )}
     </Row>
   );
 }

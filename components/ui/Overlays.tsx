@@ -8,7 +8,7 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
  * Toasts and questions. The app's root and every sheet hold one, and only the newest draws: a native
- * modal covers whatever is outside it, and iOS opens a second modal only from within the first.
+ * modal covers whatever is outside it.
  */
 export function Overlays(): ReactElement | null {
   const id = useId();

@@ -9,6 +9,7 @@ export const common = {
     retry: 'Try again',
     loading: 'Loading…',
     showMore: 'Show more',
+    readAll: 'Read it all',
     list: 'List',
     map: 'Map',
     openSettings: 'Open settings',
@@ -50,7 +51,7 @@ export const common = {
   call: {
     action: 'Call',
     named: 'Call {{name}}',
-    cannotDial: 'This device cannot place calls. Dial the number from a phone.',
+    cannotDial: 'The call did not start here. You can copy the number and dial it from a phone.',
     copy: 'Copy number',
     copied: 'Number copied',
   },

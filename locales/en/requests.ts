@@ -123,7 +123,7 @@ export const requests = {
     endsTooSoon: 'The end must be at least an hour from now.',
   },
   detail: {
-    title: 'My request',
+    title: 'Request Detail',
     told_one: 'We told one installer.',
     told_other: 'We told {{count}} installers nearby.',
     toldNobody: 'We found no installer to tell',

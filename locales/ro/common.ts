@@ -9,6 +9,7 @@ export const common = {
     retry: 'Încearcă din nou',
     loading: 'Se încarcă…',
     showMore: 'Arată mai multe',
+    readAll: 'Citește tot',
     list: 'Listă',
     map: 'Hartă',
     openSettings: 'Deschide setările',
@@ -50,7 +51,7 @@ export const common = {
   call: {
     action: 'Sună',
     named: 'Sună: {{name}}',
-    cannotDial: 'Acest dispozitiv nu poate suna. Formați numărul de pe un telefon.',
+    cannotDial: 'Apelul nu a pornit de aici. Puteți copia numărul ca să sunați de pe un telefon.',
     copy: 'Copiază numărul',
     copied: 'Număr copiat',
   },

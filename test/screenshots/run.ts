@@ -20,7 +20,7 @@ runCommand(async () => {
   rmSync(SCREENSHOTS, { recursive: true, force: true });
   const isComplete = await succeeds('playwright', ['test', '-c', __dirname, '--grep', filter || '.']);
   await writeContactSheets();
-  if (isComplete && !filter) await writeReadmeStrip();
+  await writeReadmeStrip();
   console.log(`\nThe contact sheets are in ${SCREENSHOTS}.`);
   await shutDown(isComplete ? 0 : 1);
 });

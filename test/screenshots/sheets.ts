@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { THEMES } from '@/constants/theme';
@@ -72,11 +72,14 @@ export async function writeContactSheets() {
   }
 }
 
+/** Leaves the strip as it is when a filter left out one of its scenes. */
 export async function writeReadmeStrip() {
+  const pictures = README_SCENES.map((scene) => picturePath('romanian-phone-light', scene));
+  if (!pictures.every(existsSync)) return;
   const { width, height } = DISPLAYS.phone;
   const corners = svg(width, height, `<rect width="${width}" height="${height}" rx="24"/>`);
-  const screens = README_SCENES.map(async (scene, index) => ({
-    input: await sharp(picturePath('romanian-phone-light', scene))
+  const screens = pictures.map(async (picture, index) => ({
+    input: await sharp(picture)
       .composite([{ input: corners, blend: 'dest-in' }])
       .toBuffer(),
     left: GAP + index * (width + GAP),

@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Revealed } from '@/components/ui/Scroller';
-import { SPACE } from '@/constants/theme';
 import { useProfileForm } from '@/hooks/useProfileForm';
-import { themedStyles } from '@/hooks/useTheme';
 import type { InstallerProfile } from '@/types/installer';
 import { AreaFields } from './AreaFields';
 import { IdentityFields } from './IdentityFields';
@@ -33,7 +31,6 @@ const SECTIONS = [
 /** With no profile yet, this is the first-run set-up. */
 export function ProfileEditor({ profile }: { profile: InstallerProfile | null }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const form = useProfileForm(profile);
   const [attempts, setAttempts] = useState(0);
   const firstFaulty = SECTIONS.find(({ inputs }) => inputs.some(form.errorOf));
@@ -62,23 +59,14 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
           </Revealed>
         ))}
       </ScrollBody>
-      <View style={styles.footer}>
+      <PinnedFooter>
         <Button
           variant="accent"
           label={t(profile ? 'common.save' : 'profile.setUp.publish')}
           busy={form.isSubmitting}
           onPress={save}
         />
-      </View>
+      </PinnedFooter>
     </>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  footer: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

@@ -1,7 +1,7 @@
 import { sampleProfile } from '@/dev/sampleDocuments';
 import { table } from '@/functions/src/platform/collections';
 import { lastCodeSentTo } from '../../support/mailbox';
-import { dialog, type Tour } from '../scene';
+import type { Tour } from '../scene';
 
 const EMAIL = 'elena.rusu@example.com';
 

@@ -77,7 +77,10 @@ export const moderated: Tour = {
     },
     {
       name: 'restricted',
-      act: ({ rival }) => decide('suspend', { kind: 'profile', id: rival.id }),
+      act: async ({ page, rival }) => {
+        await decide('suspend', { kind: 'profile', id: rival.id });
+        await page.goto('/');
+      },
       shows: ({ page, t }) => page.getByText(t('moderation.notice.outlives')),
     },
   ],

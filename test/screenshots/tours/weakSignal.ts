@@ -1,5 +1,7 @@
 import { TIMEOUT_MS } from '@/constants/limits';
+import { table } from '@/functions/src/platform/collections';
 import type { TabRoutes } from '@/types/navigation';
+import type { User } from '@/types/user';
 import type { Scene, Stage, Tour } from '../scene';
 
 type Act = (stage: Stage) => Promise<unknown>;
@@ -9,9 +11,15 @@ function tab(name: keyof TabRoutes): Act {
 }
 
 /** Once the first list is there, the database hears nothing more, though the phone seems connected. */
-async function stall({ page }: Stage, firstRow: string) {
+async function stall(stage: Stage, { id }: User, firstRow: string) {
+  const { page } = stage;
   await page.clock.install();
   await page.reload();
+  // Saved rows prove no connection, but a change that arrives does.
+  await tab('Account')(stage);
+  await table('users').doc(id).update({ displayName: 'Alex Marin' });
+  await page.getByRole('heading', { name: 'Alex Marin' }).waitFor();
+  await page.getByRole('tab').first().click();
   await page.getByTestId(firstRow).first().waitFor();
   await page.route(/firestore|\/documents/i, (route) =>
     route.request().method() === 'POST' ? undefined : route.continue(),
@@ -48,7 +56,7 @@ export const householdSignal: Tour = {
     ...loadingThenFailed(
       'profile',
       async (stage) => {
-        await stall(stage, 'installer-card');
+        await stall(stage, stage.maria, 'installer-card');
         await stage.press(stage.rival.displayName);
       },
       ({ press, t }) => press(t('common.back')),
@@ -67,7 +75,7 @@ export const installerSignal: Tour = {
     ...loadingThenFailed(
       'inbox',
       async (stage) => {
-        await stall(stage, 'job-card');
+        await stall(stage, stage.ioan, 'job-card');
         await stage.press(stage.t('alerts.title'));
       },
       ({ press, t }) => press(t('common.back')),

@@ -9,10 +9,10 @@ import { askToConfirm } from '@/lib/confirm';
 import { showToast } from '@/lib/toast';
 import type { Person } from '@/types/moderation';
 
-type BlockButtonProps = { person: Person; onDone?(): void; grow?: boolean; small?: boolean };
+type BlockToggleProps = { person: Person; onDone?(): void; grow?: boolean; small?: boolean };
 
 /** Blocks a person, after a question, or unblocks one who is blocked. */
-export function BlockButton({ person: { id, name }, onDone, ...size }: BlockButtonProps): ReactElement {
+export function BlockToggle({ person: { id, name }, onDone, ...size }: BlockToggleProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount();
   const change = useBlockedIds().has(id) ? 'unblock' : 'block';

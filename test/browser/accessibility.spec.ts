@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { en } from '@/locales/en';
+import { TOURS } from '../screenshots/catalogue';
+import { DISPLAYS, showOn, showTheme } from '../screenshots/display';
+import { walk } from '../screenshots/scene';
+import { LONGEST_WORDS } from '../screenshots/words';
+import { addUser } from '../support/data';
+import { expect, test } from './support/test';
+
+async function violations(page: Page, theme: 'light' | 'dark') {
+  await showTheme(page, theme);
+  // The app has no frames, so axe needs no second page. A theme changes only colours.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (theme === 'dark' ? axe.withRules('color-contrast') : axe).analyze();
+  return violations.map(({ id, nodes }) => `${id}, ${theme}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+}
+
+function smallTargets(page: Page) {
+  const roles = ['button', 'tab', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`);
+  return page.locator(['a', 'button', 'input', 'select', 'textarea', ...roles].join()).evaluateAll(
+    (controls: HTMLElement[], least) =>
+      controls
+        .filter((control) => control.checkVisibility())
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+        .map((control) => `too small: ${control.ariaLabel ?? control.textContent}`),
+    TOUCH_TARGET,
+  );
+}
+
+/** Texts that reach outside anything that holds them, other than a strip that scrolls sideways. */
+function overflowingTexts(page: Page) {
+  return page.locator('[data-max-font-scale]').evaluateAll((texts) =>
+    texts
+      .filter((text) => {
+        const { left, right, width } = text.getBoundingClientRect();
+        for (let holder = text.parentElement; holder && width > 0; holder = holder.parentElement) {
+          if (getComputedStyle(holder).overflowX === 'auto') return false;
+          const room = holder.getBoundingClientRect();
+          if (room.width > 0 && (left < room.left - 1 || right > room.right + 1)) return true;
+        }
+        return false;
+      })
+      .map((text) => `overflows: ${text.ariaLabel ?? text.textContent}`),
+  );
+}
+
+async function focusEscapes(page: Page) {
+  const dialog = page.getByRole('dialog');
+  if (!(await dialog.isVisible())) return [];
+  const stops = dialog.locator('button, input, select, textarea, [tabindex="0"]');
+  const isOutside = () => dialog.evaluate((node) => !node.contains(document.activeElement));
+  // A control that removed itself leaves the focus nowhere until the next key.
+  await page.keyboard.press('Tab');
+  const escapes = (await isOutside()) ? ['focus stays behind the dialog'] : [];
+  for (const [key, stop] of Object.entries({ Tab: stops.last(), 'Shift+Tab': stops.first() })) {
+    await stop.press(key);
+    if (await isOutside()) escapes.push(`${key} leaves the dialog`);
+  }
+  return escapes;
+}
+
+test('a refused request brings its first problem into view', async ({ openApp }) => {
+  const page = await openApp(await addUser(), { path: '/new-request' });
+  await page.getByRole('textbox').first().waitFor();
+  await showOn(page, DISPLAYS['large-text']);
+  await page.getByRole('button', { name: en.requests.form.post }).click();
+  await expect(page.getByText(en.validation.category, { exact: true })).toBeInViewport();
+});
+
+for (const tour of TOURS) {
+  test(`anyone can use every screen of the ${tour.name} tour`, async ({ openApp }) => {
+    test.slow();
+    for await (const { page, name } of walk(tour, openApp, 'ro', LONGEST_WORDS)) {
+      const problems = [await violations(page, 'dark'), await violations(page, 'light')];
+      problems.push(await smallTargets(page), await focusEscapes(page));
+      await showOn(page, DISPLAYS['large-text']);
+      problems.push(await overflowingTexts(page));
+      await showOn(page, DISPLAYS.phone);
+      expect.soft(problems.flat(), name).toEqual([]);
+    }
+  });
+}
