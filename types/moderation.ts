@@ -86,8 +86,8 @@ export type Block = { blockerId: string; blockedId: string; blockedName: string;
 
 export type ModerationCalls = {
   reportContent(input: { target: ReportTarget; reason: ReportReason; details?: string }): void;
-  blockUser(input: { userId: string }): void;
-  unblockUser(input: { userId: string }): void;
+  blockPerson(input: { userId: string }): void;
+  unblockPerson(input: { userId: string }): void;
   countModeration(input: Record<string, never>): ModerationCounts;
   listSuspended(input: { afterId?: string }): SuspendedAccount[];
   inspectContent(input: { target: ModerationTarget }): Inspection;

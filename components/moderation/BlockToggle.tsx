@@ -17,7 +17,7 @@ export function BlockToggle({ person: { id, name }, onDone, ...size }: BlockTogg
   const { role } = useAccount();
   const change = useBlockedIds().has(id) ? 'unblock' : 'block';
   const action = useAction(async () => {
-    await callServer(`${change}User`, { userId: id });
+    await callServer(`${change}Person`, { userId: id });
     onDone?.();
     showToast(t(`moderation.blocks.${change}ed`, { name }));
   });

@@ -29,7 +29,7 @@ test('Jobs lists the work area newest first, narrows by filters, and pins the sa
     ),
     addRequest(blocked, { title: 'From a blocked household' }),
   ]);
-  await call(installer, 'blockUser', { userId: blocked.id });
+  await call(installer, 'blockPerson', { userId: blocked.id });
 
   const page = await openApp(installer);
   const cards = page.getByTestId('job-card');

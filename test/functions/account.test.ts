@@ -64,9 +64,9 @@ async function sharedHistory() {
   };
   await table('favourites').doc(`${household.id}_${installer.id}`).set(favourite);
   const stranger = await addInstaller();
-  await call(household, 'blockUser', { userId: stranger.id });
-  await call(stranger, 'blockUser', { userId: household.id });
-  await call(await addAccount({ phone: '+40733000999' }), 'blockUser', { userId: installer.id });
+  await call(household, 'blockPerson', { userId: stranger.id });
+  await call(stranger, 'blockPerson', { userId: household.id });
+  await call(await addAccount({ phone: '+40733000999' }), 'blockPerson', { userId: installer.id });
   for (const user of [household, installer])
     await call(user, 'registerDevice', { token: randomUUID(), platform: 'ios' });
   return { household, installer, stranger, open, assigned, reviewId };

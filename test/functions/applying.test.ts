@@ -112,12 +112,12 @@ test('an installer who was asked for may apply outside their radius and categori
 
 test('a block stops applying and editing, whichever side made it', async () => {
   const blocked = await scene();
-  await call(blocked.household, 'blockUser', { userId: blocked.installer.id });
+  await call(blocked.household, 'blockPerson', { userId: blocked.installer.id });
   expect(await refusalOf(blocked.apply())).toBe('job_unavailable');
 
   const blocking = await scene();
   const { applicationId: id } = await blocking.apply();
-  await call(blocking.installer, 'blockUser', { userId: blocking.household.id });
+  await call(blocking.installer, 'blockPerson', { userId: blocking.household.id });
   expect(await refusalOf(blocking.edit({ message: 'Changed.' }))).not.toBe('not refused');
   expect((await storedApplication({ id })).message).toBe('I have the part.');
 });

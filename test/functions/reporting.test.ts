@@ -104,7 +104,7 @@ test('a household’s block takes the address back, in silence and for good', as
   await call(household, 'completeRequest', { requestId: done.request.id });
   const before = await alertTypesOf(installer);
 
-  for (const name of ['blockUser', 'blockUser', 'unblockUser', 'unblockUser'])
+  for (const name of ['blockPerson', 'blockPerson', 'unblockPerson', 'unblockPerson'])
     await call(household, name, { userId: installer.id });
 
   expect(await Promise.all([ahead, done, other].map(({ request }) => contactReader(request)))).toEqual([
@@ -118,7 +118,7 @@ test('a household’s block takes the address back, in silence and for good', as
 
 test('an installer’s block calls off their job, so that the household does not wait for them', async () => {
   const { request } = await addAcceptedJob(household, installer);
-  await call(installer, 'blockUser', { userId: household.id });
+  await call(installer, 'blockPerson', { userId: household.id });
 
   expect(await storedRequest(request)).toMatchObject({ status: 'assigned', installerCannotCome: true });
   expect(await contactReader(request)).toBeNull();
@@ -128,7 +128,7 @@ test('an installer’s block calls off their job, so that the household does not
 });
 
 test('nobody blocks themselves, a stranger to the app, or more than the list can show', async () => {
-  const block = (userId: string) => refusalOf(call(household, 'blockUser', { userId }));
+  const block = (userId: string) => refusalOf(call(household, 'blockPerson', { userId }));
   expect([await block(household.id), await block('nobody')]).toEqual(['block_self', 'not_found']);
 
   const batch = firestore.batch();

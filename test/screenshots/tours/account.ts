@@ -28,7 +28,7 @@ export const account: Tour = {
     },
     {
       name: 'blocked',
-      act: ({ maria, company }) => call(maria, 'blockUser', { userId: company.id }),
+      act: ({ maria, company }) => call(maria, 'blockPerson', { userId: company.id }),
       shows: ({ page, t }) => page.getByText(t('moderation.blocks.intro')),
     },
     {

@@ -28,8 +28,8 @@ async function separate(work: Work, blocker: User, blockedId: string): Promise<v
   }
 }
 
-export const blockUser = transactionCall(
-  { name: 'blockUser', ...ACCESS },
+export const blockPerson = transactionCall(
+  { name: 'blockPerson', ...ACCESS },
   async (work, blocker, { userId }) => {
     if (userId === blocker.id) throw refusal('failed-precondition', 'block_self');
     const [blocked, blocks] = await Promise.all([
@@ -52,7 +52,7 @@ export const blockUser = transactionCall(
 );
 
 /** An address that the block took away is not shared again. */
-export const unblockUser = transactionCall(
-  { name: 'unblockUser', ...ACCESS },
+export const unblockPerson = transactionCall(
+  { name: 'unblockPerson', ...ACCESS },
   async (work, blocker, { userId }) => work.delete(blockRef(blocker.id, userId)),
 );
