@@ -21,13 +21,13 @@ export const acceptApplication = transactionCall(
     const chosen = await readApplicationOf(work, caller, applicationId);
     if (chosen.status === 'accepted') return;
     const { requestId, installerId } = chosen;
-    const request = await readOpenRequest(work, requestId);
-    refuseUnlessPending(chosen, work.now);
-    const [applications, blocked, mayBeChosen] = await Promise.all([
+    const [request, applications, blocked, mayBeChosen] = await Promise.all([
+      readOpenRequest(work, requestId),
       liveApplications(work, requestId),
       blockedEitherWay(work, caller.id),
       isInGoodStanding(work, installerId),
     ]);
+    refuseUnlessPending(chosen, work.now);
     if (!mayBeChosen || blocked.has(installerId))
       throw refusal('failed-precondition', 'installer_unavailable');
 

@@ -28,29 +28,42 @@ async function takesRequests(work: Work, installerId: string): Promise<boolean> 
   return profile !== undefined && !profile.hidden && !isInactiveOn(profile, wallClock(work.now).day);
 }
 
-/**
- * Alerts the nearest matching installers and the one asked for, and resolves to how many. Those in
- * `spared` keep their place among the nearest, so that an edit does not reach ever further.
- */
-export async function alertInstallers(
+/** The nearest matching installers, and besides them the one asked for. */
+export async function audienceOf(
   work: Work,
   householdId: string,
   request: CheckedRequest,
-  spared: string[],
-): Promise<number> {
-  const { id, category, targetInstallerId: target } = request;
-  const [blocked, asked] = await Promise.all([
+): Promise<string[]> {
+  const target = request.targetInstallerId;
+  const nearestBut = async (excluded: Set<string>): Promise<string[]> =>
+    (await searchDirectory(directoryReader, matchingSearch(request, excluded, work.now))).map(
+      ({ userId }) => userId,
+    );
+
+  // Seldom is anyone left out, so the search does not wait to learn who, and runs again if it must.
+  const [blocked, asked, nearest] = await Promise.all([
     blockedEitherWay(work, householdId),
     target ? takesRequests(work, target).then((takes) => (takes ? [target] : [])) : [],
+    nearestBut(new Set(target ? [target] : [])),
   ]);
-  const nearest = await searchDirectory(
-    directoryReader,
-    matchingSearch(request, new Set([...blocked, ...asked]), work.now),
-  );
-  const audience = [...asked, ...nearest.map(({ userId }) => userId)].filter(
-    (userId) => !blocked.has(userId) && !spared.includes(userId),
-  );
-  const about = { category, city: locate(request).city };
-  audience.forEach((userId) => notify(work, { userId, type: 'new_request', targetId: id, about }));
-  return audience.length;
+  const others = nearest.some((userId) => blocked.has(userId))
+    ? await nearestBut(new Set([...blocked, ...asked]))
+    : nearest;
+  return [...asked.filter((userId) => !blocked.has(userId)), ...others];
+}
+
+/**
+ * Returns how many were alerted. Those in `spared` keep their place in the audience, so that an edit
+ * does not reach ever further.
+ */
+export function alertInstallers(
+  work: Work,
+  request: CheckedRequest,
+  audience: string[],
+  spared: string[],
+): number {
+  const about = { category: request.category, city: locate(request).city };
+  const told = audience.filter((userId) => !spared.includes(userId));
+  told.forEach((userId) => notify(work, { userId, type: 'new_request', targetId: request.id, about }));
+  return told.length;
 }

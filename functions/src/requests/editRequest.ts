@@ -10,7 +10,7 @@ import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { alertInstallers, alreadyAlerted } from './audience';
+import { alertInstallers, alreadyAlerted, audienceOf } from './audience';
 import { privateContent, publicContent } from './content';
 import { ownRequest } from './ownRequest';
 
@@ -45,9 +45,8 @@ export async function revise(
       after: input.photoKeys,
     }),
   ]);
-  const added =
-    stored.notifiedCount < ENOUGH_ALERTED ? await alertInstallers(work, caller.id, input, told) : 0;
-  const notifiedCount = stored.notifiedCount + added;
+  const audience = stored.notifiedCount < ENOUGH_ALERTED ? await audienceOf(work, caller.id, input) : [];
+  const notifiedCount = stored.notifiedCount + alertInstallers(work, input, audience, told);
   work.update(ref, { ...shown, notifiedCount });
   work.update(contactRef(stored.id), kept);
   return { notified: notifiedCount };

@@ -9,14 +9,14 @@ import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { alertInstallers } from './audience';
+import { alertInstallers, audienceOf } from './audience';
 import { privateContent, publicContent } from './content';
 import { revise } from './editRequest';
 import { cancel } from './endRequest';
 import { findOwnRequest, ownRequest } from './ownRequest';
 
 /** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
-async function refuseOverQuota(work: Work, householdId: string): Promise<void> {
+async function quotaRefusal(work: Work, householdId: string): Promise<Error | null> {
   const own = table('requests').where('householdId', '==', householdId);
   const lastDay = own.where('createdAt', '>', subHours(work.now, 24)).orderBy('createdAt', 'desc');
   const [open, recent] = await Promise.all([
@@ -24,9 +24,10 @@ async function refuseOverQuota(work: Work, householdId: string): Promise<void> {
     work.list(lastDay.limit(REQUEST_QUOTA.perDay)),
   ]);
   if (recent.length >= REQUEST_QUOTA.perDay)
-    throw refusal('resource-exhausted', 'too_many_requests_today', { max: REQUEST_QUOTA.perDay });
+    return refusal('resource-exhausted', 'too_many_requests_today', { max: REQUEST_QUOTA.perDay });
   if (open.filter((request) => requestStatusAt(request, work.now) === 'open').length >= REQUEST_QUOTA.open)
-    throw refusal('resource-exhausted', 'too_many_open_requests', { max: REQUEST_QUOTA.open });
+    return refusal('resource-exhausted', 'too_many_open_requests', { max: REQUEST_QUOTA.open });
+  return null;
 }
 
 /** Resolves to the installer who had the job, if any: they are not asked again. */
@@ -41,12 +42,16 @@ export const postRequest = transactionCall(
   { name: 'postRequest', who: 'household', perHour: 60, schema: requestSchema },
   async (work, caller, input) => {
     const { id, photoKeys, replacesId } = input;
-    const stored = await findOwnRequest(work, caller, id);
+    const [stored, overQuota, audience] = await Promise.all([
+      findOwnRequest(work, caller, id),
+      quotaRefusal(work, caller.id),
+      audienceOf(work, caller.id, input),
+    ]);
     // The reply to an earlier try was lost, and the form may have been changed since.
     if (stored) return revise(work, caller, { stored, input, reasonIfTooLate: 'request_already_posted' });
+    if (overQuota) throw overQuota;
 
     const ref = table('requests').doc(id);
-    await refuseOverQuota(work, caller.id);
     await mediaKeeper.changePhotos(work, {
       ownerId: caller.id,
       usedBy: ref.path,
@@ -54,7 +59,7 @@ export const postRequest = transactionCall(
       after: photoKeys,
     });
     const spared = replacesId ? await cancelReplaced(work, caller, replacesId) : [];
-    const notified = await alertInstallers(work, caller.id, input, spared);
+    const notified = alertInstallers(work, input, audience, spared);
 
     work.set(ref, {
       ...publicContent(input),
