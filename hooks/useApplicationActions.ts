@@ -1,15 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '@/lib/callServer';
-import { askToConfirm } from '@/lib/confirm';
 import { haptics } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
 import type { ApplicationInput } from '@/types/application';
-import { useAction, type Action } from './useAction';
+import { useDecision, type Decision } from './useDecision';
 import { markJobApplied } from './useJobs';
 import { useRemembered } from './useRemembered';
 
-type Offers = {
+type Applying = {
   lastMessage: string;
   send(input: ApplicationInput): Promise<void>;
   edit(input: ApplicationInput): Promise<void>;
@@ -17,7 +16,7 @@ type Offers = {
 
 const STEPS_BACK = { withdraw: 'withdrawApplication', cannotCome: 'reportCannotCome' } as const;
 
-export function useOffers(): Offers {
+export function useApplying(): Applying {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [lastMessage, rememberMessage] = useRemembered<string>('lastApplicationMessage');
@@ -36,19 +35,18 @@ export function useOffers(): Offers {
   };
 }
 
-/** Leaves a job, by its application's id. Neither way can be undone, so both ask first. */
-export function useStepBack(way: keyof typeof STEPS_BACK): Action<string> {
+/** The two ways to leave a job. */
+export function useStepBack(way: keyof typeof STEPS_BACK, applicationId: string): Decision {
   const { t } = useTranslation();
-  return useAction(async (applicationId: string) => {
-    const isSure = await askToConfirm({
+  return useDecision(
+    {
       title: t(`jobs.${way}.title`),
       message: t(`jobs.${way}.message`),
       confirmLabel: t(`jobs.${way}.confirm`),
       cancelLabel: t(`jobs.${way}.keep`),
       destructive: true,
-    });
-    if (!isSure) return;
-    await callServer(STEPS_BACK[way], { applicationId });
-    showToast(t(`jobs.${way}.done`));
-  });
+    },
+    () => callServer(STEPS_BACK[way], { applicationId }),
+    t(`jobs.${way}.done`),
+  );
 }

@@ -1,30 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { callServer } from '@/lib/callServer';
-import { askToConfirm } from '@/lib/confirm';
-import { haptics } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
-import { useAction } from './useAction';
-
-/** Spread into the `Button` that starts it. */
-type Decision = { onPress(): Promise<void>; busy: boolean };
-
-function useDecision(
-  question: Parameters<typeof askToConfirm>[0],
-  perform: () => Promise<unknown>,
-  doneMessage: string,
-): Decision {
-  const { run, isRunning } = useAction(perform);
-  return {
-    busy: isRunning,
-    onPress: async () => {
-      if (!(await askToConfirm(question)) || !(await run())) return;
-      haptics.success();
-      showToast(doneMessage);
-    },
-  };
-}
+import { useDecision, type Decision } from './useDecision';
 
 export function useCancelRequest({ id, status }: ServiceRequest): Decision {
   const { t } = useTranslation();

@@ -22,8 +22,8 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
   const { t } = useTranslation();
   const format = useFormat();
   const estimateText = useEstimateText();
-  const withdraw = useStepBack('withdraw');
-  const cannotCome = useStepBack('cannotCome');
+  const withdraw = useStepBack('withdraw', id);
+  const cannotCome = useStepBack('cannotCome', id);
   const [isEditing, setIsEditing] = useState(false);
   const ending = application.outcome ?? application.rejectionReason;
 
@@ -56,20 +56,12 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
             variant="dangerTinted"
             icon="corner-up-left"
             label={t('jobs.withdraw.action')}
-            busy={withdraw.isRunning}
-            onPress={() => withdraw.run(id)}
+            {...withdraw}
           />
         </Row>
       )}
       {status === 'accepted' && !ending && (
-        <Button
-          small
-          variant="quiet"
-          icon="x-circle"
-          label={t('jobs.cannotCome.action')}
-          busy={cannotCome.isRunning}
-          onPress={() => cannotCome.run(id)}
-        />
+        <Button small variant="quiet" icon="x-circle" label={t('jobs.cannotCome.action')} {...cannotCome} />
       )}
       {isEditing && (
         <ApplySheet

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { bestTime } from '@/domain/visitTimes';
 import { useAction } from '@/hooks/useAction';
-import { useOffers } from '@/hooks/useApplicationActions';
+import { useApplying } from '@/hooks/useApplicationActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAgenda } from '@/hooks/useOwnApplications';
@@ -21,7 +21,7 @@ export function ApplyCard({ request, onApply }: ApplyCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: agenda = [] } = useAgenda();
-  const { lastMessage: message, send } = useOffers();
+  const { lastMessage: message, send } = useApplying();
   const time = bestTime(request, agenda, useNow());
   const quickApply = useAction(() =>
     send({ requestId: request.id, message, proposedAt: time.toISOString() }),

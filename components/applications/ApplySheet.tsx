@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { applicationSchemaFor } from '@/domain/applications';
 import { bestTime } from '@/domain/visitTimes';
-import { useOffers } from '@/hooks/useApplicationActions';
+import { useApplying } from '@/hooks/useApplicationActions';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import { useAgenda } from '@/hooks/useOwnApplications';
@@ -29,7 +29,7 @@ export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetPr
   const language = useLanguage();
   const now = useNow();
   const { data: agenda = [] } = useAgenda();
-  const { lastMessage, send, edit } = useOffers();
+  const { lastMessage, send, edit } = useApplying();
   const form = useForm({
     schema: applicationSchemaFor(window),
     initialValues: {

@@ -1,0 +1,24 @@
+import { askToConfirm } from '@/lib/confirm';
+import { haptics } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
+import { useAction } from './useAction';
+
+/** Spread into the `Button` that starts it. */
+export type Decision = { onPress(): Promise<void>; busy: boolean };
+
+/** An action that cannot be undone, and so asks first. */
+export function useDecision(
+  question: Parameters<typeof askToConfirm>[0],
+  perform: () => Promise<unknown>,
+  doneMessage: string,
+): Decision {
+  const { run, isRunning } = useAction(perform);
+  return {
+    busy: isRunning,
+    onPress: async () => {
+      if (!(await askToConfirm(question)) || !(await run())) return;
+      haptics.success();
+      showToast(doneMessage);
+    },
+  };
+}
