@@ -39,6 +39,11 @@ export const visitor: Tour = {
       act: ({ press, t }) => press(t('legal.terms.title')),
       shows: ({ page, t }) => page.getByRole('heading', { name: t('legal.terms.title') }),
     },
+    ...['privacy', 'credits'].map((name) => ({
+      name,
+      path: () => `/legal/${name}`,
+      shows: ({ page, t }) => page.getByText(t(`legal.${name}.summary`)),
+    })),
   ],
 };
 

@@ -93,6 +93,11 @@ export const asking: Tour = {
       },
       shows: ({ page }) => page.getByRole('alert'),
     },
+    {
+      name: 'edit-request',
+      path: ({ requests }) => `/new-request?editId=${requests.unanswered.id}`,
+      shows: ({ page }) => page.getByRole('textbox'),
+    },
     { name: 'requests', path: () => '/requests', shows: ({ page }) => page.getByTestId('request-card') },
     {
       name: 'offers',
