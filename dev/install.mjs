@@ -8,6 +8,7 @@ const lock = createHash('sha256').update(readFileSync('package-lock.json')).dige
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lock) {
   console.log('Installing packages…');
-  execSync('npm ci --include=dev --loglevel=error', { stdio: 'inherit' });
+  // No package that we use needs its install script, and one of the Firebase CLI's can compile for minutes.
+  execSync('npm ci --ignore-scripts --prefer-offline --include=dev --loglevel=error', { stdio: 'inherit' });
   writeFileSync(STAMP, lock);
 }
