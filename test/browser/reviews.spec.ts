@@ -39,6 +39,7 @@ test('acceptance 10: four stars move the rating and a second review is refused; 
   await own.getByRole('textbox', { name: 'Your reply' }).fill('Thank you!');
   await own.getByRole('button', { name: 'Submit' }).click();
   await expect(phone.getByTestId('review-reply')).toContainText('Thank you!');
+  await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveCount(1);
   await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveAccessibleName('Reply to Dan R.');
 });
 
