@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileSchema } from '@/domain/profileSchema';
-import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
+import { editsIn, firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
 import { wallClock } from '@/domain/time';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
 import { showToast } from '@/lib/toast';
@@ -43,9 +43,16 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
   });
   useUnsavedGuard(form.isDirty && !isSaved);
 
-  // The form may have opened on a saved copy that another device has changed since.
-  const followProfile = useEffectEvent(() => form.isDirty || form.reset(storedValues));
-  useEffect(() => void followProfile(), [profile]);
+  // A save sends the whole profile, so the form takes in what another device changes meanwhile.
+  const startValues = useRef(storedValues);
+  const followProfile = useEffectEvent(() => {
+    const edits = editsIn(form.values, startValues.current);
+    startValues.current = storedValues;
+    form.reset(storedValues);
+    form.change({ ...storedValues, ...edits });
+  });
+  const storedVersion = JSON.stringify(storedValues);
+  useEffect(() => followProfile(), [storedVersion]);
 
   const releasePhotos = useEffectEvent(() => releaseLocalCopies(photosOf(form.values)));
   useEffect(() => () => void releasePhotos(), []);

@@ -2,6 +2,7 @@ import { instantAt, shiftDay } from '@/domain/time';
 import { formatterFor } from '@/utils/format';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { profileOf } from '../support/profiles';
+import { button, input } from './support/controls';
 import { expect, test } from './support/test';
 
 test('a new installer is led through the set-up, then previews and edits the profile', async ({
@@ -9,34 +10,32 @@ test('a new installer is led through the set-up, then previews and edits the pro
 }) => {
   const installer = await addUser({ role: 'installer', displayName: 'Ioan Mureșan' });
   const page = await openApp(installer);
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
 
-  await expect(field('Display name')).toHaveValue('Ioan Mureșan');
-  await button('Save and publish').click();
+  await expect(input(page, 'Display name')).toHaveValue('Ioan Mureșan');
+  await button(page, 'Save and publish').click();
   await expect(page.getByText('Choose at least one category.')).toBeInViewport();
 
   await page.getByRole('switch', { name: 'I work as a company' }).click();
-  await field('Company name').fill('Termo Ardeal SRL');
-  await field('CUI').fill('18547291');
+  await input(page, 'Company name').fill('Termo Ardeal SRL');
+  await input(page, 'CUI').fill('18547291');
   await expect(page.getByText('The check digit does not match.')).toBeVisible();
-  await field('CUI').fill('RO 18 547 290');
+  await input(page, 'CUI').fill('RO 18 547 290');
   await page.getByRole('checkbox', { name: 'Thermal' }).click();
   await page.getByRole('checkbox', { name: 'ISCIR' }).click();
   await page.getByRole('button', { name: 'Base location' }).click();
-  await field('Search for the locality').fill('cluj');
+  await input(page, 'Search for the locality').fill('cluj');
   await page
     .getByRole('button', { name: /Cluj-Napoca/ })
     .first()
     .click();
-  await button('Done').click();
-  await field('Work radius (km)').fill('35');
+  await button(page, 'Done').click();
+  await input(page, 'Work radius (km)').fill('35');
   await page.getByLabel('Friday: start time').selectOption('20:00');
   await page.getByLabel('Friday: end time').selectOption('02:00');
   await page.getByRole('switch', { name: 'Saturday' }).click();
   await page.getByRole('group', { name: 'Saturday' }).getByRole('checkbox', { name: 'All day' }).click();
   await page.getByRole('switch', { name: 'I take emergencies' }).click();
-  await button('Save and publish').click();
+  await button(page, 'Save and publish').click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByTestId('profile-header')).toContainText(/Termo Ardeal SRL.*New.*Takes emergencies/);
@@ -49,13 +48,13 @@ test('a new installer is led through the set-up, then previews and edits the pro
     'SaturdayAll day',
     'SundayClosed',
   ]);
-  await button('Back').click();
+  await button(page, 'Back').click();
 
   await page.getByRole('button', { name: 'Describe your work' }).click();
-  await field('Description').fill('Boilers and radiators since 2009.');
-  await button('Back').click();
-  await button('Keep editing').click();
-  await button('Save').click();
+  await input(page, 'Description').fill('Boilers and radiators since 2009.');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
   await expect(page.getByTestId('profile-checklist')).toContainText('3 of 5 done');
   await page.getByRole('button', { name: 'Preview' }).click();
   await expect(page.getByText('Boilers and radiators since 2009.')).toBeVisible();
@@ -92,4 +91,23 @@ test('acceptance 5: an installer inactive for 7 days is absent from Find, and ba
   await own.getByRole('button', { name: 'Become active now' }).click();
   await expect(own.getByRole('button', { name: 'Change dates' })).toBeHidden();
   expect(await profileOf(installer)).toMatchObject({ inactiveFrom: null, inactiveUntil: null });
+});
+
+test('a company on two devices: saving on one keeps what the other has just changed', async ({ openApp }) => {
+  const company = await addInstaller({ isCompany: true, companyName: 'Termo Ardeal SRL' });
+  const office = await openApp(company, { path: '/profile/edit' });
+  await input(office, 'Description').fill('Boilers and radiators since 2009.');
+
+  const van = await openApp(company, { path: '/profile' });
+  await van.getByRole('button', { name: 'Go inactive' }).click();
+  await button(van, 'Save').click();
+
+  await expect(office.getByRole('switch', { name: 'Go inactive' })).toBeChecked();
+  await button(office, 'Save').click();
+  await expect
+    .poll(() => profileOf(company))
+    .toMatchObject({
+      description: 'Boilers and radiators since 2009.',
+      inactiveUntil: expect.any(String),
+    });
 });
