@@ -1,4 +1,11 @@
-import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
 import { doc } from 'firebase/firestore';
 import { table } from '@/lib/collections';
 import { readDocument, watchDocument } from '@/lib/documents';
@@ -24,6 +31,17 @@ export function installerQuery(installerId: string): UseQueryOptions<InstallerPr
 
 export function useInstaller(installerId: string): UseQueryResult<InstallerProfile | null> {
   return useQuery(installerQuery(installerId));
+}
+
+/** Fetches profiles ahead, so that their numbers can be called offline. */
+export function useProfilesReady(installerIds: string[]): void {
+  useQueries({
+    queries: [...new Set(installerIds)].map((id) => ({
+      ...installerQuery(id),
+      staleTime: millisecondsInHour,
+      notifyOnChangeProps: [],
+    })),
+  });
 }
 
 /** For after an action that changes a profile, whose saved copy would otherwise still count as fresh. */

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { millisecondsInHour } from 'date-fns/constants';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { searchDirectory } from '@/domain/directory/search';
 import { findSearch, rowsToSave } from '@/domain/find';
@@ -15,22 +14,21 @@ import type { Filters, FoundInstaller, InstallerRow } from '@/types/search';
 import { useAccount } from './useAccount';
 import { useBlockedIds } from './useBlocks';
 import { useStoredFavourites } from './useFavourites';
-import { installerQuery } from './useInstaller';
+import { useProfilesReady } from './useInstaller';
 import { useNow } from './useNow';
+import { useRequestsUnderWay } from './useOwnRequests';
 
 // A search's own key holds its origin, so it is never saved; the rows of recent searches are.
 const SAVED_ROWS = ['installerRows'];
 
 const NUMBERS_KEPT_READY = 3;
 
-/** Rows hold no number, so favourites and the nearest profiles are fetched ahead for a call offline. */
-function useNumbersReady(found: FoundInstaller[] | undefined): void {
-  const queryClient = useQueryClient();
+/** Whom a household can call offline: its favourites, the installers it has chosen, and the nearest. */
+function useNumbersReady(found: FoundInstaller[] = []): void {
+  const nearest = [...found].sort(ORDERS.nearest).slice(0, NUMBERS_KEPT_READY);
   useStoredFavourites();
-  useEffect(() => {
-    for (const { userId } of [...(found ?? [])].sort(ORDERS.nearest).slice(0, NUMBERS_KEPT_READY))
-      void queryClient.prefetchQuery({ ...installerQuery(userId), staleTime: millisecondsInHour });
-  }, [found, queryClient]);
+  useRequestsUnderWay();
+  useProfilesReady(nearest.map(({ userId }) => userId));
 }
 
 /** Until the server answers, and while offline, the same search runs over the saved rows. */

@@ -4,6 +4,7 @@ import { watchList } from '@/lib/documents';
 import type { Paged } from '@/types/loadable';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 import { useAccount } from './useAccount';
+import { useProfilesReady } from './useInstaller';
 import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 
@@ -19,16 +20,24 @@ function useRequestsIn(...statuses: RequestStatus[]): Paged<ServiceRequest> {
   });
 }
 
+/** They stay on the phone, with the numbers of the installers who were chosen for them. */
+export function useRequestsUnderWay(): Paged<ServiceRequest> {
+  const underWay = useRequestsIn('open', 'assigned');
+  useProfilesReady(underWay.data?.flatMap(({ acceptedInstallerId }) => acceptedInstallerId ?? []) ?? []);
+  return underWay;
+}
+
 /** Closed requests are paged apart, so that no number of them hides one that is still under way. */
 export function useOwnRequests(): Paged<ServiceRequest> {
-  const underWay = useRequestsIn('open', 'assigned');
+  const underWay = useRequestsUnderWay();
   const closed = useRequestsIn('completed', 'cancelled', 'expired');
   // For a moment, one that has just closed can be in both.
   const closedIds = new Set(closed.data?.map(({ id }) => id));
+  const known = underWay.data?.filter(({ id }) => !closedIds.has(id)).concat(closed.data ?? []);
   return {
     ...(underWay.hasNextPage ? underWay : closed),
-    data: underWay.data &&
-      closed.data && [...underWay.data.filter(({ id }) => !closedIds.has(id)), ...closed.data],
+    // It takes both to say that there are none.
+    data: closed.data || known?.length ? known : undefined,
     error: underWay.error ?? closed.error,
     refetch: () => [underWay, closed].forEach((source) => source.refetch()),
   };

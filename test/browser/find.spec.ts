@@ -5,7 +5,7 @@ import { rebuildDirectory } from '@/functions/src/directory/rebuild';
 import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { button } from './support/controls';
-import { expect, restartOffline, test } from './support/test';
+import { expect, restartOffline, savedFor, test } from './support/test';
 
 const ALWAYS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
 
@@ -153,10 +153,9 @@ test('a long list grows by pages without the blocked, and narrows to who can com
 
 test('fault: three rows loaded, connection cut, app restarted', async ({ openApp }) => {
   for (const km of [1, 2, 3]) await addInstaller({ displayName: `Installer at ${km}`, ...kmNorth(km) });
-  const page = await openApp(await addUser());
-  const savedLists = () =>
-    page.evaluate(() => Object.entries(localStorage).find(([key]) => key.endsWith('.lists'))?.[1] ?? '');
-  await expect.poll(async () => (await savedLists()).match(/\+40744000222/g)?.length).toBe(3);
+  const household = await addUser();
+  const page = await openApp(household);
+  await expect.poll(async () => (await savedFor(page, household)).match(/\+40744000222/g)?.length).toBe(3);
 
   await restartOffline(page);
   await expect(page.getByTestId('offline-banner')).toBeVisible();

@@ -6,10 +6,9 @@ import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser, kmNorth } from '../support/data';
 import { button, radio } from './support/controls';
-import { expect, restartOffline, test } from './support/test';
+import { expect, restartOffline, savedFor, test } from './support/test';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const stored = (page: Page, key: string) => page.evaluate((name) => localStorage.getItem(name) ?? '', key);
 
 test('Jobs lists the work area newest first, narrows by filters, and pins the same jobs', async ({
   openApp,
@@ -149,8 +148,8 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   const { request } = await addAcceptedJob(household, installer, { title: 'Boiler will not start' });
   await addRequest(household, { windowStart: request.windowStart, windowEnd: request.windowEnd });
   const page = await openApp(installer);
-  const savedLists = () => stored(page, `account.${installer.id}.lists`);
-  const keptContacts = () => stored(page, `account.${installer.id}.jobContacts`);
+  const savedLists = () => savedFor(page, installer);
+  const keptContacts = () => savedFor(page, installer, 'jobContacts');
   await expect.poll(keptContacts).toContain('Teilor');
   for (const name of ['["agenda"]', '["jobs",']) await expect.poll(savedLists).toContain(name);
   expect(await savedLists()).not.toMatch(/Teilor|722000111/);

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { daysFromNow } from '@/dev/sampleDocuments';
+import { formatPhone } from '@/domain/phones';
 import { addAcceptedJob, storedApplication, storedRequest } from '../support/applications';
 import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser, kmNorth } from '../support/data';
 import { addUpload } from '../support/pictures';
 import { button } from './support/controls';
-import { expect, restartOffline, test } from './support/test';
+import { expect, restartOffline, savedFor, test } from './support/test';
 
 const summary = (page: Page) => page.getByTestId('request-summary');
 
@@ -121,10 +122,25 @@ test('Requests groups by status, keeps old live ones ahead of closed ones, and o
     await button(page, 'Back').click();
   });
 
-  const saved = () => page.evaluate((key) => localStorage.getItem(key), `account.${household.id}.lists`);
+  const saved = () => savedFor(page, household);
   await expect.poll(saved).toContain('"status":"completed"');
   expect(await saved()).not.toContain('Teilor');
   await restartOffline(page);
   await cards.first().click();
   await expect(summary(page)).toContainText(/Open.*Still open/);
+});
+
+test('the chosen installer can be called offline, though Requests was never opened', async ({ openApp }) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller(kmNorth(20))]);
+  const { request } = await addAcceptedJob(household, installer);
+  const page = await openApp(household, { path: `/requests/${request.id}` });
+  await expect.poll(() => savedFor(page, household)).toContain('"status":"accepted"');
+  await expect.poll(() => savedFor(page, household)).toContain(installer.profile.phone);
+
+  await button(page, 'Back').click();
+  await restartOffline(page);
+  await page.getByRole('tab', { name: 'Requests' }).click();
+  await page.getByTestId('request-card').click();
+  await button(page, 'Call Ioan Mureșan').click();
+  await expect(page.getByRole('dialog')).toContainText(formatPhone(installer.profile.phone));
 });

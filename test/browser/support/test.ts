@@ -57,13 +57,22 @@ export const test = base.extend<{ openApp: OpenApp }>({
   },
 });
 
-/** Starts the app again with no connection. Its own files still load, as they would from a phone's disk. */
-export async function restartOffline(page: Page) {
+/** The app's own files still load, as they would from a phone's disk. */
+export async function cutConnection(page: Page) {
   await page
     .context()
     .route(`${appUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.context().setOffline(true);
+}
+
+export async function restartOffline(page: Page) {
+  await cutConnection(page);
   await page.reload();
+}
+
+/** The text that the device holds for an account: its saved lists, unless another name is given. */
+export function savedFor(page: Page, { id }: { id: string }, name = 'lists') {
+  return page.evaluate((key) => localStorage.getItem(key) ?? '', `account.${id}.${name}`);
 }
 
 export { expect };
