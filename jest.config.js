@@ -19,6 +19,19 @@ const node = {
   setupFiles: ['<rootDir>/test/support/seededProperties.ts'],
 };
 
+const screensOn = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/screens/{,${platform}/}*.test.tsx`],
+  testEnvironment: '<rootDir>/test/screens/support/environment.js',
+  resolver: '<rootDir>/test/screens/support/resolver.js',
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(supercluster|kdbush|@firebase/firestore|'),
+  ),
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.tsx'],
+});
+
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
@@ -32,17 +45,7 @@ module.exports = {
       setupFiles: [...node.setupFiles, '<rootDir>/test/support/ownProject.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/serverSetup.ts'],
     },
-    {
-      ...shared,
-      displayName: 'screens',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
-      testEnvironment: '<rootDir>/test/screens/support/environment.js',
-      resolver: '<rootDir>/test/screens/support/resolver.js',
-      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(supercluster|kdbush|@firebase/firestore|'),
-      ),
-      setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.tsx'],
-    },
+    screensOn('android'),
+    screensOn('ios'),
   ],
 };

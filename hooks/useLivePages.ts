@@ -1,6 +1,5 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Query } from 'firebase/firestore';
-import { useState } from 'react';
 import { PAGE_SIZE } from '@/constants/limits';
 import { watchPages, type Pages } from '@/lib/watchPages';
 import type { Paged } from '@/types/loadable';
@@ -21,7 +20,14 @@ export function useLivePages<T>({
   pageSize = PAGE_SIZE,
   saved,
 }: LivePagesOptions<T>): Paged<T> {
-  const [wanted, setWanted] = useState(pageSize);
+  const queryClient = useQueryClient();
+  // Screens share a list's rows, so they share its length, or the shorter would cut the longer.
+  const lengthKey = ['wantedLength', ...queryKey];
+  const { data: wanted = pageSize } = useQuery<number>({
+    queryKey: lengthKey,
+    queryFn: skipToken,
+    gcTime: 0,
+  });
   const { data, error, refetch } = useLive<Pages<T>>({
     queryKey,
     watch: rows && watchPages(rows, wanted),
@@ -34,6 +40,6 @@ export function useLivePages<T>({
     refetch,
     hasNextPage: data?.hasMore ?? false,
     isFetchingNextPage: !error && data !== undefined && data.hasMore && data.rows.length < wanted,
-    fetchNextPage: () => setWanted((data?.rows.length ?? 0) + pageSize),
+    fetchNextPage: () => queryClient.setQueryData(lengthKey, (data?.rows.length ?? 0) + pageSize),
   };
 }

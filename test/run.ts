@@ -6,16 +6,17 @@ import { startServices, WEB_BUILD } from './support/services';
 type Step = { command: string; needsServices?: boolean; onlyByName?: boolean };
 
 const STEPS: Record<string, Step> = {
+  // First, as it takes as long as the next six together.
+  release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
   types: { command: 'tsc --noEmit' },
   unused: { command: 'knip' },
   domain: { command: 'jest --selectProjects domain' },
-  release: { command: 'jest --selectProjects release --testTimeout 900000' },
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
   // Firestore's last long poll can outlive the tests.
-  screens: { command: 'jest --selectProjects screens --runInBand --forceExit', needsServices: true },
+  screens: { command: 'jest --selectProjects android ios --runInBand --forceExit', needsServices: true },
   browser: { command: 'playwright test', needsServices: true },
   taps: { command: 'playwright test --grep taps:', needsServices: true, onlyByName: true },
   indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },
@@ -42,12 +43,15 @@ runCommand(async () => {
     throw new Error(`There is no step "${unknown}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
   if (names.includes('browser')) installChromium();
 
-  const failed = [];
-  let services;
-  for (const name of names) {
-    if (STEPS[name].needsServices) await (services ??= startServices());
-    if (!(await passes(name))) failed.push(name);
-  }
+  const failed: string[] = [];
+  const workThrough = async (queue: string[]) => {
+    for (let name; (name = queue.shift());) if (!(await passes(name))) failed.push(name);
+  };
+  const alone = names.filter((name) => !STEPS[name].needsServices);
+  const served = names.filter((name) => STEPS[name].needsServices);
+  // Each of these keeps one core busy, so two run at once. The others share a database.
+  await Promise.all([workThrough(alone), workThrough(alone)]);
+  if (served.length > 0) await startServices().then(() => workThrough(served));
   console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}.` : `\nPassed: ${names.join(', ')}.`);
   await shutDown(failed.length > 0 ? 1 : 0);
 });

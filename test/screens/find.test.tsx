@@ -1,28 +1,22 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { App } from '@/app/app';
 import { CLUJ } from '@/dev/sampleDocuments';
 import { firestore } from '@/lib/firebase';
+import { en } from '@/locales/en';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { openApp } from './support/app';
+import { pickOption } from './support/controls';
 import { phone } from './support/phone';
+import { plainText } from './support/storage';
 
 const press = async (role: string, name: string | RegExp) =>
   fireEvent.press(await screen.findByRole(role, { name }));
-const plainStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 function hangLocationOnce() {
   jest
     .spyOn(jest.requireMock('expo-location'), 'requestForegroundPermissionsAsync')
     .mockReturnValueOnce(new Promise(() => undefined));
-}
-
-async function turnWheel(label: RegExp, value: string) {
-  await press('button', label);
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value);
-  await press('button', 'Done');
 }
 
 test('acceptance 4: Call opens the dialler with the +40 number, from a row and from the profile', async () => {
@@ -61,8 +55,8 @@ test('nobody has to wait for a slow location: the wheels choose a county and cit
   await openApp(await addUser());
 
   await press('button', 'Choose the locality');
-  await turnWheel(/^County/, 'RO-CJ');
-  await turnWheel(/^City/, String(CLUJ.placeId));
+  await pickOption('County', 'RO-CJ');
+  await pickOption(en.places.city, String(CLUJ.placeId));
   await screen.findByText('2 km · Cluj-Napoca');
 });
 
@@ -70,8 +64,8 @@ test('saved rows are drawn before location or network answer, and do not give aw
   await addInstaller(kmNorth(2));
   phone.position = { lat: CLUJ.lat, lng: 23.60034 };
   await openApp(await addUser());
-  await waitFor(async () => expect(await plainStorage()).toContain('+40744000222'));
-  expect(await plainStorage()).not.toMatch(/23\.60034|distanceKm/);
+  await waitFor(async () => expect(await plainText()).toContain('+40744000222'));
+  expect(await plainText()).not.toMatch(/23\.60034|distanceKm/);
 
   screen.unmount();
   hangLocationOnce();

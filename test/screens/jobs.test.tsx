@@ -1,12 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleContact } from '@/dev/sampleDocuments';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { addApplication, addInstaller, addRequest, addUser } from '../support/data';
 import { openApp } from './support/app';
 import { phone } from './support/phone';
+import { keychainText, plainText } from './support/storage';
 
-const keychainText = () => [...phone.keychain.values()].join('');
 const pinned = () => screen.getByTestId('native-marker').props.coordinate;
 
 test('the pin is rounded until acceptance; the address then lives in the secure store while it is shared', async () => {
@@ -30,7 +29,6 @@ test('the pin is rounded until acceptance; the address then lives in the secure 
   expect(phone.openedUrls).toEqual([`tel:${household.phone}`]);
   expect(pinned()).toEqual({ latitude: contact.lat, longitude: contact.lng });
   await waitFor(() => expect(keychainText()).toContain(contact.address));
-  const plainText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   await waitFor(async () => expect(await plainText()).toContain('\\"status\\":\\"accepted\\"'));
   expect(await plainText()).not.toMatch(/Teilor|722000111/);
 

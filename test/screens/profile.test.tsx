@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addInstaller } from '../support/data';
 import { dayFromToday, profileOf } from '../support/profiles';
 import { openApp } from './support/app';
+import { pickMoment, press } from './support/controls';
 import { phone } from './support/phone';
-
-const press = async (text: string) => fireEvent.press(await screen.findByText(text));
 
 test('an installer picks days away on the native wheel, and previews the map and the dialler', async () => {
   const installer = await addInstaller();
@@ -13,14 +12,8 @@ test('an installer picks days away on the native wheel, and previews the map and
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
 
   await press('Go inactive');
-  for (const [label, day] of [
-    [/^First day away/, range.inactiveFrom],
-    [/^Last day away/, range.inactiveUntil],
-  ] as const) {
-    fireEvent.press(await screen.findByLabelText(label));
-    fireEvent(await screen.findByTestId('clock-wheel'), 'valueChange', {}, new Date(`${day}T12:00Z`));
-    await press('Done');
-  }
+  await pickMoment(/^First day away/, `${range.inactiveFrom}T12:00Z`);
+  await pickMoment(/^Last day away/, `${range.inactiveUntil}T12:00Z`);
   await press('Save');
   await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
   expect(await profileOf(installer)).toEqual({ ...installer.profile, ...range });

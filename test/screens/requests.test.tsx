@@ -1,21 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { instantAt } from '@/domain/time';
 import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addUser } from '../support/data';
 import { dayFromToday } from '../support/profiles';
 import { openApp } from './support/app';
-import { phone } from './support/phone';
-
-const keychainText = () => [...phone.keychain.values()].join('');
-const plainText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-const press = async (text: string) => fireEvent.press(await screen.findByText(text));
-
-async function turnWheel(label: RegExp, to: string) {
-  fireEvent.press(await screen.findByLabelText(label));
-  fireEvent(await screen.findByTestId('clock-wheel'), 'valueChange', {}, new Date(to));
-  await press('Done');
-}
+import { pickMoment, press } from './support/controls';
+import { keychainText, plainText } from './support/storage';
 
 test('a window chosen on the native picker is posted, and the draft lives only in the secure store', async () => {
   const [household] = await Promise.all([addUser(), addInstaller()]);
@@ -30,9 +20,9 @@ test('a window chosen on the native picker is posted, and the draft lives only i
   expect(keychainText()).toContain('The boiler will not start');
 
   await press('Another time');
-  await turnWheel(/^From: day/, `${day}T12:00Z`);
-  await turnWheel(/^From: time/, '2000-01-01T14:30Z');
-  await turnWheel(/^Until: time/, '2000-01-01T19:05Z');
+  await pickMoment(/^From: day/, `${day}T12:00Z`);
+  await pickMoment(/^From: time/, '2000-01-01T14:30Z');
+  await pickMoment(/^Until: time/, '2000-01-01T19:05Z');
   await press('Post the request');
 
   await screen.findByText('We told one installer.');

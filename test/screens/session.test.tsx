@@ -5,9 +5,7 @@ import { auth } from '@/lib/firebase';
 import { secureStorage } from '@/lib/secureStorage';
 import { addUser } from '../support/data';
 import { openApp } from './support/app';
-import { phone } from './support/phone';
-
-const keychainText = () => [...phone.keychain.values()].join('');
+import { keychainText, plainText } from './support/storage';
 
 test('the sign-in is kept in the secure store and nowhere else', async () => {
   const household = await addUser();
@@ -16,7 +14,7 @@ test('the sign-in is kept in the secure store and nowhere else', async () => {
   const { refreshToken } = auth.currentUser!;
   await waitFor(() => expect(keychainText()).toContain(household.phone));
   expect(keychainText()).toContain(refreshToken);
-  const plain = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const plain = await plainText();
   expect(plain).not.toContain(refreshToken);
   expect(plain).not.toContain(household.phone);
 });

@@ -31,9 +31,13 @@ afterAll(async () => {
   await adminFirestore.terminate();
 });
 
+export async function signIn({ id }: { id: string }) {
+  await signInWithCustomToken(auth, await adminAuth.createCustomToken(id));
+}
+
 /** Renders the whole native app, signed in as this user if one is given. */
 export async function openApp(user: { id: string } | null) {
-  if (user) await signInWithCustomToken(auth, await adminAuth.createCustomToken(user.id));
+  if (user) await signIn(user);
   render(<App />);
   await screen.findAllByText('Vine Meșterul');
   if (user) await screen.findByRole('tab', { name: 'Account', includeHiddenElements: true });

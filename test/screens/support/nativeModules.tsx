@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import './notifications';
 import { phone as mockPhone } from './phone';
 
@@ -78,4 +79,15 @@ jest.mock('react-native-maps', () => {
   }
   const Marker = (props) => <View testID="native-marker" {...props} />;
   return { __esModule: true, default: MapView, Marker, Circle: View, PROVIDER_GOOGLE: 'google' };
+});
+
+Object.assign(NativeModules, {
+  RNCDatePicker: {
+    open: async () => ({ action: 'dateSetAction', timestamp: mockPhone.dialogAnswer.getTime() }),
+  },
+  RNCTimePicker: {
+    open: async () => ({ action: 'timeSetAction', timestamp: mockPhone.dialogAnswer.getTime() }),
+  },
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
 });

@@ -8,6 +8,8 @@ export const phone = {
   position: CLUJ as Point | null,
   openedUrls: [] as string[],
   canCall: true,
+  /** What Android's date and time dialogs give back. */
+  dialogAnswer: new Date(),
   networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
 
   setConnected(isConnected: boolean) {
