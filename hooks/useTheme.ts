@@ -1,8 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { THEMES, type Theme } from '@/constants/theme';
 
+// In a browser `useColorScheme` asks on every render, and Chromium then leaves a change unannounced.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 export function useTheme(): Theme {
-  return THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return THEMES[useAppearance().colorScheme === 'dark' ? 'dark' : 'light'];
 }
 
 /** A style sheet for each theme, and the hook that picks between them. */
