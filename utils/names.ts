@@ -17,9 +17,12 @@ export function shortName(displayName: string): string {
   return last ? `${first} ${initial(last)}.` : first;
 }
 
+const LINKING_WORD = /^([sșş]i|de)$/i;
+
 export function initials(name: string): string {
   return name
     .split(/[\s&-]+/)
+    .filter((word) => !LINKING_WORD.test(word))
     .slice(0, 2)
     .map(initial)
     .join('');

@@ -20,6 +20,8 @@ export function AreaSelects({
   optional,
 }: AreaSelectsProps): ReactElement {
   const { t } = useTranslation();
+  // One word, since a drop-down cannot wrap large text.
+  const placeholder = t(optional ? 'places.all' : 'places.choose');
   const cityOptions = useMemo(
     () =>
       (county ? placesInCounty(county) : []).map(({ id, name, commune }) => ({
@@ -32,14 +34,14 @@ export function AreaSelects({
     <>
       <Select
         label={t('places.county')}
-        placeholder={t(optional ? 'places.anyCounty' : 'places.chooseCounty')}
+        placeholder={placeholder}
         options={COUNTY_OPTIONS}
         value={county ?? ''}
         onChange={(code) => onChange({ county: code || null, placeId: null })}
       />
       <Select
         label={t('places.city')}
-        placeholder={t(optional ? 'places.anyCity' : 'places.chooseCity')}
+        placeholder={placeholder}
         options={cityOptions}
         value={String(placeId ?? '')}
         onChange={(id) => onChange({ county, placeId: Number(id) || null })}

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { test } from '../browser/support/test';
-import { TOURS } from './catalogue';
+import { PICTURED_TOURS } from './catalogue';
 import { DISPLAYS, showFullHeight, showOn, showTheme } from './display';
 import { walk } from './scene';
 import { picturePath } from './sheets';
@@ -27,7 +27,7 @@ async function capture(page: Page, edition: string, scene: string) {
 }
 
 for (const { edition, language, words } of EDITIONS) {
-  for (const tour of TOURS) {
+  for (const tour of PICTURED_TOURS) {
     test(`${edition} ${tour.name}`, async ({ openApp }) => {
       for await (const { page, name } of walk(tour, openApp, language, words))
         await capture(page, edition, name);

@@ -3,7 +3,7 @@ import { newInstaller, village, visitor } from './tours/firstRun';
 import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
-import { householdSignal, installerSignal } from './tours/weakSignal';
+import { unansweredFind, unansweredHousehold, unansweredInstaller } from './tours/unanswered';
 
 /** Every screen, sheet and dialog, for the screenshots and the accessibility test alike. */
 export const TOURS = [
@@ -16,6 +16,8 @@ export const TOURS = [
   installer,
   moderator,
   moderated,
-  householdSignal,
-  installerSignal,
+  unansweredFind,
 ];
+
+/** One component draws these states on every screen, so the accessibility test needs only a sample. */
+export const PICTURED_TOURS = [...TOURS, unansweredHousehold, unansweredInstaller];

@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { THEMES } from '@/constants/theme';
 
 export const DISPLAYS = {
   phone: { width: 390, height: 844, fontScale: 1 },
@@ -40,7 +41,16 @@ export async function showOn(page: Page, { fontScale, ...size }: Display) {
 }
 
 export async function showTheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
+  const [red, green, blue] = Buffer.from(THEMES[colorScheme].colors.page.slice(1), 'hex');
+  // Chromium drops the event if the status bar happens to read the setting in the same frame.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await drawn(page);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('main')).toHaveCSS('background-color', `rgb(${red}, ${green}, ${blue})`, {
+      timeout: 3000,
+    });
+  }).toPass({ timeout: 30_000 });
   await drawn(page);
 }
 

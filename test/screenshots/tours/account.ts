@@ -8,6 +8,7 @@ export const account: Tour = {
   scenes: [
     {
       name: 'account',
+      alsoOffline: true,
       path: () => '/account',
       shows: ({ page, t }) => page.getByText(t('account.details.edit')),
     },
@@ -28,11 +29,13 @@ export const account: Tour = {
     },
     {
       name: 'blocked',
+      alsoOffline: true,
       act: ({ maria, company }) => call(maria, 'blockPerson', { userId: company.id }),
       shows: ({ page, t }) => page.getByText(t('moderation.blocks.intro')),
     },
     {
       name: 'inbox',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('alerts.bell.unread', { count: 2 })),
       shows: ({ page }) => page.getByTestId('alert'),
     },

@@ -12,6 +12,7 @@ export const visitor: Tour = {
     { name: 'welcome', shows: ({ page }) => page.getByRole('textbox') },
     {
       name: 'safety',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('safety.link.title')),
       shows: ({ page, t }) => page.getByText(t('safety.call')),
       leave: ({ press, t }) => press(t('common.back')),

@@ -7,7 +7,7 @@ export const finding: Tour = {
   name: 'finding',
   user: ({ maria }) => maria,
   scenes: [
-    { name: 'find', shows: ({ page }) => page.getByTestId('installer-card') },
+    { name: 'find', alsoOffline: true, shows: ({ page }) => page.getByTestId('installer-card') },
     dialog('filters', ({ press, t }) => press(t('find.filters.title'))),
     dialog('origin', ({ press, t }) => press(t('find.origin.label'))),
     dialog('ranking', ({ press, t }) => press(t('find.ranking.title'))),
@@ -20,12 +20,14 @@ export const finding: Tour = {
     },
     {
       name: 'favourites',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('tabs.Favourites'), 'tab'),
       shows: ({ page, t }) => page.getByText(t('favourites.lists.none')),
     },
     dialog('lists', ({ press, t, words }) => press(t('favourites.lists.chooseFor', { name: words.company }))),
     {
       name: 'profile',
+      alsoOffline: true,
       act: ({ press, t, words }) => press(t('favourites.profileOf', { name: words.company })),
       shows: ({ page }) => page.getByTestId('review-card'),
     },
@@ -64,7 +66,12 @@ export const asking: Tour = {
   name: 'asking',
   user: ({ maria }) => maria,
   scenes: [
-    { name: 'new-request', path: () => '/new-request', shows: ({ page }) => page.getByRole('textbox') },
+    {
+      name: 'new-request',
+      alsoOffline: true,
+      path: () => '/new-request',
+      shows: ({ page }) => page.getByRole('textbox'),
+    },
     dialog('categories', ({ press, t }) => press(t('requests.form.chooseCategory'))),
     dialog('photo-source', ({ press, t }) =>
       press(t('photos.add.several.label', { number: 0, total: MAX_PHOTOS })),
@@ -98,9 +105,15 @@ export const asking: Tour = {
       path: ({ requests }) => `/new-request?editId=${requests.unanswered.id}`,
       shows: ({ page }) => page.getByRole('textbox'),
     },
-    { name: 'requests', path: () => '/requests', shows: ({ page }) => page.getByTestId('request-card') },
+    {
+      name: 'requests',
+      alsoOffline: true,
+      path: () => '/requests',
+      shows: ({ page }) => page.getByTestId('request-card'),
+    },
     {
       name: 'offers',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('requests.offers.count', { count: 3 })),
       shows: ({ page }) => page.getByTestId('offer-card'),
     },

@@ -6,7 +6,7 @@ export const installer: Tour = {
   name: 'installer',
   user: ({ ioan }) => ioan,
   scenes: [
-    { name: 'jobs', shows: ({ page }) => page.getByTestId('job-card') },
+    { name: 'jobs', alsoOffline: true, shows: ({ page }) => page.getByTestId('job-card') },
     dialog('job-distance', ({ press }) => press('25 km')),
     {
       name: 'jobs-map',
@@ -16,12 +16,14 @@ export const installer: Tour = {
     },
     {
       name: 'job',
+      alsoOffline: true,
       act: ({ press, requests }) => press(requests.unanswered.description),
       shows: ({ page, t }) => page.getByText(t('jobs.apply.title')),
     },
     dialog('apply', ({ press, t }) => press(t('jobs.apply.action'))),
     {
       name: 'applications',
+      alsoOffline: true,
       act: async ({ press, t }) => {
         await press(t('common.back'));
         await press(t('tabs.MyApplications'), 'tab');
@@ -31,23 +33,27 @@ export const installer: Tour = {
     dialog('cannot-come', ({ press, t }) => press(t('jobs.cannotCome.action'))),
     {
       name: 'agenda',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('jobs.mine.agenda'), 'radio'),
       shows: ({ page, words }) => page.getByText(words.address),
     },
     {
       name: 'job-accepted',
+      alsoOffline: true,
       act: ({ press, requests }) => press(requests.assigned.title),
       shows: ({ page, t }) => page.getByText(t('jobs.detail.contact')),
       leave: ({ press, t }) => press(t('common.back')),
     },
     {
       name: 'own-profile',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('tabs.Profile'), 'tab'),
       shows: ({ page }) => page.getByTestId('profile-counters'),
     },
     dialog('time-away', ({ press, t }) => press(t('profile.inactivity.start'))),
     {
       name: 'profile-editor',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('profile.editor.title')),
       shows: ({ page }) => page.getByRole('textbox'),
       leave: ({ press, t }) => press(t('common.back')),
@@ -65,6 +71,7 @@ export const installer: Tour = {
     },
     {
       name: 'my-reviews',
+      alsoOffline: true,
       act: ({ press, t }) => press(t('reviews.mine')),
       shows: ({ page }) => page.getByTestId('review-card'),
     },

@@ -37,6 +37,7 @@ export const moderator: Tour = {
     },
     {
       name: 'queue',
+      alsoOffline: true,
       act: async ({ maria, company, rival, requests }) => {
         await report(maria, { kind: 'profile', id: company.id }, 'fraud', 'Nu are autorizația declarată.');
         await report(rival, { kind: 'request', id: requests.open.id }, 'spam');
@@ -69,6 +70,7 @@ export const moderated: Tour = {
     },
     {
       name: 'moderation-notice',
+      alsoOffline: true,
       act: async ({ press, t }) => {
         await press(t('alerts.title'));
         await press(t('alerts.types.moderation_notice.title'));
@@ -79,6 +81,7 @@ export const moderated: Tour = {
       name: 'restricted',
       act: async ({ page, rival }) => {
         await decide('suspend', { kind: 'profile', id: rival.id });
+        // When a change ends the last of a page's listeners, the emulator never marks it as complete.
         await page.goto('/');
       },
       shows: ({ page, t }) => page.getByText(t('moderation.notice.outlives')),

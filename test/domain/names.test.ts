@@ -1,0 +1,10 @@
+import { initials } from '@/utils/names';
+
+test.each([
+  ['Ioan Mureșan', 'IM'],
+  ['Pop & Fiii SRL', 'PF'],
+  ['Instalații și Automatizări', 'IA'],
+  ['ștefan', 'Ș'],
+])('the initials of %s are %s', (name, letters) => {
+  expect(initials(name)).toBe(letters);
+});

@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import { TIMEOUT_MS } from '@/constants/limits';
+import { table } from '@/functions/src/platform/collections';
+import { cutConnection } from '../../browser/support/test';
+import type { Scene, Tour } from '../scene';
+import type { World } from '../world';
+
+type Paths = Record<string, (world: World) => string>;
+
+/** The account's listener works, so the app is online. Every other answer comes under an id that it does not know. */
+function loseAnswers(page: Page) {
+  return page.route(/Listen\/channel/, (route) => {
+    const sent = route.request().postData();
+    if (!sent) return route.continue();
+    const fields = [...new URLSearchParams(sent)].map(([name, message]) => [
+      name,
+      message.includes('/users/') ? message : message.replace('"targetId":', '"targetId":9000'),
+    ]);
+    return route.continue({ postData: String(new URLSearchParams(fields)) });
+  });
+}
+
+function statesOf([name, path]: [string, Scene['path']]): Scene[] {
+  return [
+    { name: `${name}-loading`, path, shows: ({ page }) => page.getByRole('progressbar') },
+    {
+      name: `${name}-error`,
+      act: ({ page }) => page.clock.fastForward(TIMEOUT_MS),
+      shows: ({ page, t }) => page.getByRole('button', { name: t('common.retry') }),
+    },
+    {
+      name: `${name}-unsaved`,
+      act: ({ page }) => cutConnection(page),
+      shows: ({ page, t }) => page.getByText(t('offline.nothingSaved')),
+      leave: ({ page }) => page.context().setOffline(false),
+    },
+  ];
+}
+
+/** Each screen while it loads, once that has failed, and offline with nothing saved. */
+function unanswered(name: string, user: (world: World) => World['maria'], paths: Paths): Tour {
+  return {
+    name: `unanswered-${name}`,
+    user,
+    prepare: async (stage) => {
+      await table('users').doc(user(stage).id).update({ moderator: true });
+      await stage.page.clock.install();
+      await loseAnswers(stage.page);
+    },
+    scenes: Object.entries(paths).flatMap(statesOf),
+  };
+}
+
+export const unansweredFind = unanswered('find', ({ maria }) => maria, {
+  find: () => '/find',
+  profile: ({ rival }) => `/installers/${rival.id}`,
+});
+
+export const unansweredHousehold = unanswered('household', ({ maria }) => maria, {
+  requests: () => '/requests',
+  offers: ({ requests }) => `/requests/${requests.open.id}`,
+  'edit-request': ({ requests }) => `/new-request?editId=${requests.unanswered.id}`,
+  favourites: () => '/favourites',
+  inbox: () => '/inbox',
+  blocked: () => '/blocked',
+  queue: () => '/moderation',
+  'moderation-notice': () => '/notices/any',
+});
+
+export const unansweredInstaller = unanswered('installer', ({ ioan }) => ioan, {
+  jobs: () => '/jobs',
+  job: ({ requests }) => `/jobs/${requests.unanswered.id}`,
+  applications: () => '/applications',
+  'own-profile': () => '/profile',
+  'profile-editor': () => '/profile/edit',
+  'my-reviews': () => '/profile/reviews',
+});
