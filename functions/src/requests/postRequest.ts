@@ -1,5 +1,6 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { subHours } from 'date-fns/subHours';
+import { Filter } from 'firebase-admin/firestore';
 import { REQUEST_QUOTA } from '@/constants/requests';
 import { requestSchema } from '@/domain/requestSchema';
 import { requestStatusAt } from '@/domain/status';
@@ -17,15 +18,16 @@ import { findOwnRequest, ownRequest } from './ownRequest';
 
 /** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
 async function quotaRefusal(work: Work, householdId: string): Promise<Error | null> {
-  const own = table('requests').where('householdId', '==', householdId);
-  const lastDay = own.where('createdAt', '>', subHours(work.now, 24)).orderBy('createdAt', 'desc');
-  const [open, recent] = await Promise.all([
-    work.list(own.where('status', '==', 'open')),
-    work.list(lastDay.limit(REQUEST_QUOTA.perDay)),
-  ]);
-  if (recent.length >= REQUEST_QUOTA.perDay)
+  const dayAgo = subHours(work.now, 24);
+  const counted = await work.list(
+    table('requests')
+      .where('householdId', '==', householdId)
+      .where(Filter.or(Filter.where('status', '==', 'open'), Filter.where('createdAt', '>', dayAgo)))
+      .orderBy('createdAt', 'desc'),
+  );
+  if (counted.filter(({ createdAt }) => createdAt > dayAgo).length >= REQUEST_QUOTA.perDay)
     return refusal('resource-exhausted', 'too_many_requests_today', { max: REQUEST_QUOTA.perDay });
-  if (open.filter((request) => requestStatusAt(request, work.now) === 'open').length >= REQUEST_QUOTA.open)
+  if (counted.filter((request) => requestStatusAt(request, work.now) === 'open').length >= REQUEST_QUOTA.open)
     return refusal('resource-exhausted', 'too_many_open_requests', { max: REQUEST_QUOTA.open });
   return null;
 }
