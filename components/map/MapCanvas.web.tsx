@@ -74,7 +74,7 @@ export function MapCanvas({
   );
   useEffect(() => void map?.on('click', (event) => pressMap(event.latlng)), [map]);
   useEffect(() => show(map, () => countiesLayer(colors)), [map, colors]);
-  useEffect(() => show(map, (shown) => placeNamesLayer(shown, colors)), [map, view, colors]);
+  useEffect(() => show(map, (shown) => placeNamesLayer(shown, spots, colors)), [map, view, spots, colors]);
   useEffect(() => {
     const look = {
       radius: radiusKm * 1000,
