@@ -40,5 +40,5 @@ export async function openApp(user: { id: string } | null) {
   if (user) await signIn(user);
   render(<App />);
   await screen.findAllByText('Vine Meșterul');
-  if (user) await screen.findByRole('tab', { name: 'Account', includeHiddenElements: true });
+  if (user) await screen.findByLabelText('Account', { includeHiddenElements: true });
 }
