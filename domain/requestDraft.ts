@@ -1,13 +1,17 @@
+import { subHours } from 'date-fns/subHours';
 import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { composeAddress, isLocalityCentre, splitAddress } from './address';
 import { endsTooSoon, presetWindow, type WindowPreset } from './requestWindow';
+import { wallClock } from './time';
 import type { Fault } from './symptoms';
 
 export type Home = { address: AddressParts; location: ChosenLocation | null };
 
-/** No preset means a window chosen by hand. */
+const NIGHT_ENDS = '06:00';
+
+/** With no preset, the form shows the window's own fields. */
 type Timing = TimeWindow & { preset: WindowPreset | null };
 
 /** The values of the request form. The id is made once, so that a retry finds the first try. */
@@ -26,10 +30,16 @@ export function presetTiming(preset: WindowPreset, now: Date): Timing {
   return { preset, ...presetWindow(preset, now) };
 }
 
+/** After midnight, the calendar's tomorrow would keep a household waiting a day too long. */
+function comingMorning(now: Date): Timing {
+  if (wallClock(now).time >= NIGHT_ENDS) return presetTiming('tomorrowMorning', now);
+  return { ...presetWindow('tomorrowMorning', subHours(now, 12)), preset: null };
+}
+
 export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
   return {
     ...home,
-    ...presetTiming('tomorrowMorning', now),
+    ...comingMorning(now),
     id,
     symptom: null,
     category: null,

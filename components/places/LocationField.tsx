@@ -27,7 +27,7 @@ export function LocationField({ value, onChange, ...field }: LocationFieldProps)
       <FieldButton
         icon="map-pin"
         label={field.label}
-        value={value && value.source !== 'centre' ? t('places.pinned', { place }) : place}
+        value={value && value.source !== 'centre' ? t(`places.chosenBy.${value.source}`, { place }) : place}
         placeholder={t('places.chooseCity')}
         invalid={Boolean(field.error)}
         onPress={() => setIsOpen(true)}

@@ -17,7 +17,7 @@ export const places = {
   abroad: 'You seem to be outside Romania. Choose a county and city.',
   change: 'Change locality',
   pinHelp: 'Tap the map to mark the exact spot.',
-  pinned: '{{place}} · spot marked',
+  chosenBy: { pin: '{{place}} · spot marked', device: '{{place}} · your location' },
   pin: 'Chosen spot',
   useNearest: 'This spot is in {{place}}',
   mapUnavailable: 'The map is not available in this version of the app.',

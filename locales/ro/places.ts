@@ -17,7 +17,7 @@ export const places = {
   abroad: 'Se pare că nu sunteți în România. Alegeți județul și localitatea.',
   change: 'Schimbă localitatea',
   pinHelp: 'Atingeți harta ca să marcați locul exact.',
-  pinned: '{{place}} · loc marcat',
+  chosenBy: { pin: '{{place}} · loc marcat', device: '{{place}} · locația dvs.' },
   pin: 'Locul ales',
   useNearest: 'Locul ține de {{place}}',
   mapUnavailable: 'Harta nu este disponibilă în această versiune a aplicației.',

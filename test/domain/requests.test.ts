@@ -149,3 +149,12 @@ test('by estimate, a wide range counts by its middle, and what cannot be accepte
     'withdrawn',
   ]);
 });
+
+test.each([
+  ['2027-01-09T23:59+02:00', '2027-01-10'],
+  ['2027-01-10T00:00+02:00', '2027-01-10'],
+  ['2027-01-10T05:59+02:00', '2027-01-10'],
+  ['2027-01-10T06:00+02:00', '2027-01-11'],
+])('a request begun at %s asks for the morning of %s', (begun, day) => {
+  expect(blankDraft(randomUUID(), home, new Date(begun)).windowStart).toEqual(new Date(`${day}T09:00+02:00`));
+});
