@@ -52,6 +52,8 @@ export const test = base.extend<{ openApp: OpenApp }>({
       return page;
     });
 
+    // A file may still be on its way to a page that is offline.
+    await Promise.all(contexts.map((context) => context.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
     expect(complaints, 'the console stays free of errors and warnings').toEqual([]);
   },
