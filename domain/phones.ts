@@ -40,7 +40,7 @@ export function parsePhone(typed: string): ParsedPhone {
   return { e164: null, kind: (type && SERVICE_KINDS[type]) ?? 'invalid' };
 }
 
-/** `+40 722 123 456`. Anything else, such as 112, is shown as it is. */
+/** `+40 722 123 456`, never split between lines. Anything else, such as 112, is shown as it is. */
 export function formatPhone(e164: string): string {
-  return parsePhoneNumberFromString(e164, PLAN)?.formatInternational() ?? e164;
+  return parsePhoneNumberFromString(e164, PLAN)?.formatInternational().replaceAll(' ', '\u00a0') ?? e164;
 }

@@ -21,7 +21,7 @@ export type Formatter = {
   date(day: string): string;
   /** With Monday as 1: `Luni`. */
   weekday(weekday: number): string;
-  /** From `YYYY-MM-DD`: `Azi`, `Mâine` or `Sâmbătă, 16 ian`. */
+  /** From `YYYY-MM-DD`: `Azi`, `Mâine` or `Sâmbătă, 16 ian.` */
   day(day: string): string;
   /** `Mâine, 09:30`. */
   moment(instant: Date): string;
@@ -50,14 +50,16 @@ export function formatterFor(language: Language, now: Date): Formatter {
 
   const formatter: Formatter = {
     decimal: (value) => value.toFixed(1).replace('.', language === 'ro' ? ',' : '.'),
-    distance: (km) => `${Number.isInteger(km) ? km : formatter.decimal(km)} km`,
+    distance: (km) => `${Number.isInteger(km) ? km : formatter.decimal(km)}\u00a0km`,
     date: (day) => write(day, 'd MMMM yyyy'),
     // 2024 began on a Monday.
     weekday: (weekday) => write(`2024-01-0${weekday}`, 'EEEE'),
     day: (day) => {
       const near = NEAR_DAYS.get(daysBetween(today, day));
       if (near) return t(`time.${near}`);
-      return write(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEEE, d MMM' : 'd MMM yyyy');
+      // Romanian ends a shortened month with a stop, which date-fns leaves out.
+      const month = language === 'ro' && write(day, 'MMM') !== write(day, 'MMMM') ? 'MMM.' : 'MMM';
+      return write(day, day.slice(0, 4) === today.slice(0, 4) ? `EEEE, d ${month}` : `d ${month} yyyy`);
     },
     moment: (instant) => {
       const { day, time } = wallClock(instant);

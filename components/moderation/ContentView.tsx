@@ -22,7 +22,7 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
         {stars !== null && (
           <Row gap="xs">
             <Star />
-            <Text variant="metaBold">{t('moderation.stars', { count: stars })}</Text>
+            <Text variant="metaBold">{t('reviews.stars', { count: stars })}</Text>
           </Row>
         )}
       </Row>

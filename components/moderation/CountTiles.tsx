@@ -32,7 +32,7 @@ export function CountTiles(): ReactElement {
             {written(data?.[name])}
           </Text>
           <Text variant="pill" color="onQuiet" centred maxFontSizeMultiplier={1.8}>
-            {t(`moderation.counts.${name}`)}
+            {t(`moderation.counts.${name}`, { count: data?.[name] ?? 0 })}
           </Text>
         </View>
       ))}

@@ -60,7 +60,7 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
     icon: ACTION_LOOKS[value].icon,
   }));
   const canDecide = options.length > 0;
-  const name = target.kind === 'profile' ? inspection.data?.content?.authorName : null;
+  const name = inspection.data?.content?.authorName;
   return (
     <Sheet
       title={t(`moderation.kinds.${target.kind}`)}
@@ -79,7 +79,7 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
       }
     >
       {inspection.data ? <Evidence inspection={inspection.data} /> : <LoadState source={inspection} />}
-      {name ? (
+      {target.kind === 'profile' && name ? (
         <Button
           small
           variant="tinted"
@@ -91,7 +91,9 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
       {canDecide && (
         <Choices label={t('moderation.decision.title')} options={options} {...form.field('action')} />
       )}
-      {form.values.action && <ReasonField action={form.values.action} {...form.field('reason')} />}
+      {form.values.action && (
+        <ReasonField action={form.values.action} author={name} {...form.field('reason')} />
+      )}
     </Sheet>
   );
 }

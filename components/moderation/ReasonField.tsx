@@ -9,6 +9,8 @@ import type { ModerationAction } from '@/types/moderation';
 
 type ReasonFieldProps = {
   action: ModerationAction;
+  /** Named in the hint, as the content has scrolled out of sight by now. */
+  author: string | null | undefined;
   value: string;
   onChange(reason: string): void;
   error?: string;
@@ -17,7 +19,7 @@ type ReasonFieldProps = {
 const BREACHES = ['abuse', 'fraud', 'personal_data', 'spam'] as const;
 
 /** The reason for a decision, with the usual wordings one tap away. */
-export function ReasonField({ action, ...field }: ReasonFieldProps): ReactElement {
+export function ReasonField({ action, author, ...field }: ReasonFieldProps): ReactElement {
   const { t } = useTranslation();
   const wordings = ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : (['fine'] as const);
   return (
@@ -26,9 +28,11 @@ export function ReasonField({ action, ...field }: ReasonFieldProps): ReactElemen
         multiline
         required
         label={t('moderation.reason')}
-        hint={t(
-          action === 'dismiss' ? 'moderation.decision.reasonForLog' : 'moderation.decision.reasonForAuthor',
-        )}
+        hint={
+          action === 'dismiss'
+            ? t('moderation.decision.reasonForLog')
+            : t('moderation.decision.reasonForAuthor', { name: author ?? t('moderation.decision.author') })
+        }
         limit={DECISION_REASON_LENGTH.max}
         {...field}
       />

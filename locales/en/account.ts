@@ -19,9 +19,9 @@ export const account = {
     },
     confirm: 'Confirm',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'New code in {{seconds}}\u00a0s',
     resent: 'We sent a new code.',
-    change: { provedPhone: 'Change the number', email: 'Change the address' },
+    change: { provedPhone: 'Use another number', email: 'Use another e-mail' },
   },
   signUp: {
     title: 'Create your account',
@@ -44,7 +44,7 @@ export const account = {
       installer: 'The name that households see is set in your profile.',
     },
     phoneHint: {
-      household: 'Only the installer whom you accept sees it.',
+      household: 'Only the installer you accept sees it.',
       installer: 'The number that households call is set in your profile.',
     },
     saved: 'Your details are saved.',
@@ -66,16 +66,16 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Saved lists and unsent drafts are removed from this device. Your account stays as it is.',
+    message: 'Saved lists and unsent drafts will be removed from this device. Your account stays as it is.',
   },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
     warning: 'This cannot be undone.',
     household:
-      'Your open and assigned requests are cancelled. Your details, addresses, photos, favourites and alerts are erased. Your reviews stay, without your name.',
+      'Your open and assigned requests will be cancelled. Your details, addresses, photos, favourites and alerts will be erased. Your reviews will stay, without your name.',
     installer:
-      'Your applications are withdrawn and your accepted jobs are cancelled; those households are told. Your profile, photos, replies and alerts are erased.',
+      'Your applications will be withdrawn and your accepted jobs cancelled; we will tell those households. Your profile, photos, replies and alerts will be erased.',
     alsoReviews: 'Also delete my reviews',
     confirm: 'Delete for good',
     done: 'Your account has been deleted.',
@@ -86,7 +86,7 @@ export const account = {
     household: 'If you are a household',
     installer: 'If you are an installer',
     noAccount: 'No account signs in with {{identifier}}, so there was nothing to delete.',
-    kept: 'Only reported content and the mark of a suspension are kept, for 12 months. You can create a new account at any time.',
+    kept: 'Only reported content and the record of a suspension are kept, for 12 months. You can create a new account at any time.',
     startAgain: 'Start again',
   },
   message: {

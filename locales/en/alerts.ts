@@ -20,7 +20,7 @@ export const alerts = {
     new_application: { title: 'You have a new application', advice: 'See who can come, and when.' },
     application_accepted: {
       title: 'Your application was accepted',
-      advice: 'See the address and call the customer.',
+      advice: 'See the address and call the household.',
     },
     application_rejected: {
       title: 'Your application was not accepted',

@@ -9,7 +9,7 @@ export const common = {
     retry: 'Try again',
     loading: 'Loading…',
     showMore: 'Show more',
-    readAll: 'Read it all',
+    readAll: 'Read more',
     list: 'List',
     map: 'Map',
     openSettings: 'Open settings',
@@ -23,21 +23,21 @@ export const common = {
   },
   offline: {
     title: 'Offline',
-    banner: 'Showing saved data.',
-    nothingSaved: 'Nothing is saved here yet. It will load as soon as the signal is back.',
+    banner: 'Only saved data is available.',
+    nothingSaved: 'It is not saved on this phone. It will load as soon as the signal is back.',
   },
   errors: {
     title: 'This could not be loaded',
     unreachable: 'We could not reach the service. Check your connection and try again.',
-    timeout: 'The answer is taking too long. Try again.',
+    timeout: 'This is taking too long. Try again.',
     denied: 'You do not have access to this.',
     unknown: 'Something went wrong. Try again.',
   },
   crash: {
     title: 'The app ran into a problem',
     message:
-      'Your account and requests are safe. If it happens again, write to {{email}}. In danger, call 112.',
-    restart: 'Start again',
+      'Your account and requests are safe. If it happens again, write to {{email}}. In an emergency, call 112.',
+    restart: 'Restart the app',
   },
   tabs: {
     Find: 'Find',
@@ -51,7 +51,7 @@ export const common = {
   call: {
     action: 'Call',
     named: 'Call {{name}}',
-    cannotDial: 'The call did not start here. You can copy the number and dial it from a phone.',
+    cannotDial: 'This device could not place the call. Copy the number, or dial it on a phone.',
     copy: 'Copy number',
     copied: 'Number copied',
   },

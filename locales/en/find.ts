@@ -7,8 +7,8 @@ export const find = {
   origin: {
     label: 'Search near',
     question: 'Where do you need an installer?',
-    reason: 'We use the place to show you the nearest installers. They do not see where you search from.',
-    locating: 'Finding where you are…',
+    reason: 'We use the location to show you the nearest installers. They do not see where you search from.',
+    locating: 'Finding your location…',
     choose: 'Choose the locality',
     lastKnown: 'We could not tell where you are now, so we search near your last position.',
   },
@@ -35,16 +35,16 @@ export const find = {
     title: 'How results are ranked',
     nearest: {
       title: 'By distance',
-      text: 'Nearest goes by the straight line from your place to the installer’s base. At the same distance the higher rating comes first, then more reviews.',
+      text: '“Nearest” measures a straight line from your location to the installer’s base. Ties are decided by rating, then by the number of reviews.',
     },
     topRated: {
       title: 'By rating',
-      text: 'Top rated shows only installers with at least {{reviews}}: the highest average first, then more reviews, then the nearest. Only a household whose job was completed through the app can leave a review.',
+      text: '“Top rated” shows only installers with at least {{reviews}}, ordered by average rating, then by the number of reviews, then by distance. Only a household whose job was completed through the app can leave a review.',
     },
     listed: {
       title: 'Who is listed',
       text: 'Everyone who matches your filters, except installers who are away, hidden by a moderator or blocked by you. “Covers your area” means that you are inside the radius they work in.',
     },
-    unpaid: { title: 'No paid places', text: 'Nobody can pay to be listed or to appear higher.' },
+    unpaid: { title: 'No paid ranking', text: 'Nobody can pay to be listed or to appear higher.' },
   },
 };

@@ -8,7 +8,7 @@ import { legal } from './legal';
 import { moderation, moderationRefusals } from './moderation';
 import { photos, photosRefusals } from './photos';
 import { places } from './places';
-import { profile, profileRefusals } from './profile';
+import { profile } from './profile';
 import { requests, requestsRefusals } from './requests';
 import { reviews, reviewsRefusals } from './reviews';
 import { safety } from './safety';
@@ -34,7 +34,6 @@ export const en = {
     ...jobsRefusals,
     ...moderationRefusals,
     ...photosRefusals,
-    ...profileRefusals,
     ...requestsRefusals,
     ...reviewsRefusals,
   },

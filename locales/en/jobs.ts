@@ -68,7 +68,7 @@ export const jobs = {
     field: 'Estimate in lei',
     placeholder: '200 or 150-250',
     hint: 'Optional, and not binding.',
-    lei: '{{amount}} lei',
+    lei: '{{amount}}\u00a0lei',
     afterInspection: 'After inspection',
     afterInspectionHint: 'You name the price once you have seen the fault.',
     none: 'No estimate',
@@ -118,10 +118,11 @@ export const jobs = {
     groups: { pending: 'Pending', accepted: 'Accepted', rejected: 'Rejected', withdrawn: 'Withdrawn' },
     findJobs: 'See jobs',
     empty: {
-      all: { title: 'No applications yet', message: 'Apply to a job, and follow the answer here.' },
+      all: { title: 'No applications yet', message: 'Apply to a job, then track your application here.' },
       agenda: {
         title: 'Nothing planned',
-        message: 'Accepted jobs appear here by day. Their address and phone work without a signal too.',
+        message:
+          'Accepted jobs appear here by day. You can see their addresses and numbers even without a signal.',
       },
     },
   },

@@ -23,7 +23,7 @@ export const legal = {
       {
         heading: 'Who sees my address and phone number?',
         paragraphs: [
-          'Only the installer whom you accept. The others see your locality and a point rounded to about 1 km.',
+          'Only the installer you accept. The others see your locality and a point rounded to about 1 km.',
         ],
       },
       {
@@ -41,7 +41,7 @@ export const legal = {
       {
         heading: 'I am an installer and will be away',
         paragraphs: [
-          'Choose “Go inactive” in your profile and pick the dates. You leave the search results and come back by yourself when they end.',
+          'Choose “Go inactive” in your profile and pick the dates. You are left out of searches on those days, and reappear automatically afterwards.',
         ],
       },
       {
@@ -67,8 +67,8 @@ export const legal = {
       {
         heading: 'The service',
         paragraphs: [
-          'The app is free. We do not employ the installers, take no payment or commission, and are no party to your agreement. An estimate in an application is not binding.',
-          'This is not an emergency service, and we cannot promise that an installer will answer. In danger, call 112.',
+          'The app is free. We do not employ the installers, take no payment or commission, and are not a party to your agreement. An estimate in an application is not binding.',
+          'This is not an emergency service, and we cannot promise that an installer will answer. In an emergency, call 112.',
         ],
       },
       {
@@ -80,14 +80,14 @@ export const legal = {
       {
         heading: 'Installers',
         paragraphs: [
-          'You answer for holding the authorisations that your work needs, and for your taxes, warranties and duties to consumers. We show what you declare without checking it.',
-          'Results are ordered by distance or, on request, by rating. Nobody can pay for a better place.',
+          'You are responsible for holding the authorisations that your work needs, and for your taxes, warranties and duties to consumers. We show what you declare without checking it.',
+          'Results are ordered by distance or, on request, by rating. Nobody can pay for a higher position.',
         ],
       },
       {
         heading: 'What you post',
         paragraphs: [
-          'Post nothing illegal, false, threatening or insulting, no advertising, and nobody else’s personal data or photos. A review must describe your own experience of that job, and may not be bought.',
+          'Do not post advertising, anyone else’s personal data or photos, or anything illegal, false, threatening or insulting. A review must describe your own experience of that job, and may not be bought.',
           'What you post stays yours. You allow us to store it and show it in the app so that the service can work.',
         ],
       },
@@ -100,7 +100,7 @@ export const legal = {
       {
         heading: 'Liability and disputes',
         paragraphs: [
-          'As far as the law allows, we do not answer for the work, for what users post or for interruptions. Nothing here limits your rights as a consumer.',
+          'As far as the law allows, we are not liable for the work, for what users post or for interruptions. Nothing here limits your rights as a consumer.',
           'Romanian law applies. You may turn to the National Authority for Consumer Protection (anpc.ro) or to the courts. We will announce any change to these terms at least 15 days ahead.',
         ],
       },
@@ -158,7 +158,7 @@ export const legal = {
   },
   credits: {
     title: 'Data credits',
-    about: 'The open data and type that the app is built on',
+    about: 'The open data and fonts that the app is built on',
     summary:
       'The app includes the work below. We selected, corrected and simplified the data; its authors do not endorse the app.',
     sections: [
@@ -179,7 +179,7 @@ export const legal = {
         ],
       },
       {
-        heading: 'Type and icons',
+        heading: 'Fonts and icons',
         paragraphs: [
           'Inter, © The Inter Project Authors, under the SIL Open Font License 1.1 (openfontlicense.org).',
           'Feather, © Cole Bemis, under the MIT License (feathericons.com).',

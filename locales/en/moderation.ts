@@ -1,8 +1,6 @@
 export const moderation = {
   title: 'Moderation',
   deletedAccount: 'Deleted account',
-  stars_one: 'One star',
-  stars_other: '{{count}} stars',
   hidden: 'Hidden',
   reason: 'Reason',
   kinds: {
@@ -57,9 +55,12 @@ export const moderation = {
   },
   counts: {
     waiting: 'Waiting',
-    hiddenProfiles: 'Hidden profiles',
-    hiddenReviews: 'Hidden reviews',
-    suspended: 'Suspended accounts',
+    hiddenProfiles_one: 'Hidden profile',
+    hiddenProfiles_other: 'Hidden profiles',
+    hiddenReviews_one: 'Hidden review',
+    hiddenReviews_other: 'Hidden reviews',
+    suspended_one: 'Suspended account',
+    suspended_other: 'Suspended accounts',
   },
   views: { queue: 'Queue', profiles: 'Profiles', reviews: 'Reviews', suspended: 'Suspended', log: 'Log' },
   queue: {
@@ -67,7 +68,7 @@ export const moderation = {
     reports_other: '{{count}} reports',
     own: 'This concerns you, so another moderator will decide.',
     empty: 'No reports are waiting',
-    emptyHint: 'New ones appear here, the oldest first.',
+    emptyHint: 'Reports appear here in the order they arrive.',
   },
   profiles: {
     search: 'Name, company or phone number',
@@ -119,7 +120,8 @@ export const moderation = {
     gone: 'It has since been deleted.',
     title: 'Decision',
     chooseAction: 'Choose a decision.',
-    reasonForAuthor: 'The author will read this.',
+    author: 'The author',
+    reasonForAuthor: '{{name}} will read this.',
     reasonForLog: 'Only moderators will read this.',
     apply: 'Apply decision',
     question: '{{action}}?',

@@ -3,8 +3,8 @@ export const profile = {
   request: 'Request this installer',
   about: 'About',
   area: 'Service area',
-  areaValue: '{{city}}, {{radiusKm}} km',
-  areaDetail: 'Works up to {{radiusKm}} km from {{place}}.',
+  areaValue: '{{city}}, {{radiusKm}}\u00a0km',
+  areaDetail: 'Works up to {{radiusKm}}\u00a0km from {{place}}.',
   completedJobs: 'Completed jobs',
   declaredCui: 'CUI (declared)',
   contactPerson: 'Contact person',
@@ -116,5 +116,3 @@ export const profile = {
     },
   },
 };
-
-export const profileRefusals = {};

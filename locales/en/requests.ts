@@ -124,9 +124,9 @@ export const requests = {
   },
   detail: {
     title: 'Request Detail',
-    told_one: 'We told one installer.',
-    told_other: 'We told {{count}} installers nearby.',
-    toldNobody: 'We found no installer to tell',
+    told_one: 'We alerted one installer.',
+    told_other: 'We alerted {{count}} installers nearby.',
+    toldNobody: 'We could not alert any installer',
     toldNobodyHelp:
       'None in this category covers your area right now. The request stays open, and you can call one from further away.',
     waiting: 'Applications appear here as they arrive, and we alert you to each.',
@@ -168,7 +168,7 @@ export const requests = {
     none: 'No applications',
     noneYet: 'No applications yet',
     orders: { time: 'Soonest', estimate: 'Cheapest', rating: 'Best rated', distance: 'Nearest' },
-    comes: 'Comes',
+    comes: 'Can come',
     estimate: 'Estimate',
     notBinding: 'Estimates are not binding. Agree the final price with the installer.',
     deletedAccount: 'Deleted account',

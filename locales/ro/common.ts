@@ -23,13 +23,13 @@ export const common = {
   },
   offline: {
     title: 'Fără conexiune',
-    banner: 'Vedeți datele salvate.',
-    nothingSaved: 'Nu avem date salvate aici. Le încărcăm imediat ce revine semnalul.',
+    banner: 'Vedeți doar datele salvate.',
+    nothingSaved: 'Nu sunt salvate pe telefon. Le încărcăm imediat ce revine semnalul.',
   },
   errors: {
-    title: 'Nu am putut încărca',
+    title: 'Nu am putut încărca datele',
     unreachable: 'Nu am putut contacta serviciul. Verificați conexiunea și încercați din nou.',
-    timeout: 'Răspunsul întârzie. Încercați din nou.',
+    timeout: 'Durează prea mult. Încercați din nou.',
     denied: 'Nu aveți acces la aceste informații.',
     unknown: 'Ceva nu a mers. Încercați din nou.',
   },
@@ -37,7 +37,7 @@ export const common = {
     title: 'Aplicația a întâmpinat o problemă',
     message:
       'Contul și cererile dvs. sunt în siguranță. Dacă se repetă, scrieți-ne la {{email}}. În caz de pericol, sunați la 112.',
-    restart: 'Pornește din nou',
+    restart: 'Repornește aplicația',
   },
   tabs: {
     Find: 'Caută',
@@ -51,7 +51,7 @@ export const common = {
   call: {
     action: 'Sună',
     named: 'Sună: {{name}}',
-    cannotDial: 'Apelul nu a pornit de aici. Puteți copia numărul ca să sunați de pe un telefon.',
+    cannotDial: 'Nu am putut suna de pe acest dispozitiv. Copiați numărul sau formați-l pe un telefon.',
     copy: 'Copiază numărul',
     copied: 'Număr copiat',
   },
@@ -154,7 +154,7 @@ export const commonRefusals = {
   invalid_input: 'Unele date nu sunt corecte. Verificați-le și încercați din nou.',
   input_too_large: 'Ați trimis prea multe date deodată.',
   signed_out: 'Intrați din nou în cont.',
-  wrong_role: 'Contul dvs. nu poate face această acțiune.',
+  wrong_role: 'Contul dvs. nu permite această acțiune.',
   account_suspended: 'Contul dvs. este suspendat.',
   too_many_calls: 'Ați încercat de prea multe ori. Reveniți într-o oră.',
   server_failed: 'Serviciul a avut o problemă. Încercați din nou.',

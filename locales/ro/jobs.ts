@@ -7,7 +7,7 @@ export const jobs = {
     wholeArea: 'Toată zona mea ({{distance}})',
   },
   empty: {
-    title: 'Nicio lucrare în zona dvs. acum',
+    title: 'Deocamdată nu sunt lucrări în zona dvs.',
     message: 'Vă anunțăm când apare una. O rază mai mare sau mai multe categorii aduc mai multe lucrări.',
     editArea: 'Schimbă zona de lucru',
     filtered: 'Nicio lucrare cu aceste filtre',
@@ -15,7 +15,7 @@ export const jobs = {
   },
   card: {
     askedForYou: 'V-a ales pe dvs.',
-    applied: 'Ați trimis ofertă',
+    applied: 'Ofertă trimisă',
     whereabouts: 'cca. {{distance}} · {{city}}',
     noApplicants: 'nicio ofertă',
     applicants_one: 'o ofertă',
@@ -70,7 +70,7 @@ export const jobs = {
     field: 'Estimare în lei',
     placeholder: '200 sau 150-250',
     hint: 'Este opțională și nu vă obligă.',
-    lei: '{{amount}} lei',
+    lei: '{{amount}}\u00a0lei',
     afterInspection: 'După constatare',
     afterInspectionHint: 'Spuneți prețul după ce vedeți defecțiunea.',
     none: 'Fără estimare',
@@ -120,7 +120,7 @@ export const jobs = {
     findJobs: 'Vezi lucrările',
     empty: {
       all: {
-        title: 'Nicio ofertă încă',
+        title: 'Încă nicio ofertă',
         message: 'Trimiteți o ofertă la o lucrare și urmăriți aici răspunsul.',
       },
       agenda: {

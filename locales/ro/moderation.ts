@@ -1,9 +1,6 @@
 export const moderation = {
   title: 'Moderare',
   deletedAccount: 'Cont șters',
-  stars_one: '{{count}} stea',
-  stars_few: '{{count}} stele',
-  stars_other: '{{count}} de stele',
   hidden: 'Conținut ascuns',
   reason: 'Motiv',
   kinds: {
@@ -58,9 +55,15 @@ export const moderation = {
   },
   counts: {
     waiting: 'De verificat',
-    hiddenProfiles: 'Profiluri ascunse',
-    hiddenReviews: 'Recenzii ascunse',
-    suspended: 'Conturi suspendate',
+    hiddenProfiles_one: 'Profil ascuns',
+    hiddenProfiles_few: 'Profiluri ascunse',
+    hiddenProfiles_other: 'Profiluri ascunse',
+    hiddenReviews_one: 'Recenzie ascunsă',
+    hiddenReviews_few: 'Recenzii ascunse',
+    hiddenReviews_other: 'Recenzii ascunse',
+    suspended_one: 'Cont suspendat',
+    suspended_few: 'Conturi suspendate',
+    suspended_other: 'Conturi suspendate',
   },
   views: {
     queue: 'Raportări',
@@ -75,7 +78,7 @@ export const moderation = {
     reports_other: '{{count}} de raportări',
     own: 'Vă privește, așa că va decide alt moderator.',
     empty: 'Nicio raportare de verificat',
-    emptyHint: 'Cele noi apar aici, începând cu cea mai veche.',
+    emptyHint: 'Raportările apar aici în ordinea sosirii.',
   },
   profiles: {
     search: 'Nume, firmă sau număr de telefon',
@@ -131,7 +134,8 @@ export const moderation = {
     gone: 'Conținutul a fost șters între timp.',
     title: 'Decizie',
     chooseAction: 'Alegeți o decizie.',
-    reasonForAuthor: 'Autorul va citi acest motiv.',
+    author: 'Autorul',
+    reasonForAuthor: '{{name}} va citi acest motiv.',
     reasonForLog: 'Doar moderatorii vor citi acest motiv.',
     apply: 'Aplică decizia',
     question: 'Confirmați decizia „{{action}}”?',

@@ -3,8 +3,8 @@ export const profile = {
   request: 'Cere o ofertă',
   about: 'Despre',
   area: 'Zonă de lucru',
-  areaValue: '{{city}}, {{radiusKm}} km',
-  areaDetail: 'Se deplasează până la {{radiusKm}} km de {{place}}.',
+  areaValue: '{{city}}, {{radiusKm}}\u00a0km',
+  areaDetail: 'Se deplasează până la {{radiusKm}}\u00a0km de {{place}}.',
   completedJobs: 'Lucrări finalizate',
   declaredCui: 'CUI (declarat)',
   contactPerson: 'Persoană de contact',
@@ -28,7 +28,7 @@ export const profile = {
     off: 'Închis',
     allDay: 'Non-stop',
     overnight: '{{start}}–{{end}} (a doua zi)',
-    hint: 'Le arată clienților când vă pot suna. Cererile vă sunt anunțate la orice oră.',
+    hint: 'Le arată clienților când vă pot suna. Puteți primi cereri la orice oră.',
     startOf: '{{day}}: ora de început',
     endOf: '{{day}}: ora de sfârșit',
     endsNextDay: 'Se încheie a doua zi.',
@@ -54,7 +54,7 @@ export const profile = {
     cui: 'CUI',
     cuiHint: 'Codul fiscal al firmei sau al PFA-ului, dacă aveți.',
     phone: 'Telefon',
-    phoneHint: 'Numărul este public: la el vă sună clienții.',
+    phoneHint: 'Este public: clienții vă sună la acest număr.',
     photo: 'Fotografie sau siglă',
     what: 'Ce lucrări faceți',
     categories: 'Categorii',
@@ -65,9 +65,9 @@ export const profile = {
     where: 'Unde lucrați',
     base: 'Punct de plecare',
     baseHint:
-      'Județul, localitatea și punctul de pe hartă. Punctul este public, așa că nu trebuie să fie locuința dvs.',
+      'Județul, localitatea și punctul de pe hartă. Punctul este public; puteți alege alt loc decât locuința dvs.',
     radius: 'Rază de lucru (km)',
-    radiusHint: 'Vă anunțăm cererile aflate până la această distanță.',
+    radiusHint: 'Vă anunțăm despre cererile din această rază.',
     emergencies: 'Preiau urgențe',
     emergenciesHint: 'Clienții vă pot suna și în afara programului.',
   },
@@ -76,7 +76,7 @@ export const profile = {
     start: 'Fă o pauză',
     explanation:
       'În aceste zile nu apăreți în căutări, nu primiți cereri noi și nu puteți trimite oferte. Lucrările acceptate continuă.',
-    menuHint: 'Profil inactiv în concediu sau când aveți prea mult de lucru',
+    menuHint: 'Pentru concediu sau când aveți prea mult de lucru',
     from: 'Prima zi de pauză',
     until: 'Ultima zi de pauză',
     backOn: 'Apăreți din nou în căutări pe {{date}}.',
@@ -88,14 +88,14 @@ export const profile = {
     ended: 'Profilul dvs. este activ.',
   },
   own: {
-    preview: 'Vezi ca un client',
+    preview: 'Vezi profilul public',
     rating: 'Nota medie',
     reviewsHint: 'Citiți-le și răspundeți',
   },
   checklist: {
     title: 'Completați-vă profilul',
     progress: '{{done}} din {{total}} gata',
-    photo: { label: 'Adaugă o fotografie sau sigla', why: 'Oamenii vor să știe cine le intră în casă' },
+    photo: { label: 'Adaugă o fotografie sau o siglă', why: 'Oamenii vor să știe cine le intră în casă' },
     description: { label: 'Adaugă o descriere', why: 'Câteva rânduri sunt de ajuns' },
     schedule: { label: 'Stabilește programul', why: 'Așa apăreți cu „Lucrează acum”' },
     workPhotos: { label: 'Adaugă fotografii cu lucrări', why: 'Arătați ce v-a ieșit cel mai bine' },
@@ -117,5 +117,3 @@ export const profile = {
     },
   },
 };
-
-export const profileRefusals = {};

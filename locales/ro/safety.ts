@@ -1,6 +1,6 @@
 export const safety = {
   title: 'În caz de pericol',
-  link: { short: 'Gaz sau fum?', title: 'Miroase a gaz sau a fum?', message: 'Vedeți ce faceți acum.' },
+  link: { short: 'Gaz sau fum?', title: 'Miroase a gaz sau a fum?', message: 'Aflați ce aveți de făcut.' },
   first: {
     title: 'Întâi ieșiți, apoi sunați.',
     message: 'Dacă miroase a gaz, nu mai folosiți telefonul până nu ajungeți afară.',
@@ -14,19 +14,19 @@ export const safety = {
       signs: 'Miroase a ouă stricate sau se aude un șuierat lângă o țeavă, un aparat ori o butelie.',
       steps: [
         'Nu aprindeți nicio flacără și nu fumați. Nu atingeți întrerupătoare, prize sau sonerii și nu folosiți telefonul înăuntru.',
-        'Dacă puteți pe loc, deschideți larg ferestrele și închideți robinetul de gaz.',
+        'Deschideți larg ferestrele și închideți robinetul de gaz, dacă o puteți face imediat.',
         'Ieșiți cu toții din clădire, pe scări. Anunțați vecinii bătând la ușă.',
         'De afară, sunați la 112, apoi la distribuitorul de gaze.',
-        'Nu vă întoarceți până nu vă spun echipele de intervenție și nu redeschideți singuri gazul.',
+        'Rămâneți afară până când echipele de intervenție vă permit să intrați. Nu redeschideți singuri gazul.',
       ],
     },
     monoxide: {
       title: 'Monoxid de carbon',
       signs:
-        'Nu are miros. Sună detectorul sau aveți dureri de cap, amețeli, greață ori somnolență când arde soba sau centrala.',
+        'Nu are miros. Semnele sunt alarma detectorului sau durerile de cap, amețeala, greața și somnolența care apar când merge soba ori centrala.',
       steps: [
         'Ieșiți imediat cu toții la aer curat.',
-        'Dacă vă sunt în drum, deschideți ușile și ferestrele și opriți aparatul.',
+        'În drum spre ieșire, deschideți ușile și ferestrele și opriți aparatul, fără să zăboviți.',
         'Sunați la 112 și spuneți că bănuiți monoxid de carbon, chiar dacă afară vă simțiți mai bine.',
         'Nu intrați înapoi fără acordul pompierilor. Nu folosiți aparatul până nu este verificat de o firmă autorizată.',
       ],
@@ -48,7 +48,7 @@ export const safety = {
         'Nu călcați în apa care a ajuns la prize, cabluri sau aparate.',
         'Opriți curentul de la tablou, doar dacă tabloul, mâinile și locul în care stați sunt uscate.',
         'Închideți robinetul principal de apă, de obicei aflat lângă apometru. Anunțați vecinii și administratorul.',
-        'Dacă apa crește, a ajuns la instalația electrică sau se lasă tavanul, ieșiți și sunați la 112.',
+        'Ieșiți și sunați la 112 dacă apa crește sau a ajuns la instalația electrică ori dacă se lasă tavanul.',
       ],
     },
   },

@@ -82,7 +82,7 @@ test('preferences are saved, and say what keeps a channel off', async ({ openApp
 
   await expect(toggle('Push alerts')).toBeEnabled();
   await page.context().setOffline(true);
-  await expect(page.getByText('Showing saved data.')).toBeVisible();
+  await expect(page.getByText('Only saved data is available.')).toBeVisible();
   await toggle('Push alerts').click();
   await expect(page.getByText('You are offline.')).toBeVisible();
   await expect(toggle('Push alerts')).toBeChecked();

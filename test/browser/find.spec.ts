@@ -28,7 +28,7 @@ test('acceptance 1: installers at 2 and 8 km are listed in that order, and not t
 }) => {
   for (const km of [8, 30, 2]) await addInstaller({ displayName: `Installer at ${km}`, ...kmNorth(km) });
   const page = await openApp(await addUser());
-  await expect(rows(page)).toHaveText([/Installer at 2.*2 km/, /Installer at 8.*8 km/]);
+  await expect(rows(page)).toHaveText([/Installer at 2.*2\skm/, /Installer at 8.*8\skm/]);
 
   await button(page, 'How results are ranked').click();
   await expect(page.getByText('Nobody can pay to be listed')).toBeVisible();
@@ -79,7 +79,7 @@ test('acceptance 3: with location denied, distances are from the centre of the c
   await expect(page.getByText('We have no access to your location.')).toBeVisible();
   await page.getByRole('combobox', { name: 'County' }).selectOption('Cluj');
   await page.getByRole('combobox', { name: 'City' }).selectOption('Turda');
-  await expect(rows(page)).toHaveText([/Heart of Turda.*1 km/, /Edge of Turda.*5 km/]);
+  await expect(rows(page)).toHaveText([/Heart of Turda.*1\skm/, /Edge of Turda.*5\skm/]);
   await page.reload();
   await expect(button(page, 'Search near: Turda · 10 km')).toBeVisible();
 
@@ -159,7 +159,7 @@ test('fault: three rows loaded, connection cut, app restarted', async ({ openApp
 
   await restartOffline(page);
   await expect(page.getByTestId('offline-banner')).toBeVisible();
-  await expect(rows(page)).toHaveText([/at 1.*1 km/, /at 2.*2 km/, /at 3.*3 km/]);
+  await expect(rows(page)).toHaveText([/at 1.*1\skm/, /at 2.*2\skm/, /at 3.*3\skm/]);
   await button(page, 'Call Installer at 3').click();
   await expect(page.getByRole('dialog')).toContainText('744 000 222');
 });

@@ -34,7 +34,7 @@ test('Jobs lists the work area newest first, narrows by filters, and pins the sa
   const cards = page.getByTestId('job-card');
   await expect(cards).toHaveText([
     /Asked for you.*Far but asks for me/,
-    /Pump is noisy.*about 15 km.*an hour ago · 2 applicants/,
+    /Pump is noisy.*about 15\skm.*an hour ago · 2 applicants/,
     /Cold radiator.*no applicants/,
   ]);
 
@@ -85,7 +85,7 @@ test('acceptance 8: a time outside the window is refused; a valid one is pending
   await radio(page, '10:30').click();
   await page.getByLabel('Estimate in lei').fill('150,50 - 1.200 lei');
   await button(page, 'Send application').click();
-  await expect(application).toContainText(/Pending.*10:30.*150\.50–1\s200 lei.*part in the van/);
+  await expect(application).toContainText(/Pending.*10:30.*150\.50–1\s200\slei.*part in the van/);
   expect(await alertTypesOf(household)).toEqual(['new_application']);
 
   await test.step('it can be edited while pending', async () => {
@@ -162,7 +162,7 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   await openTab(page, 'My Applications');
   await radio(page, 'Agenda').click();
   await expect(page.getByTestId('own-application-card')).toContainText(
-    /Str\. Teilor nr\. 14.*\+40 722 000 111/,
+    /Str\. Teilor nr\. 14.*\+40\s722\s000\s111/,
   );
 
   await page.context().setOffline(false);

@@ -32,7 +32,7 @@ test('the main job, by two new users on an empty service', async ({ openApp }) =
   await household.getByRole('radio', { name: 'Boiler' }).click();
   await input(household, 'Street').fill('Str. Teilor');
   await button(household, 'Post the request').click();
-  await expect(household.getByText('We told one installer')).toBeVisible();
+  await expect(household.getByText('We alerted one installer')).toBeVisible();
 
   await button(installer, /^Notifications: /).click();
   await button(installer, /New request/).click();

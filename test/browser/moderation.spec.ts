@@ -62,7 +62,7 @@ test('a household reports and blocks an installer, a moderator hides the profile
   await expectAccessible(moderator);
   await press(moderator, 'Apply decision');
   await expect(moderator.getByText('No reports are waiting')).toBeVisible();
-  await expect(moderator.getByTestId('count-hiddenProfiles')).toHaveText('1Hidden profiles');
+  await expect(moderator.getByTestId('count-hiddenProfiles')).toHaveText('1Hidden profile');
 
   const affected = await openApp(installer);
   const reason = affected

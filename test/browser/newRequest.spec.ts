@@ -56,7 +56,7 @@ test('acceptance 7: only the installer whose radius reaches the request is told'
   await page.getByLabel('Until: time').selectOption('13:00');
   await button(page, 'Post the request').click();
 
-  await expect(summary(page)).toContainText(/Open.*Boiler shows E10.*09:00–13:00.*We told one installer/);
+  await expect(summary(page)).toContainText(/Open.*Boiler shows E10.*09:00–13:00.*We alerted one installer/);
   await expect(summary(page)).toContainText('Str. Teilor nr. 14, bl. M3, sc. B, et. 4, ap. 52, Cluj-Napoca');
   await expect(summary(page)).toContainText(`Call ${MASK}.`);
 
@@ -89,7 +89,7 @@ test('taps: Find to a posted request in at most six, with no typing', async ({ o
 
   await expect(summary(page)).toContainText(/Open.*Sanitary.*Water is leaking.*Str. Teilor, Cluj-Napoca/);
   expect(events).toEqual(Array(4).fill('pointerdown'));
-  await expect(summary(page)).toContainText('We found no installer to tell');
+  await expect(summary(page)).toContainText('We could not alert any installer');
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
 });
 
@@ -117,7 +117,7 @@ test('fault: the reply to Submit is lost, and retries before and after a restart
   await input(page, 'Title').fill('Third try');
   await button(page, 'Post the request').click();
 
-  await expect(summary(page)).toContainText(/Third try.*We told one installer/);
+  await expect(summary(page)).toContainText(/Third try.*We alerted one installer/);
   expect((await table('requests').get()).size).toBe(1);
   expect(await alertTypesOf(installer)).toEqual(['new_request']);
 });

@@ -37,7 +37,7 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   const { applicationId } = await apply(ioan, '09:30', { kind: 'after_inspection' });
   await expect(offers).toHaveText([
     /Ioan.*09:30.*After inspection/,
-    /Ana.*5\.0.*ISCIR \(declared\).*11:00.*150–250 lei/,
+    /Ana.*5\.0.*ISCIR \(declared\).*11:00.*150–250\slei/,
   ]);
   await expect(button(page, 'Edit')).toBeHidden();
   for (const [order, first] of [

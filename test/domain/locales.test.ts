@@ -38,5 +38,16 @@ test('Romanian counts take "de" from twenty, and decimals a comma', () => {
   expect(reviews).toEqual(['1 recenzie', '2 recenzii', '20 de recenzii', '101 recenzii']);
   const format = formatterFor('ro', new Date('2027-01-07T12:20Z'));
   expect(format.age(new Date('2027-01-07T12:00Z'))).toBe('acum 20 de minute');
-  expect(format.distance(2.5)).toBe('2,5 km');
+  expect(format.distance(2.5)).toBe('2,5\u00a0km');
+});
+
+test('a Romanian month takes a stop only where it is shortened', () => {
+  const days = ['2027-01-16', '2027-05-15', '2026-09-05'];
+  const now = new Date('2027-01-07T12:20Z');
+  expect(days.map(formatterFor('ro', now).day)).toEqual([
+    'Sâmbătă, 16 ian.',
+    'Sâmbătă, 15 mai',
+    '5 sep. 2026',
+  ]);
+  expect(formatterFor('en', now).day(days[0])).toBe('Saturday, 16 Jan');
 });

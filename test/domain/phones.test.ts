@@ -27,7 +27,7 @@ test('a mobile is read whatever its prefix and separators', () => {
 });
 
 test('a number is shown in groups, and 112 as it is', () => {
-  expect(formatPhone('+40722123456')).toBe('+40 722 123 456');
+  expect(formatPhone('+40722123456')).toBe('+40\u00a0722\u00a0123\u00a0456');
   expect(formatPhone('112')).toBe('112');
 });
 

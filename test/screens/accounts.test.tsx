@@ -15,7 +15,7 @@ test('the safety card dials 112 before sign-in and with no connection', async ()
   fireEvent.press(screen.getByText('Smell gas or smoke?'));
   fireEvent.press(await screen.findByText('Call 112'));
 
-  expect(screen.getByText(/use no phone indoors/)).toBeTruthy();
+  expect(screen.getByText(/do not use a phone indoors/)).toBeTruthy();
   expect(phone.openedUrls).toEqual(['tel:112']);
   await act(async () => phone.setConnected(true));
 });

@@ -25,7 +25,7 @@ test('a window chosen on the native picker is posted, and the draft lives only i
   await pickMoment(/^Until: time/, '2000-01-01T19:05Z');
   await press('Post the request');
 
-  await screen.findByText('We told one installer.');
+  await screen.findByText('We alerted one installer.');
   expect(screen.getByText(/14:30–19:05/)).toBeTruthy();
   expect((await table('requests').get()).docs.map((row) => row.data())).toMatchObject([
     { windowStart: instantAt(day, '14:30'), windowEnd: instantAt(day, '19:05') },
