@@ -1,9 +1,8 @@
-import { subHours } from 'date-fns/subHours';
 import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { composeAddress, isLocalityCentre, splitAddress } from './address';
-import { endsTooSoon, presetWindow, type WindowPreset } from './requestWindow';
+import { endsTooSoon, morningOf, presetWindow, type WindowPreset } from './requestWindow';
 import { wallClock } from './time';
 import type { Fault } from './symptoms';
 
@@ -32,8 +31,8 @@ export function presetTiming(preset: WindowPreset, now: Date): Timing {
 
 /** After midnight, the calendar's tomorrow would keep a household waiting a day too long. */
 function comingMorning(now: Date): Timing {
-  if (wallClock(now).time >= NIGHT_ENDS) return presetTiming('tomorrowMorning', now);
-  return { ...presetWindow('tomorrowMorning', subHours(now, 12)), preset: null };
+  const { day, time } = wallClock(now);
+  return time < NIGHT_ENDS ? { ...morningOf(day), preset: null } : presetTiming('tomorrowMorning', now);
 }
 
 export function blankDraft(id: string, home: Home, now: Date): RequestDraft {

@@ -19,14 +19,19 @@ export function endsTooSoon(windowEnd: Date, now: Date): boolean {
   return windowEnd.getTime() - now.getTime() < WINDOW_LIMITS.minHoursToEnd * millisecondsInHour;
 }
 
+export function morningOf(day: string): TimeWindow {
+  return { windowStart: instantAt(day, '09:00'), windowEnd: instantAt(day, '12:00') };
+}
+
 export function presetWindow(preset: WindowPreset, now: Date): TimeWindow {
-  const inDays = (days: number, time: string): Date => instantAt(shiftDay(wallClock(now).day, days), time);
+  const today = wallClock(now).day;
+  const inDays = (days: number, time: string): Date => instantAt(shiftDay(today, days), time);
   const thisQuarter = now.getTime() - (now.getTime() % QUARTER_HOUR_MS);
   switch (preset) {
     case 'urgent':
       return { windowStart: new Date(thisQuarter), windowEnd: new Date(thisQuarter + URGENT_MS) };
     case 'tomorrowMorning':
-      return { windowStart: inDays(1, '09:00'), windowEnd: inDays(1, '12:00') };
+      return morningOf(shiftDay(today, 1));
     case 'tomorrowEvening':
       return { windowStart: inDays(1, '16:00'), windowEnd: inDays(1, '20:00') };
     case 'withinAWeek':

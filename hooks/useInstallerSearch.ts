@@ -13,21 +13,17 @@ import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow } from '@/types/search';
 import { useAccount } from './useAccount';
 import { useBlockedIds } from './useBlocks';
-import { useStoredFavourites } from './useFavourites';
 import { useProfilesReady } from './useInstaller';
 import { useNow } from './useNow';
-import { useRequestsUnderWay } from './useOwnRequests';
 
 // A search's own key holds its origin, so it is never saved; the rows of recent searches are.
 const SAVED_ROWS = ['installerRows'];
 
 const NUMBERS_KEPT_READY = 3;
 
-/** Whom a household can call offline: its favourites, the installers it has chosen, and the nearest. */
+/** So that the nearest can be called offline. */
 function useNumbersReady(found: FoundInstaller[] = []): void {
   const nearest = [...found].sort(ORDERS.nearest).slice(0, NUMBERS_KEPT_READY);
-  useStoredFavourites();
-  useRequestsUnderWay();
   useProfilesReady(nearest.map(({ userId }) => userId));
 }
 

@@ -46,6 +46,7 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
   // A save sends the whole profile, so the form takes in what another device changes meanwhile.
   const startValues = useRef(storedValues);
   const followProfile = useEffectEvent(() => {
+    if (storedValues === startValues.current) return;
     const edits = editsIn(form.values, startValues.current);
     startValues.current = storedValues;
     form.reset(storedValues);

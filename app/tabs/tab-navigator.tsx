@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { TabBar, TabPane } from '@/components/ui/TabBar';
 import { useAccount } from '@/hooks/useAccount';
+import { useStoredFavourites } from '@/hooks/useFavourites';
+import { useRequestsUnderWay } from '@/hooks/useOwnRequests';
 import type { TabRoutes } from '@/types/navigation';
 import { AccountScreen } from './account';
 import { FavouritesScreen } from './favourites';
@@ -13,29 +15,39 @@ import { RequestsScreen } from './requests';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** Keeps favourites and chosen installers callable offline, even if their tabs are never opened. */
+function KnownNumbers(): null {
+  useStoredFavourites();
+  useRequestsUnderWay();
+  return null;
+}
+
 export function TabNavigator(): ReactElement {
   const { role } = useAccount();
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={(props) => <TabPane {...props} />}
-    >
-      {role === 'household' ? (
-        <>
-          <Tab.Screen name="Find" component={FindScreen} />
-          <Tab.Screen name="Requests" component={RequestsScreen} />
-          <Tab.Screen name="Favourites" component={FavouritesScreen} />
-        </>
-      ) : (
-        <>
-          <Tab.Screen name="Jobs" component={JobsScreen} />
-          {/* Mounted from the start, as it keeps accepted jobs' addresses ready for offline use. */}
-          <Tab.Screen name="MyApplications" component={MyApplicationsScreen} options={{ lazy: false }} />
-          <Tab.Screen name="Profile" component={OwnProfileScreen} />
-        </>
-      )}
-      <Tab.Screen name="Account" component={AccountScreen} />
-    </Tab.Navigator>
+    <>
+      {role === 'household' && <KnownNumbers />}
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <TabPane {...props} />}
+      >
+        {role === 'household' ? (
+          <>
+            <Tab.Screen name="Find" component={FindScreen} />
+            <Tab.Screen name="Requests" component={RequestsScreen} />
+            <Tab.Screen name="Favourites" component={FavouritesScreen} />
+          </>
+        ) : (
+          <>
+            <Tab.Screen name="Jobs" component={JobsScreen} />
+            {/* Mounted from the start, as it keeps accepted jobs' addresses ready for offline use. */}
+            <Tab.Screen name="MyApplications" component={MyApplicationsScreen} options={{ lazy: false }} />
+            <Tab.Screen name="Profile" component={OwnProfileScreen} />
+          </>
+        )}
+        <Tab.Screen name="Account" component={AccountScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

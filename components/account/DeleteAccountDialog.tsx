@@ -33,11 +33,11 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
   );
   return (
     <Sheet dialog title={t('account.deletion.title')} onClose={onClose} actions={actions}>
+      <Notice tone="danger" title={t('account.deletion.warning')} />
       <Text>{t(`account.deletion.${role}`)}</Text>
       {role === 'household' && (
         <SwitchRow label={t('account.deletion.alsoReviews')} value={alsoReviews} onChange={setAlsoReviews} />
       )}
-      <Notice tone="danger" title={t('account.deletion.warning')} />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Fact, IconLine } from '@/components/ui/Fact';
+import { Facts } from '@/components/ui/Facts';
+import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useStepBack } from '@/hooks/useApplicationActions';
@@ -29,10 +30,12 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
 
   return (
     <>
-      <Row wrap>
-        <Fact label={t('jobs.application.time')} value={format.moment(proposedAt)} />
-        <Fact label={t('jobs.estimate.label')} value={estimateText(estimate)} />
-      </Row>
+      <Facts
+        facts={[
+          { label: t('jobs.application.time'), value: format.moment(proposedAt) },
+          { label: t('jobs.estimate.label'), value: estimateText(estimate) },
+        ]}
+      />
       {children ?? (message !== '' && <Text>{message}</Text>)}
       {ending && (
         <IconLine

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HouseholdContact } from '@/components/jobs/HouseholdContact';
 import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';

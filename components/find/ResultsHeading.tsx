@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ViewToggle, type ResultsView } from '@/components/map/ViewToggle';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
 import type { Order } from '@/types/search';
 
 type ResultsHeadingProps = { order: Order; view: ResultsView; onChangeView(view: ResultsView): void };
@@ -17,7 +19,7 @@ export function ResultsHeading({ order, view, onChangeView }: ResultsHeadingProp
   const [isExplaining, setIsExplaining] = useState(false);
   const reviews = t('rating.reviews', { count: TOP_RATED_MIN_REVIEWS });
   return (
-    <Row spread wrap gap="none">
+    <Row spread wrap gap="none" style={styles.heading}>
       <Row gap="none">
         <Text variant="cardTitle" heading={1}>
           {t(`find.order.${order}`)}
@@ -47,3 +49,5 @@ export function ResultsHeading({ order, view, onChangeView }: ResultsHeadingProp
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: SPACE.sm } });

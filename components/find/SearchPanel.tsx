@@ -5,7 +5,7 @@ import { LocationPicker } from '@/components/places/LocationPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipStrip } from '@/components/ui/Chip';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { CardFoot } from '@/components/ui/CardFoot';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { RequestStatusPill } from '@/components/requests/RequestStatusPill';
 import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';

@@ -16,7 +16,7 @@ import { Column } from '@/components/ui/Layout';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Point } from '@/types/place';
-import { countiesLayer, placeNamesLayer, spotMarker } from './browserLayers';
+import { countiesLayer, placeNamesLayer, scaleBarCss, spotMarker } from './browserLayers';
 import { MAX_ZOOM, type MapCanvasProps } from './mapGeometry';
 import { useSpots, type DrawnSpot } from './useSpots';
 
@@ -95,6 +95,7 @@ export function MapCanvas({
 
   return (
     <>
+      <style>{scaleBarCss(colors)}</style>
       <div
         ref={attach}
         inert={still}

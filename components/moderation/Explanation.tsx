@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
+import { Facts } from '@/components/ui/Facts';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,8 +41,13 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
         <Text centred>{t(`moderation.notice.${words}.effect`)}</Text>
         <Text variant="meta">{format.moment(createdAt)}</Text>
       </Column>
-      {excerpt ? <Fact label={t(`moderation.kinds.${kind}`)} value={excerpt} /> : null}
-      <Fact label={t('moderation.reason')} value={reason} />
+      <Facts facts={[{ label: t('moderation.reason'), value: reason }]} />
+      {excerpt ? (
+        <Column gap="xs">
+          <Text variant="label">{t(`moderation.kinds.${kind}`)}</Text>
+          <LongText text={excerpt} />
+        </Column>
+      ) : null}
       {!isGoodNews && (
         <>
           <Appeal />

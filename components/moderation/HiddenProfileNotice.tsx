@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
+import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { Appeal } from './Appeal';
 
@@ -15,7 +15,7 @@ export function HiddenProfileNotice({ reason }: { reason: string | null }): Reac
         title={t('moderation.notice.taken.profile.title')}
         message={t('moderation.notice.taken.profile.effect')}
       />
-      {reason !== null && <Fact label={t('moderation.reason')} value={reason} />}
+      {reason !== null && <Facts facts={[{ label: t('moderation.reason'), value: reason }]} />}
       <Appeal />
     </Card>
   );

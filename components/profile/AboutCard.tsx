@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
+import { Facts } from '@/components/ui/Facts';
 import { Column, Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { Pill } from '@/components/ui/Pill';
@@ -25,13 +25,15 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
           <Pill key={category} label={t(`categories.${category}.name`)} />
         ))}
       </Row>
-      <Row wrap>
-        <Fact label={t('profile.area')} value={t('profile.areaValue', { city, radiusKm })} />
-        <Fact label={t('time.today')} value={hoursText(slotOn(profile.schedule, weekday))} />
-        <Fact label={t('profile.completedJobs')} value={String(profile.completedJobs)} />
-        {cui !== null && <Fact label={t('profile.declaredCui')} value={cui} />}
-        {profile.isCompany && <Fact label={t('profile.contactPerson')} value={profile.displayName} />}
-      </Row>
+      <Facts
+        facts={[
+          { label: t('profile.area'), value: t('profile.areaValue', { city, radiusKm }) },
+          { label: t('time.today'), value: hoursText(slotOn(profile.schedule, weekday)) },
+          { label: t('profile.completedJobs'), value: String(profile.completedJobs) },
+          { label: t('profile.declaredCui'), value: cui },
+          { label: t('profile.contactPerson'), value: profile.isCompany ? profile.displayName : null },
+        ]}
+      />
       {authorisations.length > 0 && (
         <Column gap="sm">
           <Text variant="label" color="heading" heading={3}>

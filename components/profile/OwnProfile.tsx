@@ -5,6 +5,9 @@ import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { plannedInactivity } from '@/domain/availability';
+import { wallClock } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
 import type { InstallerProfile } from '@/types/installer';
 import { InactivityNotice } from './InactivityNotice';
 import { InactivitySheet } from './InactivitySheet';
@@ -16,6 +19,7 @@ export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isChoosingDays, setIsChoosingDays] = useState(false);
+  const timeAway = plannedInactivity(profile, wallClock(useNow()).day);
   const { city, radiusKm } = profile;
   const trades = profile.categories.map((category) => t(`categories.${category}.short`));
   return (
@@ -43,12 +47,14 @@ export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactEle
           detail={t('profile.own.reviewsHint')}
           onPress={() => navigation.navigate('MyReviews')}
         />
-        <MenuRow
-          icon="pause-circle"
-          label={t('profile.inactivity.start')}
-          detail={t('profile.inactivity.menuHint')}
-          onPress={() => setIsChoosingDays(true)}
-        />
+        {!timeAway && (
+          <MenuRow
+            icon="pause-circle"
+            label={t('profile.inactivity.start')}
+            detail={t('profile.inactivity.menuHint')}
+            onPress={() => setIsChoosingDays(true)}
+          />
+        )}
       </Card>
       <ProfileChecklist profile={profile} />
       {isChoosingDays && <InactivitySheet profile={profile} onClose={() => setIsChoosingDays(false)} />}

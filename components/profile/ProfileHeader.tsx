@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AvailabilityPills } from '@/components/installers/AvailabilityPills';
 import { Avatar } from '@/components/photos/Avatar';
 import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';

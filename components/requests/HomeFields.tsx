@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LocationField } from '@/components/places/LocationField';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';

@@ -7,7 +7,8 @@ import { ReportButton } from '@/components/moderation/ReportButton';
 import { Avatar } from '@/components/photos/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Fact, IconLine } from '@/components/ui/Fact';
+import { Facts } from '@/components/ui/Facts';
+import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
 import { Pill } from '@/components/ui/Pill';
@@ -66,10 +67,15 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
           ))}
         </Row>
       )}
-      <Row wrap>
-        <Fact label={t('requests.offers.comes')} value={format.moment(offer.proposedAt)} />
-        <Fact label={t('requests.offers.estimate')} value={estimateText(offer.estimate)} />
-      </Row>
+      <Facts
+        facts={[
+          {
+            label: t(status === 'pending' ? 'requests.offers.comes' : 'jobs.application.time'),
+            value: format.moment(offer.proposedAt),
+          },
+          { label: t('jobs.estimate.label'), value: estimateText(offer.estimate) },
+        ]}
+      />
       {offer.message !== '' && <Text>{offer.message}</Text>}
       {!isDeleted && (status === 'pending' || status === 'accepted') && (
         <Row wrap>

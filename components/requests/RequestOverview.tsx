@@ -4,7 +4,7 @@ import { NearestToCall } from '@/components/find/NearestToCall';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { RequestReview } from '@/components/reviews/RequestReview';
 import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { List } from '@/components/ui/List';
 import { LongText } from '@/components/ui/LongText';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
-import { IconLine } from '@/components/ui/Fact';
+import { IconLine } from '@/components/ui/IconLine';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { MomentField } from '@/components/ui/MomentField';

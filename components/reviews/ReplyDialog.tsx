@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
 import { replySchema } from '@/domain/reviews';
 import { useForm } from '@/hooks/useForm';
 import { callServer } from '@/lib/callServer';
@@ -24,13 +25,9 @@ export function ReplyDialog({ review, onClose }: ReplyDialogProps): ReactElement
   });
   return (
     <WritingDialog title={t('reviews.reply.action')} form={form} onClose={onClose}>
+      <Notice tone="info" message={t('reviews.reply.once')} />
       <ReviewBody review={review} />
-      <PublicTextField
-        required
-        label={t('reviews.reply.text')}
-        hint={t('reviews.reply.once')}
-        {...form.field('text')}
-      />
+      <PublicTextField required label={t('reviews.reply.text')} {...form.field('text')} />
     </WritingDialog>
   );
 }

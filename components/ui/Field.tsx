@@ -38,7 +38,11 @@ export function Field({
           <Column style={[styles.note, { flexBasis: (error ?? hint) ? NOTE_WIDTH * fontScale : 0 }]}>
             {error ? <FieldError message={error} /> : <Text variant="meta">{hint}</Text>}
           </Column>
-          {counter !== undefined && <Text variant="meta">{counter}</Text>}
+          {counter !== undefined && (
+            <Text variant="meta" style={styles.counter}>
+              {counter}
+            </Text>
+          )}
         </Row>
       )}
     </View>
@@ -70,6 +74,7 @@ export function SectionLabel({ title }: { title: string }): ReactElement {
 export const useFieldStyles = themedStyles(({ colors }) => ({
   field: { gap: 6 },
   note: { flexGrow: 1, flexShrink: 1 },
+  counter: { marginLeft: 'auto' },
   box: {
     minHeight: 48,
     paddingHorizontal: SPACE.md,

@@ -14,16 +14,12 @@ export function OfflineBanner(): ReactElement | null {
   const isCramped = useIsCramped();
   if (useIsOnline()) return null;
   return (
-    <Row role="status" aria-live="polite" testID="offline-banner" gap="xs" centred wrap style={styles.banner}>
+    <Row role="status" aria-live="polite" testID="offline-banner" centred style={styles.banner}>
       <Icon name="wifi-off" size={16} tone="warning" />
       <Text variant="metaBold" style={styles.words}>
         {t('offline.title')}
+        {!isCramped && <Text variant="meta" style={styles.words}>{` · ${t('offline.banner')}`}</Text>}
       </Text>
-      {!isCramped && (
-        <Text variant="meta" style={styles.words}>
-          · {t('offline.banner')}
-        </Text>
-      )}
     </Row>
   );
 }

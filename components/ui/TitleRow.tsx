@@ -50,7 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.card,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.xs },
   tab: { minHeight: TOUCH_TARGET },
   action: { minWidth: 48 },
 }));

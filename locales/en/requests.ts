@@ -169,7 +169,6 @@ export const requests = {
     noneYet: 'No applications yet',
     orders: { time: 'Soonest', estimate: 'Cheapest', rating: 'Best rated', distance: 'Nearest' },
     comes: 'Can come',
-    estimate: 'Estimate',
     notBinding: 'Estimates are not binding. Agree the final price with the installer.',
     deletedAccount: 'Deleted account',
     opensProfile: 'Opens the profile',

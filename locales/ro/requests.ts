@@ -172,7 +172,6 @@ export const requests = {
     noneYet: 'Încă nicio ofertă',
     orders: { time: 'Mai devreme', estimate: 'Mai ieftin', rating: 'Notă mai bună', distance: 'Mai aproape' },
     comes: 'Vine',
-    estimate: 'Estimare',
     notBinding: 'Estimările sunt orientative. Prețul final îl stabiliți cu meșterul.',
     deletedAccount: 'Cont șters',
     opensProfile: 'Deschide profilul',

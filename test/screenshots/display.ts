@@ -8,8 +8,6 @@ export const DISPLAYS = {
 
 type Display = (typeof DISPLAYS)['phone'];
 
-const TALLEST = 6000;
-
 /** Enlarges each text up to its own limit and leaves icons alone, as a phone does. It runs in the page. */
 function scaleText(fontScale: number) {
   for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
@@ -65,6 +63,6 @@ export async function showFullHeight(page: Page, display: Display) {
         .map((node) => node.scrollHeight - node.clientHeight),
     ),
   );
-  if (hidden > 0) await showOn(page, { ...display, height: Math.min(display.height + hidden, TALLEST) });
+  if (hidden > 0) await showOn(page, { ...display, height: display.height + hidden });
   return hidden > 0;
 }

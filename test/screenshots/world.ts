@@ -81,12 +81,12 @@ async function addRequests({ maria, company, ioan, rival }: People, words: Words
   return { open, unanswered, assigned, completed, cancelled };
 }
 
-function addReputation({ maria, company, ioan }: People, { review: text }: Words) {
+function addReputation({ maria, company, ioan }: People, words: Words) {
   const createdAt = daysFromNow(-3, '18:00');
   return Promise.all(
     [company, ioan].flatMap(({ id }) => [
-      ...[null, { text: 'Vă mulțumim, vă stăm la dispoziție!', createdAt }].map((reply) => {
-        const review = sampleReview(id, { text, reply, createdAt });
+      ...[null, { text: words.reply, createdAt }].map((reply) => {
+        const review = sampleReview(id, { text: words.review, reply, createdAt });
         return table('reviews').doc(review.id).set(review);
       }),
       table('favourites')
@@ -94,7 +94,7 @@ function addReputation({ maria, company, ioan }: People, { review: text }: Words
         .set({
           householdId: maria.id,
           installerId: id,
-          list: id === ioan.id ? null : 'La părinți',
+          list: id === ioan.id ? null : words.list,
           createdAt,
         }),
     ]),

@@ -4,11 +4,10 @@ import type { ModerationAction, ModerationTarget } from '@/types/moderation';
 import { call } from '../../support/calls';
 import { addModerator, report } from '../../support/moderation';
 import { dialog, type Scene, type Tour } from '../scene';
+import type { Words } from '../words';
 
-const REASON = 'Informațiile false sau înșelătoare nu sunt permise.';
-
-async function decide(action: ModerationAction, target: ModerationTarget) {
-  await call(await addModerator(), 'moderate', { id: randomUUID(), action, target, reason: REASON });
+async function decide(action: ModerationAction, target: ModerationTarget, { reason }: Words) {
+  await call(await addModerator(), 'moderate', { id: randomUUID(), action, target, reason });
 }
 
 function list(view: 'profiles' | 'reviews' | 'suspended' | 'log', prepare?: Scene['act']): Scene {
@@ -38,8 +37,8 @@ export const moderator: Tour = {
     {
       name: 'queue',
       alsoOffline: true,
-      act: async ({ maria, company, rival, requests }) => {
-        await report(maria, { kind: 'profile', id: company.id }, 'fraud', 'Nu are autorizația declarată.');
+      act: async ({ maria, company, rival, requests, words }) => {
+        await report(maria, { kind: 'profile', id: company.id }, 'fraud', words.complaint);
         await report(rival, { kind: 'request', id: requests.open.id }, 'spam');
       },
       shows: ({ page }) => page.getByTestId('moderation-entry').nth(1),
@@ -52,9 +51,9 @@ export const moderator: Tour = {
       },
       ({ page }) => page.getByRole('dialog').getByRole('textbox'),
     ),
-    list('profiles', ({ company }) => decide('hide', { kind: 'profile', id: company.id })),
+    list('profiles', ({ company, words }) => decide('hide', { kind: 'profile', id: company.id }, words)),
     list('reviews'),
-    list('suspended', ({ rival }) => decide('suspend', { kind: 'profile', id: rival.id })),
+    list('suspended', ({ rival, words }) => decide('suspend', { kind: 'profile', id: rival.id }, words)),
     list('log'),
   ],
 };
@@ -65,8 +64,8 @@ export const moderated: Tour = {
   scenes: [
     {
       name: 'profile-hidden',
-      act: ({ rival }) => decide('hide', { kind: 'profile', id: rival.id }),
-      shows: ({ page }) => page.getByText(REASON),
+      act: ({ rival, words }) => decide('hide', { kind: 'profile', id: rival.id }, words),
+      shows: ({ page, words }) => page.getByText(words.reason),
     },
     {
       name: 'moderation-notice',
@@ -79,8 +78,8 @@ export const moderated: Tour = {
     },
     {
       name: 'restricted',
-      act: async ({ page, rival }) => {
-        await decide('suspend', { kind: 'profile', id: rival.id });
+      act: async ({ page, rival, words }) => {
+        await decide('suspend', { kind: 'profile', id: rival.id }, words);
         // When a change ends the last of a page's listeners, the emulator never marks it as complete.
         await page.goto('/');
       },
