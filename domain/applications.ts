@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
+import type { Application } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
 import { estimateField } from './estimates';
 import { idField, nowOf, paragraphsField } from './fields';
@@ -22,4 +23,10 @@ export function applicationSchemaFor({ windowStart, windowEnd }: TimeWindow): ty
     const message = problem(isInWindow ? 'jobs.apply.timePassed' : 'jobs.apply.outsideWindow');
     return context.createError({ path: 'proposedAt', message });
   });
+}
+
+/** What a household agrees to, as text that differs whenever the installer has changed it. */
+export function termsOf({ proposedAt, estimate, message }: Application): string {
+  const price = estimate?.kind === 'amount' ? [estimate.minLei, estimate.maxLei] : estimate?.kind;
+  return JSON.stringify([proposedAt, price, message]);
 }

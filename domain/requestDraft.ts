@@ -83,9 +83,12 @@ export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: 
   };
 }
 
-/** "Tomorrow" in a draft from last week still means tomorrow. */
+/** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */
 export function resumedDraft(draft: RequestDraft, now: Date): RequestDraft {
-  return draft.preset ? { ...draft, ...presetTiming(draft.preset, now) } : draft;
+  if (!draft.preset) return draft;
+  const renewed = presetTiming(draft.preset, now);
+  const wouldPostpone = now < draft.windowStart && draft.windowStart < renewed.windowStart;
+  return { ...draft, ...(wouldPostpone ? { preset: null } : renewed) };
 }
 
 /** The draft in the shape of `requestSchema`, which drops the fields that only the form needs. */

@@ -1,6 +1,8 @@
 import type { Application } from '@/types/application';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 
+export const UNDER_WAY: RequestStatus[] = ['open', 'assigned'];
+
 /** The schedule stores expiry only later, so every reader and every call works it out. */
 export function requestStatusAt(
   request: Pick<ServiceRequest, 'status' | 'windowEnd'>,

@@ -1,4 +1,5 @@
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { UNDER_WAY } from '@/domain/status';
 import { table } from '@/lib/collections';
 import { watchList } from '@/lib/documents';
 import type { Paged } from '@/types/loadable';
@@ -22,7 +23,7 @@ function useRequestsIn(...statuses: RequestStatus[]): Paged<ServiceRequest> {
 
 /** They stay on the phone, with the numbers of the installers who were chosen for them. */
 export function useRequestsUnderWay(): Paged<ServiceRequest> {
-  const underWay = useRequestsIn('open', 'assigned');
+  const underWay = useRequestsIn(...UNDER_WAY);
   useProfilesReady(underWay.data?.flatMap(({ acceptedInstallerId }) => acceptedInstallerId ?? []) ?? []);
   return underWay;
 }

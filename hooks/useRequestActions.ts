@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { termsOf } from '@/domain/applications';
 import { callServer } from '@/lib/callServer';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
@@ -33,15 +34,15 @@ export function useCompleteRequest({ id }: ServiceRequest): Decision {
   );
 }
 
-export function useAcceptOffer({ id, installer }: Application): Decision {
+export function useAcceptOffer(offer: Application): Decision {
   const { t } = useTranslation();
   return useDecision(
     {
       title: t('requests.offers.acceptTitle'),
-      message: t('requests.offers.acceptMessage', { name: installer.name }),
+      message: t('requests.offers.acceptMessage', { name: offer.installer.name }),
       confirmLabel: t('requests.offers.acceptConfirm'),
     },
-    () => callServer('acceptApplication', { applicationId: id }),
+    () => callServer('acceptApplication', { applicationId: offer.id, termsSeen: termsOf(offer) }),
     t('requests.offers.accepted'),
   );
 }

@@ -37,6 +37,6 @@ export type ApplicationCalls = {
   applyToRequest(input: ApplicationInput): { applicationId: string };
   editApplication(input: ApplicationInput): { applicationId: string };
   withdrawApplication(input: { applicationId: string }): void;
-  acceptApplication(input: { applicationId: string }): void;
+  acceptApplication(input: { applicationId: string; termsSeen?: string }): void;
   reportCannotCome(input: { applicationId: string }): void;
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { needsAnotherInstaller, obstacleToEditing, requestStatusAt } from '@/domain/status';
+import { needsAnotherInstaller, obstacleToEditing, requestStatusAt, UNDER_WAY } from '@/domain/status';
 import { useNow } from '@/hooks/useNow';
 import { useCancelRequest, useCompleteRequest } from '@/hooks/useRequestActions';
 import type { ServiceRequest } from '@/types/request';
@@ -18,7 +18,7 @@ export function RequestActions({ request }: { request: ServiceRequest }): ReactE
   const isLetDown = needsAnotherInstaller(request);
   const repost = (): void => navigation.navigate('NewRequest', { copyId: request.id });
 
-  if (status !== 'open' && status !== 'assigned') {
+  if (!UNDER_WAY.includes(status)) {
     const variant = status === 'completed' ? 'outline' : 'primary';
     return <Button variant={variant} icon="repeat" label={t('requests.detail.postAgain')} onPress={repost} />;
   }

@@ -18,13 +18,14 @@ export function RequestReview({ request, installerName }: RequestReviewProps): R
   const { reviewId, acceptedInstallerId: installerId } = request;
   const stored = useOwnReview(reviewId);
   const review = stored.data;
+  const isInstallerGone = installerName === '';
   // Fixed as the dialog opens, so that a review sent from another device meanwhile is never overwritten.
   const [dialog, setDialog] = useState<{ edited: Review | null } | null>(null);
   if (request.status !== 'completed' || !installerId) return null;
 
   return (
     <>
-      {!reviewId && (
+      {!reviewId && !isInstallerGone && (
         <Card title={t('reviews.invitation.title')}>
           <Text>{t('reviews.invitation.message', { name: installerName })}</Text>
           <Button

@@ -142,5 +142,6 @@ export const jobsRefusals = {
   application_accepted: 'This application has already been accepted.',
   application_rejected: 'This application is no longer pending.',
   application_withdrawn: 'This application has been withdrawn.',
+  application_changed: 'The installer has just changed this application. Read it again before you accept.',
   visit_not_ahead: 'This job is not on your agenda any more.',
 };

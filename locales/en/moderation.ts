@@ -44,7 +44,7 @@ export const moderation = {
       household:
         'They leave your lists and cannot apply to your requests. If you accepted them for a job, they lose your address and number in the app; cancel the request as well, so that they do not come. We do not tell them about the block.',
       installer:
-        'They leave your lists, and you get no more requests from them. Any job still to do for them is called off. We do not tell them about the block.',
+        'They leave your lists, and you get no more requests from them. Any application or job still open with them is called off. We do not tell them about the block.',
     },
     blocked: 'You blocked {{name}}',
     unblocked: 'You unblocked {{name}}',

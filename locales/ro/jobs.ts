@@ -145,5 +145,6 @@ export const jobsRefusals = {
   application_accepted: 'Această ofertă a fost deja acceptată.',
   application_rejected: 'Această ofertă nu mai este în așteptare.',
   application_withdrawn: 'Această ofertă a fost retrasă.',
+  application_changed: 'Meșterul tocmai și-a modificat oferta. Citiți-o din nou înainte să o acceptați.',
   visit_not_ahead: 'Această lucrare nu mai este în agenda dvs.',
 };

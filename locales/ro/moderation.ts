@@ -44,7 +44,7 @@ export const moderation = {
       household:
         'Dispare din listele dvs. și nu vă mai poate trimite oferte. Dacă i-ați acceptat o ofertă, nu vă mai vede adresa și numărul în aplicație; anulați și cererea, ca să nu mai vină. Nu îi spunem despre blocare.',
       installer:
-        'Dispare din listele dvs. și nu îi mai primiți cererile. Renunțați și la lucrările pe care le mai aveați de făcut pentru această persoană. Nu îi spunem despre blocare.',
+        'Dispare din listele dvs. și nu îi mai primiți cererile. Renunțați și la ofertele și lucrările în curs pentru această persoană. Nu îi spunem despre blocare.',
     },
     blocked: 'Ați blocat contul „{{name}}”',
     unblocked: 'Ați deblocat contul „{{name}}”',

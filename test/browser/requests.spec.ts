@@ -26,8 +26,8 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   const offers = page.getByTestId('offer-card');
   await expect(page.getByText('No applications yet')).toBeVisible();
 
-  const apply = (installer, time: string, estimate: object) =>
-    call(installer, 'applyToRequest', {
+  const apply = (installer, time: string, estimate: object, name = 'applyToRequest') =>
+    call(installer, name, {
       requestId: request.id,
       message: 'I have the part.',
       proposedAt: daysFromNow(1, time),
@@ -52,6 +52,13 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   const winner = await openApp(ana, { path: `/jobs/${request.id}` });
   await expect(winner.getByTestId('own-application')).toContainText('Pending');
   await expect(winner.getByText('Str. Teilor')).toBeHidden();
+  await test.step('terms that change behind the question are not accepted', async () => {
+    await button(page, 'Accept: Ana Pop').click();
+    await apply(ana, '11:00', { kind: 'amount', minLei: 150, maxLei: 400 }, 'editApplication');
+    await expect(offers.first()).toContainText('150–400');
+    await button(page, 'Yes, accept').click();
+    await expect(page.getByText('has just changed this application')).toBeVisible();
+  });
   await button(page, 'Accept: Ana Pop').click();
   await button(page, 'Yes, accept').click();
 

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { sampleReview } from '@/dev/sampleDocuments';
 import { table } from '@/functions/src/platform/collections';
+import { call } from '../support/calls';
 import { addInstaller, addUser } from '../support/data';
 import { addCompletedJob, addReview } from '../support/profiles';
 import { expect, test } from './support/test';
@@ -41,6 +42,15 @@ test('acceptance 10: four stars move the rating and a second review is refused; 
   await expect(phone.getByTestId('review-reply')).toContainText('Thank you!');
   await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveCount(1);
   await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveAccessibleName('Reply to Dan R.');
+});
+
+test('nobody is invited to review an installer who has left', async ({ openApp }) => {
+  const [household, installer] = [await addUser(), await addInstaller()];
+  const page = await openApp(household, { path: `/requests/${await addCompletedJob(household, installer)}` });
+  await expect(page.getByText('Leave a review')).toBeVisible();
+  await call(installer, 'deleteAccount');
+  await expect(page.getByText('Deleted account')).toBeVisible();
+  await expect(page.getByText('Leave a review')).toBeHidden();
 });
 
 test('a profile pages through its visible reviews, newest first, and says why they are real', async ({

@@ -117,6 +117,12 @@ test('an old draft moves its preset to today, and keeps a window chosen by hand'
   expect(resumedDraft({ ...filled, preset: null }, later).windowStart).toEqual(filled.windowStart);
 });
 
+test('last night’s draft keeps the morning that it asked for', () => {
+  const afterMidnight = new Date('2027-01-07T22:30Z');
+  expect(resumedDraft(filled, afterMidnight)).toEqual({ ...filled, preset: null });
+  expect(resumedDraft(filled, NOW)).toEqual(filled);
+});
+
 test('posting again keeps the photos and address, with a new id and a window still to come', () => {
   const household = sampleUser();
   const request = sampleRequest(household, { status: 'expired', windowEnd: NOW, photoKeys: ['a', 'b'] });

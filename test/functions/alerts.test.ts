@@ -212,6 +212,18 @@ test('quiet hours hold alerts until 07:00, and drop a job that has closed or bee
   expect(mail.received[0]!.text).toContain(requests[0]!.id);
 });
 
+test('an acceptance held overnight goes out only if the job still stands', async () => {
+  const [night, morning] = [new Date('2027-01-07T21:30Z'), new Date('2027-01-08T05:00Z')];
+  const [installer, household] = [await addInstaller({}, REACHABLE), await addUser()];
+  const outcomes = [];
+  for (const status of ['cancelled', 'assigned'] as const) {
+    const { id: targetId } = await addRequest(household, { status });
+    const { id } = await addAlert(installer, { type: 'application_accepted', targetId, createdAt: night });
+    outcomes.push(await deliver(id, morning));
+  }
+  expect(outcomes).toEqual(['unwanted', 'wanted']);
+});
+
 describe('devices', () => {
   test('each gets an alert once, a failing one is retried alone, and a dead token is dropped', async () => {
     const user = await addUser();

@@ -6,7 +6,13 @@ import { blockRef } from '@/functions/src/moderation/blocks';
 import { cases, reports } from '@/functions/src/moderation/records';
 import { table } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';
-import { addAcceptedJob, alertTypesOf, contactReader, storedRequest } from '../support/applications';
+import {
+  addAcceptedJob,
+  alertTypesOf,
+  contactReader,
+  storedApplication,
+  storedRequest,
+} from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser, clearData, requestInput } from '../support/data';
 import { addModerator, decide, report } from '../support/moderation';
@@ -116,10 +122,24 @@ test('a household’s block takes the address back, in silence and for good', as
   expect((await blockRef(household.id, installer.id).get()).exists).toBe(false);
 });
 
-test('an installer’s block calls off their job, so that the household does not wait for them', async () => {
+test('a blocked installer hears that the job is cancelled, but not that a mere application is', async () => {
   const { request } = await addAcceptedJob(household, installer);
+  const appliedTo = await addRequest(household);
+  await addApplication(installer, appliedTo);
+  await call(household, 'blockPerson', { userId: installer.id });
+
+  await call(household, 'cancelRequest', { requestId: appliedTo.id });
+  expect(await alertTypesOf(installer)).toEqual([]);
+  await call(household, 'cancelRequest', { requestId: request.id });
+  expect(await alertTypesOf(installer)).toEqual(['request_cancelled']);
+});
+
+test('an installer’s block calls off their job and application, so that the household does not wait', async () => {
+  const { request } = await addAcceptedJob(household, installer);
+  const pending = await addApplication(installer, await addRequest(household));
   await call(installer, 'blockPerson', { userId: household.id });
 
+  expect((await storedApplication(pending)).status).toBe('withdrawn');
   expect(await storedRequest(request)).toMatchObject({ status: 'assigned', installerCannotCome: true });
   expect(await contactReader(request)).toBeNull();
   expect(await alertTypesOf(household)).toEqual(['installer_cannot_come']);

@@ -69,7 +69,8 @@ function rejectLive(model: Model, job: Job, alert?: NotificationType) {
   for (const [installerId, status] of Object.entries(job.applications)) {
     if (status !== 'pending' && status !== 'accepted') continue;
     job.applications[installerId] = 'rejected';
-    if (alert) tell(model, installerId, alert, job.id, job.householdId);
+    const crossesBlocks = status === 'accepted' && !job.isCalledOff;
+    if (alert) tell(model, installerId, alert, job.id, crossesBlocks ? '' : job.householdId);
   }
 }
 
@@ -162,7 +163,10 @@ const EFFECTS = {
   report: () => undefined,
   block({ model, by, personId }: Scene) {
     for (const job of Object.values(model.jobs)) {
-      if (job.householdId === personId) callOff(model, job, by);
+      if (job.householdId === personId) {
+        callOff(model, job, by);
+        if (job.applications[by] === 'pending') job.applications[by] = 'withdrawn';
+      }
       if ([job.householdId, job.installerId].every((id) => id === by || id === personId))
         job.isShared = false;
     }

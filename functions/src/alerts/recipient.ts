@@ -1,18 +1,25 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isNews } from '@/domain/alerts/timing';
 import { requestStatusAt } from '@/domain/status';
-import type { Notification } from '@/types/notification';
+import type { Notification, NotificationType } from '@/types/notification';
+import type { RequestStatus } from '@/types/request';
 import type { User } from '@/types/user';
 import { isBlockedBetween } from '../moderation/blocks';
 import { table } from '../platform/collections';
 import { Work } from '../platform/work';
 
-/** An alert held back by quiet hours or a failure may outlive the job that it offers. */
+const STATUS_NEEDED: Partial<Record<NotificationType, RequestStatus>> = {
+  new_request: 'open',
+  application_accepted: 'assigned',
+};
+
+/** An alert held back by quiet hours or a failure may outlive the job that it offers or confirms. */
 async function isDeadLead({ type, targetId, userId, createdAt }: Notification, now: Date): Promise<boolean> {
-  if (type !== 'new_request' || differenceInMinutes(now, createdAt) < 1) return false;
+  const needed = STATUS_NEEDED[type];
+  if (!needed || differenceInMinutes(now, createdAt) < 1) return false;
   return Work.run(async (work) => {
     const request = await work.read(table('requests').doc(targetId));
-    if (!request?.householdId || requestStatusAt(request, now) !== 'open') return true;
+    if (!request?.householdId || requestStatusAt(request, now) !== needed) return true;
     return isBlockedBetween(work, userId, request.householdId);
   });
 }

@@ -1,3 +1,5 @@
+import { string } from 'yup';
+import { termsOf } from '@/domain/applications';
 import { notify } from '../alerts/notify';
 import { blockedEitherWay } from '../moderation/blocks';
 import { transactionCall } from '../platform/calls';
@@ -6,6 +8,8 @@ import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { liveApplications } from '../requests/endRequest';
 import { applicationIdSchema, readApplicationOf, readOpenRequest, refuseUnlessPending } from './checks';
+
+const schema = applicationIdSchema.shape({ termsSeen: string() });
 
 async function isInGoodStanding(work: Work, installerId: string): Promise<boolean> {
   const [user, profile] = await Promise.all([
@@ -16,8 +20,8 @@ async function isInGoodStanding(work: Work, installerId: string): Promise<boolea
 }
 
 export const acceptApplication = transactionCall(
-  { name: 'acceptApplication', who: 'household', perHour: 120, schema: applicationIdSchema },
-  async (work, caller, { applicationId }) => {
+  { name: 'acceptApplication', who: 'household', perHour: 120, schema },
+  async (work, caller, { applicationId, termsSeen }) => {
     const chosen = await readApplicationOf(work, caller, applicationId);
     if (chosen.status === 'accepted') return;
     const { requestId, installerId } = chosen;
@@ -30,6 +34,8 @@ export const acceptApplication = transactionCall(
     refuseUnlessPending(chosen, work.now);
     if (!mayBeChosen || blocked.has(installerId))
       throw refusal('failed-precondition', 'installer_unavailable');
+    if (termsSeen && termsSeen !== termsOf(chosen))
+      throw refusal('failed-precondition', 'application_changed');
 
     work.update(table('requests').doc(requestId), {
       status: 'assigned',

@@ -1,6 +1,6 @@
-import { callOffJob } from '../moderation/callOffJob';
 import { transactionCall } from '../platform/calls';
 import { refusal } from '../platform/refusal';
+import { callOffJob } from './callOffJob';
 import { applicationIdSchema, readApplicationOf } from './checks';
 
 /** The request stays assigned: whether to cancel it and post again is the household's choice. */

@@ -2,12 +2,12 @@ import { object } from 'yup';
 import { MAX_BLOCKS } from '@/constants/moderation';
 import { idField } from '@/domain/fields';
 import type { User } from '@/types/user';
+import { stepAside, takeContactBack } from '../applications/callOffJob';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { blockRef } from './blocks';
-import { callOffJob, takeContactBack } from './callOffJob';
 import { publicName } from './publicName';
 
 const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;
@@ -15,16 +15,15 @@ const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 
 async function separate(work: Work, blocker: User, blockedId: string): Promise<void> {
   const isInstaller = blocker.role === 'installer';
   const [installerId, householdId] = isInstaller ? [blocker.id, blockedId] : [blockedId, blocker.id];
-  const jobs = await work.list(
+  const applications = await work.list(
     table('applications')
       .where('installerId', '==', installerId)
       .where('householdId', '==', householdId)
-      .where('status', '==', 'accepted'),
+      .where('status', 'in', ['pending', 'accepted']),
   );
-  for (const job of jobs) {
-    await takeContactBack(work, job);
-    // Or the household would wait at home for someone who has blocked it.
-    if (isInstaller) await callOffJob(work, job);
+  for (const application of applications) {
+    await takeContactBack(work, application);
+    if (isInstaller) await stepAside(work, application);
   }
 }
 

@@ -1,11 +1,11 @@
-import { applicationAt, requestStatusAt } from '@/domain/status';
+import { requestStatusAt } from '@/domain/status';
 import type { User } from '@/types/user';
+import { stepAside } from '../applications/callOffJob';
 import { storeProfile } from '../directory/storeProfile';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { cancel } from '../requests/endRequest';
 import { requestsUnderWay } from '../requests/ownRequest';
-import { callOffJob } from './callOffJob';
 
 async function cancelRequestsOf(work: Work, householdId: string): Promise<void> {
   const requests = await work.list(requestsUnderWay(householdId));
@@ -20,11 +20,7 @@ async function endApplicationsOf(work: Work, installerId: string): Promise<void>
       .where('status', 'in', ['pending', 'accepted'])
       .where('outcome', '==', null),
   );
-  for (const application of applications) {
-    if (applicationAt(application, work.now).status === 'pending')
-      work.update(table('applications').doc(application.id), { status: 'withdrawn' });
-    else await callOffJob(work, application);
-  }
+  for (const application of applications) await stepAside(work, application);
 }
 
 async function storeSuspension(work: Work, userId: string, suspension: User['suspension']): Promise<void> {

@@ -33,7 +33,9 @@ export async function cancel(work: Work, request: ServiceRequest, cancelReason: 
       status: 'rejected',
       rejectionReason: 'request_cancelled',
     });
-    if (cancelReason !== 'installer_deleted' && !blocked?.has(application.installerId))
+    // Even across a block, or they would come to the house.
+    const isComing = application.status === 'accepted' && application.outcome === null;
+    if (cancelReason !== 'installer_deleted' && (isComing || !blocked?.has(application.installerId)))
       tell(application.installerId);
   }
   if (cancelReason === 'installer_deleted' && householdId) tell(householdId);

@@ -1,11 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
-import type { RequestStatus, ServiceRequest } from '@/types/request';
+import { UNDER_WAY } from '@/domain/status';
+import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-
-export const UNDER_WAY: RequestStatus[] = ['open', 'assigned'];
 
 export function requestsUnderWay(householdId: string): Query<ServiceRequest> {
   return table('requests').where('householdId', '==', householdId).where('status', 'in', UNDER_WAY);

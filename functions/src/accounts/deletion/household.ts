@@ -1,7 +1,8 @@
+import { UNDER_WAY } from '@/domain/status';
 import { changeEach } from '../../platform/changeEach';
 import { contactRef, table } from '../../platform/collections';
 import { cancel } from '../../requests/endRequest';
-import { requestsUnderWay, UNDER_WAY } from '../../requests/ownRequest';
+import { requestsUnderWay } from '../../requests/ownRequest';
 import { storeReview } from '../../reviews/storeReview';
 import type { DeletionStep } from './steps';
 

@@ -1,18 +1,19 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { applicationContent, requestContent } from '@/domain/reportedContent';
+import { UNDER_WAY } from '@/domain/status';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
+import { callOffJob, takeContactBack } from '../../applications/callOffJob';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import { cancel } from '../../requests/endRequest';
-import { callOffJob, takeContactBack } from '../callOffJob';
 import type { Subject } from './subject';
 
 async function removeRequest(work: Work, request: ServiceRequest): Promise<void> {
   const { id, householdId, status, photoKeys } = request;
   const ref = table('requests').doc(id);
   // One that has already ended keeps its status, as a review may rest on it.
-  if (status === 'open' || status === 'assigned') await cancel(work, request, 'removed');
+  if (UNDER_WAY.includes(status)) await cancel(work, request, 'removed');
   work.update(ref, { title: '', description: '', photoKeys: [], cancelReason: 'removed' });
   for (const application of await work.list(table('applications').where('requestId', '==', id)))
     work.update(table('applications').doc(application.id), { 'request.title': '' });

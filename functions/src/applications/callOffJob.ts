@@ -1,9 +1,10 @@
+import { applicationAt } from '@/domain/status';
 import type { Application } from '@/types/application';
 import { notify } from '../alerts/notify';
+import { isBlockedBetween } from '../moderation/blocks';
 import { contactRef, table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { stopSharingContact } from '../requests/endRequest';
-import { isBlockedBetween } from './blocks';
 
 /** If this is a job still to be done, tells the household that its installer will not come. */
 export async function callOffJob(work: Work, application: Application): Promise<void> {
@@ -14,6 +15,13 @@ export async function callOffJob(work: Work, application: Application): Promise<
   stopSharingContact(work, requestId);
   if (!(await isBlockedBetween(work, installerId, householdId)))
     notify(work, { userId: householdId, type: 'installer_cannot_come', targetId: requestId, about: request });
+}
+
+/** For an installer who will no longer answer this household, so that it is not left waiting. */
+export async function stepAside(work: Work, application: Application): Promise<void> {
+  if (applicationAt(application, work.now).status === 'pending')
+    work.update(table('applications').doc(application.id), { status: 'withdrawn' });
+  else await callOffJob(work, application);
 }
 
 /** Also for a completed job, whose contact document may have been erased since. */
