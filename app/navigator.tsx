@@ -14,7 +14,7 @@ import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/useTheme';
 import type { StackRoutes } from '@/types/navigation';
 import type { User } from '@/types/user';
-import { forgetLink, waitingPath } from './opening-link';
+import { forgetLink, waitingPath, watchLinks } from './opening-link';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
 import { HelpScreen } from './stack/help';
@@ -51,6 +51,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
   const home = account ? 'Tabs' : 'Welcome';
   const linking: LinkingOptions<StackRoutes> = {
     prefixes: [`${APP_SCHEME}://`],
+    subscribe: watchLinks,
     config: { initialRouteName: home, screens: SCREEN_PATHS },
   };
   const [initialState] = useState(

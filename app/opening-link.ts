@@ -1,6 +1,7 @@
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { signedInUid } from '@/lib/session';
+import { closeSheets } from '@/lib/sheets';
 
 // A link waits here until someone is signed in, so that an e-mail's button survives the sign-in.
 let waiting = getLinkingURL();
@@ -15,4 +16,10 @@ export function waitingPath(): string {
 
 export function forgetLink(): void {
   waiting = null;
+}
+
+/** Links that arrive while the app is running. */
+export function watchLinks(follow: (url: string) => void): () => void {
+  const links = Linking.addEventListener('url', async ({ url }) => (await closeSheets()) && follow(url));
+  return () => links.remove();
 }

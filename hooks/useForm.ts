@@ -22,6 +22,7 @@ export type Form<Values> = {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  submitCount: number;
   /** The props of the control for one value. */
   field<Name extends keyof Values & string>(
     name: Name,
@@ -75,6 +76,7 @@ export function useForm<Values extends object, Clean>(options: FormOptions<Value
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting || send.isRunning,
+    submitCount: formik.submitCount,
     field: (name) => ({
       value: formik.values[name],
       onChange: (value) => void formik.setFieldValue(name, value),

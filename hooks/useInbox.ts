@@ -9,6 +9,7 @@ import { table } from '@/lib/collections';
 import { isOnline } from '@/lib/connection';
 import { readDocument } from '@/lib/documents';
 import { isDenied } from '@/lib/errors';
+import { closeSheets } from '@/lib/sheets';
 import { showToast } from '@/lib/toast';
 import type { Paged } from '@/types/loadable';
 import type { AlertLink, Notification } from '@/types/notification';
@@ -46,6 +47,7 @@ export function useOpenAlert(): (link: AlertLink) => Promise<void> {
   const { role } = useAccount();
   const navigation = useNavigation();
   return async (link) => {
+    if (!(await closeSheets())) return;
     void bestEffort(tray.dismiss(link.id));
     if (isOnline()) {
       void bestEffort(markRead([link]));

@@ -41,7 +41,7 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
       setIsSaved(true);
     },
   });
-  useUnsavedGuard(form.isDirty && !isSaved);
+  useUnsavedGuard({ isDirty: form.isDirty, isSaved, leave: navigation.goBack });
 
   // A save sends the whole profile, so the form takes in what another device changes meanwhile.
   const startValues = useRef(storedValues);
@@ -57,11 +57,6 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
 
   const releasePhotos = useEffectEvent(() => releaseLocalCopies(photosOf(form.values)));
   useEffect(() => () => void releasePhotos(), []);
-
-  // An effect, so that the guard has been lifted by then.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return form;
 }

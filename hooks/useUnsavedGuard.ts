@@ -1,6 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { askToConfirm } from '@/lib/confirm';
 import { i18n } from '@/locales';
+
+type GuardOptions = { isDirty: boolean; isSaved: boolean; leave(): void };
 
 export function askToDiscard(): Promise<boolean> {
   return askToConfirm({
@@ -12,10 +15,16 @@ export function askToDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before a screen with unsaved work is left. */
-export function useUnsavedGuard(hasUnsavedWork: boolean): void {
+/** Asks before a screen with unsaved work is left, and leaves it once the work is saved. */
+export function useUnsavedGuard({ isDirty, isSaved, leave }: GuardOptions): void {
   const navigation = useNavigation();
-  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
     if (await askToDiscard()) navigation.dispatch(data.action);
   });
+
+  // An effect, so that the guard has been lifted by then.
+  const onSaved = useEffectEvent(leave);
+  useEffect(() => {
+    if (isSaved) onSaved();
+  }, [isSaved]);
 }

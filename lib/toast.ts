@@ -1,12 +1,12 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { announce } from './announce';
 import { describeError, isDenied } from './errors';
 
 export const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
 
 export function showToast(message: string): void {
   useToast.setState({ toast: { message } });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function showError(error: unknown): void {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
@@ -31,6 +32,7 @@ export function MapCanvas({
   const { colors, scheme } = useTheme();
   const { width } = useWindowDimensions();
   const map = useRef<MapView>(null);
+  const jumps = useReducedMotion();
   const framed = useMemo(() => regionAround({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
   const [shown, setShown] = useState(framed);
   // At zoom 0 the world's 360° are 256 points wide.
@@ -38,11 +40,15 @@ export function MapCanvas({
   const spots = useSpots(pins, zoom, selectedId);
 
   useEffect(() => {
-    map.current?.animateToRegion(framed);
-  }, [framed]);
+    map.current?.animateToRegion(framed, jumps ? 0 : undefined);
+  }, [framed, jumps]);
 
   const press = (spot: DrawnSpot): void => {
-    if (spot.zoomToPart) map.current?.animateCamera({ center: coordinateOf(spot), zoom: spot.zoomToPart });
+    if (spot.zoomToPart)
+      map.current?.[jumps ? 'setCamera' : 'animateCamera']({
+        center: coordinateOf(spot),
+        zoom: spot.zoomToPart,
+      });
     else onSelect?.(spot.ids);
   };
 

@@ -9,6 +9,7 @@ import { useForm } from '@/hooks/useForm';
 import { useDecide, useInspection } from '@/hooks/useModeration';
 import { askToConfirm } from '@/lib/confirm';
 import { refusalOf } from '@/lib/errors';
+import { closeSheets } from '@/lib/sheets';
 import { showError, showToast } from '@/lib/toast';
 import type { ModerationAction, ModerationTarget, Person } from '@/types/moderation';
 import { ACTION_LOOKS } from './actionLooks';
@@ -85,7 +86,7 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
           variant="tinted"
           icon="star"
           label={t('moderation.reviews.show')}
-          onPress={() => onShowReviews({ id: target.id, name })}
+          onPress={async () => (await closeSheets()) && onShowReviews({ id: target.id, name })}
         />
       ) : null}
       {canDecide && (

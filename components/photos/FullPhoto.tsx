@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { useTheme } from '@/hooks/useTheme';
 import { Zoomable } from './Zoomable';
@@ -18,6 +19,7 @@ export function FullPhoto({ photoKey, label, onSwipe }: FullPhotoProps): ReactEl
   const { colors } = useTheme();
   const { source, hasFailed, onError, retry } = usePhotoSource(photoKey, 'full');
   const [isLoaded, setIsLoaded] = useState(false);
+  useAnnounced(hasFailed && t('photos.notLoaded'));
 
   if (hasFailed) {
     return (

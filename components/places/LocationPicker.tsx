@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
+import { useSheetGuard } from '@/components/ui/Sheet';
 import { locate } from '@/domain/places';
 import type { LocationFailure } from '@/lib/location';
 import type { ChosenLocation } from '@/types/place';
@@ -28,6 +29,7 @@ export function LocationPicker({
   const { t } = useTranslation();
   const [location, setLocation] = useState(initial);
   const [isUnlisted, setIsUnlisted] = useState(false);
+  useSheetGuard(location !== null && location !== initial);
 
   if (location) {
     return (

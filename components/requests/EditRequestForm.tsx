@@ -14,16 +14,17 @@ type EditRequestFormProps = { original: WholeRequest; onSaved(requestId: string)
 export function EditRequestForm({ original, onSaved }: EditRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const [initialValues] = useState(() => draftToEdit(original));
+  const [isSaved, setIsSaved] = useState(false);
   const obstacle = obstacleToEditing(original.request, useNow());
   const form = useRequestForm({
     call: 'editRequest',
     initialValues,
-    onSaved: ({ id }) => {
+    onSaved: () => {
       showToast(t('requests.form.saved'));
-      onSaved(id);
+      setIsSaved(true);
     },
   });
-  useUnsavedGuard(form.isDirty && !form.isSubmitting);
+  useUnsavedGuard({ isDirty: form.isDirty, isSaved, leave: () => onSaved(initialValues.id) });
 
   return (
     <>

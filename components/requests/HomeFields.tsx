@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { LocationField } from '@/components/places/LocationField';
 import { IconLine } from '@/components/ui/IconLine';
 import { FieldButton } from '@/components/ui/FieldButton';
@@ -17,11 +17,13 @@ type PartProps = { label: string; value: string; onChange(value: string): void }
 
 const SHORT_PARTS = ['number', 'block', 'stair', 'floor', 'flat'] as const;
 const SHORT_PART_WIDTH = 80;
+const NEXT_KEY = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
 /** An address that is known already takes one line, until it is tapped. */
 export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
+  const shortInputs = useRef<(TextInput | null)[]>([]);
   const { address, location } = form.values;
   const written = composeAddress(address);
   const [isOpen, setIsOpen] = useState(written === '' && location?.source !== 'pin');
@@ -55,16 +57,25 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
       />
       <TextField
         {...part('street')}
+        {...NEXT_KEY}
         placeholder={t('requests.form.streetExample')}
         error={addressError}
         autoComplete="address-line1"
         autoCapitalize="words"
         autoCorrect={false}
+        onSubmitEditing={() => shortInputs.current[0]?.focus()}
       />
       <Row wrap style={styles.parts}>
-        {SHORT_PARTS.map((name) => (
+        {SHORT_PARTS.map((name, index) => (
           <View key={name} style={[styles.part, { minWidth: SHORT_PART_WIDTH * fontScale }]}>
-            <TextField {...part(name)} autoCapitalize="characters" autoCorrect={false} />
+            <TextField
+              {...part(name)}
+              {...(name !== 'flat' && NEXT_KEY)}
+              ref={(input) => void (shortInputs.current[index] = input)}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              onSubmitEditing={() => shortInputs.current[index + 1]?.focus()}
+            />
           </View>
         ))}
       </Row>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Form } from '@/hooks/useForm';
-import { askToDiscard } from '@/hooks/useUnsavedGuard';
+import { closeSheets } from '@/lib/sheets';
 
 type WritingDialogProps = {
   title: string;
@@ -15,12 +15,9 @@ type WritingDialogProps = {
 /** The frame that a review and a reply are written in. */
 export function WritingDialog({ title, form, onClose, children }: WritingDialogProps): ReactElement {
   const { t } = useTranslation();
-  const cancel = async (): Promise<void> => {
-    if (!form.isDirty || (await askToDiscard())) onClose();
-  };
   const actions = (
     <>
-      <Button grow variant="quiet" label={t('common.cancel')} onPress={cancel} />
+      <Button grow variant="quiet" label={t('common.cancel')} onPress={closeSheets} />
       <Button
         grow
         variant="accent"
@@ -31,7 +28,7 @@ export function WritingDialog({ title, form, onClose, children }: WritingDialogP
     </>
   );
   return (
-    <Sheet dialog title={title} actions={actions} onClose={cancel}>
+    <Sheet dialog title={title} actions={actions} hasUnsavedWork={form.isDirty} onClose={onClose}>
       {children}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { useSheetGuard } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { CODE } from '@/constants/signIn';
 import { requestCodeSchema } from '@/domain/accountInput';
@@ -33,6 +34,7 @@ export function IdentifierForm({ only, initial = '', onSent }: IdentifierFormPro
       onSent(input.identifier);
     },
   });
+  useSheetGuard(form.isDirty);
   const kind = only ?? 'either';
   const typed = form.values.identifier;
 

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { useFontScale } from '@/hooks/useFontScale';
 import { themedStyles } from '@/hooks/useTheme';
 import { Column, Row } from './Layout';
@@ -50,9 +51,15 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  if (!message) return null;
+  return message ? <ErrorLine message={message} /> : null;
+}
+
+function ErrorLine({ message }: { message: string }): ReactElement {
+  // A count of missing characters would otherwise be read out after every key.
+  const [firstMessage] = useState(message);
+  useAnnounced(firstMessage);
   return (
-    <Text role="alert" aria-live="polite" variant="meta" color="danger">
+    <Text role="alert" variant="meta" color="danger">
       {message}
     </Text>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { useIsOnline } from '@/lib/connection';
 import { describeError } from '@/lib/errors';
@@ -24,20 +25,16 @@ type LoadStateProps = {
 export function LoadState({ source, empty }: LoadStateProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const failure =
+    source.data === undefined && isOnline && Boolean(source.error) && describeError(source.error);
+  useAnnounced(failure);
   if (source.data !== undefined)
     return <EmptyState {...(empty ?? { icon: 'slash', title: t('refusals.not_found') })} />;
   if (!isOnline)
     return <EmptyState icon="wifi-off" title={t('errors.title')} message={t('offline.nothingSaved')} />;
-  if (!source.error) return <Skeleton />;
+  if (!failure) return <Skeleton />;
   const retry = <Button icon="refresh-cw" label={t('common.retry')} onPress={source.refetch} />;
-  return (
-    <EmptyState
-      icon="alert-circle"
-      title={t('errors.title')}
-      message={describeError(source.error)}
-      action={retry}
-    />
-  );
+  return <EmptyState icon="alert-circle" title={t('errors.title')} message={failure} action={retry} />;
 }
 
 export function EmptyState({

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -36,13 +37,14 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { fill, text } = useTheme().tones[tone];
+  useAnnounced(announced && [title, message].filter(Boolean).join('. '));
   const frame = [styles.notice, { backgroundColor: fill, borderColor: `${text}33` }];
   const words = (
     <Row gap="md">
       <Ornament>
         <Icon name={icon ?? ICONS[tone] ?? 'info'} tone={tone} />
       </Ornament>
-      <Column grow gap="none" {...(announced && { role: 'alert', 'aria-live': 'assertive' })}>
+      <Column grow gap="none" role={announced ? 'alert' : undefined}>
         {title !== undefined && (
           <Text variant="label" style={{ color: text }}>
             {title}

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '@/constants/theme';
+import { useAnnounced } from '@/hooks/useAnnounced';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { themedStyles } from '@/hooks/useTheme';
 import { useIsOnline } from '@/lib/connection';
@@ -12,9 +14,12 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  // Every screen in the stack has a banner of its own.
+  useAnnounced(useIsFocused() && !isOnline && t('offline.title'));
+  if (isOnline) return null;
   return (
-    <Row role="status" aria-live="polite" testID="offline-banner" centred style={styles.banner}>
+    <Row role="status" testID="offline-banner" centred style={styles.banner}>
       <Icon name="wifi-off" size={16} tone="warning" />
       <Text variant="metaBold" style={styles.words}>
         {t('offline.title')}

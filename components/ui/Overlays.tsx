@@ -19,12 +19,11 @@ export function Overlays(): ReactElement | null {
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
 
-  if (!isOnTop) return null;
   return (
     <>
-      <Toast />
-      <ConfirmDialog />
-      <NumberDialog />
+      <Toast isOnTop={isOnTop} />
+      {isOnTop && <ConfirmDialog />}
+      {isOnTop && <NumberDialog />}
     </>
   );
 }

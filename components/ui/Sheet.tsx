@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { askToDiscard } from '@/hooks/useUnsavedGuard';
+import { noteOpenSheet } from '@/lib/sheets';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 import { Overlays } from './Overlays';
 
@@ -8,10 +9,31 @@ type SheetProps = ModalFrameProps & {
   hasUnsavedWork?: boolean;
 };
 
+const GuardContext = createContext<((hasUnsavedWork: boolean) => void) | null>(null);
+
 /** A sheet or dialog, open for as long as it is rendered. */
 export function Sheet({ hasUnsavedWork, onClose, ...frame }: SheetProps): ReactElement {
-  const close = async (): Promise<void> => {
-    if (!hasUnsavedWork || (await askToDiscard())) onClose();
+  const [isGuarded, setIsGuarded] = useState(false);
+  const close = async (): Promise<boolean> => {
+    if ((hasUnsavedWork || isGuarded) && !(await askToDiscard())) return false;
+    onClose();
+    return true;
   };
-  return <ModalFrame {...frame} onClose={close} overlays={<Overlays />} />;
+  const closeFromOutside = useEffectEvent(close);
+  useEffect(() => noteOpenSheet(() => closeFromOutside()), []);
+
+  return (
+    <GuardContext value={setIsGuarded}>
+      <ModalFrame {...frame} onClose={close} overlays={<Overlays />} />
+    </GuardContext>
+  );
+}
+
+/** For a form that keeps its own state: makes the sheet around it, if there is one, ask before closing. */
+export function useSheetGuard(hasUnsavedWork: boolean): void {
+  const guard = use(GuardContext);
+  useEffect(() => {
+    guard?.(hasUnsavedWork);
+    return () => guard?.(false);
+  }, [guard, hasUnsavedWork]);
 }

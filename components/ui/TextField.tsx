@@ -1,10 +1,11 @@
-import type { ReactElement, Ref } from 'react';
+import { createContext, use, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, SPACE } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { fontScaleLimit } from './fontScaleLimit';
+import { ScrollingContext } from './Scroller';
 
 type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> & {
@@ -16,6 +17,8 @@ type TextFieldProps = FieldProps &
   };
 
 const MULTILINE_HEIGHT = 104;
+
+export const ReadOnlyContext = createContext(false);
 
 export function TextField({
   label,
@@ -29,6 +32,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { box, invalid, typed } = useFieldStyles();
   const { colors } = useTheme();
+  const scrolling = use(ScrollingContext);
+  const isReadOnly = use(ReadOnlyContext);
   const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE.input);
   return (
     <Field
@@ -44,7 +49,10 @@ export function TextField({
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         {...fontScaleLimit(MAX_FONT_SCALE.input)}
+        readOnly={isReadOnly}
         onChangeText={onChange}
+        onFocus={({ currentTarget }) => scrolling?.noteFocus(currentTarget)}
+        onBlur={() => scrolling?.noteFocus(null)}
         placeholderTextColor={colors.muted}
         style={[
           box,

@@ -11,10 +11,10 @@ const BASE_MS = 2500;
 const MS_PER_CHARACTER = 50;
 
 /** At the top of the screen, where neither the keyboard nor a thumb hides it. */
-export function Toast(): ReactElement {
+export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { toast } = useToast();
+  const toast = useToast((state) => isOnTop && state.toast);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -25,10 +25,11 @@ export function Toast(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A browser reads a status out only if it was there before its text.
   return (
-    <View role="status" testID="toast" style={[styles.place, { top: top + SPACE.sm }]}>
+    <View role="status" style={[styles.place, { top: top + SPACE.sm }]}>
       {toast && (
-        <Animated.View entering={FadeIn} style={styles.toast}>
+        <Animated.View testID="toast" entering={FadeIn} style={styles.toast}>
           <Text variant="label" color="onToast">
             {toast.message}
           </Text>

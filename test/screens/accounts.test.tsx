@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AccessibilityInfo } from 'react-native';
 import { settings } from '@/lib/settings';
+import { en } from '@/locales/en';
 import { lastCodeSentTo } from '../support/mailbox';
 import { addAccount } from '../support/signIn';
 import { openApp } from './support/app';
@@ -18,6 +20,27 @@ test('the safety card dials 112 before sign-in and with no connection', async ()
   expect(screen.getByText(/do not use a phone indoors/)).toBeTruthy();
   expect(phone.openedUrls).toEqual(['tel:112']);
   await act(async () => phone.setConnected(true));
+});
+
+test('a screen reader is told of a mistake in a field and of a refusal', async () => {
+  const hears = (words: string) =>
+    waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(words, {
+        queue: true,
+      }),
+    );
+  const send = (identifier: string) => {
+    fireEvent.changeText(screen.getByLabelText('Phone or e-mail'), identifier);
+    fireEvent.press(screen.getByText('Send the code'));
+  };
+  await openApp(null);
+  send('elena@');
+  await hears(en.account.problems.email);
+
+  send('elena@example.com');
+  const field = await screen.findByLabelText('6-digit code');
+  fireEvent.changeText(field, (await lastCodeSentTo('elena@example.com')) === '111111' ? '222222' : '111111');
+  await hears(en.refusals.code_wrong);
 });
 
 test('with no SMS gateway an e-mail signs in; a shared export leaves the phone at sign-out', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import { pushGateway as inboxPush } from '@/adapters/push/inboxPush';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
@@ -11,6 +11,7 @@ import type { Notification, PushAlert } from '@/types/notification';
 import { addAlert, tokensOf } from '../support/alerts';
 import { addInstaller, addRequest, addUser, inboxOf } from '../support/data';
 import { openApp } from './support/app';
+import { press } from './support/controls';
 import { notifications } from './support/notifications';
 
 const bell = (unread: number | string) =>
@@ -45,6 +46,28 @@ test('a listed installer is asked, alerted and led to the job, and leaves nothin
   });
   expect(await tokensOf(installer)).toEqual([]);
   expect(notifications.shown).toEqual([]);
+});
+
+test('tapping an alert asks before it drops an application that is being written', async () => {
+  const [installer, household] = [await addInstaller(), await addUser()];
+  const [first, second] = [await addRequest(household), await addRequest(household, { title: 'Second job' })];
+  const tapAlertOf = async ({ id: targetId }) => {
+    const { id, type } = await addAlert(installer, { type: 'new_request', targetId });
+    await act(async () => notifications.tap({ identifier: id, content: { data: { id, type, targetId } } }));
+  };
+  await openApp(installer);
+  await tapAlertOf(first);
+  await press('Apply');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'I have the part.');
+
+  await tapAlertOf(second);
+  await press('Keep editing');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('I have the part.');
+
+  await tapAlertOf(second);
+  await press('Discard changes');
+  await screen.findByRole('heading', { name: 'Second job' });
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
 test('the tap that starts the app opens its request, where a household is asked once', async () => {

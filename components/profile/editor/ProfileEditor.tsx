@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
+import { FormSections } from '@/components/ui/FormSections';
 import { Notice } from '@/components/ui/Notice';
 import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollBody } from '@/components/ui/Screen';
-import { Revealed } from '@/components/ui/Scroller';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import type { InstallerProfile } from '@/types/installer';
 import { AreaFields } from './AreaFields';
@@ -15,7 +15,6 @@ import { ScheduleFields } from './ScheduleFields';
 import { TimeAwayFields } from './TimeAwayFields';
 import { TradeFields } from './TradeFields';
 
-/** `inputs` are the names under which the section's problems are reported. */
 const SECTIONS = [
   {
     title: 'profile.editor.who',
@@ -32,13 +31,6 @@ const SECTIONS = [
 export function ProfileEditor({ profile }: { profile: InstallerProfile | null }): ReactElement {
   const { t } = useTranslation();
   const form = useProfileForm(profile);
-  const [attempts, setAttempts] = useState(0);
-  const firstFaulty = SECTIONS.find(({ inputs }) => inputs.some(form.errorOf));
-
-  const save = (): void => {
-    setAttempts(attempts + 1);
-    form.submit();
-  };
 
   return (
     <>
@@ -46,25 +38,23 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
         {!profile && (
           <Notice tone="info" title={t('profile.setUp.welcome')} message={t('profile.setUp.essentials')} />
         )}
-        {SECTIONS.map((section) => (
-          <Revealed
-            key={section.title}
-            cue={form.isSubmitting ? null : attempts}
-            when={section === firstFaulty}
-          >
+        <FormSections
+          form={form}
+          sections={SECTIONS}
+          renderSection={({ title, Fields }) => (
             <Card>
-              <SectionLabel title={t(section.title)} />
-              <section.Fields form={form} />
+              <SectionLabel title={t(title)} />
+              <Fields form={form} />
             </Card>
-          </Revealed>
-        ))}
+          )}
+        />
       </ScrollBody>
       <PinnedFooter>
         <Button
           variant="accent"
           label={t(profile ? 'common.save' : 'profile.setUp.publish')}
           busy={form.isSubmitting}
-          onPress={save}
+          onPress={form.submit}
         />
       </PinnedFooter>
     </>
