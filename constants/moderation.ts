@@ -1,7 +1,7 @@
 import { MAX_LIST_SIZE } from './limits';
 
 export const CONTENT_KINDS = ['profile', 'review', 'reply', 'request', 'application'] as const;
-export const REPORT_REASONS = ['abuse', 'fraud', 'personal_data', 'spam', 'other'] as const;
+export const REPORT_GROUNDS = ['abuse', 'fraud', 'personal_data', 'spam', 'other'] as const;
 export const MODERATION_ACTIONS = ['hide', 'remove', 'restore', 'dismiss', 'suspend', 'lift'] as const;
 
 export const REPORT_DETAILS_LENGTH = { min: 0, max: 500 };

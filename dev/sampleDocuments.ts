@@ -166,7 +166,7 @@ export function sampleReview(installerId: string, fields: Partial<Review> = {}):
     reply: null,
     hidden: false,
     hiddenReason: null,
-    replyHiddenReason: null,
+    replyHidden: false,
     createdAt: new Date(),
     ...fields,
   };

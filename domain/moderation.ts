@@ -1,12 +1,12 @@
 import { addMonths } from 'date-fns/addMonths';
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import {
   CONTENT_KINDS,
   DECISION_REASON_LENGTH,
   MODERATION_ACTIONS,
   MODERATION_MONTHS,
   REPORT_DETAILS_LENGTH,
-  REPORT_REASONS,
+  REPORT_GROUNDS,
 } from '@/constants/moderation';
 import type { ModerationTarget } from '@/types/moderation';
 import { idField, paragraphsField } from './fields';
@@ -14,7 +14,7 @@ import { problem } from './problems';
 
 export const reportSchema = object({
   target: object({ kind: string().required().oneOf(CONTENT_KINDS), id: idField() }),
-  reason: string().required(problem('moderation.report.chooseReason')).oneOf(REPORT_REASONS),
+  reason: string().required(problem('moderation.report.chooseReason')).oneOf(REPORT_GROUNDS),
   details: paragraphsField(REPORT_DETAILS_LENGTH).test(
     'explained',
     problem('moderation.report.explain'),
@@ -35,6 +35,7 @@ export const decisionSchema = targetSchema.shape({
   id: idField(),
   action: string().required(problem('moderation.decision.chooseAction')).oneOf(MODERATION_ACTIONS),
   reason: paragraphsField(DECISION_REASON_LENGTH),
+  reportsSeen: number().integer(),
 });
 
 export function caseIdOf({ kind, id }: ModerationTarget): string {

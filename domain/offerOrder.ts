@@ -1,11 +1,12 @@
 import type { Application } from '@/types/application';
+import { isTimePassed } from './status';
 
 export const OFFER_ORDERS = ['time', 'estimate', 'rating', 'distance'] as const;
 export type OfferOrder = (typeof OFFER_ORDERS)[number];
 
 type Comparison = (a: Application, b: Application) => number;
 
-const STATUS_RANK = { accepted: 0, pending: 1, rejected: 2, withdrawn: 2 };
+const STATUS_RANK = { accepted: 0, pending: 1, timePassed: 2, rejected: 3, withdrawn: 3 };
 
 /** The middle of a range, so that "1–5.000 lei" does not come first. An offer with no amount comes last. */
 function likelyLei({ estimate }: Application): number {
@@ -20,11 +21,10 @@ const COMPARISONS: Record<OfferOrder, Comparison> = {
 };
 
 /** The accepted one, then those that can be accepted, then the rest. A tie goes to the first sent. */
-export function sortOffers(applications: Application[], order: OfferOrder): Application[] {
+export function sortOffers(applications: Application[], order: OfferOrder, now: Date): Application[] {
+  const rank = (offer: Application): number =>
+    STATUS_RANK[isTimePassed(offer, now) ? 'timePassed' : offer.status];
   return [...applications].sort(
-    (a, b) =>
-      STATUS_RANK[a.status] - STATUS_RANK[b.status] ||
-      COMPARISONS[order](a, b) ||
-      a.createdAt.getTime() - b.createdAt.getTime(),
+    (a, b) => rank(a) - rank(b) || COMPARISONS[order](a, b) || a.createdAt.getTime() - b.createdAt.getTime(),
   );
 }

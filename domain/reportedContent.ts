@@ -10,9 +10,15 @@ export function contentBy(authorName: string | null, parts: Partial<Content> = {
 }
 
 export function profileContent(profile: InstallerProfile): Content {
-  const { photoKey, workPhotoKeys, description } = profile;
+  const { photoKey, workPhotoKeys, description, isCompany, displayName, cui, authorisations } = profile;
   const photoKeys = [...new Set(photoKey ? [photoKey, ...workPhotoKeys] : workPhotoKeys)];
-  return contentBy(installerName(profile), { text: description, photoKeys });
+  const claims = [
+    isCompany && displayName,
+    cui && `CUI ${cui}`,
+    ...authorisations.map((kind) => kind.toUpperCase()),
+  ];
+  const text = `${description}\n${claims.filter(Boolean).join(' · ')}`.trim();
+  return contentBy(installerName(profile), { text, photoKeys });
 }
 
 export function reviewContent({ authorName, text, stars }: Review): Content {

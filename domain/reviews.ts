@@ -29,6 +29,6 @@ export function isEditableAt(review: Pick<Review, 'createdAt'>, now: Date): bool
 }
 
 /** A reply that a moderator has hidden was still the one reply. */
-export function isAnswered({ reply, replyHiddenReason }: Review): boolean {
-  return reply !== null || replyHiddenReason !== null;
+export function isAnswered({ reply, replyHidden }: Review): boolean {
+  return reply !== null || replyHidden;
 }

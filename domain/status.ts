@@ -29,3 +29,8 @@ export function obstacleToEditing(
 export function needsAnotherInstaller(request: ServiceRequest): boolean {
   return request.status === 'assigned' && request.installerCannotCome;
 }
+
+/** It can still be accepted, but the two sides must agree another time. */
+export function isTimePassed({ status, proposedAt }: Application, now: Date): boolean {
+  return status === 'pending' && proposedAt < now;
+}

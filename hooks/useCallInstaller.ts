@@ -5,8 +5,9 @@ import { isOnline } from '@/lib/connection';
 import { dial } from '@/lib/dialler';
 import { Refusal } from '@/lib/errors';
 import { showError } from '@/lib/toast';
+import type { Application } from '@/types/application';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { savedFavourite } from './useFavourites';
 import { installerQuery } from './useInstaller';
 
@@ -15,11 +16,11 @@ const PATIENCE_MS = 1500;
 
 /**
  * Call from a row, which holds no number: it comes from the profile, saved or fetched, or from a favourite.
- * `evenIfAway` is for an accepted job, which carries on while its installer is inactive.
+ * An accepted `job` carries on while its installer is inactive or hidden.
  */
 export function useCallInstaller(
   installerId: string,
-  { evenIfAway = false } = {},
+  job?: Application,
 ): { call(): void; isCalling: boolean } {
   const queryClient = useQueryClient();
   const query = installerQuery(installerId);
@@ -29,19 +30,20 @@ export function useCallInstaller(
       savedFavourite(queryClient, installerId)?.installer ??
       queryClient.getQueryData<InstallerProfile | null>(query.queryKey);
     if (!isOnline()) {
-      if (saved === undefined) throw new Refusal('number_not_saved');
-      return saved;
+      if (saved === undefined && !job?.installerPhone) throw new Refusal('number_not_saved');
+      return saved ?? null;
     }
     const fresh = queryClient.fetchQuery(query);
-    return saved ? withTimeout(fresh, PATIENCE_MS).catch(() => saved) : fresh;
+    return saved ? withinTime(fresh, PATIENCE_MS).catch(() => saved) : fresh;
   };
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const profile = await findProfile();
-      if (!profile || (!evenIfAway && isInactiveOn(profile, wallClock(new Date()).day)))
-        throw new Refusal('installer_unavailable');
-      dial(profile.phone);
+      const phone = profile?.phone ?? job?.installerPhone;
+      const isAway = profile && isInactiveOn(profile, wallClock(new Date()).day);
+      if (!phone || (isAway && !job)) throw new Refusal('installer_unavailable');
+      dial(phone);
     },
     onError: showError,
   });

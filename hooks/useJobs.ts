@@ -18,7 +18,7 @@ import { readJobsPage, type JobsCursor, type JobsPage } from '@/lib/jobs/readJob
 import { SAVED } from '@/lib/savedLists';
 import type { Job, JobFilters, WorkArea } from '@/types/job';
 import type { Paged } from '@/types/loadable';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { useBlockedIds } from './useBlocks';
 import { useNow } from './useNow';
 
@@ -32,7 +32,7 @@ function keyOf({ lat, lng, radiusKm, categories }: WorkArea, filters: JobFilters
   return [...EVERY_LIST.queryKey, { lat, lng, radiusKm, categories }, filters];
 }
 
-/** The open requests in an installer's work area, refreshed whenever the screen comes back into view. */
+/** The open requests in an installer's work area, refreshed when the screen comes back into view. */
 export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -43,7 +43,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
     useInfiniteQuery<JobsPage, Error, Pages, QueryKey, JobsCursor | null>({
       ...SAVED,
       queryKey,
-      queryFn: ({ pageParam }) => withTimeout(readJobsPage(firestore, area, filters, pageParam), TIMEOUT_MS),
+      queryFn: ({ pageParam }) => withinTime(readJobsPage(firestore, area, filters, pageParam), TIMEOUT_MS),
       initialPageParam: null,
       getNextPageParam: ({ next }) => next,
       refetchOnMount: false,
@@ -83,8 +83,13 @@ export function markJobApplied(queryClient: QueryClient, requestId: string): voi
     job.id === requestId && !job.hasApplied
       ? { ...job, hasApplied: true, applicationCount: job.applicationCount + 1 }
       : job;
-  queryClient.setQueriesData<Pages>(
-    EVERY_LIST,
-    (held) => held && { ...held, pages: held.pages.map((page) => ({ ...page, jobs: page.jobs.map(mark) })) },
-  );
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll(EVERY_LIST)) {
+    queryClient.setQueryData<Pages>(
+      queryKey,
+      (held) =>
+        held && { ...held, pages: held.pages.map((page) => ({ ...page, jobs: page.jobs.map(mark) })) },
+      // The other rows are no fresher for it.
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
 }

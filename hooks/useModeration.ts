@@ -14,7 +14,7 @@ import type {
   Decision,
   DecisionInput,
   Inspection,
-  ModerationCounts,
+  ModerationTotals,
   ModerationNotice,
   ModerationTarget,
   SuspendedAccount,
@@ -71,7 +71,7 @@ export function useSuspendedAccounts(): Paged<SuspendedAccount> {
   });
 }
 
-export function useModerationCounts(): Loadable<ModerationCounts> {
+export function useModerationTotals(): Loadable<ModerationTotals> {
   return useQuery({
     queryKey: [FETCHED, 'counts'],
     queryFn: () => callServer('countModeration', {}),

@@ -38,5 +38,5 @@ export function useOffers(
 
   const others = pages.data.filter((offer) => offer.id !== accepted?.id && !blocked.has(offer.installerId));
   const offers = (accepted ? [accepted, ...others] : others).map((offer) => applicationAt(offer, now));
-  return { ...pages, data: sortOffers(offers, order) };
+  return { ...pages, data: sortOffers(offers, order, now) };
 }

@@ -10,7 +10,7 @@ import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 import { useNow } from './useNow';
 
-const AGENDA_SIZE = 100;
+const MAX_UNDER_WAY = 100;
 /** Work can outlast its window, but many households never mark it completed. */
 const OVERDUE_DAYS = 7;
 
@@ -18,15 +18,27 @@ function useOwnRows(): Query<Application> {
   return query(table('applications'), where('installerId', '==', useAccount().id));
 }
 
-/** The signed-in installer's applications, newest first. */
+/** The signed-in installer's applications, newest first. Those under way are there whatever their page. */
 export function useOwnApplications(): Paged<Application> {
   const now = useNow();
+  const own = useOwnRows();
   const source = useLivePages({
     queryKey: ['ownApplications'],
-    rows: query(useOwnRows(), orderBy('createdAt', 'desc')),
+    rows: query(own, orderBy('createdAt', 'desc')),
     saved: true,
   });
-  return { ...source, data: source.data?.map((application) => applicationAt(application, now)) };
+  const { data: agenda = [] } = useAgenda();
+  const { data: pending = [] } = useLive({
+    queryKey: ['pendingApplications'],
+    watch: source.hasNextPage
+      ? watchList(query(own, where('status', '==', 'pending'), limit(MAX_UNDER_WAY)))
+      : null,
+    saved: true,
+  });
+  const paged = source.data ?? [];
+  const rows = source.hasNextPage ? [...paged, ...agenda, ...pending] : paged;
+  const distinct = rows.filter((row) => row === rows.find(({ id }) => id === row.id));
+  return { ...source, data: source.data && distinct.map((application) => applicationAt(application, now)) };
 }
 
 /** Accepted jobs that are still to be done, soonest first. */
@@ -38,7 +50,7 @@ export function useAgenda(): Loadable<Application[]> {
     where('outcome', '==', null),
     where('proposedAt', '>=', since),
     orderBy('proposedAt'),
-    limit(AGENDA_SIZE),
+    limit(MAX_UNDER_WAY),
   );
   return useLive({ queryKey: ['agenda'], watch: watchList(ahead), variant: since.getTime(), saved: true });
 }

@@ -9,7 +9,7 @@ import { auth } from '@/lib/firebase';
 import { useLanguage } from '@/lib/language';
 import { signedInUid, useSession } from '@/lib/session';
 import type { SignUp } from '@/types/user';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 
 type Progress = {
   step: 'identifier' | 'code' | 'signUp';
@@ -46,7 +46,7 @@ export function useSignIn(): SignIn {
     try {
       const answer = await callServer('verifyCode', { identifier, code, signUp, language, attemptId });
       if ('needsSignUp' in answer) return setProgress({ step: 'signUp', identifier, code });
-      await withTimeout(signInWithCustomToken(auth, answer.token).then(sessionStarted), TIMEOUT_MS);
+      await withinTime(signInWithCustomToken(auth, answer.token).then(sessionStarted), TIMEOUT_MS);
     } catch (failure) {
       if (progress.step !== 'signUp' || !signUp || !needsNewCode(refusalOf(failure))) throw failure;
       setProgress({ step: 'code', identifier, code: '', lapsed: { signUp, failure } });

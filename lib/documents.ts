@@ -9,7 +9,7 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 import { TIMEOUT_MS } from '@/constants/limits';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { firestore } from './firebase';
 
 // Offline, Firestore answers from an empty cache, which would wipe a saved list. Everything here
@@ -21,11 +21,11 @@ export type Watch<T> = (onData: (data: T) => void, onError: (error: Error) => vo
 const WITH_CONFIRMATIONS = { includeMetadataChanges: true };
 
 export async function readDocument<T>(ref: DocumentReference<T>): Promise<T | null> {
-  return (await withTimeout(getDocFromServer(ref), TIMEOUT_MS)).data() ?? null;
+  return (await withinTime(getDocFromServer(ref), TIMEOUT_MS)).data() ?? null;
 }
 
 export async function readList<T>(query: Query<T>): Promise<T[]> {
-  return (await withTimeout(getDocsFromServer(query), TIMEOUT_MS)).docs.map((row) => row.data());
+  return (await withinTime(getDocsFromServer(query), TIMEOUT_MS)).docs.map((row) => row.data());
 }
 
 export function watchDocument<T>(ref: DocumentReference<T>): Watch<T | null> {
@@ -59,7 +59,7 @@ export function watchList<T>(query: Query<T>): Watch<T[]> {
 
 /** A plain write would wait out a lost connection and land much later; a transaction fails instead. */
 export async function writeNow(write: (transaction: Transaction) => unknown): Promise<void> {
-  await withTimeout(
+  await withinTime(
     runTransaction(firestore, async (transaction) => write(transaction), { maxAttempts: 1 }),
     TIMEOUT_MS,
   );

@@ -6,7 +6,7 @@ import {
 } from 'expo-location';
 import { isInRomania } from '@/domain/border';
 import type { Point } from '@/types/place';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 
 export type LocationFailure = 'denied' | 'unavailable' | 'abroad';
 export type DeviceLocation =
@@ -27,7 +27,7 @@ export async function locateDevice(): Promise<DeviceLocation> {
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return { failure: 'denied' };
     // The position call has no timeout of its own, and indoors it can hang.
-    const point = await withTimeout(position(), FIX_TIMEOUT_MS);
+    const point = await withinTime(position(), FIX_TIMEOUT_MS);
     return isInRomania(point) ? { point } : { failure: 'abroad' };
   } catch {
     return { failure: 'unavailable' };

@@ -2,7 +2,7 @@ import type { InstallerProfile, Rating } from './installer';
 import type { ServiceRequest } from './request';
 
 export type ApplicationStatus = 'pending' | 'accepted' | 'rejected' | 'withdrawn';
-type RejectionReason = 'other_chosen' | 'request_cancelled' | 'request_expired' | 'removed';
+type WhyRejected = 'other_chosen' | 'request_cancelled' | 'request_expired' | 'removed';
 
 /** Never binding. */
 export type Estimate = { kind: 'amount'; minLei: number; maxLei: number } | { kind: 'after_inspection' };
@@ -16,12 +16,14 @@ export type Application = {
   proposedAt: Date;
   estimate: Estimate | null;
   status: ApplicationStatus;
-  rejectionReason: RejectionReason | null;
+  rejectionReason: WhyRejected | null;
   /** How an accepted job ended; null while it lies ahead. */
   outcome: 'completed' | 'cannot_come' | null;
   /** Copied when applying, like `request`, so that a list needs no read for each row. */
   installer: Rating &
     Pick<InstallerProfile, 'photoKey' | 'authorisations'> & { name: string; distanceKm: number };
+  /** Copied on acceptance, as the household cannot read a profile that is later hidden. */
+  installerPhone?: string | null;
   request: Pick<ServiceRequest, 'title' | 'category' | 'city' | 'windowStart' | 'windowEnd'>;
   createdAt: Date;
 };

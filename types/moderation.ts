@@ -1,6 +1,6 @@
-import type { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_REASONS } from '@/constants/moderation';
+import type { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_GROUNDS } from '@/constants/moderation';
 
-export type ReportReason = (typeof REPORT_REASONS)[number];
+export type ReportReason = (typeof REPORT_GROUNDS)[number];
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
 
 /** A reply is named by its review's id, and a profile by its installer's. */
@@ -49,12 +49,14 @@ export type DecisionInput = {
   target: ModerationTarget;
   action: ModerationAction;
   reason: string;
+  /** A case that has grown past this many reports cannot be dismissed. */
+  reportsSeen?: number;
 };
 
 export type Person = { id: string; name: string };
 
 /** A row of the log. */
-export type Decision = DecisionInput & {
+export type Decision = Omit<DecisionInput, 'reportsSeen'> & {
   /** Null, as `author` is, once that account is deleted. */
   moderator: Person | null;
   author: Person | null;
@@ -75,10 +77,11 @@ export type Inspection = {
   content: Content | null;
   /** The newest of the undecided reports. */
   reports: Pick<Report, 'id' | 'reason' | 'details' | 'content'>[];
+  reportCount: number;
   actions: ModerationAction[];
 };
 
-export type ModerationCounts = Record<'waiting' | 'hiddenProfiles' | 'hiddenReviews' | 'suspended', number>;
+export type ModerationTotals = Record<'waiting' | 'hiddenProfiles' | 'hiddenReviews' | 'suspended', number>;
 
 export type SuspendedAccount = { id: string; name: string; reason: string };
 
@@ -88,7 +91,7 @@ export type ModerationCalls = {
   reportContent(input: { target: ReportTarget; reason: ReportReason; details?: string }): void;
   blockPerson(input: { userId: string }): void;
   unblockPerson(input: { userId: string }): void;
-  countModeration(input: Record<string, never>): ModerationCounts;
+  countModeration(input: Record<string, never>): ModerationTotals;
   listSuspended(input: { afterId?: string }): SuspendedAccount[];
   inspectContent(input: { target: ModerationTarget }): Inspection;
   moderate(input: DecisionInput): void;

@@ -10,9 +10,10 @@ export type Review = {
   reply: { text: string; createdAt: Date } | null;
   hidden: boolean;
   hiddenReason: string | null;
-  /** Set while a moderator keeps the reply out of this public document. */
-  replyHiddenReason: string | null;
+  /** A moderator keeps the reply out of this public document. The reason is in the installer's notice. */
+  replyHidden: boolean;
   createdAt: Date;
+  editedAt?: Date;
 };
 
 export type ReviewInput = { requestId: string; stars: number; text: string };

@@ -3,7 +3,7 @@ export class TimeoutError extends Error {
 }
 
 /** Stops waiting for work that cannot be cancelled. */
-export async function withTimeout<T>(work: Promise<T>, ms: number): Promise<T> {
+export async function withinTime<T>(work: Promise<T>, ms: number): Promise<T> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const deadline = new Promise<never>((_, reject) => {
     timer = setTimeout(() => reject(new TimeoutError(`No answer in ${ms} ms.`)), ms);

@@ -55,7 +55,13 @@ export function MyApplicationsScreen(): ReactElement {
       groupsOf={view === 'all' ? byStatus : byDay}
       header={<TabTitle title={t('tabs.MyApplications')} action={views} />}
       keyOf={({ id }) => id}
-      renderRow={(row) => <OwnApplicationCard application={row} contact={contacts[row.requestId]} />}
+      renderRow={(row) => (
+        <OwnApplicationCard
+          application={row}
+          contact={contacts[row.requestId]}
+          agenda={sources.agenda.data ?? []}
+        />
+      )}
       empty={{
         icon: view === 'all' ? 'send' : 'calendar',
         title: t(`jobs.mine.empty.${view}.title`),

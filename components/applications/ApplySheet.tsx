@@ -64,7 +64,7 @@ export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetPr
       actions={submit}
     >
       <VisitTimeField window={window} {...form.field('proposedAt')} />
-      <ClashWarning agenda={agenda} time={form.values.proposedAt} />
+      <ClashWarning announced agenda={agenda} time={form.values.proposedAt} />
       {!form.values.afterInspection && (
         <TextField
           label={t('jobs.estimate.field')}

@@ -13,11 +13,18 @@ import type { Application } from '@/types/application';
 import type { JobContact } from '@/types/job';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
 import { ApplicationTerms } from './ApplicationTerms';
+import { ClashWarning } from './ClashWarning';
 
-type OwnApplicationCardProps = { application: Application; contact: JobContact | null | undefined };
+type OwnApplicationCardProps = {
+  application: Application;
+  contact: JobContact | null | undefined;
+  agenda: Application[];
+};
 
-export function OwnApplicationCard({ application, contact }: OwnApplicationCardProps): ReactElement {
-  const { requestId, request, status } = application;
+export function OwnApplicationCard({ application, contact, agenda }: OwnApplicationCardProps): ReactElement {
+  const { id, requestId, request, status, proposedAt } = application;
+  const otherJobs = agenda.filter((job) => job.id !== id);
+  const isAhead = status === 'pending' || otherJobs.length < agenda.length;
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -35,6 +42,7 @@ export function OwnApplicationCard({ application, contact }: OwnApplicationCardP
           <Icon name="chevron-right" color="muted" />
         </Row>
       </Touchable>
+      {isAhead && <ClashWarning agenda={otherJobs} time={proposedAt} />}
       <ApplicationTerms application={application}>
         {contact && <HouseholdContact contact={contact} city={request.city} />}
       </ApplicationTerms>

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COUNTED } from '@/constants/moderation';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
-import { useModerationCounts } from '@/hooks/useModeration';
+import { useModerationTotals } from '@/hooks/useModeration';
 import { themedStyles } from '@/hooks/useTheme';
 
 const TILES = ['waiting', 'hiddenProfiles', 'hiddenReviews', 'suspended'] as const;
@@ -23,7 +23,7 @@ export function CountTiles(): ReactElement {
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const flexBasis = width / fontScale < ONE_ROW_WIDTH ? '45%' : '20%';
-  const { data } = useModerationCounts();
+  const { data } = useModerationTotals();
   return (
     <Row wrap>
       {TILES.map((name) => (

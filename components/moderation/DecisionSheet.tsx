@@ -44,13 +44,13 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
     schema: decisionSchema,
     onSubmit: async (decision) => {
       if (IRREVERSIBLE.includes(decision.action) && !(await confirm(decision.action))) return;
-      await decide(decision);
+      await decide({ ...decision, reportsSeen: inspection.data?.reportCount });
       onClose();
       showToast(t(`moderation.actions.${decision.action}.done`));
     },
     onError: (error) => {
       showError(error);
-      if (refusalOf(error) === 'already_decided') inspection.refetch();
+      if (refusalOf(error)) inspection.refetch();
     },
   });
 

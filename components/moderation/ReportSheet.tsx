@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { REPORT_DETAILS_LENGTH, REPORT_REASONS } from '@/constants/moderation';
+import { REPORT_DETAILS_LENGTH, REPORT_GROUNDS } from '@/constants/moderation';
 import { reportSchema } from '@/domain/moderation';
 import { useForm } from '@/hooks/useForm';
 import { callServer } from '@/lib/callServer';
@@ -26,7 +26,7 @@ export function ReportSheet({ target, author, onClose }: ReportSheetProps): Reac
       showToast(t('moderation.report.sent'));
     },
   });
-  const reasons = REPORT_REASONS.map((value) => ({
+  const reasons = REPORT_GROUNDS.map((value) => ({
     value,
     label: t(`moderation.reasons.${value}.name`),
     hint: t(`moderation.reasons.${value}.hint`),

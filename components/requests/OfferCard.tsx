@@ -10,14 +10,17 @@ import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Ornament } from '@/components/ui/Ornament';
 import { Pill } from '@/components/ui/Pill';
 import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { isTimePassed } from '@/domain/status';
 import { useCallInstaller } from '@/hooks/useCallInstaller';
 import { useEstimateText } from '@/hooks/useEstimateText';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useAcceptOffer } from '@/hooks/useRequestActions';
 import type { Application } from '@/types/application';
 
@@ -30,8 +33,9 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const estimateText = useEstimateText();
+  const isLate = isTimePassed(offer, useNow());
   const accept = useAcceptOffer(offer);
-  const { call, isCalling } = useCallInstaller(installerId, { evenIfAway: status === 'accepted' });
+  const { call, isCalling } = useCallInstaller(installerId, status === 'accepted' ? offer : undefined);
 
   return (
     <Card testID="offer-card">
@@ -70,12 +74,13 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
       <Facts
         facts={[
           {
-            label: t(status === 'pending' ? 'requests.offers.comes' : 'jobs.application.time'),
+            label: t(status === 'pending' && !isLate ? 'requests.offers.comes' : 'jobs.application.time'),
             value: format.moment(offer.proposedAt),
           },
           { label: t('jobs.estimate.label'), value: estimateText(offer.estimate) },
         ]}
       />
+      {isLate && <Notice tone="warning" icon="clock" message={t('requests.offers.timePassed')} />}
       {offer.message !== '' && <Text>{offer.message}</Text>}
       {!isDeleted && (status === 'pending' || status === 'accepted') && (
         <Row wrap>

@@ -19,7 +19,7 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const readerId = useAccount().id;
-  const { id, householdId, replyHiddenReason } = review;
+  const { id, householdId, replyHidden } = review;
   const name = review.authorName ?? t('reviews.formerUser');
   const isAboutReader = review.installerId === readerId;
   return (
@@ -40,8 +40,13 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
       </Row>
       <ReviewBody review={review} />
       <ReviewReply review={review} />
-      {isAboutReader && replyHiddenReason !== null && (
-        <Notice tone="warning" icon="eye-off" title={t('reviews.reply.hidden')} message={replyHiddenReason} />
+      {isAboutReader && replyHidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off"
+          title={t('reviews.reply.hidden')}
+          message={t('reviews.reply.whyHidden')}
+        />
       )}
       {isAboutReader && !isAnswered(review) && (
         <Button

@@ -9,7 +9,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Review } from '@/types/review';
 
-export function ReviewReply({ review: { id, installerId, reply } }: { review: Review }): ReactElement | null {
+export function ReviewReply({ review }: { review: Review }): ReactElement | null {
+  const { id, installerId, reply, editedAt } = review;
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -28,6 +29,11 @@ export function ReviewReply({ review: { id, installerId, reply } }: { review: Re
         {!isOwn && <ReportButton target={{ kind: 'reply', id }} />}
       </Row>
       <Text>{reply.text}</Text>
+      {editedAt && editedAt > reply.createdAt && (
+        <Text variant="meta" color="onQuiet">
+          {t('reviews.reply.outdated')}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { pushGateway } from '@gateway/push';
 import { doc } from 'firebase/firestore';
 import { Platform } from 'react-native';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { accountStorage } from '../accountStorage';
 import { callServer } from '../callServer';
 import { table } from '../collections';
@@ -40,5 +40,5 @@ export function registerDevice(uid: string): void {
 /** Call it just before signing out. It never rejects, so a weak signal cannot keep anyone signed in. */
 export async function unregisterDevice(): Promise<void> {
   const uid = signedInUid();
-  if (uid && isOnline()) await bestEffort(withTimeout(removeToken(uid), SIGN_OUT_WAIT_MS));
+  if (uid && isOnline()) await bestEffort(withinTime(removeToken(uid), SIGN_OUT_WAIT_MS));
 }

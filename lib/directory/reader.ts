@@ -21,7 +21,7 @@ import { NO_TREE, parseTree, type Tree } from '@/domain/directory/tree';
 import type { RankedRow, StoredTree, Tile } from '@/types/search';
 import type { TextStorage } from '@/types/storage';
 import { chunks } from '@/utils/chunks';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 
 const TREE_KEY = `directoryTree.${FORMAT_VERSION}`;
 
@@ -51,7 +51,7 @@ export function createDirectoryReader(
   timeout = TIMEOUT_MS,
 ): Required<DirectoryReader> {
   const readEntries = async <T>(from: Query): Promise<[id: string, document: T][]> => {
-    const { docs } = await withTimeout(getDocsFromServer(from), timeout);
+    const { docs } = await withinTime(getDocsFromServer(from), timeout);
     return docs.map((found) => [found.id, found.data() as T]);
   };
 
@@ -59,7 +59,7 @@ export function createDirectoryReader(
     parseTree(JSON.parse((await storage.getItem(TREE_KEY)) ?? 'null') as StoredTree | null);
 
   const fetchTree = async (): Promise<Tree> => {
-    const found = await withTimeout(getDocFromServer(doc(firestore, 'directory/tree')), timeout);
+    const found = await withinTime(getDocFromServer(doc(firestore, 'directory/tree')), timeout);
     const stored = (found.data() ?? null) as StoredTree | null;
     // A phone with no room left can still search.
     await storage.setItem(TREE_KEY, JSON.stringify(stored)).catch(() => undefined);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/constants/photos';
 import type { DraftPhoto, PickedPhoto, Upload } from '@/types/photo';
 import { oneAtATime } from '@/utils/oneAtATime';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { isOnline } from '../connection';
 import { Refusal } from '../errors';
 import type { MediaFile } from '../gateways/MediaStore';
@@ -52,7 +52,7 @@ async function send(key: string, copy: MediaFile): Promise<void> {
   try {
     if (!isOnline()) throw new Refusal('offline');
     advance(key, { stage: 'sending' });
-    await withTimeout(chosenStore().upload(copy, key), UPLOAD_TIMEOUT_MS);
+    await withinTime(chosenStore().upload(copy, key), UPLOAD_TIMEOUT_MS);
     advance(key, { stage: 'stored', at: Date.now() });
   } catch (error) {
     advance(key, { stage: 'failed', error });

@@ -179,5 +179,6 @@ export const moderationRefusals = {
   block_self: 'You cannot block yourself.',
   too_many_blocks: 'You can block at most {{max}} people. Unblock someone in Account first.',
   own_matter: 'This concerns you, so another moderator must decide.',
+  reports_unread: 'More reports have arrived meanwhile. Read them before you decide.',
   already_decided: 'This has already been decided. Look at it again.',
 };

@@ -169,6 +169,7 @@ export const requests = {
     noneYet: 'No applications yet',
     orders: { time: 'Soonest', estimate: 'Cheapest', rating: 'Best rated', distance: 'Nearest' },
     comes: 'Can come',
+    timePassed: 'The proposed time has passed. Call the installer to agree another.',
     notBinding: 'Estimates are not binding. Agree the final price with the installer.',
     deletedAccount: 'Deleted account',
     opensProfile: 'Opens the profile',

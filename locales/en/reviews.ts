@@ -33,6 +33,8 @@ export const reviews = {
   reply: {
     title: "Installer's reply",
     action: 'Reply',
+    whyHidden: 'The reason is in your notifications.',
+    outdated: 'The review was edited after this reply.',
     actionFor: 'Reply to {{name}}',
     text: 'Your reply',
     once: 'You can reply once. The reply is public and cannot be changed.',

@@ -193,5 +193,6 @@ export const moderationRefusals = {
   block_self: 'Nu vă puteți bloca propriul cont.',
   too_many_blocks: 'Puteți bloca cel mult {{max}} de persoane. Deblocați mai întâi pe cineva din Cont.',
   own_matter: 'Vă privește, așa că trebuie să decidă alt moderator.',
+  reports_unread: 'Între timp au sosit și alte raportări. Citiți-le înainte să decideți.',
   already_decided: 'S-a luat deja o decizie aici. Verificați din nou.',
 };

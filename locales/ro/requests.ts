@@ -172,6 +172,7 @@ export const requests = {
     noneYet: 'Încă nicio ofertă',
     orders: { time: 'Mai devreme', estimate: 'Mai ieftin', rating: 'Notă mai bună', distance: 'Mai aproape' },
     comes: 'Vine',
+    timePassed: 'Ora propusă a trecut. Sunați meșterul ca să stabiliți alta.',
     notBinding: 'Estimările sunt orientative. Prețul final îl stabiliți cu meșterul.',
     deletedAccount: 'Cont șters',
     opensProfile: 'Deschide profilul',

@@ -40,6 +40,8 @@ export const reviews = {
   reply: {
     title: 'Răspunsul meșterului',
     action: 'Răspunde',
+    whyHidden: 'Găsiți motivul în notificări.',
+    outdated: 'Recenzia a fost modificată după acest răspuns.',
     actionFor: 'Răspunde: {{name}}',
     text: 'Răspunsul dvs.',
     once: 'Puteți răspunde o singură dată. Răspunsul este public și nu se poate modifica.',

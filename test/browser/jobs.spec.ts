@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
-import { daysFromNow } from '@/dev/sampleDocuments';
+import { PAGE_SIZE } from '@/constants/limits';
+import { daysFromNow, sampleApplication, sampleRequest } from '@/dev/sampleDocuments';
 import { wallClock } from '@/domain/time';
 import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser, kmNorth } from '../support/data';
+import { entry, storeAll, times } from '../support/longLists';
 import { button, radio } from './support/controls';
 import { expect, restartOffline, savedFor, test } from './support/test';
 
@@ -183,4 +185,22 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await expect.poll(keptContacts).not.toContain('Teilor');
   expect(await alertTypesOf(household)).toEqual(['installer_cannot_come']);
+});
+
+test('My Applications keeps old live ones ahead of a page of closed ones, and marks a clash', async ({
+  openApp,
+}) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  await addAcceptedJob(household, installer, { title: 'Boiler will not start' });
+  await addApplication(installer, await addRequest(household, { title: 'Cold radiator' }));
+  const closed = () =>
+    sampleApplication(installer.profile, sampleRequest(household), { status: 'withdrawn' });
+  await storeAll(times(PAGE_SIZE + 1, () => entry('applications', closed())));
+
+  const page = await openApp(installer);
+  await openTab(page, 'My Applications');
+  const cards = page.getByTestId('own-application-card');
+  await expect(cards.first()).toContainText(/Pending.*Cold radiator.*Close to a job.*Boiler will not start/);
+  await expect(cards.nth(1)).toContainText(/Accepted.*Boiler will not start/);
+  await expect(cards.nth(1)).not.toContainText('Close to a job');
 });

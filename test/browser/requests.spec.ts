@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { daysFromNow } from '@/dev/sampleDocuments';
 import { formatPhone } from '@/domain/phones';
+import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, storedApplication, storedRequest } from '../support/applications';
 import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser, kmNorth } from '../support/data';
@@ -148,6 +149,15 @@ test('the chosen installer can be called offline, though Requests was never open
   await restartOffline(page);
   await page.getByRole('tab', { name: 'Requests' }).click();
   await page.getByTestId('request-card').click();
+  await button(page, 'Call Ioan Mureșan').click();
+  await expect(page.getByRole('dialog')).toContainText(formatPhone(installer.profile.phone));
+});
+
+test('the chosen installer can be called after the profile is hidden', async ({ openApp }) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  const { request } = await addAcceptedJob(household, installer);
+  await table('installers').doc(installer.id).update({ hidden: true });
+  const page = await openApp(household, { path: `/requests/${request.id}` });
   await button(page, 'Call Ioan Mureșan').click();
   await expect(page.getByRole('dialog')).toContainText(formatPhone(installer.profile.phone));
 });

@@ -11,7 +11,8 @@ test('acceptance 10: four stars move the rating and a second review is refused; 
 }) => {
   const [household, installer] = [await addUser(), await addInstaller()];
   await addReview(installer, { stars: 5, authorName: 'Dan R.', createdAt: subDays(new Date(), 3) });
-  const path = `/requests/${await addCompletedJob(household, installer)}`;
+  const requestId = await addCompletedJob(household, installer);
+  const path = `/requests/${requestId}`;
   const [phone, tablet] = [await openApp(household, { path }), await openApp(household, { path })];
   for (const device of [phone, tablet]) await device.getByRole('button', { name: 'Leave a review' }).click();
 
@@ -42,6 +43,10 @@ test('acceptance 10: four stars move the rating and a second review is refused; 
   await expect(phone.getByTestId('review-reply')).toContainText('Thank you!');
   await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveCount(1);
   await expect(own.getByRole('button', { name: /^Reply to/ })).toHaveAccessibleName('Reply to Dan R.');
+
+  await expect(own.getByTestId('review-reply')).not.toContainText('edited after this reply');
+  await call(household, 'editReview', { requestId, stars: 1, text: 'It leaks again.' });
+  await expect(own.getByTestId('review-reply')).toContainText('edited after this reply');
 });
 
 test('nobody is invited to review an installer who has left', async ({ openApp }) => {

@@ -144,14 +144,16 @@ test('by estimate, a wide range counts by its middle, and what cannot be accepte
   const lei = (minLei: number, maxLei: number) => ({ kind: 'amount', minLei, maxLei });
   const offers = [
     { id: 'withdrawn', estimate: lei(10, 10), status: 'withdrawn' },
+    { id: 'late', estimate: lei(20, 20), proposedAt: new Date(0) },
     { id: 'unpriced', estimate: { kind: 'after_inspection' } },
     { id: 'wide', estimate: lei(1, 5000) },
     { id: 'firm', estimate: lei(200, 200) },
   ].map((fields) => sampleApplication(profile, request, fields));
-  expect(sortOffers(offers, 'estimate').map(({ id }) => id)).toEqual([
+  expect(sortOffers(offers, 'estimate', new Date()).map(({ id }) => id)).toEqual([
     'firm',
     'wide',
     'unpriced',
+    'late',
     'withdrawn',
   ]);
 });

@@ -57,6 +57,30 @@ test('hiding a review changes the rating, closes its case, and is logged and tol
   expect(await profileOf(installer)).toMatchObject({ ratingAvg: 3, ratingCount: 2 });
 });
 
+test('a profile’s claims are shown as evidence, and a report that came since cannot be dismissed unread', async () => {
+  const target = { kind: 'profile', id: installer.id } as const;
+  const dismiss = (reportsSeen: number) =>
+    refusalOf(
+      call(moderator, 'moderate', {
+        id: randomUUID(),
+        action: 'dismiss',
+        target,
+        reason: 'It is fine.',
+        reportsSeen,
+      }),
+    );
+  await report(household, target);
+  await table('installers')
+    .doc(installer.id)
+    .update({ authorisations: ['anre'] });
+  await report(household, target);
+
+  expect(await dismiss(1)).toBe('reports_unread');
+  const { content, reportCount } = await call(moderator, 'inspectContent', { target });
+  expect(content.text).toContain('ANRE');
+  expect(await dismiss(reportCount)).toBe('not refused');
+});
+
 test('a hidden reply leaves the public review, cannot be written again, and comes back whole', async () => {
   const { id } = await addReview(installer);
   await call(installer, 'replyToReview', { reviewId: id, text: 'You are a liar.' });
@@ -65,6 +89,7 @@ test('a hidden reply leaves the public review, cannot be written again, and come
 
   await decide(moderator, 'hide', { kind: 'reply', id });
   expect(await collectionsHolding('You are a liar.')).toEqual(['notices', 'withheldReplies']);
+  expect(await collectionsHolding('Against the terms.')).toEqual(['decisions', 'notices']);
   expect(await refusalOf(call(installer, 'replyToReview', { reviewId: id, text: 'Still a liar.' }))).toBe(
     'already_replied',
   );

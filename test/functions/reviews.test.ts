@@ -137,7 +137,7 @@ test('the reviewed installer replies once, even if the reply is then hidden', as
   expect(await reply('And another thing')).toBe('already_replied');
   expect(await reviewById(reviewId)).toEqual(answered);
 
-  await changeReview(reviewId, { reply: null, replyHiddenReason: 'Rude' });
+  await changeReview(reviewId, { reply: null, replyHidden: true });
   expect(await reply('Once more')).toBe('already_replied');
 });
 

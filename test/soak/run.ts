@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { Random } from '@/dev/random';
 import { runCommand, shutDown } from '@/dev/stack/processes';
 import { finishDeletions } from '@/functions/src';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { chooseAction } from '../model/choices';
 import { brokenInvariants } from '../model/invariants';
 import { play, type Action, type Kind, type Model, type Part, type Person } from '../model/model';
@@ -91,7 +91,7 @@ runCommand(async () => {
     for (let index = 0; index < count; index += 1) acting.push(await joinAs(part as Part));
 
   while (history.length < actions) {
-    acting = await withTimeout(
+    acting = await withinTime(
       Promise.all(acting.map((person) => keepActing(person, actions, random))),
       ROUND_LIMIT_MS,
     );

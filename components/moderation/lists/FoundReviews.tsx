@@ -4,6 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { contentBy, reviewContent } from '@/domain/reportedContent';
+import { isAnswered } from '@/domain/reviews';
 import { useFormat } from '@/hooks/useFormat';
 import { useFoundReviews } from '@/hooks/useModeration';
 import type { Person } from '@/types/moderation';
@@ -19,7 +20,7 @@ export function FoundReviews({ header, onOpen, installer, onShowAll }: FoundRevi
   const [hiddenOnly, setHiddenOnly] = useState(false);
 
   const renderReview = (review: Review): ReactElement => {
-    const { id, reply, replyHiddenReason, authorName } = review;
+    const { id, reply, authorName } = review;
     const replyHeading = t('moderation.reviews.replyTo', {
       name: authorName ?? t('moderation.deletedAccount'),
     });
@@ -32,7 +33,7 @@ export function FoundReviews({ header, onOpen, installer, onShowAll }: FoundRevi
           footnote={format.age(review.createdAt)}
           onOpen={onOpen}
         />
-        {Boolean(reply ?? replyHiddenReason) && (
+        {isAnswered(review) && (
           <EntryCard
             target={{ kind: 'reply', id }}
             content={contentBy(replyHeading, { text: reply?.text ?? '' })}

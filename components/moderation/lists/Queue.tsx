@@ -4,7 +4,7 @@ import { List } from '@/components/ui/List';
 import { Pill } from '@/components/ui/Pill';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
-import { useModerationCounts, useQueue } from '@/hooks/useModeration';
+import { useModerationTotals, useQueue } from '@/hooks/useModeration';
 import type { Case } from '@/types/moderation';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
@@ -13,7 +13,7 @@ export function Queue({ header, onOpen }: EntryListProps): ReactElement {
   const format = useFormat();
   const moderator = useAccount();
   const queue = useQueue();
-  const { refetch: countAgain } = useModerationCounts();
+  const { refetch: countAgain } = useModerationTotals();
   const length = queue.data?.length;
 
   // The queue is live and the counts are not.

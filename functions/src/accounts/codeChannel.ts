@@ -6,7 +6,7 @@ import { problem } from '@/domain/problems';
 import { withoutDiacritics } from '@/domain/text';
 import { translatorFor } from '@/locales';
 import type { Language } from '@/types/user';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { sendBySmtp } from '../email/sendBySmtp';
 import { signInCodeEmail } from '../email/templates/signInCode';
 import { logFailure } from '../platform/log';
@@ -18,7 +18,7 @@ type CodeChannel = (code: string) => Promise<void>;
 
 async function handOver(sending: Promise<void>): Promise<void> {
   try {
-    await withTimeout(sending, GATEWAY_TIMEOUT_MS);
+    await withinTime(sending, GATEWAY_TIMEOUT_MS);
   } catch (error) {
     logFailure('sendCode', error);
     throw refusal('unavailable', 'code_not_sent');

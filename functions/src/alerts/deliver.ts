@@ -5,7 +5,7 @@ import { DELIVERY_HOURS } from '@/constants/alerts';
 import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
 import { quietUntil, retryAfter } from '@/domain/alerts/timing';
 import type { User } from '@/types/user';
-import { withTimeout } from '@/utils/timeout';
+import { withinTime } from '@/utils/timeout';
 import { collectionOf, table } from '../platform/collections';
 import { forEachFound } from '../platform/forEachFound';
 import { logFailure } from '../platform/log';
@@ -64,7 +64,7 @@ async function sendBy(routes: Route[], ref: DeliveryRef): Promise<void> {
   };
   await Promise.all(
     routes.map((route) =>
-      withTimeout(sendAndRecord(route), SEND_DEADLINE_MS).catch((error: unknown) =>
+      withinTime(sendAndRecord(route), SEND_DEADLINE_MS).catch((error: unknown) =>
         logFailure(`${route.channel} alert`, error),
       ),
     ),

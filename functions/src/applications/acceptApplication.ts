@@ -1,5 +1,6 @@
 import { string } from 'yup';
 import { termsOf } from '@/domain/applications';
+import type { InstallerProfile } from '@/types/installer';
 import { notify } from '../alerts/notify';
 import { blockedEitherWay } from '../moderation/blocks';
 import { transactionCall } from '../platform/calls';
@@ -11,12 +12,12 @@ import { applicationIdSchema, readApplicationOf, readOpenRequest, refuseUnlessPe
 
 const schema = applicationIdSchema.shape({ termsSeen: string() });
 
-async function isInGoodStanding(work: Work, installerId: string): Promise<boolean> {
+async function profileInGoodStanding(work: Work, installerId: string): Promise<InstallerProfile | null> {
   const [user, profile] = await Promise.all([
     work.read(table('users').doc(installerId)),
     work.read(table('installers').doc(installerId)),
   ]);
-  return user?.suspension === null && profile?.hidden === false;
+  return user?.suspension === null && profile?.hidden === false ? profile : null;
 }
 
 export const acceptApplication = transactionCall(
@@ -25,15 +26,14 @@ export const acceptApplication = transactionCall(
     const chosen = await readApplicationOf(work, caller, applicationId);
     if (chosen.status === 'accepted') return;
     const { requestId, installerId } = chosen;
-    const [request, applications, blocked, mayBeChosen] = await Promise.all([
+    const [request, applications, blocked, profile] = await Promise.all([
       readOpenRequest(work, requestId),
       liveApplications(work, requestId),
       blockedEitherWay(work, caller.id),
-      isInGoodStanding(work, installerId),
+      profileInGoodStanding(work, installerId),
     ]);
     refuseUnlessPending(chosen, work.now);
-    if (!mayBeChosen || blocked.has(installerId))
-      throw refusal('failed-precondition', 'installer_unavailable');
+    if (!profile || blocked.has(installerId)) throw refusal('failed-precondition', 'installer_unavailable');
     if (termsSeen && termsSeen !== termsOf(chosen))
       throw refusal('failed-precondition', 'application_changed');
 
@@ -45,8 +45,11 @@ export const acceptApplication = transactionCall(
     work.update(contactRef(requestId), { sharedWith: installerId, sharedUntil: null });
     for (const { id, installerId: userId } of applications) {
       const status = id === applicationId ? 'accepted' : 'rejected';
-      const rejectionReason = status === 'rejected' ? 'other_chosen' : null;
-      work.update(table('applications').doc(id), { status, rejectionReason });
+      const details =
+        status === 'accepted'
+          ? { installerPhone: profile.phone }
+          : ({ rejectionReason: 'other_chosen' } as const);
+      work.update(table('applications').doc(id), { status, ...details });
       if (!blocked.has(userId))
         notify(work, { userId, type: `application_${status}`, targetId: requestId, about: request });
     }

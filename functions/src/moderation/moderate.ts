@@ -78,6 +78,7 @@ export const inspectContent = transactionCall(
         details: report.details,
         content: report.content,
       })),
+      reportCount: openCase?.reportCount ?? 0,
       actions: MODERATION_ACTIONS.filter((action) => action in measures),
     };
   },
@@ -85,7 +86,7 @@ export const inspectContent = transactionCall(
 
 export const moderate = transactionCall(
   { name: 'moderate', schema: decisionSchema, who: 'moderator', perHour: 600 },
-  async (work, moderator, input) => {
+  async (work, moderator, { reportsSeen = Infinity, ...input }) => {
     const earlier = await work.read(decisions.doc(input.id));
     if (earlier?.action === input.action) return;
     if (earlier) throw refusal('failed-precondition', 'already_decided');
@@ -93,6 +94,8 @@ export const moderate = transactionCall(
     const measure = measures[input.action];
     if (!measure)
       throw content ? refusal('failed-precondition', 'already_decided') : refusal('not-found', 'not_found');
+    if (input.action === 'dismiss' && openCase && openCase.reportCount > reportsSeen)
+      throw refusal('failed-precondition', 'reports_unread');
     await measure(input.reason);
 
     // Suspending an author says nothing of what they wrote, so its reports go on waiting.

@@ -45,7 +45,7 @@ export const createReview = transactionCall(
       reply: null,
       hidden: false,
       hiddenReason: null,
-      replyHiddenReason: null,
+      replyHidden: false,
       createdAt: work.now,
     };
     await storeReview(work, { after: review });

@@ -15,7 +15,7 @@ export const editReview = transactionCall(
     if (before.stars !== stars || before.text !== text) {
       if (!isEditableAt(before, work.now))
         throw refusal('failed-precondition', 'review_locked', { days: REVIEW_EDIT_DAYS });
-      await storeReview(work, { before, after: { ...before, stars, text } });
+      await storeReview(work, { before, after: { ...before, stars, text, editedAt: work.now } });
     }
     return { reviewId: before.id };
   },

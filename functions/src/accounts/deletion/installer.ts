@@ -13,6 +13,7 @@ const endApplications: DeletionStep = ({ userId }) =>
     work.update(table('applications').doc(id), {
       ...(status === 'pending' && { status: 'withdrawn' }),
       message: '',
+      installerPhone: null,
       installer: { ...installer, name: '', photoKey: null, authorisations: [] },
     });
   });

@@ -28,7 +28,7 @@ export async function reviewSubject(work: Work, id: string): Promise<Subject | n
 
 export async function replySubject(work: Work, reviewId: string): Promise<Subject | null> {
   const review = await work.read(table('reviews').doc(reviewId));
-  if (!review || (!review.reply && !review.replyHiddenReason)) return null;
+  if (!review || (!review.reply && !review.replyHidden)) return null;
 
   const { installerId, reply } = review;
   const withheldRef = withheldReplies.doc(reviewId);
@@ -36,13 +36,13 @@ export async function replySubject(work: Work, reviewId: string): Promise<Subjec
     work.read(withheldRef),
     work.read(table('installers').doc(installerId)),
   ]);
-  const hide = (replyHiddenReason: string): Promise<void> => {
+  const hide = (): Promise<void> => {
     work.set(withheldRef, { installerId, reply, expireAt: keptUntil(work.now) });
-    return amend(work, review, { reply: null, replyHiddenReason });
+    return amend(work, review, { reply: null, replyHidden: true });
   };
   const restore = (): Promise<void> => {
     work.delete(withheldRef);
-    return amend(work, review, { reply: withheld?.reply ?? null, replyHiddenReason: null });
+    return amend(work, review, { reply: withheld?.reply ?? null, replyHidden: false });
   };
   return {
     authorId: installerId,
