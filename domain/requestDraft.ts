@@ -85,10 +85,11 @@ export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: 
 
 /** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */
 export function resumedDraft(draft: RequestDraft, now: Date): RequestDraft {
-  if (!draft.preset) return draft;
-  const renewed = presetTiming(draft.preset, now);
-  const wouldPostpone = now < draft.windowStart && draft.windowStart < renewed.windowStart;
-  return { ...draft, ...(wouldPostpone ? { preset: null } : renewed) };
+  const { preset, windowEnd } = draft;
+  if (!preset) return draft;
+  if (preset.startsWith('tomorrow') && !endsTooSoon(windowEnd, now))
+    return wallClock(windowEnd).day === wallClock(now).day ? { ...draft, preset: null } : draft;
+  return { ...draft, ...(preset === 'tomorrowMorning' ? comingMorning(now) : presetTiming(preset, now)) };
 }
 
 /** The draft in the shape of `requestSchema`, which drops the fields that only the form needs. */

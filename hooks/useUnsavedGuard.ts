@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { askToConfirm } from '@/lib/confirm';
 import { i18n } from '@/locales';
@@ -23,8 +23,9 @@ export function useUnsavedGuard({ isDirty, isSaved, leave }: GuardOptions): void
   });
 
   // An effect, so that the guard has been lifted by then.
+  const mayLeave = useIsFocused() && isSaved;
   const onSaved = useEffectEvent(leave);
   useEffect(() => {
-    if (isSaved) onSaved();
-  }, [isSaved]);
+    if (mayLeave) onSaved();
+  }, [mayLeave]);
 }

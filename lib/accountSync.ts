@@ -9,6 +9,9 @@ import { auth } from './firebase';
 import { setLanguage } from './language';
 import { useSession } from './session';
 
+/** As long as Firestore waits before it calls itself offline. */
+const START_PATIENCE_MS = 10_000;
+
 function followUser(uid: string): () => void {
   const leave = (): void => void signOut(auth);
   let stop = onSnapshot(
@@ -37,7 +40,10 @@ function followUser(uid: string): () => void {
 /** Keeps the session equal to the signed-in user's document, and ends it when that is gone. */
 export function syncAccount(): () => void {
   let stopFollowing: (() => void) | null = null;
+  // Auth checks a restored sign-in with the server first, and on a stalled signal waits up to a minute.
+  const stalled = setTimeout(() => useConnection.setState({ reachesServer: false }), START_PATIENCE_MS);
   const stopWatchingAuth = onAuthStateChanged(auth, (user) => {
+    clearTimeout(stalled);
     stopFollowing?.();
     stopFollowing = user && followUser(user.uid);
     if (user?.uid !== useSession.getState().account?.id) useSession.setState({ account: null });
@@ -45,6 +51,7 @@ export function syncAccount(): () => void {
     void wipeSignedOutAccounts();
   });
   return () => {
+    clearTimeout(stalled);
     stopWatchingAuth();
     stopFollowing?.();
   };

@@ -1,5 +1,6 @@
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
@@ -26,6 +27,8 @@ async function position(): Promise<Point> {
 export async function locateDevice(): Promise<DeviceLocation> {
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return { failure: 'denied' };
+    // Android may ask to turn location on, and reading that must not use up the time for a fix.
+    await enableNetworkProviderAsync();
     // The position call has no timeout of its own, and indoors it can hang.
     const point = await withinTime(position(), FIX_TIMEOUT_MS);
     return isInRomania(point) ? { point } : { failure: 'abroad' };

@@ -39,6 +39,7 @@ export function JobContactCard({ requestId, city }: JobContactCardProps): ReactE
     <Card title={t('jobs.detail.contact')}>
       <HouseholdContact contact={contact.data} city={city} />
       <HomeMap point={contact.data} precision="exact" />
+      {contact.data.address !== '' && <Text variant="meta">{t('jobs.detail.goByAddress')}</Text>}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { useOpenSheet } from '@/lib/sheets';
 import { FullPhoto } from './FullPhoto';
 
 type PhotoViewerProps = {
@@ -25,13 +26,14 @@ export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const close = (): void => onShow(null);
+  useOpenSheet(close);
 
   if (shownKey === null || !photoKeys.includes(shownKey)) return null;
 
   const index = photoKeys.indexOf(shownKey);
   const position = { number: index + 1, total: photoKeys.length };
   const step = (by: number): void => onShow(photoKeys.at((index + by) % photoKeys.length) ?? null);
-  const close = (): void => onShow(null);
   return (
     <Layer label={t('photos.viewer')} onClose={close}>
       <StatusBar style="light" />

@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { TextField } from '@/components/ui/TextField';
 import { searchPlaces } from '@/domain/places';
+import { withoutDiacritics } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Place } from '@/types/place';
 
@@ -30,6 +31,12 @@ export function PlaceSearch({ county, onPick }: PlaceSearchProps): ReactElement 
     setTyped('');
     onPick(place);
   };
+  // Between namesakes, only the person knows which county is meant.
+  const pickIfSure = (): void => {
+    const [first, ...others] = found;
+    if (first && !others.some(({ name }) => withoutDiacritics(name) === withoutDiacritics(first.name)))
+      pick(first);
+  };
 
   return (
     <Column gap="xs">
@@ -42,7 +49,7 @@ export function PlaceSearch({ county, onPick }: PlaceSearchProps): ReactElement 
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        onSubmitEditing={() => found[0] && pick(found[0])}
+        onSubmitEditing={pickIfSure}
       />
       {found.map((place) => (
         <MenuRow

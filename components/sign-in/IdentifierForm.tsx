@@ -8,7 +8,6 @@ import { requestCodeSchema } from '@/domain/accountInput';
 import { identifierField } from '@/domain/identifiers';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { callServer } from '@/lib/callServer';
-import { refusalOf } from '@/lib/errors';
 import { useLanguage } from '@/lib/language';
 import type { IdentifierKind } from '@/types/user';
 import { SubmitOrRetry } from './SubmitOrRetry';
@@ -52,7 +51,8 @@ export function IdentifierForm({ only, initial = '', onSent }: IdentifierFormPro
         onSubmitEditing={form.submit}
       />
       <SubmitOrRetry label={t('account.identifier.send')} form={form} />
-      {refusalOf(form.failure) === 'too_many_codes' && identifier.isValidSync(typed) && (
+      {/* A code can arrive though its reply was lost, or the app was closed to read it. */}
+      {identifier.isValidSync(typed) && (
         <Button
           variant="link"
           label={t('account.identifier.haveCode')}

@@ -1,6 +1,6 @@
-import { createContext, use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement } from 'react';
 import { askToDiscard } from '@/hooks/useUnsavedGuard';
-import { noteOpenSheet } from '@/lib/sheets';
+import { useOpenSheet } from '@/lib/sheets';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 import { Overlays } from './Overlays';
 
@@ -19,8 +19,7 @@ export function Sheet({ hasUnsavedWork, onClose, ...frame }: SheetProps): ReactE
     onClose();
     return true;
   };
-  const closeFromOutside = useEffectEvent(close);
-  useEffect(() => noteOpenSheet(() => closeFromOutside()), []);
+  useOpenSheet(close);
 
   return (
     <GuardContext value={setIsGuarded}>

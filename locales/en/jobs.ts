@@ -40,7 +40,8 @@ export const jobs = {
     approximateHint:
       'The point is rounded to about 1 km. Only the accepted installer sees the address and phone.',
     contact: 'Address and phone',
-    exact: 'Exact location',
+    exact: 'Job location',
+    goByAddress: 'Go by the address: the pin may be approximate, or just the centre of the locality.',
     pinOnly: 'The household marked the place on the map.',
     contactEnded: 'You no longer have access to the address and phone number.',
     otherJobs: 'See other jobs',

@@ -70,3 +70,14 @@ test('a sheet asks before it drops a moved pin or a typed address', async ({ ope
   await button(page, 'Keep editing').click();
   await expect(input(page, 'E-mail')).toHaveValue('maria@exam');
 });
+
+test('the search key chooses a locality only when it has no namesake', async ({ openApp }) => {
+  const page = await openApp(await addUser(), { at: null });
+  const search = input(page, 'Search for the locality');
+  for (const name of ['Poiana', 'Mociu']) {
+    await search.fill(name);
+    await expect(button(page, new RegExp(`^${name}`)).first()).toBeVisible();
+    await search.press('Enter');
+  }
+  await expect(button(page, /^Search near: Mociu/)).toBeVisible();
+});

@@ -118,8 +118,11 @@ test('an old draft moves its preset to today, and keeps a window chosen by hand'
 });
 
 test('last night’s draft keeps the morning that it asked for', () => {
-  const afterMidnight = new Date('2027-01-07T22:30Z');
-  expect(resumedDraft(filled, afterMidnight)).toEqual({ ...filled, preset: null });
+  for (const time of ['00:30', '09:10'])
+    expect(resumedDraft(filled, new Date(`2027-01-08T${time}+02:00`))).toEqual({ ...filled, preset: null });
+  expect(resumedDraft(filled, new Date('2027-01-20T02:00+02:00')).windowStart).toEqual(
+    new Date('2027-01-20T09:00+02:00'),
+  );
   expect(resumedDraft(filled, NOW)).toEqual(filled);
 });
 

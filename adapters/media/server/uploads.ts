@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { object, string } from 'yup';
-import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS } from '@/constants/photos';
+import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/constants/photos';
 import { idField } from '@/domain/fields';
 import { longCall, transactionCall } from '@/functions/src/platform/calls';
 import { refusal } from '@/functions/src/platform/refusal';
@@ -41,7 +41,7 @@ export const upload = longCall(
     schema: object({ key: idField(), base64: string().defined() }),
     // Wider than base64 needs, so that a photo somewhat over the limit is refused in words about photos.
     maxCharacters: MAX_PHOTO_BYTES * 2,
-    runtime: { memory: '1GiB', concurrency: 4 },
+    runtime: { timeoutSeconds: UPLOAD_TIMEOUT_MS / 1000, memory: '1GiB', concurrency: 4 },
   },
   (caller, { key, base64 }) => storePhoto(caller.id, key, Buffer.from(base64, 'base64')),
 );

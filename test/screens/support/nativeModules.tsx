@@ -55,6 +55,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.position !== null }),
+  enableNetworkProviderAsync: async () => undefined,
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: async () => ({
     coords: { latitude: mockPhone.position?.lat, longitude: mockPhone.position?.lng },
