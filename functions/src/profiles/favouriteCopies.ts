@@ -18,8 +18,8 @@ function copyInto(ref: DocumentReference<Favourite>): Promise<void> {
   return Work.run(async (work) => {
     const favourite = await work.read(ref);
     if (!favourite) return;
-    const profile = await work.read(table('installers').doc(favourite.installerId));
-    work.update(ref, { installer: installerCopyOf(profile) });
+    const installer = installerCopyOf(await work.read(table('installers').doc(favourite.installerId)));
+    if (!isDeepStrictEqual(installer, favourite.installer)) work.update(ref, { installer });
   });
 }
 
