@@ -1,3 +1,4 @@
+import { COLUMN_WIDTH } from '@/constants/theme';
 import { addInstaller, addUser } from '../support/data';
 import { expect, restartOffline, test } from './support/test';
 
@@ -18,4 +19,11 @@ test('an offline start stays signed in, and the banner goes when the signal retu
 
   await page.context().setOffline(false);
   await expect(page.getByTestId('offline-banner')).toBeHidden();
+});
+
+test('a wide window gets a centred column', async ({ openApp }) => {
+  const page = await openApp(await addUser(), { viewport: { width: 1280, height: 800 } });
+  const { x, width } = (await page.getByRole('tablist').boundingBox())!;
+  expect(width).toBeLessThanOrEqual(COLUMN_WIDTH);
+  expect(x + width / 2).toBe(1280 / 2);
 });

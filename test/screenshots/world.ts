@@ -76,7 +76,7 @@ async function addRequests({ maria, company, ioan, rival }: People, words: Words
       proposedAt: daysFromNow(1, '10:00'),
       estimate: { kind: 'after_inspection' },
     }),
-    addApplication(rival, open, { proposedAt: daysFromNow(1, '11:00'), message: '' }),
+    addApplication(rival, open, { proposedAt: subMinutes(new Date(), 10), message: '' }),
   ]);
   return { open, unanswered, assigned, completed, cancelled };
 }
@@ -86,7 +86,7 @@ function addReputation({ maria, company, ioan }: People, words: Words) {
   return Promise.all(
     [company, ioan].flatMap(({ id }) => [
       ...[null, { text: words.reply, createdAt }].map((reply) => {
-        const review = sampleReview(id, { text: words.review, reply, createdAt });
+        const review = sampleReview(id, { text: words.review, reply, createdAt, editedAt: new Date() });
         return table('reviews').doc(review.id).set(review);
       }),
       table('favourites')

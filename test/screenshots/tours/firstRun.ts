@@ -18,11 +18,13 @@ export const visitor: Tour = {
       leave: ({ press, t }) => press(t('common.back')),
     },
     {
+      name: 'welcome-filled',
+      act: ({ page }) => page.getByRole('textbox').fill(EMAIL),
+      shows: ({ page, t }) => page.getByText(t('account.identifier.haveCode')),
+    },
+    {
       name: 'code',
-      act: async ({ page, press, t }) => {
-        await page.getByRole('textbox').fill(EMAIL);
-        await press(t('account.identifier.send'));
-      },
+      act: ({ press, t }) => press(t('account.identifier.send')),
       shows: ({ page, t }) => page.getByText(t('account.code.title')),
     },
     {
