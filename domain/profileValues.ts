@@ -61,19 +61,6 @@ export function valuesOf(profile: InstallerProfile, today: string): ProfileValue
   };
 }
 
-/** The values that differ from those that the editor started with. The two ends of a range go together. */
-export function editsIn(values: ProfileValues, start: ProfileValues): Partial<ProfileValues> {
-  const edits: Partial<ProfileValues> = Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name as keyof ProfileValues]),
-    ),
-  );
-  const { inactiveFrom, inactiveUntil } = values;
-  return 'inactiveFrom' in edits || 'inactiveUntil' in edits
-    ? { ...edits, inactiveFrom, inactiveUntil }
-    : edits;
-}
-
 /** What `profileSchema` is given to check. */
 export function inputOf({
   portrait,

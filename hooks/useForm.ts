@@ -4,7 +4,7 @@ import { ValidationError, type Schema } from 'yup';
 import { checkInput } from '@/domain/fields';
 import { describeProblem, problemsOf, type FieldProblems } from '@/domain/problems';
 import { fieldProblemsOf } from '@/lib/errors';
-import { showError, showToast } from '@/lib/toast';
+import { hideToast, showError, showToast } from '@/lib/toast';
 import { useAction } from './useAction';
 
 type FormOptions<Values, Clean> = {
@@ -88,6 +88,7 @@ export function useForm<Values extends object, Clean>(options: FormOptions<Value
     submit: () => {
       // The field at fault may be scrolled out of sight.
       if (Object.keys(validate(formik.values)).length > 0) showToast(t('validation.fixFields'));
+      else hideToast();
       void formik.submitForm();
     },
   };

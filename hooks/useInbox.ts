@@ -1,5 +1,6 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { doc } from 'firebase/firestore';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertTarget } from '@/domain/alerts/target';
 import { bestEffort } from '@/lib/alerts/bestEffort';
@@ -22,10 +23,25 @@ export function useInbox(): Paged<Notification> {
   return useLivePages({ queryKey: ['inbox'], rows: inboxRows(useAccount().id), saved: true });
 }
 
-/** Stops counting just past `MAX_BELL_COUNT`. */
-export function useUnreadCount(): number {
+/** The newest, up to just past `MAX_BELL_COUNT`. */
+export function useUnread(): Notification[] {
   const watch = watchUnread(useAccount().id);
-  return useLive({ queryKey: ['unreadAlerts'], watch, saved: true }).data?.length ?? 0;
+  return useLive({ queryKey: ['unreadAlerts'], watch, saved: true }).data ?? [];
+}
+
+/** Whoever opens or leaves a request's screen has seen its news. Not in between: the phone may be in a pocket. */
+export function useSeenAlertsAbout(requestId: string): void {
+  const seen = useUnread().filter(({ targetId }) => targetId === requestId);
+  const isFocused = useIsFocused();
+  const markSeen = useEffectEvent(() => {
+    for (const { id } of seen) void bestEffort(tray.dismiss(id));
+    if (seen.length > 0 && isOnline()) void bestEffort(markRead(seen));
+  });
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    markSeen();
+    return () => markSeen();
+  }, [isFocused]);
 }
 
 export function useMarkAllRead(): Action<void> {

@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { searchDirectory } from '@/domain/directory/search';
@@ -82,8 +88,8 @@ export function useInstallerSearch(
   };
 }
 
-/** For an empty result: the smallest radius that has someone. Null when none has; undefined until known. */
-export function useWiderRadius(origin: Point, filters: Filters): number | null | undefined {
+/** For an empty result: the smallest radius that has someone. Null when none has. */
+export function useWiderRadius(origin: Point, filters: Filters): UseQueryResult<number | null> {
   const directory = directoryOf(useAccount().id);
   const blocked = useBlockedIds();
   return useQuery({
@@ -95,5 +101,5 @@ export function useWiderRadius(origin: Point, filters: Filters): number | null |
       return RADII_KM.find((km) => nearest && km > filters.radiusKm && km >= nearest.distanceKm) ?? null;
     },
     enabled: useIsFocused(),
-  }).data;
+  });
 }

@@ -20,6 +20,7 @@ import type { Job, JobFilters, WorkArea } from '@/types/job';
 import type { Paged } from '@/types/loadable';
 import { withinTime } from '@/utils/timeout';
 import { useBlockedIds } from './useBlocks';
+import { useUnread } from './useInbox';
 import { useNow } from './useNow';
 
 type Pages = InfiniteData<JobsPage, JobsCursor | null>;
@@ -68,6 +69,17 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
   useEffect(() => {
     if (listInView) refresh();
   }, [listInView]);
+
+  // The list is not live, but the inbox is, and tells of a job that is newer than any listed.
+  const alert = useUnread().find(({ type }) => type === 'new_request');
+  const isMissed =
+    alert &&
+    data?.pages[0]?.jobs.every(({ id, createdAt }) => id !== alert.targetId && createdAt < alert.createdAt);
+  const missedId = isMissed ? alert.id : null;
+  const catchUp = useEffectEvent(() => listInView && refresh());
+  useEffect(() => {
+    if (missedId) catchUp();
+  }, [missedId]);
 
   const jobs = useMemo(
     () =>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileSchema } from '@/domain/profileSchema';
-import { editsIn, firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
+import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
 import { wallClock } from '@/domain/time';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
 import { showToast } from '@/lib/toast';
@@ -12,6 +12,7 @@ import { useAccount } from './useAccount';
 import { useForm, type Form } from './useForm';
 import { useNow } from './useNow';
 import { useSaveProfile } from './useSaveProfile';
+import { useStoredValues } from './useStoredValues';
 import { useUnsavedGuard } from './useUnsavedGuard';
 
 export type ProfileForm = Form<ProfileValues>;
@@ -42,18 +43,7 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
     },
   });
   useUnsavedGuard({ isDirty: form.isDirty, isSaved, leave: navigation.goBack });
-
-  // A save sends the whole profile, so the form takes in what another device changes meanwhile.
-  const startValues = useRef(storedValues);
-  const followProfile = useEffectEvent(() => {
-    if (storedValues === startValues.current) return;
-    const edits = editsIn(form.values, startValues.current);
-    startValues.current = storedValues;
-    form.reset(storedValues);
-    form.change({ ...storedValues, ...edits });
-  });
-  const storedVersion = JSON.stringify(storedValues);
-  useEffect(() => followProfile(), [storedVersion]);
+  useStoredValues(form, storedValues, ['inactiveFrom', 'inactiveUntil']);
 
   const releasePhotos = useEffectEvent(() => releaseLocalCopies(photosOf(form.values)));
   useEffect(() => () => void releasePhotos(), []);

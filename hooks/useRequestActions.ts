@@ -4,6 +4,8 @@ import { callServer } from '@/lib/callServer';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { useDecision, type Decision } from './useDecision';
+import { useEstimateText } from './useEstimateText';
+import { useFormat } from './useFormat';
 
 export function useCancelRequest({ id, status }: ServiceRequest): Decision {
   const { t } = useTranslation();
@@ -36,10 +38,16 @@ export function useCompleteRequest({ id }: ServiceRequest): Decision {
 
 export function useAcceptOffer(offer: Application): Decision {
   const { t } = useTranslation();
+  const format = useFormat();
+  const estimateText = useEstimateText();
   return useDecision(
     {
       title: t('requests.offers.acceptTitle'),
-      message: t('requests.offers.acceptMessage', { name: offer.installer.name }),
+      message: t('requests.offers.acceptMessage', {
+        name: offer.installer.name,
+        time: format.moment(offer.proposedAt),
+        estimate: estimateText(offer.estimate),
+      }),
       confirmLabel: t('requests.offers.acceptConfirm'),
     },
     () => callServer('acceptApplication', { applicationId: offer.id, termsSeen: termsOf(offer) }),

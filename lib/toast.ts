@@ -9,6 +9,10 @@ export function showToast(message: string): void {
   announce(message);
 }
 
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}
+
 export function showError(error: unknown): void {
   showToast(describeError(error));
 }

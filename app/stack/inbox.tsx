@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
-import { useInbox, useMarkAllRead, useOpenAlert, useUnreadCount } from '@/hooks/useInbox';
+import { useInbox, useMarkAllRead, useOpenAlert, useUnread } from '@/hooks/useInbox';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount();
   const inbox = useInbox();
-  const hasUnread = useUnreadCount() > 0;
+  const hasUnread = useUnread().length > 0;
   const markAllRead = useMarkAllRead();
   const open = useOpenAlert();
   return (

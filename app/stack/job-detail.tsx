@@ -8,6 +8,7 @@ import { ReportButton } from '@/components/moderation/ReportButton';
 import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { useSeenAlertsAbout } from '@/hooks/useInbox';
 import { useOwnProfile } from '@/hooks/useInstaller';
 import { useOwnApplication } from '@/hooks/useOwnApplications';
 import { useRequest } from '@/hooks/useRequest';
@@ -34,6 +35,7 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
   const { t } = useTranslation();
   const source = useRequest(requestId);
   const application = useOwnApplication(requestId);
+  useSeenAlertsAbout(requestId);
   const request = source.data;
   const accepted = application.data?.status === 'accepted' ? application.data : null;
 

@@ -9,7 +9,7 @@ export function ProfileEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useOwnProfile();
   return (
-    <Screen title={t(profile.data ? 'profile.editor.title' : 'profile.setUp.title')}>
+    <Screen title={t(profile.data === null ? 'profile.setUp.title' : 'profile.editor.title')}>
       {profile.data === undefined ? (
         <ScrollBody>
           <LoadState source={profile} />

@@ -28,7 +28,6 @@ export function RequestsScreen(): ReactElement {
   const newRequest = (
     <Button
       small={!isEmpty}
-      variant="accent"
       icon="plus"
       label={t('requests.form.newTitle')}
       onPress={() => navigation.navigate('NewRequest')}

@@ -6,6 +6,7 @@ import { accountDetailsSchema } from '@/domain/accountInput';
 import { formatPhone } from '@/domain/phones';
 import { useAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
+import { useStoredValues } from '@/hooks/useStoredValues';
 import { callServer } from '@/lib/callServer';
 import { showToast } from '@/lib/toast';
 import { ContactPhoneField, NameField } from './DetailFields';
@@ -13,8 +14,9 @@ import { ContactPhoneField, NameField } from './DetailFields';
 export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { role, displayName, phone } = useAccount();
+  const stored = { displayName, phone: formatPhone(phone) };
   const form = useForm({
-    initialValues: { displayName, phone: formatPhone(phone) },
+    initialValues: stored,
     schema: accountDetailsSchema,
     onSubmit: async (details) => {
       await callServer('updateAccount', details);
@@ -22,7 +24,10 @@ export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
       showToast(t('account.details.saved'));
     },
   });
-  const save = <Button grow label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />;
+  useStoredValues(form, stored);
+  const save = (
+    <Button grow variant="accent" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+  );
   return (
     <Sheet title={t('account.details.title')} hasUnsavedWork={form.isDirty} onClose={onClose} actions={save}>
       <NameField {...form.field('displayName')} of={role} />

@@ -7,14 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_BELL_COUNT } from '@/constants/alerts';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useUnreadCount } from '@/hooks/useInbox';
+import { useUnread } from '@/hooks/useInbox';
 import { themedStyles } from '@/hooks/useTheme';
 
 export function InboxBell(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useUnreadCount();
+  const count = useUnread().length;
   const [shown, spoken] =
     count > MAX_BELL_COUNT
       ? [`${MAX_BELL_COUNT}+`, t('alerts.bell.many', { max: MAX_BELL_COUNT })]

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { LongText } from '@/components/ui/LongText';
 import { useStepBack } from '@/hooks/useApplicationActions';
 import { useEstimateText } from '@/hooks/useEstimateText';
 import { useFormat } from '@/hooks/useFormat';
@@ -32,11 +32,14 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
     <>
       <Facts
         facts={[
-          { label: t('jobs.application.time'), value: format.moment(proposedAt) },
+          {
+            label: t(`jobs.application.${status === 'accepted' ? 'agreedTime' : 'time'}`),
+            value: format.moment(proposedAt),
+          },
           { label: t('jobs.estimate.label'), value: estimateText(estimate) },
         ]}
       />
-      {children ?? (message !== '' && <Text>{message}</Text>)}
+      {children ?? <LongText text={message} />}
       {ending && (
         <IconLine
           icon={ending === 'completed' ? 'check-circle' : 'info'}

@@ -12,6 +12,7 @@ import { useApplying } from '@/hooks/useApplicationActions';
 import { useForm } from '@/hooks/useForm';
 import { useNow } from '@/hooks/useNow';
 import { useAgenda } from '@/hooks/useOwnApplications';
+import { useStoredValues } from '@/hooks/useStoredValues';
 import { useLanguage } from '@/lib/language';
 import type { Application } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
@@ -30,14 +31,15 @@ export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetPr
   const now = useNow();
   const { data: agenda = [] } = useAgenda();
   const { lastMessage, send, edit } = useApplying();
+  const initialValues = {
+    proposedAt: editing?.proposedAt ?? bestTime(window, agenda, now),
+    estimate: editing?.estimate?.kind === 'amount' ? formatAmounts(editing.estimate, language) : '',
+    afterInspection: editing?.estimate?.kind === 'after_inspection',
+    message: editing?.message ?? lastMessage,
+  };
   const form = useForm({
     schema: applicationSchemaFor(window),
-    initialValues: {
-      proposedAt: editing?.proposedAt ?? bestTime(window, agenda, now),
-      estimate: editing?.estimate?.kind === 'amount' ? formatAmounts(editing.estimate, language) : '',
-      afterInspection: editing?.estimate?.kind === 'after_inspection',
-      message: editing?.message ?? lastMessage,
-    },
+    initialValues,
     toInput: ({ proposedAt, estimate, afterInspection, message }) => ({
       requestId,
       message,
@@ -46,6 +48,7 @@ export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetPr
     }),
     onSubmit: (input) => (editing ? edit : send)(input).then(onClose),
   });
+  useStoredValues(form, editing ? initialValues : null, ['estimate', 'afterInspection']);
 
   const submit = (
     <Button

@@ -13,9 +13,10 @@ import type { FilterProps } from './filterProps';
 export function WidenSearch({ origin, filters, onChange }: FilterProps & { origin: Point }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const radiusKm = useWiderRadius(origin, filters);
+  const { data: radiusKm, isFetching } = useWiderRadius(origin, filters);
   return (
     <>
+      {radiusKm === undefined && isFetching && <Text centred>{t('find.empty.lookingFurther')}</Text>}
       {radiusKm === null && (
         <Text centred>{t('find.empty.nobody', { distance: format.distance(Math.max(...RADII_KM)) })}</Text>
       )}

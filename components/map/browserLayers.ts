@@ -41,6 +41,8 @@ export function placeNamesLayer(map: LeafletMap, pins: Point[], colors: Palette)
       font: `12px/${NAME_HEIGHT}px ${font}`,
       whiteSpace: 'nowrap',
       color: colors.onQuiet,
+      webkitTextStroke: `4px ${colors.card}`,
+      paintOrder: 'stroke',
     });
     return marker(map.containerPointToLatLng(at), {
       icon: divIcon({ html, className: '', iconSize: [widthOf(text), NAME_HEIGHT] }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { Column, Row } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Star } from '@/components/ui/Star';
 import { Text } from '@/components/ui/Text';
 import type { Content } from '@/types/moderation';
@@ -27,7 +28,7 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
         )}
       </Row>
       {title !== '' && <Text variant="label">{title}</Text>}
-      {text !== '' && <Text numberOfLines={brief ? 3 : undefined}>{text}</Text>}
+      {text !== '' && (brief ? <Text numberOfLines={3}>{text}</Text> : <LongText text={text} />)}
       {!brief && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
     </Column>
   );

@@ -15,7 +15,7 @@ import type { ModerationAction, ModerationTarget, Person } from '@/types/moderat
 import { ACTION_LOOKS } from './actionLooks';
 import { Choices } from './Choices';
 import { Evidence } from './Evidence';
-import { ReasonField } from './ReasonField';
+import { ReasonField, wordingsFor } from './ReasonField';
 
 type DecisionSheetProps = {
   target: ModerationTarget;
@@ -54,6 +54,18 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
     },
   });
 
+  // A ready-made reason for one kind of decision would contradict the other kind.
+  const choose = (action: ModerationAction): void => {
+    const { action: earlier, reason } = form.values;
+    if (earlier && wordingsFor(earlier) === wordingsFor(action)) return form.change({ action });
+    const sentences = (earlier ? wordingsFor(earlier) : []).map((name) =>
+      t(`moderation.decision.wordings.${name}.text`),
+    );
+    const ownWords = sentences.reduce((text, sentence) => text.replace(sentence, ''), reason).trim();
+    const usual = action === 'dismiss' ? t('moderation.decision.wordings.fine.text') : '';
+    form.change({ action, reason: ownWords || usual });
+  };
+
   const options = (inspection.data?.actions ?? []).map((value) => ({
     value,
     label: t(`moderation.actions.${value}.name`),
@@ -90,7 +102,12 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
         />
       ) : null}
       {canDecide && (
-        <Choices label={t('moderation.decision.title')} options={options} {...form.field('action')} />
+        <Choices
+          label={t('moderation.decision.title')}
+          options={options}
+          {...form.field('action')}
+          onChange={choose}
+        />
       )}
       {form.values.action && (
         <ReasonField action={form.values.action} author={name} {...form.field('reason')} />

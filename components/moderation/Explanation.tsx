@@ -25,7 +25,7 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const { icon, tone } = ACTION_LOOKS[action];
   const isGoodNews = action === 'restore' || action === 'lift';
   const words = isGoodNews ? (`undone.${action}` as const) : (`taken.${kind}` as const);
@@ -43,7 +43,7 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
       </Column>
       <Facts facts={[{ label: t('moderation.reason'), value: reason }]} />
       {excerpt ? (
-        <Column gap="xs">
+        <Column gap="xs" style={[styles.excerpt, { borderColor: colors.chipBorder }]}>
           <Text variant="label">{t(`moderation.kinds.${kind}`)}</Text>
           <LongText text={excerpt} />
         </Column>
@@ -64,5 +64,6 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: SPACE.sm },
+  excerpt: { paddingLeft: SPACE.md, borderLeftWidth: 3 },
   disc: { padding: SPACE.lg, borderRadius: RADIUS.round },
 });

@@ -17,11 +17,15 @@ type ReasonFieldProps = {
 };
 
 const BREACHES = ['abuse', 'fraud', 'personal_data', 'spam'] as const;
+const NO_BREACH = ['fine'] as const;
+
+export function wordingsFor(action: ModerationAction): typeof BREACHES | typeof NO_BREACH {
+  return ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : NO_BREACH;
+}
 
 /** The reason for a decision, with the usual wordings one tap away. */
 export function ReasonField({ action, author, ...field }: ReasonFieldProps): ReactElement {
   const { t } = useTranslation();
-  const wordings = ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : (['fine'] as const);
   return (
     <Revealed cue={action}>
       <TextField
@@ -37,7 +41,7 @@ export function ReasonField({ action, author, ...field }: ReasonFieldProps): Rea
         {...field}
       />
       <Row wrap>
-        {wordings.map((wording) => {
+        {wordingsFor(action).map((wording) => {
           const sentence = t(`moderation.decision.wordings.${wording}.text`);
           const isUsed = field.value.includes(sentence);
           const toggled = isUsed ? field.value.replace(sentence, '') : `${field.value} ${sentence}`;

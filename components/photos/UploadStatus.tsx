@@ -11,10 +11,9 @@ import type { DraftPhoto } from '@/types/photo';
 export function UploadStatus({ photos }: { photos: DraftPhoto[] }): ReactElement | null {
   const { t } = useTranslation();
   const uploads = useUploads();
-  const unfinished = photos
+  const failures = photos
     .flatMap(({ key }) => uploads[key] ?? [])
-    .filter(({ stage }) => stage !== 'stored');
-  const failures = unfinished.filter((upload) => upload.stage === 'failed');
+    .filter((upload) => upload.stage === 'failed');
 
   if (failures[0]) {
     return (
@@ -28,6 +27,13 @@ export function UploadStatus({ photos }: { photos: DraftPhoto[] }): ReactElement
       </Notice>
     );
   }
+  return <UploadProgress photos={photos} />;
+}
+
+export function UploadProgress({ photos }: { photos: DraftPhoto[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const uploads = useUploads();
+  const unfinished = photos.filter(({ key }) => uploads[key] && uploads[key].stage !== 'stored');
   if (unfinished.length === 0) return null;
   return (
     <Text aria-live="polite" variant="meta">

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Notice } from '@/components/ui/Notice';
 import { Ornament } from '@/components/ui/Ornament';
 import { Pill } from '@/components/ui/Pill';
@@ -74,14 +75,18 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
       <Facts
         facts={[
           {
-            label: t(status === 'pending' && !isLate ? 'requests.offers.comes' : 'jobs.application.time'),
+            label: t(
+              status === 'pending' && !isLate
+                ? 'requests.offers.comes'
+                : `jobs.application.${status === 'accepted' ? 'agreedTime' : 'time'}`,
+            ),
             value: format.moment(offer.proposedAt),
           },
           { label: t('jobs.estimate.label'), value: estimateText(offer.estimate) },
         ]}
       />
       {isLate && <Notice tone="warning" icon="clock" message={t('requests.offers.timePassed')} />}
-      {offer.message !== '' && <Text>{offer.message}</Text>}
+      <LongText text={offer.message} />
       {!isDeleted && (status === 'pending' || status === 'accepted') && (
         <Row wrap>
           <Button

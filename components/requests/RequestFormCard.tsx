@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadProgress } from '@/components/photos/UploadStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
@@ -45,6 +46,7 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
           </>
         )}
       />
+      {form.isSubmitting && <UploadProgress photos={form.values.photos} />}
       <Button label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
     </Card>
   );

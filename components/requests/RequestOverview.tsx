@@ -10,6 +10,7 @@ import { LongText } from '@/components/ui/LongText';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import type { OfferOrder } from '@/domain/offerOrder';
 import { requestStatusAt } from '@/domain/status';
+import { useSeenAlertsAbout } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
 import { useOffers } from '@/hooks/useOffers';
 import { useWholeRequest } from '@/hooks/useRequest';
@@ -27,6 +28,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const offers = useOffers(request, order);
   const contact = useWholeRequest(request).data?.contact;
   const isOpen = requestStatusAt(request, useNow()) === 'open';
+  useSeenAlertsAbout(request.id);
   const shown = offers.data ?? [];
   const pending = shown.filter((offer) => offer.status === 'pending');
   // While there is something to accept, cancelling steps back behind the applications.

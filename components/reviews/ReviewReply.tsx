@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { Column, Row } from '@/components/ui/Layout';
+import { LongText } from '@/components/ui/LongText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
@@ -28,7 +29,7 @@ export function ReviewReply({ review }: { review: Review }): ReactElement | null
         </Column>
         {!isOwn && <ReportButton target={{ kind: 'reply', id }} />}
       </Row>
-      <Text>{reply.text}</Text>
+      <LongText text={reply.text} />
       {editedAt && editedAt > reply.createdAt && (
         <Text variant="meta" color="onQuiet">
           {t('reviews.reply.outdated')}

@@ -88,6 +88,7 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.input,
     borderWidth: 1,
     borderColor: colors.inputBorder,
+    outlineColor: colors.accent,
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.danger },

@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <Icon name={ICONS[name]} size={24} color={ink} />
-            <Text variant="pill" color={ink} centred maxFontSizeMultiplier={1.2}>
+            <Text variant="pill" color={ink} centred maxFontSizeMultiplier={1.2} style={styles.label}>
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>
@@ -67,12 +67,12 @@ const useStyles = themedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '20%',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACE.xs,
     paddingVertical: 10,
   },
+  label: { minWidth: 64 },
   pane: { flex: 1 },
   covered: { display: 'none' },
 }));

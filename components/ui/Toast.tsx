@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { useToast } from '@/lib/toast';
+import { hideToast, useToast } from '@/lib/toast';
 import { Text } from './Text';
 
 const BASE_MS = 2500;
@@ -18,10 +18,7 @@ export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(
-      () => useToast.setState({ toast: null }),
-      BASE_MS + toast.message.length * MS_PER_CHARACTER,
-    );
+    const timer = setTimeout(hideToast, BASE_MS + toast.message.length * MS_PER_CHARACTER);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -66,7 +66,8 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Saved lists and unsent drafts will be removed from this device. Your account stays as it is.',
+    message:
+      'Offline copies and unsent drafts will be removed from this device. Your account stays as it is.',
   },
   deletion: {
     action: 'Delete account',

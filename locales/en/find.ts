@@ -27,6 +27,7 @@ export const find = {
   },
   empty: {
     title: 'No installers match; widen the radius.',
+    lookingFurther: 'Looking further away…',
     widen: 'Search within {{distance}}',
     nobody: 'Nobody matches even within {{distance}}. Try another place or fewer filters.',
     clear: 'Clear filters',

@@ -57,7 +57,7 @@ export const jobs = {
     otherTime: 'Another time',
     outsideWindow: 'Choose a time inside the household’s window.',
     timePassed: 'That time has passed. Choose a later one.',
-    clash: 'Close to a job you were accepted for',
+    clash: 'You have another job around this time',
     message: 'Message',
     messagePlaceholder: 'What you think is wrong, and what you will bring',
     send: 'Send application',
@@ -85,6 +85,7 @@ export const jobs = {
   application: {
     title: 'Your application',
     time: 'Proposed time',
+    agreedTime: 'Agreed time',
     status: { pending: 'Pending', accepted: 'Accepted', rejected: 'Rejected', withdrawn: 'Withdrawn' },
     reasons: {
       other_chosen: 'The household chose another installer.',

@@ -59,7 +59,7 @@ export const requests = {
     targetUnnamed: 'For the installer you chose',
     targetHelp: 'We will also tell the nearest installers, so that you can compare.',
     targetAway: 'They are not available now, so we will tell only the nearest installers.',
-    removeTarget: 'Post without this installer',
+    removeTarget: 'Remove this installer',
     replaces: 'Posting this request cancels the earlier one. Check the time below.',
     draftKept: 'We kept what you had filled in.',
     draftPosted:
@@ -117,7 +117,7 @@ export const requests = {
   },
   problems: {
     moment: 'Choose a day and a time.',
-    addressOrPin: 'Write the address, or mark the exact spot on the map.',
+    addressOrPin: 'Write the street or house number, or tap the locality to mark the spot on a map.',
     startsTooLate: 'The start can be at most {{days}} days from now.',
     endsBeforeStart: 'The end must be later than the start.',
     endsTooSoon: 'The end must be at least an hour from now.',
@@ -177,7 +177,7 @@ export const requests = {
     acceptNamed: 'Accept: {{name}}',
     acceptTitle: 'Accept this application?',
     acceptMessage:
-      '{{name}} will see your exact address and phone number. Any other applications will be rejected.',
+      '{{time}} · {{estimate}}\n\n{{name}} will see your exact address and phone number. Any other applications will be rejected.',
     acceptConfirm: 'Yes, accept',
     accepted: 'The installer has been told',
   },

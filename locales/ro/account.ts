@@ -21,7 +21,7 @@ export const account = {
     resend: 'Trimite alt cod',
     resendIn: 'Alt cod în {{seconds}}\u00a0s',
     resent: 'V-am trimis un cod nou.',
-    change: { provedPhone: 'Schimbă numărul', email: 'Schimbă adresa' },
+    change: { provedPhone: 'Schimbă numărul', email: 'Schimbă e-mailul' },
   },
   signUp: {
     title: 'Creați-vă contul',
@@ -67,7 +67,7 @@ export const account = {
     action: 'Ieși din cont',
     title: 'Ieșiți din cont?',
     message:
-      'Listele salvate și ciornele netrimise se șterg de pe acest dispozitiv. Contul rămâne neschimbat.',
+      'Copiile pentru folosirea fără semnal și ciornele netrimise se șterg de pe acest dispozitiv. Contul rămâne neschimbat.',
   },
   deletion: {
     action: 'Șterge contul',

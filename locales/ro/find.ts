@@ -8,7 +8,7 @@ export const find = {
   origin: {
     label: 'Locul căutării',
     question: 'Unde aveți nevoie de meșter?',
-    reason: 'Folosim locul ca să vă arătăm cei mai apropiați meșteri. Ei nu văd de unde căutați.',
+    reason: 'Folosim locația ca să vă arătăm cei mai apropiați meșteri. Ei nu văd de unde căutați.',
     locating: 'Căutăm locația…',
     choose: 'Alege localitatea',
     lastKnown: 'Nu am putut afla unde sunteți acum, așa că vă arătăm meșterii de lângă ultima poziție.',
@@ -28,6 +28,7 @@ export const find = {
   },
   empty: {
     title: 'Nu am găsit niciun meșter; măriți raza.',
+    lookingFurther: 'Căutăm meșteri mai departe…',
     widen: 'Caută pe o rază de {{distance}}',
     nobody: 'Nu am găsit pe nimeni nici la {{distance}}. Încercați alt loc sau mai puține filtre.',
     clear: 'Șterge filtrele',

@@ -87,6 +87,7 @@ export const jobs = {
   application: {
     title: 'Oferta dvs.',
     time: 'Ora propusă',
+    agreedTime: 'Ora stabilită',
     status: { pending: 'În așteptare', accepted: 'Acceptată', rejected: 'Neacceptată', withdrawn: 'Retrasă' },
     reasons: {
       other_chosen: 'Clientul a ales alt meșter.',

@@ -161,7 +161,7 @@ export const legal = {
     title: 'Surse și licențe',
     about: 'Datele deschise și fonturile folosite în aplicație',
     summary:
-      'Aplicația include lucrările de mai jos. Noi am selectat, corectat și simplificat datele; autorii lor nu girează aplicația.',
+      'Aplicația include resursele de mai jos. Noi am selectat, corectat și simplificat datele; autorii lor nu girează aplicația.',
     sections: [
       {
         heading: 'Localități',

@@ -117,7 +117,7 @@ export const requests = {
   },
   problems: {
     moment: 'Alegeți ziua și ora.',
-    addressOrPin: 'Scrieți adresa sau marcați locul exact pe hartă.',
+    addressOrPin: 'Scrieți strada sau numărul casei ori atingeți localitatea ca să marcați locul pe hartă.',
     startsTooLate: 'Intervalul poate începe peste cel mult {{days}} de zile.',
     endsBeforeStart: 'Sfârșitul intervalului trebuie să fie după început.',
     endsTooSoon: 'Intervalul trebuie să se încheie peste cel puțin o oră.',
@@ -180,7 +180,7 @@ export const requests = {
     acceptNamed: 'Acceptă oferta: {{name}}',
     acceptTitle: 'Acceptați oferta?',
     acceptMessage:
-      '{{name}} vă va vedea adresa exactă și telefonul. Dacă aveți și alte oferte, ele vor fi refuzate.',
+      '{{time}} · {{estimate}}\n\n{{name}} vă va vedea adresa exactă și telefonul. Dacă aveți și alte oferte, ele vor fi refuzate.',
     acceptConfirm: 'Da, acceptă',
     accepted: 'Am anunțat meșterul',
   },

@@ -5,7 +5,7 @@ import { wallClock } from '@/domain/time';
 import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
-import { addApplication, addInstaller, addRequest, addUser, kmNorth } from '../support/data';
+import { addApplication, addInstaller, addRequest, addUser, kmNorth, requestInput } from '../support/data';
 import { entry, storeAll, times } from '../support/longLists';
 import { button, radio } from './support/controls';
 import { expect, restartOffline, savedFor, test } from './support/test';
@@ -66,7 +66,7 @@ test('acceptance 8: a time outside the window is refused; a valid one is pending
   openApp,
 }) => {
   const [household, installer] = await Promise.all([addUser(), addInstaller()]);
-  await addRequest(household, { title: 'Boiler will not start' });
+  const boiler = await addRequest(household, { title: 'Boiler will not start' });
   await addRequest(household, { title: 'Cold radiator' });
   const page = await openApp(installer, { timezoneId: 'UTC' });
   const card = (title: string) => page.getByTestId('job-card').filter({ hasText: title });
@@ -90,12 +90,15 @@ test('acceptance 8: a time outside the window is refused; a valid one is pending
   await expect(application).toContainText(/Pending.*10:30.*150\.50–1\s200\slei.*part in the van/);
   expect(await alertTypesOf(household)).toEqual(['new_application']);
 
-  await test.step('it can be edited while pending', async () => {
+  await test.step('it can be edited while pending, on two phones at once', async () => {
     await button(page, 'Edit').click();
     await expect(radio(page, '10:30')).toBeChecked();
     await page.getByRole('switch', { name: 'After inspection' }).click();
+    const fromOtherPhone = { message: 'I have the part in the van.', proposedAt: daysFromNow(1, '11:00') };
+    await call(installer, 'editApplication', { requestId: boiler.id, ...fromOtherPhone });
+    await expect(radio(page, '11:00')).toBeChecked();
     await button(page, 'Save').click();
-    await expect(application).toContainText('After inspection');
+    await expect(application).toContainText(/11:00.*After inspection/);
   });
 
   await test.step('the next job takes one tap, with the same message', async () => {
@@ -200,7 +203,19 @@ test('My Applications keeps old live ones ahead of a page of closed ones, and ma
   const page = await openApp(installer);
   await openTab(page, 'My Applications');
   const cards = page.getByTestId('own-application-card');
-  await expect(cards.first()).toContainText(/Pending.*Cold radiator.*Close to a job.*Boiler will not start/);
+  await expect(cards.first()).toContainText(
+    /Pending.*Cold radiator.*another job around.*Boiler will not start/,
+  );
   await expect(cards.nth(1)).toContainText(/Accepted.*Boiler will not start/);
-  await expect(cards.nth(1)).not.toContainText('Close to a job');
+  await expect(cards.nth(1)).not.toContainText('another job around');
+});
+
+test('a job appears in the open list with its alert, which opening the job clears', async ({ openApp }) => {
+  const page = await openApp(await addInstaller());
+  await expect(page.getByText('No jobs in your area right now')).toBeVisible();
+  await call(await addUser(), 'postRequest', requestInput());
+  await expect(button(page, 'Notifications: 1 unread')).toBeVisible();
+
+  await page.getByTestId('job-card').click();
+  await expect(button(page, 'Notifications')).toBeVisible();
 });

@@ -59,6 +59,11 @@ test('a household reports and blocks an installer, a moderator hides the profile
   await decide(moderator, 'Hide', '');
   await expect(moderator.getByText('Fill in this field.')).toBeVisible();
   await moderator.getByRole('checkbox', { name: 'Misleading' }).click();
+  await choose(moderator, 'Dismiss the reports');
+  await expect(moderator.getByRole('textbox')).toHaveValue('We checked, and no rule was broken.');
+  await choose(moderator, 'Hide');
+  await expect(moderator.getByRole('textbox')).toHaveValue('');
+  await moderator.getByRole('checkbox', { name: 'Misleading' }).click();
   await expectAccessible(moderator);
   await press(moderator, 'Apply decision');
   await expect(moderator.getByText('No reports are waiting')).toBeVisible();

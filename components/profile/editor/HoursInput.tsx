@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ALL_DAY, isAllDay, runsPastMidnight, USUAL_HOURS } from '@/domain/availability';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { Hours } from '@/types/installer';
 
 type HoursInputProps = { day: string; value: Hours; error?: string; onChange(hours: Hours): void };
@@ -18,6 +19,7 @@ const TIME_WIDTH = 104;
 export function HoursInput({ day, value, error, onChange }: HoursInputProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
+  const areStacked = useIsCramped();
   const allDay = isAllDay(value);
   return (
     <Column gap="xs" role="group" aria-label={day}>
@@ -25,6 +27,7 @@ export function HoursInput({ day, value, error, onChange }: HoursInputProps): Re
         {!allDay &&
           EDGES.map((edge) => (
             <View key={edge} style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * fontScale }}>
+              {areStacked && <Text variant="meta">{t(`requests.form.${edge}`)}</Text>}
               <ClockInput
                 mode="time"
                 label={t(`profile.schedule.${edge}Of`, { day })}

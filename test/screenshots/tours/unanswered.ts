@@ -46,6 +46,7 @@ function unanswered(name: string, user: (world: World) => World['maria'], paths:
       await table('users').doc(user(stage).id).update({ moderator: true });
       await stage.page.clock.install();
       await loseAnswers(stage.page);
+      await stage.page.route('**/countModeration', (route) => route.abort());
     },
     scenes: Object.entries(paths).flatMap(statesOf),
   };
