@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { ValidationError, type Schema } from 'yup';
+import { create } from 'zustand';
 import { checkInput } from '@/domain/fields';
 import { describeProblem, problemsOf, type FieldProblems } from '@/domain/problems';
 import { fieldProblemsOf } from '@/lib/errors';
@@ -22,7 +23,6 @@ export type Form<Values> = {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
-  submitCount: number;
   /** The props of the control for one value. */
   field<Name extends keyof Values & string>(
     name: Name,
@@ -33,6 +33,9 @@ export type Form<Values> = {
   reset(values: Values): void;
   submit(): void;
 };
+
+/** Counts the submits of all forms, so that a field still at fault knows to show itself again. */
+export const useSubmits = create(() => 0);
 
 /** Formik with our schemas. Problems show from the first submit on, the server's beside the form's own. */
 export function useForm<Values extends object, Clean>(options: FormOptions<Values, Clean>): Form<Values> {
@@ -76,7 +79,6 @@ export function useForm<Values extends object, Clean>(options: FormOptions<Value
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting || send.isRunning,
-    submitCount: formik.submitCount,
     field: (name) => ({
       value: formik.values[name],
       onChange: (value) => void formik.setFieldValue(name, value),
@@ -86,7 +88,7 @@ export function useForm<Values extends object, Clean>(options: FormOptions<Value
     change: (changed) => void formik.setValues((values) => ({ ...values, ...changed })),
     reset: (values) => formik.resetForm({ values }),
     submit: () => {
-      // The field at fault may be scrolled out of sight.
+      useSubmits.setState((count) => count + 1);
       if (Object.keys(validate(formik.values)).length > 0) showToast(t('validation.fixFields'));
       else hideToast();
       void formik.submitForm();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
-import { Revealed } from '@/components/ui/Scroller';
+import { Column, Row } from '@/components/ui/Layout';
+import { Revealed } from '@/components/ui/Revealed';
 import { TextField } from '@/components/ui/TextField';
 import { DECISION_REASON_LENGTH } from '@/constants/moderation';
 import type { ModerationAction } from '@/types/moderation';
@@ -28,33 +28,35 @@ export function ReasonField({ action, author, ...field }: ReasonFieldProps): Rea
   const { t } = useTranslation();
   return (
     <Revealed cue={action}>
-      <TextField
-        multiline
-        required
-        label={t('moderation.reason')}
-        hint={
-          action === 'dismiss'
-            ? t('moderation.decision.reasonForLog')
-            : t('moderation.decision.reasonForAuthor', { name: author ?? t('moderation.decision.author') })
-        }
-        limit={DECISION_REASON_LENGTH.max}
-        {...field}
-      />
-      <Row wrap>
-        {wordingsFor(action).map((wording) => {
-          const sentence = t(`moderation.decision.wordings.${wording}.text`);
-          const isUsed = field.value.includes(sentence);
-          const toggled = isUsed ? field.value.replace(sentence, '') : `${field.value} ${sentence}`;
-          return (
-            <Chip
-              key={wording}
-              label={t(`moderation.decision.wordings.${wording}.name`)}
-              selected={isUsed}
-              onPress={() => field.onChange(toggled.trim())}
-            />
-          );
-        })}
-      </Row>
+      <Column>
+        <TextField
+          multiline
+          required
+          label={t('moderation.reason')}
+          hint={
+            action === 'dismiss'
+              ? t('moderation.decision.reasonForLog')
+              : t('moderation.decision.reasonForAuthor', { name: author ?? t('moderation.decision.author') })
+          }
+          limit={DECISION_REASON_LENGTH.max}
+          {...field}
+        />
+        <Row wrap>
+          {wordingsFor(action).map((wording) => {
+            const sentence = t(`moderation.decision.wordings.${wording}.text`);
+            const isUsed = field.value.includes(sentence);
+            const toggled = isUsed ? field.value.replace(sentence, '') : `${field.value} ${sentence}`;
+            return (
+              <Chip
+                key={wording}
+                label={t(`moderation.decision.wordings.${wording}.name`)}
+                selected={isUsed}
+                onPress={() => field.onChange(toggled.trim())}
+              />
+            );
+          })}
+        </Row>
+      </Column>
     </Revealed>
   );
 }

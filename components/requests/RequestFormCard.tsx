@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadProgress } from '@/components/photos/UploadStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
-import { FormSections } from '@/components/ui/FormSections';
+import { Lockable } from '@/components/ui/Lockable';
 import type { RequestDraft } from '@/domain/requestDraft';
 import type { Form } from '@/hooks/useForm';
 import { FaultFields } from './FaultFields';
@@ -15,13 +15,9 @@ import { WindowFields } from './WindowFields';
 type RequestFormCardProps = { form: Form<RequestDraft>; submitLabel: string; onSubmit(): void };
 
 const SECTIONS = [
-  {
-    title: 'requests.form.what',
-    Fields: FaultFields,
-    inputs: ['category', 'title', 'description', 'photoKeys'],
-  },
-  { title: 'requests.form.where', Fields: HomeFields, inputs: ['placeId', 'address'] },
-  { title: 'requests.form.when', Fields: WindowFields, inputs: ['windowStart', 'windowEnd'] },
+  { title: 'requests.form.what', Fields: FaultFields },
+  { title: 'requests.form.where', Fields: HomeFields },
+  { title: 'requests.form.when', Fields: WindowFields },
 ] as const;
 
 export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCardProps): ReactElement {
@@ -36,16 +32,14 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
           onRemove={() => form.change({ targetInstallerId: null })}
         />
       )}
-      <FormSections
-        form={form}
-        sections={SECTIONS}
-        renderSection={({ title, Fields }) => (
-          <>
+      <Lockable isLocked={form.isSubmitting}>
+        {SECTIONS.map(({ title, Fields }) => (
+          <Fragment key={title}>
             <SectionLabel title={t(title)} />
             <Fields form={form} />
-          </>
-        )}
-      />
+          </Fragment>
+        ))}
+      </Lockable>
       {form.isSubmitting && <UploadProgress photos={form.values.photos} />}
       <Button label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
     </Card>

@@ -12,6 +12,7 @@ import { identifierKind, needsContactPhone } from '@/domain/identifiers';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { askToDiscard } from '@/hooks/useUnsavedGuard';
+import { hideToast } from '@/lib/toast';
 import type { Role, SignUp } from '@/types/user';
 import { SubmitOrRetry } from './SubmitOrRetry';
 
@@ -78,7 +79,10 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
               key={page}
               variant="link"
               label={t(`legal.${page}.title`)}
-              onPress={() => navigation.navigate('Legal', { page })}
+              onPress={() => {
+                hideToast();
+                navigation.navigate('Legal', { page });
+              }}
             />
           ))}
         </Row>

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { useAnnounced } from '@/hooks/useAnnounced';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useSubmits } from '@/hooks/useForm';
 import { themedStyles } from '@/hooks/useTheme';
 import { Column, Row } from './Layout';
+import { Revealed } from './Revealed';
 import { Text } from './Text';
 
 export type FieldProps = { label: string; required?: boolean; hint?: string; error?: string };
@@ -12,7 +14,11 @@ export type FieldProps = { label: string; required?: boolean; hint?: string; err
 /** With less room than this for a hint or error, the counter moves under it. */
 const NOTE_WIDTH = 120;
 
-/** The label above a control, and its hint, error and counter below. */
+function useErrorCue(error: string | undefined): number | null {
+  return useSubmits((count) => (error ? count : null));
+}
+
+/** The label above a control, and its hint, error and counter below. An error brings it into view. */
 export function Field({
   label,
   required,
@@ -24,7 +30,7 @@ export function Field({
   const styles = useFieldStyles();
   const fontScale = useFontScale();
   return (
-    <View style={styles.field}>
+    <Revealed cue={useErrorCue(error)} style={styles.field}>
       <Text variant="label">
         {label}
         {required && (
@@ -37,7 +43,7 @@ export function Field({
       {Boolean(error ?? hint ?? counter) && (
         <Row top wrap>
           <Column style={[styles.note, { flexBasis: (error ?? hint) ? NOTE_WIDTH * fontScale : 0 }]}>
-            {error ? <FieldError message={error} /> : <Text variant="meta">{hint}</Text>}
+            {error ? <ErrorLine message={error} /> : <Text variant="meta">{hint}</Text>}
           </Column>
           {counter !== undefined && (
             <Text variant="meta" style={styles.counter}>
@@ -46,12 +52,18 @@ export function Field({
           )}
         </Row>
       )}
-    </View>
+    </Revealed>
   );
 }
 
+/** For a control that has no `Field` around it. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  return message ? <ErrorLine message={message} /> : null;
+  const cue = useErrorCue(message);
+  return message ? (
+    <Revealed cue={cue}>
+      <ErrorLine message={message} />
+    </Revealed>
+  ) : null;
 }
 
 function ErrorLine({ message }: { message: string }): ReactElement {

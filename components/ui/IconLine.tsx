@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { MAX_FONT_SCALE, TYPE } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
 import { Icon, type IconName } from './Icon';
@@ -7,18 +7,23 @@ import { Text } from './Text';
 
 type IconLineProps = { icon: IconName; text: string; accent?: boolean };
 
-/** A small detail, with an icon level with its first line. Places take the accent. */
+/** A small line of detail behind an icon. Places take the accent. */
 export function IconLine({ icon, text, accent }: IconLineProps): ReactElement {
   const ink = accent ? 'accent' : 'muted';
-  const height = TYPE.meta.lineHeight * Math.min(useFontScale(), MAX_FONT_SCALE.meta);
   return (
     <Row top gap="xs">
-      <Row style={{ height }}>
+      <OnFirstLine>
         <Icon name={icon} size={16} color={ink} />
-      </Row>
+      </OnFirstLine>
       <Text variant={accent ? 'metaBold' : 'meta'} color={ink}>
         {text}
       </Text>
     </Row>
   );
+}
+
+/** Keeps an icon level with the first line of the small text beside it. */
+export function OnFirstLine({ children }: { children: ReactNode }): ReactElement {
+  const height = TYPE.meta.lineHeight * Math.min(useFontScale(), MAX_FONT_SCALE.meta);
+  return <Row style={{ height }}>{children}</Row>;
 }

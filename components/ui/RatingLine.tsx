@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import type { Rating } from '@/types/installer';
+import { OnFirstLine } from './IconLine';
 import { Row } from './Layout';
 import { Star } from './Star';
 import { Text } from './Text';
@@ -13,8 +14,10 @@ export function RatingLine({ rating }: { rating: Rating }): ReactElement {
 
   const reviews = t('rating.reviews', { count: rating.ratingCount });
   return (
-    <Row accessible role="img" aria-label={t('rating.summary', { average, reviews })} gap="xs">
-      <Star />
+    <Row top accessible role="img" aria-label={t('rating.summary', { average, reviews })} gap="xs">
+      <OnFirstLine>
+        <Star />
+      </OnFirstLine>
       <Text variant="meta">
         <Text variant="metaBold">{average}</Text> · {reviews}
       </Text>

@@ -1,13 +1,4 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -24,16 +15,13 @@ type ScrollerProps = {
   children: ReactNode;
 };
 
-type RevealedProps = {
-  /** Each new value, other than null, is a moment to scroll. */
-  cue: number | string | null;
-  /** Whether this is the part to scroll to at that moment. */
-  when?: boolean;
-  children: ReactNode;
-};
-
 type Part = Pick<View, 'measureLayout'>;
-type Scrolling = { reveal(part: Part): void; noteFocus(field: Part | null): void };
+
+type Scrolling = {
+  /** Of several parts that ask at once, the first is shown. */
+  reveal(part: Part): void;
+  noteFocus(field: Part | null): void;
+};
 
 /** Enough for a field's hint and the button under it. */
 const ROOM_UNDER_FIELD = 112;
@@ -44,56 +32,52 @@ export function Scroller({ style, contentStyle, children }: ScrollerProps): Reac
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<Part>(null);
-  const offset = useRef(0);
+  const wanted = useRef<Part>(null);
+  const shown = useRef({ top: 0, height: 0 });
+
+  /** Scrolls no further than it must. Of a part that is too tall, it shows the foot. */
+  const bringIntoView = (part: Part | null, roomUnder: number): void => {
+    if (!content.current) return;
+    part?.measureLayout(content.current, (_, top, __, height) => {
+      const footInView = top + height - shown.current.height;
+      const roomy = Math.min(top - SPACE.md, Math.max(shown.current.top, footInView + roomUnder));
+      scroller.current?.scrollTo({ y: Math.max(roomy, footInView, 0), animated: false });
+    });
+  };
 
   const [scrolling] = useState<Scrolling>(() => ({
-    reveal: (part) =>
-      content.current &&
-      part.measureLayout(content.current, (_, top) =>
-        scroller.current?.scrollTo({ y: top - SPACE.md, animated: false }),
-      ),
+    reveal: (part): void => {
+      wanted.current ??= part;
+      requestAnimationFrame(() => {
+        bringIntoView(wanted.current, SPACE.md);
+        wanted.current = null;
+      });
+    },
     noteFocus: (field) => void (focused.current = field),
   }));
 
   // The keyboard shows here as a change of height.
-  const keepFieldInView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (!content.current) return;
-    focused.current?.measureLayout(content.current, (_, top, __, height) => {
-      const y = Math.min(top, top + height + ROOM_UNDER_FIELD - layout.height);
-      if (y > offset.current) scroller.current?.scrollTo({ y, animated: false });
-    });
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    shown.current.height = nativeEvent.layout.height;
+    bringIntoView(focused.current, ROOM_UNDER_FIELD);
   };
 
   return (
     <ScrollView
       ref={scroller}
+      persistentScrollbar
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      scrollEventThrottle={16}
       style={style}
-      onLayout={keepFieldInView}
-      onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y)}
+      onLayout={onLayout}
+      onScroll={({ nativeEvent }) => void (shown.current.top = nativeEvent.contentOffset.y)}
     >
       <View ref={content} collapsable={false} style={[styles.stack, contentStyle]}>
         <ScrollingContext value={scrolling}>{children}</ScrollingContext>
       </View>
     </ScrollView>
-  );
-}
-
-/** A part of a long form that the `Scroller` around it brings into view. */
-export function Revealed({ cue, when = true, children }: RevealedProps): ReactElement {
-  const scrolling = use(ScrollingContext);
-  const part = useRef<View>(null);
-  const onCue = useEffectEvent(() => when && part.current && scrolling?.reveal(part.current));
-  useEffect(() => {
-    if (cue !== null) onCue();
-  }, [cue]);
-
-  return (
-    <View ref={part} collapsable={false} style={styles.stack}>
-      {children}
-    </View>
   );
 }
 

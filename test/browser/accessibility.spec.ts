@@ -65,8 +65,12 @@ test('a refused request brings its first problem into view', async ({ openApp })
   const page = await openApp(await addUser(), { path: '/new-request' });
   await page.getByRole('textbox').first().waitFor();
   await showOn(page, DISPLAYS['large-text']);
-  await page.getByRole('button', { name: en.requests.form.post }).click();
+  const post = () => page.getByRole('button', { name: en.requests.form.post }).click();
+  await post();
   await expect(page.getByText(en.validation.category, { exact: true })).toBeInViewport();
+  await page.getByRole('radio', { name: 'Boiler' }).click();
+  await post();
+  await expect(page.getByRole('alert').first()).toBeInViewport();
 });
 
 for (const tour of TOURS) {

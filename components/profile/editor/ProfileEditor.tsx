@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
-import { FormSections } from '@/components/ui/FormSections';
+import { Lockable } from '@/components/ui/Lockable';
 import { Notice } from '@/components/ui/Notice';
 import { PinnedFooter } from '@/components/ui/PinnedFooter';
 import { ScrollBody } from '@/components/ui/Screen';
@@ -16,15 +16,11 @@ import { TimeAwayFields } from './TimeAwayFields';
 import { TradeFields } from './TradeFields';
 
 const SECTIONS = [
-  {
-    title: 'profile.editor.who',
-    Fields: IdentityFields,
-    inputs: ['displayName', 'companyName', 'cui', 'phone'],
-  },
-  { title: 'profile.editor.what', Fields: TradeFields, inputs: ['categories', 'description'] },
-  { title: 'profile.editor.where', Fields: AreaFields, inputs: ['placeId', 'radiusKm'] },
-  { title: 'profile.schedule.title', Fields: ScheduleFields, inputs: ['schedule'] },
-  { title: 'profile.inactivity.title', Fields: TimeAwayFields, inputs: ['inactiveFrom', 'inactiveUntil'] },
+  { title: 'profile.editor.who', Fields: IdentityFields },
+  { title: 'profile.editor.what', Fields: TradeFields },
+  { title: 'profile.editor.where', Fields: AreaFields },
+  { title: 'profile.schedule.title', Fields: ScheduleFields },
+  { title: 'profile.inactivity.title', Fields: TimeAwayFields },
 ] as const;
 
 /** With no profile yet, this is the first-run set-up. */
@@ -38,16 +34,14 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
         {!profile && (
           <Notice tone="info" title={t('profile.setUp.welcome')} message={t('profile.setUp.essentials')} />
         )}
-        <FormSections
-          form={form}
-          sections={SECTIONS}
-          renderSection={({ title, Fields }) => (
-            <Card>
+        <Lockable isLocked={form.isSubmitting}>
+          {SECTIONS.map(({ title, Fields }) => (
+            <Card key={title}>
               <SectionLabel title={t(title)} />
               <Fields form={form} />
             </Card>
-          )}
-        />
+          ))}
+        </Lockable>
       </ScrollBody>
       <PinnedFooter>
         <Button
