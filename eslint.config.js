@@ -28,7 +28,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // Only Node code reads the environment; the app's settings come through expo-constants.
       'expo/no-env-var-destructuring': 'off',
       'expo/no-dynamic-env-var': 'off',

@@ -6,12 +6,12 @@ import { startServices, WEB_BUILD } from './support/services';
 type Step = { command: string; needsServices?: boolean; onlyByName?: boolean };
 
 const STEPS: Record<string, Step> = {
-  // First, as it takes as long as the next six together.
+  // First, as it is the longest of those that need no emulator.
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
   types: { command: 'tsc --noEmit' },
-  unused: { command: 'knip' },
+  unused: { command: 'knip && knip --include cycles' },
   domain: { command: 'jest --selectProjects domain' },
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
