@@ -49,6 +49,7 @@ export function MapCanvas({
       maxZoom: MAX_ZOOM,
       zoomSnap: 0.25,
       zoomAnimation: false,
+      trackResize: false,
       zoomControl: false,
       attributionControl: false,
     });

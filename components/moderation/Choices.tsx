@@ -23,7 +23,13 @@ export function Choices<T extends string>({
     <Field required label={label} error={error}>
       <Column role="radiogroup" aria-label={label} gap="sm">
         {options.map(({ value, ...words }) => (
-          <ChoiceCard key={value} {...words} selected={value === chosen} onPress={() => onChange(value)} />
+          <ChoiceCard
+            key={value}
+            {...words}
+            selected={value === chosen}
+            invalid={Boolean(error)}
+            onPress={() => onChange(value)}
+          />
         ))}
       </Column>
     </Field>

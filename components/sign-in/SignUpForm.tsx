@@ -35,6 +35,7 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
     onSubmit: ({ signUp }) => onSignUp(code, signUp ?? undefined),
   });
   const { role, acceptsTerms } = form.values;
+  const [roleError, termsError] = [form.errorOf('signUp.role'), form.errorOf('signUp.acceptsTerms')];
   const leave = async (): Promise<void> => {
     if (!form.isDirty || (await askToDiscard())) onBack();
   };
@@ -42,12 +43,7 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
 
   return (
     <>
-      <Field
-        required
-        label={t('account.signUp.role')}
-        hint={t('account.signUp.roleHint')}
-        error={form.errorOf('signUp.role')}
-      >
+      <Field required label={t('account.signUp.role')} hint={t('account.signUp.roleHint')} error={roleError}>
         <Column role="radiogroup" aria-label={t('account.signUp.role')} gap="sm">
           {ROLES.map((choice) => (
             <ChoiceCard
@@ -56,6 +52,7 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
               label={t(`account.roles.${choice}.name`)}
               hint={t(`account.roles.${choice}.hint`)}
               selected={choice === role}
+              invalid={Boolean(roleError)}
               onPress={() => form.change({ role: choice })}
             />
           ))}
@@ -70,9 +67,10 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
           role="checkbox"
           label={t('account.signUp.acceptsTerms')}
           selected={acceptsTerms}
+          invalid={Boolean(termsError)}
           onPress={() => form.change({ acceptsTerms: !acceptsTerms })}
         />
-        <FieldError message={form.errorOf('signUp.acceptsTerms')} />
+        <FieldError message={termsError} />
         <Row wrap centred gap="none">
           {(['terms', 'privacy'] as const).map((page) => (
             <Button

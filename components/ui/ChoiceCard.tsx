@@ -13,6 +13,7 @@ type ChoiceCardProps = {
   icon?: IconName;
   role?: 'radio' | 'checkbox';
   selected: boolean;
+  invalid?: boolean;
   onPress(): void;
 };
 
@@ -25,6 +26,7 @@ export function ChoiceCard({
   icon,
   role = 'radio',
   selected,
+  invalid,
   onPress,
 }: ChoiceCardProps): ReactElement {
   const styles = useStyles();
@@ -36,7 +38,7 @@ export function ChoiceCard({
       aria-checked={selected}
       accessibilityHint={hint}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected]}
+      style={[styles.card, selected && styles.selected, invalid && styles.invalid]}
     >
       <Ornament>{icon && <Icon name={icon} color={ink} />}</Ornament>
       <Column grow gap="none">
@@ -64,5 +66,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.chipBorder,
   },
+  invalid: { borderColor: colors.danger },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

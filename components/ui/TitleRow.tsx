@@ -51,6 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   title: { flex: 1, paddingVertical: SPACE.xs },
-  tab: { minHeight: TOUCH_TARGET },
+  tab: { minHeight: TOUCH_TARGET, alignContent: 'center' },
   action: { minWidth: 48 },
 }));

@@ -74,7 +74,7 @@ test('a symptom replaces the words of another, but never those that were typed',
 test('the address may be left out only when a pin was placed', () => {
   const { lat, lng } = placeById(CLUJ.placeId);
   expect(problems({ address: ' ', lat, lng })).toEqual({
-    address: expect.stringContaining('Write the address'),
+    address: expect.stringContaining('Write the street or house number'),
   });
   expect(problems({ address: '', lat: lat + 0.001, lng })).toEqual({});
   expect(problems({ address: '', lat: lat + 0.001, lng, source: 'device' })).toHaveProperty('address');
