@@ -7,13 +7,13 @@ type Step = { command: string; needsServices?: boolean; onlyByName?: boolean };
 
 const STEPS: Record<string, Step> = {
   // First, as it is the longest of those that need no emulator.
+  web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
   types: { command: 'tsc --noEmit' },
   unused: { command: 'knip && knip --include cycles' },
   domain: { command: 'jest --selectProjects domain' },
-  web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
   server: { command: 'jest --selectProjects server', needsServices: true },
   // Firestore's last long poll can outlive the tests.
   screens: { command: 'jest --selectProjects android ios --runInBand --forceExit', needsServices: true },

@@ -53,7 +53,7 @@ test('with no SMS gateway an e-mail signs in; a shared export leaves the phone a
 
   fireEvent.press(await screen.findByText('Account'));
   fireEvent.press(await screen.findByText('Download my data'));
-  expect(screen.queryByText('Add a mobile number')).toBeNull();
+  expect(screen.queryByText('Add a mobile number')).not.toBeOnTheScreen();
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
   expect(JSON.parse(await file.text()).account.id).toBe(id);

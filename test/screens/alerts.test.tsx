@@ -67,7 +67,7 @@ test('tapping an alert asks before it drops an application that is being written
   await tapAlertOf(second);
   await press('Discard changes');
   await screen.findByRole('heading', { name: 'Second job' });
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
 test('the tap that starts the app opens its request, where a household is asked once', async () => {

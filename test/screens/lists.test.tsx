@@ -39,5 +39,5 @@ test('a connection that was cut in the background comes back with the app', asyn
   await disableNetwork(firestore);
   await screen.findByTestId('offline-banner');
   await act(async () => listeners.calls.forEach(([, listener]) => listener('active')));
-  await waitFor(() => expect(screen.queryByTestId('offline-banner')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('offline-banner')).not.toBeOnTheScreen());
 });

@@ -12,7 +12,7 @@ test('a hidden installer and a suspended one read why, and reach support through
   const suspension = { reason: 'Threats.', at: new Date() };
   await act(() => table('users').doc(installer.id).update({ suspension }));
   await screen.findByText('Threats.');
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Write to us' }));
   await waitFor(() => expect(phone.openedUrls).toEqual([`mailto:${process.env.SUPPORT_EMAIL}`]));

@@ -15,7 +15,7 @@ test('an installer picks days away on the native wheel, and previews the map and
   await pickMoment(/^First day away/, `${range.inactiveFrom}T12:00Z`);
   await pickMoment(/^Last day away/, `${range.inactiveUntil}T12:00Z`);
   await press('Save');
-  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
   expect(await profileOf(installer)).toEqual({ ...installer.profile, ...range });
 
   await press('Preview');

@@ -26,7 +26,7 @@ test('an account deleted elsewhere is signed out and wiped here', async () => {
   await act(() => table('users').doc(household.id).delete());
 
   await waitFor(() => expect(keychainText()).not.toContain(household.id));
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 });
 
 test('the secure store takes long text whole, and forgets it after a reinstall', async () => {

@@ -28,13 +28,13 @@ test('Back closes a sheet, and asks first if something was typed', async () => {
   await press('Account');
   await press(en.account.details.edit);
   await pressBack();
-  expect(screen.queryByLabelText(en.account.details.name)).toBeNull();
+  expect(screen.queryByLabelText(en.account.details.name)).not.toBeOnTheScreen();
 
   await press(en.account.details.edit);
   fireEvent.changeText(screen.getByLabelText(en.account.details.name), 'Elena Rusu');
   await pressBack();
   await screen.findByText(en.discard.title);
   await pressBack();
-  await waitFor(() => expect(screen.queryByText(en.discard.title)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(en.discard.title)).not.toBeOnTheScreen());
   expect(screen.getByLabelText(en.account.details.name)).toHaveDisplayValue('Elena Rusu');
 });
