@@ -37,8 +37,9 @@ export function useOwnApplications(): Paged<Application> {
   });
   const paged = source.data ?? [];
   const rows = source.hasNextPage ? [...paged, ...agenda, ...pending] : paged;
-  const distinct = rows.filter((row) => row === rows.find(({ id }) => id === row.id));
-  return { ...source, data: source.data && distinct.map((application) => applicationAt(application, now)) };
+  const byId = new Map<string, Application>();
+  for (const row of rows) if (!byId.has(row.id)) byId.set(row.id, applicationAt(row, now));
+  return { ...source, data: source.data && [...byId.values()] };
 }
 
 /** Accepted jobs that are still to be done, soonest first. */

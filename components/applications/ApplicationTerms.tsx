@@ -1,15 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Facts } from '@/components/ui/Facts';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { useStepBack } from '@/hooks/useApplicationActions';
-import { useEstimateText } from '@/hooks/useEstimateText';
-import { useFormat } from '@/hooks/useFormat';
 import type { Application } from '@/types/application';
 import { ApplySheet } from './ApplySheet';
+import { TimeAndEstimate } from './TimeAndEstimate';
 
 type ApplicationTermsProps = {
   application: Application;
@@ -19,10 +17,8 @@ type ApplicationTermsProps = {
 
 /** What an installer offered, how it ended, and what they can still do about it. It goes in a card. */
 export function ApplicationTerms({ application, children }: ApplicationTermsProps): ReactElement {
-  const { id, requestId, request, status, message, proposedAt, estimate } = application;
+  const { id, requestId, request, status, message } = application;
   const { t } = useTranslation();
-  const format = useFormat();
-  const estimateText = useEstimateText();
   const withdraw = useStepBack('withdraw', id);
   const cannotCome = useStepBack('cannotCome', id);
   const [isEditing, setIsEditing] = useState(false);
@@ -30,15 +26,7 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
 
   return (
     <>
-      <Facts
-        facts={[
-          {
-            label: t(`jobs.application.${status === 'accepted' ? 'agreedTime' : 'time'}`),
-            value: format.moment(proposedAt),
-          },
-          { label: t('jobs.estimate.label'), value: estimateText(estimate) },
-        ]}
-      />
+      <TimeAndEstimate application={application} />
       {children ?? <LongText text={message} />}
       {ending && (
         <IconLine

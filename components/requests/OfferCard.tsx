@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ApplicationStatusPill } from '@/components/applications/ApplicationStatusPill';
+import { TimeAndEstimate } from '@/components/applications/TimeAndEstimate';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { Avatar } from '@/components/photos/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Facts } from '@/components/ui/Facts';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
@@ -19,7 +19,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isTimePassed } from '@/domain/status';
 import { useCallInstaller } from '@/hooks/useCallInstaller';
-import { useEstimateText } from '@/hooks/useEstimateText';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAcceptOffer } from '@/hooks/useRequestActions';
@@ -33,7 +32,6 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
   const name = isDeleted ? t('requests.offers.deletedAccount') : installer.name;
   const format = useFormat();
   const navigation = useNavigation();
-  const estimateText = useEstimateText();
   const isLate = isTimePassed(offer, useNow());
   const accept = useAcceptOffer(offer);
   const { call, isCalling } = useCallInstaller(installerId, status === 'accepted' ? offer : undefined);
@@ -72,18 +70,9 @@ export function OfferCard({ offer }: { offer: Application }): ReactElement {
           ))}
         </Row>
       )}
-      <Facts
-        facts={[
-          {
-            label: t(
-              status === 'pending' && !isLate
-                ? 'requests.offers.comes'
-                : `jobs.application.${status === 'accepted' ? 'agreedTime' : 'time'}`,
-            ),
-            value: format.moment(offer.proposedAt),
-          },
-          { label: t('jobs.estimate.label'), value: estimateText(offer.estimate) },
-        ]}
+      <TimeAndEstimate
+        application={offer}
+        timeLabel={status === 'pending' && !isLate ? t('requests.offers.comes') : undefined}
       />
       {isLate && <Notice tone="warning" icon="clock" message={t('requests.offers.timePassed')} />}
       <LongText text={offer.message} />
