@@ -7,7 +7,8 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['lib'],
-  ['domain', 'utils'],
+  ['domain'],
+  ['utils'],
   ['types', 'constants', 'locales'],
 ];
 const PHONE_ONLY = ['app', 'components', 'hooks', 'lib'];

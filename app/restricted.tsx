@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AccountExits } from '@/components/account/AccountExits';
+import { AccountExits } from '@/components/accounts/AccountExits';
 import { Explanation } from '@/components/moderation/Explanation';
 import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Column } from '@/components/ui/Layout';

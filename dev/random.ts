@@ -1,4 +1,4 @@
-import { isInRomania } from '@/domain/border';
+import { isInRomania } from '@/domain/places/border';
 import { allPlaces } from '@/domain/places';
 import type { Place, Point } from '@/types/place';
 import { once } from '@/utils/once';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
-import { approximatePoint, distanceKm } from '@/domain/distance';
-import { nameWordsOf } from '@/domain/nameWords';
+import { approximatePoint, distanceKm } from '@/domain/places/distance';
+import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
-import { ratingFrom } from '@/domain/ratings';
-import { instantAt, shiftDay, wallClock } from '@/domain/time';
+import { ratingFrom } from '@/domain/reviews/ratings';
+import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
 import { idOf } from '@/functions/src/platform/ids';
 import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { Application } from '@/types/application';
@@ -13,7 +13,7 @@ import type { InstallerProfile } from '@/types/installer';
 import type { RequestContact, ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
 import type { User } from '@/types/user';
-import { installerName, shortName } from '@/utils/names';
+import { installerName, shortName } from '@/domain/accounts/names';
 
 // Whole, ordinary documents for the demo and the tests to vary.
 

@@ -1,5 +1,5 @@
 import { signOut } from 'firebase/auth';
-import { wallClock } from '@/domain/time';
+import { wallClock } from '@/utils/romanianTime';
 import { unregisterDevice } from '@/lib/alerts/device';
 import { callServer } from '@/lib/callServer';
 import { askToConfirm } from '@/lib/confirm';

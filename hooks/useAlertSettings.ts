@@ -6,7 +6,7 @@ import { tray } from '@/lib/alerts/tray';
 import type { AlertPermission } from '@/lib/alerts/trayTypes';
 import { table } from '@/lib/collections';
 import { writeNow } from '@/lib/documents';
-import type { AlertPreferences } from '@/types/notification';
+import type { AlertPreferences } from '@/types/alert';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { isInactiveOn } from '@/domain/availability';
-import { wallClock } from '@/domain/time';
+import { isInactiveOn } from '@/domain/profiles/availability';
+import { wallClock } from '@/utils/romanianTime';
 import { isOnline } from '@/lib/connection';
 import { dial } from '@/lib/dialler';
 import { Refusal } from '@/lib/errors';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/lib/language';
 import type { Estimate } from '@/types/application';
-import { formatAmounts } from '@/utils/amounts';
+import { formatAmounts } from '@/domain/applications/amounts';
 
 /** An estimate in words: `150–250 lei`, `După constatare`, or that none was given. */
 export function useEstimateText(): (estimate: Estimate | null) => string {

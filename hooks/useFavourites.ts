@@ -1,7 +1,7 @@
 import { useQueries, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { doc, orderBy, query, serverTimestamp, where, type DocumentReference } from 'firebase/firestore';
 import { useState } from 'react';
-import { installerCopyOf } from '@/domain/favourites';
+import { installerCopyOf } from '@/domain/favourites/lists';
 import { table } from '@/lib/collections';
 import { watchDocument, writeNow } from '@/lib/documents';
 import type { Pages } from '@/lib/watchPages';

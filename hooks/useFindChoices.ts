@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { DEFAULT_RADIUS_KM } from '@/constants/limits';
-import { ANYWHERE, isInArea } from '@/domain/areas';
-import { NO_FILTERS, originFor } from '@/domain/find';
+import { ANYWHERE, isInArea } from '@/domain/places/areas';
+import { NO_FILTERS, originFor } from '@/domain/find/search';
 import { locate } from '@/domain/places';
 import type { Filters } from '@/types/search';
 import { useOrigin, type OriginState } from './useOrigin';

@@ -1,5 +1,5 @@
 import { useLanguage } from '@/lib/language';
-import { formatterFor, type Formatter } from '@/utils/format';
+import { formatterFor, type Formatter } from '@/domain/wording/format';
 import { useNow } from './useNow';
 
 export function useFormat(): Formatter {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isAllDay, runsPastMidnight } from '@/domain/availability';
+import { isAllDay, runsPastMidnight } from '@/domain/profiles/availability';
 import type { Hours } from '@/types/installer';
 
 /** A day's working hours in words; a day with none is closed. */

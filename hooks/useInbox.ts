@@ -13,18 +13,18 @@ import { isDenied } from '@/lib/errors';
 import { closeSheets } from '@/lib/sheets';
 import { showToast } from '@/lib/toast';
 import type { Paged } from '@/types/loadable';
-import type { AlertLink, Notification } from '@/types/notification';
+import type { AlertLink, Alert } from '@/types/alert';
 import { useAccount } from './useAccount';
 import { useAction, type Action } from './useAction';
 import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 
-export function useInbox(): Paged<Notification> {
+export function useInbox(): Paged<Alert> {
   return useLivePages({ queryKey: ['inbox'], rows: inboxRows(useAccount().id), saved: true });
 }
 
 /** The newest, up to just past `MAX_BELL_COUNT`. */
-export function useUnread(): Notification[] {
+export function useUnread(): Alert[] {
   const watch = watchUnread(useAccount().id);
   return useLive({ queryKey: ['unreadAlerts'], watch, saved: true }).data ?? [];
 }

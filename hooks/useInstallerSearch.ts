@@ -9,9 +9,9 @@ import {
 import { useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { searchDirectory } from '@/domain/directory/search';
-import { findSearch, rowsToSave } from '@/domain/find';
-import { answerAmong, ORDERS } from '@/domain/ranking';
-import { DIRECTORY_FRESH_MS } from '@/lib/directory/holding';
+import { findSearch, rowsToSave } from '@/domain/find/search';
+import { answerAmong, ORDERS } from '@/domain/directory/ranking';
+import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
 import { SAVED } from '@/lib/savedLists';
 import type { Paged } from '@/types/loadable';

@@ -10,13 +10,13 @@ import {
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { TIMEOUT_MS } from '@/constants/limits';
-import { NO_JOB_FILTERS } from '@/domain/jobs';
+import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { useIsOnline } from '@/lib/connection';
 import { firestore } from '@/lib/firebase';
 import { listedJobs } from '@/lib/jobs/listedJobs';
 import { readJobsPage, type JobsCursor, type JobsPage } from '@/lib/jobs/readJobs';
 import { SAVED } from '@/lib/savedLists';
-import type { Job, JobFilters, WorkArea } from '@/types/job';
+import type { ListedJob, JobFilters, WorkArea } from '@/types/job';
 import type { Paged } from '@/types/loadable';
 import { withinTime } from '@/utils/timeout';
 import { useBlockedIds } from './useBlocks';
@@ -34,7 +34,7 @@ function keyOf({ lat, lng, radiusKm, categories }: WorkArea, filters: JobFilters
 }
 
 /** The open requests in an installer's work area, refreshed when the screen comes back into view. */
-export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
+export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const blocked = useBlockedIds();
@@ -91,7 +91,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<Job> {
 
 /** Shows a new application in every list without reading its pages again. */
 export function markJobApplied(queryClient: QueryClient, requestId: string): void {
-  const mark = (job: Job): Job =>
+  const mark = (job: ListedJob): ListedJob =>
     job.id === requestId && !job.hasApplied
       ? { ...job, hasApplied: true, applicationCount: job.applicationCount + 1 }
       : job;

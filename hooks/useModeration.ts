@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { doc, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import { PAGE_SIZE } from '@/constants/limits';
-import { nameWordsOf, wordsOf } from '@/domain/nameWords';
-import { parsePhone } from '@/domain/phones';
+import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
+import { parsePhone } from '@/domain/input/phones';
 import { callServer } from '@/lib/callServer';
 import { collectionOf, table } from '@/lib/collections';
 import { readDocument } from '@/lib/documents';

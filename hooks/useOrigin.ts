@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
-import { distanceKm } from '@/domain/distance';
+import { distanceKm } from '@/domain/places/distance';
 import { locate, nearestPlace } from '@/domain/places';
 import { locateDevice, type DeviceLocation, type LocationFailure } from '@/lib/location';
 import type { ChosenLocation } from '@/types/place';

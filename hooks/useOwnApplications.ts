@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
-import { instantAt, shiftDay, wallClock } from '@/domain/time';
-import { applicationAt } from '@/domain/status';
+import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
+import { applicationAt } from '@/domain/lifecycle/state';
 import { table } from '@/lib/collections';
 import { watchList } from '@/lib/documents';
 import type { Application } from '@/types/application';

@@ -1,5 +1,5 @@
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
-import { UNDER_WAY } from '@/domain/status';
+import { UNDER_WAY } from '@/domain/lifecycle/state';
 import { table } from '@/lib/collections';
 import { watchList } from '@/lib/documents';
 import type { Paged } from '@/types/loadable';

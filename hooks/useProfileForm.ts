@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { profileSchema } from '@/domain/profileSchema';
-import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profileValues';
-import { wallClock } from '@/domain/time';
+import { profileSchema } from '@/domain/profiles/schema';
+import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profiles/formValues';
+import { wallClock } from '@/utils/romanianTime';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
 import { showToast } from '@/lib/toast';
 import type { InstallerProfile } from '@/types/installer';

@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { doc } from 'firebase/firestore';
-import type { WholeRequest } from '@/domain/requestDraft';
+import type { WholeRequest } from '@/domain/requests/draft';
 import { contactRef, table } from '@/lib/collections';
 import { watchDocument } from '@/lib/documents';
 import { isDenied } from '@/lib/errors';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { termsOf } from '@/domain/applications';
+import { termsOf } from '@/domain/applications/schema';
 import { callServer } from '@/lib/callServer';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
@@ -36,21 +36,21 @@ export function useCompleteRequest({ id }: ServiceRequest): Decision {
   );
 }
 
-export function useAcceptOffer(offer: Application): Decision {
+export function useAcceptApplication(offer: Application): Decision {
   const { t } = useTranslation();
   const format = useFormat();
   const estimateText = useEstimateText();
   return useDecision(
     {
-      title: t('requests.offers.acceptTitle'),
-      message: t('requests.offers.acceptMessage', {
+      title: t('requests.applications.acceptTitle'),
+      message: t('requests.applications.acceptMessage', {
         name: offer.installer.name,
         time: format.moment(offer.proposedAt),
         estimate: estimateText(offer.estimate),
       }),
-      confirmLabel: t('requests.offers.acceptConfirm'),
+      confirmLabel: t('requests.applications.acceptConfirm'),
     },
     () => callServer('acceptApplication', { applicationId: offer.id, termsSeen: termsOf(offer) }),
-    t('requests.offers.accepted'),
+    t('requests.applications.accepted'),
   );
 }

@@ -7,7 +7,7 @@ import {
   type Home,
   type RequestDraft,
   type WholeRequest,
-} from '@/domain/requestDraft';
+} from '@/domain/requests/draft';
 import { useRememberedOrigin } from './useKnownOrigin';
 import { useRemembered } from './useRemembered';
 

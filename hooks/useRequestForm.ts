@@ -1,5 +1,5 @@
-import { inputOf, type RequestDraft } from '@/domain/requestDraft';
-import { requestSchema } from '@/domain/requestSchema';
+import { inputOf, type RequestDraft } from '@/domain/requests/draft';
+import { requestSchema } from '@/domain/requests/schema';
 import { callServer } from '@/lib/callServer';
 import { haptics } from '@/lib/haptics';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { signInWithCustomToken } from 'firebase/auth';
 import { useState } from 'react';
 import { TIMEOUT_MS } from '@/constants/limits';
-import { needsNewCode } from '@/domain/oneTimeCodes';
+import { needsNewCode } from '@/domain/accounts/oneTimeCodes';
 import { callServer } from '@/lib/callServer';
 import { refusalOf } from '@/lib/errors';
 import { auth } from '@/lib/firebase';

@@ -1,4 +1,4 @@
-import type { FieldProblems, MessageValues } from '@/domain/problems';
+import type { FieldProblems, MessageValues } from '@/domain/input/problems';
 import { i18n, isRefusalReason, type RefusalReason } from '@/locales';
 
 type Details = { reason?: unknown; values?: MessageValues; fields?: FieldProblems };

@@ -5,7 +5,7 @@ import {
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import { isInRomania } from '@/domain/border';
+import { isInRomania } from '@/domain/places/border';
 import type { Point } from '@/types/place';
 import { withinTime } from '@/utils/timeout';
 

@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup';
-import { checkSettings, OPERATOR_SETTINGS, operatorFrom, requiredSetting } from '../domain/settings';
+import { checkSettings, OPERATOR_SETTINGS, operatorFrom, requiredSetting } from '../domain/input/settings';
 import type { Environment, Operator } from '../types/settings';
 
 export type AppSettings = {

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { parsePhone } from '@/domain/phones';
+import { parsePhone } from '@/domain/input/phones';
 import type { User } from '@/types/user';
 import { runScript } from './runScript';
 

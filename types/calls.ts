@@ -1,7 +1,7 @@
 import type { ApplicationCalls } from './application';
 import type { InstallerCalls } from './installer';
 import type { ModerationCalls } from './moderation';
-import type { AlertCalls } from './notification';
+import type { AlertCalls } from './alert';
 import type { RequestCalls } from './request';
 import type { ReviewCalls } from './review';
 import type { AccountCalls } from './user';

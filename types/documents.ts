@@ -2,7 +2,7 @@ import type { Application } from './application';
 import type { Favourite } from './favourite';
 import type { InstallerProfile } from './installer';
 import type { Block } from './moderation';
-import type { DeviceToken, Notification } from './notification';
+import type { DeviceToken, Alert } from './alert';
 import type { ServiceRequest } from './request';
 import type { Review } from './review';
 import type { StoredTree, Tile } from './search';
@@ -16,7 +16,7 @@ export type Documents = {
   applications: Application;
   reviews: Review;
   favourites: Favourite;
-  notifications: Notification;
+  notifications: Alert;
   deviceTokens: DeviceToken;
   blocks: Block;
   directory: StoredTree;

@@ -8,6 +8,6 @@ export type WorkArea = Pick<InstallerProfile, 'userId' | 'lat' | 'lng' | 'radius
 export type JobFilters = { category: Category | null; radiusKm: number | null };
 
 /** An open request as one installer's list holds it. */
-export type Job = ServiceRequest & { hasApplied: boolean };
+export type ListedJob = ServiceRequest & { hasApplied: boolean };
 
 export type JobContact = Pick<RequestContact, 'address' | 'phone' | 'lat' | 'lng'>;

@@ -4,12 +4,12 @@ import { pushAlert } from '@/domain/alerts/wording';
 import { UNREAD_WATCHED, watchUnread } from '@/lib/alerts/inbox';
 import type { PushGateway } from '@/lib/gateways/PushGateway';
 import { signedInUid, useSession } from '@/lib/session';
-import type { Notification } from '@/types/notification';
+import type { Alert } from '@/types/alert';
 
 const TOKEN = 'inboxPush.token';
 
 /** Given each state of the newest unread rows in turn, picks those that have just arrived, oldest first. */
-function arrivalFinder(): (rows: Notification[]) => Notification[] {
+function arrivalFinder(): (rows: Alert[]) => Alert[] {
   let before: Set<string> | undefined;
   // A full list hides older rows. They come into it as others are read, and are not news.
   let hiddenUpTo = new Date(0);

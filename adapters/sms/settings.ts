@@ -1,5 +1,5 @@
 import { object, string, type InferType, type StringSchema } from 'yup';
-import { checkSettings, requiredSetting } from '@/domain/settings';
+import { checkSettings, requiredSetting } from '@/domain/input/settings';
 import type { Environment } from '@/types/settings';
 import { bodyFormat, PLACEHOLDERS, placeholdersIn } from './template';
 

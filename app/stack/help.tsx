@@ -9,7 +9,7 @@ import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { useLanguage } from '@/lib/language';
 import { settings } from '@/lib/settings';
 import type { ScreenProps } from '@/types/navigation';
-import { legalText } from '@/utils/legalTexts';
+import { legalText } from '@/domain/legal/texts';
 
 const PAGES = [
   { page: 'terms', icon: 'file-text' },

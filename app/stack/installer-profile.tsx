@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportButton } from '@/components/moderation/ReportButton';
-import { FindInstallerButton } from '@/components/profile/FindInstallerButton';
-import { PublicProfile } from '@/components/profile/PublicProfile';
+import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
+import { PublicProfile } from '@/components/profiles/PublicProfile';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Button } from '@/components/ui/Button';
 import { LoadState, type EmptyStateProps } from '@/components/ui/LoadState';
@@ -12,7 +12,7 @@ import { useBlockedIds } from '@/hooks/useBlocks';
 import { useInstaller } from '@/hooks/useInstaller';
 import { useReviews } from '@/hooks/useReviews';
 import type { ScreenProps } from '@/types/navigation';
-import { installerName } from '@/utils/names';
+import { installerName } from '@/domain/accounts/names';
 
 export function InstallerProfileScreen({ route, navigation }: ScreenProps<'InstallerProfile'>): ReactElement {
   const { installerId: id } = route.params;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobContactCard, JobLocationCard } from '@/components/jobs/JobLocation';
-import { JobOffer } from '@/components/jobs/JobOffer';
+import { JobApplication } from '@/components/jobs/JobApplication';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
-import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { useSeenAlertsAbout } from '@/hooks/useInbox';
@@ -53,7 +53,7 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
         {/* The address is kept offline even for a job that was never opened on this phone. */}
         {accepted && <JobContactCard requestId={requestId} city={accepted.request.city} />}
         {request ? (
-          <JobOffer request={request} profile={profile} application={application} />
+          <JobApplication request={request} profile={profile} application={application} />
         ) : (
           <LoadState source={source} />
         )}

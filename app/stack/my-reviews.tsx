@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RatingCard } from '@/components/profile/RatingCard';
+import { RatingCard } from '@/components/profiles/RatingCard';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';

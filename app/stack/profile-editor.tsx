@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProfileEditor } from '@/components/profile/editor/ProfileEditor';
+import { ProfileEditor } from '@/components/profiles/editor/ProfileEditor';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { useOwnProfile } from '@/hooks/useInstaller';

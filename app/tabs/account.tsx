@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountExits } from '@/components/account/AccountExits';
-import { DetailsCard } from '@/components/account/DetailsCard';
-import { LanguageCard } from '@/components/account/LanguageCard';
-import { SignInMethods } from '@/components/account/SignInMethods';
+import { AccountExits } from '@/components/accounts/AccountExits';
+import { DetailsCard } from '@/components/accounts/DetailsCard';
+import { LanguageCard } from '@/components/accounts/LanguageCard';
+import { SignInMethods } from '@/components/accounts/SignInMethods';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';

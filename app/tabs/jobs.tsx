@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobBoard } from '@/components/jobs/JobBoard';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
-import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { ScrollBody } from '@/components/ui/Screen';
 import { TabTitle } from '@/components/ui/TitleRow';

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { GroupedList, type Group } from '@/components/ui/GroupedList';
 import { Segments } from '@/components/ui/Segments';
 import { TabTitle } from '@/components/ui/TitleRow';
-import { wallClock } from '@/domain/time';
+import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useAgendaContacts } from '@/hooks/useJobContacts';
 import { useAgenda, useOwnApplications } from '@/hooks/useOwnApplications';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OwnProfile } from '@/components/profile/OwnProfile';
-import { SetUpProfilePrompt } from '@/components/profile/SetUpProfilePrompt';
+import { OwnProfile } from '@/components/profiles/OwnProfile';
+import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { ScrollBody } from '@/components/ui/Screen';
 import { TabTitle } from '@/components/ui/TitleRow';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { GroupedList, type Group } from '@/components/ui/GroupedList';
 import { TabTitle } from '@/components/ui/TitleRow';
 import { REQUEST_STATUSES, REQUEST_TONES } from '@/constants/requests';
-import { requestStatusAt } from '@/domain/status';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import { useOwnRequests } from '@/hooks/useOwnRequests';
 import type { ServiceRequest } from '@/types/request';

@@ -12,7 +12,7 @@ import { QUIET_HOURS } from '@/constants/alerts';
 import { useAccount } from '@/hooks/useAccount';
 import { useAlertPermission, useAlertPreferences } from '@/hooks/useAlertSettings';
 import { settings } from '@/lib/settings';
-import type { AlertPreferences } from '@/types/notification';
+import type { AlertPreferences } from '@/types/alert';
 import type { User } from '@/types/user';
 
 type Preference = keyof AlertPreferences;

@@ -8,7 +8,7 @@ import { bestEffort } from '@/lib/alerts/bestEffort';
 import { registerDevice } from '@/lib/alerts/device';
 import { tray } from '@/lib/alerts/tray';
 import { useIsOnline } from '@/lib/connection';
-import type { PushAlert } from '@/types/notification';
+import type { PushAlert } from '@/types/alert';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
 
 /** Joins the push gateway, the device's tray and the navigator. Mount it once, while signed in. */

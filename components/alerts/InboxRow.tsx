@@ -11,9 +11,9 @@ import { alertWords } from '@/domain/alerts/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { useLanguage } from '@/lib/language';
-import type { Notification, NotificationType } from '@/types/notification';
+import type { Alert, AlertType } from '@/types/alert';
 
-const AVATARS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+const AVATARS: Record<AlertType, { icon: IconName; tone: Tone }> = {
   new_request: { icon: 'briefcase', tone: 'info' },
   new_application: { icon: 'send', tone: 'info' },
   application_accepted: { icon: 'check-circle', tone: 'success' },
@@ -26,7 +26,7 @@ const AVATARS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   moderation_notice: { icon: 'shield', tone: 'neutral' },
 };
 
-type InboxRowProps = { notification: Notification; onPress(): unknown };
+type InboxRowProps = { notification: Alert; onPress(): unknown };
 
 export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { bestTime } from '@/domain/visitTimes';
+import { bestTime } from '@/domain/visits/suggestions';
 import { useAction } from '@/hooks/useAction';
 import { useApplying } from '@/hooks/useApplicationActions';
 import { useFormat } from '@/hooks/useFormat';

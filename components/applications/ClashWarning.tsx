@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { clashWith } from '@/domain/visitTimes';
+import { clashWith } from '@/domain/visits/suggestions';
 import { useFormat } from '@/hooks/useFormat';
 import type { Application } from '@/types/application';
 

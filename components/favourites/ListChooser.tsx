@@ -5,7 +5,7 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Column } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { LIST_NAME_LENGTH, listNameSchema, matchListName } from '@/domain/favourites';
+import { LIST_NAME_LENGTH, listNameSchema, matchListName } from '@/domain/favourites/lists';
 import { useAction } from '@/hooks/useAction';
 import { useMoveFavourite } from '@/hooks/useFavourites';
 import { useForm } from '@/hooks/useForm';

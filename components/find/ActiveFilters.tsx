@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { NO_FILTERS } from '@/domain/find';
+import { NO_FILTERS } from '@/domain/find/search';
 import { placeById } from '@/domain/places';
 import { useFormat } from '@/hooks/useFormat';
 import type { FilterProps } from './filterProps';

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { DEFAULT_RADIUS_KM, RADII_KM, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
-import { NO_FILTERS, withArea } from '@/domain/find';
+import { NO_FILTERS, withArea } from '@/domain/find/search';
 import { useFormat } from '@/hooks/useFormat';
 import type { Area } from '@/types/place';
 import type { Filters } from '@/types/search';

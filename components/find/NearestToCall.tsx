@@ -4,7 +4,7 @@ import { InstallerCard } from '@/components/installers/InstallerCard';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { WORK_RADIUS_KM } from '@/constants/limits';
-import { NO_FILTERS } from '@/domain/find';
+import { NO_FILTERS } from '@/domain/find/search';
 import { useInstallerSearch } from '@/hooks/useInstallerSearch';
 import type { Category } from '@/types/category';
 import type { Point } from '@/types/place';

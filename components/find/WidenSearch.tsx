@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { RADII_KM } from '@/constants/limits';
-import { isNarrowed, NO_FILTERS } from '@/domain/find';
+import { isNarrowed, NO_FILTERS } from '@/domain/find/search';
 import { useFormat } from '@/hooks/useFormat';
 import { useWiderRadius } from '@/hooks/useInstallerSearch';
 import type { Point } from '@/types/place';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
-import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/availability';
-import { wallClock } from '@/domain/time';
+import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/profiles/availability';
+import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { withLocality } from '@/domain/address';
-import { formatPhone } from '@/domain/phones';
+import { withLocality } from '@/domain/places/address';
+import { formatPhone } from '@/domain/input/phones';
 import { dial } from '@/lib/dialler';
 import type { JobContact } from '@/types/job';
 

@@ -8,7 +8,7 @@ import { List } from '@/components/ui/List';
 import type { EmptyStateProps } from '@/components/ui/LoadState';
 import { TabTitle } from '@/components/ui/TitleRow';
 import { SPACE } from '@/constants/theme';
-import { NO_JOB_FILTERS } from '@/domain/jobs';
+import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { useJobs } from '@/hooks/useJobs';
 import type { InstallerProfile } from '@/types/installer';
 import { InactiveNotice } from './InactiveNotice';

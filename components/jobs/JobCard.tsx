@@ -9,11 +9,11 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { usePrimeRequest } from '@/hooks/useRequest';
-import type { Job } from '@/types/job';
+import type { ListedJob } from '@/types/job';
 import type { Point } from '@/types/place';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 
-type JobCardProps = { job: Job; base: Point; onOpen?(): void };
+type JobCardProps = { job: ListedJob; base: Point; onOpen?(): void };
 
 export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
   const { t } = useTranslation();

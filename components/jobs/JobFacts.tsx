@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { distanceKm } from '@/domain/distance';
+import { distanceKm } from '@/domain/places/distance';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import type { Point } from '@/types/place';

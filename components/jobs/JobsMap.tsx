@@ -5,12 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/lib/connection';
-import type { Job } from '@/types/job';
+import type { ListedJob } from '@/types/job';
 import type { Paged } from '@/types/loadable';
 import type { Point } from '@/types/place';
 import { JobCard } from './JobCard';
 
-type JobsMapProps = { jobs: Paged<Job>; base: Point; radiusKm: number };
+type JobsMapProps = { jobs: Paged<ListedJob>; base: Point; radiusKm: number };
 
 export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { TextSection } from '@/utils/legalTexts';
+import type { TextSection } from '@/domain/legal/texts';
 
 export function TextSections({ sections }: { sections: TextSection[] }): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import Supercluster from 'supercluster';
-import { EARTH_RADIUS_KM, RADIANS } from '@/domain/distance';
+import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import type { Point } from '@/types/place';
 
 export type Pin = Point & { id: string; label: string };

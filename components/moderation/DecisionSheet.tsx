@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { LoadState } from '@/components/ui/LoadState';
 import { Sheet } from '@/components/ui/Sheet';
-import { decisionSchema } from '@/domain/moderation';
+import { decisionSchema } from '@/domain/moderation/schema';
 import { useForm } from '@/hooks/useForm';
 import { useDecide, useInspection } from '@/hooks/useModeration';
 import { askToConfirm } from '@/lib/confirm';

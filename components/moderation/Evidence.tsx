@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { byVersion, versionOf } from '@/domain/reportedContent';
+import { byVersion, versionOf } from '@/domain/moderation/content';
 import type { Inspection } from '@/types/moderation';
 import { ContentView } from './ContentView';
 

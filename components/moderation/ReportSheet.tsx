@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { REPORT_DETAILS_LENGTH, REPORT_GROUNDS } from '@/constants/moderation';
-import { reportSchema } from '@/domain/moderation';
+import { reportSchema } from '@/domain/moderation/schema';
 import { useForm } from '@/hooks/useForm';
 import { callServer } from '@/lib/callServer';
 import { showToast } from '@/lib/toast';

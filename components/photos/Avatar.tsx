@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
-import { initials } from '@/utils/names';
+import { initials } from '@/domain/accounts/names';
 import { Thumbnail, useThumbnailStyles } from './Thumbnail';
 
 type AvatarProps = { name: string; photoKey?: string | null; size?: number };

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/ui/Select';
-import { COUNTIES } from '@/domain/counties';
+import { COUNTIES } from '@/domain/places/counties';
 import { placesInCounty } from '@/domain/places';
 import type { Area } from '@/types/place';
 

@@ -4,7 +4,7 @@ import { canShowMap, PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { isInRomania } from '@/domain/border';
+import { isInRomania } from '@/domain/places/border';
 import { nearestPlace } from '@/domain/places';
 import type { ChosenLocation, Point } from '@/types/place';
 

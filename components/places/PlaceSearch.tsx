@@ -4,7 +4,7 @@ import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { TextField } from '@/components/ui/TextField';
 import { searchPlaces } from '@/domain/places';
-import { withoutDiacritics } from '@/domain/text';
+import { withoutDiacritics } from '@/utils/text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Place } from '@/types/place';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { draftToEdit, type WholeRequest } from '@/domain/requestDraft';
-import { obstacleToEditing } from '@/domain/status';
+import { draftToEdit, type WholeRequest } from '@/domain/requests/draft';
+import { obstacleToEditing } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';

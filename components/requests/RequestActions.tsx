@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { needsAnotherInstaller, obstacleToEditing, requestStatusAt, UNDER_WAY } from '@/domain/status';
+import {
+  needsAnotherInstaller,
+  obstacleToEditing,
+  requestStatusAt,
+  UNDER_WAY,
+} from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import { useCancelRequest, useCompleteRequest } from '@/hooks/useRequestActions';
 import type { ServiceRequest } from '@/types/request';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { CardFoot } from '@/components/ui/CardFoot';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { needsAnotherInstaller } from '@/domain/status';
+import { needsAnotherInstaller } from '@/domain/lifecycle/state';
 import { useFormat } from '@/hooks/useFormat';
 import { usePrimeRequest } from '@/hooks/useRequest';
 import type { ServiceRequest } from '@/types/request';
@@ -30,9 +30,9 @@ export function RequestCard({ request }: { request: ServiceRequest }): ReactElem
       <CardFoot label={t('requests.list.view')}>
         <Text variant="meta">
           {count > 0 ? (
-            <Text variant="metaBold">{t('requests.offers.count', { count })}</Text>
+            <Text variant="metaBold">{t('requests.applications.count', { count })}</Text>
           ) : (
-            t('requests.offers.none')
+            t('requests.applications.none')
           )}
           {` · ${format.age(request.createdAt)}`}
         </Text>

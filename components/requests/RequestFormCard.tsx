@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/Field';
 import { Lockable } from '@/components/ui/Lockable';
-import type { RequestDraft } from '@/domain/requestDraft';
+import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/useForm';
 import { FaultFields } from './FaultFields';
 import { HomeFields } from './HomeFields';

@@ -4,7 +4,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { withLocality } from '@/domain/address';
+import { withLocality } from '@/domain/places/address';
 import { useFormat } from '@/hooks/useFormat';
 import type { ServiceRequest } from '@/types/request';
 import { RequestStatusPill } from './RequestStatusPill';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { needsAnotherInstaller, requestStatusAt } from '@/domain/status';
+import { needsAnotherInstaller, requestStatusAt } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import type { ServiceRequest } from '@/types/request';
 

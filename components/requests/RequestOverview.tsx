@@ -8,15 +8,15 @@ import { IconLine } from '@/components/ui/IconLine';
 import { List } from '@/components/ui/List';
 import { LongText } from '@/components/ui/LongText';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
-import type { OfferOrder } from '@/domain/offerOrder';
-import { requestStatusAt } from '@/domain/status';
+import type { ApplicationOrder } from '@/domain/applications/order';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useSeenAlertsAbout } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
-import { useOffers } from '@/hooks/useOffers';
+import { useApplications } from '@/hooks/useApplications';
 import { useWholeRequest } from '@/hooks/useRequest';
 import type { ServiceRequest } from '@/types/request';
-import { OfferCard } from './OfferCard';
-import { OffersHeading } from './OffersHeading';
+import { ApplicationCard } from '../applications/ApplicationCard';
+import { ApplicationsHeading } from '../applications/ApplicationsHeading';
 import { RequestActions } from './RequestActions';
 import { RequestHeading } from './RequestHeading';
 import { RequestNotice } from './RequestNotice';
@@ -24,8 +24,8 @@ import { RequestNotice } from './RequestNotice';
 /** A household's request above the applications to it. */
 export function RequestOverview({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
-  const [order, setOrder] = useState<OfferOrder>('time');
-  const offers = useOffers(request, order);
+  const [order, setOrder] = useState<ApplicationOrder>('time');
+  const offers = useApplications(request, order);
   const contact = useWholeRequest(request).data?.contact;
   const isOpen = requestStatusAt(request, useNow()) === 'open';
   useSeenAlertsAbout(request.id);
@@ -51,7 +51,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
         <RequestReview request={request} installerName={chosen.installer.name} />
       )}
       {shown.length > 0 && (
-        <OffersHeading
+        <ApplicationsHeading
           count={offers.hasNextPage ? request.applicationCount : shown.length}
           isSortable={pending.length > 1}
           order={order}
@@ -63,7 +63,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const footer = (
     <>
       {pending.some((offer) => offer.estimate?.kind === 'amount') && (
-        <IconLine icon="info" text={t('requests.offers.notBinding')} />
+        <IconLine icon="info" text={t('requests.applications.notBinding')} />
       )}
       {isChoosing && <RequestActions request={request} />}
       {isOpen && offers.data && !isChoosing && <NearestToCall origin={request} category={request.category} />}
@@ -74,12 +74,12 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
     <List
       source={offers}
       keyOf={(offer) => offer.id}
-      renderRow={(offer) => <OfferCard offer={offer} />}
+      renderRow={(offer) => <ApplicationCard offer={offer} />}
       header={header}
       footer={footer}
       empty={{
         icon: 'inbox',
-        title: t(isOpen ? 'requests.offers.noneYet' : 'requests.offers.none'),
+        title: t(isOpen ? 'requests.applications.noneYet' : 'requests.applications.none'),
         message: isOpen ? t('requests.detail.waiting') : undefined,
       }}
     />

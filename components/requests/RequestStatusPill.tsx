@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
 import { REQUEST_TONES } from '@/constants/requests';
-import { requestStatusAt } from '@/domain/status';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import type { ServiceRequest } from '@/types/request';
 

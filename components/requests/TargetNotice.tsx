@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { isInactiveOn } from '@/domain/availability';
-import { wallClock } from '@/domain/time';
+import { isInactiveOn } from '@/domain/profiles/availability';
+import { wallClock } from '@/utils/romanianTime';
 import { useInstaller } from '@/hooks/useInstaller';
 import { useNow } from '@/hooks/useNow';
-import { installerName } from '@/utils/names';
+import { installerName } from '@/domain/accounts/names';
 
 type TargetNoticeProps = { installerId: string; onRemove(): void };
 

@@ -5,8 +5,8 @@ import { IconLine } from '@/components/ui/IconLine';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { MomentField } from '@/components/ui/MomentField';
-import { presetTiming, type RequestDraft } from '@/domain/requestDraft';
-import { WINDOW_PRESETS, withStart } from '@/domain/requestWindow';
+import { presetTiming, type RequestDraft } from '@/domain/requests/draft';
+import { WINDOW_PRESETS, withStart } from '@/domain/requests/window';
 import type { Form } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LENGTH } from '@/constants/limits';
-import { holdsContacts } from '@/domain/masking';
+import { holdsContacts } from '@/domain/input/masking';
 
 /** The text of a review or a reply. It says beforehand what the server will mask. */
 export function PublicTextField(props: ComponentProps<typeof TextField>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { replySchema } from '@/domain/reviews';
+import { replySchema } from '@/domain/reviews/schema';
 import { useForm } from '@/hooks/useForm';
 import { callServer } from '@/lib/callServer';
 import { showToast } from '@/lib/toast';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { Star } from '@/components/ui/Star';
-import { STARS } from '@/domain/ratings';
+import { STARS } from '@/domain/reviews/ratings';
 import type { Review } from '@/types/review';
 
 export function ReviewBody({ review: { stars, text } }: { review: Review }): ReactElement {

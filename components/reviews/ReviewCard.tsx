@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { isAnswered } from '@/domain/reviews';
+import { isAnswered } from '@/domain/reviews/schema';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import type { Review } from '@/types/review';

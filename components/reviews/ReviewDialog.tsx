@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reviewSchema } from '@/domain/reviews';
+import { reviewSchema } from '@/domain/reviews/schema';
 import { useAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { useSendReview } from '@/hooks/useReviews';
 import { showToast } from '@/lib/toast';
 import type { Review } from '@/types/review';
-import { shortName } from '@/utils/names';
+import { shortName } from '@/domain/accounts/names';
 import { PublicTextField } from './PublicTextField';
 import { StarPicker } from './StarPicker';
 import { WritingDialog } from './WritingDialog';

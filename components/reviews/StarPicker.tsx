@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Star } from '@/components/ui/Star';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { STARS } from '@/domain/ratings';
+import { STARS } from '@/domain/reviews/ratings';
 import { haptics } from '@/lib/haptics';
 
 type StarPickerProps = { value: number; error?: string; onChange(stars: number): void };

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { REVIEW_EDIT_DAYS } from '@/domain/reviews';
+import { REVIEW_EDIT_DAYS } from '@/domain/reviews/schema';
 
 const POINTS = [
   ['job', 'check-circle'],

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { formatIdentifier } from '@/domain/identifiers';
+import { formatIdentifier } from '@/domain/accounts/identifiers';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignIn } from '@/hooks/useSignIn';
 import { setLanguage, useLanguage } from '@/lib/language';

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactPhoneField, NameField } from '@/components/account/DetailFields';
+import { ContactPhoneField, NameField } from '../accounts/DetailFields';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Field, FieldError } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { ROLES } from '@/constants/signIn';
-import { verifyCodeSchema } from '@/domain/accountInput';
-import { identifierKind, needsContactPhone } from '@/domain/identifiers';
+import { verifyCodeSchema } from '@/domain/accounts/schema';
+import { identifierKind, needsContactPhone } from '@/domain/accounts/identifiers';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { askToDiscard } from '@/hooks/useUnsavedGuard';

@@ -2,7 +2,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { isCalendarDay } from '@/domain/time';
+import { isCalendarDay } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import type { ClockInputProps } from './clockInputProps';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { instantAt, wallClock, type WallClock } from '@/domain/time';
+import { instantAt, wallClock, type WallClock } from '@/utils/romanianTime';
 import { useFontScale } from '@/hooks/useFontScale';
 import { ClockInput } from './ClockInput';
 import { Field, type FieldProps } from './Field';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '@/domain/phones';
+import { formatPhone } from '@/domain/input/phones';
 import { useUndialled } from '@/lib/dialler';
 import { Button } from './Button';
 import { ModalFrame } from './ModalFrame';

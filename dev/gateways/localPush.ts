@@ -1,6 +1,6 @@
 import type { PushSender } from '@/functions/src/gateways/PushSender';
 import type { PushGateway } from '@/lib/gateways/PushGateway';
-import type { PushAlert } from '@/types/notification';
+import type { PushAlert } from '@/types/alert';
 
 // Both sides of push in one process: the sender calls the handlers of the device that holds the token.
 

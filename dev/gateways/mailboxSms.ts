@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
-import { checkSettings, requiredSetting } from '@/domain/settings';
+import { checkSettings, requiredSetting } from '@/domain/input/settings';
 import type { SmsGateway } from '@/functions/src/gateways/SmsGateway';
 
 const SETTINGS = object({ MAILBOX_URL: requiredSetting() });

@@ -2,14 +2,14 @@ import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { BulkWriter } from 'firebase-admin/firestore';
 import { CATEGORIES } from '@/constants/categories';
-import { shiftDay, wallClock } from '@/domain/time';
+import { shiftDay, wallClock } from '@/utils/romanianTime';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import type { Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
 import type { Place } from '@/types/place';
 import type { ServiceRequest } from '@/types/request';
 import type { Role, User } from '@/types/user';
-import { shortName } from '@/utils/names';
+import { shortName } from '@/domain/accounts/names';
 import type { Random } from '../random';
 import {
   daysFromNow,

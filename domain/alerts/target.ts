@@ -2,9 +2,9 @@ import { object, string } from 'yup';
 import { NOTIFICATION_TYPES } from '@/constants/alerts';
 import { SCREEN_PATHS } from '@/constants/links';
 import type { StackRoutes } from '@/types/navigation';
-import type { AlertLink } from '@/types/notification';
+import type { AlertLink } from '@/types/alert';
 import type { Role } from '@/types/user';
-import { idField } from '../fields';
+import { idField } from '../input/fields';
 
 type TargetScreen = 'RequestDetail' | 'JobDetail' | 'MyReviews' | 'ModerationNotice';
 type Target = { [Name in TargetScreen]: { name: Name; params: StackRoutes[Name] } }[TargetScreen];

@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { DELIVERY_HOURS, QUIET_HOURS, RETRY_MINUTES } from '@/constants/alerts';
-import type { AlertPreferences, Notification } from '@/types/notification';
-import { instantAt, shiftDay, wallClock } from '../time';
+import type { AlertPreferences, Alert } from '@/types/alert';
+import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
 
 /** When this person's quiet hours end, or null if they may be alerted now. */
 export function quietUntil({ quietHours }: AlertPreferences, now: Date): Date | null {
@@ -17,6 +17,6 @@ export function retryAfter(attempt: number, now: Date): Date | null {
   return minutes === undefined ? null : addMinutes(now, minutes);
 }
 
-export function isNews({ read, createdAt }: Notification, now: Date): boolean {
+export function isNews({ read, createdAt }: Alert, now: Date): boolean {
   return !read && now < addHours(createdAt, DELIVERY_HOURS);
 }

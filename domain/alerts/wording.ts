@@ -1,10 +1,10 @@
 import { APP_NAME } from '@/constants/app';
 import { translatorFor } from '@/locales';
-import type { Notification, PushAlert } from '@/types/notification';
+import type { Alert, PushAlert } from '@/types/alert';
 import type { Language } from '@/types/user';
-import { withoutDiacritics } from '../text';
+import { withoutDiacritics } from '@/utils/text';
 
-type Worded = Pick<Notification, 'type' | 'about'>;
+type Worded = Pick<Alert, 'type' | 'about'>;
 
 /** What happened, to which request if any, and what to do next. */
 type AlertWords = { title: string; topic: string | null; advice: string };
@@ -18,7 +18,7 @@ export function alertWords({ type, about }: Worded, language: Language): AlertWo
   };
 }
 
-export function pushAlert(notification: Notification, language: Language): PushAlert {
+export function pushAlert(notification: Alert, language: Language): PushAlert {
   const { id, type, targetId } = notification;
   const { title, topic, advice } = alertWords(notification, language);
   return { id, type, targetId, title, body: topic ? `${topic}. ${advice}` : advice };

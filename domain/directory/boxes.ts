@@ -1,5 +1,5 @@
 import type { Point } from '@/types/place';
-import { EARTH_RADIUS_KM, exactKm, RADIANS } from '../distance';
+import { EARTH_RADIUS_KM, exactKm, RADIANS } from '../places/distance';
 
 export type Box = { min: Point; max: Point };
 

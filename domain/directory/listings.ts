@@ -2,8 +2,8 @@ import { FORMAT_VERSION } from '@/constants/app';
 import { MAX_LIST_SIZE, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
 import type { InstallerProfile, Rating } from '@/types/installer';
 import type { FoundInstaller, InstallerRow, RankedRow, Search } from '@/types/search';
-import { localityOf } from '../areas';
-import { answerAmong } from '../ranking';
+import { localityOf } from '../places/areas';
+import { answerAmong } from './ranking';
 import { boxAround, type Box } from './boxes';
 import { encodeRow } from './rows';
 

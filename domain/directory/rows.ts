@@ -2,7 +2,7 @@ import { CATEGORIES } from '@/constants/categories';
 import type { Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
 import type { InstallerRow, Tile } from '@/types/search';
-import { installerName } from '@/utils/names';
+import { installerName } from '../accounts/names';
 import { locate } from '../places';
 
 type PackedRow = [

@@ -1,6 +1,6 @@
 import type { FoundInstaller, InstallerRow, Search } from '@/types/search';
-import { localityOf } from '../areas';
-import { answerAmong } from '../ranking';
+import { localityOf } from '../places/areas';
+import { answerAmong } from './ranking';
 import { leastKm, MARGIN_KM } from './boxes';
 import { searchListings, type ReadListings } from './listings';
 import { leavesOf, NO_TREE, type Tree } from './tree';

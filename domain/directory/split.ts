@@ -1,7 +1,7 @@
 import { FORMAT_VERSION } from '@/constants/app';
 import type { Point } from '@/types/place';
 import type { Tile } from '@/types/search';
-import { RADIANS } from '../distance';
+import { RADIANS } from '../places/distance';
 import { decodeRow } from './rows';
 import { routingPoint, type Axis, type Branch } from './tree';
 

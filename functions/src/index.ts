@@ -2,7 +2,7 @@ export * from './accounts';
 export * from './alerts';
 export * from './applications';
 export * from './directory';
-export * from './media';
+export * from './photos';
 export * from './moderation';
 export * from './pages';
 export * from './profiles';

@@ -1,34 +1,34 @@
 import { doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { MAX_BELL_COUNT } from '@/constants/alerts';
 import { MAX_LIST_SIZE } from '@/constants/limits';
-import type { Notification } from '@/types/notification';
+import type { Alert } from '@/types/alert';
 import { table } from '../collections';
 import { readList, watchList, writeNow, type Watch } from '../documents';
 
 /** One more than the bell counts, to tell that there are more. */
 export const UNREAD_WATCHED = MAX_BELL_COUNT + 1;
 
-export function inboxRows(uid: string): Query<Notification> {
+export function inboxRows(uid: string): Query<Alert> {
   return query(table('notifications'), where('userId', '==', uid), orderBy('createdAt', 'desc'));
 }
 
-function newestUnread(uid: string, count: number): Query<Notification> {
+function newestUnread(uid: string, count: number): Query<Alert> {
   return query(inboxRows(uid), where('read', '==', false), limit(count));
 }
 
 /** Firestore serves equal queries from one listener, so any number of watchers cost the reads of one. */
-export function watchUnread(uid: string): Watch<Notification[]> {
+export function watchUnread(uid: string): Watch<Alert[]> {
   return watchList(newestUnread(uid, UNREAD_WATCHED));
 }
 
-export function markRead(rows: Pick<Notification, 'id'>[]): Promise<void> {
+export function markRead(rows: Pick<Alert, 'id'>[]): Promise<void> {
   return writeNow((transaction) =>
     rows.forEach(({ id }) => transaction.update(doc(table('notifications'), id), { read: true })),
   );
 }
 
 export async function markAllRead(uid: string): Promise<void> {
-  let rows: Notification[];
+  let rows: Alert[];
   do {
     rows = await readList(newestUnread(uid, MAX_LIST_SIZE));
     if (rows.length > 0) await markRead(rows);

@@ -1,4 +1,4 @@
-import type { AlertLink } from '@/types/notification';
+import type { AlertLink } from '@/types/alert';
 import type { Tray } from './trayTypes';
 
 const shown = new Map<string, Notification>();

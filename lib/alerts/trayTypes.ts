@@ -1,4 +1,4 @@
-import type { AlertLink, PushAlert } from '@/types/notification';
+import type { AlertLink, PushAlert } from '@/types/alert';
 
 /** Once `denied`, only the device's own settings can change it. */
 export type AlertPermission = 'granted' | 'askable' | 'denied';

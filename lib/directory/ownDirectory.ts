@@ -1,16 +1,16 @@
 import { accountStorage } from '../accountStorage';
 import { firestore } from '../firebase';
 import { onAccountLeft } from '../session';
-import { holding, type HoldingReader } from './holding';
+import { cachedReader, type CachedReader } from './cachedReader';
 import { createDirectoryReader } from './reader';
 
-const readers = new Map<string, HoldingReader>();
+const readers = new Map<string, CachedReader>();
 
 onAccountLeft(() => readers.clear());
 
 /** One reader for all of an account's screens, so that they share the tiles. */
-export function directoryOf(uid: string): HoldingReader {
-  const reader = readers.get(uid) ?? holding(createDirectoryReader(firestore, accountStorage(uid)));
+export function directoryOf(uid: string): CachedReader {
+  const reader = readers.get(uid) ?? cachedReader(createDirectoryReader(firestore, accountStorage(uid)));
   readers.set(uid, reader);
   return reader;
 }

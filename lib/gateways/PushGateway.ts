@@ -1,4 +1,4 @@
-import type { PushAlert } from '@/types/notification';
+import type { PushAlert } from '@/types/alert';
 
 export interface PushGateway {
   /** Resolves to this device's token. It is called at every start, once notifications are allowed. */

@@ -1,10 +1,10 @@
-import { isInReach, passesJobFilters } from '@/domain/jobs';
-import { requestStatusAt } from '@/domain/status';
-import type { Job, JobFilters, WorkArea } from '@/types/job';
+import { isInReach, passesJobFilters } from '@/domain/jobs/reach';
+import { requestStatusAt } from '@/domain/lifecycle/state';
+import type { ListedJob, JobFilters, WorkArea } from '@/types/job';
 import type { JobsPage } from './readJobs';
 
 /** The pages' jobs, each once and newest first, without the box's corners or what has expired. */
-export function listedJobs(pages: JobsPage[], area: WorkArea, filters: JobFilters, now: Date): Job[] {
+export function listedJobs(pages: JobsPage[], area: WorkArea, filters: JobFilters, now: Date): ListedJob[] {
   const distinct = new Map(pages.flatMap(({ jobs }) => jobs).map((job) => [job.id, job]));
   // An older job that asks for this installer waits for its page, so that rows never move as more load.
   const [readBackTo] = pages.at(-1)?.next ?? [new Date(0)];

@@ -10,15 +10,15 @@ import {
   type Firestore,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { jobsBox } from '@/domain/jobs';
+import { jobsBox } from '@/domain/jobs/reach';
 import type { Documents } from '@/types/documents';
-import type { Job, JobFilters, WorkArea } from '@/types/job';
+import type { ListedJob, JobFilters, WorkArea } from '@/types/job';
 import { dateConverter } from '@/utils/storedDates';
 
 /** The last row's sort values. Unlike a snapshot, they can be saved with the list. */
 export type JobsCursor = [createdAt: Date, lat: number, lng: number, id: string];
 
-export type JobsPage = { jobs: Job[]; next: JobsCursor | null };
+export type JobsPage = { jobs: ListedJob[]; next: JobsCursor | null };
 
 /** Also the most values that an `in` filter takes. */
 const JOBS_PAGE_SIZE = 30;
@@ -34,7 +34,11 @@ async function readRows<Name extends keyof Documents>(
   return docs.map((row) => row.data());
 }
 
-async function readOpen(firestore: Firestore, installerId: string, which: QueryConstraint[]): Promise<Job[]> {
+async function readOpen(
+  firestore: Firestore,
+  installerId: string,
+  which: QueryConstraint[],
+): Promise<ListedJob[]> {
   const requests = await readRows(firestore, 'requests', [where('status', '==', 'open'), ...which]);
   const answered = requests.filter(({ applicationCount }) => applicationCount > 0).map(({ id }) => id);
   const own =

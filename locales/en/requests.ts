@@ -162,7 +162,7 @@ export const requests = {
     notYet: 'Not yet',
     done: 'The request was completed',
   },
-  offers: {
+  applications: {
     count_one: '{{count}} application',
     count_other: '{{count}} applications',
     none: 'No applications',

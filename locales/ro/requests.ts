@@ -164,7 +164,7 @@ export const requests = {
     notYet: 'Încă nu',
     done: 'Cererea a fost finalizată',
   },
-  offers: {
+  applications: {
     count_one: '{{count}} ofertă',
     count_few: '{{count}} oferte',
     count_other: '{{count}} de oferte',

@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import simplify from 'simplify-js';
-import { searchKeysOf } from '@/domain/placeKeys';
+import { searchKeysOf } from '@/domain/places/keys';
 import type { County, PlaceRow } from '@/types/place';
 import { ROOT } from '../gateways';
 import { readLocalities } from './localities';

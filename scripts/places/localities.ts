@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { distanceKm } from '@/domain/distance';
-import { foldText } from '@/domain/text';
+import { distanceKm } from '@/domain/places/distance';
+import { foldText } from '@/utils/text';
 import type { County, Place } from '@/types/place';
 import { readSource, sourcePath } from './sources';
 

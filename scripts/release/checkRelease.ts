@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs, parseEnv } from 'node:util';
-import { deployedFunctionsUrl } from '@/domain/settings';
+import { deployedFunctionsUrl } from '@/domain/input/settings';
 import type { SmsGateway } from '@/functions/src/gateways/SmsGateway';
 import { readServerSettings, SECRET_NAMES } from '@/functions/src/platform/settings';
 import { readAppSettings } from '@/lib/readAppSettings';

@@ -1,4 +1,4 @@
-import { blockRef } from '@/functions/src/moderation/blocks';
+import { blockRef } from '@/functions/src/blocks/lookUp';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { addFavourite, changeProfile, dayFromToday } from '../support/profiles';
 import { expect, restartOffline, test } from './support/test';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PAGE_SIZE } from '@/constants/limits';
 import { daysFromNow, sampleApplication, sampleRequest } from '@/dev/sampleDocuments';
-import { wallClock } from '@/domain/time';
+import { wallClock } from '@/utils/romanianTime';
 import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MASK } from '@/domain/masking';
+import { MASK } from '@/domain/input/masking';
 import { table } from '@/functions/src/platform/collections';
 import { alertTypesOf } from '../support/applications';
 import { addInstaller, addUser, kmNorth } from '../support/data';

@@ -1,5 +1,5 @@
-import { instantAt, shiftDay } from '@/domain/time';
-import { formatterFor } from '@/utils/format';
+import { instantAt, shiftDay } from '@/utils/romanianTime';
+import { formatterFor } from '@/domain/wording/format';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { profileOf } from '../support/profiles';
 import { button, input } from './support/controls';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { daysFromNow } from '@/dev/sampleDocuments';
-import { formatPhone } from '@/domain/phones';
+import { formatPhone } from '@/domain/input/phones';
 import { table } from '@/functions/src/platform/collections';
 import { addAcceptedJob, storedApplication, storedRequest } from '../support/applications';
 import { call } from '../support/calls';
@@ -24,7 +24,7 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   const ioan = await addInstaller(kmNorth(2));
   const request = await addRequest(household);
   const page = await openApp(household, { path: `/requests/${request.id}` });
-  const offers = page.getByTestId('offer-card');
+  const offers = page.getByTestId('application-card');
   await expect(page.getByText('No applications yet')).toBeVisible();
 
   const apply = (installer, time: string, estimate: object, name = 'applyToRequest') =>

@@ -1,10 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
-import { readCode } from '@/domain/accountInput';
-import { formatIdentifier, identifierField } from '@/domain/identifiers';
-import { addCode, guessCode, NO_CODES } from '@/domain/oneTimeCodes';
-import { speaksOfDanger } from '@/domain/safety';
-import { legalText } from '@/utils/legalTexts';
+import { readCode } from '@/domain/accounts/schema';
+import { formatIdentifier, identifierField } from '@/domain/accounts/identifiers';
+import { addCode, guessCode, NO_CODES } from '@/domain/accounts/oneTimeCodes';
+import { speaksOfDanger } from '@/domain/safety/dangerWords';
+import { legalText } from '@/domain/legal/texts';
 import phones from '../fixtures/phones.json';
 
 const START = new Date('2027-01-07T10:00Z');

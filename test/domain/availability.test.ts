@@ -6,8 +6,8 @@ import {
   nextOpening,
   plannedInactivity,
   WEEKDAYS,
-} from '@/domain/availability';
-import { minutesOfDay, wallClock } from '@/domain/time';
+} from '@/domain/profiles/availability';
+import { minutesOfDay, wallClock } from '@/utils/romanianTime';
 
 const DAY = 24 * 60;
 const WEEK = 7 * DAY;

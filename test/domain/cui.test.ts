@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseCui } from '@/domain/cui';
+import { parseCui } from '@/domain/profiles/cui';
 
 test.each([
   '18547290',

@@ -1,9 +1,9 @@
 import { Random } from '@/dev/random';
 import { searchDirectory } from '@/domain/directory/search';
-import { NO_FILTERS } from '@/domain/find';
-import { matchingSearch } from '@/domain/matching';
+import { NO_FILTERS } from '@/domain/find/search';
+import { matchingSearch } from '@/domain/requests/matching';
 import { searchPlaces } from '@/domain/places';
-import { DIRECTORY_FRESH_MS, holding } from '@/lib/directory/holding';
+import { DIRECTORY_FRESH_MS, cachedReader } from '@/lib/directory/cachedReader';
 import type { Search } from '@/types/search';
 import { installersOf, NOW } from '../benchmarks/search/population';
 import {
@@ -59,7 +59,7 @@ describe('among 10,000 installers', () => {
     ['a narrower filter', narrowed],
   ])('%s reads nothing at the median', async (_, change) => {
     const { reads } = await usualCost(async (random) => {
-      const [reader, first] = [holding(directory.reader), findQuestion(random, 'nearest')];
+      const [reader, first] = [cachedReader(directory.reader), findQuestion(random, 'nearest')];
       await costOf(searchOf(first), reader);
       return costOf(searchOf(change(random, first)), reader);
     });
@@ -78,7 +78,7 @@ describe('among 10,000 installers', () => {
 describe('the tiles that a phone holds', () => {
   test('serve again until they are stale or refreshed', async () => {
     const now = jest.spyOn(Date, 'now').mockReturnValue(0);
-    const reader = holding(directory.reader);
+    const reader = cachedReader(directory.reader);
     const first = await costOf(anySearch, reader);
     now.mockReturnValue(DIRECTORY_FRESH_MS - 1);
     expect((await costOf(anySearch, reader)).reads).toBe(0);
@@ -89,13 +89,13 @@ describe('the tiles that a phone holds', () => {
   });
 
   test('are shared while still on their way', async () => {
-    const reader = holding(directory.reader);
+    const reader = cachedReader(directory.reader);
     const [, together] = await Promise.all([costOf(anySearch, reader), costOf(anySearch, reader)]);
     expect(together).toEqual(await costOf(anySearch));
   });
 
   test('never include a failure', async () => {
-    const reader = holding(directory.reader);
+    const reader = cachedReader(directory.reader);
     jest.spyOn(directory.reader, 'tiles').mockRejectedValueOnce(new Error('No signal.'));
     await expect(searchDirectory(reader, anySearch)).rejects.toThrow('No signal.');
     expect(await searchDirectory(reader, anySearch)).toEqual(

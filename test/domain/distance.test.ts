@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { approximatePoint, distanceKm, exactKm } from '@/domain/distance';
+import { approximatePoint, distanceKm, exactKm } from '@/domain/places/distance';
 import cases from '../fixtures/distances.json';
 
 test.each(cases)('$from.name to $to.name is $kmRounded km', ({ from, to, km, kmRounded }) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { readEstimate } from '@/domain/estimates';
-import { formatAmounts } from '@/utils/amounts';
+import { readEstimate } from '@/domain/applications/estimates';
+import { formatAmounts } from '@/domain/applications/amounts';
 
 test.each([
   ['200', 200, 200],

@@ -1,9 +1,9 @@
 import { CLUJ, sampleProfile, sampleUser } from '@/dev/sampleDocuments';
-import { ANYWHERE, isInArea } from '@/domain/areas';
+import { ANYWHERE, isInArea } from '@/domain/places/areas';
 import { decodeRow, encodeRow } from '@/domain/directory/rows';
-import { findSearch, NO_FILTERS, originFor, rowsToSave, withArea } from '@/domain/find';
+import { findSearch, NO_FILTERS, originFor, rowsToSave, withArea } from '@/domain/find/search';
 import { locate, searchPlaces } from '@/domain/places';
-import { answerAmong } from '@/domain/ranking';
+import { answerAmong } from '@/domain/directory/ranking';
 import type { InstallerProfile } from '@/types/installer';
 import type { Filters } from '@/types/search';
 import { idsOf } from './support/memoryDirectory';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { applicationSchemaFor } from '@/domain/applications';
-import { approximatePoint, distanceKm, EARTH_RADIUS_KM, RADIANS } from '@/domain/distance';
-import { checkInput } from '@/domain/fields';
-import { isInReach, jobsBox } from '@/domain/jobs';
-import { instantAt, wallClock } from '@/domain/time';
-import { bestTime, clashWith, suggestedTimes } from '@/domain/visitTimes';
+import { applicationSchemaFor } from '@/domain/applications/schema';
+import { approximatePoint, distanceKm, EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
+import { checkInput } from '@/domain/input/fields';
+import { isInReach, jobsBox } from '@/domain/jobs/reach';
+import { instantAt, wallClock } from '@/utils/romanianTime';
+import { bestTime, clashWith, suggestedTimes } from '@/domain/visits/suggestions';
 import type { WorkArea } from '@/types/job';
 
 const MINUTE = 60_000;

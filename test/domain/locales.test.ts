@@ -1,7 +1,7 @@
 import { translatorFor } from '@/locales';
 import { en } from '@/locales/en';
 import { ro } from '@/locales/ro';
-import { formatterFor } from '@/utils/format';
+import { formatterFor } from '@/domain/wording/format';
 
 function strings(tree: object, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([key, value]) =>

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { holdsContacts, MASK, maskContacts } from '@/domain/masking';
+import { holdsContacts, MASK, maskContacts } from '@/domain/input/masking';
 
 test.each([
   '0722123456',

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { checkInput } from '@/domain/fields';
-import { decisionSchema, reportSchema } from '@/domain/moderation';
-import { nameWordsOf, wordsOf } from '@/domain/nameWords';
-import { describeProblem, problemsOf } from '@/domain/problems';
-import { byVersion, contentBy } from '@/domain/reportedContent';
-import { withoutDiacritics } from '@/domain/text';
+import { checkInput } from '@/domain/input/fields';
+import { decisionSchema, reportSchema } from '@/domain/moderation/schema';
+import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
+import { describeProblem, problemsOf } from '@/domain/input/problems';
+import { byVersion, contentBy } from '@/domain/moderation/content';
+import { withoutDiacritics } from '@/utils/text';
 import { translatorFor } from '@/locales';
 
 const target = { kind: 'review', id: 'abc' };

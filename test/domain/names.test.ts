@@ -1,4 +1,4 @@
-import { initials } from '@/utils/names';
+import { initials } from '@/domain/accounts/names';
 
 test.each([
   ['Ioan Mureșan', 'IM'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import world from 'libphonenumber-js/metadata.max.json';
 import plan from '@/assets/phone-plan.json';
-import { formatPhone, parsePhone } from '@/domain/phones';
+import { formatPhone, parsePhone } from '@/domain/input/phones';
 import cases from '../fixtures/phones.json';
 
 test.each(cases)('reads $typed as $kind', ({ typed, e164, kind }) => {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { isInRomania } from '@/domain/border';
-import { COUNTIES } from '@/domain/counties';
+import { isInRomania } from '@/domain/places/border';
+import { COUNTIES } from '@/domain/places/counties';
 import { allPlaces, nearestPlace, placeById, searchPlaces } from '@/domain/places';
-import { withoutDiacritics } from '@/domain/text';
+import { withoutDiacritics } from '@/utils/text';
 import queries from '../fixtures/place-queries.json';
 
 test.each(queries)('finds $typed ($why)', ({ typed, selectedCounty, first }) => {

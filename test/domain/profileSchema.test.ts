@@ -1,10 +1,10 @@
 import type { ValidationError } from 'yup';
 import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
-import { checkInput } from '@/domain/fields';
-import { describeProblem, problemsOf } from '@/domain/problems';
-import { profileChecklist } from '@/domain/profileChecklist';
-import { profileSchema } from '@/domain/profileSchema';
-import { firstValues, inputOf, valuesOf } from '@/domain/profileValues';
+import { checkInput } from '@/domain/input/fields';
+import { describeProblem, problemsOf } from '@/domain/input/problems';
+import { profileChecklist } from '@/domain/profiles/checklist';
+import { profileSchema } from '@/domain/profiles/schema';
+import { firstValues, inputOf, valuesOf } from '@/domain/profiles/formValues';
 import { translatorFor } from '@/locales';
 
 const NOW = new Date('2027-01-09T22:30Z');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { ratingFrom, STARS } from '@/domain/ratings';
-import { isEditableAt } from '@/domain/reviews';
+import { ratingFrom, STARS } from '@/domain/reviews/ratings';
+import { isEditableAt } from '@/domain/reviews/schema';
 
 const someStars = fc.array(fc.constantFrom(...STARS), { minLength: 1, maxLength: 400, size: 'max' });
 const ratingOf = (given: number[]) =>

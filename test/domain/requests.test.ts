@@ -9,15 +9,15 @@ import {
   sampleRequest,
   sampleUser,
 } from '@/dev/sampleDocuments';
-import { composeAddress, splitAddress } from '@/domain/address';
-import { checkInput } from '@/domain/fields';
-import { sortOffers } from '@/domain/offerOrder';
+import { composeAddress, splitAddress } from '@/domain/places/address';
+import { checkInput } from '@/domain/input/fields';
+import { sortApplications } from '@/domain/applications/order';
 import { placeById } from '@/domain/places';
-import { describeProblem, problemsOf } from '@/domain/problems';
-import { blankDraft, draftToRepost, inputOf, presetTiming, resumedDraft } from '@/domain/requestDraft';
-import { requestSchema } from '@/domain/requestSchema';
-import { WINDOW_PRESETS } from '@/domain/requestWindow';
-import { SYMPTOMS, withSymptom } from '@/domain/symptoms';
+import { describeProblem, problemsOf } from '@/domain/input/problems';
+import { blankDraft, draftToRepost, inputOf, presetTiming, resumedDraft } from '@/domain/requests/draft';
+import { requestSchema } from '@/domain/requests/schema';
+import { WINDOW_PRESETS } from '@/domain/requests/window';
+import { SYMPTOMS, withSymptom } from '@/domain/requests/symptoms';
 import { translatorFor } from '@/locales';
 
 const NOW = new Date('2027-01-07T10:00Z');
@@ -152,7 +152,7 @@ test('by estimate, a wide range counts by its middle, and what cannot be accepte
     { id: 'wide', estimate: lei(1, 5000) },
     { id: 'firm', estimate: lei(200, 200) },
   ].map((fields) => sampleApplication(profile, request, fields));
-  expect(sortOffers(offers, 'estimate', new Date()).map(({ id }) => id)).toEqual([
+  expect(sortApplications(offers, 'estimate', new Date()).map(({ id }) => id)).toEqual([
     'firm',
     'wide',
     'unpriced',

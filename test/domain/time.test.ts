@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/availability';
-import { instantAt, isCalendarDay, wallClock } from '@/domain/time';
-import { formatterFor } from '@/utils/format';
+import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/profiles/availability';
+import { instantAt, isCalendarDay, wallClock } from '@/utils/romanianTime';
+import { formatterFor } from '@/domain/wording/format';
 
 const HOUR = 3_600_000;
 

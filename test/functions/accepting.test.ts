@@ -4,7 +4,7 @@ import { alertTypesOf, contactReader, storedApplication, storedRequest } from '.
 import { call, refusalOf } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser } from '../support/data';
 
-async function twoOffers(requestFields = {}) {
+async function twoApplications(requestFields = {}) {
   const [household, ana, dan] = await Promise.all([addUser(), addInstaller(), addInstaller()]);
   const request = await addRequest(household, requestFields);
   const [anas, dans] = await Promise.all([addApplication(ana, request), addApplication(dan, request)]);
@@ -22,7 +22,7 @@ const block = (blockerId: string, blockedId: string) =>
 beforeAll(() => addInstaller());
 
 test('accepting assigns the request, rejects the rest and opens the contact to one installer', async () => {
-  const { ana, dan, request, anas, dans, accept } = await twoOffers();
+  const { ana, dan, request, anas, dans, accept } = await twoApplications();
   const leaver = await addInstaller();
   const withdrawn = await addApplication(leaver, request, { status: 'withdrawn' });
 
@@ -52,7 +52,7 @@ test('accepting assigns the request, rejects the rest and opens the contact to o
 });
 
 test('only the two sides of an application can act on it', async () => {
-  const { dan, act } = await twoOffers();
+  const { dan, act } = await twoApplications();
   expect(await act(await addUser(), 'acceptApplication')).toBe('not_found');
   expect(await act(dan, 'withdrawApplication')).toBe('not_found');
   expect(await act(dan, 'reportCannotCome')).toBe('not_found');
@@ -71,14 +71,14 @@ test.each([
   ['blocked', ({ ana, household }) => block(household.id, ana.id)],
   ['blocking', ({ ana, household }) => block(ana.id, household.id)],
 ])('a %s installer cannot be accepted', async (_, change) => {
-  const scene = await twoOffers();
+  const scene = await twoApplications();
   await change(scene);
   expect(await scene.accept()).toBe('installer_unavailable');
   expect(await contactReader(scene.request)).toBeNull();
 });
 
 test('"I can\'t come" tells the household once and closes the contact', async () => {
-  const { household, ana, request, anas, act, accept } = await twoOffers();
+  const { household, ana, request, anas, act, accept } = await twoApplications();
   expect(await act(ana, 'reportCannotCome')).toBe('visit_not_ahead');
   await accept();
   expect(await act(ana, 'withdrawApplication')).toBe('application_accepted');
@@ -95,7 +95,7 @@ test('"I can\'t come" tells the household once and closes the contact', async ()
 });
 
 test('no alert crosses a block', async () => {
-  const { household, ana, dan, act, accept } = await twoOffers();
+  const { household, ana, dan, act, accept } = await twoApplications();
   await block(dan.id, household.id);
   await accept();
   await block(household.id, ana.id);
@@ -104,7 +104,7 @@ test('no alert crosses a block', async () => {
 });
 
 test('fault: of two applications accepted at the same moment one wins, and alone reads the address', async () => {
-  const { request, anas, dans, accept } = await twoOffers();
+  const { request, anas, dans, accept } = await twoApplications();
   const replies = await Promise.all([accept(anas), accept(dans)]);
 
   expect([...replies].sort()).toEqual(['job_assigned', 'not refused']);
@@ -116,7 +116,7 @@ test('fault: of two applications accepted at the same moment one wins, and alone
 });
 
 test('accept against withdraw: exactly one succeeds', async () => {
-  const { ana, request, anas, act, accept } = await twoOffers();
+  const { ana, request, anas, act, accept } = await twoApplications();
   const replies = await Promise.all([accept(), act(ana, 'withdrawApplication')]);
 
   expect([
@@ -126,7 +126,7 @@ test('accept against withdraw: exactly one succeeds', async () => {
 });
 
 test('accept against cancel: the request ends cancelled, with its contact closed', async () => {
-  const { household, ana, request, anas, accept } = await twoOffers();
+  const { household, ana, request, anas, accept } = await twoApplications();
   const [reply] = await Promise.all([accept(), call(household, 'cancelRequest', { requestId: request.id })]);
 
   expect((await storedRequest(request)).status).toBe('cancelled');
@@ -142,7 +142,7 @@ test('accept against cancel: the request ends cancelled, with its contact closed
 });
 
 test('accept against expiry: a lapsed request is never assigned, stored as expired or not', async () => {
-  const { request, anas, accept } = await twoOffers({
+  const { request, anas, accept } = await twoApplications({
     windowStart: new Date(Date.now() - 7_200_000),
     windowEnd: new Date(Date.now() - 1000),
   });
@@ -155,7 +155,7 @@ test('accept against expiry: a lapsed request is never assigned, stored as expir
 });
 
 test('accept against the installer’s deletion: no job is left with a deleted installer', async () => {
-  const { ana, request, accept } = await twoOffers();
+  const { ana, request, accept } = await twoApplications();
   const [reply] = await Promise.all([accept(), call(ana, 'deleteAccount')]);
 
   expect((await storedRequest(request)).status).toBe(reply === 'not refused' ? 'cancelled' : 'open');

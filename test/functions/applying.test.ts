@@ -1,5 +1,5 @@
 import { daysFromNow, sampleApplication } from '@/dev/sampleDocuments';
-import { wallClock } from '@/domain/time';
+import { wallClock } from '@/utils/romanianTime';
 import type { ServiceRequest } from '@/types/request';
 import { alertTypesOf, storedApplication, storedRequest } from '../support/applications';
 import { call, refusalOf } from '../support/calls';

@@ -8,7 +8,7 @@ import { encodeRow } from '@/domain/directory/rows';
 import { searchDirectory, type DirectoryReader } from '@/domain/directory/search';
 import { TILE_CAPACITY } from '@/domain/directory/split';
 import { leavesOf, parseTree, tileIdOf } from '@/domain/directory/tree';
-import { NO_FILTERS } from '@/domain/find';
+import { NO_FILTERS } from '@/domain/find/search';
 import { directoryReader, listings, treeRef } from '@/functions/src/directory/reader';
 import { rebuildDirectory } from '@/functions/src/directory/rebuild';
 import { splitTile } from '@/functions/src/directory/splitTile';

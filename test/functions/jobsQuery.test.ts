@@ -1,8 +1,8 @@
 import { deleteApp } from 'firebase/app';
 import type { Firestore } from 'firebase/firestore';
 import { CLUJ, sampleRequest } from '@/dev/sampleDocuments';
-import { distanceKm } from '@/domain/distance';
-import { NO_JOB_FILTERS } from '@/domain/jobs';
+import { distanceKm } from '@/domain/places/distance';
+import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { table } from '@/functions/src/platform/collections';
 import { firestore as adminFirestore } from '@/functions/src/platform/firebase';
 import { listedJobs } from '@/lib/jobs/listedJobs';

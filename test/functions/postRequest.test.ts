@@ -1,12 +1,12 @@
 import { subHours } from 'date-fns';
 import { daysFromNow } from '@/dev/sampleDocuments';
-import { checkInput } from '@/domain/fields';
-import { MASK } from '@/domain/masking';
-import { requestSchema } from '@/domain/requestSchema';
-import { blockRef } from '@/functions/src/moderation/blocks';
+import { checkInput } from '@/domain/input/fields';
+import { MASK } from '@/domain/input/masking';
+import { requestSchema } from '@/domain/requests/schema';
+import { blockRef } from '@/functions/src/blocks/lookUp';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { publicContent } from '@/functions/src/requests/content';
-import { formatterFor } from '@/utils/format';
+import { formatterFor } from '@/domain/wording/format';
 import { storedRequest as stored } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import {

@@ -2,7 +2,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { photoFor } from '@/adapters/media/server/access';
 import { MAX_BLOCKS } from '@/constants/moderation';
 import { eraseOldReports, media } from '@/functions/src';
-import { blockRef } from '@/functions/src/moderation/blocks';
+import { blockRef } from '@/functions/src/blocks/lookUp';
 import { cases, reports } from '@/functions/src/moderation/records';
 import { table } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';

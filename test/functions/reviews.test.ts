@@ -1,9 +1,9 @@
 import { subHours } from 'date-fns/subHours';
 import { searchDirectory } from '@/domain/directory/search';
-import { findSearch, NO_FILTERS } from '@/domain/find';
-import { MASK } from '@/domain/masking';
+import { findSearch, NO_FILTERS } from '@/domain/find/search';
+import { MASK } from '@/domain/input/masking';
 import { directoryReader } from '@/functions/src/directory/reader';
-import { blockRef } from '@/functions/src/moderation/blocks';
+import { blockRef } from '@/functions/src/blocks/lookUp';
 import { table } from '@/functions/src/platform/collections';
 import { settings } from '@/functions/src/platform/settings';
 import { Work } from '@/functions/src/platform/work';

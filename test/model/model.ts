@@ -2,7 +2,7 @@ import { REQUEST_QUOTA } from '@/constants/requests';
 import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { ApplicationStatus } from '@/types/application';
 import type { Category } from '@/types/category';
-import type { NotificationType } from '@/types/notification';
+import type { AlertType } from '@/types/alert';
 import type { RequestStatus } from '@/types/request';
 
 // The marketplace as it ought to behave, in memory and one action at a time.
@@ -61,11 +61,11 @@ export function mayApply(model: Model, job: Job, person: Person) {
   );
 }
 
-function tell(model: Model, userId: string, type: NotificationType, targetId: string, from = '') {
+function tell(model: Model, userId: string, type: AlertType, targetId: string, from = '') {
   if (!areBlocked(model, userId, from)) model.alerts.push(`${userId} ${type} ${targetId}`);
 }
 
-function rejectLive(model: Model, job: Job, alert?: NotificationType) {
+function rejectLive(model: Model, job: Job, alert?: AlertType) {
   for (const [installerId, status] of Object.entries(job.applications)) {
     if (status !== 'pending' && status !== 'accepted') continue;
     job.applications[installerId] = 'rejected';

@@ -7,7 +7,7 @@ import { pushAlert } from '@/domain/alerts/wording';
 import { table } from '@/functions/src/platform/collections';
 import { unregisterDevice } from '@/lib/alerts/device';
 import { auth } from '@/lib/firebase';
-import type { Notification, PushAlert } from '@/types/notification';
+import type { Alert, PushAlert } from '@/types/alert';
 import { addAlert, tokensOf } from '../support/alerts';
 import { addInstaller, addRequest, addUser, inboxOf } from '../support/data';
 import { openApp } from './support/app';
@@ -127,7 +127,7 @@ test.each([
 
     const [staying, leaving, sent]: [PushAlert[], PushAlert[], PushAlert[]] = [[], [], []];
     const stops = [staying, leaving].map((received) => gateway.onReceive((alert) => received.push(alert)));
-    const send = async (notification: Notification) => {
+    const send = async (notification: Alert) => {
       const alert = pushAlert(notification, user.language);
       sent.push(alert);
       await sender?.send({ userId: user.id, token, platform: 'ios', registeredAt: new Date() }, alert);

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { instantAt } from '@/domain/time';
+import { instantAt } from '@/utils/romanianTime';
 import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addUser } from '../support/data';
 import { dayFromToday } from '../support/profiles';

@@ -1,6 +1,6 @@
 import { TEXT_LENGTH } from '@/constants/limits';
 import { DECISION_REASON_LENGTH, REPORT_DETAILS_LENGTH } from '@/constants/moderation';
-import { LIST_NAME_LENGTH } from '@/domain/favourites';
+import { LIST_NAME_LENGTH } from '@/domain/favourites/lists';
 
 export const USUAL_WORDS = {
   household: 'Maria Popescu',

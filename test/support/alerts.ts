@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { table } from '@/functions/src/platform/collections';
-import type { Notification } from '@/types/notification';
+import type { Alert } from '@/types/alert';
 
-export function sampleAlert(user: { id: string }, fields: Partial<Notification> = {}): Notification {
+export function sampleAlert(user: { id: string }, fields: Partial<Alert> = {}): Alert {
   return {
     id: randomUUID(),
     userId: user.id,
@@ -17,7 +17,7 @@ export function sampleAlert(user: { id: string }, fields: Partial<Notification> 
 }
 
 /** Stored directly, so it can be read already or back-dated. */
-export async function addAlert(user: { id: string }, fields: Partial<Notification> = {}) {
+export async function addAlert(user: { id: string }, fields: Partial<Alert> = {}) {
   const alert = sampleAlert(user, fields);
   await table('notifications').doc(alert.id).set(alert);
   return alert;

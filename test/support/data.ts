@@ -8,7 +8,7 @@ import {
   sampleRequest,
   sampleUser,
 } from '@/dev/sampleDocuments';
-import { EARTH_RADIUS_KM, RADIANS } from '@/domain/distance';
+import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import { storeProfile } from '@/functions/src/directory/storeProfile';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { auth } from '@/functions/src/platform/firebase';

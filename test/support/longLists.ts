@@ -7,7 +7,7 @@ import {
   sampleReview,
   sampleUser,
 } from '@/dev/sampleDocuments';
-import { installerCopyOf } from '@/domain/favourites';
+import { installerCopyOf } from '@/domain/favourites/lists';
 import { firestore } from '@/functions/src/platform/firebase';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';

@@ -1,6 +1,6 @@
 import { sampleReview } from '@/dev/sampleDocuments';
 import { decodeRow } from '@/domain/directory/rows';
-import { shiftDay, wallClock } from '@/domain/time';
+import { shiftDay, wallClock } from '@/utils/romanianTime';
 import { storeProfile } from '@/functions/src/directory/storeProfile';
 import { table } from '@/functions/src/platform/collections';
 import { Work } from '@/functions/src/platform/work';

@@ -1,4 +1,4 @@
-import { requestStatusAt } from '@/domain/status';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import { table } from '@/functions/src/platform/collections';
 import type { PhotoSize } from '@/types/photo';
 import type { User } from '@/types/user';

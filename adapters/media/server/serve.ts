@@ -1,7 +1,7 @@
 import { secondsInYear } from 'date-fns/constants';
 import { onRequest } from 'firebase-functions/https';
 import { object, string } from 'yup';
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import { table } from '@/functions/src/platform/collections';
 import { auth } from '@/functions/src/platform/firebase';
 import { logFailure } from '@/functions/src/platform/log';

@@ -1,7 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { object, string } from 'yup';
 import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/constants/photos';
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import { longCall, transactionCall } from '@/functions/src/platform/calls';
 import { refusal } from '@/functions/src/platform/refusal';
 import { Work } from '@/functions/src/platform/work';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/ui/List';
 import { Pill } from '@/components/ui/Pill';
-import { contentBy } from '@/domain/reportedContent';
+import { contentBy } from '@/domain/moderation/content';
 import { useFormat } from '@/hooks/useFormat';
 import { useDecisionLog } from '@/hooks/useModeration';
 import type { Decision } from '@/types/moderation';

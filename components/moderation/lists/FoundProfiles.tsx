@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/ui/List';
 import { TextField } from '@/components/ui/TextField';
-import { formatPhone } from '@/domain/phones';
-import { profileContent } from '@/domain/reportedContent';
+import { formatPhone } from '@/domain/input/phones';
+import { profileContent } from '@/domain/moderation/content';
 import { useFoundProfiles } from '@/hooks/useModeration';
 import { EntryCard, type EntryListProps } from './EntryCard';
 

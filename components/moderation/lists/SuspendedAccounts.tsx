@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/ui/List';
-import { contentBy } from '@/domain/reportedContent';
+import { contentBy } from '@/domain/moderation/content';
 import { useSuspendedAccounts } from '@/hooks/useModeration';
 import { EntryCard, type EntryListProps } from './EntryCard';
 

@@ -1,9 +1,9 @@
 import { smsGateway } from '@gateway/sms';
 import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
 import { CODE } from '@/constants/signIn';
-import { identifierKind } from '@/domain/identifiers';
-import { problem } from '@/domain/problems';
-import { withoutDiacritics } from '@/domain/text';
+import { identifierKind } from '@/domain/accounts/identifiers';
+import { problem } from '@/domain/input/problems';
+import { withoutDiacritics } from '@/utils/text';
 import { translatorFor } from '@/locales';
 import type { Language } from '@/types/user';
 import { withinTime } from '@/utils/timeout';

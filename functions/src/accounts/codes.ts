@@ -10,13 +10,13 @@ import {
   withdrawCode,
   type CodeHistory,
   type CodeRefusal,
-} from '@/domain/oneTimeCodes';
+} from '@/domain/accounts/oneTimeCodes';
 import type { Language } from '@/types/user';
 import { collectionOf } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import { Work } from '../platform/work';
 import { codeChannel } from './codeChannel';
-import { identifierHash, keyedHash } from './keyedHash';
+import { identifierHash, keyedHash } from '../platform/keyedHash';
 
 type Proof = { identifier: string; code: string; attemptId?: string };
 

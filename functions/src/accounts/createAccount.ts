@@ -1,4 +1,4 @@
-import { identifiersOf } from '@/domain/identifiers';
+import { identifiersOf } from '@/domain/accounts/identifiers';
 import type { User } from '@/types/user';
 import { table } from '../platform/collections';
 import { Work } from '../platform/work';

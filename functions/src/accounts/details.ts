@@ -1,7 +1,7 @@
-import { accountDetailsSchema, proofSchema } from '@/domain/accountInput';
-import { identifierKind } from '@/domain/identifiers';
-import { shortName } from '@/utils/names';
-import { inheritedSuspension } from '../moderation/suspensions';
+import { accountDetailsSchema, proofSchema } from '@/domain/accounts/schema';
+import { identifierKind } from '@/domain/accounts/identifiers';
+import { shortName } from '@/domain/accounts/names';
+import { inheritedSuspension } from './keptSuspensions';
 import { longCall, transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
@@ -9,7 +9,7 @@ import { requestsUnderWay } from '../requests/ownRequest';
 import { redeemCode } from './codes';
 import { storeAccount } from './createAccount';
 import { ownerOf } from './identifiers';
-import { identifierHash } from './keyedHash';
+import { identifierHash } from '../platform/keyedHash';
 
 /** A correction also reaches the requests under way, so that the installer calls the right number. */
 export const updateAccount = transactionCall(

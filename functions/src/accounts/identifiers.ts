@@ -2,7 +2,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '@/types/user';
 import { collectionOf, table } from '../platform/collections';
 import type { Work } from '../platform/work';
-import { identifierHash } from './keyedHash';
+import { identifierHash } from '../platform/keyedHash';
 
 type Owner = { userId: string };
 

@@ -1,4 +1,4 @@
-export { deleteAccount, finishDeletions } from './deletion/deleteAccount';
+export { deleteAccount, finishDeletions } from './deleteAccount';
 export { addIdentifier, updateAccount } from './details';
 export { exportMyData } from './exportMyData';
 export { requestCode, verifyCode } from './signIn';

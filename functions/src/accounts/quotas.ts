@@ -5,7 +5,7 @@ import type { RefusalReason } from '@/locales';
 import { collectionOf } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import { settings } from '../platform/settings';
-import { keyedHash } from './keyedHash';
+import { keyedHash } from '../platform/keyedHash';
 
 type Quota = { name: string; periodMs: number; cap: number; reason: RefusalReason };
 

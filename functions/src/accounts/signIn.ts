@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { InferType } from 'yup';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
-import { requestCodeSchema, verifyCodeSchema } from '@/domain/accountInput';
-import { identifierKind } from '@/domain/identifiers';
+import { requestCodeSchema, verifyCodeSchema } from '@/domain/accounts/schema';
+import { identifierKind } from '@/domain/accounts/identifiers';
 import type { User } from '@/types/user';
-import { inheritedSuspension } from '../moderation/suspensions';
+import { inheritedSuspension } from './keptSuspensions';
 import { publicCall } from '../platform/calls';
 import { auth } from '../platform/firebase';
 import type { Work } from '../platform/work';
@@ -14,7 +14,7 @@ import { callerOf } from './caller';
 import { redeemCode, sendCode } from './codes';
 import { storeAccount } from './createAccount';
 import { ownerOf } from './identifiers';
-import { identifierHash } from './keyedHash';
+import { identifierHash } from '../platform/keyedHash';
 import { spendCallerQuota } from './quotas';
 
 async function register(

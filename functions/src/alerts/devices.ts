@@ -1,6 +1,6 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { MAX_DEVICES } from '@/constants/alerts';
-import type { DeviceToken } from '@/types/notification';
+import type { DeviceToken } from '@/types/alert';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
 

@@ -2,7 +2,7 @@ import { string } from 'yup';
 import { APP_NAME } from '@/constants/app';
 import { ROLES } from '@/constants/signIn';
 import { alertLinkSchema, alertPath } from '@/domain/alerts/target';
-import type { AlertLink } from '@/types/notification';
+import type { AlertLink } from '@/types/alert';
 import type { User } from '@/types/user';
 import { settings } from '../platform/settings';
 import { linkPage, linkPageUrl } from './linkPage';

@@ -2,7 +2,7 @@
 import { pushSender } from '@gateway/push-sender';
 import { smsGateway } from '@gateway/sms';
 import { pushAlert, smsAlert } from '@/domain/alerts/wording';
-import type { Notification } from '@/types/notification';
+import type { Alert } from '@/types/alert';
 import type { User } from '@/types/user';
 import { sendBySmtp } from '../email/sendBySmtp';
 import { alertEmail } from '../email/templates/alert';
@@ -14,7 +14,7 @@ import { stopEmailAlertsUrl } from './stopEmailAlerts';
 /** One way to reach a person: their e-mail, their number, or one of their devices. */
 export type Route = { name: string; channel: 'email' | 'sms' | 'push'; send(): Promise<void> };
 
-function emailRoutes(notification: Notification, user: User): Route[] {
+function emailRoutes(notification: Alert, user: User): Route[] {
   const { alerts, email, language } = user;
   if (!alerts.email || !email) return [];
   const urls = { open: openAlertUrl(notification, user), unsubscribe: stopEmailAlertsUrl(user) };
@@ -27,7 +27,7 @@ function emailRoutes(notification: Notification, user: User): Route[] {
   ];
 }
 
-function smsRoutes(notification: Notification, { alerts, provedPhone, language }: User): Route[] {
+function smsRoutes(notification: Alert, { alerts, provedPhone, language }: User): Route[] {
   const gateway = settings().SMS_ALERTS && smsGateway;
   if (!gateway || !alerts.sms || !provedPhone) return [];
   return [
@@ -35,7 +35,7 @@ function smsRoutes(notification: Notification, { alerts, provedPhone, language }
   ];
 }
 
-async function pushRoutes(notification: Notification, { id, alerts, language }: User): Promise<Route[]> {
+async function pushRoutes(notification: Alert, { id, alerts, language }: User): Promise<Route[]> {
   const sender = alerts.push && pushSender;
   if (!sender) return [];
   return (await devicesOf(id).get()).docs.map((device) => ({
@@ -48,7 +48,7 @@ async function pushRoutes(notification: Notification, { id, alerts, language }: 
   }));
 }
 
-export async function routesTo(user: User, notification: Notification): Promise<Route[]> {
+export async function routesTo(user: User, notification: Alert): Promise<Route[]> {
   return [
     ...emailRoutes(notification, user),
     ...smsRoutes(notification, user),

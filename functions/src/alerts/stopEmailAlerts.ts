@@ -1,8 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
 import { object, string } from 'yup';
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import type { User } from '@/types/user';
-import { keyedHash } from '../accounts/keyedHash';
+import { keyedHash } from '../platform/keyedHash';
 import { table } from '../platform/collections';
 import { Work } from '../platform/work';
 import { linkPage, linkPageUrl } from './linkPage';

@@ -1,8 +1,8 @@
 import { string } from 'yup';
-import { termsOf } from '@/domain/applications';
+import { termsOf } from '@/domain/applications/schema';
 import type { InstallerProfile } from '@/types/installer';
 import { notify } from '../alerts/notify';
-import { blockedEitherWay } from '../moderation/blocks';
+import { blockedEitherWay } from '../blocks/lookUp';
 import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';

@@ -1,5 +1,5 @@
-import { applicationSchema } from '@/domain/applications';
-import { obstacleToApplying } from '@/domain/jobs';
+import { applicationSchema } from '@/domain/applications/schema';
+import { obstacleToApplying } from '@/domain/jobs/reach';
 import { notify } from '../alerts/notify';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';

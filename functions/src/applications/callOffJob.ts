@@ -1,7 +1,7 @@
-import { applicationAt } from '@/domain/status';
+import { applicationAt } from '@/domain/lifecycle/state';
 import type { Application } from '@/types/application';
 import { notify } from '../alerts/notify';
-import { isBlockedBetween } from '../moderation/blocks';
+import { isBlockedBetween } from '../blocks/lookUp';
 import { contactRef, table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { stopSharingContact } from '../requests/endRequest';

@@ -1,11 +1,11 @@
 import { object } from 'yup';
-import { idField } from '@/domain/fields';
-import { applicationAt, requestStatusAt } from '@/domain/status';
+import { idField } from '@/domain/input/fields';
+import { applicationAt, requestStatusAt } from '@/domain/lifecycle/state';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
-import { isBlockedBetween } from '../moderation/blocks';
+import { isBlockedBetween } from '../blocks/lookUp';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';

@@ -1,4 +1,4 @@
-import { applicationSchema } from '@/domain/applications';
+import { applicationSchema } from '@/domain/applications/schema';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { readApplicationOf, readOfferSides, refuseUnlessPending } from './checks';

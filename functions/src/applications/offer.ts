@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { applicationSchemaFor } from '@/domain/applications';
-import { distanceKm } from '@/domain/distance';
+import { applicationSchemaFor } from '@/domain/applications/schema';
+import { distanceKm } from '@/domain/places/distance';
 import type { Application, ApplicationInput } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
-import { installerName } from '@/utils/names';
+import { installerName } from '@/domain/accounts/names';
 import { idOf } from '../platform/ids';
 import { cleanInput } from '../platform/input';
 

@@ -1,4 +1,4 @@
-import type { DeviceToken, PushAlert } from '@/types/notification';
+import type { DeviceToken, PushAlert } from '@/types/alert';
 
 /** The server's side of `PushGateway`. */
 export interface PushSender {

@@ -1,13 +1,13 @@
 import { object } from 'yup';
 import { MAX_BLOCKS } from '@/constants/moderation';
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import type { User } from '@/types/user';
 import { stepAside, takeContactBack } from '../applications/callOffJob';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { blockRef } from './blocks';
+import { blockRef } from '../blocks/lookUp';
 import { publicName } from './publicName';
 
 const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;

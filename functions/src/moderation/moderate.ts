@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import { MODERATION_ACTIONS } from '@/constants/moderation';
-import { caseIdOf, decisionSchema, keptUntil, targetSchema } from '@/domain/moderation';
+import { caseIdOf, decisionSchema, keptUntil, targetSchema } from '@/domain/moderation/schema';
 import type { Case, Content, Decision, ModerationTarget } from '@/types/moderation';
 import type { User } from '@/types/user';
 import { notify } from '../alerts/notify';

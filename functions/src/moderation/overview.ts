@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { object } from 'yup';
 import { PAGE_SIZE } from '@/constants/limits';
 import { MAX_COUNTED } from '@/constants/moderation';
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import { longCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { accountName } from './publicName';

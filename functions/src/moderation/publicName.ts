@@ -1,5 +1,5 @@
 import type { User } from '@/types/user';
-import { installerName, shortName } from '@/utils/names';
+import { installerName, shortName } from '@/domain/accounts/names';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 

@@ -1,8 +1,8 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { subMonths } from 'date-fns/subMonths';
 import { MODERATION_MONTHS } from '@/constants/moderation';
-import { caseIdOf, keptUntil, reportSchema } from '@/domain/moderation';
-import { versionOf } from '@/domain/reportedContent';
+import { caseIdOf, keptUntil, reportSchema } from '@/domain/moderation/schema';
+import { versionOf } from '@/domain/moderation/content';
 import type { Report } from '@/types/moderation';
 import { transactionCall } from '../platform/calls';
 import { forEachFound } from '../platform/forEachFound';

@@ -1,4 +1,4 @@
-import { requestStatusAt } from '@/domain/status';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import type { User } from '@/types/user';
 import { stepAside } from '../applications/callOffJob';
 import { storeProfile } from '../directory/storeProfile';

@@ -1,2 +1,2 @@
-export { deleteAccountPage } from './deleteAccountPage';
+export { deleteAccountPage } from '../accounts/deleteAccountPage';
 export { privacyPage } from './privacyPage';

@@ -2,7 +2,7 @@ import escape from 'escape-html';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { APP_NAME } from '@/constants/app';
 import type { Language } from '@/types/user';
-import type { TextSection } from '@/utils/legalTexts';
+import type { TextSection } from '@/domain/legal/texts';
 import { signature, type Link } from '../email/frame';
 import { formHtml, type PageForm } from './form';
 import { PAGE_STYLE } from './style';

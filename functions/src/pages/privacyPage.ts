@@ -1,6 +1,6 @@
-import { operatorFrom } from '@/domain/settings';
+import { operatorFrom } from '@/domain/input/settings';
 import { translatorFor } from '@/locales';
-import { legalText } from '@/utils/legalTexts';
+import { legalText } from '@/domain/legal/texts';
 import { settings } from '../platform/settings';
 import { pageUrl, publicPage } from './publicPage';
 

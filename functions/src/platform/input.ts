@@ -1,7 +1,7 @@
 import { ValidationError, type Schema } from 'yup';
 import { CALL_INPUT } from '@/constants/limits';
-import { checkInput } from '@/domain/fields';
-import { problemsOf } from '@/domain/problems';
+import { checkInput } from '@/domain/input/fields';
+import { problemsOf } from '@/domain/input/problems';
 import { invalidInput, refusal } from './refusal';
 
 /** Stops at the first value past a limit, before any schema or database sees the input. */

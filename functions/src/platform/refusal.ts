@@ -1,5 +1,5 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
-import type { FieldProblems, MessageValues } from '@/domain/problems';
+import type { FieldProblems, MessageValues } from '@/domain/input/problems';
 import type { RefusalReason } from '@/locales';
 
 export function refusal(

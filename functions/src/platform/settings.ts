@@ -1,6 +1,6 @@
 import { boolean, number, object, string, type InferType, type NumberSchema, type AnyObject } from 'yup';
 import { APP_SCHEME } from '@/constants/app';
-import { checkSettings, OPERATOR_SETTINGS, requiredSetting } from '@/domain/settings';
+import { checkSettings, OPERATOR_SETTINGS, requiredSetting } from '@/domain/input/settings';
 import type { Environment } from '@/types/settings';
 import { once } from '@/utils/once';
 

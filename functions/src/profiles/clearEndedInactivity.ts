@@ -1,5 +1,5 @@
-import { ACTIVE, plannedInactivity } from '@/domain/availability';
-import { wallClock } from '@/domain/time';
+import { ACTIVE, plannedInactivity } from '@/domain/profiles/availability';
+import { wallClock } from '@/utils/romanianTime';
 import { storeProfile } from '../directory/storeProfile';
 import { changeEach } from '../platform/changeEach';
 import { table } from '../platform/collections';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
-import { installerCopyOf } from '@/domain/favourites';
+import { installerCopyOf } from '@/domain/favourites/lists';
 import type { Favourite, InstallerCopy } from '@/types/favourite';
 import type { InstallerProfile } from '@/types/installer';
 import { table } from '../platform/collections';

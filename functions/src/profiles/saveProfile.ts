@@ -1,11 +1,11 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
-import { inWeekOrder } from '@/domain/availability';
-import { nameWordsOf } from '@/domain/nameWords';
+import { inWeekOrder } from '@/domain/profiles/availability';
+import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
-import { profileSchema } from '@/domain/profileSchema';
-import { ratingFrom, STARS } from '@/domain/ratings';
-import { profileContent } from '@/domain/reportedContent';
+import { profileSchema } from '@/domain/profiles/schema';
+import { ratingFrom, STARS } from '@/domain/reviews/ratings';
+import { profileContent } from '@/domain/moderation/content';
 import type { InstallerProfile } from '@/types/installer';
 import { storeProfile } from '../directory/storeProfile';
 import { transactionCall } from '../platform/calls';

@@ -1,22 +1,18 @@
-import { isInactiveOn } from '@/domain/availability';
+import { isInactiveOn } from '@/domain/profiles/availability';
 import { searchDirectory } from '@/domain/directory/search';
-import { matchingSearch } from '@/domain/matching';
+import { matchingSearch } from '@/domain/requests/matching';
 import { locate } from '@/domain/places';
-import type { CheckedRequest } from '@/domain/requestSchema';
-import { wallClock } from '@/domain/time';
-import type { NotificationType } from '@/types/notification';
+import type { CheckedRequest } from '@/domain/requests/schema';
+import { wallClock } from '@/utils/romanianTime';
+import type { AlertType } from '@/types/alert';
 import { notify } from '../alerts/notify';
 import { directoryReader } from '../directory/reader';
-import { blockedEitherWay } from '../moderation/blocks';
+import { blockedEitherWay } from '../blocks/lookUp';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 
 /** Those who already have this alert about a request. */
-export async function alreadyAlerted(
-  work: Work,
-  requestId: string,
-  type: NotificationType,
-): Promise<string[]> {
+export async function alreadyAlerted(work: Work, requestId: string, type: AlertType): Promise<string[]> {
   const alerts = await work.list(
     table('notifications').where('targetId', '==', requestId).where('type', '==', type),
   );

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { CONTACT_SHARED_DAYS } from '@/constants/requests';
-import { requestIdSchema } from '@/domain/requestSchema';
-import { requestStatusAt } from '@/domain/status';
+import { requestIdSchema } from '@/domain/requests/schema';
+import { requestStatusAt } from '@/domain/lifecycle/state';
 import { storeProfile } from '../directory/storeProfile';
 import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';

@@ -1,7 +1,7 @@
-import { approximatePoint } from '@/domain/distance';
-import { maskContacts } from '@/domain/masking';
+import { approximatePoint } from '@/domain/places/distance';
+import { maskContacts } from '@/domain/input/masking';
 import { locate } from '@/domain/places';
-import type { CheckedRequest } from '@/domain/requestSchema';
+import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Located } from '@/types/place';
 import type { RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 

@@ -1,8 +1,8 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { isDeepStrictEqual } from 'node:util';
 import { MATCHED_INSTALLERS } from '@/constants/limits';
-import { requestSchema, type CheckedRequest } from '@/domain/requestSchema';
-import { obstacleToEditing } from '@/domain/status';
+import { requestSchema, type CheckedRequest } from '@/domain/requests/schema';
+import { obstacleToEditing } from '@/domain/lifecycle/state';
 import type { RefusalReason } from '@/locales';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';

@@ -1,7 +1,7 @@
 import type { Application } from '@/types/application';
 import type { CancelReason, ServiceRequest } from '@/types/request';
 import { notify } from '../alerts/notify';
-import { blockedEitherWay } from '../moderation/blocks';
+import { blockedEitherWay } from '../blocks/lookUp';
 import { contactRef, table } from '../platform/collections';
 import type { Work } from '../platform/work';
 

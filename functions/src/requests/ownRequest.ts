@@ -1,5 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { UNDER_WAY } from '@/domain/status';
+import { UNDER_WAY } from '@/domain/lifecycle/state';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
 import { table } from '../platform/collections';

@@ -2,8 +2,8 @@ import { mediaKeeper } from '@gateway/media-keeper';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
-import { requestStatusAt } from '@/domain/status';
-import type { NotificationType } from '@/types/notification';
+import { requestStatusAt } from '@/domain/lifecycle/state';
+import type { AlertType } from '@/types/alert';
 import type { ServiceRequest } from '@/types/request';
 import { notify } from '../alerts/notify';
 import { changeEach } from '../platform/changeEach';
@@ -16,7 +16,7 @@ import { liveApplications } from './endRequest';
 /** Well inside the life of an inbox row, which is the record that a reminder was sent. */
 const REMINDER_DAYS = 7;
 
-function alertHousehold(work: Work, request: ServiceRequest, type: NotificationType): void {
+function alertHousehold(work: Work, request: ServiceRequest, type: AlertType): void {
   if (request.householdId)
     notify(work, { userId: request.householdId, type, targetId: request.id, about: request });
 }

@@ -1,9 +1,9 @@
-import { maskContacts } from '@/domain/masking';
-import { reviewSchema } from '@/domain/reviews';
+import { maskContacts } from '@/domain/input/masking';
+import { reviewSchema } from '@/domain/reviews/schema';
 import type { Review } from '@/types/review';
-import { shortName } from '@/utils/names';
+import { shortName } from '@/domain/accounts/names';
 import { notify } from '../alerts/notify';
-import { isBlockedBetween } from '../moderation/blocks';
+import { isBlockedBetween } from '../blocks/lookUp';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';

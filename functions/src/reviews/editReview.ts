@@ -1,5 +1,5 @@
-import { maskContacts } from '@/domain/masking';
-import { isEditableAt, REVIEW_EDIT_DAYS, reviewSchema } from '@/domain/reviews';
+import { maskContacts } from '@/domain/input/masking';
+import { isEditableAt, REVIEW_EDIT_DAYS, reviewSchema } from '@/domain/reviews/schema';
 import { transactionCall } from '../platform/calls';
 import { refusal } from '../platform/refusal';
 import { reviewRef } from './reviewRef';

@@ -1,5 +1,5 @@
-import { maskContacts } from '@/domain/masking';
-import { isAnswered, replySchema } from '@/domain/reviews';
+import { maskContacts } from '@/domain/input/masking';
+import { isAnswered, replySchema } from '@/domain/reviews/schema';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';

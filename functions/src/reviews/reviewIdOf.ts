@@ -1,4 +1,4 @@
-import { keyedHash } from '../accounts/keyedHash';
+import { keyedHash } from '../platform/keyedHash';
 import { idOf } from '../platform/ids';
 
 /**

@@ -1,4 +1,4 @@
-import { ratingFrom } from '@/domain/ratings';
+import { ratingFrom } from '@/domain/reviews/ratings';
 import type { Review } from '@/types/review';
 import { storeProfile } from '../directory/storeProfile';
 import { table } from '../platform/collections';

@@ -22,7 +22,7 @@ export const TOURS = {
     open('Inbox', en.alerts.title, '#alert'),
     backTo('#installer-card'),
     open('Requests', en.tabs.Requests, '#request-card'),
-    open('Request Detail', '#request-card', '#offer-card'),
+    open('Request Detail', '#request-card', '#application-card'),
     backTo('#request-card'),
     open('Favourites', en.tabs.Favourites, en.favourites.remove),
     open('Account', en.tabs.Account, en.legal.help.link),

@@ -114,11 +114,11 @@ export const asking: Tour = {
     {
       name: 'offers',
       alsoOffline: true,
-      act: ({ press, t }) => press(t('requests.offers.count', { count: 3 })),
-      shows: ({ page }) => page.getByTestId('offer-card'),
+      act: ({ press, t }) => press(t('requests.applications.count', { count: 3 })),
+      shows: ({ page }) => page.getByTestId('application-card'),
     },
     dialog('accept', ({ press, t, words }) =>
-      press(t('requests.offers.acceptNamed', { name: words.company })),
+      press(t('requests.applications.acceptNamed', { name: words.company })),
     ),
     requestDetail(
       'request-waiting',
@@ -129,7 +129,7 @@ export const asking: Tour = {
     requestDetail(
       'request-assigned',
       ({ requests }) => requests.assigned.title,
-      ({ page }) => page.getByTestId('offer-card'),
+      ({ page }) => page.getByTestId('application-card'),
     ),
     requestDetail(
       'request-completed',
@@ -140,7 +140,7 @@ export const asking: Tour = {
     requestDetail(
       'request-cancelled',
       ({ t }) => t('requests.status.cancelled'),
-      ({ page, t }) => page.getByText(t('requests.offers.none')),
+      ({ page, t }) => page.getByText(t('requests.applications.none')),
     ),
   ],
 };

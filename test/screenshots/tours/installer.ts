@@ -1,4 +1,4 @@
-import { shiftDay, wallClock } from '@/domain/time';
+import { shiftDay, wallClock } from '@/utils/romanianTime';
 import { table } from '@/functions/src/platform/collections';
 import { dialog, type Tour } from '../scene';
 

@@ -1,4 +1,4 @@
-import { UNDER_WAY } from '@/domain/status';
+import { UNDER_WAY } from '@/domain/lifecycle/state';
 import { changeEach } from '../../platform/changeEach';
 import { contactRef, table } from '../../platform/collections';
 import { cancel } from '../../requests/endRequest';

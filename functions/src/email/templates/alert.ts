@@ -1,12 +1,12 @@
 import { alertWords } from '@/domain/alerts/wording';
 import { translatorFor } from '@/locales';
-import type { Notification } from '@/types/notification';
+import type { Alert } from '@/types/alert';
 import type { Language } from '@/types/user';
 import type { Email } from '../frame';
 
 type Urls = { open: string; unsubscribe: string };
 
-export function alertEmail(notification: Notification, language: Language, urls: Urls): Email {
+export function alertEmail(notification: Alert, language: Language, urls: Urls): Email {
   const t = translatorFor(language);
   const { title, topic, advice } = alertWords(notification, language);
   return {

@@ -1,4 +1,4 @@
-import { contentBy, profileContent } from '@/domain/reportedContent';
+import { contentBy, profileContent } from '@/domain/moderation/content';
 import { storeProfile } from '../../directory/storeProfile';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';

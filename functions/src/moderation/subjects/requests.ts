@@ -1,6 +1,6 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { applicationContent, requestContent } from '@/domain/reportedContent';
-import { UNDER_WAY } from '@/domain/status';
+import { applicationContent, requestContent } from '@/domain/moderation/content';
+import { UNDER_WAY } from '@/domain/lifecycle/state';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { callOffJob, takeContactBack } from '../../applications/callOffJob';

@@ -1,7 +1,7 @@
-import { keptUntil } from '@/domain/moderation';
-import { contentBy, reviewContent } from '@/domain/reportedContent';
+import { keptUntil } from '@/domain/moderation/schema';
+import { contentBy, reviewContent } from '@/domain/moderation/content';
 import type { Review } from '@/types/review';
-import { installerName } from '@/utils/names';
+import { installerName } from '@/domain/accounts/names';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import { storeReview } from '../../reviews/storeReview';

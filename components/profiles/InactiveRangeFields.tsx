@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClockInput } from '../ui/ClockInput';
+import { Field, type FieldProps } from '../ui/Field';
+import { Text } from '../ui/Text';
+import { shiftDay } from '@/utils/romanianTime';
+import { useFormat } from '@/hooks/useFormat';
+
+type DayControl = { value: string | null; onChange(day: string): void; error?: string };
+
+function DayField({ value, onChange, ...field }: DayControl & FieldProps): ReactElement {
+  return (
+    <Field required {...field}>
+      <ClockInput
+        mode="date"
+        label={field.label}
+        value={value ?? ''}
+        invalid={Boolean(field.error)}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+export function InactiveRangeFields({ from, until }: Record<'from' | 'until', DayControl>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const backOn = until.value
+    ? t('profile.inactivity.backOn', { date: format.date(shiftDay(until.value, 1)) })
+    : undefined;
+  return (
+    <>
+      <Text>{t('profile.inactivity.explanation')}</Text>
+      <DayField label={t('profile.inactivity.from')} {...from} />
+      <DayField label={t('profile.inactivity.until')} hint={backOn} {...until} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canShowMap, PinMap } from '../map/PinMap';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import type { InstallerProfile } from '@/types/installer';
+
+export function ServiceAreaCard({ profile }: { profile: InstallerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { userId, lat, lng, city, county, radiusKm } = profile;
+  const pins = useMemo(() => [{ id: userId, lat, lng, label: city }], [userId, lat, lng, city]);
+  // București is its own county.
+  const place = [...new Set([city, format.whereabouts({ county, commune: null })])].join(', ');
+  return (
+    <Card title={t('profile.area')}>
+      <Text>{t('profile.areaDetail', { place, radiusKm })}</Text>
+      {canShowMap() && (
+        <PinMap
+          height={200}
+          centre={profile}
+          radiusKm={radiusKm}
+          drawsRadius
+          pins={pins}
+          selectedId={userId}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { ACTIVE, weekAwayFrom } from '@/domain/profiles/availability';
+import { wallClock } from '@/utils/romanianTime';
+import type { ProfileForm } from '@/hooks/useProfileForm';
+import { InactiveRangeFields } from '../InactiveRangeFields';
+
+export function TimeAwayFields({ form }: { form: ProfileForm }): ReactElement {
+  const { t } = useTranslation();
+  const isAway = form.values.inactiveFrom !== null;
+  return (
+    <>
+      <SwitchRow
+        label={t('profile.inactivity.start')}
+        hint={t('profile.inactivity.menuHint')}
+        value={isAway}
+        onChange={(goes) => form.change(goes ? weekAwayFrom(wallClock(new Date()).day) : ACTIVE)}
+      />
+      {isAway && (
+        <InactiveRangeFields from={form.field('inactiveFrom')} until={form.field('inactiveUntil')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoField } from '../../photos/PhotoField';
+import { Chip } from '../../ui/Chip';
+import { ChoiceCard } from '../../ui/ChoiceCard';
+import { Field } from '../../ui/Field';
+import { Row } from '../../ui/Layout';
+import { TextField } from '../../ui/TextField';
+import { AUTHORISATIONS, CATEGORIES, CATEGORY_ICONS } from '@/constants/categories';
+import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
+import type { ProfileForm } from '@/hooks/useProfileForm';
+
+function toggled<T>(chosen: T[], item: T): T[] {
+  return chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item];
+}
+
+export function TradeFields({ form }: { form: ProfileForm }): ReactElement {
+  const { t } = useTranslation();
+  const { categories, authorisations } = form.values;
+  return (
+    <>
+      <Field required label={t('profile.editor.categories')} error={form.errorOf('categories')}>
+        {CATEGORIES.map((category) => (
+          <ChoiceCard
+            key={category}
+            role="checkbox"
+            icon={CATEGORY_ICONS[category]}
+            label={t(`categories.${category}.name`)}
+            hint={t(`categories.${category}.hint`)}
+            selected={categories.includes(category)}
+            onPress={() => form.change({ categories: toggled(categories, category) })}
+          />
+        ))}
+      </Field>
+      <TextField
+        multiline
+        label={t('profile.editor.description')}
+        placeholder={t('profile.editor.descriptionExample')}
+        limit={TEXT_LENGTH.profileDescription.max}
+        {...form.field('description')}
+      />
+      <Field label={t('profile.editor.authorisations')} hint={t('profile.editor.authorisationsHint')}>
+        <Row wrap>
+          {AUTHORISATIONS.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`authorisations.${kind}.name`)}
+              selected={authorisations.includes(kind)}
+              onPress={() => form.change({ authorisations: toggled(authorisations, kind) })}
+            />
+          ))}
+        </Row>
+      </Field>
+      <PhotoField
+        label={t('profile.workPhotos')}
+        max={MAX_PHOTOS}
+        {...form.field('workPhotos')}
+        error={form.errorOf('workPhotoKeys')}
+      />
+    </>
+  );
+}

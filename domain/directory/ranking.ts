@@ -1,0 +1,26 @@
+import type { FoundInstaller, InstallerRow, Order, Search } from '@/types/search';
+import { isInArea } from '../places/areas';
+import { distanceKm } from '../places/distance';
+
+type Comparison = (a: FoundInstaller, b: FoundInstaller) => number;
+
+const byDistance: Comparison = (a, b) => a.distanceKm - b.distanceKm;
+const byRating: Comparison = (a, b) => b.ratingAvg - a.ratingAvg || b.ratingCount - a.ratingCount;
+const byId: Comparison = (a, b) => (a.userId < b.userId ? -1 : 1);
+
+export const ORDERS: Record<Order, Comparison> = {
+  nearest: (a, b) => byDistance(a, b) || byRating(a, b) || byId(a, b),
+  topRated: (a, b) => byRating(a, b) || byDistance(a, b) || byId(a, b),
+};
+
+/** A search's answer among these rows. Of someone who moved between two reads, the later row counts. */
+export function answerAmong(rows: InstallerRow[], search: Search): FoundInstaller[] {
+  const { origin, radiusKm, order, count, categories, area, accepts } = search;
+  return [...new Map(rows.map((row) => [row.userId, row])).values()]
+    .filter((row) => categories.length === 0 || row.categories.some((own) => categories.includes(own)))
+    .filter((row) => isInArea(row, area))
+    .map((row) => ({ ...row, distanceKm: distanceKm(origin, row) }))
+    .filter((installer) => installer.distanceKm <= radiusKm && accepts(installer))
+    .sort(ORDERS[order])
+    .slice(0, count);
+}

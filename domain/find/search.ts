@@ -1,0 +1,76 @@
+import { TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import type { Area, ChosenLocation, Point } from '@/types/place';
+import type { Filters, FoundInstaller, InstallerRow, Origin, Search } from '@/types/search';
+import { ANYWHERE, isInArea } from '../places/areas';
+import { isInactiveOn, isWorkingAt } from '../profiles/availability';
+import { countyByCode } from '../places/counties';
+import { placeById } from '../places';
+import { answerAmong } from '../directory/ranking';
+import { wallClock } from '@/utils/romanianTime';
+
+type Asker = { origin: Point; blocked: ReadonlySet<string>; now: Date };
+
+export const NO_FILTERS: Omit<Filters, 'radiusKm'> = {
+  order: 'nearest',
+  categories: [],
+  area: ANYWHERE,
+  workingNow: false,
+  emergencies: false,
+};
+
+const COUNTY_RADIUS_KM = 100;
+const MAX_SAVED_ROWS = 150;
+
+export function findSearch(filters: Filters, count: number, { origin, blocked, now }: Asker): Search {
+  const { workingNow, emergencies, ...scope } = filters;
+  const clock = wallClock(now);
+  return {
+    ...scope,
+    origin,
+    count,
+    accepts: (installer) =>
+      !blocked.has(installer.userId) &&
+      !isInactiveOn(installer, clock.day) &&
+      (filters.order !== 'topRated' || installer.ratingCount >= TOP_RATED_MIN_REVIEWS) &&
+      (!emergencies || installer.takesEmergencies) &&
+      (!workingNow || isWorkingAt(installer.schedule, clock)),
+  };
+}
+
+/** Whether anything but the radius leaves installers out. */
+export function isNarrowed({ order, categories, area, workingNow, emergencies }: Filters): boolean {
+  return order === 'topRated' || categories.length > 0 || area.county !== null || workingNow || emergencies;
+}
+
+function isWholeCounty({ county, placeId }: Area): boolean {
+  return county !== null && placeId === null;
+}
+
+/** A county alone widens the radius to cover it; going on to a city, or back to none, undoes that. */
+export function withArea(filters: Filters, area: Area, ownRadiusKm: number): Filters {
+  return { ...filters, area, radiusKm: isWholeCounty(area) ? COUNTY_RADIUS_KM : ownRadiusKm };
+}
+
+/** Where the origin moves when it lies outside a chosen area: the city's centre, or the county's seat. */
+export function originFor(area: Area, origin: Origin | null): ChosenLocation | null {
+  if (!area.county || (origin && isInArea(origin, area))) return null;
+  const centreId = area.placeId ?? countyByCode(area.county)?.seatId;
+  const centre = centreId === undefined ? undefined : placeById(centreId);
+  return centre ? { placeId: centre.id, lat: centre.lat, lng: centre.lng, source: 'centre' } : null;
+}
+
+/**
+ * The rows to keep on the phone: this answer, then earlier ones that it does not prove gone. They lose
+ * their distances and their order, from which the household's position could be worked out.
+ */
+export function rowsToSave(answer: FoundInstaller[], saved: InstallerRow[], search: Search): InstallerRow[] {
+  const superseded = new Set(
+    [...answer, ...answerAmong([...saved, ...answer], search)].map(({ userId }) => userId),
+  );
+  return answer
+    .map(({ distanceKm: _, ...row }) => row)
+    .slice(0, MAX_SAVED_ROWS)
+    .sort((a, b) => (a.userId < b.userId ? -1 : 1))
+    .concat(saved.filter(({ userId }) => !superseded.has(userId)))
+    .slice(0, MAX_SAVED_ROWS);
+}

@@ -1,0 +1,121 @@
+import {
+  array,
+  number,
+  string,
+  type ArraySchema,
+  type AnyObject,
+  type NumberSchema,
+  type Schema,
+  type StringSchema,
+  type TestContext,
+} from 'yup';
+import { CATEGORIES } from '@/constants/categories';
+import { MAX_PHOTOS } from '@/constants/limits';
+import type { Category } from '@/types/category';
+import type { Point } from '@/types/place';
+import { isInRomania } from '../places/border';
+import { distanceKm } from '../places/distance';
+import { parsePhone } from './phones';
+import { placeById } from '../places';
+import { problem } from './problems';
+import { cleanLine, cleanParagraphs } from '@/utils/text';
+
+type Length = { min: number; max: number };
+type TextSchema = StringSchema<string, AnyObject, string, 'd'>;
+
+/** Wide enough for the largest communes, in the Danube Delta and the mountains. */
+const PIN_REACH_KM = 40;
+
+/** Cleans and checks input. A form and its server call both come through here with the same schema. */
+export function checkInput<T>(schema: Schema<T>, input: unknown, now: Date): T {
+  return schema.validateSync(input, { abortEarly: false, stripUnknown: true, context: { now } });
+}
+
+/** The moment that `checkInput` was given, for a schema's own tests. */
+export function nowOf({ options }: TestContext): Date {
+  return (options.context as { now: Date }).now;
+}
+
+function textField({ min, max }: Length, clean: (typed: string) => string): TextSchema {
+  return string()
+    .transform((typed: unknown) => (typeof typed === 'string' ? clean(typed) : (typed ?? '')))
+    .defined()
+    .default('')
+    .test('length', ({ length }, { createError }) => {
+      if (length > max)
+        return createError({ message: problem('validation.tooLong', { count: length - max }) });
+      if (length >= min) return true;
+      const message =
+        length === 0
+          ? problem('validation.required')
+          : problem('validation.tooShort', { count: min - length });
+      return createError({ message });
+    });
+}
+
+export function lineField(length: Length): TextSchema {
+  return textField(length, cleanLine);
+}
+
+export function paragraphsField(length: Length): TextSchema {
+  return textField(length, cleanParagraphs);
+}
+
+/** A uid or UUID: safe as one segment of a document path. */
+export function idField(): StringSchema<string> {
+  return string()
+    .required()
+    .matches(/^[A-Za-z0-9-]{1,64}$/);
+}
+
+export function photoKeysField(): ArraySchema<string[], AnyObject, string[], 'd'> {
+  return array(idField())
+    .defined()
+    .default((): string[] => [])
+    .max(MAX_PHOTOS, problem('validation.tooManyPhotos', { max: MAX_PHOTOS }))
+    .test('distinct', (keys) => new Set(keys).size === keys.length);
+}
+
+export function categoryField(): StringSchema<Category> {
+  const message = problem('validation.category');
+  return string().required(message).oneOf(CATEGORIES, message);
+}
+
+/** A Romanian mobile or landline, turned into E.164. */
+export function phoneField(): StringSchema<string> {
+  return string()
+    .transform((typed: unknown) =>
+      typeof typed === 'string' ? (parsePhone(typed).e164 ?? typed.trim()) : typed,
+    )
+    .required(problem('validation.required'))
+    .test('phone', (value, { createError }) => {
+      const phone = parsePhone(value);
+      return (
+        value === '' ||
+        phone.e164 !== null ||
+        createError({ message: problem(`validation.phone.${phone.kind}`) })
+      );
+    });
+}
+
+/** A locality and a point in it. Every problem lands on `placeId`, where the form shows it. */
+export function locationFields(): Record<'placeId' | keyof Point, NumberSchema<number>> {
+  return {
+    lat: number().required(),
+    lng: number().required(),
+    placeId: number()
+      .required(problem('validation.place'))
+      .test('location', (id, { parent, createError }) => {
+        const place = placeById(id);
+        const point = parent as Point;
+        if (!place || !Number.isFinite(point.lat) || !Number.isFinite(point.lng)) {
+          return createError({ message: problem('validation.place') });
+        }
+        if (!isInRomania(point)) return createError({ message: problem('validation.outsideRomania') });
+        return (
+          distanceKm(point, place) <= PIN_REACH_KM ||
+          createError({ message: problem('validation.farFromPlace', { place: place.name }) })
+        );
+      }),
+  };
+}

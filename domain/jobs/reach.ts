@@ -1,0 +1,49 @@
+import type { InactiveRange } from '@/types/installer';
+import type { JobFilters, WorkArea } from '@/types/job';
+import type { Point } from '@/types/place';
+import type { ServiceRequest } from '@/types/request';
+import { isInactiveOn } from '../profiles/availability';
+import { boxAround, type Box } from '../directory/boxes';
+import { distanceKm } from '../places/distance';
+import { wallClock } from '@/utils/romanianTime';
+
+type Posted = Pick<ServiceRequest, 'lat' | 'lng' | 'category' | 'targetInstallerId'>;
+
+export const NO_JOB_FILTERS: JobFilters = { category: null, radiusKm: null };
+
+/** Matching measures to the exact point, and the rounded one that installers see can lie this much further. */
+const ROUNDED_POINT_KM = 0.7;
+
+function isWithin(radiusKm: number, base: Point, request: Point): boolean {
+  return distanceKm(base, request) <= radiusKm + ROUNDED_POINT_KM;
+}
+
+/** Whether this installer sees the request in Jobs and may apply to it. */
+export function isInReach(area: WorkArea, request: Posted): boolean {
+  return (
+    request.targetInstallerId === area.userId ||
+    (area.categories.includes(request.category) && isWithin(area.radiusKm, area, request))
+  );
+}
+
+/** What in the installer's own settings keeps them from applying, if anything does. */
+export function obstacleToApplying(
+  profile: WorkArea & InactiveRange,
+  request: Posted,
+  now: Date,
+): 'applicant_inactive' | 'job_out_of_reach' | null {
+  if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
+  return isInReach(profile, request) ? null : 'job_out_of_reach';
+}
+
+export function passesJobFilters(base: Point, { category, radiusKm }: JobFilters, request: Posted): boolean {
+  return (
+    (category === null || category === request.category) &&
+    (radiusKm === null || isWithin(radiusKm, base, request))
+  );
+}
+
+/** The smallest box that holds every request within the radius. */
+export function jobsBox(base: Point, radiusKm: number): Box {
+  return boxAround(base, radiusKm + ROUNDED_POINT_KM);
+}

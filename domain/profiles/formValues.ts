@@ -1,0 +1,77 @@
+import type { InactiveRange, InstallerProfile, ProfileInput } from '@/types/installer';
+import type { DraftPhoto } from '@/types/photo';
+import type { ChosenLocation } from '@/types/place';
+import type { User } from '@/types/user';
+import { ACTIVE, plannedInactivity, USUAL_HOURS, WEEKDAYS } from './availability';
+import { distanceKm } from '../places/distance';
+import { formatPhone } from '../input/phones';
+import { placeById } from '../places';
+
+/** A profile as the editor holds it. */
+export type ProfileValues = InactiveRange &
+  Pick<InstallerProfile, 'isCompany' | 'categories' | 'authorisations' | 'schedule' | 'takesEmergencies'> &
+  Record<'displayName' | 'companyName' | 'cui' | 'phone' | 'description' | 'radiusKm', string> & {
+    portrait: DraftPhoto[];
+    workPhotos: DraftPhoto[];
+    location: ChosenLocation | null;
+  };
+
+export function firstValues({ displayName, phone }: User): ProfileValues {
+  return {
+    ...ACTIVE,
+    displayName,
+    isCompany: false,
+    companyName: '',
+    cui: '',
+    phone: formatPhone(phone),
+    portrait: [],
+    workPhotos: [],
+    categories: [],
+    authorisations: [],
+    description: '',
+    location: null,
+    radiusKm: '25',
+    schedule: WEEKDAYS.slice(0, 5).map((weekday) => ({ weekday, ...USUAL_HOURS })),
+    takesEmergencies: false,
+  };
+}
+
+function locationOf({ placeId, lat, lng }: InstallerProfile): ChosenLocation {
+  const centre = placeById(placeId);
+  return { placeId, lat, lng, source: centre && distanceKm(centre, { lat, lng }) === 0 ? 'centre' : 'pin' };
+}
+
+export function valuesOf(profile: InstallerProfile, today: string): ProfileValues {
+  return {
+    ...(plannedInactivity(profile, today) ?? ACTIVE),
+    displayName: profile.displayName,
+    isCompany: profile.isCompany,
+    companyName: profile.companyName ?? '',
+    cui: profile.cui ?? '',
+    phone: formatPhone(profile.phone),
+    portrait: profile.photoKey ? [{ key: profile.photoKey }] : [],
+    workPhotos: profile.workPhotoKeys.map((key) => ({ key })),
+    categories: profile.categories,
+    authorisations: profile.authorisations,
+    description: profile.description,
+    location: locationOf(profile),
+    radiusKm: String(profile.radiusKm),
+    schedule: profile.schedule,
+    takesEmergencies: profile.takesEmergencies,
+  };
+}
+
+/** What `profileSchema` is given to check. */
+export function inputOf({
+  portrait,
+  workPhotos,
+  location,
+  ...typed
+}: ProfileValues): Partial<Record<keyof ProfileInput, unknown>> {
+  return {
+    ...typed,
+    ...location,
+    photoKey: portrait[0]?.key,
+    workPhotoKeys: workPhotos.map(({ key }) => key),
+  };
+}

@@ -1,0 +1,105 @@
+import type { DraftPhoto } from '@/types/photo';
+import type { ChosenLocation } from '@/types/place';
+import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
+import { composeAddress, isLocalityCentre, splitAddress } from '../places/address';
+import { endsTooSoon, morningOf, presetWindow, type WindowPreset } from './window';
+import { wallClock } from '@/utils/romanianTime';
+import type { Fault } from './symptoms';
+
+export type Home = { address: AddressParts; location: ChosenLocation | null };
+
+const NIGHT_ENDS = '06:00';
+
+/** With no preset, the form shows the window's own fields. */
+type Timing = TimeWindow & { preset: WindowPreset | null };
+
+/** The values of the request form. The id is made once, so that a retry finds the first try. */
+export type RequestDraft = Fault &
+  Home &
+  Timing & { id: string; photos: DraftPhoto[]; targetInstallerId: string | null; replacesId: string | null };
+
+/** A stored request with its contact document, which is null once erased. */
+export type WholeRequest = { request: ServiceRequest; contact: RequestContact | null };
+
+export function unaddressedHome(location: ChosenLocation | null): Home {
+  return { address: splitAddress(''), location };
+}
+
+export function presetTiming(preset: WindowPreset, now: Date): Timing {
+  return { preset, ...presetWindow(preset, now) };
+}
+
+/** After midnight, the calendar's tomorrow would keep a household waiting a day too long. */
+function comingMorning(now: Date): Timing {
+  const { day, time } = wallClock(now);
+  return time < NIGHT_ENDS ? { ...morningOf(day), preset: null } : presetTiming('tomorrowMorning', now);
+}
+
+export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
+  return {
+    ...home,
+    ...comingMorning(now),
+    id,
+    symptom: null,
+    category: null,
+    title: '',
+    description: '',
+    photos: [],
+    targetInstallerId: null,
+    replacesId: null,
+  };
+}
+
+function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
+  const point = { placeId, lat, lng };
+  return {
+    address: splitAddress(address),
+    location: { ...point, source: isLocalityCentre(point) ? 'centre' : 'pin' },
+  };
+}
+
+export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
+  const { id, category, title, description, windowStart, windowEnd, targetInstallerId } = request;
+  return {
+    ...{ id, category, title, description, windowStart, windowEnd, targetInstallerId },
+    ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
+    photos: request.photoKeys.map((key) => ({ key })),
+    symptom: null,
+    preset: null,
+    replacesId: null,
+  };
+}
+
+/** For "Post again". The blank draft gives the id, and whatever of the original is no longer of use. */
+export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: Date): RequestDraft {
+  const { request, contact } = original;
+  const { id, address, location, preset, windowStart, windowEnd } = blank;
+  return {
+    ...draftToEdit(original),
+    ...(!contact && { address, location }),
+    ...(endsTooSoon(request.windowEnd, now) && { preset, windowStart, windowEnd }),
+    ...(request.status === 'assigned' && { replacesId: request.id, targetInstallerId: null }),
+    id,
+  };
+}
+
+/** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */
+export function resumedDraft(draft: RequestDraft, now: Date): RequestDraft {
+  const { preset, windowEnd } = draft;
+  if (!preset) return draft;
+  if (preset.startsWith('tomorrow') && !endsTooSoon(windowEnd, now))
+    return wallClock(windowEnd).day === wallClock(now).day ? { ...draft, preset: null } : draft;
+  return { ...draft, ...(preset === 'tomorrowMorning' ? comingMorning(now) : presetTiming(preset, now)) };
+}
+
+/** The draft in the shape of `requestSchema`, which drops the fields that only the form needs. */
+export function inputOf(draft: RequestDraft): object {
+  return {
+    ...draft,
+    ...draft.location,
+    address: composeAddress(draft.address),
+    photoKeys: draft.photos.map((photo) => photo.key),
+    windowStart: draft.windowStart.toISOString(),
+    windowEnd: draft.windowEnd.toISOString(),
+  };
+}

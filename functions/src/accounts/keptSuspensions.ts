@@ -1,0 +1,29 @@
+import { keptUntil } from '@/domain/moderation/schema';
+import type { User } from '@/types/user';
+import { collectionOf } from '../platform/collections';
+import type { Work } from '../platform/work';
+
+type KeptSuspension = Pick<User, 'suspension'> & { expireAt: Date };
+
+/** By the keyed hash of a phone number or e-mail address. */
+const keptSuspensions = collectionOf<KeptSuspension>('keptSuspensions');
+
+/** For an account that is being deleted: its suspension, if it has one, waits for its next sign-up. */
+export function keepSuspension(work: Work, { suspension }: User, identifierHashes: string[]): void {
+  if (!suspension) return;
+  const expireAt = keptUntil(work.now);
+  for (const hash of identifierHashes) work.set(keptSuspensions.doc(hash), { suspension, expireAt });
+}
+
+/**
+ * The suspension that the account taking this identifier must carry. It moves onto that account,
+ * so that a moderator who lifts it there ends it.
+ */
+export async function inheritedSuspension(work: Work, identifierHash: string): Promise<User['suspension']> {
+  const ref = keptSuspensions.doc(identifierHash);
+  const kept = await work.read(ref);
+  if (!kept) return null;
+  work.delete(ref);
+  // Firestore deletes an expired document up to a day late.
+  return kept.expireAt > work.now ? kept.suspension : null;
+}
