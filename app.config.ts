@@ -1,13 +1,11 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { APP_NAME, APP_SCHEME } from './constants/app';
+import { APP_ID, APP_NAME, APP_SCHEME } from './constants/app';
 import { THEMES } from './constants/theme';
 import { readAppSettings } from './lib/readAppSettings';
 import { PERMISSION_TEXTS } from './locales/permissions';
 import { version } from './package.json';
 import { isRelease, refuseUnfitSettings } from './scripts/release/settings';
-
-const APP_ID = 'ro.vinemesterul.app';
 
 const settings = readAppSettings(process.env);
 if (isRelease(process.env)) refuseUnfitSettings(process.env);
@@ -30,7 +28,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ro', CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleDevelopmentRegion: 'ro', CFBundleAllowMixedLocalizations: true, ...texts },
   },
   android: {
     package: APP_ID,
@@ -41,7 +39,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: light.accentTint,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_CALENDAR', 'WRITE_CALENDAR'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', lang: 'ro', favicon: './assets/images/favicon.png' },
   plugins: [
@@ -73,6 +73,14 @@ const config: ExpoConfig = {
         photosPermission: texts.NSPhotoLibraryUsageDescription,
         cameraPermission: texts.NSCameraUsageDescription,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      // Apple refuses an upload that lacks the text for any permission that the compiled module could ask for.
+      {
+        calendarPermission: texts.NSCalendarsUsageDescription,
+        remindersPermission: texts.NSRemindersUsageDescription,
       },
     ],
     [

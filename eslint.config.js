@@ -11,11 +11,35 @@ const LAYERS = [
   ['utils'],
   ['types', 'constants', 'locales'],
 ];
+// The same holds for the server's folders.
+const SERVER_FOLDERS = [
+  'migrations',
+  'accounts',
+  'copies',
+  'moderation',
+  'profiles',
+  'reviews',
+  'visits',
+  'applications',
+  'requests',
+  'lifecycle',
+  'alerts',
+  'directory',
+  'blocks',
+  'photos',
+  'pages',
+  'email',
+  'gateways platform',
+].map((names) => names.split(' ').map((name) => `functions/src/${name}`));
 const PHONE_ONLY = ['app', 'components', 'hooks', 'lib'];
 const NEVER_SHIPPED = ['dev', 'test', 'scripts'];
 
+const oneWay = (layers) =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
+
 const zones = [
-  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  ...oneWay(LAYERS),
+  ...oneWay(SERVER_FOLDERS),
   { target: LAYERS.flat(), from: [...NEVER_SHIPPED, 'adapters', 'functions/src'] },
   { target: 'functions/src', from: [...NEVER_SHIPPED, 'adapters', ...PHONE_ONLY] },
   { target: 'adapters', from: NEVER_SHIPPED },

@@ -78,8 +78,7 @@ service cloud.firestore {
 
       match /private/contact {
         allow get: if owns(resource.data.householdId)
-          || (owns(resource.data.sharedWith)
-            && (resource.data.sharedUntil == null || request.time < resource.data.sharedUntil));
+          || (owns(resource.data.sharedWith) && request.time < resource.data.sharedUntil);
       }
     }
 
@@ -142,6 +141,11 @@ service cloud.firestore {
 
     match /notices/{id} {
       allow get: if owns(resource.data.userId);
+    }
+
+    // An app that is too old may not even be able to sign in.
+    match /service/release {
+      allow get;
     }
 
     match /directory/tree {

@@ -16,6 +16,7 @@ import { COLUMN_WIDTH } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { syncAccount } from '@/lib/accountSync';
 import { syncConnection } from '@/lib/connection';
+import { syncRelease } from '@/lib/release';
 import { useSession } from '@/lib/session';
 import { i18n } from '@/locales';
 import { AccountScope } from './account-scope';
@@ -36,6 +37,7 @@ export function App(): ReactElement | null {
   const { account, isRestored } = useSession();
 
   useEffect(() => syncConnection(), []);
+  useEffect(() => syncRelease(), []);
   useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
 
   if (!isRestored || !(hasFonts || fontError)) return null;

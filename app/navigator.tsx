@@ -12,9 +12,11 @@ import { AppHeader } from '@/components/ui/AppHeader';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/useTheme';
+import { useIsOutdated } from '@/lib/release';
 import type { StackRoutes } from '@/types/navigation';
 import type { User } from '@/types/user';
 import { forgetLink, waitingPath, watchLinks } from './opening-link';
+import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
 import { HelpScreen } from './stack/help';
@@ -57,8 +59,9 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
   const [initialState] = useState(
     () => getStateFromPath(waitingPath(), linking.config) ?? { routes: [{ name: home }] },
   );
-  // A suspended account keeps only the explanation and the pages that anyone may read.
-  const member = account?.suspension ? null : account;
+  const isOutdated = useIsOutdated();
+  // A suspended account, like an outdated app, keeps only the explanation and the pages that anyone may read.
+  const member = isOutdated || account?.suspension ? null : account;
 
   return (
     <NavigationContainer
@@ -69,7 +72,9 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>
-        {account ? (
+        {isOutdated ? (
+          <Stack.Screen name={home} component={OutdatedScreen} />
+        ) : account ? (
           <Stack.Screen name="Tabs" component={member ? TabNavigator : RestrictedScreen} />
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />

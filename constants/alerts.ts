@@ -1,16 +1,3 @@
-export const NOTIFICATION_TYPES = [
-  'new_request',
-  'new_application',
-  'application_accepted',
-  'application_rejected',
-  'request_cancelled',
-  'review_received',
-  'request_expired',
-  'completion_reminder',
-  'installer_cannot_come',
-  'moderation_notice',
-] as const;
-
 export const DEFAULT_ALERTS = { push: true, email: true, sms: true, quietHours: false };
 export const INBOX_DAYS = 90;
 

@@ -1,9 +1,15 @@
-import type { Tone } from './theme';
-
 /** For each household. The day is any 24 hours. */
 export const REQUEST_QUOTA = { open: 10, perDay: 20 };
 
-export const WINDOW_LIMITS = { minHoursToEnd: 1, maxDaysToStart: 60 };
+export const WINDOW_LIMITS = {
+  minHoursToEnd: 1,
+  maxDaysToStart: 60,
+  maxDaysLong: 60,
+  maxHoursSinceStart: 24,
+};
+
+/** How often one request may change its trade, place or chosen installer. Each time, others are alerted. */
+export const MAX_REDIRECTS = 2;
 
 /** How long after completion the accepted installer keeps the address and phone number. */
 export const CONTACT_SHARED_DAYS = 30;
@@ -13,11 +19,3 @@ export const PRIVATE_DATA_MONTHS = 12;
 
 /** In the order that lists group them. */
 export const REQUEST_STATUSES = ['open', 'assigned', 'completed', 'expired', 'cancelled'] as const;
-
-export const REQUEST_TONES: Record<(typeof REQUEST_STATUSES)[number], Tone> = {
-  open: 'info',
-  assigned: 'chosen',
-  completed: 'success',
-  cancelled: 'danger',
-  expired: 'late',
-};

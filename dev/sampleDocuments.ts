@@ -1,19 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
-import { approximatePoint, distanceKm } from '@/domain/places/distance';
+import { shortName } from '@/domain/accounts/names';
+import { applicantCopyOf, requestCopyOf } from '@/domain/applications/copies';
+import { postedRequest } from '@/domain/lifecycle/requestRules';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
+import { approximatePoint } from '@/domain/places/distance';
 import { ratingFrom } from '@/domain/reviews/ratings';
-import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
-import { idOf } from '@/functions/src/platform/ids';
+import { applicationIdOf } from '@/functions/src/platform/ids';
 import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { RequestContact, ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
 import type { User } from '@/types/user';
-import { installerName, shortName } from '@/domain/accounts/names';
+import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
 
 // Whole, ordinary documents for the demo and the tests to vary.
 
@@ -77,29 +79,24 @@ export function sampleProfile(
 }
 
 export function sampleRequest(household: User, fields: Partial<ServiceRequest> = {}): ServiceRequest {
-  return {
+  const { id = randomUUID(), createdAt = new Date() } = fields;
+  const posted = {
     ...locate({ ...CLUJ, ...fields }),
-    id: randomUUID(),
+    id,
+    seriesId: id,
     householdId: household.id,
     householdName: shortName(household.displayName),
-    category: 'thermal',
+    category: 'thermal' as const,
     title: 'Centrala nu pornește',
     description: 'Afișează eroarea E10 de aseară și nu mai avem apă caldă.',
     photoKeys: [],
     windowStart: daysFromNow(1, '09:00'),
     windowEnd: daysFromNow(1, '12:00'),
     targetInstallerId: null,
-    status: 'open',
-    cancelReason: null,
-    acceptedApplicationId: null,
-    acceptedInstallerId: null,
-    installerCannotCome: false,
     notifiedCount: 0,
-    applicationCount: 0,
-    reviewId: null,
-    createdAt: new Date(),
-    closedAt: null,
-    erasedAt: null,
+  };
+  return {
+    ...postedRequest(posted, createdAt),
     ...fields,
     ...approximatePoint({ ...CLUJ, ...fields }),
   };
@@ -116,7 +113,7 @@ export function sampleContact(
     lat: request.lat + 0.002,
     lng: request.lng + 0.003,
     householdId: household.id,
-    sharedWith: request.status === 'assigned' ? request.acceptedInstallerId : null,
+    sharedWith: null,
     sharedUntil: null,
     ...fields,
   };
@@ -127,29 +124,24 @@ export function sampleApplication(
   request: ServiceRequest,
   fields: Partial<Application> = {},
 ): Application {
-  const { ratingAvg, ratingCount, photoKey, authorisations } = profile;
-  const { title, category, city, windowStart, windowEnd } = request;
+  const { proposedAt = request.windowStart, createdAt = new Date() } = fields;
   return {
-    id: idOf('application', request.id, profile.userId),
+    id: applicationIdOf(request.id, profile.userId),
     requestId: request.id,
+    seriesId: request.seriesId,
     installerId: profile.userId,
     householdId: request.householdId,
     message: 'Pot trece la începutul intervalului.',
-    proposedAt: windowStart,
+    proposedAt,
     estimate: null,
     status: 'pending',
     rejectionReason: null,
-    outcome: null,
-    installer: {
-      name: installerName(profile),
-      distanceKm: distanceKm(profile, request),
-      ratingAvg,
-      ratingCount,
-      photoKey,
-      authorisations,
-    },
-    request: { title, category, city, windowStart, windowEnd },
-    createdAt: new Date(),
+    timeTaken: false,
+    visit: null,
+    installer: applicantCopyOf(profile, request),
+    request: requestCopyOf(request),
+    history: [{ event: 'applied', by: 'installer', at: createdAt, time: proposedAt }],
+    createdAt,
     ...fields,
   };
 }

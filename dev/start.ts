@@ -1,6 +1,7 @@
 import { demoStack, isForPhone } from './demoStack';
 import { setTimeout } from 'node:timers/promises';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
+import { migrate } from '@/functions/src/migrations/migrate';
 import { LOGINS } from './logins';
 import { startMailbox } from './mailbox/server';
 import { seedDemo } from './seed/seedDemo';
@@ -34,6 +35,7 @@ async function startServer(): Promise<void> {
   await startMailbox(demoStack);
   await startEmulators(demoStack, ['--import', 'data', '--export-on-exit']);
   await seedDemo();
+  for (const format of await migrate()) console.log(`The demo's data is now in format ${format}.`);
   startTicker(demoStack);
 }
 

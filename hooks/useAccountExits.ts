@@ -1,21 +1,21 @@
 import { signOut } from 'firebase/auth';
-import { wallClock } from '@/utils/romanianTime';
 import { unregisterDevice } from '@/lib/alerts/device';
 import { callServer } from '@/lib/callServer';
 import { askToConfirm } from '@/lib/confirm';
 import { refusalOf } from '@/lib/errors';
 import { auth } from '@/lib/firebase';
-import { saveJsonFile } from '@/lib/saveFile';
+import { saveFile } from '@/lib/saveFile';
 import { signedInUid } from '@/lib/session';
 import { showToast } from '@/lib/toast';
 import { i18n } from '@/locales';
+import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from './useAccount';
 import { useAction, type Action } from './useAction';
 
 export function useDownloadMyData(): Action<void> {
   return useAction(async () => {
     const { json } = await callServer('exportMyData', {});
-    await saveJsonFile(`vine-mesterul-${wallClock(new Date()).day}.json`, json);
+    await saveFile(`vine-mesterul-${wallClock(new Date()).day}.json`, json, 'application/json');
   });
 }
 

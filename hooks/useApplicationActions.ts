@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { callServer } from '@/lib/callServer';
 import { haptics } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
-import type { ApplicationInput } from '@/types/application';
+import type { Application, ApplicationInput } from '@/types/application';
 import { useDecision, type Decision } from './useDecision';
 import { markJobApplied } from './useJobs';
 import { useRemembered } from './useRemembered';
+import { useSeemsFree } from './visits/useDiary';
 
 type Applying = {
   lastMessage: string;
@@ -14,39 +15,45 @@ type Applying = {
   edit(input: ApplicationInput): Promise<void>;
 };
 
-const STEPS_BACK = { withdraw: 'withdrawApplication', cannotCome: 'reportCannotCome' } as const;
-
 export function useApplying(): Applying {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [lastMessage, rememberMessage] = useRemembered<string>('lastApplicationMessage');
 
+  const seemsFree = useSeemsFree();
+  const guarded = (input: ApplicationInput): ApplicationInput => ({
+    ...input,
+    onlyIfFree: seemsFree(input.requestId, input.proposedAt),
+  });
   const finish = ({ requestId, message }: ApplicationInput, outcome: 'sent' | 'saved'): void => {
     rememberMessage(message);
-    markJobApplied(queryClient, requestId);
+    markJobApplied(queryClient, requestId, true);
     haptics.success();
     showToast(t(`jobs.apply.${outcome}`));
   };
 
   return {
     lastMessage: lastMessage ?? '',
-    send: (input) => callServer('applyToRequest', input).then(() => finish(input, 'sent')),
-    edit: (input) => callServer('editApplication', input).then(() => finish(input, 'saved')),
+    send: (input) => callServer('applyToRequest', guarded(input)).then(() => finish(input, 'sent')),
+    edit: (input) => callServer('editApplication', guarded(input)).then(() => finish(input, 'saved')),
   };
 }
 
-/** The two ways to leave a job. */
-export function useStepBack(way: keyof typeof STEPS_BACK, applicationId: string): Decision {
+export function useWithdraw({ id, requestId }: Application): Decision {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useDecision(
     {
-      title: t(`jobs.${way}.title`),
-      message: t(`jobs.${way}.message`),
-      confirmLabel: t(`jobs.${way}.confirm`),
-      cancelLabel: t(`jobs.${way}.keep`),
+      title: t('jobs.withdraw.title'),
+      message: t('jobs.withdraw.message'),
+      confirmLabel: t('jobs.withdraw.confirm'),
+      cancelLabel: t('jobs.withdraw.keep'),
       destructive: true,
     },
-    () => callServer(STEPS_BACK[way], { applicationId }),
-    t(`jobs.${way}.done`),
+    () =>
+      callServer('withdrawApplication', { applicationId: id }).then(() =>
+        markJobApplied(queryClient, requestId, false),
+      ),
+    t('jobs.withdraw.done'),
   );
 }

@@ -1,26 +1,25 @@
 import { doc, orderBy, query, where } from 'firebase/firestore';
 import { sortApplications, type ApplicationOrder } from '@/domain/applications/order';
-import { applicationAt } from '@/domain/lifecycle/state';
+import { isBooking, isCounted } from '@/domain/lifecycle/state';
 import { table } from '@/lib/collections';
 import { watchDocument } from '@/lib/documents';
-import type { Application } from '@/types/application';
-import type { Paged } from '@/types/loadable';
+import type { Application, Booking } from '@/types/application';
+import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { useAccount } from './useAccount';
-import { useBlockedIds } from './useBlocks';
 import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 import { useNow } from './useNow';
+import { useOpenVisits } from './visits/useOpenVisits';
 
-/** The applications to a household's request, live. The accepted one is there whatever its page. */
+/** The applications to a household's request, live, but for the accepted one. */
 export function useApplications(
   { id, acceptedApplicationId }: ServiceRequest,
   order: ApplicationOrder,
 ): Paged<Application> {
   const now = useNow();
-  const blocked = useBlockedIds();
   const pages = useLivePages({
-    queryKey: ['offers', id],
+    queryKey: ['applications', id],
     rows: query(
       table('applications'),
       where('householdId', '==', useAccount().id),
@@ -29,14 +28,21 @@ export function useApplications(
     ),
     saved: true,
   });
-  const { data: accepted } = useLive({
-    queryKey: ['acceptedOffer', id],
+  const others = pages.data?.filter(
+    (application) => application.id !== acceptedApplicationId && isCounted(application),
+  );
+  return { ...pages, data: others && sortApplications(others, order, now) };
+}
+
+/** The application that the household accepted, with its visit. Null when there is none. */
+export function useBooking({ id, acceptedApplicationId }: ServiceRequest): Loadable<Booking | null> {
+  const open = useOpenVisits().data?.find(({ requestId }) => requestId === id);
+  const source = useLive({
+    queryKey: ['acceptedApplication', id],
     watch: acceptedApplicationId ? watchDocument(doc(table('applications'), acceptedApplicationId)) : null,
     saved: true,
   });
-  if (!pages.data) return pages;
-
-  const others = pages.data.filter((offer) => offer.id !== accepted?.id && !blocked.has(offer.installerId));
-  const offers = (accepted ? [accepted, ...others] : others).map((offer) => applicationAt(offer, now));
-  return { ...pages, data: sortApplications(offers, order, now) };
+  // Offline, the list of open visits is newer than what was saved when this request was last opened.
+  const accepted = acceptedApplicationId ? (open ?? source.data) : null;
+  return { ...source, data: accepted === undefined || isBooking(accepted) ? accepted : null };
 }

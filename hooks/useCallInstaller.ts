@@ -1,12 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { isInactiveOn } from '@/domain/profiles/availability';
-import { wallClock } from '@/utils/romanianTime';
 import { isOnline } from '@/lib/connection';
 import { dial } from '@/lib/dialler';
 import { Refusal } from '@/lib/errors';
 import { showError } from '@/lib/toast';
-import type { Application } from '@/types/application';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
+import { wallClock } from '@/utils/romanianTime';
 import { withinTime } from '@/utils/timeout';
 import { savedFavourite } from './useFavourites';
 import { installerQuery } from './useInstaller';
@@ -14,14 +13,8 @@ import { installerQuery } from './useInstaller';
 /** How long a fresh number is worth waiting for when a saved one is at hand. */
 const PATIENCE_MS = 1500;
 
-/**
- * Call from a row, which holds no number: it comes from the profile, saved or fetched, or from a favourite.
- * An accepted `job` carries on while its installer is inactive or hidden.
- */
-export function useCallInstaller(
-  installerId: string,
-  job?: Application,
-): { call(): void; isCalling: boolean } {
+/** Call from a row, which holds no number: it comes from the profile, saved or fetched, or from a favourite. */
+export function useCallInstaller(installerId: string): { call(): void; isCalling: boolean } {
   const queryClient = useQueryClient();
   const query = installerQuery(installerId);
 
@@ -30,7 +23,7 @@ export function useCallInstaller(
       savedFavourite(queryClient, installerId)?.installer ??
       queryClient.getQueryData<InstallerProfile | null>(query.queryKey);
     if (!isOnline()) {
-      if (saved === undefined && !job?.installerPhone) throw new Refusal('number_not_saved');
+      if (saved === undefined) throw new Refusal('number_not_saved');
       return saved ?? null;
     }
     const fresh = queryClient.fetchQuery(query);
@@ -40,10 +33,9 @@ export function useCallInstaller(
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const profile = await findProfile();
-      const phone = profile?.phone ?? job?.installerPhone;
-      const isAway = profile && isInactiveOn(profile, wallClock(new Date()).day);
-      if (!phone || (isAway && !job)) throw new Refusal('installer_unavailable');
-      dial(phone);
+      if (!profile || isInactiveOn(profile, wallClock(new Date()).day))
+        throw new Refusal('installer_unavailable');
+      dial(profile.phone);
     },
     onError: showError,
   });

@@ -1,14 +1,21 @@
-import { useEffect } from 'react';
+import { pick } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { isShared } from '@/domain/lifecycle/state';
+import { daysAfter } from '@/domain/lifecycle/timers';
 import { useIsOnline } from '@/lib/connection';
 import { watchContact, watchContacts, type JobContacts } from '@/lib/jobs/watchContacts';
 import { showError } from '@/lib/toast';
-import type { Application } from '@/types/application';
+import type { Booking } from '@/types/application';
 import type { JobContact } from '@/types/job';
 import type { Loadable } from '@/types/loadable';
 import { useLive } from './useLive';
+import { useNow } from './useNow';
 import { useRemembered } from './useRemembered';
 
-function useSecureCopy(): ReturnType<typeof useRemembered<JobContacts>> {
+/** Work can outlast its day. Older visits' addresses are read only when their job is opened. */
+const OVERDUE_DAYS = 7;
+
+export function useSavedContacts(): ReturnType<typeof useRemembered<JobContacts>> {
   return useRemembered<JobContacts>('jobContacts', { secure: true });
 }
 
@@ -16,22 +23,41 @@ function useSecureCopy(): ReturnType<typeof useRemembered<JobContacts>> {
  * Keeps the agenda's addresses and phone numbers in the secure store, for use offline. The copy is always
  * written whole, so a job that leaves the agenda or is no longer shared leaves the phone too.
  */
-export function useAgendaContacts(agenda: Application[] | undefined): JobContacts {
-  const [kept, keep] = useSecureCopy();
+export function useAgendaContacts(agenda: Booking[] | undefined): JobContacts {
+  const [kept, keep] = useSavedContacts();
+  const now = useNow();
   const isOnline = useIsOnline();
-  const requestIds = agenda?.map(({ requestId }) => requestId).join();
+  const needed = agenda
+    ?.filter((booking) => isShared(booking, now) && (booking.visit.at ?? now) > daysAfter(now, -OVERDUE_DAYS))
+    .map(({ requestId }) => requestId);
+  const requestIds = needed?.sort().join();
 
   useEffect(() => {
     if (!isOnline || requestIds === undefined) return;
     return watchContacts(requestIds.split(',').filter(Boolean))(keep, showError);
   }, [isOnline, requestIds, keep]);
 
-  return kept ?? {};
+  // Sharing ends on its date, with or without a signal.
+  const isOutdated = !isOnline && needed && Object.keys(kept ?? {}).some((id) => !needed.includes(id));
+  const current = pick(kept ?? {}, needed ?? []);
+  const dropOutdated = useEffectEvent(() => keep(current));
+  useEffect(() => {
+    if (isOutdated) dropOutdated();
+  }, [isOutdated]);
+
+  return current;
 }
 
 /** The address and phone number of an accepted job; null once they are no longer shared. */
-export function useJobContact(requestId: string): Loadable<JobContact | null> {
-  const [kept] = useSecureCopy();
-  const live = useLive({ queryKey: ['jobContact', requestId], watch: watchContact(requestId) });
-  return useIsOnline() && live.data !== undefined ? live : { ...live, data: kept?.[requestId] };
+export function useJobContact(booking: Booking): Loadable<JobContact | null> {
+  const { requestId } = booking;
+  const [kept] = useSavedContacts();
+  const isOnline = useIsOnline();
+  const mayRead = isShared(booking, useNow());
+  const live = useLive({
+    queryKey: ['jobContact', requestId],
+    watch: mayRead ? watchContact(requestId) : null,
+  });
+  if (!mayRead) return { ...live, data: null };
+  return isOnline && live.data !== undefined ? live : { ...live, data: kept?.[requestId] };
 }

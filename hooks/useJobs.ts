@@ -89,11 +89,11 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   return { data: jobs, error, refetch: startOver, hasNextPage, isFetchingNextPage, fetchNextPage };
 }
 
-/** Shows a new application in every list without reading its pages again. */
-export function markJobApplied(queryClient: QueryClient, requestId: string): void {
+/** Shows a new or withdrawn application in every list without reading its pages again. */
+export function markJobApplied(queryClient: QueryClient, requestId: string, hasApplied: boolean): void {
   const mark = (job: ListedJob): ListedJob =>
-    job.id === requestId && !job.hasApplied
-      ? { ...job, hasApplied: true, applicationCount: job.applicationCount + 1 }
+    job.id === requestId && job.hasApplied !== hasApplied
+      ? { ...job, hasApplied, applicationCount: job.applicationCount + (hasApplied ? 1 : -1) }
       : job;
   for (const { queryKey, state } of queryClient.getQueryCache().findAll(EVERY_LIST)) {
     queryClient.setQueryData<Pages>(

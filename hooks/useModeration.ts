@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { doc, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import { PAGE_SIZE } from '@/constants/limits';
-import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
 import { parsePhone } from '@/domain/input/phones';
+import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
 import { callServer } from '@/lib/callServer';
-import { collectionOf, table } from '@/lib/collections';
+import { table } from '@/lib/collections';
 import { readDocument } from '@/lib/documents';
 import { SAVED } from '@/lib/savedLists';
 import type { InstallerProfile } from '@/types/installer';
@@ -14,9 +14,10 @@ import type {
   Decision,
   DecisionInput,
   Inspection,
-  ModerationTotals,
   ModerationNotice,
   ModerationTarget,
+  ModerationTotals,
+  NoShowRecord,
   SuspendedAccount,
 } from '@/types/moderation';
 import type { Review } from '@/types/review';
@@ -28,11 +29,11 @@ import { useLivePages } from './useLivePages';
 const FETCHED = 'moderationOverview';
 
 export function useQueue(): Paged<Case> {
-  return useLivePages({ queryKey: ['cases'], rows: query(collectionOf<Case>('cases'), orderBy('openedAt')) });
+  return useLivePages({ queryKey: ['cases'], rows: query(table('cases'), orderBy('openedAt')) });
 }
 
 export function useDecisionLog(): Paged<Decision> {
-  const rows = query(collectionOf<Decision>('decisions'), orderBy('createdAt', 'desc'));
+  const rows = query(table('decisions'), orderBy('createdAt', 'desc'));
   return useLivePages({ queryKey: ['decisions'], rows });
 }
 
@@ -71,6 +72,10 @@ export function useSuspendedAccounts(): Paged<SuspendedAccount> {
   });
 }
 
+export function useNoShows(): Loadable<NoShowRecord[]> {
+  return useQuery({ queryKey: [FETCHED, 'noShows'], queryFn: () => callServer('listNoShows', {}) });
+}
+
 export function useModerationTotals(): Loadable<ModerationTotals> {
   return useQuery({
     queryKey: [FETCHED, 'counts'],
@@ -99,6 +104,6 @@ export function useModerationNotice(noticeId: string): Loadable<ModerationNotice
   return useQuery({
     ...SAVED,
     queryKey: ['moderationNotice', noticeId],
-    queryFn: () => readDocument(doc(collectionOf<ModerationNotice>('notices'), noticeId)),
+    queryFn: () => readDocument(doc(table('notices'), noticeId)),
   });
 }

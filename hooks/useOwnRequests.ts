@@ -1,11 +1,10 @@
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
-import { UNDER_WAY } from '@/domain/lifecycle/state';
+import { CLOSED, UNDER_WAY } from '@/domain/lifecycle/state';
 import { table } from '@/lib/collections';
 import { watchList } from '@/lib/documents';
 import type { Paged } from '@/types/loadable';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 import { useAccount } from './useAccount';
-import { useProfilesReady } from './useInstaller';
 import { useLive } from './useLive';
 import { useLivePages } from './useLivePages';
 
@@ -21,17 +20,14 @@ function useRequestsIn(...statuses: RequestStatus[]): Paged<ServiceRequest> {
   });
 }
 
-/** They stay on the phone, with the numbers of the installers who were chosen for them. */
 export function useRequestsUnderWay(): Paged<ServiceRequest> {
-  const underWay = useRequestsIn(...UNDER_WAY);
-  useProfilesReady(underWay.data?.flatMap(({ acceptedInstallerId }) => acceptedInstallerId ?? []) ?? []);
-  return underWay;
+  return useRequestsIn(...UNDER_WAY);
 }
 
 /** Closed requests are paged apart, so that no number of them hides one that is still under way. */
 export function useOwnRequests(): Paged<ServiceRequest> {
   const underWay = useRequestsUnderWay();
-  const closed = useRequestsIn('completed', 'cancelled', 'expired');
+  const closed = useRequestsIn(...CLOSED);
   // For a moment, one that has just closed can be in both.
   const closedIds = new Set(closed.data?.map(({ id }) => id));
   const known = underWay.data?.filter(({ id }) => !closedIds.has(id)).concat(closed.data ?? []);

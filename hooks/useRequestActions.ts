@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { termsOf } from '@/domain/applications/schema';
+import { timeProblemOf } from '@/domain/lifecycle/applicationRules';
+import { hasFailed, type Job } from '@/domain/lifecycle/state';
 import { callServer } from '@/lib/callServer';
 import type { Application } from '@/types/application';
-import type { ServiceRequest } from '@/types/request';
 import { useDecision, type Decision } from './useDecision';
 import { useEstimateText } from './useEstimateText';
 import { useFormat } from './useFormat';
+import { useNow } from './useNow';
 
-export function useCancelRequest({ id, status }: ServiceRequest): Decision {
+export function useCancelRequest({ request: { id }, application }: Job): Decision {
   const { t } = useTranslation();
+  const effect = application ? (hasFailed(application) ? 'failed' : 'assigned') : 'open';
   return useDecision(
     {
       title: t('requests.cancel.title'),
-      message: t(status === 'assigned' ? 'requests.cancel.assigned' : 'requests.cancel.open'),
+      message: t(`requests.cancel.${effect}`),
       confirmLabel: t('requests.cancel.confirm'),
       cancelLabel: t('requests.cancel.keep'),
       destructive: true,
@@ -22,35 +25,41 @@ export function useCancelRequest({ id, status }: ServiceRequest): Decision {
   );
 }
 
-export function useCompleteRequest({ id }: ServiceRequest): Decision {
+export function useCompleteRequest({ request: { id }, application }: Job, cameAfterAll: boolean): Decision {
   const { t } = useTranslation();
   return useDecision(
     {
-      title: t('requests.complete.title'),
+      title: t(
+        application && hasFailed(application) && !cameAfterAll
+          ? 'requests.complete.afterFailure'
+          : 'requests.complete.title',
+      ),
       message: t('requests.complete.message'),
       confirmLabel: t('requests.complete.confirm'),
       cancelLabel: t('requests.complete.notYet'),
     },
-    () => callServer('completeRequest', { requestId: id }),
+    () => callServer('completeRequest', { requestId: id, cameAfterAll }),
     t('requests.complete.done'),
   );
 }
 
-export function useAcceptApplication(offer: Application): Decision {
+export function useAcceptApplication(application: Application): Decision {
   const { t } = useTranslation();
   const format = useFormat();
   const estimateText = useEstimateText();
+  const problem = timeProblemOf(application, useNow());
   return useDecision(
     {
       title: t('requests.applications.acceptTitle'),
-      message: t('requests.applications.acceptMessage', {
-        name: offer.installer.name,
-        time: format.moment(offer.proposedAt),
-        estimate: estimateText(offer.estimate),
-      }),
+      message: [
+        problem
+          ? t(`requests.applications.timeProblems.${problem}`)
+          : `${format.moment(application.proposedAt)} · ${estimateText(application.estimate)}`,
+        t('requests.applications.acceptMessage', { name: application.installer.name }),
+      ].join('\n\n'),
       confirmLabel: t('requests.applications.acceptConfirm'),
     },
-    () => callServer('acceptApplication', { applicationId: offer.id, termsSeen: termsOf(offer) }),
+    () => callServer('acceptApplication', { applicationId: application.id, termsSeen: termsOf(application) }),
     t('requests.applications.accepted'),
   );
 }

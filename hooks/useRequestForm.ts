@@ -1,14 +1,16 @@
 import { inputOf, type RequestDraft } from '@/domain/requests/draft';
-import { requestSchema } from '@/domain/requests/schema';
+import { requestSchemaKeeping } from '@/domain/requests/schema';
 import { callServer } from '@/lib/callServer';
 import { haptics } from '@/lib/haptics';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
+import type { CallResult } from '@/types/calls';
 import { useForm, type Form } from './useForm';
 
 type RequestFormOptions = {
   call: 'postRequest' | 'editRequest';
   initialValues: RequestDraft;
-  onSaved(draft: RequestDraft): void;
+  /** The id is another request's when that one had already replaced the same original. */
+  onSaved(draft: RequestDraft, requestId: string): void;
   onError?(error: unknown): void;
 };
 
@@ -16,14 +18,14 @@ type RequestFormOptions = {
 export function useRequestForm({ call, onSaved, ...options }: RequestFormOptions): Form<RequestDraft> {
   const form: Form<RequestDraft> = useForm({
     ...options,
-    schema: requestSchema,
+    schema: requestSchemaKeeping(call === 'editRequest' ? options.initialValues.windowStart : null),
     toInput: inputOf,
     onSubmit: async (input) => {
       const draft = form.values;
       await finishUploads(draft.photos);
-      await callServer(call, input);
+      const { alreadyPostedId }: CallResult<'postRequest'> = await callServer(call, input);
       haptics.success();
-      onSaved(draft);
+      onSaved(draft, alreadyPostedId ?? draft.id);
       await releaseLocalCopies(draft.photos);
     },
   });

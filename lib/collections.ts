@@ -1,18 +1,16 @@
 import { collection, doc, type CollectionReference, type DocumentReference } from 'firebase/firestore';
+import { decoderOf } from '@/domain/storage/decode';
 import type { Documents } from '@/types/documents';
 import type { RequestContact } from '@/types/request';
 import { dateConverter } from '@/utils/storedDates';
 import { firestore } from './firebase';
 
-/** For a collection that only one feature uses. */
-export function collectionOf<T>(path: string): CollectionReference<T> {
-  return collection(firestore, path).withConverter<T>(dateConverter<T>());
-}
-
 export function table<Name extends keyof Documents>(name: Name): CollectionReference<Documents[Name]> {
-  return collectionOf(name);
+  return collection(firestore, name).withConverter<Documents[Name]>(dateConverter(decoderOf(name)));
 }
 
 export function contactRef(requestId: string): DocumentReference<RequestContact> {
-  return doc(collectionOf<RequestContact>(`requests/${requestId}/private`), 'contact');
+  return doc(firestore, `requests/${requestId}/private/contact`).withConverter<RequestContact>(
+    dateConverter<RequestContact>(),
+  );
 }

@@ -13,6 +13,8 @@ const useChoice = create<Choice>()(
   persist((): Choice => ({ language: getLocales()[0]?.languageCode === 'en' ? 'en' : 'ro' }), {
     name: 'language',
     version: FORMAT_VERSION,
+    // No format has changed it yet.
+    migrate: (stored) => stored as Choice,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

@@ -1,8 +1,11 @@
 import { boolean, object, string } from 'yup';
 import { checkSettings, OPERATOR_SETTINGS, operatorFrom, requiredSetting } from '../domain/input/settings';
+import { version } from '../package.json';
 import type { Environment, Operator } from '../types/settings';
 
 export type AppSettings = {
+  version: string;
+  appStoreUrl: string;
   firebase: { apiKey: string; projectId: string; appId: string };
   /** Each is `host:port`. */
   emulators: { auth?: string; firestore?: string; functions?: string };
@@ -23,6 +26,7 @@ const schema = object({
   AUTH_EMULATOR_ADDRESS: hostAndPort,
   FIRESTORE_EMULATOR_ADDRESS: hostAndPort,
   FUNCTIONS_EMULATOR_ADDRESS: hostAndPort,
+  APP_STORE_URL: string().url().default('https://apps.apple.com/'),
   SENTRY_DSN: string().url(),
   GOOGLE_MAPS_ANDROID_KEY: string(),
   GOOGLE_MAPS_IOS_KEY: string(),
@@ -35,6 +39,8 @@ export function readAppSettings(env: Environment): AppSettings {
   const values = checkSettings(schema, env);
   const hasSms = values.SMS_GATEWAY_MODULE !== undefined;
   return {
+    version,
+    appStoreUrl: values.APP_STORE_URL,
     firebase: {
       apiKey: values.FIREBASE_API_KEY,
       projectId: values.FIREBASE_PROJECT_ID,

@@ -11,10 +11,10 @@ onAccountLeft(() => {
   if (folder().exists) folder().delete();
 });
 
-/** Hands a JSON file to the share sheet, from which it can be saved or sent. */
-export async function saveJsonFile(name: string, json: string): Promise<void> {
+/** Hands a file to the share sheet, from which it can be saved or sent. iOS takes its type from its name. */
+export async function saveFile(name: string, text: string, mimeType: string): Promise<void> {
   const file = new File(folder(), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
 }

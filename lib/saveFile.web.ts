@@ -1,6 +1,6 @@
-export async function saveJsonFile(name: string, json: string): Promise<void> {
+export async function saveFile(name: string, text: string, type: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.href = URL.createObjectURL(new Blob([text], { type }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -4,6 +4,7 @@ import { FORMAT_VERSION } from '@/constants/app';
 import { fromJson, toJson } from '@/utils/storedDates';
 import { accountStorage } from './accountStorage';
 import { signedInUid } from './session';
+import { migrateSavedLists } from './storage/migrateSavedLists';
 
 /** Spread into a query's options to keep its result on the phone. Never for an address or a household's number. */
 export const SAVED = { meta: { saved: true }, gcTime: Infinity };
@@ -42,7 +43,7 @@ export function savedListsOf(uid: string | undefined): Omit<PersistQueryClientOp
       storage: uid ? accountStorage(uid) : null,
       key: STORAGE_NAME,
       serialize,
-      deserialize: fromJson,
+      deserialize: (json) => migrateSavedLists(fromJson(json), new Date()),
     }),
     buster: String(FORMAT_VERSION),
     maxAge: Infinity,

@@ -12,6 +12,8 @@ export const useSession = create<Session>()(
   persist((): Session => ({ account: null, isRestored: false }), {
     name: 'session',
     version: FORMAT_VERSION,
+    // No format has changed it yet.
+    migrate: (stored) => stored as Pick<Session, 'account'>,
     partialize: ({ account }) => ({ account }),
     storage: {
       getItem: async (key) =>

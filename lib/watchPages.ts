@@ -28,6 +28,10 @@ function watchFirst<T>(rows: Query<T>, count: number): Watch<T[]> {
   };
 }
 
+export function watchAll<T>(rows: Query<T>): Watch<T[]> {
+  return watchFirst(rows, Infinity);
+}
+
 /** The first `count` rows of a query. More may follow a full page; reading on to be sure would cost each time. */
 export function watchPages<T>(rows: Query<T>, count: number): Watch<Pages<T>> {
   return (onData, onError) =>

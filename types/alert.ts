@@ -1,19 +1,20 @@
-import type { NOTIFICATION_TYPES } from '@/constants/alerts';
-import type { Category } from './category';
+import type { ro } from '@/locales/ro';
+import type { ServiceRequest } from './request';
 
-/**
- * `targetId` is a request's id, except for `review_received` (the review's) and
- * `moderation_notice` (the notice's).
- */
-export type AlertType = (typeof NOTIFICATION_TYPES)[number];
+/** Every kind has words, and a row in `ALERT_KINDS`. */
+export type AlertKind = keyof typeof ro.alerts.kinds;
 
 export type Alert = {
   id: string;
   userId: string;
-  type: AlertType;
+  /** The broad kind. `kind` is the same or a finer one, which an older app may not know. */
+  type: AlertKind;
+  kind: AlertKind;
+  /** The id of what its kind opens: a request, a review or a moderator's notice. */
   targetId: string;
+  applicationId: string | null;
   /** All that an alert says of a request. Typed text stays out, as it may hold an address. */
-  about: { category: Category; city: string } | null;
+  about: (Pick<ServiceRequest, 'category' | 'city'> & { time: Date | null }) | null;
   read: boolean;
   createdAt: Date;
   expireAt: Date;

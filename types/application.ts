@@ -1,38 +1,57 @@
-import type { InstallerProfile, Rating } from './installer';
-import type { ServiceRequest } from './request';
+import type { APPLICATION_STATUSES, REJECTION_REASONS } from '@/constants/lifecycle';
+import type { HistoryEntry } from './history';
+import type { InactiveRange, InstallerProfile, Rating } from './installer';
+import type { Point } from './place';
+import type { ServiceRequest, TimeWindow } from './request';
+import type { OrUnknown } from './unknown';
+import type { Visit } from './visit';
 
-export type ApplicationStatus = 'pending' | 'accepted' | 'rejected' | 'withdrawn';
-type WhyRejected = 'other_chosen' | 'request_cancelled' | 'request_expired' | 'removed';
+export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 /** Never binding. */
 export type Estimate = { kind: 'amount'; minLei: number; maxLei: number } | { kind: 'after_inspection' };
 
-export type Application = {
+export type Terms = { message: string; proposedAt: Date; estimate: Estimate | { kind: 'unknown' } | null };
+
+/** Who applied. The name is empty once they have left, and the number null while they are not listed. */
+export type ApplicantIdentity = Pick<InstallerProfile, 'photoKey' | 'authorisations'> & {
+  name: string;
+  phone: string | null;
+};
+
+/** Kept current only while the application is pending or its visit open. */
+type ApplicantStanding = Rating & InactiveRange & { distanceKm: number };
+
+export type Application = Terms & {
   id: string;
   requestId: string;
+  /** Its request's. */
+  seriesId: string;
   installerId: string;
   householdId: string | null;
-  message: string;
-  proposedAt: Date;
-  estimate: Estimate | null;
-  status: ApplicationStatus;
-  rejectionReason: WhyRejected | null;
-  /** How an accepted job ended; null while it lies ahead. */
-  outcome: 'completed' | 'cannot_come' | null;
-  /** Copied when applying, like `request`, so that a list needs no read for each row. */
-  installer: Rating &
-    Pick<InstallerProfile, 'photoKey' | 'authorisations'> & { name: string; distanceKm: number };
-  /** Copied on acceptance, as the household cannot read a profile that is later hidden. */
-  installerPhone?: string | null;
-  request: Pick<ServiceRequest, 'title' | 'category' | 'city' | 'windowStart' | 'windowEnd'>;
+  status: OrUnknown<ApplicationStatus>;
+  rejectionReason: RejectionReason | null;
+  /** Since it was offered, `proposedAt` has gone to another of the installer's visits. */
+  timeTaken: boolean;
+  visit: Visit | null;
+  /** A copy, like `request`, so that a list needs no read for each row. */
+  installer: ApplicantIdentity & ApplicantStanding;
+  request: Point & TimeWindow & Pick<ServiceRequest, 'title' | 'category' | 'city' | 'householdName'>;
+  /** What has passed between this installer and the household. */
+  history: HistoryEntry[];
   createdAt: Date;
 };
+
+export type Booking = Application & { visit: Visit };
 
 export type ApplicationInput = {
   requestId: string;
   message: string;
   proposedAt: string;
   estimate?: Estimate | null;
+  /** Refuses a time that overlaps one of the installer's visits. The app sets it unless it has shown that clash. */
+  onlyIfFree?: boolean;
 };
 
 export type ApplicationCalls = {

@@ -1,10 +1,11 @@
+import type { AlertCalls } from './alert';
 import type { ApplicationCalls } from './application';
 import type { InstallerCalls } from './installer';
 import type { ModerationCalls } from './moderation';
-import type { AlertCalls } from './alert';
 import type { RequestCalls } from './request';
 import type { ReviewCalls } from './review';
 import type { AccountCalls } from './user';
+import type { VisitCalls } from './visit';
 
 /** Every server call. The app and the functions are both checked against it. */
 type Calls = AccountCalls &
@@ -13,7 +14,8 @@ type Calls = AccountCalls &
   InstallerCalls &
   ModerationCalls &
   RequestCalls &
-  ReviewCalls;
+  ReviewCalls &
+  VisitCalls;
 
 export type CallName = keyof Calls;
 export type CallInput<Name extends CallName> = Parameters<Calls[Name]>[0];

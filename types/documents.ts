@@ -1,14 +1,17 @@
+import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
 import type { Favourite } from './favourite';
 import type { InstallerProfile } from './installer';
-import type { Block } from './moderation';
-import type { DeviceToken, Alert } from './alert';
+import type { Block, Case, Decision, ModerationNotice } from './moderation';
 import type { ServiceRequest } from './request';
 import type { Review } from './review';
-import type { StoredTree, Tile } from './search';
+import type { RankedRow, StoredTree, Tile } from './search';
 import type { User } from './user';
 
-/** The document that each shared collection holds. */
+/** What the server tells every app, signed in or not. */
+export type Release = { oldestAppVersion: string };
+
+/** The document of each collection that the app can read. */
 export type Documents = {
   users: User;
   installers: InstallerProfile;
@@ -21,4 +24,9 @@ export type Documents = {
   blocks: Block;
   directory: StoredTree;
   tiles: Tile;
+  listings: RankedRow;
+  cases: Case;
+  decisions: Decision;
+  notices: ModerationNotice;
+  service: Release;
 };

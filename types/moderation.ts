@@ -1,4 +1,5 @@
 import type { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_GROUNDS } from '@/constants/moderation';
+import type { OrUnknown } from './unknown';
 
 export type ReportReason = (typeof REPORT_GROUNDS)[number];
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
@@ -56,7 +57,8 @@ export type DecisionInput = {
 export type Person = { id: string; name: string };
 
 /** A row of the log. */
-export type Decision = Omit<DecisionInput, 'reportsSeen'> & {
+export type Decision = Omit<DecisionInput, 'reportsSeen' | 'action'> & {
+  action: OrUnknown<ModerationAction>;
   /** Null, as `author` is, once that account is deleted. */
   moderator: Person | null;
   author: Person | null;
@@ -67,7 +69,7 @@ export type Decision = Omit<DecisionInput, 'reportsSeen'> & {
 /** A decision as the person affected reads it. It names neither moderator nor reporter. */
 export type ModerationNotice = Pick<Decision, 'reason' | 'createdAt' | 'expireAt'> & {
   userId: string;
-  action: Exclude<ModerationAction, 'dismiss'>;
+  action: Exclude<Decision['action'], 'dismiss'>;
   kind: ModerationTarget['kind'];
   excerpt: string;
 };
@@ -85,6 +87,9 @@ export type ModerationTotals = Record<'waiting' | 'hiddenProfiles' | 'hiddenRevi
 
 export type SuspendedAccount = { id: string; name: string; reason: string };
 
+/** An installer whom households have reported as not coming, and how many visits they were chosen for. */
+export type NoShowRecord = Person & { noShows: number; visits: number };
+
 export type Block = { blockerId: string; blockedId: string; blockedName: string; createdAt: Date };
 
 export type ModerationCalls = {
@@ -93,6 +98,7 @@ export type ModerationCalls = {
   unblockPerson(input: { userId: string }): void;
   countModeration(input: Record<string, never>): ModerationTotals;
   listSuspended(input: { afterId?: string }): SuspendedAccount[];
+  listNoShows(input: Record<string, never>): NoShowRecord[];
   inspectContent(input: { target: ModerationTarget }): Inspection;
   moderate(input: DecisionInput): void;
 };

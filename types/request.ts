@@ -1,9 +1,12 @@
+import type { CANCEL_REASONS } from '@/constants/lifecycle';
 import type { REQUEST_STATUSES } from '@/constants/requests';
 import type { Category } from './category';
+import type { HistoryEntry } from './history';
 import type { ChosenLocation, Located, Point } from './place';
+import type { OrUnknown } from './unknown';
 
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
-export type CancelReason = 'by_household' | 'household_deleted' | 'installer_deleted' | 'removed';
+export type CancelReason = (typeof CANCEL_REASONS)[number];
 export type TimeWindow = { windowStart: Date; windowEnd: Date };
 
 /** Readable by installers, so its point is rounded to 0.01° and it holds no address or phone. */
@@ -14,18 +17,26 @@ export type ServiceRequest = Located &
     householdId: string | null;
     /** First name and initial. */
     householdName: string;
-    category: Category;
+    category: OrUnknown<Category>;
     title: string;
     description: string;
     photoKeys: string[];
     targetInstallerId: string | null;
-    status: RequestStatus;
+    status: OrUnknown<RequestStatus>;
     cancelReason: CancelReason | null;
     acceptedApplicationId: string | null;
     acceptedInstallerId: string | null;
-    installerCannotCome: boolean;
+    /** The id of the first request, which all that were posted again from it share. */
+    seriesId: string;
+    replacedById: string | null;
+    /** How many hold an alert for it as it now stands. */
     notifiedCount: number;
+    /** Without those that were withdrawn or removed. */
     applicationCount: number;
+    redirectCount: number;
+    /** What happened to the request itself. Each application holds its own part. */
+    history: HistoryEntry[];
+    formatVersion: number;
     reviewId: string | null;
     createdAt: Date;
     closedAt: Date | null;
@@ -33,32 +44,40 @@ export type ServiceRequest = Located &
     erasedAt: Date | null;
   };
 
+/** What every installer may read of the form. */
+export type RequestContent = Located &
+  TimeWindow &
+  Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId'>;
+
 export type RequestContact = Point & {
   address: string;
   phone: string;
   householdId: string;
-  /** The one installer who may read this document, until `sharedUntil` when that is set. */
+  /** The one installer who may read this document, until `sharedUntil`. The rules read this copy of the visit's. */
   sharedWith: string | null;
   sharedUntil: Date | null;
 };
 
 export type RequestInput = Point &
-  Pick<ServiceRequest, 'id' | 'category' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
+  Pick<ServiceRequest, 'id' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
+    category: Category;
     address: string;
     /** How the point was chosen. Only a pin can stand in for the address. */
     source?: ChosenLocation['source'];
     windowStart: string;
     windowEnd: string;
     targetInstallerId?: string | null;
-    /** An assigned request to cancel in the commit that posts this one. */
+    /** The closed or called-off request that this one is posted in place of. */
     replacesId?: string | null;
   };
 
 export type AddressParts = Record<'street' | 'number' | 'block' | 'stair' | 'floor' | 'flat', string>;
 
 export type RequestCalls = {
-  postRequest(input: RequestInput): { notified: number };
+  /** With `alreadyPostedId`, nothing was posted: that request replaces the same one. */
+  postRequest(input: RequestInput): { notified: number; alreadyPostedId?: string };
   editRequest(input: RequestInput): { notified: number };
   cancelRequest(input: { requestId: string }): void;
-  completeRequest(input: { requestId: string }): void;
+  /** `cameAfterAll` takes back a reported no-show. */
+  completeRequest(input: { requestId: string; cameAfterAll?: boolean }): void;
 };

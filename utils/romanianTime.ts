@@ -36,6 +36,12 @@ export function shiftDay(day: string, days: number): string {
   return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+/** By Romanian clocks, so that a change of the hour in between does not count. */
+export function isMoreDaysAfter(later: Date, days: number, earlier: Date): boolean {
+  const [end, start] = [wallClock(later), wallClock(earlier)];
+  return `${end.day} ${end.time}` > `${shiftDay(start.day, days)} ${start.time}`;
+}
+
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }

@@ -1,3 +1,5 @@
+import { identity } from 'es-toolkit';
+
 type Timestamp = { toDate(): Date };
 
 function isTimestamp(value: object): value is Timestamp {
@@ -17,10 +19,10 @@ type Converter<T> = {
 };
 
 /** Reads Timestamps as Dates. It fits both the app's Firestore package and the server's. */
-export function dateConverter<T>(): Converter<T> {
+export function dateConverter<T>(decode: (stored: T) => T = identity): Converter<T> {
   return {
     toFirestore: (document) => document as Record<string, unknown>,
-    fromFirestore: (snapshot) => withDates(snapshot.data()) as T,
+    fromFirestore: (snapshot) => decode(withDates(snapshot.data()) as T),
   };
 }
 

@@ -37,7 +37,7 @@ export const pushGateway: PushGateway = {
       (rows) => {
         const { account } = useSession.getState();
         if (account?.id === uid)
-          arrivedAmong(rows).forEach((row) => handler(pushAlert(row, account.language)));
+          arrivedAmong(rows).forEach((row) => handler(pushAlert(row, account.language, new Date())));
       },
       // The bell reports this listener's failures.
       () => undefined,

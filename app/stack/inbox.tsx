@@ -19,9 +19,7 @@ export function InboxScreen(): ReactElement {
       <List
         source={inbox}
         keyOf={({ id }) => id}
-        renderRow={(notification) => (
-          <InboxRow notification={notification} onPress={() => open(notification)} />
-        )}
+        renderRow={(alert) => <InboxRow alert={alert} onPress={() => open(alert)} />}
         header={
           hasUnread && (
             <Button

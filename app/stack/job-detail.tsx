@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobContactCard, JobLocationCard } from '@/components/jobs/JobLocation';
 import { JobApplication } from '@/components/jobs/JobApplication';
+import { JobLocationCard } from '@/components/jobs/JobLocation';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { InstallerVisit } from '@/components/visits/InstallerVisit';
+import { isBooking } from '@/domain/lifecycle/state';
 import { useSeenAlertsAbout } from '@/hooks/useInbox';
 import { useOwnProfile } from '@/hooks/useInstaller';
 import { useOwnApplication } from '@/hooks/useOwnApplications';
@@ -37,7 +39,7 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
   const application = useOwnApplication(requestId);
   useSeenAlertsAbout(requestId);
   const request = source.data;
-  const accepted = application.data?.status === 'accepted' ? application.data : null;
+  const booking = isBooking(application.data) ? application.data : null;
 
   const report = request?.householdId && (
     <ReportButton
@@ -49,15 +51,19 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
     <Screen title={t('jobs.detail.title')} action={report}>
       <ScrollBody>
         {profile.hidden && <HiddenProfileNotice reason={profile.hiddenReason} />}
-        {request && <JobSummary request={request} base={profile} />}
-        {/* The address is kept offline even for a job that was never opened on this phone. */}
-        {accepted && <JobContactCard requestId={requestId} city={accepted.request.city} />}
+        {/* The visit and its address are kept offline even for a job that was never opened on this phone. */}
+        {booking && <InstallerVisit request={request} booking={booking} />}
         {request ? (
-          <JobApplication request={request} profile={profile} application={application} />
+          <JobSummary request={request} application={application.data ?? null} base={profile} />
         ) : (
           <LoadState source={source} />
         )}
-        {request && !accepted && <JobLocationCard point={request} />}
+        {request && !booking && (
+          <>
+            <JobApplication request={request} profile={profile} application={application} />
+            <JobLocationCard point={request} />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { DecisionSheet } from '@/components/moderation/DecisionSheet';
 import { DecisionLog } from '@/components/moderation/lists/DecisionLog';
 import { FoundProfiles } from '@/components/moderation/lists/FoundProfiles';
 import { FoundReviews } from '@/components/moderation/lists/FoundReviews';
+import { NoShows } from '@/components/moderation/lists/NoShows';
 import { Queue } from '@/components/moderation/lists/Queue';
 import { SuspendedAccounts } from '@/components/moderation/lists/SuspendedAccounts';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
@@ -13,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
 import type { ModerationTarget, Person } from '@/types/moderation';
 
-const VIEWS = ['queue', 'profiles', 'reviews', 'suspended', 'log'] as const;
+const VIEWS = ['queue', 'profiles', 'reviews', 'noShows', 'suspended', 'log'] as const;
 
 type Shown = { view: (typeof VIEWS)[number]; installer?: Person };
 
@@ -45,6 +46,7 @@ export function ModerationScreen(): ReactElement {
       {view === 'queue' && <Queue {...list} />}
       {view === 'profiles' && <FoundProfiles {...list} />}
       {view === 'reviews' && <FoundReviews {...list} installer={installer} onShowAll={() => showReviews()} />}
+      {view === 'noShows' && <NoShows {...list} />}
       {view === 'suspended' && <SuspendedAccounts {...list} />}
       {view === 'log' && <DecisionLog {...list} />}
       {target && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { groupBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { APPLICATION_TONES } from '@/components/applications/ApplicationStatusPill';
@@ -7,37 +8,40 @@ import { Button } from '@/components/ui/Button';
 import { GroupedList, type Group } from '@/components/ui/GroupedList';
 import { Segments } from '@/components/ui/Segments';
 import { TabTitle } from '@/components/ui/TitleRow';
-import { wallClock } from '@/utils/romanianTime';
+import { bookedTime } from '@/domain/lifecycle/state';
+import { applicationGroup, isVisitAhead, type ApplicationGroup } from '@/domain/lifecycle/view';
 import { useFormat } from '@/hooks/useFormat';
 import { useAgendaContacts } from '@/hooks/useJobContacts';
-import { useAgenda, useOwnApplications } from '@/hooks/useOwnApplications';
+import { useNow } from '@/hooks/useNow';
+import { useOwnApplications } from '@/hooks/useOwnApplications';
+import { useAgenda } from '@/hooks/visits/useOpenVisits';
 import type { Application } from '@/types/application';
+import { wallClock } from '@/utils/romanianTime';
 
-const STATUSES = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
-
-function dayOf({ proposedAt }: Application): string {
-  return wallClock(proposedAt).day;
-}
+const GROUPS = Object.keys(APPLICATION_TONES) as ApplicationGroup[];
 
 export function MyApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const now = useNow();
   const [view, setView] = useState<'all' | 'agenda'>('all');
   const sources = { all: useOwnApplications(), agenda: useAgenda() };
   const contacts = useAgendaContacts(sources.agenda.data);
 
   const byStatus = (rows: Application[]): Group<Application>[] =>
-    STATUSES.map((status) => ({
-      title: t(`jobs.mine.groups.${status}`),
-      tone: APPLICATION_TONES[status],
-      rows: rows.filter((row) => row.status === status),
+    GROUPS.map((group) => ({
+      title: t(`jobs.mine.groups.${group}`),
+      tone: APPLICATION_TONES[group],
+      rows: rows.filter((row) => applicationGroup(row, now) === group),
     }));
+  const dayOf = (row: Application): string => {
+    const at = bookedTime(row);
+    if (!isVisitAhead(row, now)) return t('jobs.mine.overdue');
+    return at ? format.day(wallClock(at).day) : t('visits.phases.unscheduled.label');
+  };
   const byDay = (rows: Application[]): Group<Application>[] =>
-    [...new Set(rows.map(dayOf))].map((day) => ({
-      title: format.day(day),
-      rows: rows.filter((row) => dayOf(row) === day),
-    }));
+    Object.entries(groupBy(rows, dayOf)).map(([title, ofDay]) => ({ title, rows: ofDay }));
 
   const views = (
     <Segments<typeof view>
@@ -50,7 +54,7 @@ export function MyApplicationsScreen(): ReactElement {
     />
   );
   return (
-    <GroupedList
+    <GroupedList<Application>
       source={sources[view]}
       groupsOf={view === 'all' ? byStatus : byDay}
       header={<TabTitle title={t('tabs.MyApplications')} action={views} />}

@@ -2,23 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestCard } from '@/components/requests/RequestCard';
+import { REQUEST_TONES } from '@/components/requests/RequestStatusPill';
 import { Button } from '@/components/ui/Button';
 import { GroupedList, type Group } from '@/components/ui/GroupedList';
 import { TabTitle } from '@/components/ui/TitleRow';
-import { REQUEST_STATUSES, REQUEST_TONES } from '@/constants/requests';
+import { REQUEST_STATUSES } from '@/constants/requests';
 import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import { useOwnRequests } from '@/hooks/useOwnRequests';
+import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { ServiceRequest } from '@/types/request';
 
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requests = useOwnRequests();
+  const visits = useOpenVisits().data;
   const now = useNow();
 
   const groupsOf = (rows: ServiceRequest[]): Group<ServiceRequest>[] =>
-    REQUEST_STATUSES.map((status) => ({
+    [...REQUEST_STATUSES, 'unknown' as const].map((status) => ({
       title: t(`requests.list.groups.${status}`),
       tone: REQUEST_TONES[status],
       rows: rows.filter((request) => requestStatusAt(request, now) === status),
@@ -39,7 +42,9 @@ export function RequestsScreen(): ReactElement {
       source={requests}
       groupsOf={groupsOf}
       keyOf={(request) => request.id}
-      renderRow={(request) => <RequestCard request={request} />}
+      renderRow={(request) => (
+        <RequestCard request={request} booking={visits?.find(({ requestId }) => requestId === request.id)} />
+      )}
       header={<TabTitle title={t('tabs.Requests')} action={!isEmpty && newRequest} />}
       empty={{
         icon: 'clipboard',

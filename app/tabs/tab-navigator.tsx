@@ -4,6 +4,7 @@ import { TabBar, TabPane } from '@/components/ui/TabBar';
 import { useAccount } from '@/hooks/useAccount';
 import { useStoredFavourites } from '@/hooks/useFavourites';
 import { useRequestsUnderWay } from '@/hooks/useOwnRequests';
+import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { TabRoutes } from '@/types/navigation';
 import { AccountScreen } from './account';
 import { FavouritesScreen } from './favourites';
@@ -19,6 +20,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function KnownNumbers(): null {
   useStoredFavourites();
   useRequestsUnderWay();
+  useOpenVisits();
   return null;
 }
 

@@ -6,42 +6,64 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { alertWords } from '@/domain/alerts/wording';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { useLanguage } from '@/lib/language';
-import type { Alert, AlertType } from '@/types/alert';
+import type { Alert, AlertKind } from '@/types/alert';
 
-const AVATARS: Record<AlertType, { icon: IconName; tone: Tone }> = {
-  new_request: { icon: 'briefcase', tone: 'info' },
-  new_application: { icon: 'send', tone: 'info' },
-  application_accepted: { icon: 'check-circle', tone: 'success' },
-  application_rejected: { icon: 'minus-circle', tone: 'neutral' },
-  request_cancelled: { icon: 'x-circle', tone: 'danger' },
-  review_received: { icon: 'star', tone: 'warning' },
-  request_expired: { icon: 'clock', tone: 'late' },
-  completion_reminder: { icon: 'check-square', tone: 'chosen' },
-  installer_cannot_come: { icon: 'user-x', tone: 'danger' },
-  moderation_notice: { icon: 'shield', tone: 'neutral' },
+const ICONS: Record<AlertKind, IconName> = {
+  new_request: 'briefcase',
+  invited_again: 'repeat',
+  new_application: 'send',
+  application_changed: 'edit-2',
+  application_withdrawn: 'corner-up-left',
+  new_time_needed: 'clock',
+  application_accepted: 'check-circle',
+  accepted_without_time: 'check-circle',
+  application_rejected: 'minus-circle',
+  time_proposed: 'calendar',
+  time_confirmed: 'calendar',
+  time_declined: 'calendar',
+  visit_reminder: 'bell',
+  on_my_way: 'truck',
+  work_done: 'check-square',
+  completion_reminder: 'check-square',
+  no_show_reported: 'user-x',
+  installer_cannot_come: 'user-x',
+  visit_cancelled: 'slash',
+  installer_left: 'user-x',
+  request_cancelled: 'x-circle',
+  request_expired: 'clock',
+  request_completed: 'check-circle',
+  completed_early: 'check-circle',
+  closing_soon: 'clock',
+  request_closed: 'archive',
+  review_received: 'star',
+  review_answered: 'message-square',
+  moderation_notice: 'shield',
+  unknown: 'bell',
 };
 
-type InboxRowProps = { notification: Alert; onPress(): unknown };
+type InboxRowProps = { alert: Alert; onPress(): unknown };
 
-export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement {
+export function InboxRow({ alert, onPress }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
   const format = useFormat();
-  const { title, topic, advice } = alertWords(notification, useLanguage());
-  const { type, read, createdAt } = notification;
-  const { icon, tone } = AVATARS[type];
+  const { title, topic, advice } = alertWords(alert, useLanguage(), useNow());
+  const { kind, read, createdAt } = alert;
+  const { tone } = ALERT_KINDS[kind];
   return (
     <Card onPress={onPress} style={!read && styles.unread} testID="alert">
       <Row top gap="md">
         <Ornament>
           <View style={[styles.avatar, { backgroundColor: tones[tone].fill }]}>
-            <Icon name={icon} size={24} tone={tone} />
+            <Icon name={ICONS[kind]} size={24} tone={tone} />
           </View>
         </Ornament>
         <Column grow gap="xs">

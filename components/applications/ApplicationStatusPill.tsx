@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/theme';
-import type { ApplicationStatus } from '@/types/application';
+import { applicationGroup, type ApplicationGroup } from '@/domain/lifecycle/view';
+import { useNow } from '@/hooks/useNow';
+import type { Application } from '@/types/application';
+import { Pill } from '../ui/Pill';
 
-export const APPLICATION_TONES: Record<ApplicationStatus, Tone> = {
+/** In the order that My Applications groups them. */
+export const APPLICATION_TONES: Record<ApplicationGroup, Tone> = {
   pending: 'warning',
   accepted: 'success',
+  called_off: 'danger',
   rejected: 'danger',
   withdrawn: 'neutral',
+  unknown: 'neutral',
 };
 
-export function ApplicationStatusPill({ status }: { status: ApplicationStatus }): ReactElement {
+export function ApplicationStatusPill({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
-  return <Pill tone={APPLICATION_TONES[status]} label={t(`jobs.application.status.${status}`)} />;
+  const group = applicationGroup(application, useNow());
+  return <Pill tone={APPLICATION_TONES[group]} label={t(`jobs.application.status.${group}`)} />;
 }

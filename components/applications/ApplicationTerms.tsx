@@ -1,45 +1,48 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { IconLine } from '@/components/ui/IconLine';
-import { Row } from '@/components/ui/Layout';
-import { LongText } from '@/components/ui/LongText';
-import { useStepBack } from '@/hooks/useApplicationActions';
+import { timeProblemOf } from '@/domain/lifecycle/applicationRules';
+import { isPending } from '@/domain/lifecycle/state';
+import { endingOf } from '@/domain/lifecycle/view';
+import { useWithdraw } from '@/hooks/useApplicationActions';
+import { useNow } from '@/hooks/useNow';
 import type { Application } from '@/types/application';
+import { Button } from '../ui/Button';
+import { IconLine } from '../ui/IconLine';
+import { Row } from '../ui/Layout';
+import { LongText } from '../ui/LongText';
+import { Notice } from '../ui/Notice';
 import { ApplySheet } from './ApplySheet';
 import { TimeAndEstimate } from './TimeAndEstimate';
 
-type ApplicationTermsProps = {
-  application: Application;
-  /** Shown in place of the installer's own message. */
-  children?: ReactNode;
-};
-
-/** What an installer offered, how it ended, and what they can still do about it. It goes in a card. */
-export function ApplicationTerms({ application, children }: ApplicationTermsProps): ReactElement {
-  const { id, requestId, request, status, message } = application;
+/** What an installer offered, and what they can still do about it or how it ended. It goes in a card. */
+export function ApplicationTerms({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
-  const withdraw = useStepBack('withdraw', id);
-  const cannotCome = useStepBack('cannotCome', id);
+  const now = useNow();
+  const withdraw = useWithdraw(application);
   const [isEditing, setIsEditing] = useState(false);
-  const ending = application.outcome ?? application.rejectionReason;
+  const canChange = isPending(application, now);
+  const problem = canChange && timeProblemOf(application, now);
+  const ending = endingOf(application, now);
 
   return (
     <>
       <TimeAndEstimate application={application} />
-      {children ?? <LongText text={message} />}
-      {ending && (
-        <IconLine
-          icon={ending === 'completed' ? 'check-circle' : 'info'}
-          text={t(`jobs.application.reasons.${ending}`)}
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="clock"
+          title={t(`jobs.application.timeProblems.${problem}`)}
+          message={t('jobs.application.offerAnotherTime')}
         />
       )}
-      {status === 'pending' && (
+      <LongText text={application.message} />
+      {ending && <IconLine icon="info" text={t(`jobs.application.reasons.${ending}`)} />}
+      {canChange && (
         <Row wrap>
           <Button
             grow
             small
-            variant="tinted"
+            variant={problem ? 'accent' : 'tinted'}
             icon="edit-2"
             label={t('common.edit')}
             onPress={() => setIsEditing(true)}
@@ -54,13 +57,10 @@ export function ApplicationTerms({ application, children }: ApplicationTermsProp
           />
         </Row>
       )}
-      {status === 'accepted' && !ending && (
-        <Button small variant="quiet" icon="x-circle" label={t('jobs.cannotCome.action')} {...cannotCome} />
-      )}
       {isEditing && (
         <ApplySheet
-          requestId={requestId}
-          window={request}
+          requestId={application.requestId}
+          window={application.request}
           editing={application}
           onClose={() => setIsEditing(false)}
         />

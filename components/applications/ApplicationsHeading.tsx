@@ -5,14 +5,14 @@ import { Text } from '../ui/Text';
 import { APPLICATION_ORDERS, type ApplicationOrder } from '@/domain/applications/order';
 
 type ApplicationsHeadingProps = {
-  count: number;
+  title: string;
   isSortable: boolean;
   order: ApplicationOrder;
   onSort(order: ApplicationOrder): void;
 };
 
 export function ApplicationsHeading({
-  count,
+  title,
   isSortable,
   order,
   onSort,
@@ -21,7 +21,7 @@ export function ApplicationsHeading({
   return (
     <>
       <Text variant="cardTitle" heading={2} aria-live="polite">
-        {t('requests.applications.count', { count })}
+        {title}
       </Text>
       {isSortable && (
         <ChipStrip>

@@ -3,32 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { bestTime } from '@/domain/visits/suggestions';
+import { EMPTY_DIARY } from '@/domain/visits/diary';
+import { suggestedTimes } from '@/domain/visits/suggestions';
 import { useAction } from '@/hooks/useAction';
 import { useApplying } from '@/hooks/useApplicationActions';
+import { useEstimateText } from '@/hooks/useEstimateText';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useAgenda } from '@/hooks/useOwnApplications';
-import { isOnline } from '@/lib/connection';
+import { useDiary } from '@/hooks/visits/useDiary';
+import { isOnline, useIsOnline } from '@/lib/connection';
 import { showToast } from '@/lib/toast';
+import type { Terms } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { ClashWarning } from './ClashWarning';
 
-type ApplyCardProps = { request: ServiceRequest; onApply(): void };
+type ApplyCardProps = { request: ServiceRequest; earlier?: Terms; onApply(): void };
 
-/** The full form, or the soonest free time and the last message in one tap. */
-export function ApplyCard({ request, onApply }: ApplyCardProps): ReactElement {
+/** The full form, or in one tap the soonest free time, with the earlier terms if the request was posted again. */
+export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data: agenda = [] } = useAgenda();
-  const { lastMessage: message, send } = useApplying();
-  const time = bestTime(request, agenda, useNow());
+  const estimateText = useEstimateText();
+  const diary = useDiary(request.id);
+  const { lastMessage, send } = useApplying();
+  const [time = request.windowEnd] = suggestedTimes(request, diary ?? EMPTY_DIARY, useNow());
+  const message = earlier?.message ?? lastMessage;
+  const estimate = earlier?.estimate?.kind === 'unknown' ? null : earlier?.estimate;
   const quickApply = useAction(() =>
-    send({ requestId: request.id, message, proposedAt: time.toISOString() }),
+    send({ requestId: request.id, message, estimate, proposedAt: time.toISOString() }),
   );
+  const terms = [estimateText(estimate ?? null), message].filter(Boolean).join(' · ');
+  const usualHint = message ? t('jobs.apply.quickHintWithMessage', { message }) : t('jobs.apply.quickHint');
+  const isWaitingForDiary = useIsOnline() && !diary;
 
   return (
-    <Card gap="sm" title={t('jobs.apply.title')}>
+    <Card gap="sm" title={t(earlier ? 'jobs.apply.titleAgain' : 'jobs.apply.title')}>
       <Button
         variant="accent"
         label={t('jobs.apply.action')}
@@ -41,12 +50,13 @@ export function ApplyCard({ request, onApply }: ApplyCardProps): ReactElement {
         icon="zap"
         label={t('jobs.apply.quick', { time: format.moment(time) })}
         busy={quickApply.isRunning}
+        disabled={isWaitingForDiary}
         onPress={quickApply.run}
       />
       <Text variant="meta" centred>
-        {message ? t('jobs.apply.quickHintWithMessage', { message }) : t('jobs.apply.quickHint')}
+        {earlier ? t('jobs.apply.quickHintAgain', { terms }) : usualHint}
       </Text>
-      <ClashWarning agenda={agenda} time={time} />
+      <ClashWarning requestId={request.id} time={time} />
     </Card>
   );
 }

@@ -6,36 +6,48 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LENGTH } from '@/constants/limits';
+import { formatAmounts } from '@/domain/applications/amounts';
 import { applicationSchemaFor } from '@/domain/applications/schema';
-import { bestTime } from '@/domain/visits/suggestions';
+import { EMPTY_DIARY } from '@/domain/visits/diary';
+import { suggestedTimes } from '@/domain/visits/suggestions';
 import { useApplying } from '@/hooks/useApplicationActions';
 import { useForm } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useAgenda } from '@/hooks/useOwnApplications';
 import { useStoredValues } from '@/hooks/useStoredValues';
+import { useDiary } from '@/hooks/visits/useDiary';
 import { useLanguage } from '@/lib/language';
-import type { Application } from '@/types/application';
+import type { Application, Terms } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
-import { formatAmounts } from '@/domain/applications/amounts';
+import { wallClock } from '@/utils/romanianTime';
 import { ClashWarning } from './ClashWarning';
 import { VisitTimeField } from './VisitTimeField';
 
-type ApplySheetProps = { requestId: string; window: TimeWindow; editing?: Application; onClose(): void };
+type ApplySheetProps = {
+  requestId: string;
+  window: TimeWindow;
+  editing?: Application;
+  /** What was offered for an earlier posting of the request. */
+  earlier?: Terms;
+  onClose(): void;
+};
 
 // A range needs a hyphen, which the number pads of iOS lack.
 const AMOUNT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetProps): ReactElement {
+export function ApplySheet({ requestId, window, editing, earlier, onClose }: ApplySheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const format = useFormat();
   const now = useNow();
-  const { data: agenda = [] } = useAgenda();
+  const times = suggestedTimes(window, useDiary(requestId) ?? EMPTY_DIARY, now);
+  const terms = editing ?? earlier;
   const { lastMessage, send, edit } = useApplying();
   const initialValues = {
-    proposedAt: editing?.proposedAt ?? bestTime(window, agenda, now),
-    estimate: editing?.estimate?.kind === 'amount' ? formatAmounts(editing.estimate, language) : '',
-    afterInspection: editing?.estimate?.kind === 'after_inspection',
-    message: editing?.message ?? lastMessage,
+    proposedAt: editing?.proposedAt ?? times[0] ?? window.windowEnd,
+    estimate: terms?.estimate?.kind === 'amount' ? formatAmounts(terms.estimate, language) : '',
+    afterInspection: terms?.estimate?.kind === 'after_inspection',
+    message: terms?.message ?? lastMessage,
   };
   const form = useForm({
     schema: applicationSchemaFor(window),
@@ -66,8 +78,14 @@ export function ApplySheet({ requestId, window, editing, onClose }: ApplySheetPr
       onClose={onClose}
       actions={submit}
     >
-      <VisitTimeField window={window} {...form.field('proposedAt')} />
-      <ClashWarning announced agenda={agenda} time={form.values.proposedAt} />
+      <VisitTimeField
+        suggested={times}
+        label={t('jobs.apply.time')}
+        hint={t('jobs.apply.windowHint', { window: format.window(window) })}
+        withDays={wallClock(window.windowStart).day !== wallClock(window.windowEnd).day}
+        {...form.field('proposedAt')}
+      />
+      <ClashWarning announced requestId={requestId} time={form.values.proposedAt} />
       {!form.values.afterInspection && (
         <TextField
           label={t('jobs.estimate.field')}

@@ -1,25 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui/Notice';
-import { clashWith } from '@/domain/visits/suggestions';
+import { clashAt, EMPTY_DIARY, type Clash } from '@/domain/visits/diary';
 import { useFormat } from '@/hooks/useFormat';
-import type { Application } from '@/types/application';
+import { useNow } from '@/hooks/useNow';
+import { useDiary } from '@/hooks/visits/useDiary';
+import { Notice } from '../ui/Notice';
 
-type ClashWarningProps = { agenda: Application[]; time: Date; announced?: boolean };
+type ClashWarningProps = { requestId: string; time: Date; announced?: boolean };
 
-export function ClashWarning({ agenda, time, announced }: ClashWarningProps): ReactElement | null {
+/** Warns the installer before they offer or confirm a time that they may not be able to keep. */
+export function ClashWarning({ requestId, time, announced }: ClashWarningProps): ReactElement | null {
+  const clash = clashAt(useDiary(requestId) ?? EMPTY_DIARY, time, useNow());
+  return clash && <ClashNotice clash={clash} announced={announced} />;
+}
+
+export function ClashNotice({ clash, announced }: { clash: Clash; announced?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const clash = clashWith(agenda, time);
-  if (!clash) return null;
-  const message = [format.moment(clash.proposedAt), clash.request.title, clash.request.city].join(' · ');
+  const other =
+    'with' in clash
+      ? [format.moment(clash.at), clash.with.request.title, clash.with.request.city]
+      : undefined;
   return (
     <Notice
       announced={announced}
       tone="warning"
       icon="calendar"
-      title={t('jobs.apply.clash')}
-      message={message}
+      title={t(`jobs.apply.clashes.${clash.kind}`)}
+      message={other?.join(' · ')}
     />
   );
 }

@@ -1,51 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HouseholdContact } from '@/components/jobs/HouseholdContact';
-import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/IconLine';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
-import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import type { Application } from '@/types/application';
+import { isBooking } from '@/domain/lifecycle/state';
+import { isPlanned } from '@/domain/lifecycle/view';
+import { claimedTime, clashAt, EMPTY_DIARY } from '@/domain/visits/diary';
+import { useEstimateText } from '@/hooks/useEstimateText';
+import { useNow } from '@/hooks/useNow';
+import type { Application, Booking } from '@/types/application';
 import type { JobContact } from '@/types/job';
+import { HouseholdContact } from '../jobs/HouseholdContact';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconLine } from '../ui/IconLine';
+import { Column, Row } from '../ui/Layout';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VisitLine } from '../visits/VisitLine';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
 import { ApplicationTerms } from './ApplicationTerms';
-import { ClashWarning } from './ClashWarning';
+import { ClashNotice } from './ClashWarning';
 
 type OwnApplicationCardProps = {
   application: Application;
   contact: JobContact | null | undefined;
-  agenda: Application[];
+  agenda: Booking[];
 };
 
 export function OwnApplicationCard({ application, contact, agenda }: OwnApplicationCardProps): ReactElement {
-  const { id, requestId, request, status, proposedAt } = application;
-  const otherJobs = agenda.filter((job) => job.id !== id);
-  const isAhead = status === 'pending' || otherJobs.length < agenda.length;
+  const { id, requestId, request } = application;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const estimateText = useEstimateText();
+  const now = useNow();
+  const time = application.visit || !application.timeTaken ? claimedTime(application, now) : null;
+  const clash =
+    time &&
+    time > now &&
+    clashAt({ ...EMPTY_DIARY, applications: agenda.filter((other) => other.id !== id) }, time, now);
+
   return (
     <Card testID="own-application-card">
       <Touchable onPress={() => navigation.navigate('JobDetail', { requestId })}>
         <Row>
           <Column grow gap="sm">
             <Row wrap gap="xs">
-              <ApplicationStatusPill status={status} />
+              <ApplicationStatusPill application={application} />
               <Pill label={t(`categories.${request.category}.short`)} />
             </Row>
             <Text variant="cardTitle">{request.title || t(`categories.${request.category}.name`)}</Text>
-            <IconLine accent icon="map-pin" text={request.city} />
+            <Column gap="xs">
+              <IconLine accent icon="map-pin" text={request.city} />
+              {isBooking(application) && <VisitLine booking={application} name={request.householdName} />}
+              {isPlanned(application) && <IconLine icon="tag" text={estimateText(application.estimate)} />}
+            </Column>
           </Column>
           <Icon name="chevron-right" color="muted" />
         </Row>
       </Touchable>
-      {isAhead && <ClashWarning agenda={otherJobs} time={proposedAt} />}
-      <ApplicationTerms application={application}>
-        {contact && <HouseholdContact contact={contact} city={request.city} />}
-      </ApplicationTerms>
+      {clash && <ClashNotice clash={clash} />}
+      {contact && <HouseholdContact withCall contact={contact} city={request.city} />}
+      {!application.visit && <ApplicationTerms application={application} />}
     </Card>
   );
 }

@@ -8,11 +8,11 @@ import type { Application } from '@/types/application';
 type TimeAndEstimateProps = { application: Application; timeLabel?: string };
 
 export function TimeAndEstimate({ application, timeLabel }: TimeAndEstimateProps): ReactElement {
-  const { status, proposedAt, estimate } = application;
+  const { proposedAt, estimate } = application;
   const { t } = useTranslation();
   const format = useFormat();
   const estimateText = useEstimateText();
-  const label = timeLabel ?? t(`jobs.application.${status === 'accepted' ? 'agreedTime' : 'time'}`);
+  const label = timeLabel ?? t('jobs.application.time');
   return (
     <Facts
       facts={[

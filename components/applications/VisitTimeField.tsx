@@ -4,38 +4,45 @@ import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { MomentField } from '@/components/ui/MomentField';
-import { wallClock } from '@/utils/romanianTime';
-import { suggestedTimes } from '@/domain/visits/suggestions';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
-import type { TimeWindow } from '@/types/request';
+import { wallClock } from '@/utils/romanianTime';
 
-type VisitTimeFieldProps = { window: TimeWindow; value: Date; onChange(time: Date): void; error?: string };
+type VisitTimeFieldProps = {
+  label: string;
+  hint?: string;
+  suggested: Date[];
+  withDays: boolean;
+  value: Date;
+  onChange(time: Date): void;
+  error?: string;
+};
 
-export function VisitTimeField({ window, value, onChange, error }: VisitTimeFieldProps): ReactElement {
+export function VisitTimeField({
+  label,
+  hint,
+  suggested,
+  withDays,
+  value,
+  onChange,
+  error,
+}: VisitTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
+
   // Fixed when the form opens, so that no chip moves under a finger.
-  const [times] = useState(() => suggestedTimes(window, now));
+  const [times] = useState(suggested);
   const isChosen = (time: Date): boolean => time.getTime() === value.getTime();
   const [isOwnTime, setIsOwnTime] = useState(!times.some(isChosen));
-  const isOneDay = wallClock(window.windowStart).day === wallClock(window.windowEnd).day;
 
   return (
     <>
-      <Field
-        required
-        label={t('jobs.apply.time')}
-        hint={t('jobs.apply.windowHint', { window: format.window(window) })}
-        error={isOwnTime ? undefined : error}
-      >
-        <Row wrap role="radiogroup" aria-label={t('jobs.apply.time')}>
+      <Field required label={label} hint={hint} error={isOwnTime ? undefined : error}>
+        <Row wrap role="radiogroup" aria-label={label}>
           {times.map((time) => (
             <Chip
               key={time.getTime()}
               role="radio"
-              label={isOneDay ? wallClock(time).time : format.moment(time)}
+              label={withDays ? format.moment(time) : wallClock(time).time}
               selected={!isOwnTime && isChosen(time)}
               onPress={() => {
                 setIsOwnTime(false);

@@ -1,26 +1,33 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InstallerCard } from '@/components/installers/InstallerCard';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { CATEGORIES } from '@/constants/categories';
 import { WORK_RADIUS_KM } from '@/constants/limits';
 import { NO_FILTERS } from '@/domain/find/search';
+import { hasFailed } from '@/domain/lifecycle/state';
 import { useInstallerSearch } from '@/hooks/useInstallerSearch';
-import type { Category } from '@/types/category';
-import type { Point } from '@/types/place';
-
-type NearestToCallProps = { origin: Point; category: Category };
+import { useEarlierApplications } from '@/hooks/useSeries';
+import type { ServiceRequest } from '@/types/request';
+import { InstallerCard } from '../installers/InstallerCard';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 const SHOWN = 3;
 
-/** Whom to phone while a request waits for offers. It takes no room until it has someone. */
-export function NearestToCall({ origin, category }: NearestToCallProps): ReactElement | null {
+/** Whom to phone while a request waits for applications. It takes no room until it has someone. */
+export function NearestToCall({ request }: { request: ServiceRequest }): ReactElement | null {
   const { t } = useTranslation();
+  const { category } = request;
   const filters = useMemo(
-    () => ({ ...NO_FILTERS, categories: [category], radiusKm: WORK_RADIUS_KM.max }),
+    () => ({
+      ...NO_FILTERS,
+      categories: CATEGORIES.filter((known) => known === category),
+      radiusKm: WORK_RADIUS_KM.max,
+    }),
     [category],
   );
-  const { data: nearest = [] } = useInstallerSearch(origin, filters, SHOWN);
+  const failed = useEarlierApplications(request)?.filter(hasFailed);
+  const { data = [] } = useInstallerSearch(failed ? request : null, filters, SHOWN + (failed?.length ?? 0));
+  const nearest = data.filter(({ userId }) => !failed?.some(({ installerId }) => installerId === userId));
   if (nearest.length === 0) return null;
   return (
     <Column>

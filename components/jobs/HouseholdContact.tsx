@@ -9,9 +9,13 @@ import { formatPhone } from '@/domain/input/phones';
 import { dial } from '@/lib/dialler';
 import type { JobContact } from '@/types/job';
 
-type HouseholdContactProps = { contact: JobContact; city: string };
+type HouseholdContactProps = { contact: JobContact; city: string; withCall?: boolean };
 
-export function HouseholdContact({ contact: { address, phone }, city }: HouseholdContactProps): ReactElement {
+export function HouseholdContact({
+  contact: { address, phone },
+  city,
+  withCall,
+}: HouseholdContactProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="md">
@@ -21,13 +25,15 @@ export function HouseholdContact({ contact: { address, phone }, city }: Househol
         </Text>
         <Text selectable>{formatPhone(phone)}</Text>
       </Column>
-      <Button
-        variant="accent"
-        icon="phone"
-        label={t('call.action')}
-        style={styles.call}
-        onPress={() => dial(phone)}
-      />
+      {withCall && (
+        <Button
+          variant="accent"
+          icon="phone"
+          label={t('call.action')}
+          style={styles.call}
+          onPress={() => dial(phone)}
+        />
+      )}
     </Row>
   );
 }

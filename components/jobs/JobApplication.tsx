@@ -1,8 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApplicationTerms } from '../applications/ApplicationTerms';
+import { hasFailed, isCounted } from '@/domain/lifecycle/state';
+import { obstacleToApplying } from '@/domain/lifecycle/view';
+import { useBlockedIds } from '@/hooks/useBlocks';
+import { useNow } from '@/hooks/useNow';
+import { useEarlierApplications } from '@/hooks/useSeries';
+import { useIsOnline } from '@/lib/connection';
+import type { Application, Terms } from '@/types/application';
+import type { InstallerProfile } from '@/types/installer';
+import type { Loadable } from '@/types/loadable';
+import type { ServiceRequest } from '@/types/request';
 import { ApplicationStatusPill } from '../applications/ApplicationStatusPill';
+import { ApplicationTerms } from '../applications/ApplicationTerms';
 import { ApplyCard } from '../applications/ApplyCard';
 import { ApplySheet } from '../applications/ApplySheet';
 import { Button } from '../ui/Button';
@@ -11,16 +21,6 @@ import { Row } from '../ui/Layout';
 import { LoadState } from '../ui/LoadState';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { obstacleToApplying } from '@/domain/jobs/reach';
-import { requestStatusAt } from '@/domain/lifecycle/state';
-import { useBlockedIds } from '@/hooks/useBlocks';
-import { useNow } from '@/hooks/useNow';
-import { useIsOnline } from '@/lib/connection';
-import type { RefusalReason } from '@/locales';
-import type { Application } from '@/types/application';
-import type { InstallerProfile } from '@/types/installer';
-import type { Loadable } from '@/types/loadable';
-import type { ServiceRequest } from '@/types/request';
 import { InactiveNotice } from './InactiveNotice';
 
 type JobApplicationProps = {
@@ -29,37 +29,34 @@ type JobApplicationProps = {
   application: Loadable<Application | null>;
 };
 
-/** What the server would answer to an application, as far as this phone can tell. */
-function useRefusal({ request, profile }: JobApplicationProps): RefusalReason | null {
-  const now = useNow();
-  const isBlocked = useBlockedIds().has(request.householdId ?? '');
-  const status = requestStatusAt(request, now);
-  if (status !== 'open') return `job_${status}`;
-  if (profile.hidden) return 'applicant_hidden';
-  return isBlocked ? 'job_unavailable' : obstacleToApplying(profile, request, now);
-}
-
 /** The installer's application to a job, the way to send one, or why there is none. */
 export function JobApplication(props: JobApplicationProps): ReactElement {
   // Held here, so that what was typed stays when the request changes behind the sheet.
   const [isApplying, setIsApplying] = useState(false);
   const { request } = props;
+  const earlier = useEarlierApplications(request)?.find((one) => isCounted(one) && !hasFailed(one));
   return (
     <>
-      <Standing {...props} onApply={() => setIsApplying(true)} />
+      <Standing {...props} earlier={earlier} onApply={() => setIsApplying(true)} />
       {isApplying && (
-        <ApplySheet requestId={request.id} window={request} onClose={() => setIsApplying(false)} />
+        <ApplySheet
+          requestId={request.id}
+          window={request}
+          earlier={earlier}
+          onClose={() => setIsApplying(false)}
+        />
       )}
     </>
   );
 }
 
-function Standing(props: JobApplicationProps & { onApply(): void }): ReactElement {
-  const { request, profile, application, onApply } = props;
+function Standing(props: JobApplicationProps & { earlier?: Terms; onApply(): void }): ReactElement {
+  const { request, profile, application, earlier, onApply } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const refusal = useRefusal(props);
+  const isBlocked = useBlockedIds().has(request.householdId ?? '');
+  const refusal = obstacleToApplying(request, { profile, isBlocked }, useNow());
 
   if (application.data) {
     return (
@@ -68,14 +65,14 @@ function Standing(props: JobApplicationProps & { onApply(): void }): ReactElemen
           <Text variant="section" heading={2}>
             {t('jobs.application.title')}
           </Text>
-          <ApplicationStatusPill status={application.data.status} />
+          <ApplicationStatusPill application={application.data} />
         </Row>
         <ApplicationTerms application={application.data} />
       </Card>
     );
   }
   if (application.data === undefined && isOnline) return <LoadState source={application} />;
-  if (refusal === null) return <ApplyCard request={request} onApply={onApply} />;
+  if (refusal === null) return <ApplyCard request={request} earlier={earlier} onApply={onApply} />;
   if (refusal === 'applicant_inactive') return <InactiveNotice range={profile} />;
   return (
     <Notice tone="neutral" message={t(`refusals.${refusal}`)}>

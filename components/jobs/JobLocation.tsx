@@ -6,11 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/LoadState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useJobContact } from '@/hooks/useJobContacts';
+import type { JobContact } from '@/types/job';
+import type { Loadable } from '@/types/loadable';
 import type { Point } from '@/types/place';
 import { HouseholdContact } from './HouseholdContact';
 
-type JobContactCardProps = { requestId: string; city: string };
+type JobContactCardProps = { contact: Loadable<JobContact | null>; city: string };
 type HomeMapProps = { point: Point; precision: 'approximate' | 'exact' };
 
 const MAP_HEIGHT = 200;
@@ -29,9 +30,9 @@ export function JobLocationCard({ point }: { point: Point }): ReactElement {
 }
 
 /** For the accepted installer alone. */
-export function JobContactCard({ requestId, city }: JobContactCardProps): ReactElement {
+export function JobContactCard({ contact, city }: JobContactCardProps): ReactElement {
   const { t } = useTranslation();
-  const contact = useJobContact(requestId);
+
   if (contact.data === null)
     return <Notice tone="neutral" icon="lock" message={t('jobs.detail.contactEnded')} />;
   if (!contact.data) return <LoadState source={contact} />;

@@ -6,17 +6,20 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { isOpen, isShared, type Job } from '@/domain/lifecycle/state';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import type { Point } from '@/types/place';
-import type { ServiceRequest } from '@/types/request';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 
-type JobSummaryProps = { request: ServiceRequest; base: Point };
+type JobSummaryProps = Job & { base: Point };
 
-export function JobSummary({ request, base }: JobSummaryProps): ReactElement {
+export function JobSummary({ request, application, base }: JobSummaryProps): ReactElement {
   const { title, description, category, householdName, photoKeys } = request;
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow();
+  const seesPhotos = isOpen(request, now) || isShared(application, now);
   // A request that was removed, or whose household has left, keeps no text or name.
   return (
     <Card testID="job-summary">
@@ -24,7 +27,7 @@ export function JobSummary({ request, base }: JobSummaryProps): ReactElement {
         <RequestStatusPill request={request} />
         <JobPills request={request} />
       </Row>
-      <Text variant="detailTitle" heading={2}>
+      <Text variant={application?.visit ? 'cardTitle' : 'detailTitle'} heading={2}>
         {title || t(`categories.${category}.name`)}
       </Text>
       <Column gap="xs">
@@ -33,7 +36,7 @@ export function JobSummary({ request, base }: JobSummaryProps): ReactElement {
         {householdName !== '' && <IconLine icon="user" text={householdName} />}
       </Column>
       {description !== '' && <Text selectable>{description}</Text>}
-      {photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
+      {seesPhotos && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
       <JobActivity request={request} />
     </Card>
   );

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { isVisitAhead } from '@/domain/lifecycle/view';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useBlockedIds } from '@/hooks/useBlocks';
+import { useNow } from '@/hooks/useNow';
+import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import { callServer } from '@/lib/callServer';
 import { askToConfirm } from '@/lib/confirm';
 import { showToast } from '@/lib/toast';
@@ -15,6 +18,10 @@ type BlockToggleProps = { person: Person; onDone?(): void; grow?: boolean; small
 export function BlockToggle({ person: { id, name }, onDone, ...size }: BlockToggleProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useAccount();
+  const now = useNow();
+  const hasVisit = useOpenVisits().data?.some(
+    (booking) => [booking.householdId, booking.installerId].includes(id) && isVisitAhead(booking, now),
+  );
   const change = useBlockedIds().has(id) ? 'unblock' : 'block';
   const action = useAction(async () => {
     await callServer(`${change}Person`, { userId: id });
@@ -25,7 +32,12 @@ export function BlockToggle({ person: { id, name }, onDone, ...size }: BlockTogg
   const confirmBlock = (): Promise<boolean> =>
     askToConfirm({
       title: t('moderation.blocks.question', { name }),
-      message: t(`moderation.blocks.effect.${role}`),
+      message: [
+        hasVisit && t('moderation.blocks.callsOffVisit', { name }),
+        t(`moderation.blocks.effect.${role}`),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('moderation.blocks.block'),
       destructive: true,
     });

@@ -28,7 +28,9 @@ export function Explanation({ action, kind, reason, createdAt, excerpt }: Explan
   const { colors, tones } = useTheme();
   const { icon, tone } = ACTION_LOOKS[action];
   const isGoodNews = action === 'restore' || action === 'lift';
-  const words = isGoodNews ? (`undone.${action}` as const) : (`taken.${kind}` as const);
+  const words = isGoodNews
+    ? (`undone.${action}` as const)
+    : (`taken.${action === 'unknown' ? action : kind}` as const);
   return (
     <Card>
       <Column centred gap="sm" style={styles.heading}>

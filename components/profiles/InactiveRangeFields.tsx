@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { shiftDay } from '@/utils/romanianTime';
 import { ClockInput } from '../ui/ClockInput';
 import { Field, type FieldProps } from '../ui/Field';
 import { Text } from '../ui/Text';
-import { shiftDay } from '@/utils/romanianTime';
-import { useFormat } from '@/hooks/useFormat';
+import { PauseWarning } from '../visits/PauseWarning';
 
 type DayControl = { value: string | null; onChange(day: string): void; error?: string };
 
@@ -33,6 +34,7 @@ export function InactiveRangeFields({ from, until }: Record<'from' | 'until', Da
       <Text>{t('profile.inactivity.explanation')}</Text>
       <DayField label={t('profile.inactivity.from')} {...from} />
       <DayField label={t('profile.inactivity.until')} hint={backOn} {...until} />
+      <PauseWarning range={{ inactiveFrom: from.value, inactiveUntil: until.value }} />
     </>
   );
 }

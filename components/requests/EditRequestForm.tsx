@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
+import { obstacleTo } from '@/domain/lifecycle/table';
 import { draftToEdit, type WholeRequest } from '@/domain/requests/draft';
-import { obstacleToEditing } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
@@ -15,7 +15,12 @@ export function EditRequestForm({ original, onSaved }: EditRequestFormProps): Re
   const { t } = useTranslation();
   const [initialValues] = useState(() => draftToEdit(original));
   const [isSaved, setIsSaved] = useState(false);
-  const obstacle = obstacleToEditing(original.request, useNow());
+  const obstacle = obstacleTo(
+    'edit',
+    { request: original.request, application: null },
+    'household',
+    useNow(),
+  );
   const form = useRequestForm({
     call: 'editRequest',
     initialValues,

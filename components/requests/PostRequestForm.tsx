@@ -10,7 +10,7 @@ import { useRequestForm } from '@/hooks/useRequestForm';
 import { askToDiscard } from '@/hooks/useUnsavedGuard';
 import { refusalOf } from '@/lib/errors';
 import { releaseLocalCopies } from '@/lib/photos/uploads';
-import { showError } from '@/lib/toast';
+import { showError, showToast } from '@/lib/toast';
 import { RequestFormCard } from './RequestFormCard';
 
 type PostRequestFormProps = DraftOrigin & { onSaved(requestId: string): void };
@@ -36,10 +36,11 @@ function DraftForm({ store, onSaved, onDiscarded }: DraftFormProps): ReactElemen
   const form = useRequestForm({
     call: 'postRequest',
     initialValues: draft,
-    onSaved: (posted) => {
+    onSaved: (posted, requestId) => {
       keepNow(null);
       store.rememberHome(posted);
-      onSaved(posted.id);
+      if (requestId !== posted.id) showToast(t('refusals.request_already_replaced'));
+      onSaved(requestId);
     },
     onError: (error) => {
       // What was changed since the first try can now only go out as a request of its own.

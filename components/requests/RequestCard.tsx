@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { CardFoot } from '@/components/ui/CardFoot';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { needsAnotherInstaller } from '@/domain/lifecycle/state';
 import { useFormat } from '@/hooks/useFormat';
 import { usePrimeRequest } from '@/hooks/useRequest';
+import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
+import { VisitLine } from '../visits/VisitLine';
 import { RequestHeading } from './RequestHeading';
 
-export function RequestCard({ request }: { request: ServiceRequest }): ReactElement {
+type RequestCardProps = { request: ServiceRequest; booking: Booking | undefined };
+
+export function RequestCard({ request, booking }: RequestCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -25,8 +27,10 @@ export function RequestCard({ request }: { request: ServiceRequest }): ReactElem
 
   return (
     <Card testID="request-card" onPress={open}>
-      <RequestHeading request={request} />
-      {needsAnotherInstaller(request) && <Notice tone="warning" title={t('requests.detail.cannotCome')} />}
+      <RequestHeading
+        request={request}
+        when={booking && <VisitLine booking={booking} name={booking.installer.name} />}
+      />
       <CardFoot label={t('requests.list.view')}>
         <Text variant="meta">
           {count > 0 ? (

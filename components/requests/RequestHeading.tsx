@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
@@ -9,10 +9,16 @@ import { useFormat } from '@/hooks/useFormat';
 import type { ServiceRequest } from '@/types/request';
 import { RequestStatusPill } from './RequestStatusPill';
 
-type RequestHeadingProps = { request: ServiceRequest; address?: string; large?: boolean };
+type RequestHeadingProps = {
+  request: ServiceRequest;
+  address?: string;
+  large?: boolean;
+  /** In place of the window. */
+  when?: ReactNode;
+};
 
 /** What, where and when, as both the list and the detail screen begin. */
-export function RequestHeading({ request, address = '', large }: RequestHeadingProps): ReactElement {
+export function RequestHeading({ request, address = '', large, when }: RequestHeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -26,7 +32,7 @@ export function RequestHeading({ request, address = '', large }: RequestHeadingP
       </Text>
       <Column gap="xs">
         <IconLine accent icon="map-pin" text={withLocality(address, request.city)} />
-        <IconLine icon="clock" text={format.window(request)} />
+        {when ?? <IconLine icon="clock" text={format.window(request)} />}
       </Column>
     </Column>
   );

@@ -1,58 +1,77 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NearestToCall } from '@/components/find/NearestToCall';
-import { PhotoGallery } from '@/components/photos/PhotoGallery';
-import { RequestReview } from '@/components/reviews/RequestReview';
-import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/IconLine';
-import { List } from '@/components/ui/List';
-import { LongText } from '@/components/ui/LongText';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import type { ApplicationOrder } from '@/domain/applications/order';
-import { requestStatusAt } from '@/domain/lifecycle/state';
+import { isOpen, isPending } from '@/domain/lifecycle/state';
+import { useApplications, useBooking } from '@/hooks/useApplications';
 import { useSeenAlertsAbout } from '@/hooks/useInbox';
 import { useNow } from '@/hooks/useNow';
-import { useApplications } from '@/hooks/useApplications';
 import { useWholeRequest } from '@/hooks/useRequest';
 import type { ServiceRequest } from '@/types/request';
 import { ApplicationCard } from '../applications/ApplicationCard';
 import { ApplicationsHeading } from '../applications/ApplicationsHeading';
+import { NearestToCall } from '../find/NearestToCall';
+import { PhotoGallery } from '../photos/PhotoGallery';
+import { Card } from '../ui/Card';
+import { IconLine } from '../ui/IconLine';
+import { List } from '../ui/List';
+import { LoadState } from '../ui/LoadState';
+import { LongText } from '../ui/LongText';
+import { Notice } from '../ui/Notice';
+import { HouseholdVisit } from '../visits/HouseholdVisit';
+import { ReplacementLink } from './ReplacementLink';
 import { RequestActions } from './RequestActions';
 import { RequestHeading } from './RequestHeading';
 import { RequestNotice } from './RequestNotice';
 
-/** A household's request above the applications to it. */
+/** A household's request: its visit once it has one, what was asked for, then the applications. */
 export function RequestOverview({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const [order, setOrder] = useState<ApplicationOrder>('time');
-  const offers = useApplications(request, order);
+  const applications = useApplications(request, order);
+  const booking = useBooking(request);
   const contact = useWholeRequest(request).data?.contact;
-  const isOpen = requestStatusAt(request, useNow()) === 'open';
   useSeenAlertsAbout(request.id);
-  const shown = offers.data ?? [];
-  const pending = shown.filter((offer) => offer.status === 'pending');
+
+  const { cancelReason, replacedById } = request;
+  const hasVisit = booking.data !== null;
+  const isWaiting = isOpen(request, now);
+  const shown = applications.data ?? [];
+  const pending = shown.filter((application) => isPending(application, now));
   // While there is something to accept, cancelling steps back behind the applications.
   const isChoosing = pending.length > 0;
-  const chosen = shown.find((offer) => offer.id === request.acceptedApplicationId);
 
   const header = (
     <>
+      {replacedById !== null && <ReplacementLink requestId={replacedById} />}
+      {booking.data ? (
+        <HouseholdVisit request={request} booking={booking.data} />
+      ) : (
+        hasVisit && <LoadState source={booking} />
+      )}
       <Card testID="request-summary">
-        <RequestHeading large request={request} address={contact?.address} />
+        <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
         <LongText text={request.description} />
         <PhotoGallery photoKeys={request.photoKeys} />
         {request.erasedAt && (
           <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />
         )}
         <RequestNotice request={request} />
-        {!isChoosing && <RequestActions request={request} />}
+        {cancelReason && cancelReason !== 'replaced' && (
+          <Notice tone="neutral" message={t(`requests.detail.cancelled.${cancelReason}`)} />
+        )}
+        {!hasVisit && !isChoosing && replacedById === null && <RequestActions request={request} />}
       </Card>
-      {request.status === 'completed' && chosen && (
-        <RequestReview request={request} installerName={chosen.installer.name} />
-      )}
       {shown.length > 0 && (
         <ApplicationsHeading
-          count={offers.hasNextPage ? request.applicationCount : shown.length}
+          title={
+            hasVisit
+              ? t('requests.applications.others')
+              : t('requests.applications.count', {
+                  count: applications.hasNextPage ? request.applicationCount : shown.length,
+                })
+          }
           isSortable={pending.length > 1}
           order={order}
           onSort={setOrder}
@@ -60,28 +79,30 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       )}
     </>
   );
+
   const footer = (
     <>
-      {pending.some((offer) => offer.estimate?.kind === 'amount') && (
+      {pending.some(({ estimate }) => estimate?.kind === 'amount') && (
         <IconLine icon="info" text={t('requests.applications.notBinding')} />
       )}
       {isChoosing && <RequestActions request={request} />}
-      {isOpen && offers.data && !isChoosing && <NearestToCall origin={request} category={request.category} />}
+      {isWaiting && applications.data && !isChoosing && <NearestToCall request={request} />}
     </>
   );
 
+  const none = {
+    icon: 'inbox' as const,
+    title: t(isWaiting ? 'requests.applications.noneYet' : 'requests.applications.none'),
+    message: isWaiting ? t('requests.detail.waiting') : undefined,
+  };
   return (
     <List
-      source={offers}
-      keyOf={(offer) => offer.id}
-      renderRow={(offer) => <ApplicationCard offer={offer} />}
+      source={applications}
+      keyOf={({ id }) => id}
+      renderRow={(application) => <ApplicationCard request={request} application={application} />}
       header={header}
       footer={footer}
-      empty={{
-        icon: 'inbox',
-        title: t(isOpen ? 'requests.applications.noneYet' : 'requests.applications.none'),
-        message: isOpen ? t('requests.detail.waiting') : undefined,
-      }}
+      empty={hasVisit ? null : none}
     />
   );
 }

@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
-import { REQUEST_TONES } from '@/constants/requests';
+import type { Tone } from '@/constants/theme';
 import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/useNow';
 import type { ServiceRequest } from '@/types/request';
+
+export const REQUEST_TONES: Record<ServiceRequest['status'], Tone> = {
+  open: 'info',
+  assigned: 'chosen',
+  completed: 'success',
+  cancelled: 'danger',
+  expired: 'late',
+  unknown: 'neutral',
+};
 
 type RequestStatusPillProps = { request: Pick<ServiceRequest, 'status' | 'windowEnd'> };
 

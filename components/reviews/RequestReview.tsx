@@ -4,32 +4,36 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/LoadState';
 import { Text } from '@/components/ui/Text';
+import { hasFailed } from '@/domain/lifecycle/state';
+import { may } from '@/domain/lifecycle/view';
+import { useNow } from '@/hooks/useNow';
 import { useOwnReview } from '@/hooks/useReviews';
+import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
 import { OwnReviewCard } from './OwnReviewCard';
 import { ReviewDialog } from './ReviewDialog';
 
-type RequestReviewProps = { request: ServiceRequest; installerName: string };
+type RequestReviewProps = { request: ServiceRequest; booking: Booking };
 
-/** A completed request's review, or the invitation to leave one. */
-export function RequestReview({ request, installerName }: RequestReviewProps): ReactElement | null {
+/** A request's review, or the invitation to leave one. */
+export function RequestReview({ request, booking }: RequestReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { reviewId, acceptedInstallerId: installerId } = request;
+  const { reviewId } = request;
+  const { installerId, installer } = booking;
   const stored = useOwnReview(reviewId);
   const review = stored.data;
-  const isInstallerGone = installerName === '';
+  const canReview = may('review', { request, application: booking }, 'household', useNow());
   // Fixed as the dialog opens, so that a review sent from another device meanwhile is never overwritten.
   const [dialog, setDialog] = useState<{ edited: Review | null } | null>(null);
-  if (request.status !== 'completed' || !installerId) return null;
 
   return (
     <>
-      {!reviewId && !isInstallerGone && (
+      {canReview && (
         <Card title={t('reviews.invitation.title')}>
-          <Text>{t('reviews.invitation.message', { name: installerName })}</Text>
+          <Text>{t('reviews.invitation.message', { name: installer.name })}</Text>
           <Button
-            variant="accent"
+            variant={hasFailed(booking) ? 'tinted' : 'accent'}
             icon="star"
             label={t('reviews.invitation.action')}
             onPress={() => setDialog({ edited: null })}

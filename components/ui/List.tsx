@@ -14,7 +14,8 @@ export type ListProps<T> = {
   source: Loadable<T[]> & Partial<Paged<T>>;
   keyOf(row: T): string;
   renderRow(row: T): ReactElement;
-  empty: EmptyStateProps;
+  /** Null for rows that only add to their header, and are not missed. */
+  empty: EmptyStateProps | null;
   /** Scrolls with the rows, as `footer` does. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -54,7 +55,7 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
           </Column>
         ) : null
       }
-      ListEmptyComponent={hasMore ? null : <LoadState source={source} empty={empty} />}
+      ListEmptyComponent={hasMore || !empty ? null : <LoadState source={source} empty={empty} />}
       ListFooterComponent={
         <Column>
           {hasMore && (

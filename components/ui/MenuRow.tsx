@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -7,11 +7,19 @@ import { Ornament } from './Ornament';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type MenuRowProps = { icon: IconName; label: string; detail?: string; danger?: boolean; onPress(): unknown };
+type MenuRowProps = {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  danger?: boolean;
+  /** Given for a row that acts in place, which has no arrow. */
+  busy?: boolean;
+  onPress(): unknown;
+};
 
-export function MenuRow({ icon, label, detail, danger, onPress }: MenuRowProps): ReactElement {
+export function MenuRow({ icon, label, detail, danger, busy, onPress }: MenuRowProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-busy={busy} disabled={busy} onPress={onPress} style={styles.row}>
       <Row gap="md">
         <Ornament>
           <Icon name={icon} color={danger ? 'danger' : 'accent'} />
@@ -22,7 +30,11 @@ export function MenuRow({ icon, label, detail, danger, onPress }: MenuRowProps):
           </Text>
           {detail !== undefined && <Text variant="meta">{detail}</Text>}
         </Column>
-        <Icon name="chevron-right" color="muted" />
+        {busy === undefined ? (
+          <Icon name="chevron-right" color="muted" />
+        ) : (
+          busy && <ActivityIndicator aria-hidden />
+        )}
       </Row>
     </Touchable>
   );

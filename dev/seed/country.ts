@@ -99,7 +99,11 @@ export class Country {
     return profile;
   }
 
-  addRequest(household: User, place: Place, fields: Partial<ServiceRequest> = {}): ServiceRequest {
+  addRequest(
+    household: User,
+    place: Place,
+    fields: Partial<ServiceRequest & { category: Category }> = {},
+  ): ServiceRequest {
     const { random } = this;
     const category = fields.category ?? random.pick(COMMONEST_FIRST);
     const [title, description] = random.pick(TRADES[category].jobs);

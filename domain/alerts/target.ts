@@ -1,25 +1,29 @@
 import { object, string } from 'yup';
-import { NOTIFICATION_TYPES } from '@/constants/alerts';
 import { SCREEN_PATHS } from '@/constants/links';
+import type { AlertKind, AlertLink } from '@/types/alert';
 import type { StackRoutes } from '@/types/navigation';
-import type { AlertLink } from '@/types/alert';
 import type { Role } from '@/types/user';
 import { idField } from '../input/fields';
+import { ALERT_KINDS, knownKind } from './kinds';
 
-type TargetScreen = 'RequestDetail' | 'JobDetail' | 'MyReviews' | 'ModerationNotice';
+type TargetScreen = 'RequestDetail' | 'JobDetail' | 'MyReviews' | 'ModerationNotice' | 'Inbox';
 type Target = { [Name in TargetScreen]: { name: Name; params: StackRoutes[Name] } }[TargetScreen];
 
 /** For a link that has been outside the app: in the system's tray, or in an e-mail. */
 export const alertLinkSchema = object({
   id: idField(),
-  type: string().required().oneOf(NOTIFICATION_TYPES),
+  type: string<AlertKind>()
+    .required()
+    .matches(/^[a-z_]{1,40}$/),
   targetId: idField(),
 });
 
 /** The screen that an alert opens. Each side sees a request on a screen of its own. */
 export function alertTarget({ type, targetId }: AlertLink, role: Role): Target {
-  if (type === 'review_received') return { name: 'MyReviews', params: undefined };
-  if (type === 'moderation_notice') return { name: 'ModerationNotice', params: { noticeId: targetId } };
+  const { target } = ALERT_KINDS[knownKind(type)];
+  if (target === 'inbox') return { name: 'Inbox', params: undefined };
+  if (target === 'review') return { name: 'MyReviews', params: undefined };
+  if (target === 'notice') return { name: 'ModerationNotice', params: { noticeId: targetId } };
   return { name: role === 'household' ? 'RequestDetail' : 'JobDetail', params: { requestId: targetId } };
 }
 

@@ -1,10 +1,10 @@
-import { object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
-import type { Application } from '@/types/application';
+import type { Terms } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
-import { estimateField } from './estimates';
 import { idField, nowOf, paragraphsField } from '../input/fields';
 import { problem } from '../input/problems';
+import { estimateField } from './estimates';
 
 /** What can be checked before the request is known. */
 export const applicationSchema = object({
@@ -12,6 +12,7 @@ export const applicationSchema = object({
   message: paragraphsField(TEXT_LENGTH.applicationMessage),
   proposedAt: string().required(problem('validation.required')).datetime({ allowOffset: true }),
   estimate: estimateField(),
+  onlyIfFree: boolean(),
 });
 
 /** The proposed time lies in the window, both ends included, and is not in the past. */
@@ -25,8 +26,10 @@ export function applicationSchemaFor({ windowStart, windowEnd }: TimeWindow): ty
   });
 }
 
+export const applicationIdSchema = object({ applicationId: idField() });
+
 /** What a household agrees to, as text that differs whenever the installer has changed it. */
-export function termsOf({ proposedAt, estimate, message }: Application): string {
+export function termsOf({ proposedAt, estimate, message }: Terms): string {
   const price = estimate?.kind === 'amount' ? [estimate.minLei, estimate.maxLei] : estimate?.kind;
   return JSON.stringify([proposedAt, price, message]);
 }

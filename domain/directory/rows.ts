@@ -21,13 +21,23 @@ type PackedRow = [
   inactiveUntil?: string | null,
 ];
 
-// A bit for each position in the list of categories, which may therefore only grow at its end.
+/** Stored in every row, so a category keeps its bit for good. An app ignores the bits that it does not know. */
+const CATEGORY_BITS: Record<Category, number> = {
+  thermal: 1,
+  sanitary: 2,
+  ventilation: 4,
+  water: 8,
+  electrical: 16,
+  renewable: 32,
+  post_install_repair: 64,
+};
+
 function packCategories(categories: Category[]): number {
-  return categories.reduce((bits, category) => bits | (1 << CATEGORIES.indexOf(category)), 0);
+  return categories.reduce((bits, category) => bits | CATEGORY_BITS[category], 0);
 }
 
 function unpackCategories(bits: number): Category[] {
-  return CATEGORIES.filter((_, index) => bits & (1 << index));
+  return CATEGORIES.filter((category) => bits & CATEGORY_BITS[category]);
 }
 
 /** Each distinct span, then its weekdays: `0800170012345 090013006`. */

@@ -2,8 +2,8 @@ import {
   array,
   number,
   string,
-  type ArraySchema,
   type AnyObject,
+  type ArraySchema,
   type NumberSchema,
   type Schema,
   type StringSchema,
@@ -13,12 +13,13 @@ import { CATEGORIES } from '@/constants/categories';
 import { MAX_PHOTOS } from '@/constants/limits';
 import type { Category } from '@/types/category';
 import type { Point } from '@/types/place';
+import { isCalendarDay } from '@/utils/romanianTime';
+import { cleanLine, cleanParagraphs } from '@/utils/text';
+import { placeById } from '../places';
 import { isInRomania } from '../places/border';
 import { distanceKm } from '../places/distance';
 import { parsePhone } from './phones';
-import { placeById } from '../places';
 import { problem } from './problems';
-import { cleanLine, cleanParagraphs } from '@/utils/text';
 
 type Length = { min: number; max: number };
 type TextSchema = StringSchema<string, AnyObject, string, 'd'>;
@@ -66,6 +67,19 @@ export function idField(): StringSchema<string> {
   return string()
     .required()
     .matches(/^[A-Za-z0-9-]{1,64}$/);
+}
+
+// Without its offset, a time would be read in the server's zone.
+const ISO_INSTANT = /^2\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+
+export function isInstant(text: unknown): text is string {
+  if (typeof text !== 'string') return false;
+  return ISO_INSTANT.test(text) && isCalendarDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+}
+
+export function instantField(): StringSchema<string> {
+  const message = problem('requests.problems.moment');
+  return string().required(message).test({ name: 'instant', message, skipAbsent: true, test: isInstant });
 }
 
 export function photoKeysField(): ArraySchema<string[], AnyObject, string[], 'd'> {

@@ -1,11 +1,8 @@
-import type { InactiveRange } from '@/types/installer';
 import type { JobFilters, WorkArea } from '@/types/job';
 import type { Point } from '@/types/place';
 import type { ServiceRequest } from '@/types/request';
-import { isInactiveOn } from '../profiles/availability';
 import { boxAround, type Box } from '../directory/boxes';
 import { distanceKm } from '../places/distance';
-import { wallClock } from '@/utils/romanianTime';
 
 type Posted = Pick<ServiceRequest, 'lat' | 'lng' | 'category' | 'targetInstallerId'>;
 
@@ -22,18 +19,8 @@ function isWithin(radiusKm: number, base: Point, request: Point): boolean {
 export function isInReach(area: WorkArea, request: Posted): boolean {
   return (
     request.targetInstallerId === area.userId ||
-    (area.categories.includes(request.category) && isWithin(area.radiusKm, area, request))
+    (area.categories.some((own) => own === request.category) && isWithin(area.radiusKm, area, request))
   );
-}
-
-/** What in the installer's own settings keeps them from applying, if anything does. */
-export function obstacleToApplying(
-  profile: WorkArea & InactiveRange,
-  request: Posted,
-  now: Date,
-): 'applicant_inactive' | 'job_out_of_reach' | null {
-  if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
-  return isInReach(profile, request) ? null : 'job_out_of_reach';
 }
 
 export function passesJobFilters(base: Point, { category, radiusKm }: JobFilters, request: Posted): boolean {

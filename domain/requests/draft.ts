@@ -1,10 +1,11 @@
+import { pick } from 'es-toolkit';
 import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
-import { composeAddress, isLocalityCentre, splitAddress } from '../places/address';
-import { endsTooSoon, morningOf, presetWindow, type WindowPreset } from './window';
 import { wallClock } from '@/utils/romanianTime';
+import { composeAddress, isLocalityCentre, splitAddress } from '../places/address';
 import type { Fault } from './symptoms';
+import { endsTooSoon, morningOf, presetWindow, windowToTryAgain, type WindowPreset } from './window';
 
 export type Home = { address: AddressParts; location: ChosenLocation | null };
 
@@ -59,9 +60,9 @@ function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
 }
 
 export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
-  const { id, category, title, description, windowStart, windowEnd, targetInstallerId } = request;
   return {
-    ...{ id, category, title, description, windowStart, windowEnd, targetInstallerId },
+    ...pick(request, ['id', 'title', 'description', 'windowStart', 'windowEnd', 'targetInstallerId']),
+    category: request.category === 'unknown' ? null : request.category,
     ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
     photos: request.photoKeys.map((key) => ({ key })),
     symptom: null,
@@ -77,10 +78,18 @@ export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: 
   return {
     ...draftToEdit(original),
     ...(!contact && { address, location }),
-    ...(endsTooSoon(request.windowEnd, now) && { preset, windowStart, windowEnd }),
-    ...(request.status === 'assigned' && { replacesId: request.id, targetInstallerId: null }),
+    ...(endsTooSoon(request.windowEnd, now)
+      ? { preset, windowStart, windowEnd }
+      : windowToTryAgain(request, now)),
+    replacesId: request.id,
     id,
   };
+}
+
+/** For "Find someone else", which posts with no form. */
+export function draftToReplace(original: WholeRequest, id: string, now: Date): RequestDraft {
+  const { request } = original;
+  return { ...draftToEdit(original), ...windowToTryAgain(request, now), replacesId: request.id, id };
 }
 
 /** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */

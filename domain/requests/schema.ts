@@ -1,11 +1,13 @@
-import { object, string, type InferType, type StringSchema } from 'yup';
+import { object, string, type InferType } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { WINDOW_LIMITS } from '@/constants/requests';
 import type { RequestInput } from '@/types/request';
-import { isLocalityCentre } from '../places/address';
+import { isMoreDaysAfter } from '@/utils/romanianTime';
 import {
   categoryField,
   idField,
+  instantField,
+  isInstant,
   lineField,
   locationFields,
   nowOf,
@@ -13,25 +15,30 @@ import {
   photoKeysField,
 } from '../input/fields';
 import { problem } from '../input/problems';
-import { endsTooSoon, startsTooLate } from './window';
-import { isCalendarDay } from '@/utils/romanianTime';
-
-// Without its offset, a time would be read in the server's zone.
-const ISO_INSTANT = /^2\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
-
-function isInstant(text = ''): boolean {
-  return ISO_INSTANT.test(text) && isCalendarDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
-}
-
-function instantField(): StringSchema<string> {
-  const message = problem('requests.problems.moment');
-  return string().required(message).test('instant', message, isInstant);
-}
+import { isLocalityCentre } from '../places/address';
+import { endsTooSoon, startedTooLongAgo } from './window';
 
 function isPinned({ source = 'pin', ...point }: RequestInput): boolean {
   return source === 'pin' && !isLocalityCentre(point);
 }
 
+const windowStart = instantField().test(
+  'soon enough',
+  problem('requests.problems.startsTooLate', { days: WINDOW_LIMITS.maxDaysToStart }),
+  (start, context) =>
+    !isInstant(start) || !isMoreDaysAfter(new Date(start), WINDOW_LIMITS.maxDaysToStart, nowOf(context)),
+);
+
+const windowEnd = instantField().test('late enough', (end, context) => {
+  if (Date.parse(end) <= Date.parse((context.parent as RequestInput).windowStart))
+    return context.createError({ message: problem('requests.problems.endsBeforeStart') });
+  return (
+    !endsTooSoon(new Date(end), nowOf(context)) ||
+    context.createError({ message: problem('requests.problems.endsTooSoon') })
+  );
+});
+
+/** All that can be checked before the stored request, if there is one, is known. */
 export const requestSchema = object({
   ...locationFields(),
   source: string().oneOf(['device', 'pin', 'centre'] as const),
@@ -45,22 +52,32 @@ export const requestSchema = object({
     problem('requests.problems.addressOrPin'),
     (address, { parent }) => address !== '' || isPinned(parent as RequestInput),
   ),
-  windowStart: instantField().test(
-    'soon enough',
-    problem('requests.problems.startsTooLate', { days: WINDOW_LIMITS.maxDaysToStart }),
-    (start, context) => !isInstant(start) || !startsTooLate(new Date(start), nowOf(context)),
-  ),
-  windowEnd: instantField().test('late enough', (end, context) => {
-    if (Date.parse(end) <= Date.parse((context.parent as RequestInput).windowStart))
-      return context.createError({ message: problem('requests.problems.endsBeforeStart') });
-    return (
-      !endsTooSoon(new Date(end), nowOf(context)) ||
-      context.createError({ message: problem('requests.problems.endsTooSoon') })
-    );
-  }),
+  windowStart,
+  windowEnd,
   targetInstallerId: idField().nullable().default(null),
   replacesId: idField().nullable().default(null),
 });
+
+/** A window lasts at most 60 days. It began at most a day ago, unless an edit leaves its start as it was. */
+export function requestSchemaKeeping(storedStart: Date | null): typeof requestSchema {
+  const days = WINDOW_LIMITS.maxDaysLong;
+  return requestSchema.shape({
+    windowEnd: windowEnd.test(
+      'short enough',
+      problem('requests.problems.tooLong', { days }),
+      (end, { parent }) => {
+        const { windowStart: start } = parent as RequestInput;
+        return !isInstant(start) || !isInstant(end) || !isMoreDaysAfter(new Date(end), days, new Date(start));
+      },
+    ),
+    windowStart: windowStart.test(
+      'recent enough',
+      problem('requests.problems.startedTooLongAgo', { hours: WINDOW_LIMITS.maxHoursSinceStart }),
+      (start, context) =>
+        Date.parse(start) === storedStart?.getTime() || !startedTooLongAgo(new Date(start), nowOf(context)),
+    ),
+  });
+}
 
 export type CheckedRequest = InferType<typeof requestSchema>;
 

@@ -1,4 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
 import { WINDOW_LIMITS } from '@/constants/requests';
 import type { TimeWindow } from '@/types/request';
 import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
@@ -9,10 +12,8 @@ export type WindowPreset = (typeof WINDOW_PRESETS)[number];
 const URGENT_MS = 6 * millisecondsInHour;
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 
-export function startsTooLate(windowStart: Date, now: Date): boolean {
-  const { day, time } = wallClock(now);
-  const start = wallClock(windowStart);
-  return `${start.day} ${start.time}` > `${shiftDay(day, WINDOW_LIMITS.maxDaysToStart)} ${time}`;
+export function startedTooLongAgo(windowStart: Date, now: Date): boolean {
+  return windowStart < subHours(now, WINDOW_LIMITS.maxHoursSinceStart);
 }
 
 export function endsTooSoon(windowEnd: Date, now: Date): boolean {
@@ -37,6 +38,18 @@ export function presetWindow(preset: WindowPreset, now: Date): TimeWindow {
     case 'withinAWeek':
       return { windowStart: new Date(thisQuarter), windowEnd: inDays(7, '20:00') };
   }
+}
+
+/** For finding someone else: what is left of the window, and at least until tomorrow evening once it has begun. */
+export function windowToTryAgain({ windowStart, windowEnd }: TimeWindow, now: Date): TimeWindow {
+  const hasBegun = windowStart <= now || endsTooSoon(windowEnd, now);
+  const start = hasBegun ? presetWindow('urgent', now).windowStart : windowStart;
+  const end = hasBegun ? max([windowEnd, presetWindow('tomorrowEvening', now).windowEnd]) : windowEnd;
+  const { day, time } = wallClock(start);
+  return {
+    windowStart: start,
+    windowEnd: min([end, instantAt(shiftDay(day, WINDOW_LIMITS.maxDaysLong), time)]),
+  };
 }
 
 /** As in a calendar, the end moves along with the start. */

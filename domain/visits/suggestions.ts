@@ -1,46 +1,46 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import type { Application } from '@/types/application';
+import { range } from 'es-toolkit';
+import { WINDOW_LIMITS } from '@/constants/requests';
 import type { TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
-
-type Visit = Pick<Application, 'proposedAt'>;
+import { clashAt, type Diary } from './diary';
 
 const HALF_HOUR_MS = millisecondsInHour / 2;
 const MAX_SUGGESTIONS = 6;
 const SUGGESTED_SPAN_MS = 3 * millisecondsInDay;
+
 /** A household that gives less time than this means its night hours too. */
 const LONG_WINDOW_MS = 12 * millisecondsInHour;
-/** A usual visit, with the drive to the next. */
-const VISIT_MS = 2 * millisecondsInHour;
+
+/** With no free time, the least troublesome are suggested, under a warning. */
+const CLASH_WEIGHTS = { none: 0, hours: 1, application: 2, visit: 3, pause: 4 };
 
 function isDaytime(moment: Date): boolean {
   const { time } = wallClock(moment);
   return '08:00' <= time && time < '20:00';
 }
 
-/** A few times spread over what is left of the window, soonest first. None once it has ended. */
-export function suggestedTimes({ windowStart, windowEnd }: TimeWindow, now: Date): Date[] {
+function halfHoursLeft({ windowStart, windowEnd }: TimeWindow, now: Date): Date[] {
   if (windowEnd < now) return [];
   const afterTravel = (Math.ceil(now.getTime() / HALF_HOUR_MS) + 1) * HALF_HOUR_MS;
   const first = Math.max(windowStart.getTime(), afterTravel);
-  const span = Math.min(windowEnd.getTime() - first, SUGGESTED_SPAN_MS);
+  const span = Math.min(windowEnd.getTime() - first, WINDOW_LIMITS.maxDaysLong * millisecondsInDay);
   if (span <= 0) return [windowEnd];
+  return range(first, first + span, HALF_HOUR_MS)
+    .map((instant) => new Date(instant))
+    .filter((time) => span <= LONG_WINDOW_MS || isDaytime(time));
+}
 
-  const times = Array.from(
-    { length: Math.ceil(span / HALF_HOUR_MS) },
-    (_, index) => new Date(first + index * HALF_HOUR_MS),
-  ).filter((time) => span <= LONG_WINDOW_MS || isDaytime(time));
+/** A few times that the installer can keep, spread over the soonest days that have any. None once the window has ended. */
+export function suggestedTimes(window: TimeWindow, diary: Diary, now: Date): Date[] {
+  let best = { weight: Infinity, until: Infinity, times: [] as Date[] };
+  for (const time of halfHoursLeft(window, now)) {
+    if (best.weight === 0 && time.getTime() >= best.until) break;
+    const weight = CLASH_WEIGHTS[clashAt(diary, time, now)?.kind ?? 'none'];
+    if (weight < best.weight) best = { weight, until: time.getTime() + SUGGESTED_SPAN_MS, times: [] };
+    if (weight === best.weight && time.getTime() < best.until) best.times.push(time);
+  }
+  const { times } = best;
   const step = times.length <= MAX_SUGGESTIONS ? 1 : 2 * Math.ceil(times.length / MAX_SUGGESTIONS / 2);
   return times.filter((_, index) => index % step === 0);
-}
-
-/** The accepted job, if any, that is too close to this time. */
-export function clashWith<T extends Visit>(agenda: T[], time: Date): T | undefined {
-  return agenda.find(({ proposedAt }) => Math.abs(proposedAt.getTime() - time.getTime()) < VISIT_MS);
-}
-
-/** The soonest suggestion that is free, or the soonest when none is. */
-export function bestTime(window: TimeWindow, agenda: Visit[], now: Date): Date {
-  const times = suggestedTimes(window, now);
-  return times.find((time) => !clashWith(agenda, time)) ?? times[0] ?? window.windowEnd;
 }

@@ -1,6 +1,6 @@
 import { isInReach, passesJobFilters } from '@/domain/jobs/reach';
-import { requestStatusAt } from '@/domain/lifecycle/state';
-import type { ListedJob, JobFilters, WorkArea } from '@/types/job';
+import { isOpen } from '@/domain/lifecycle/state';
+import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { JobsPage } from './readJobs';
 
 /** The pages' jobs, each once and newest first, without the box's corners or what has expired. */
@@ -12,7 +12,7 @@ export function listedJobs(pages: JobsPage[], area: WorkArea, filters: JobFilter
     .filter(
       (job) =>
         job.createdAt >= readBackTo &&
-        requestStatusAt(job, now) === 'open' &&
+        isOpen(job, now) &&
         isInReach(area, job) &&
         passesJobFilters(area, filters, job),
     )

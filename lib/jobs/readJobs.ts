@@ -11,8 +11,10 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { jobsBox } from '@/domain/jobs/reach';
+import { isCounted } from '@/domain/lifecycle/state';
+import { decoderOf } from '@/domain/storage/decode';
 import type { Documents } from '@/types/documents';
-import type { ListedJob, JobFilters, WorkArea } from '@/types/job';
+import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import { dateConverter } from '@/utils/storedDates';
 
 /** The last row's sort values. Unlike a snapshot, they can be saved with the list. */
@@ -29,7 +31,7 @@ async function readRows<Name extends keyof Documents>(
   name: Name,
   constraints: QueryConstraint[],
 ): Promise<Documents[Name][]> {
-  const rows = collection(firestore, name).withConverter<Documents[Name]>(dateConverter<Documents[Name]>());
+  const rows = collection(firestore, name).withConverter<Documents[Name]>(dateConverter(decoderOf(name)));
   const { docs } = await getDocsFromServer(query(rows, ...constraints, limit(JOBS_PAGE_SIZE)));
   return docs.map((row) => row.data());
 }
@@ -50,7 +52,7 @@ async function readOpen(
       : [];
   return requests.map((request) => ({
     ...request,
-    hasApplied: own.some(({ requestId }) => requestId === request.id),
+    hasApplied: own.some((application) => application.requestId === request.id && isCounted(application)),
   }));
 }
 

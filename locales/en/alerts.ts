@@ -15,7 +15,7 @@ export const alerts = {
       installer: 'We will tell you here when a job comes up in your area.',
     },
   },
-  types: {
+  kinds: {
     new_request: { title: 'New request', advice: 'See the job and apply.' },
     new_application: { title: 'You have a new application', advice: 'See who can come, and when.' },
     application_accepted: {
@@ -38,6 +38,56 @@ export const alerts = {
       advice: 'Post the request again to get other applications.',
     },
     moderation_notice: { title: 'Moderation decision', advice: 'See the reason, and whom you can write to.' },
+    invited_again: {
+      title: 'A household is looking again',
+      advice: 'You applied before. Your terms are ready to send again.',
+    },
+    application_changed: {
+      title: 'An application was changed',
+      advice: 'See its time and price as they are now.',
+    },
+    application_withdrawn: {
+      title: 'An application was withdrawn',
+      advice: 'That installer is no longer an option.',
+    },
+    new_time_needed: {
+      title: 'Offer a new time',
+      advice: 'You are no longer free at the time that you offered.',
+    },
+    accepted_without_time: {
+      title: 'You were chosen: agree a time',
+      advice: 'The time you offered no longer stands. Propose another.',
+    },
+    time_proposed: { title: 'A new time is proposed', advice: 'Confirm or decline it.' },
+    time_confirmed: { title: 'The new time is agreed', advice: 'You can add the visit to your calendar.' },
+    time_declined: { title: 'The proposed time was dropped', advice: 'The visit stays as it was.' },
+    visit_reminder: {
+      title: 'You have a visit coming up',
+      advice: 'If the time no longer suits you, propose another.',
+    },
+    on_my_way: { title: 'The installer is on the way', advice: 'Expect them around this time.' },
+    work_done: { title: 'The installer has finished', advice: 'Confirm it, and leave a review.' },
+    no_show_reported: { title: 'The household says you did not come', advice: 'You are no longer expected.' },
+    visit_cancelled: { title: 'The visit is off', advice: 'Do not go: you are no longer expected.' },
+    installer_left: {
+      title: 'The installer has left the app',
+      advice: 'Your request with them is closed. You can post it again.',
+    },
+    request_completed: { title: 'The job was marked completed', advice: 'It now counts on your profile.' },
+    completed_early: {
+      title: 'Job completed before the visit',
+      advice: 'If you have not been yet, call before you go.',
+    },
+    closing_soon: {
+      title: 'A request will soon close by itself',
+      advice: 'Open it if anything is left to settle.',
+    },
+    request_closed: {
+      title: 'A request closed by itself',
+      advice: 'The address and phone number are no longer shared.',
+    },
+    review_answered: { title: 'The installer replied to your review', advice: 'The reply is public.' },
+    unknown: { title: 'You have news', advice: 'Update the app to read it.' },
   },
   sms: '{{app}}: {{news}}. Details in the app.',
   settings: {

@@ -83,7 +83,15 @@ export const common = {
     coversYou: 'Covers your area',
     inactive: 'Unavailable until {{date}}',
   },
+  update: {
+    title: 'Update the app',
+    message: 'This version is too old to work with the service. Your account and data are safe.',
+    action: 'Get the update',
+    savedNumbers: 'Saved numbers',
+    toSee: 'Update the app to see this',
+  },
   categories: {
+    unknown: { name: 'Other trade', short: 'Other' },
     thermal: { name: 'Thermal', short: 'Thermal', hint: 'Boilers, radiators, underfloor heating' },
     sanitary: { name: 'Sanitary', short: 'Sanitary', hint: 'Taps, toilets, showers, drains' },
     ventilation: {

@@ -12,6 +12,7 @@ import { profile } from './profile';
 import { requests, requestsRefusals } from './requests';
 import { reviews, reviewsRefusals } from './reviews';
 import { safety } from './safety';
+import { visits, visitsRefusals } from './visits';
 
 export const en = {
   ...common,
@@ -28,6 +29,7 @@ export const en = {
   requests,
   reviews,
   safety,
+  visits,
   refusals: {
     ...commonRefusals,
     ...accountRefusals,
@@ -36,5 +38,6 @@ export const en = {
     ...photosRefusals,
     ...requestsRefusals,
     ...reviewsRefusals,
+    ...visitsRefusals,
   },
 };

@@ -131,7 +131,7 @@ export const legal = {
         heading: 'Who sees it',
         paragraphs: [
           'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial.',
-          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the request is cancelled or for 30 days after it is completed. Moderators never see them.',
+          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes by itself, or for 30 days after it is completed. Moderators never see them.',
         ],
       },
       {

@@ -40,9 +40,10 @@ export const moderation = {
     unblock: 'Unblock',
     unblockNamed: 'Unblock {{name}}',
     question: 'Block {{name}}?',
+    callsOffVisit: 'This calls off your visit with {{name}}. You will both be told that it is off.',
     effect: {
       household:
-        'They leave your lists and cannot apply to your requests. If you accepted them for a job, they lose your address and number in the app; cancel the request as well, so that they do not come. We do not tell them about the block.',
+        'They leave your lists and cannot apply to your requests. Their applications end, and they lose your address and number. We do not tell them about the block.',
       installer:
         'They leave your lists, and you get no more requests from them. Any application or job still open with them is called off. We do not tell them about the block.',
     },
@@ -62,7 +63,18 @@ export const moderation = {
     suspended_one: 'Suspended account',
     suspended_other: 'Suspended accounts',
   },
-  views: { queue: 'Queue', profiles: 'Profiles', reviews: 'Reviews', suspended: 'Suspended', log: 'Log' },
+  noShows: {
+    record: 'Reported no-shows: {{noShows}}. Jobs won: {{visits}}.',
+    empty: 'No household has reported a no-show',
+  },
+  views: {
+    noShows: 'No-shows',
+    queue: 'Queue',
+    profiles: 'Profiles',
+    reviews: 'Reviews',
+    suspended: 'Suspended',
+    log: 'Log',
+  },
   queue: {
     reports_one: 'One report',
     reports_other: '{{count}} reports',
@@ -91,6 +103,7 @@ export const moderation = {
     emptyHint: 'Each decision stays here for 12 months, and nobody can change it.',
   },
   actions: {
+    unknown: { done: 'Other decision' },
     hide: { name: 'Hide', hint: 'Others no longer see it. It can be restored.', done: 'Content hidden' },
     remove: {
       name: 'Remove',
@@ -136,9 +149,11 @@ export const moderation = {
   notice: {
     title: 'Moderation decision',
     taken: {
+      unknown: { title: 'A moderator made a decision', effect: 'Update the app to see what it changes.' },
       profile: {
         title: 'Your profile is hidden',
-        effect: 'Households cannot find you, and you cannot see new jobs or apply.',
+        effect:
+          'Households cannot find you, and you cannot see new jobs or apply. Your pending applications were withdrawn, and your visits ahead called off.',
       },
       review: {
         title: 'Your review was hidden',

@@ -16,7 +16,7 @@ export const alerts = {
       installer: 'Vă anunțăm aici când apare o lucrare în zona dvs.',
     },
   },
-  types: {
+  kinds: {
     new_request: { title: 'Cerere nouă', advice: 'Vedeți lucrarea și trimiteți o ofertă.' },
     new_application: { title: 'Ați primit o ofertă', advice: 'Vedeți cine poate veni și când.' },
     application_accepted: {
@@ -39,6 +39,53 @@ export const alerts = {
       advice: 'Publicați cererea din nou ca să primiți alte oferte.',
     },
     moderation_notice: { title: 'Decizie de moderare', advice: 'Vedeți motivul și cui îi puteți scrie.' },
+    invited_again: {
+      title: 'Clientul caută din nou un meșter',
+      advice: 'Ați mai trimis o ofertă. O puteți retrimite dintr-o atingere.',
+    },
+    application_changed: { title: 'O ofertă a fost modificată', advice: 'Vedeți ora și prețul de acum.' },
+    application_withdrawn: {
+      title: 'O ofertă a fost retrasă',
+      advice: 'Nu mai puteți alege acest meșter.',
+    },
+    new_time_needed: { title: 'Propuneți altă oră', advice: 'Ora pe care ați propus-o nu mai este liberă.' },
+    accepted_without_time: {
+      title: 'Ați fost ales: stabiliți ora',
+      advice: 'Ora din ofertă nu mai este valabilă. Propuneți alta.',
+    },
+    time_proposed: { title: 'Vi se propune altă oră', advice: 'O puteți confirma sau refuza.' },
+    time_confirmed: { title: 'Noua oră este stabilită', advice: 'Puteți adăuga vizita în calendar.' },
+    time_declined: { title: 'Ora propusă nu mai este valabilă', advice: 'Vizita rămâne cum era.' },
+    visit_reminder: { title: 'Urmează o vizită', advice: 'Dacă ora nu vă mai convine, propuneți alta.' },
+    on_my_way: { title: 'Meșterul este pe drum', advice: 'Ajunge în jurul acestei ore.' },
+    work_done: { title: 'Meșterul a terminat', advice: 'Confirmați și lăsați o recenzie.' },
+    no_show_reported: { title: 'Clientul spune că nu ați venit', advice: 'Nu vă mai așteaptă.' },
+    visit_cancelled: {
+      title: 'Vizita nu mai are loc',
+      advice: 'Nu mai mergeți: clientul nu vă mai așteaptă.',
+    },
+    installer_left: {
+      title: 'Meșterul și-a șters contul',
+      advice: 'Cererea s-a închis. O puteți publica din nou.',
+    },
+    request_completed: {
+      title: 'Lucrarea a fost finalizată',
+      advice: 'Acum apare în numărul de lucrări din profil.',
+    },
+    completed_early: {
+      title: 'Lucrare finalizată înainte de vizită',
+      advice: 'Dacă nu ați fost încă, sunați înainte să mergeți.',
+    },
+    closing_soon: {
+      title: 'O cerere se va închide automat',
+      advice: 'Deschideți-o dacă a rămas ceva de stabilit.',
+    },
+    request_closed: {
+      title: 'O cerere s-a închis automat',
+      advice: 'Adresa și telefonul nu mai sunt vizibile meșterului.',
+    },
+    review_answered: { title: 'Meșterul a răspuns la recenzia dvs.', advice: 'Răspunsul este public.' },
+    unknown: { title: 'Aveți o notificare nouă', advice: 'Actualizați aplicația ca să o citiți.' },
   },
   sms: '{{app}}: {{news}}. Detalii în aplicație.',
   settings: {

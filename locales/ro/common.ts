@@ -87,7 +87,16 @@ export const common = {
     coversYou: 'Acoperă zona dvs.',
     inactive: 'Indisponibil până pe {{date}}',
   },
+  update: {
+    title: 'Actualizați aplicația',
+    message:
+      'Această versiune este prea veche ca să mai funcționeze. Contul și datele dvs. sunt în siguranță.',
+    action: 'Actualizează',
+    savedNumbers: 'Numere salvate',
+    toSee: 'Actualizați aplicația ca să vedeți detaliile',
+  },
   categories: {
+    unknown: { name: 'Altă categorie', short: 'Altele' },
     thermal: {
       name: 'Instalații termice',
       short: 'Termice',

@@ -59,7 +59,14 @@ export const jobs = {
     otherTime: 'Altă oră',
     outsideWindow: 'Alegeți o oră din intervalul clientului.',
     timePassed: 'Ora aceasta a trecut. Alegeți una mai târzie.',
-    clash: 'Aveți altă lucrare în jurul acestei ore',
+    clashes: {
+      visit: 'Aveți altă lucrare în jurul acestei ore',
+      application: 'Ați propus această oră și pentru altă lucrare',
+      pause: 'În această zi profilul dvs. este inactiv',
+      hours: 'Ora este în afara programului dvs.',
+    },
+    titleAgain: 'Clientul caută din nou un meșter',
+    quickHintAgain: 'Dintr-o atingere, cu oferta de data trecută: {{terms}}',
     message: 'Mesaj',
     messagePlaceholder: 'Ce credeți că s-a stricat și ce aduceți cu dvs.',
     send: 'Trimite oferta',
@@ -87,15 +94,23 @@ export const jobs = {
   application: {
     title: 'Oferta dvs.',
     time: 'Ora propusă',
-    agreedTime: 'Ora stabilită',
-    status: { pending: 'În așteptare', accepted: 'Acceptată', rejected: 'Neacceptată', withdrawn: 'Retrasă' },
+    timeProblems: { passed: 'Ora a trecut', taken: 'Oră ocupată', paused: 'Indisponibil în acea zi' },
+    offerAnotherTime: 'Modificați oferta ca să propuneți altă oră.',
+    status: {
+      called_off: 'Vizită anulată',
+      unknown: 'Altă stare',
+      pending: 'În așteptare',
+      accepted: 'Acceptată',
+      rejected: 'Neacceptată',
+      withdrawn: 'Retrasă',
+    },
     reasons: {
       other_chosen: 'Clientul a ales alt meșter.',
       request_cancelled: 'Cererea a fost anulată.',
       request_expired: 'Cererea a expirat înainte să fie ales un meșter.',
       removed: 'Un moderator a eliminat această ofertă.',
-      completed: 'Clientul a marcat lucrarea ca finalizată.',
-      cannot_come: 'Nu mai mergeți la această lucrare.',
+      request_unavailable: 'Cererea nu mai este disponibilă.',
+      unlisted: 'A fost retrasă când profilul dvs. a fost ascuns.',
     },
   },
   withdraw: {
@@ -107,18 +122,18 @@ export const jobs = {
     keep: 'Păstrează',
     done: 'Oferta a fost retrasă',
   },
-  cannotCome: {
-    action: 'Nu pot veni',
-    title: 'Renunțați la lucrare?',
-    message: 'Anunțăm clientul, ca să poată găsi alt meșter. Nu veți mai vedea adresa și numărul de telefon.',
-    confirm: 'Anunță clientul',
-    keep: 'Păstrează',
-    done: 'Ați renunțat la lucrare',
-  },
   mine: {
     all: 'Toate',
     agenda: 'Agendă',
-    groups: { pending: 'În așteptare', accepted: 'Acceptate', rejected: 'Neacceptate', withdrawn: 'Retrase' },
+    overdue: 'Trecute, nefinalizate',
+    groups: {
+      called_off: 'Vizite anulate',
+      unknown: 'Altele',
+      pending: 'În așteptare',
+      accepted: 'Acceptate',
+      rejected: 'Neacceptate',
+      withdrawn: 'Retrase',
+    },
     findJobs: 'Vezi lucrările',
     empty: {
       all: {
@@ -148,5 +163,5 @@ export const jobsRefusals = {
   application_rejected: 'Această ofertă nu mai este în așteptare.',
   application_withdrawn: 'Această ofertă a fost retrasă.',
   application_changed: 'Meșterul tocmai și-a modificat oferta. Citiți-o din nou înainte să o acceptați.',
-  visit_not_ahead: 'Această lucrare nu mai este în agenda dvs.',
+  job_unknown: 'Actualizați aplicația ca să vedeți starea acestei cereri.',
 };

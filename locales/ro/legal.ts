@@ -132,7 +132,7 @@ export const legal = {
         heading: 'Cine le vede',
         paragraphs: [
           'Toți utilizatorii cu cont văd profilul unui meșter, inclusiv telefonul și punctul de pe hartă, și recenziile lui, cu prenumele și inițiala fiecărui autor.',
-          'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până la anularea cererii sau timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată.',
+          'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până când vizita se anulează sau cererea se închide automat, ori timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată.',
         ],
       },
       {

@@ -40,9 +40,10 @@ export const moderation = {
     unblock: 'Deblochează',
     unblockNamed: 'Deblochează: {{name}}',
     question: 'Blocați contul „{{name}}”?',
+    callsOffVisit: 'Vizita stabilită cu {{name}} se anulează. Vă anunțăm pe amândoi că nu mai are loc.',
     effect: {
       household:
-        'Dispare din listele dvs. și nu vă mai poate trimite oferte. Dacă i-ați acceptat o ofertă, nu vă mai vede adresa și numărul în aplicație; anulați și cererea, ca să nu mai vină. Nu îi spunem despre blocare.',
+        'Nu va mai apărea în listele dvs. și nu vă va mai putea trimite oferte. Ofertele trimise se închid și nu vă mai vede adresa și telefonul. Nu îi spunem despre blocare.',
       installer:
         'Dispare din listele dvs. și nu îi mai primiți cererile. Renunțați și la ofertele și lucrările în curs pentru această persoană. Nu îi spunem despre blocare.',
     },
@@ -65,7 +66,12 @@ export const moderation = {
     suspended_few: 'Conturi suspendate',
     suspended_other: 'Conturi suspendate',
   },
+  noShows: {
+    record: 'Neprezentări semnalate: {{noShows}}. Lucrări primite: {{visits}}.',
+    empty: 'Niciun client nu a semnalat o neprezentare',
+  },
   views: {
+    noShows: 'Neprezentări',
     queue: 'Raportări',
     profiles: 'Profiluri',
     reviews: 'Recenzii',
@@ -101,6 +107,7 @@ export const moderation = {
     emptyHint: 'Fiecare decizie rămâne aici 12 luni și nimeni nu o poate modifica.',
   },
   actions: {
+    unknown: { done: 'Altă decizie' },
     hide: {
       name: 'Ascunde',
       hint: 'Ceilalți nu mai văd conținutul. Poate fi restabilit.',
@@ -150,9 +157,14 @@ export const moderation = {
   notice: {
     title: 'Decizie de moderare',
     taken: {
+      unknown: {
+        title: 'Un moderator a luat o decizie',
+        effect: 'Actualizați aplicația ca să vedeți ce se schimbă.',
+      },
       profile: {
         title: 'Profilul dvs. este ascuns',
-        effect: 'Clienții nu vă pot găsi, iar dvs. nu puteți vedea lucrări noi și nici trimite oferte.',
+        effect:
+          'Clienții nu vă pot găsi, iar dvs. nu puteți vedea lucrări noi și nici trimite oferte. Ofertele în așteptare au fost retrase, iar vizitele viitoare au fost anulate.',
       },
       review: {
         title: 'Recenzia dvs. a fost ascunsă',

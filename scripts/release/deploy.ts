@@ -22,4 +22,8 @@ runScript(async () => {
   for (const [name, value] of secrets) firebase(['functions:secrets:set', name, '--data-file', '-'], value);
   // `firestore` covers the rules, the indexes and the TTL policies.
   firebase(['deploy', '--only', 'firestore,functions']);
+  execFileSync('npm', ['run', 'admin:migrate', '--', '--project', projectId], {
+    cwd: ROOT,
+    stdio: 'inherit',
+  });
 });

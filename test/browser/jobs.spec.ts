@@ -156,7 +156,7 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   const savedLists = () => savedFor(page, installer);
   const keptContacts = () => savedFor(page, installer, 'jobContacts');
   await expect.poll(keptContacts).toContain('Teilor');
-  for (const name of ['["agenda"]', '["jobs",']) await expect.poll(savedLists).toContain(name);
+  for (const name of ['["openVisits"]', '["jobs",']) await expect.poll(savedLists).toContain(name);
   expect(await savedLists()).not.toMatch(/Teilor|722000111/);
 
   await restartOffline(page);
@@ -183,8 +183,10 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
 
   await button(page, 'Back').click();
   await openTab(page, 'My Applications');
+  await button(page, /Boiler will not start/).click();
   await button(page, "I can't come").click();
   await button(page, 'Tell the household').click();
+  await button(page, 'Back').click();
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await expect.poll(keptContacts).not.toContain('Teilor');
   expect(await alertTypesOf(household)).toEqual(['installer_cannot_come']);

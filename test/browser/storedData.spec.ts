@@ -1,29 +1,18 @@
 // The fixtures are what version 1.0.0 stored. They are never rewritten: every later version must open them.
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { firestore } from '@/functions/src/platform/firebase';
-import { fromJson } from '@/utils/storedDates';
+import { migrate } from '@/functions/src/migrations/migrate';
+import { table } from '@/functions/src/platform/collections';
 import phones from '../fixtures/format-1/phones.json';
+import { addAlert } from '../support/alerts';
+import { restoreFormat1 } from '../support/format1';
+import { addCast, jobIn } from '../support/jobStates';
 import { askForCode, button, enterCode, input, radio } from './support/controls';
 import { signedInStorage } from './support/signIn';
-import { expect, test, type OpenApp } from './support/test';
+import { expect, restartOffline, savedFor, test, type OpenApp } from './support/test';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const shows = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-async function restoreServer() {
-  const batch = firestore.batch();
-  for (const [path, fields] of Object.entries(
-    fromJson(readFileSync('test/fixtures/format-1/server.json', 'utf8')),
-  )) {
-    batch.set(
-      firestore.doc(path),
-      fields.jpeg ? { jpeg: Buffer.from(fields.jpeg.$bytes, 'base64') } : fields,
-    );
-  }
-  await batch.commit();
-}
 
 async function signIn(openApp: OpenApp, email: string, path: string) {
   const page = await openApp(null, { path });
@@ -48,7 +37,8 @@ async function restorePhone(openApp: OpenApp, id: 'household' | 'installer') {
 }
 
 test('format 1 on the server: both roles sign in and find all that they had', async ({ openApp }) => {
-  await restoreServer();
+  await restoreFormat1();
+  await migrate();
   const page = await signIn(openApp, 'maria@format-1.example', '/');
 
   await expect(page.getByTestId('installer-card')).toHaveText([
@@ -66,6 +56,71 @@ test('format 1 on the server: both roles sign in and find all that they had', as
 
   const installer = await signIn(openApp, 'ioan@format-1.example', '/applications');
   await shows(installer, 'Sink is leaking');
+});
+
+test('values from a later server break no screen', async ({ openApp }) => {
+  const cast = await addCast();
+  const job = await jobIn('scheduled', cast);
+  const history = [{ event: 'later', by: null, at: new Date(), time: null }];
+  await addAlert(cast.household, { type: 'later', about: { category: 'later', city: 'Iași' } });
+  await addAlert(cast.household, { type: 'request_expired', kind: 'later' });
+  await table('installers')
+    .doc(cast.installer.id)
+    .update({ categories: ['later', 'thermal'], authorisations: ['later'] });
+  await table('requests').doc(job.id).update({ category: 'later', cancelReason: 'later', history });
+  await table('applications')
+    .doc(job.application.id)
+    .update({
+      status: 'later',
+      'visit.stage': 'later',
+      'request.category': 'later',
+      estimate: { kind: 'later' },
+      history,
+    });
+  await table('notices')
+    .doc('one')
+    .set({
+      userId: cast.household.id,
+      action: 'later',
+      kind: 'later',
+      reason: 'Why.',
+      createdAt: new Date(),
+    });
+
+  const [household, installer] = [await openApp(cast.household), await openApp(cast.installer)];
+  for (const [page, path, ...texts] of [
+    [household, '/inbox', 'You have news', 'Other trade, Iași', 'Request expired'],
+    [household, `/requests/${job.id}`, 'Update the app to see this'],
+    [household, `/installers/${cast.installer.id}`, 'Ioan Mureșan'],
+    [household, '/notices/one', 'A moderator made a decision'],
+    [installer, '/applications', 'Update the app to see this'],
+    [installer, `/jobs/${job.id}`, 'Update the app to see this'],
+  ] as const) {
+    await page.goto(path);
+    for (const text of texts) await shows(page, text);
+    await expect(page.getByText(/\.later/)).toHaveCount(0);
+  }
+});
+
+test('an app that is too old asks for an update, and keeps the safety card and its saved numbers', async ({
+  openApp,
+}) => {
+  const cast = await addCast();
+  await jobIn('scheduled', cast);
+  const [household, installer] = [await openApp(cast.household), await openApp(cast.installer)];
+  await expect.poll(() => savedFor(household, cast.household)).toContain('openVisits');
+  await expect.poll(() => savedFor(installer, cast.installer, 'jobContacts')).toContain('Teilor');
+
+  await table('service').doc('release').set({ oldestAppVersion: '10.0.0' });
+  await shows(installer, 'Saved numbers');
+  await shows(installer, '+40 722 000 111');
+  await shows(household, 'Update the app');
+  await restartOffline(household);
+  await shows(household, 'Update the app');
+  await shows(household, '+40 744 000 222');
+  await expect(household.getByRole('tab')).toHaveCount(0);
+  await button(household, /gas/i).click();
+  await expect(button(household, /112/)).toBeVisible();
 });
 
 test('format 1 on the phone: saved lists, a draft and the agenda open with no server', async ({

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { DEFAULT_ALERTS, NOTIFICATION_TYPES } from '@/constants/alerts';
+import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { LANGUAGES } from '@/constants/app';
 import { CATEGORIES } from '@/constants/categories';
+import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { alertPath } from '@/domain/alerts/target';
 import { quietUntil } from '@/domain/alerts/timing';
 import { smsAlert } from '@/domain/alerts/wording';
@@ -16,15 +17,20 @@ test.each(LANGUAGES)('an SMS in %s fits one part for every type, category and lo
   const cities = allPlaces().map(({ name }) => name);
   const longest = cities.reduce((a, b) => (b.length > a.length ? b : a));
   const alerts = [
-    ...cities.map((city) => ({ type: 'new_request', about: { category: 'water', city } }) as const),
-    ...NOTIFICATION_TYPES.flatMap((type) => [
-      { type, about: null },
-      ...CATEGORIES.map((category) => ({ type, about: { category, city: longest } })),
+    ...cities.map((city) => ({ kind: 'new_request', about: { category: 'water', city } }) as const),
+    ...Object.keys(ALERT_KINDS).flatMap((kind) => [
+      { kind, about: null },
+      ...CATEGORIES.map((category) => ({
+        kind,
+        about: { category, city: longest, time: new Date('2027-09-22T09:00Z') },
+      })),
     ]),
   ];
-  expect(alerts.map((alert) => smsAlert(alert, language)).filter((text) => !ONE_SMS_PART.test(text))).toEqual(
-    [],
-  );
+  expect(
+    alerts
+      .map((alert) => smsAlert(alert, language, new Date('2027-09-01')))
+      .filter((text) => !ONE_SMS_PART.test(text)),
+  ).toEqual([]);
 });
 
 test.each([
@@ -33,6 +39,7 @@ test.each([
   ['request_cancelled', 'installer', 'jobs/42'],
   ['request_cancelled', 'household', 'requests/42'],
   ['review_received', 'installer', 'profile/reviews'],
+  ['from_a_later_server', 'household', 'inbox'],
   ['moderation_notice', 'household', 'notices/42'],
 ] as const)('%s leads the %s to %s', (type, role, path) => {
   expect(alertPath({ id: '1', type, targetId: '42' }, role)).toBe(path);

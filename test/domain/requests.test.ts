@@ -138,7 +138,7 @@ test('posting again keeps the photos and address, with a new id and a window sti
     address: contact.address,
     lat: contact.lat,
     windowEnd: '2027-01-08T10:00:00.000Z',
-    replacesId: null,
+    replacesId: request.id,
   });
 });
 

@@ -1,5 +1,7 @@
 import { expireRequests } from '@/functions/src';
+import { closeAccount } from '@/functions/src/accounts/deleteAccount';
 import { table } from '@/functions/src/platform/collections';
+import { Work } from '@/functions/src/platform/work';
 import { alertTypesOf, contactReader, storedApplication, storedRequest } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser } from '../support/data';
@@ -60,14 +62,7 @@ test('only the two sides of an application can act on it', async () => {
 
 test.each([
   ['hidden', ({ ana }) => table('installers').doc(ana.id).update({ hidden: true })],
-  [
-    'suspended',
-    ({ ana }) =>
-      table('users')
-        .doc(ana.id)
-        .update({ suspension: { reason: 'Spam', at: new Date() } }),
-  ],
-  ['deleted', ({ ana }) => table('users').doc(ana.id).delete()],
+  ['deleted', ({ ana }) => Work.run((work) => closeAccount(work, ana, false))],
   ['blocked', ({ ana, household }) => block(household.id, ana.id)],
   ['blocking', ({ ana, household }) => block(ana.id, household.id)],
 ])('a %s installer cannot be accepted', async (_, change) => {
@@ -88,19 +83,19 @@ test('"I can\'t come" tells the household once and closes the contact', async ()
     'not refused',
   ]);
 
-  expect(await storedRequest(request)).toMatchObject({ status: 'assigned', installerCannotCome: true });
-  expect((await storedApplication(anas)).outcome).toBe('cannot_come');
+  expect(await storedRequest(request)).toMatchObject({ status: 'assigned' });
+  expect((await storedApplication(anas)).visit.stage).toBe('called_off');
   expect(await contactReader(request)).toBeNull();
   expect(await alertTypesOf(household)).toEqual(['installer_cannot_come']);
 });
 
-test('no alert crosses a block', async () => {
+test('only the news that a visit is off crosses a block', async () => {
   const { household, ana, dan, act, accept } = await twoApplications();
   await block(dan.id, household.id);
   await accept();
   await block(household.id, ana.id);
   expect(await act(ana, 'reportCannotCome')).toBe('not refused');
-  expect(await Promise.all([dan, household].map(alertTypesOf))).toEqual([[], []]);
+  expect(await Promise.all([dan, household].map(alertTypesOf))).toEqual([[], ['installer_cannot_come']]);
 });
 
 test('fault: of two applications accepted at the same moment one wins, and alone reads the address', async () => {

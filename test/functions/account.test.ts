@@ -1,13 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { mediaKeeper } from '@gateway/media-keeper';
 import { DocumentReference } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import sharp from 'sharp';
-import { createAccount } from '@/functions/src/accounts/createAccount';
 import { finishDeletions } from '@/functions/src';
+import { createAccount } from '@/functions/src/accounts/createAccount';
+import { refreshCopies } from '@/functions/src/copies/copiedFacts';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { auth, firestore } from '@/functions/src/platform/firebase';
 import { Work } from '@/functions/src/platform/work';
+import { alertKindsOf } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addApplication, addInstaller, addRequest, clearData, inboxOf, requestInput } from '../support/data';
 import { lastCodeSentTo } from '../support/mailbox';
@@ -102,14 +104,13 @@ const CHECKS = {
     expect(await collectionsHolding(installer.id)).toEqual([
       'applications',
       'favourites',
-      'private',
       'requests',
       'reviews',
     ]);
     expect(await stored('applications', open.applicationId)).toMatchObject({ status: 'withdrawn' });
     expect(await stored('requests', open.requestId)).toMatchObject({ status: 'open' });
     expect(await stored('requests', assigned.requestId)).toMatchObject({ cancelReason: 'installer_deleted' });
-    expect(await cancellationsFor(household)).toHaveLength(1);
+    expect(await alertKindsOf(household)).toContain('installer_cannot_come');
     expect(await stored('reviews', reviewId)).toMatchObject({ stars: 4, reply: null });
   },
 };
@@ -242,7 +243,7 @@ test('an application sent while the household is deleted is refused or ended', a
   expect(await collectionsHolding(household.id)).toEqual([]);
 });
 
-test('a corrected name and phone reach the requests under way', async () => {
+test('a corrected name and phone reach the requests', async () => {
   const household = await addAccount();
   const [open, closed] = [await addRequest(household), await addRequest(household, { status: 'completed' })];
   expect(await refusalOf(call(household, 'updateAccount', { displayName: 'Ana', phone: '112' }))).toBe(
@@ -256,7 +257,8 @@ test('a corrected name and phone reach the requests under way', async () => {
     displayName: 'Ana Rus',
     phone: '+40733000444',
   });
+  await refreshCopies('users', household.id);
   expect(await stored('requests', open.id)).toMatchObject({ householdName: 'Ana R.' });
   expect((await contactRef(open.id).get()).data()?.phone).toBe('+40733000444');
-  expect((await contactRef(closed.id).get()).data()?.phone).toBe(household.phone);
+  expect((await contactRef(closed.id).get()).data()?.phone).toBe('+40733000444');
 });

@@ -10,7 +10,15 @@ import type { PushAlert } from '@/types/alert';
 import type { User } from '@/types/user';
 import { addAlert, tokensOf } from '../support/alerts';
 import { call, refusalOf } from '../support/calls';
-import { addInstaller, addRequest, addUser, clearData, inboxOf, requestInput } from '../support/data';
+import {
+  addApplication,
+  addInstaller,
+  addRequest,
+  addUser,
+  clearData,
+  inboxOf,
+  requestInput,
+} from '../support/data';
 import { httpGateway, mailServer } from './support/gatewayServers';
 
 jest.mock('@gateway/sms', () => jest.requireActual('@/adapters/sms/httpSms'));
@@ -217,8 +225,10 @@ test('an acceptance held overnight goes out only if the job still stands', async
   const [installer, household] = [await addInstaller({}, REACHABLE), await addUser()];
   const outcomes = [];
   for (const status of ['cancelled', 'assigned'] as const) {
-    const { id: targetId } = await addRequest(household, { status });
-    const { id } = await addAlert(installer, { type: 'application_accepted', targetId, createdAt: night });
+    const request = await addRequest(household, { status });
+    const application = await addApplication(installer, request, { status: 'accepted' });
+    const job = { targetId: request.id, applicationId: application.id };
+    const { id } = await addAlert(installer, { type: 'application_accepted', ...job, createdAt: night });
     outcomes.push(await deliver(id, morning));
   }
   expect(outcomes).toEqual(['unwanted', 'wanted']);

@@ -37,7 +37,11 @@ test('an application is stored once and alerts once, however often it is sent', 
 
   const expected = sampleApplication(installer.profile, request, { message: 'I have the part.', estimate });
   expect(replies).toEqual(Array(3).fill({ applicationId: expected.id }));
-  expect(await storedApplication(expected)).toEqual({ ...expected, createdAt: expect.any(Date) });
+  expect(await storedApplication(expected)).toEqual({
+    ...expected,
+    createdAt: expect.any(Date),
+    history: [{ ...expected.history[0], at: expect.any(Date) }],
+  });
   expect((await storedRequest(request)).applicationCount).toBe(1);
   expect(await alertTypesOf(household)).toEqual(['new_application']);
   expect(await refusalOf(apply({ message: 'A second offer.' }))).toBe('already_applied');
@@ -134,5 +138,9 @@ test('a pending application can be edited and withdrawn, but not sent again', as
   expect(await storedApplication({ id: applicationId })).toMatchObject({ ...change, status: 'withdrawn' });
   expect(await refusalOf(apply(change))).toBe('already_applied');
   expect(await refusalOf(edit(change))).toBe('application_withdrawn');
-  expect(await alertTypesOf(household)).toEqual(['new_application']);
+  expect(await alertTypesOf(household)).toEqual([
+    'application_changed',
+    'application_withdrawn',
+    'new_application',
+  ]);
 });

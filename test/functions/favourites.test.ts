@@ -1,6 +1,8 @@
-import { copyToNewFavourite, emptyFavouriteCopies, refreshFavouriteCopies } from '@/functions/src';
+import { copyToNewFavourite } from '@/functions/src';
+import { refreshInstallerCopies } from '@/functions/src/copies/triggers';
 import { table } from '@/functions/src/platform/collections';
 import type { InstallerProfile } from '@/types/installer';
+import { call } from '../support/calls';
 import { addInstaller, addUser, type Installer } from '../support/data';
 import { addFavourite, changeProfile } from '../support/profiles';
 
@@ -16,7 +18,7 @@ async function edit(installer: Installer, change: Partial<InstallerProfile>) {
   const before = await ref.get();
   await changeProfile(installer, change);
   const event = { params: { uid: installer.id }, data: { before, after: await ref.get() } };
-  return () => refreshFavouriteCopies.run(event as never);
+  return () => refreshInstallerCopies.run(event as never);
 }
 
 async function copiesOf({ id }: Installer) {
@@ -57,8 +59,7 @@ test('a hidden installer leaves the favourites until restored, even if an older 
 test('nothing of a deleted installer stays in a favourite', async () => {
   const installer = await addInstaller();
   await heart(installer);
-  await changeProfile(installer, null);
-  await emptyFavouriteCopies.run({ params: { uid: installer.id } } as never);
+  await call(installer, 'deleteAccount');
   expect(await copiesOf(installer)).toEqual([null]);
 });
 

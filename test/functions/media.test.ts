@@ -8,6 +8,7 @@ import { table } from '@/functions/src/platform/collections';
 import { Work } from '@/functions/src/platform/work';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
+import { addAcceptedJob, ageJob } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import {
@@ -140,11 +141,18 @@ describe('who sees a photo', () => {
     expect(await audienceOfRequest({})).toEqual(['author', 'installer', 'accepted']);
   });
 
-  test.each(['assigned', 'completed', 'cancelled'] as const)(
-    'once %s: the accepted installer',
-    async (status) => {
-      const acceptedInstallerId = viewers.accepted.id;
-      expect(await audienceOfRequest({ status, acceptedInstallerId })).toEqual(['author', 'accepted']);
+  test.each([
+    ['assigned', null, 0, ['author', 'accepted']],
+    ['completed', 'completeRequest', 29, ['author', 'accepted']],
+    ['completed a month ago', 'completeRequest', 31, ['author']],
+    ['cancelled', 'cancelRequest', 0, ['author']],
+  ])(
+    'once %s: the accepted installer, for as long as they have the address',
+    async (_, name, days, audience) => {
+      const { request } = await addAcceptedJob(owner, viewers.accepted);
+      if (name) await call(owner, name, { requestId: request.id });
+      await ageJob(request, 24 * days);
+      expect(await audienceOf(owner, `requests/${request.id}`)).toEqual(audience);
     },
   );
 

@@ -11,7 +11,9 @@ import { clearData } from '../support/data';
 import { loadRules } from '../support/rules';
 
 const FIRST_SEED = Number(process.env.TEST_SEED ?? 2027);
-const STEPS = 60;
+const STEPS = 100;
+/** These take several runs of the schedules, so they have no single order against another action. */
+const NEVER_RACED = ['passVisit', 'leaveAlone'];
 const CAST: Part[] = ['household', 'household', 'installer', 'installer', 'installer', 'moderator'];
 const FIRST_ID = idOf('first request');
 const FIRST_POST: Action = {
@@ -56,7 +58,9 @@ function anyAction(random: Random) {
 /** Another action on the same request, or by or about one of its people. */
 function rivalOf({ jobId, by, personId }: Action, random: Random) {
   const involved = [model.jobs[jobId].householdId, by, personId];
-  const others = Array.from({ length: 30 }, () => anyAction(random));
+  const others = Array.from({ length: 30 }, () => anyAction(random)).filter(
+    ({ kind }) => !NEVER_RACED.includes(kind),
+  );
   const clashes = (other: Action) =>
     other.jobId ? other.jobId === jobId : other.kind !== 'post' && involved.includes(other.personId);
   return others.find(clashes) ?? others[0];
@@ -80,7 +84,7 @@ test.each([FIRST_SEED, FIRST_SEED + 1])(
     const random = new Random(seed);
     for (let count = 0; count < STEPS; count += 1) {
       const action = anyAction(random);
-      const manner = random.next();
+      const manner = NEVER_RACED.includes(action.kind) ? 0.5 : random.next();
       // A deletion takes many transactions, so only against one request's action does it have a single order.
       if (manner < 0.12 && action.jobId) await step(action, rivalOf(action, random));
       else if (manner > 0.97) await step(action, action);

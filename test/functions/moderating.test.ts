@@ -2,7 +2,6 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE } from '@/constants/limits';
 import { sampleUser } from '@/dev/sampleDocuments';
-import { cases, decisions, notices } from '@/functions/src/moderation/records';
 import { table } from '@/functions/src/platform/collections';
 import {
   addAcceptedJob,
@@ -44,11 +43,11 @@ test('hiding a review changes the rating, closes its case, and is logged and tol
     hiddenReviews: 1,
     suspended: 0,
   });
-  expect((await decisions.get()).docs.map((row) => row.data())).toMatchObject([
+  expect((await table('decisions').get()).docs.map((row) => row.data())).toMatchObject([
     { id, action: 'hide', moderator: { id: moderator.id } },
   ]);
   expect(await inboxOf(household)).toMatchObject([{ type: 'moderation_notice', targetId: id }]);
-  const notice = (await notices.doc(id).get()).data();
+  const notice = (await table('notices').doc(id).get()).data();
   expect(notice).toMatchObject({ userId: household.id, reason: 'Against the terms.', excerpt: 'A thief.' });
   expect(JSON.stringify(notice)).not.toMatch(new RegExp(`${moderator.id}|${installer.id}`));
 
@@ -135,9 +134,9 @@ test('a suspended installer leaves the directory and their work, and comes back 
   await decide(moderator, 'suspend', profile);
 
   expect(await storedApplication(pending)).toMatchObject({ status: 'withdrawn' });
-  expect(await storedRequest(job.request)).toMatchObject({ installerCannotCome: true });
+  expect(await storedApplication(job.application)).toMatchObject({ visit: { stage: 'called_off' } });
   expect(await contactReader(job.request)).toBeNull();
-  expect((await cases.get()).size).toBe(1);
+  expect((await table('cases').get()).size).toBe(1);
   const listed = [(await directoryRowsOf(installer)).length];
   for (const action of ['lift', 'hide', 'suspend', 'lift', 'suspend', 'restore', 'lift'] as const) {
     await decide(moderator, action, profile);

@@ -1,6 +1,8 @@
 import type { Random } from '@/dev/random';
 import { idOf } from '@/functions/src/platform/ids';
 import {
+  hourOf,
+  isInTouch,
   isLive,
   mayApply,
   type Action,
@@ -28,7 +30,16 @@ const own =
 const applicantsOf = ({ applications }: Job, ...statuses: string[]) =>
   Object.keys(applications).filter((id) => statuses.includes(applications[id]));
 
+const booked =
+  (suits: (job: Job, actor: Person) => unknown = () => true) =>
+  (job: Job, actor: Person) =>
+    [job.householdId, job.installerId].includes(actor.id) && isInTouch(job) && suits(job, actor);
+const awaitsAnswer = booked(({ visit }, { id }) => visit!.proposal && visit!.proposal.by !== id);
+
 const ANYONE = {
+  propose: { weight: 10, job: booked() },
+  confirm: { weight: 40, job: awaitsAnswer },
+  decline: { weight: 10, job: awaitsAnswer },
   block: { weight: 2, person: ({ part }, actor) => part !== actor.part && part !== 'moderator' },
   unblock: { weight: 6, person: ({ id }, actor, { blocks }) => blocks.has(`${actor.id} ${id}`) },
   deleteAccount: { weight: 1 },
@@ -41,8 +52,20 @@ const CHOICES: Record<Part, Partial<Record<Kind, Choice>>> = {
     accept: { weight: 30, job: own((job) => applicantsOf(job, 'pending').length) },
     cancel: { weight: 4, job: own(isLive) },
     expire: { weight: 3, job: own(({ status }) => status === 'open') },
-    complete: { weight: 20, job: own(({ status }) => status === 'assigned') },
-    review: { weight: 40, job: own(({ status, review }) => status === 'completed' && !review) },
+    complete: { weight: 8, job: own(({ status }) => status === 'assigned') },
+    passVisit: { weight: 12, job: booked(({ visit }) => !visit!.isPast) },
+    leaveAlone: { weight: 4, job: own(({ status }) => status === 'assigned') },
+    noShow: { weight: 15, job: booked(({ visit }) => visit!.isPast) },
+    postAgain: {
+      weight: 15,
+      job: own((job) => !job.isReplaced && (job.visit?.failure || job.status === 'expired')),
+    },
+    review: {
+      weight: 30,
+      job: own(
+        ({ status, visit, review }) => (status === 'completed' || visit?.failure === 'no-show') && !review,
+      ),
+    },
     editReview: { weight: 8, job: own(({ review }) => review) },
     report: { weight: 2, person: ({ part }) => part === 'installer' },
   },
@@ -54,8 +77,11 @@ const CHOICES: Record<Part, Partial<Record<Kind, Choice>>> = {
         job.status === 'open' && !job.applications[actor.id] && mayApply(model, job, actor),
     },
     withdraw: { weight: 5, job: (job, { id }) => job.applications[id] === 'pending' },
-    cannotCome: { weight: 8, job: (job, { id }) => job.installerId === id && job.status === 'assigned' },
-    saveProfile: { weight: 10 },
+    offerAgain: { weight: 6, job: (job, { id }) => job.applications[id] === 'pending' },
+    onMyWay: { weight: 8, job: booked() },
+    done: { weight: 6, job: booked() },
+    cannotCome: { weight: 5, job: booked() },
+    saveProfile: { weight: 6 },
   },
   moderator: {
     report: { weight: 6, person: ({ part }) => part === 'installer' },
@@ -85,12 +111,15 @@ export function chooseAction(model: Model, actor: Person, random: Random): Actio
       kind,
       jobId: job?.id ?? '',
       personId: person?.id ?? applicantId ?? actor.id,
+      ...(kind === 'confirm' && {
+        roll: [2, 3, 4, 5].find((roll) => hourOf(roll) === job.visit?.proposal?.hour) ?? 1,
+      }),
     });
   });
   return {
+    roll: random.between(1, 5),
     ...random.pick(options),
     id: idOf(actor.id, String(random.next())),
     by: actor.id,
-    roll: random.between(1, 5),
   };
 }

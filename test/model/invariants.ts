@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { range } from 'es-toolkit';
 import { isDeepStrictEqual } from 'node:util';
 import { encodeRow } from '@/domain/directory/rows';
 import { tileIdOf } from '@/domain/directory/tree';
+import type { Application } from '@/types/application';
 import type { Action } from './model';
 import type { Observed } from './observe';
 
@@ -13,6 +16,9 @@ const unlessEqual = (subject: string, found: unknown, expected: unknown) =>
   isDeepStrictEqual(found, expected)
     ? []
     : [`${subject}: ${JSON.stringify(found)}, not ${JSON.stringify(expected)}`];
+
+const happened = ({ history }: Application, event: string, by?: string) =>
+  history.filter((entry) => entry.event === event && (!by || entry.by === by)).length;
 
 const oneAccepted: Invariant = ({ requests, applications }) =>
   requests.flatMap(({ id, status, acceptedApplicationId }) => {
@@ -39,20 +45,27 @@ const rightReaders: Invariant = ({ requests, applications, users, blocks, reader
       ({ blockerId, blockedId }) => pair.includes(blockerId) && pair.includes(blockedId),
     );
     const isEntitled =
-      householdId && chosen?.status === 'accepted' && chosen.outcome !== 'cannot_come' && !isBlocked;
+      householdId &&
+      chosen?.status === 'accepted' &&
+      ['planned', 'done', 'completed'].includes(chosen.visit.stage) &&
+      !happened(chosen, 'closed') &&
+      !isBlocked;
     // Each of these takes the address away for good, and can leave no trace once it is over.
     const mayHaveLostIt =
-      wasSent('block', ...pair) || wasSent('suspend', installerId) || wasSent('cannotCome', id);
+      wasSent('block', ...pair) ||
+      wasSent('suspend', installerId) ||
+      wasSent('hideProfile', installerId) ||
+      wasSent('removeRequest', id);
     const reads = isEntitled && (!mayHaveLostIt || readers[id].includes(installerId!));
     return unlessEqual(`readers of ${id}`, readers[id], members(householdId, reads && installerId));
   });
 
-const trueRatings: Invariant = ({ profiles, reviews, requests }) =>
+const trueRatings: Invariant = ({ profiles, reviews, applications }) =>
   profiles.flatMap(({ userId, ratingAvg, ratingCount, completedJobs }) => {
     const visible = reviews.filter(({ installerId, hidden }) => installerId === userId && !hidden);
     const tenths = visible.reduce((sum, { stars }) => sum + stars * 10, 0);
-    const jobs = requests.filter(
-      (one) => one.status === 'completed' && one.acceptedInstallerId === userId && !one.installerCannotCome,
+    const jobs = applications.filter(
+      ({ installerId, visit }) => installerId === userId && visit?.stage === 'completed',
     );
     const expected = [
       visible.length,
@@ -66,7 +79,25 @@ const trueRatings: Invariant = ({ profiles, reviews, requests }) =>
     );
   });
 
-const alertsOnce: Invariant = ({ alerts, users, requests, applications, reviews }, wasSent) => {
+const TOLD_TO_THE_OTHER_SIDE = {
+  proposed: 'time_proposed',
+  agreed: 'time_confirmed',
+  on_my_way: 'on_my_way',
+  done: 'work_done',
+};
+
+/** What is stored does not tell how many of these are due. The model test counts them. */
+const UNCOUNTED = [
+  'application_changed',
+  'application_withdrawn',
+  'new_time_needed',
+  'time_declined',
+  'completion_reminder',
+  'closing_soon',
+];
+
+const alertsOnce: Invariant = ({ users, requests, applications, reviews, ...state }, wasSent) => {
+  const alerts = state.alerts.filter(({ type }) => !UNCOUNTED.includes(type));
   const living = new Set<unknown>(users.map(({ id }) => id));
   const [due, sent] = [new Map<string, number>(), new Map<string, number>()];
   const count = (tally: typeof due, userId: unknown, ...what: string[]) => {
@@ -78,15 +109,23 @@ const alertsOnce: Invariant = ({ alerts, users, requests, applications, reviews 
   const rejections = { other_chosen: 'application_rejected', request_cancelled: 'request_cancelled' };
 
   for (const { userId, type, targetId } of alerts) count(sent, userId, type, targetId);
-  for (const { id, householdId, acceptedInstallerId, status, cancelReason } of requests) {
+  for (const { id, householdId, acceptedInstallerId, status } of requests) {
     count(due, acceptedInstallerId, 'application_accepted', id);
     if (status === 'expired') count(due, householdId, 'request_expired', id);
-    if (cancelReason === 'installer_deleted') count(due, householdId, 'request_cancelled', id);
   }
   for (const application of applications) {
     const { requestId, householdId, installerId, rejectionReason } = application;
     count(due, householdId, 'new_application', requestId);
-    if (rejectionReason! in rejections && surelyHears(application))
+    for (const [event, type] of Object.entries(TOLD_TO_THE_OTHER_SIDE)) {
+      range(happened(application, event, 'installer')).forEach(() =>
+        count(due, householdId, type, requestId),
+      );
+      range(happened(application, event, 'household')).forEach(() =>
+        count(due, installerId, type, requestId),
+      );
+    }
+    const hadFailed = happened(application, 'called_off') || happened(application, 'no_show');
+    if (rejectionReason! in rejections && surelyHears(application) && !hadFailed)
       count(due, installerId, rejections[rejectionReason!], requestId);
   }
   for (const { id, installerId } of reviews.filter(surelyHears))
@@ -119,6 +158,49 @@ const trueDirectory: Invariant = ({ profiles, users, tree, tiles, listings }) =>
   ];
 };
 
+const noUnchosenOverlap: Invariant = ({ applications }) => {
+  const ahead = applications.filter(({ visit }) => visit?.stage === 'planned' && visit.at > new Date());
+  const agreedAt = ({ history }: Application) =>
+    history.findLast(({ event }) => event === 'accepted' || event === 'agreed').at;
+  const chosenAt = ({ history, visit }: Application) =>
+    history.findLast(
+      ({ by, time, event }) => by === 'installer' && event !== 'declined' && +time === +visit.at,
+    ).at;
+  return ahead.flatMap((one, index) =>
+    ahead
+      .slice(index + 1)
+      .filter(
+        (other) =>
+          other.installerId === one.installerId && Math.abs(other.visit.at - one.visit.at) < 7_200_000,
+      )
+      .filter((other) => chosenAt(one) < agreedAt(other) && chosenAt(other) < agreedAt(one))
+      .map(
+        (other) => `${one.requestId} and ${other.requestId} overlap, which ${one.installerId} never chose`,
+      ),
+  );
+};
+
+/** The furthest window's end, and the days after it until the request closes. */
+const LONGEST_SHARING_DAYS = 120 + 14;
+
+const everySharingEnds: Invariant = ({ contacts }) =>
+  contacts
+    .filter(
+      ({ sharedWith, sharedUntil }) =>
+        sharedWith && !(sharedUntil?.toDate() < addDays(new Date(), LONGEST_SHARING_DAYS)),
+    )
+    .map(({ path }) => `${path} is shared with no end`);
+
+const INVARIANTS = [
+  oneAccepted,
+  rightReaders,
+  trueRatings,
+  alertsOnce,
+  trueDirectory,
+  noUnchosenOverlap,
+  everySharingEnds,
+];
+
 export function brokenInvariants(state: Observed, history: Action[]) {
   const keyOf = (...words: unknown[]) => words.map(String).sort().join();
   const sent = new Set(
@@ -128,7 +210,5 @@ export function brokenInvariants(state: Observed, history: Action[]) {
       keyOf(kind, jobId),
     ]),
   );
-  return [oneAccepted, rightReaders, trueRatings, alertsOnce, trueDirectory].flatMap((invariant) =>
-    invariant(state, (...words) => sent.has(keyOf(...words))),
-  );
+  return INVARIANTS.flatMap((invariant) => invariant(state, (...words) => sent.has(keyOf(...words))));
 }

@@ -71,6 +71,7 @@ export async function observe({ people, jobs }: Model) {
     users,
     profiles,
     requests,
+    contacts,
     applications,
     reviews,
     alerts,

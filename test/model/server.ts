@@ -1,17 +1,19 @@
-import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
-import { expireRequests } from '@/functions/src';
-import { applicationIdOf } from '@/functions/src/applications/offer';
-import { table } from '@/functions/src/platform/collections';
+import { addHours } from 'date-fns/addHours';
+import { daysFromNow, sampleProfile, sampleUser } from '@/dev/sampleDocuments';
+import type { Job } from '@/domain/lifecycle/state';
+import { applicationIdOf } from '@/functions/src/platform/ids';
 import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
-import { Work } from '@/functions/src/platform/work';
+import { ageJob, closeByItself, runSchedules } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addInstaller, addUser, kmNorth, requestInput } from '../support/data';
-import { categoryOf, isNear, type Action, type Kind, type Model, type Part } from './model';
+import { categoryOf, hourOf, isNear, type Action, type Kind, type Model, type Part } from './model';
 
 export const DONE = 'not refused';
 
 /** Made once, so that a repeat is the same input even past midnight. */
-const REQUEST = requestInput();
+const MIDNIGHT = daysFromNow(3, '00:00');
+const timeOf = (roll: number) => addHours(MIDNIGHT, hourOf(roll));
+const REQUEST = requestInput({ windowStart: addHours(MIDNIGHT, 8), windowEnd: addHours(MIDNIGHT, 20) });
 const MAX_TRIES = 5;
 
 /** Signs someone up, both in the model and on the server. */
@@ -28,17 +30,20 @@ export async function join(model: Model, part: Part, id: string) {
   });
 }
 
-async function passWindowOf(requestId: string) {
-  await Work.run(async (work) => {
-    const ref = table('requests').doc(requestId);
-    if ((await work.read(ref))?.status !== 'open') return;
-    const windowEnd = new Date(work.now.getTime() - 3_600_000);
-    work.update(ref, { windowEnd });
-    for (const { id } of await work.list(table('applications').where('requestId', '==', requestId)))
-      work.update(table('applications').doc(id), { 'request.windowEnd': windowEnd });
-  });
-  await expireRequests.run({ scheduleTime: new Date().toISOString() });
+/** Six days are past every time on offer, and short of any warning. */
+async function ageIf(id: string, suits: (job: Job) => unknown) {
+  await ageJob({ id }, (job) => (suits(job) ? 6 * 24 : 0));
+  await runSchedules();
 }
+
+const isVisitToCome = ({ request, application }: Job) =>
+  application?.visit?.stage === 'planned' && (application.visit.at ?? request.windowEnd) > new Date();
+
+const CLOCK: Record<string, (id: string) => Promise<void>> = {
+  expire: (id) => ageIf(id, ({ request }) => request.status === 'open'),
+  passVisit: (id) => ageIf(id, isVisitToCome),
+  leaveAlone: (id) => closeByItself({ id }),
+};
 
 function callOf({ kind, id, by, jobId: requestId, personId, roll }: Action) {
   const decision = (action: string, targetKind: string, targetId: string) => [
@@ -46,9 +51,19 @@ function callOf({ kind, id, by, jobId: requestId, personId, roll }: Action) {
     { id, action, target: { kind: targetKind, id: targetId }, reason: 'Against the terms.' },
   ];
   const profile = { ...kmNorth(isNear(roll) ? roll : 35), categories: [categoryOf(roll)] };
-  const calls: Record<Exclude<Kind, 'expire'>, unknown[]> = {
+  const change = (action: string, more = {}) => ['changeVisit', { requestId, action, ...more }];
+  const terms = { requestId, message: 'I can come.', proposedAt: timeOf(roll) };
+  const calls: Partial<Record<Kind, unknown[]>> = {
+    postAgain: ['postRequest', { ...REQUEST, id, category: categoryOf(roll), replacesId: requestId }],
+    offerAgain: ['editApplication', terms],
+    propose: change('propose', { at: timeOf(roll) }),
+    confirm: change('confirm', { at: timeOf(roll) }),
+    decline: change('decline'),
+    onMyWay: change('on_my_way', { minutes: 30 }),
+    done: change('done'),
+    noShow: change('no_show'),
     post: ['postRequest', { ...REQUEST, id, category: categoryOf(roll) }],
-    apply: ['applyToRequest', { requestId, message: 'I can come.', proposedAt: REQUEST.windowEnd }],
+    apply: ['applyToRequest', terms],
     withdraw: ['withdrawApplication', { applicationId: applicationIdOf(requestId, by) }],
     accept: ['acceptApplication', { applicationId: applicationIdOf(requestId, personId) }],
     cannotCome: ['reportCannotCome', { applicationId: applicationIdOf(requestId, by) }],
@@ -74,8 +89,8 @@ function callOf({ kind, id, by, jobId: requestId, personId, roll }: Action) {
 }
 
 function sendOnce(model: Model, action: Action): Promise<string> {
-  if (action.kind === 'expire')
-    return passWindowOf(action.jobId).then(
+  if (action.kind in CLOCK)
+    return CLOCK[action.kind](action.jobId).then(
       () => DONE,
       () => 'server_failed',
     );

@@ -1,12 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleContact } from '@/dev/sampleDocuments';
-import { contactRef, table } from '@/functions/src/platform/collections';
+import { ownJob } from '@/functions/src/lifecycle/readJob';
+import { sendEvent } from '@/functions/src/lifecycle/sendEvent';
+import { Work } from '@/functions/src/platform/work';
 import { addApplication, addInstaller, addRequest, addUser } from '../support/data';
 import { openApp } from './support/app';
 import { phone } from './support/phone';
 import { keychainText, plainText } from './support/storage';
 
 const pinned = () => screen.getByTestId('native-marker').props.coordinate;
+
+const storeOutcome = (request, installer, event) =>
+  Work.run(async (work) => sendEvent(work, await ownJob(work, installer, request.id), event));
 
 test('the pin is rounded until acceptance; the address then lives in the secure store while it is shared', async () => {
   const [household, installer] = await Promise.all([addUser(), addInstaller()]);
@@ -21,18 +26,22 @@ test('the pin is rounded until acceptance; the address then lives in the secure 
   await screen.findByTestId('own-application');
   expect(pinned()).toEqual({ latitude: 46.77, longitude: 23.6 });
 
-  await act(async () => {
-    await contactRef(request.id).update({ sharedWith: installer.id });
-    await table('applications').doc(application.id).update({ status: 'accepted' });
-  });
-  fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+  await act(() =>
+    storeOutcome(request, installer, { type: 'accept', by: 'household', profile: installer.profile }),
+  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Call Maria P.' }));
   expect(phone.openedUrls).toEqual([`tel:${household.phone}`]);
   expect(pinned()).toEqual({ latitude: contact.lat, longitude: contact.lng });
   await waitFor(() => expect(keychainText()).toContain(contact.address));
   await waitFor(async () => expect(await plainText()).toContain('\\"status\\":\\"accepted\\"'));
   expect(await plainText()).not.toMatch(/Teilor|722000111/);
 
-  await act(() => contactRef(request.id).update({ sharedWith: null }));
+  fireEvent.press(screen.getByText('Add to calendar'));
+  await waitFor(() =>
+    expect(phone.calendar).toMatchObject([{ startDate: application.proposedAt, location: 'Cluj-Napoca' }]),
+  );
+
+  await act(() => storeOutcome(request, installer, { type: 'cancel', by: 'household' }));
   await screen.findByText('You no longer have access to the address and phone number.');
   await waitFor(() => expect(keychainText()).not.toMatch(/Teilor|722000111/));
 });

@@ -4,6 +4,7 @@ import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
 import { unansweredFind, unansweredHousehold, unansweredInstaller } from './tours/unanswered';
+import { householdVisits, installerVisits } from './tours/visits';
 
 /** Every screen, sheet and dialog, for the screenshots and the accessibility test alike. */
 export const TOURS = [
@@ -14,6 +15,8 @@ export const TOURS = [
   account,
   newInstaller,
   installer,
+  householdVisits,
+  installerVisits,
   moderator,
   moderated,
   unansweredFind,

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
-import { NOTIFICATION_TYPES } from '@/constants/alerts';
+import { randomUUID } from 'node:crypto';
 import { daysFromNow, sampleReview } from '@/dev/sampleDocuments';
+import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { idOf } from '@/functions/src/platform/ids';
-import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import type { Language, User } from '@/types/user';
 import { addApplication, addInstaller, addRequest, addUser, kmNorth } from '../support/data';
@@ -48,11 +47,14 @@ async function addRequests({ maria, company, ioan, rival }: People, words: Words
     await contactRef(request.id).update({ address });
     return request;
   };
-  const hire = async (fields: Partial<ServiceRequest>, outcome: Application['outcome']) => {
+  const hire = async (fields: Partial<ServiceRequest>) => {
     const id = randomUUID();
     const chosen = { acceptedInstallerId: ioan.id, acceptedApplicationId: idOf('application', id, ioan.id) };
     const request = await post(1500, { id, category: 'sanitary', applicationCount: 1, ...chosen, ...fields });
-    await addApplication(ioan, request, { status: 'accepted', outcome });
+    await addApplication(ioan, request, {
+      status: 'accepted',
+      estimate: { kind: 'amount', minLei: 180, maxLei: 180 },
+    });
     return request;
   };
   const [open, unanswered, assigned, completed, cancelled] = await Promise.all([
@@ -66,8 +68,8 @@ async function addRequests({ maria, company, ioan, rival }: People, words: Words
       windowStart: daysFromNow(2, '16:00'),
       windowEnd: daysFromNow(2, '20:00'),
     }),
-    hire({ status: 'assigned', title: 'Curge sub chiuvetă', description: 'Picură de la sifon.' }, null),
-    hire({ status: 'completed', category: 'thermal' }, 'completed'),
+    hire({ status: 'assigned', title: 'Curge sub chiuvetă', description: 'Picură de la sifon.' }),
+    hire({ status: 'completed', category: 'thermal' }),
     post(9000, { status: 'cancelled', cancelReason: 'by_household' }),
   ]);
   await Promise.all([
@@ -101,15 +103,24 @@ function addReputation({ maria, company, ioan }: People, words: Words) {
   );
 }
 
-/** One alert of every type. */
+/** One alert of every kind. */
 function addAlerts({ id: userId }: User, { id: targetId, category, city }: ServiceRequest) {
   return Promise.all(
-    NOTIFICATION_TYPES.map((type, index) => {
+    Object.keys(ALERT_KINDS).map((type, index) => {
       const id = randomUUID();
       const times = { createdAt: subMinutes(new Date(), 5 + index * 90), expireAt: daysFromNow(30, '12:00') };
       return table('notifications')
         .doc(id)
-        .set({ id, userId, type, targetId, about: { category, city }, read: index > 1, ...times });
+        .set({
+          id,
+          userId,
+          type,
+          kind: type,
+          targetId,
+          about: { category, city, time: null },
+          read: index > 1,
+          ...times,
+        });
     }),
   );
 }

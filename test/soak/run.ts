@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { Random } from '@/dev/random';
 import { runCommand, shutDown } from '@/dev/stack/processes';
 import { finishDeletions } from '@/functions/src';
+import { oneAtATime } from '@/utils/oneAtATime';
 import { withinTime } from '@/utils/timeout';
 import { chooseAction } from '../model/choices';
 import { brokenInvariants } from '../model/invariants';
@@ -22,18 +23,22 @@ const REPEATED = 0.1;
 const SPENT = ['account_suspended', 'too_many_calls', 'too_many_requests_today'];
 
 /**
- * These query inside their transaction. On the emulator, dozens at once time each other out even when
+ * All the others query inside their transaction, or write what those queries find. On the emulator, dozens at once time each other out even when
  * they share no document. So they take turns among themselves, while racing every other call.
  */
-const QUERYING: Kind[] = [
-  'post',
-  'accept',
-  'cancel',
-  'expire',
-  'block',
-  'deleteAccount',
-  'removeRequest',
-  'suspend',
+const NOT_QUERYING: Kind[] = [
+  'withdraw',
+  'decline',
+  'onMyWay',
+  'review',
+  'editReview',
+  'saveProfile',
+  'report',
+  'unblock',
+  'hideReview',
+  'restoreReview',
+  'restoreProfile',
+  'lift',
 ];
 
 const model: Model = { people: {}, jobs: {}, blocks: new Set(), alerts: [] };
@@ -42,16 +47,10 @@ const totals = { joined: 0, done: 0, retries: 0 };
 
 const joinAs = (part: Part) => join(model, part, `${part}${totals.joined++}`);
 
-const lastInLane = new Map<string, ReturnType<typeof send>>();
+const inTurn = oneAtATime();
 
 function sendInTurn(action: Action) {
-  const { kind, jobId } = action;
-  // Every installer would apply to a new request in the same instant, and each lost lock takes the emulator seconds.
-  const lane = kind === 'apply' ? jobId : QUERYING.includes(kind) && 'querying';
-  if (!lane) return send(model, action);
-  const reply = Promise.resolve(lastInLane.get(lane)).then(() => send(model, action));
-  lastInLane.set(lane, reply);
-  return reply;
+  return NOT_QUERYING.includes(action.kind) ? send(model, action) : inTurn(() => send(model, action));
 }
 
 /** Takes its turns without a pause. Resolves to who sits in this place by then. */

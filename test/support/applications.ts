@@ -1,4 +1,10 @@
+import { subHours } from 'date-fns';
+import { isPlainObject, mapValues } from 'es-toolkit';
+import type { Job } from '@/domain/lifecycle/state';
+import { expireRequests, remindOfVisits, remindToComplete } from '@/functions/src/lifecycle/clock';
+import { jobOfRequest } from '@/functions/src/lifecycle/readJob';
 import { contactRef, table } from '@/functions/src/platform/collections';
+import { Work } from '@/functions/src/platform/work';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
 import { call } from './calls';
@@ -11,6 +17,41 @@ export const storedApplication = async ({ id }: Stored) =>
 export const storedRequest = async ({ id }: Stored) => (await table('requests').doc(id).get()).data()!;
 export const contactReader = async ({ id }: Stored) => (await contactRef(id).get()).data()!.sharedWith;
 export const alertTypesOf = async (user: Stored) => (await inboxOf(user)).map(({ type }) => type).sort();
+
+export const alertKindsOf = async (user: Stored) => (await inboxOf(user)).map(({ kind }) => kind).sort();
+
+function earlierBy(hours: number, value: unknown) {
+  if (value instanceof Date) return subHours(value, hours);
+  if (Array.isArray(value)) return value.map((item) => earlierBy(hours, item));
+  return isPlainObject(value) ? mapValues(value, (field) => earlierBy(hours, field)) : value;
+}
+
+/** Moves every time in a job back, as if that many hours had passed. `hoursFor` may look at the job first. */
+export function ageJob({ id }: Stored, hoursFor: number | ((job: Job) => number)) {
+  return Work.run(async (work) => {
+    const request = await work.read(table('requests').doc(id));
+    const hours =
+      typeof hoursFor === 'number' ? hoursFor : request && hoursFor(await jobOfRequest(work, request));
+    if (!hours) return;
+    const applications = await work.list(table('applications').where('requestId', '==', id));
+    const contact = await work.read(contactRef(id));
+    work.set(table('requests').doc(id), earlierBy(hours, request));
+    if (contact) work.set(contactRef(id), earlierBy(hours, contact));
+    for (const one of applications) work.set(table('applications').doc(one.id), earlierBy(hours, one));
+  });
+}
+
+export async function runSchedules() {
+  for (const schedule of [expireRequests, remindOfVisits, remindToComplete]) await schedule.run({});
+}
+
+/** Lets each of a visit's timers come due in turn. */
+export async function closeByItself(request: Stored) {
+  for (const days of [90, 0, 3]) {
+    await ageJob(request, ({ application }) => (application?.visit?.timer ? 24 * days : 0));
+    await runSchedules();
+  }
+}
 
 /** A request for which the household has accepted this installer, through the real call. */
 export async function addAcceptedJob(

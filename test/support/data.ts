@@ -8,6 +8,7 @@ import {
   sampleRequest,
   sampleUser,
 } from '@/dev/sampleDocuments';
+import { plannedVisit } from '@/domain/lifecycle/timers';
 import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import { storeProfile } from '@/functions/src/directory/storeProfile';
 import { contactRef, table } from '@/functions/src/platform/collections';
@@ -17,6 +18,7 @@ import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { RequestInput, ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
+import type { Visit } from '@/types/visit';
 
 export type Installer = User & { profile: InstallerProfile };
 
@@ -63,12 +65,26 @@ export async function addRequest(household: User, fields: Partial<ServiceRequest
   return request;
 }
 
+/** The visit that a request of this status would have, at the start of its window. */
+export function sampleVisit(
+  { status, windowStart, windowEnd }: ServiceRequest,
+  at: Date | null = windowStart,
+): Visit {
+  const visit = plannedVisit(at, windowEnd, new Date());
+  if (status !== 'completed' && status !== 'cancelled') return visit;
+  return { ...visit, stage: status, closesAt: null, timer: null, sharedUntil: null };
+}
+
+/** An accepted one comes with its visit, and opens the address as that says. */
 export async function addApplication(
   installer: Installer,
   request: ServiceRequest,
   fields: Partial<Application> = {},
 ) {
-  const application = sampleApplication(installer.profile, request, fields);
+  const visit = fields.status === 'accepted' ? sampleVisit(request, fields.proposedAt) : null;
+  const application = sampleApplication(installer.profile, request, { visit, ...fields });
+  const sharedUntil = application.visit?.sharedUntil;
+  if (sharedUntil) await contactRef(request.id).update({ sharedWith: installer.id, sharedUntil });
   await table('applications').doc(application.id).set(application);
   return application;
 }

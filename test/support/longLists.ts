@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  daysFromNow,
   sampleApplication,
   sampleContact,
   sampleProfile,
@@ -8,13 +9,15 @@ import {
   sampleUser,
 } from '@/dev/sampleDocuments';
 import { installerCopyOf } from '@/domain/favourites/lists';
+import { contactRef } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';
+import { applicationIdOf } from '@/functions/src/platform/ids';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
 import { chunks } from '@/utils/chunks';
 import { sampleAlert } from './alerts';
-import { addInstaller, addRequest, addUser, kmNorth } from './data';
+import { addInstaller, addRequest, addUser, kmNorth, sampleVisit, type Installer } from './data';
 
 export type Entry = [path: string, document: object];
 
@@ -41,6 +44,37 @@ export async function storeAll(entries: Entry[]) {
   }
 }
 
+/** One assigned job for each of these days from today, at 09:00. */
+export function addVisits(
+  { household, installer }: { household: User; installer: Installer },
+  days: number[],
+) {
+  const jobs = days.map((day, index) => {
+    const id = randomUUID();
+    const request = sampleRequest(household, {
+      id,
+      title: `Visit ${index}`,
+      status: 'assigned',
+      windowStart: daysFromNow(day, '09:00'),
+      windowEnd: daysFromNow(day, '12:00'),
+      acceptedInstallerId: installer.id,
+      acceptedApplicationId: applicationIdOf(id, installer.id),
+    });
+    const visit = sampleVisit(request);
+    const shared = {
+      sharedWith: installer.id,
+      sharedUntil: visit.sharedUntil,
+      address: `Str. Morii nr. ${index}`,
+    };
+    return [
+      entry('requests', request),
+      [contactRef(id).path, sampleContact(household, request, shared)],
+      entry('applications', sampleApplication(installer.profile, request, { status: 'accepted', visit })),
+    ];
+  });
+  return storeAll(jobs.flat());
+}
+
 /** A household and an installer who have done that many jobs together, each with its review and alerts. */
 export async function addHistory(jobs: number) {
   const [household, installer] = await Promise.all([
@@ -49,7 +83,7 @@ export async function addHistory(jobs: number) {
   ]);
   const job = () => {
     const request = sampleRequest(household, { status: 'completed', acceptedInstallerId: installer.id });
-    const done = { status: 'accepted', outcome: 'completed' } as const;
+    const done = { status: 'accepted', visit: sampleVisit(request) } as const;
     return [
       ...requestEntries(household, request),
       entry('applications', sampleApplication(installer.profile, request, done)),

@@ -39,7 +39,7 @@ export async function addCompletedJob(household: User, installer: Installer) {
     applicationCount: 1,
     closedAt: new Date(),
   });
-  const { id } = await addApplication(installer, request, { status: 'accepted', outcome: 'completed' });
+  const { id } = await addApplication(installer, request, { status: 'accepted' });
   await table('requests').doc(request.id).update({ acceptedApplicationId: id });
   return request.id;
 }

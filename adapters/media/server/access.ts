@@ -1,4 +1,4 @@
-import { requestStatusAt } from '@/domain/lifecycle/state';
+import { isOpen, isShared } from '@/domain/lifecycle/state';
 import { table } from '@/functions/src/platform/collections';
 import type { PhotoSize } from '@/types/photo';
 import type { User } from '@/types/user';
@@ -13,8 +13,13 @@ async function maySeeRequest(viewer: User, requestId: string): Promise<boolean> 
   if (viewer.role !== 'installer') return false;
   const request = (await table('requests').doc(requestId).get()).data();
   if (!request) return false;
-  if (request.acceptedInstallerId === viewer.id) return true;
-  return requestStatusAt(request, new Date()) === 'open' && isListed(viewer.id);
+  const { acceptedInstallerId, acceptedApplicationId } = request;
+  if (acceptedInstallerId === viewer.id && acceptedApplicationId)
+    return isShared(
+      (await table('applications').doc(acceptedApplicationId).get()).data() ?? null,
+      new Date(),
+    );
+  return isOpen(request, new Date()) && isListed(viewer.id);
 }
 
 async function maySeeThrough(viewer: User, path: string): Promise<boolean> {

@@ -1,7 +1,8 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { collectionOf } from '@/functions/src/platform/collections';
+import { firestore } from '@/functions/src/platform/firebase';
 import type { Work } from '@/functions/src/platform/work';
 import type { PhotoSize } from '@/types/photo';
+import { dateConverter } from '@/utils/storedDates';
 
 export type Media = {
   /** Null once the owner has deleted their account and only a report keeps the photo. */
@@ -15,11 +16,13 @@ export type Media = {
 
 export const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
 
-export const media = collectionOf<Media>('media');
+export const media = firestore.collection('media').withConverter<Media>(dateConverter<Media>());
 
-const files = collectionOf<{ jpeg: Buffer }>('mediaFiles');
+type MediaFile = { jpeg: Buffer };
 
-export function fileRef(key: string, size: PhotoSize): DocumentReference<{ jpeg: Buffer }> {
+const files = firestore.collection('mediaFiles').withConverter<MediaFile>(dateConverter<MediaFile>());
+
+export function fileRef(key: string, size: PhotoSize): DocumentReference<MediaFile> {
   return files.doc(`${key}_${size}`);
 }
 

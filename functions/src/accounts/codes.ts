@@ -1,7 +1,7 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
+import { randomInt, randomUUID } from 'node:crypto';
 import { CODE } from '@/constants/signIn';
 import {
   addCode,
@@ -12,16 +12,16 @@ import {
   type CodeRefusal,
 } from '@/domain/accounts/oneTimeCodes';
 import type { Language } from '@/types/user';
-import { collectionOf } from '../platform/collections';
+import { table, type Collections } from '../platform/collections';
+import { identifierHash, keyedHash } from '../platform/keyedHash';
 import { refusal } from '../platform/refusal';
 import { Work } from '../platform/work';
 import { codeChannel } from './codeChannel';
-import { identifierHash, keyedHash } from '../platform/keyedHash';
 
 type Proof = { identifier: string; code: string; attemptId?: string };
 
-export function codesRef(identifier: string): DocumentReference<CodeHistory & { expireAt: Date }> {
-  return collectionOf<CodeHistory & { expireAt: Date }>('signInCodes').doc(identifierHash(identifier));
+export function codesRef(identifier: string): DocumentReference<Collections['signInCodes']> {
+  return table('signInCodes').doc(identifierHash(identifier));
 }
 
 async function readHistory(work: Work, identifier: string): Promise<CodeHistory> {

@@ -1,27 +1,17 @@
-import { accountDetailsSchema, proofSchema } from '@/domain/accounts/schema';
 import { identifierKind } from '@/domain/accounts/identifiers';
-import { shortName } from '@/domain/accounts/names';
-import { inheritedSuspension } from './keptSuspensions';
+import { accountDetailsSchema, proofSchema } from '@/domain/accounts/schema';
 import { longCall, transactionCall } from '../platform/calls';
-import { contactRef, table } from '../platform/collections';
+import { table } from '../platform/collections';
+import { identifierHash } from '../platform/keyedHash';
 import { refusal } from '../platform/refusal';
-import { requestsUnderWay } from '../requests/ownRequest';
 import { redeemCode } from './codes';
 import { storeAccount } from './createAccount';
 import { ownerOf } from './identifiers';
-import { identifierHash } from '../platform/keyedHash';
+import { inheritedSuspension } from './keptSuspensions';
 
-/** A correction also reaches the requests under way, so that the installer calls the right number. */
 export const updateAccount = transactionCall(
   { name: 'updateAccount', who: 'member', perHour: 30, schema: accountDetailsSchema },
-  async (work, caller, { displayName, phone }) => {
-    const underWay = await work.list(requestsUnderWay(caller.id));
-    work.update(table('users').doc(caller.id), { displayName, phone });
-    for (const { id } of underWay) {
-      work.update(table('requests').doc(id), { householdName: shortName(displayName) });
-      work.update(contactRef(id), { phone });
-    }
-  },
+  async (work, caller, details) => work.update(table('users').doc(caller.id), details),
 );
 
 /** Takes a code from `requestCode`. */

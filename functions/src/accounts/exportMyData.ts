@@ -1,56 +1,30 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { identity } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import { object } from 'yup';
-import { moderationDataOf } from '../moderation/personalData';
 import { longCall } from '../platform/calls';
-import { contactRef, table } from '../platform/collections';
 import { forEachFound } from '../platform/forEachFound';
+import { linksTo } from './personalData/record';
 
 /** Leaves out a document of which there is nothing to say. */
-async function collect<T>(
-  query: Query<T>,
-  describe: (found: QueryDocumentSnapshot<T>) => unknown = (found) => found.data(),
+async function collect(
+  query: Query<unknown>,
+  view: (document: unknown) => unknown = identity,
 ): Promise<unknown[]> {
   const rows: unknown[] = [];
-  await forEachFound(query, async (found) => rows.push(await describe(found)));
+  await forEachFound(query, async (found) => rows.push(await view(found.data())));
   return rows.filter(Boolean);
-}
-
-async function householdData(userId: string): Promise<object> {
-  return {
-    requests: await collect(table('requests').where('householdId', '==', userId), async (request) => ({
-      ...request.data(),
-      contact: (await contactRef(request.id).get()).data(),
-    })),
-    reviews: await collect(table('reviews').where('householdId', '==', userId)),
-    favourites: await collect(table('favourites').where('householdId', '==', userId), (favourite) => {
-      const { installerId, list, createdAt } = favourite.data();
-      return { installerId, list, createdAt };
-    }),
-  };
-}
-
-async function installerData(userId: string): Promise<object> {
-  return {
-    profile: (await table('installers').doc(userId).get()).data(),
-    applications: await collect(table('applications').where('installerId', '==', userId)),
-    replies: await collect(
-      table('reviews').where('installerId', '==', userId),
-      (review) => review.data().reply,
-    ),
-  };
 }
 
 export const exportMyData = longCall(
   { name: 'exportMyData', who: 'account', perHour: 5, schema: object() },
-  async (account) => {
-    const { id, role } = account;
-    const [ofRole, notifications, devices, moderation] = await Promise.all([
-      role === 'household' ? householdData(id) : installerData(id),
-      collect(table('notifications').where('userId', '==', id)),
-      collect(table('deviceTokens').where('userId', '==', id)),
-      moderationDataOf(id),
-    ]);
-    const data = { exportedAt: new Date(), account, ...ofRole, notifications, devices, ...moderation };
-    return { json: JSON.stringify(data, null, 2) };
+  async ({ id, role }) => {
+    const parts = await Promise.all(
+      linksTo(id, role).map(async ({ link: { exported }, found }) => {
+        if (!exported) return {};
+        const rows = await collect(found, exported.view);
+        return { [exported.as]: exported.single ? rows[0] : rows };
+      }),
+    );
+    return { json: JSON.stringify(Object.assign({ exportedAt: new Date() }, ...parts), null, 2) };
   },
 );

@@ -1,14 +1,12 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '@/types/user';
-import { collectionOf, table } from '../platform/collections';
-import type { Work } from '../platform/work';
+import { table, type Collections } from '../platform/collections';
 import { identifierHash } from '../platform/keyedHash';
-
-type Owner = { userId: string };
+import type { Work } from '../platform/work';
 
 /** Firebase Auth's own look-up is no proof: another provider can register an address that it never checked. */
-export function identifierRef(identifier: string): DocumentReference<Owner> {
-  return collectionOf<Owner>('identifiers').doc(identifierHash(identifier));
+export function identifierRef(identifier: string): DocumentReference<Collections['identifiers']> {
+  return table('identifiers').doc(identifierHash(identifier));
 }
 
 export async function ownerOf(work: Work, identifier: string): Promise<User | undefined> {

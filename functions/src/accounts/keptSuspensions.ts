@@ -1,12 +1,9 @@
 import { keptUntil } from '@/domain/moderation/schema';
 import type { User } from '@/types/user';
-import { collectionOf } from '../platform/collections';
+import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 
-type KeptSuspension = Pick<User, 'suspension'> & { expireAt: Date };
-
-/** By the keyed hash of a phone number or e-mail address. */
-const keptSuspensions = collectionOf<KeptSuspension>('keptSuspensions');
+const keptSuspensions = table('keptSuspensions');
 
 /** For an account that is being deleted: its suspension, if it has one, waits for its next sign-up. */
 export function keepSuspension(work: Work, { suspension }: User, identifierHashes: string[]): void {

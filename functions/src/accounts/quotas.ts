@@ -2,19 +2,17 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 import { CODE } from '@/constants/signIn';
 import type { RefusalReason } from '@/locales';
-import { collectionOf } from '../platform/collections';
+import { table } from '../platform/collections';
+import { keyedHash } from '../platform/keyedHash';
 import { refusal } from '../platform/refusal';
 import { settings } from '../platform/settings';
-import { keyedHash } from '../platform/keyedHash';
 
 type Quota = { name: string; periodMs: number; cap: number; reason: RefusalReason };
-
-const counters = collectionOf<{ count: number; expireAt: Date }>('signInQuotas');
 
 // Counting before looking lets no more than the cap through, with no transaction for callers to queue on.
 async function spend({ name, periodMs, cap, reason }: Quota): Promise<void> {
   const period = Math.floor(Date.now() / periodMs);
-  const ref = counters.doc(keyedHash('quota', name, String(period)));
+  const ref = table('signInQuotas').doc(keyedHash('quota', name, String(period)));
   await ref.set(
     { count: FieldValue.increment(1), expireAt: new Date((period + 1) * periodMs) },
     { merge: true },

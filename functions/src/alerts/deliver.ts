@@ -6,7 +6,7 @@ import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
 import { quietUntil, retryAfter } from '@/domain/alerts/timing';
 import type { User } from '@/types/user';
 import { withinTime } from '@/utils/timeout';
-import { collectionOf, table } from '../platform/collections';
+import { table, type Delivery } from '../platform/collections';
 import { forEachFound } from '../platform/forEachFound';
 import { logFailure } from '../platform/log';
 import { RUNTIME } from '../platform/runtime';
@@ -15,21 +15,12 @@ import { Work } from '../platform/work';
 import { recipientOf } from './recipient';
 import { routesTo, type Route } from './routes';
 
-/** How far one notification, whose id it shares, has got. It names nobody, so it may outlive an account. */
-type Delivery = {
-  sentRoutes: string[];
-  attempts: number;
-  /** Null once nothing more will be tried. */
-  dueAt: Date | null;
-  expireAt: Date;
-};
-
 type DeliveryRef = DocumentReference<Delivery>;
 
 /** Longer than a gateway's own timeout, which SMTP applies to each of its steps. */
 const SEND_DEADLINE_MS = 3 * GATEWAY_TIMEOUT_MS;
 
-export const deliveries = collectionOf<Delivery>('deliveries');
+export const deliveries = table('deliveries');
 
 /** Books the next attempt before this one starts, so that a twin run finds nothing due and a crash loses nothing. */
 function claimRoutes(ref: DeliveryRef, routes: Route[], user: User, now: Date): Promise<Route[]> {
@@ -72,12 +63,12 @@ async function sendBy(routes: Route[], ref: DeliveryRef): Promise<void> {
 }
 
 /** Makes one attempt at whatever is due. Safe to repeat, and to run twice at once. */
-export async function deliver(notificationId: string, now: Date): Promise<'wanted' | 'unwanted'> {
-  const notification = (await table('notifications').doc(notificationId).get()).data();
-  const user = notification && (await recipientOf(notification, now));
-  const routes = user ? await routesTo(user, notification) : [];
+export async function deliver(alertId: string, now: Date): Promise<'wanted' | 'unwanted'> {
+  const alert = (await table('notifications').doc(alertId).get()).data();
+  const user = alert && (await recipientOf(alert, now));
+  const routes = user ? await routesTo(user, alert) : [];
   if (!user || routes.length === 0) return 'unwanted';
-  const ref = deliveries.doc(notificationId);
+  const ref = deliveries.doc(alertId);
   await sendBy(await claimRoutes(ref, routes, user, now), ref);
   return 'wanted';
 }

@@ -1,12 +1,12 @@
 import { decodeTile } from '@/domain/directory/rows';
 import type { DirectoryReader } from '@/domain/directory/search';
 import { NO_TREE, parseTree } from '@/domain/directory/tree';
-import type { RankedRow, Tile } from '@/types/search';
-import { collectionOf, table } from '../platform/collections';
+import type { Tile } from '@/types/search';
+import { table } from '../platform/collections';
 import { firestore } from '../platform/firebase';
 
 export const treeRef = table('directory').doc('tree');
-export const listings = collectionOf<RankedRow>('listings');
+export const listings = table('listings');
 
 // A tile's id is never used twice, so an outdated tree always shows itself by a missing tile.
 let heldTree = NO_TREE;

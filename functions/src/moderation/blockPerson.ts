@@ -2,12 +2,12 @@ import { object } from 'yup';
 import { MAX_BLOCKS } from '@/constants/moderation';
 import { idField } from '@/domain/input/fields';
 import type { User } from '@/types/user';
-import { stepAside, takeContactBack } from '../applications/callOffJob';
+import { blockRef } from '../blocks/lookUp';
+import { sendToEach } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { blockRef } from '../blocks/lookUp';
 import { publicName } from './publicName';
 
 const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;
@@ -21,10 +21,7 @@ async function separate(work: Work, blocker: User, blockedId: string): Promise<v
       .where('householdId', '==', householdId)
       .where('status', 'in', ['pending', 'accepted']),
   );
-  for (const application of applications) {
-    await takeContactBack(work, application);
-    if (isInstaller) await stepAside(work, application);
-  }
+  await sendToEach(work, applications, { type: 'separate', by: 'block', blocker: blocker.role });
 }
 
 export const blockPerson = transactionCall(
@@ -50,7 +47,7 @@ export const blockPerson = transactionCall(
   },
 );
 
-/** An address that the block took away is not shared again. */
+/** A visit that the block called off stays off. */
 export const unblockPerson = transactionCall(
   { name: 'unblockPerson', ...ACCESS },
   async (work, blocker, { userId }) => work.delete(blockRef(blocker.id, userId)),

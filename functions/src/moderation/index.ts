@@ -1,4 +1,4 @@
 export { blockPerson, unblockPerson } from './blockPerson';
 export { inspectContent, moderate } from './moderate';
-export { countModeration, listSuspended } from './overview';
-export { eraseOldReports, reportContent } from './reportContent';
+export { countModeration, listNoShows, listSuspended } from './overview';
+export { reportContent } from './reportContent';

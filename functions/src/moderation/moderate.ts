@@ -9,12 +9,11 @@ import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { accountName, publicName } from './publicName';
-import { cases, decisions, notices, reports } from './records';
+import { lift, suspend } from './standing';
 import { readSubject } from './subjects';
 import { partiesTo, type Measures } from './subjects/subject';
-import { lift, suspend } from './suspendAccount';
 
-type Matter = { content: Content | null; author?: User; openCase?: Case; measures: Measures };
+type CaseFile = { content: Content | null; author?: User; openCase?: Case; measures: Measures };
 
 function accountMeasures(work: Work, author: User): Measures {
   return author.suspension
@@ -23,10 +22,10 @@ function accountMeasures(work: Work, author: User): Measures {
 }
 
 /** All that bears on a decision. A moderator whom it concerns may neither read nor decide it. */
-async function readMatter(work: Work, moderator: User, target: ModerationTarget): Promise<Matter> {
+async function readCaseFile(work: Work, moderator: User, target: ModerationTarget): Promise<CaseFile> {
   const [subject, openCase] = await Promise.all([
     readSubject(work, target),
-    work.read(cases.doc(caseIdOf(target))),
+    work.read(table('cases').doc(caseIdOf(target))),
   ]);
   const partyIds = subject ? partiesTo(subject) : openCase?.partyIds;
   if (partyIds?.includes(moderator.id)) throw refusal('permission-denied', 'own_matter');
@@ -41,11 +40,11 @@ async function readMatter(work: Work, moderator: User, target: ModerationTarget)
   return { content: subject?.content ?? null, author, openCase, measures };
 }
 
-function tellAuthor(work: Work, decision: Decision, content: Content | null): void {
+async function tellAuthor(work: Work, decision: Decision, content: Content | null): Promise<void> {
   const { id, action, author, target, reason, createdAt, expireAt } = decision;
   if (!author || action === 'dismiss') return;
   const excerpt = content ? content.title || content.text : '';
-  work.set(notices.doc(id), {
+  work.set(table('notices').doc(id), {
     userId: author.id,
     action,
     kind: target.kind,
@@ -54,16 +53,16 @@ function tellAuthor(work: Work, decision: Decision, content: Content | null): vo
     createdAt,
     expireAt,
   });
-  notify(work, { userId: author.id, type: 'moderation_notice', targetId: id, about: null });
+  await notify(work, { userId: author.id, kind: 'moderation_notice', targetId: id });
 }
 
 export const inspectContent = transactionCall(
   { name: 'inspectContent', schema: targetSchema, who: 'moderator', perHour: 1200 },
   async (work, moderator, { target }) => {
-    const { content, openCase, measures } = await readMatter(work, moderator, target);
+    const { content, openCase, measures } = await readCaseFile(work, moderator, target);
     const undecided = openCase
       ? await work.list(
-          reports
+          table('reports')
             .where('caseId', '==', openCase.id)
             .where('createdAt', '>=', openCase.openedAt)
             .orderBy('createdAt', 'desc')
@@ -87,10 +86,10 @@ export const inspectContent = transactionCall(
 export const moderate = transactionCall(
   { name: 'moderate', schema: decisionSchema, who: 'moderator', perHour: 600 },
   async (work, moderator, { reportsSeen = Infinity, ...input }) => {
-    const earlier = await work.read(decisions.doc(input.id));
+    const earlier = await work.read(table('decisions').doc(input.id));
     if (earlier?.action === input.action) return;
     if (earlier) throw refusal('failed-precondition', 'already_decided');
-    const { content, author, openCase, measures } = await readMatter(work, moderator, input.target);
+    const { content, author, openCase, measures } = await readCaseFile(work, moderator, input.target);
     const measure = measures[input.action];
     if (!measure)
       throw content ? refusal('failed-precondition', 'already_decided') : refusal('not-found', 'not_found');
@@ -100,7 +99,7 @@ export const moderate = transactionCall(
 
     // Suspending an author says nothing of what they wrote, so its reports go on waiting.
     const isOnAccount = author !== undefined && (input.action === 'suspend' || input.action === 'lift');
-    if (openCase && !isOnAccount) work.delete(cases.doc(openCase.id));
+    if (openCase && !isOnAccount) work.delete(table('cases').doc(openCase.id));
     const decision: Decision = {
       ...input,
       target: isOnAccount ? { kind: 'account', id: author.id } : input.target,
@@ -109,7 +108,7 @@ export const moderate = transactionCall(
       createdAt: work.now,
       expireAt: keptUntil(work.now),
     };
-    work.set(decisions.doc(decision.id), decision);
-    tellAuthor(work, decision, isOnAccount ? null : content);
+    work.set(table('decisions').doc(decision.id), decision);
+    await tellAuthor(work, decision, isOnAccount ? null : content);
   },
 );

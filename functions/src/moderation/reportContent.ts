@@ -1,16 +1,12 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { subMonths } from 'date-fns/subMonths';
-import { MODERATION_MONTHS } from '@/constants/moderation';
-import { caseIdOf, keptUntil, reportSchema } from '@/domain/moderation/schema';
 import { versionOf } from '@/domain/moderation/content';
+import { caseIdOf, keptUntil, reportSchema } from '@/domain/moderation/schema';
 import type { Report } from '@/types/moderation';
 import { transactionCall } from '../platform/calls';
-import { forEachFound } from '../platform/forEachFound';
+import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
 import { refusal } from '../platform/refusal';
-import { scheduled } from '../platform/schedule';
-import { Work } from '../platform/work';
-import { cases, reports } from './records';
+import type { Work } from '../platform/work';
 import { readSubject } from './subjects';
 import { partiesTo } from './subjects/subject';
 
@@ -22,13 +18,18 @@ async function changeKeptPhotos(
   after: string[],
 ): Promise<void> {
   if (authorId)
-    await mediaKeeper.changePhotos(work, { ownerId: authorId, usedBy: reports.doc(id).path, before, after });
+    await mediaKeeper.changePhotos(work, {
+      ownerId: authorId,
+      usedBy: table('reports').doc(id).path,
+      before,
+      after,
+    });
 }
 
 async function addToCase(work: Work, report: Report, partyIds: string[]): Promise<void> {
   const { caseId: id, target, content, reason } = report;
-  const open = await work.read(cases.doc(id));
-  work.set(cases.doc(id), {
+  const open = await work.read(table('cases').doc(id));
+  work.set(table('cases').doc(id), {
     ...(open ?? { id, target, content, openedAt: work.now, expireAt: keptUntil(work.now) }),
     partyIds,
     reasons: [...new Set([...(open?.reasons ?? []), reason])],
@@ -44,7 +45,7 @@ export const reportContent = transactionCall(
     const { authorId, content } = subject;
     // One report from each person for each version of the content.
     const id = idOf('report', reporter.id, caseIdOf(target), versionOf(content));
-    if (await work.read(reports.doc(id))) return;
+    if (await work.read(table('reports').doc(id))) return;
     if (authorId === reporter.id) throw refusal('failed-precondition', 'report_own');
     if (!(await subject.isVisibleTo(reporter))) throw refusal('not-found', 'not_found');
 
@@ -59,7 +60,7 @@ export const reportContent = transactionCall(
       content,
       createdAt: work.now,
     };
-    work.set(reports.doc(id), report);
+    work.set(table('reports').doc(id), report);
     await Promise.all([
       addToCase(work, report, partiesTo(subject)),
       changeKeptPhotos(work, report, [], content.photoKeys),
@@ -67,12 +68,7 @@ export const reportContent = transactionCall(
   },
 );
 
-export const eraseOldReports = scheduled('eraseOldReports', 'every day 04:10', (now) =>
-  forEachFound(reports.where('createdAt', '<', subMonths(now, MODERATION_MONTHS)), (found) =>
-    Work.run(async (work) => {
-      const report = found.data();
-      await changeKeptPhotos(work, report, report.content.photoKeys, []);
-      work.delete(found.ref);
-    }),
-  ),
-);
+export async function eraseReport(work: Work, report: Report): Promise<void> {
+  await changeKeptPhotos(work, report, report.content.photoKeys, []);
+  work.delete(table('reports').doc(report.id));
+}

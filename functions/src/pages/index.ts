@@ -1,2 +1,1 @@
-export { deleteAccountPage } from '../accounts/deleteAccountPage';
 export { privacyPage } from './privacyPage';

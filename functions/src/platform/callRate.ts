@@ -1,10 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
-import { collectionOf } from './collections';
+import { table } from './collections';
 import { refusal } from './refusal';
 import type { Work } from './work';
-
-type HourOfCalls = { userId: string; count: number; expireAt: Date };
 
 export type CallRate = {
   /** Reads outside the transaction, so one account's simultaneous calls never wait on each other. */
@@ -12,11 +10,9 @@ export type CallRate = {
   count(work: Work): void;
 };
 
-export const callRates = collectionOf<HourOfCalls>('callRates');
-
 export function callRate(userId: string, name: string, perHour: number): CallRate {
   const hour = Math.floor(Date.now() / millisecondsInHour);
-  const ref = callRates.doc(`${userId}_${name}_${hour}`);
+  const ref = table('callRates').doc(`${userId}_${name}_${hour}`);
   return {
     refuseIfSpent: async () => {
       if (((await ref.get()).data()?.count ?? 0) >= perHour)

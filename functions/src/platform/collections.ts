@@ -1,18 +1,54 @@
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import type { CodeHistory } from '@/domain/accounts/oneTimeCodes';
 import type { Documents } from '@/types/documents';
+import type { Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
+import type { Review } from '@/types/review';
+import type { Role, User } from '@/types/user';
 import { dateConverter } from '@/utils/storedDates';
 import { firestore } from './firebase';
 
-/** For a collection that only one feature uses. */
-export function collectionOf<T>(path: string): CollectionReference<T> {
-  return firestore.collection(path).withConverter<T>(dateConverter<T>());
+type Expiring = { expireAt: Date };
+
+/** Exists from the moment that an account is closed until nothing of it is left. */
+export type Deletion = { userId: string; role: Role; alsoReviews: boolean; startedAt: Date };
+
+/** How far one alert, whose id it shares, has got. It names nobody, so it may outlive an account. */
+export type Delivery = Expiring & {
+  sentRoutes: string[];
+  attempts: number;
+  /** Null once nothing more will be tried. */
+  dueAt: Date | null;
+};
+
+/** Every collection. One that is added here needs its row in `PERSONAL_DATA`. */
+export type Collections = Documents & {
+  reports: Report;
+  /** By review id. Rules cannot hide one field of a public review, so a hidden reply waits here. */
+  withheldReplies: Expiring & Pick<Review, 'installerId' | 'reply'>;
+  deliveries: Delivery;
+  deletions: Deletion;
+  callRates: Expiring & { userId: string; count: number };
+  signInQuotas: Expiring & { count: number };
+  // These three go by the keyed hash of a phone number or e-mail address.
+  identifiers: { userId: string };
+  signInCodes: Expiring & CodeHistory;
+  keptSuspensions: Expiring & Pick<User, 'suspension'>;
+};
+
+export type Subcollections = { private: RequestContact };
+
+export function table<Name extends keyof Collections>(name: Name): CollectionReference<Collections[Name]> {
+  return firestore.collection(name).withConverter<Collections[Name]>(dateConverter<Collections[Name]>());
 }
 
-export function table<Name extends keyof Documents>(name: Name): CollectionReference<Documents[Name]> {
-  return collectionOf(name);
+function tableUnder<Name extends keyof Subcollections>(
+  parent: DocumentReference<unknown>,
+  name: Name,
+): CollectionReference<Subcollections[Name]> {
+  return parent.collection(name).withConverter<Subcollections[Name]>(dateConverter<Subcollections[Name]>());
 }
 
 export function contactRef(requestId: string): DocumentReference<RequestContact> {
-  return collectionOf<RequestContact>(`requests/${requestId}/private`).doc('contact');
+  return tableUnder(table('requests').doc(requestId), 'private').doc('contact');
 }

@@ -1,3 +1,3 @@
 export { clearEndedInactivity } from './clearEndedInactivity';
-export { copyToNewFavourite, emptyFavouriteCopies, refreshFavouriteCopies } from './favouriteCopies';
+
 export { saveProfile } from './saveProfile';

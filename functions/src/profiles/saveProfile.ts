@@ -1,15 +1,19 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
-import { inWeekOrder } from '@/domain/profiles/availability';
+import { profileContent } from '@/domain/moderation/content';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
+import { inWeekOrder, isInactiveOn } from '@/domain/profiles/availability';
 import { profileSchema } from '@/domain/profiles/schema';
 import { ratingFrom, STARS } from '@/domain/reviews/ratings';
-import { profileContent } from '@/domain/moderation/content';
-import type { InstallerProfile } from '@/types/installer';
+import type { InactiveRange, InstallerProfile } from '@/types/installer';
+import { wallClock } from '@/utils/romanianTime';
 import { storeProfile } from '../directory/storeProfile';
+import { liveApplicationsOf } from '../lifecycle/liveJobs';
+import { sendToEach } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
+import type { Work } from '../platform/work';
 
 /** What only the server writes, as a new profile has it. */
 const FIRST_STANDING = {
@@ -23,6 +27,19 @@ const FIRST_STANDING = {
 /** About a metre. More digits would only lengthen the directory's rows. */
 function toFiveDecimals(degrees: number): number {
   return Math.round(degrees * 1e5) / 1e5;
+}
+
+/** Agreed visits carry on through a pause, but a time that was only offered is lost to it. */
+async function pauseOfferedTimes(work: Work, before: InactiveRange, after: InstallerProfile): Promise<void> {
+  const { inactiveFrom, inactiveUntil, userId } = after;
+  if (!inactiveFrom || (inactiveFrom === before.inactiveFrom && inactiveUntil === before.inactiveUntil))
+    return;
+  const paused = (await liveApplicationsOf(work, userId)).filter(({ visit, proposedAt }) => {
+    const offered = visit ? visit.proposal?.at : proposedAt;
+    const day = offered && wallClock(offered).day;
+    return day && isInactiveOn(after, day) && !isInactiveOn(before, day);
+  });
+  await sendToEach(work, paused, { type: 'lose_time', by: 'pause' });
 }
 
 export const saveProfile = transactionCall(
@@ -49,6 +66,7 @@ export const saveProfile = transactionCall(
         after: profileContent(after).photoKeys,
       }),
       storeProfile(work, before, after),
+      before && pauseOfferedTimes(work, before, after),
     ]);
   },
 );

@@ -1,65 +1,89 @@
-import { isInactiveOn } from '@/domain/profiles/availability';
+import { isEqual, partition, pick, uniq } from 'es-toolkit';
+import { MATCHED_INSTALLERS } from '@/constants/limits';
 import { searchDirectory } from '@/domain/directory/search';
+import { isInReach } from '@/domain/jobs/reach';
+import { isInactiveOn } from '@/domain/profiles/availability';
 import { matchingSearch } from '@/domain/requests/matching';
-import { locate } from '@/domain/places';
 import type { CheckedRequest } from '@/domain/requests/schema';
+import type { Alert } from '@/types/alert';
+import type { InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
-import type { AlertType } from '@/types/alert';
 import { notify } from '../alerts/notify';
-import { directoryReader } from '../directory/reader';
 import { blockedEitherWay } from '../blocks/lookUp';
+import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
+import { publicContent } from './content';
+import type { EarlierInstallers } from './series';
 
-/** Those who already have this alert about a request. */
-export async function alreadyAlerted(work: Work, requestId: string, type: AlertType): Promise<string[]> {
-  const alerts = await work.list(
-    table('notifications').where('targetId', '==', requestId).where('type', '==', type),
+/** Who is to hold an alert for a request, in order, and of which kind. */
+export type Audience = Map<string, 'new_request' | 'invited_again'>;
+
+async function takingRequests(work: Work, installerIds: string[]): Promise<InstallerProfile[]> {
+  const profiles = await Promise.all(installerIds.map((id) => work.read(table('installers').doc(id))));
+  const today = wallClock(work.now).day;
+  return profiles.flatMap((profile) =>
+    profile && !profile.hidden && !isInactiveOn(profile, today) ? profile : [],
   );
-  return alerts.map((alert) => alert.userId);
-}
-
-async function takesRequests(work: Work, installerId: string): Promise<boolean> {
-  const profile = await work.read(table('installers').doc(installerId));
-  return profile !== undefined && !profile.hidden && !isInactiveOn(profile, wallClock(work.now).day);
-}
-
-/** The nearest matching installers, and besides them the one asked for. */
-export async function audienceOf(
-  work: Work,
-  householdId: string,
-  request: CheckedRequest,
-): Promise<string[]> {
-  const target = request.targetInstallerId;
-  const nearestBut = async (excluded: Set<string>): Promise<string[]> =>
-    (await searchDirectory(directoryReader, matchingSearch(request, excluded, work.now))).map(
-      ({ userId }) => userId,
-    );
-
-  // Seldom is anyone left out, so the search does not wait to learn who, and runs again if it must.
-  const [blocked, asked, nearest] = await Promise.all([
-    blockedEitherWay(work, householdId),
-    target ? takesRequests(work, target).then((takes) => (takes ? [target] : [])) : [],
-    nearestBut(new Set(target ? [target] : [])),
-  ]);
-  const others = nearest.some((userId) => blocked.has(userId))
-    ? await nearestBut(new Set([...blocked, ...asked]))
-    : nearest;
-  return [...asked.filter((userId) => !blocked.has(userId)), ...others];
 }
 
 /**
- * Returns how many were alerted. Those in `spared` keep their place in the audience, so that an edit
- * does not reach ever further.
+ * The installer asked for, and 20 others. Those in `keeping` hold their places; the rest go to earlier
+ * applicants, and then to the nearest who match.
  */
-export function alertInstallers(
+export async function audienceOf(
   work: Work,
-  request: CheckedRequest,
-  audience: string[],
-  spared: string[],
-): number {
-  const about = { category: request.category, city: locate(request).city };
-  const told = audience.filter((userId) => !spared.includes(userId));
-  told.forEach((userId) => notify(work, { userId, type: 'new_request', targetId: request.id, about }));
-  return told.length;
+  request: CheckedRequest & { householdId: string },
+  { invited, failed }: EarlierInstallers,
+  keeping: string[] = [],
+): Promise<Audience> {
+  const target = request.targetInstallerId ? [request.targetInstallerId] : [];
+  const nearestBut = async (blocked: Iterable<string>): Promise<string[]> => {
+    const search = matchingSearch(request, new Set([...target, ...failed, ...blocked]), work.now);
+    return (await searchDirectory(directoryReader, search)).map(({ userId }) => userId);
+  };
+  // Seldom is anyone blocked, so the search does not wait to learn who, and runs again if it must.
+  const [blocked, named, nearest] = await Promise.all([
+    blockedEitherWay(work, request.householdId),
+    takingRequests(work, [...target, ...invited]),
+    nearestBut([]),
+  ]);
+  const others = nearest.some((userId) => blocked.has(userId)) ? await nearestBut(blocked) : nearest;
+  const reached = named
+    .filter((profile) => isInReach(profile, publicContent(request)))
+    .map(({ userId }) => userId);
+  const [asked, rest] = partition(
+    uniq([...keeping, ...reached, ...others]).filter((userId) => !blocked.has(userId)),
+    (userId) => target.includes(userId),
+  );
+  const chosen = [...asked, ...rest.slice(0, MATCHED_INSTALLERS)];
+  return new Map(
+    chosen.map((userId) => [userId, invited.includes(userId) ? 'invited_again' : 'new_request']),
+  );
+}
+
+export function alertsOf(work: Work, requestId: string): Promise<Alert[]> {
+  return work.list(
+    table('notifications').where('targetId', '==', requestId).where('type', '==', 'new_request'),
+  );
+}
+
+/** Leaves exactly the audience with an alert for the request. Nobody who holds one already is alerted again. */
+export async function alertAudience(
+  work: Work,
+  input: CheckedRequest,
+  audience: Audience,
+  held: Alert[] = [],
+): Promise<void> {
+  const request = pick(publicContent(input), ['category', 'city']);
+  for (const { id, userId, about } of held) {
+    const ref = table('notifications').doc(id);
+    const current = { ...request, time: null };
+    if (!audience.has(userId)) work.delete(ref);
+    else if (!isEqual(about, current)) work.update(ref, { about: current });
+  }
+  for (const [userId, kind] of audience) {
+    if (!held.some((alert) => alert.userId === userId))
+      await notify(work, { userId, kind, targetId: input.id, request });
+  }
 }

@@ -1,16 +1,10 @@
-import { approximatePoint } from '@/domain/places/distance';
 import { maskContacts } from '@/domain/input/masking';
 import { locate } from '@/domain/places';
+import { approximatePoint } from '@/domain/places/distance';
 import type { CheckedRequest } from '@/domain/requests/schema';
-import type { Located } from '@/types/place';
-import type { RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
+import type { RequestContact, RequestContent } from '@/types/request';
 
-type PublicContent = Located &
-  TimeWindow &
-  Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId'>;
-
-/** What every installer may read of the form. */
-export function publicContent(input: CheckedRequest): PublicContent {
+export function publicContent(input: CheckedRequest): RequestContent {
   return {
     ...locate({ placeId: input.placeId, ...approximatePoint(input) }),
     category: input.category,

@@ -1,59 +1,59 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { isDeepStrictEqual } from 'node:util';
-import { MATCHED_INSTALLERS } from '@/constants/limits';
-import { requestSchema, type CheckedRequest } from '@/domain/requests/schema';
-import { obstacleToEditing } from '@/domain/lifecycle/state';
+import { isEqual } from 'es-toolkit';
+import type { Job } from '@/domain/lifecycle/state';
+import { obstacleTo } from '@/domain/lifecycle/table';
+import { isRedirect } from '@/domain/requests/matching';
+import { requestSchema, requestSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
 import type { RefusalReason } from '@/locales';
-import type { ServiceRequest } from '@/types/request';
-import type { User } from '@/types/user';
+import { ownJob } from '../lifecycle/readJob';
+import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
+import { cleanInput } from '../platform/input';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { alertInstallers, alreadyAlerted, audienceOf } from './audience';
+import { alertAudience, alertsOf, audienceOf } from './audience';
 import { privateContent, publicContent } from './content';
-import { ownRequest } from './ownRequest';
-
-type Revision = { stored: ServiceRequest; input: CheckedRequest; reasonIfTooLate?: RefusalReason };
-
-/** Past this an edit alerts nobody, or one request moved from town to town would get round the daily quota. */
-const ENOUGH_ALERTED = 2 * MATCHED_INSTALLERS;
+import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
 
 function alreadyHolds(document: object | undefined, fields: object): boolean {
-  return isDeepStrictEqual({ ...document }, { ...document, ...fields });
+  return isEqual({ ...document }, { ...document, ...fields });
 }
 
 /** Makes a stored request say what the input says. If it does already, that succeeds in any status. */
-export async function revise(
+export async function reviseRequest(
   work: Work,
-  caller: User,
-  { stored, input, reasonIfTooLate }: Revision,
+  job: Job,
+  typed: CheckedRequest & { householdId: string },
+  reasonIfTooLate?: RefusalReason,
 ): Promise<{ notified: number }> {
-  const ref = table('requests').doc(stored.id);
-  const [shown, kept] = [publicContent(input), privateContent(input)];
-  if (alreadyHolds(stored, shown) && alreadyHolds(await work.read(contactRef(stored.id)), kept))
+  const { request: stored } = job;
+  const { id, householdId } = typed;
+  const earlier = stored.seriesId === id ? NOBODY_EARLIER : await earlierInstallers(work, stored.seriesId);
+  const input = { ...withoutFailedTarget(typed, earlier), householdId };
+  const [content, contact] = [publicContent(input), privateContent(input)];
+  if (alreadyHolds(stored, content) && alreadyHolds(await work.read(contactRef(id)), contact))
     return { notified: stored.notifiedCount };
-  const obstacle = obstacleToEditing(stored, work.now);
-  if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
 
-  const [told] = await Promise.all([
-    alreadyAlerted(work, stored.id, 'new_request'),
-    mediaKeeper.changePhotos(work, {
-      ownerId: caller.id,
-      usedBy: ref.path,
-      before: stored.photoKeys,
-      after: input.photoKeys,
-    }),
+  const obstacle = obstacleTo('edit', job, 'household', work.now);
+  if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
+  cleanInput(requestSchemaKeeping(stored.windowStart), input, work.now);
+
+  const photos = { ownerId: householdId, usedBy: table('requests').doc(id).path };
+  const [held] = await Promise.all([
+    alertsOf(work, id),
+    mediaKeeper.changePhotos(work, { ...photos, before: stored.photoKeys, after: input.photoKeys }),
   ]);
-  const audience = stored.notifiedCount < ENOUGH_ALERTED ? await audienceOf(work, caller.id, input) : [];
-  const notifiedCount = stored.notifiedCount + alertInstallers(work, input, audience, told);
-  work.update(ref, { ...shown, notifiedCount });
-  work.update(contactRef(stored.id), kept);
-  return { notified: notifiedCount };
+  const keeping = isRedirect(stored, content) ? [] : held.map(({ userId }) => userId);
+  const audience = await audienceOf(work, input, earlier, keeping);
+  await sendEvent(work, job, { type: 'edit', by: 'household', content, notifiedCount: audience.size });
+  await alertAudience(work, input, audience, held);
+  work.update(contactRef(id), contact);
+  return { notified: audience.size };
 }
 
 export const editRequest = transactionCall(
   { name: 'editRequest', who: 'household', perHour: 30, schema: requestSchema },
   async (work, caller, input) =>
-    revise(work, caller, { stored: await ownRequest(work, caller, input.id), input }),
+    reviseRequest(work, await ownJob(work, caller, input.id), { ...input, householdId: caller.id }),
 );

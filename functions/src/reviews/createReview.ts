@@ -1,37 +1,41 @@
+import { shortName } from '@/domain/accounts/names';
 import { maskContacts } from '@/domain/input/masking';
 import { reviewSchema } from '@/domain/reviews/schema';
 import type { Review } from '@/types/review';
-import { shortName } from '@/domain/accounts/names';
 import { notify } from '../alerts/notify';
-import { isBlockedBetween } from '../blocks/lookUp';
+import { jobOfRequest } from '../lifecycle/readJob';
+import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
-import { reviewRef } from './reviewRef';
+import { reviewIdOf } from './reviewIdOf';
 import { storeReview } from './storeReview';
 
+/** A block never stops a review, or it would be a way to dodge a bad one. */
 export const createReview = transactionCall(
   { name: 'createReview', who: 'household', perHour: 30, schema: reviewSchema },
   async (work, caller, { requestId, stars, text: typed }) => {
     const text = maskContacts(typed);
-    const ref = reviewRef(requestId);
-    const requestRef = table('requests').doc(requestId);
-    const [request, earlier] = await Promise.all([work.read(requestRef), work.read(ref)]);
+    const ref = table('reviews').doc(reviewIdOf(requestId));
+    const [request, earlier] = await Promise.all([
+      work.read(table('requests').doc(requestId)),
+      work.read(ref),
+    ]);
     if (request?.householdId !== caller.id) throw refusal('not-found', 'not_found');
-    if (request.status !== 'completed') throw refusal('failed-precondition', 'review_before_completion');
     if (earlier) {
       const isRetry = earlier.stars === stars && earlier.text === text;
       if (!isRetry) throw refusal('already-exists', 'already_reviewed');
       return { reviewId: ref.id };
     }
 
-    const installerId = request.acceptedInstallerId;
-    const [installer, isBlocked] = installerId
-      ? await Promise.all([
-          work.read(table('users').doc(installerId)),
-          isBlockedBetween(work, caller.id, installerId),
-        ])
-      : [];
+    await sendEvent(work, await jobOfRequest(work, request), {
+      type: 'review',
+      by: 'household',
+      reviewId: ref.id,
+    });
+    // Their applications lose their name only a moment after the account has gone.
+    const installer =
+      request.acceptedInstallerId && (await work.read(table('users').doc(request.acceptedInstallerId)));
     if (!installer) throw refusal('failed-precondition', 'reviewed_installer_gone');
 
     const review: Review = {
@@ -49,10 +53,13 @@ export const createReview = transactionCall(
       createdAt: work.now,
     };
     await storeReview(work, { after: review });
-    work.update(requestRef, { reviewId: ref.id });
-    // A block silences the alert but never stops the review, or it would be a way to dodge a bad one.
-    if (!isBlocked)
-      notify(work, { userId: installer.id, type: 'review_received', targetId: ref.id, about: request });
+    await notify(work, {
+      userId: installer.id,
+      fromId: caller.id,
+      kind: 'review_received',
+      targetId: ref.id,
+      request,
+    });
     return { reviewId: ref.id };
   },
 );

@@ -1,5 +1,6 @@
 import { maskContacts } from '@/domain/input/masking';
 import { isAnswered, replySchema } from '@/domain/reviews/schema';
+import { notify } from '../alerts/notify';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
@@ -14,5 +15,9 @@ export const replyToReview = transactionCall(
     if (before.reply?.text === text) return;
     if (isAnswered(before)) throw refusal('already-exists', 'already_replied');
     await storeReview(work, { before, after: { ...before, reply: { text, createdAt: work.now } } });
+    const { householdId: userId, requestId: targetId } = before;
+    if (!userId || !targetId) return;
+    const request = await work.read(table('requests').doc(targetId));
+    await notify(work, { userId, fromId: caller.id, kind: 'review_answered', targetId, request });
   },
 );

@@ -68,6 +68,10 @@ export const CALLABLES: Record<string, Callable> = {
     by: ['acceptedInstaller'],
     input: ({ requests }) => ({ applicationId: requests.assigned.applicationId }),
   },
+  changeVisit: {
+    by: ['owner', 'acceptedInstaller'],
+    input: (world) => ({ ...assigned(world), action: 'propose', at: daysFromNow(2, '10:00') }),
+  },
   createReview: { by: ['owner'], input: ({ requests }) => ({ requestId: requests.completed.id, stars: 4 }) },
   editReview: {
     by: ['owner'],
@@ -83,6 +87,7 @@ export const CALLABLES: Record<string, Callable> = {
   unblockPerson: { by: MEMBERS, input: someoneElse },
   countModeration: { by: ['moderator'], input: nothing },
   listSuspended: { by: ['moderator'], input: nothing },
+  listNoShows: { by: ['moderator'], input: nothing },
   inspectContent: { by: ['moderator'], input: review },
   moderate: {
     by: ['moderator'],

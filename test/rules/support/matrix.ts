@@ -25,7 +25,7 @@ export function memberChecks(row: Row, world: World): Check[] {
   return OPERATIONS.flatMap((operation) => {
     const attempt = attemptOf(operation, row, world);
     return [
-      { ...attempt, name: `${operation} signed out`, token: null, allowed: false },
+      { ...attempt, name: `${operation} signed out`, token: null, allowed: row.forAnyone === operation },
       ...MEMBERS.map((member) => ({
         ...attempt,
         name: `${operation} by ${member}`,
@@ -34,7 +34,7 @@ export function memberChecks(row: Row, world: World): Check[] {
           ...tokenOf(world.people[member])!,
           ...(member === 'formerModerator' && { moderator: true }),
         },
-        allowed: row[operation]?.includes(member) ?? false,
+        allowed: row[operation]?.includes(member) ?? row.forAnyone === operation,
       })),
     ];
   });
@@ -47,7 +47,9 @@ export function lapseChecks(row: Row, world: World, lapse: Lapse): Check[] {
       ...attemptOf(operation, row, world),
       name: `${operation} by ${member} (${lapse})`,
       token: lapse === 'noRole' ? { uid: world.people[member].id } : tokenOf(world.people[member]),
-      allowed: lapse === 'suspended' && (row.whileSuspended?.includes(operation) ?? false),
+      allowed:
+        row.forAnyone === operation ||
+        (lapse === 'suspended' && (row.whileSuspended?.includes(operation) ?? false)),
     })),
   );
 }

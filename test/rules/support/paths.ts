@@ -18,6 +18,8 @@ export type Row = Partial<Record<Operation, readonly Member[]>> & {
   change?: object;
   /** What a suspended account can still do. */
   whileSuspended?: Operation[];
+  /** What needs no account at all. */
+  forAnyone?: Operation;
 };
 
 const SERVER_ONLY = [
@@ -67,10 +69,7 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
     },
     'the address of an open request': { path: open.contactPath, get: ['owner'], where: own },
     'the address of an assigned request': { path: assigned.contactPath, get: ['owner', 'acceptedInstaller'] },
-    'the address for an installer hidden since': {
-      path: assignedToHidden.contactPath,
-      get: ['owner', 'hiddenInstaller'],
-    },
+    'an address shared with no end': { path: assignedToHidden.contactPath, get: ['owner'] },
     'the address of a cancelled request': { path: cancelled.contactPath, get: ['owner'] },
     'the address of a job just completed': {
       path: completed.contactPath,
@@ -81,6 +80,11 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
       ...application,
       where: { installerId: people.applicant.id },
       list: ['applicant'],
+    },
+    'a visit': {
+      path: `applications/${assigned.applicationId}`,
+      get: ['owner', 'acceptedInstaller'],
+      change: { visit: { at: new Date(0) } },
     },
     'an application among its household’s': { ...application, where: own, list: ['owner'] },
     'a review': {
@@ -148,6 +152,8 @@ export function rowsOf(world: World): Record<string, Row> {
   return {
     ...marketRows(world),
     ...ownRows(world),
+    'the release': { path: 'service/release', document: {}, forAnyone: 'get' },
+    'another document of the service': { path: 'service/other', document: {} },
     'a case': { path: 'cases/one', document: {}, list: ['moderator'] },
     'a decision': { path: 'decisions/one', document: {}, list: ['moderator'] },
     'the directory’s tree': { path: 'directory/tree', document: {}, get: MEMBERS },

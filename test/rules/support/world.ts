@@ -9,6 +9,7 @@ import {
 import { firestore } from '@/functions/src/platform/firebase';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
+import { sampleVisit } from '../../support/data';
 
 export const HOUSEHOLDS = ['owner', 'otherHousehold', 'moderator', 'formerModerator'] as const;
 export const LISTED = ['otherInstaller', 'applicant', 'acceptedInstaller'] as const;
@@ -51,6 +52,13 @@ export function worldOf(name: string) {
       application.status = status === 'cancelled' ? 'rejected' : 'accepted';
       request.acceptedApplicationId = application.id;
       request.acceptedInstallerId = application.installerId;
+      application.visit = sampleVisit(request);
+      if (status === 'assigned')
+        contact = {
+          sharedWith: application.installerId,
+          sharedUntil: application.visit.sharedUntil,
+          ...contact,
+        };
     }
     const path = `requests/${request.id}`;
     const contactPath = `${path}/private/contact`;
@@ -66,7 +74,7 @@ export function worldOf(name: string) {
   const requests = {
     open: addRequest('open', 'open', 'applicant'),
     assigned: addRequest('assigned', 'assigned', 'acceptedInstaller'),
-    assignedToHidden: addRequest('kept', 'assigned', 'hiddenInstaller'),
+    assignedToHidden: addRequest('kept', 'assigned', 'hiddenInstaller', { sharedUntil: null }),
     cancelled: addRequest('cancelled', 'cancelled', 'acceptedInstaller'),
     completed: addRequest('completed', 'completed', 'acceptedInstaller', sharedFor(24)),
     longCompleted: addRequest('old', 'completed', 'acceptedInstaller', sharedFor(-1)),

@@ -18,6 +18,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
+jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+  createEventInCalendarAsync: async (event) => jest.requireActual('./phone').phone.calendar.push(event),
+}));
+
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const settings = jest.requireActual('@/lib/readAppSettings').readAppSettings(process.env);

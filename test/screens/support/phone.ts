@@ -6,6 +6,7 @@ export const phone = {
   keychain: new Map<string, string>(),
   /** Null denies the permission. */
   position: CLUJ as Point | null,
+  calendar: [] as object[],
   openedUrls: [] as string[],
   canCall: true,
   /** What Android's date and time dialogs give back. */

@@ -129,7 +129,7 @@ export const asking: Tour = {
     requestDetail(
       'request-assigned',
       ({ requests }) => requests.assigned.title,
-      ({ page }) => page.getByTestId('application-card'),
+      ({ page }) => page.getByTestId('visit'),
     ),
     requestDetail(
       'request-completed',

@@ -30,7 +30,7 @@ export const installer: Tour = {
       },
       shows: ({ page, words }) => page.getByText(words.address),
     },
-    dialog('cannot-come', ({ press, t }) => press(t('jobs.cannotCome.action'))),
+
     {
       name: 'agenda',
       alsoOffline: true,

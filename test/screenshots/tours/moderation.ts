@@ -72,7 +72,7 @@ export const moderated: Tour = {
       alsoOffline: true,
       act: async ({ press, t }) => {
         await press(t('alerts.title'));
-        await press(t('alerts.types.moderation_notice.title'));
+        await press(t('alerts.kinds.moderation_notice.title'));
       },
       shows: ({ page, t }) => page.getByText(t('moderation.notice.terms')),
     },

@@ -6,9 +6,9 @@ import type { Email } from '../frame';
 
 type Urls = { open: string; unsubscribe: string };
 
-export function alertEmail(notification: Alert, language: Language, urls: Urls): Email {
+export function alertEmail(alert: Alert, language: Language, urls: Urls): Email {
   const t = translatorFor(language);
-  const { title, topic, advice } = alertWords(notification, language);
+  const { title, topic, advice } = alertWords(alert, language, new Date());
   return {
     language,
     subject: topic ? `${title}: ${topic}` : title,

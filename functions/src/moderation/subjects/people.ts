@@ -1,8 +1,8 @@
 import { contentBy, profileContent } from '@/domain/moderation/content';
-import { storeProfile } from '../../directory/storeProfile';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import { publicName } from '../publicName';
+import { storeStanding } from '../standing';
 import type { Subject } from './subject';
 
 export async function accountSubject(work: Work, id: string): Promise<Subject | null> {
@@ -21,7 +21,7 @@ export async function profileSubject(work: Work, id: string): Promise<Subject | 
 
   const isSuspended = Boolean(user?.suspension);
   const hideFor = (hiddenReason: string | null): Promise<void> =>
-    storeProfile(work, profile, { ...profile, hidden: isSuspended || hiddenReason !== null, hiddenReason });
+    storeStanding(work, profile, { isSuspended, hiddenReason });
   // A suspension hides the profile too, but gives it no reason of its own and so can be lifted apart.
   const isHiddenItself = isSuspended ? profile.hiddenReason !== null : profile.hidden;
   return {

@@ -1,22 +1,16 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { applicationContent, requestContent } from '@/domain/moderation/content';
-import { UNDER_WAY } from '@/domain/lifecycle/state';
-import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
-import { callOffJob, takeContactBack } from '../../applications/callOffJob';
+import { jobOfRequest } from '../../lifecycle/readJob';
+import { sendEvent, sendToEach } from '../../lifecycle/sendEvent';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
-import { cancel } from '../../requests/endRequest';
 import type { Subject } from './subject';
 
 async function removeRequest(work: Work, request: ServiceRequest): Promise<void> {
-  const { id, householdId, status, photoKeys } = request;
+  const { id, householdId, photoKeys } = request;
   const ref = table('requests').doc(id);
-  // One that has already ended keeps its status, as a review may rest on it.
-  if (UNDER_WAY.includes(status)) await cancel(work, request, 'removed');
-  work.update(ref, { title: '', description: '', photoKeys: [], cancelReason: 'removed' });
-  for (const application of await work.list(table('applications').where('requestId', '==', id)))
-    work.update(table('applications').doc(application.id), { 'request.title': '' });
+  await sendEvent(work, await jobOfRequest(work, request), { type: 'remove_request', by: 'moderator' });
   if (householdId)
     await mediaKeeper.changePhotos(work, {
       ownerId: householdId,
@@ -24,16 +18,6 @@ async function removeRequest(work: Work, request: ServiceRequest): Promise<void>
       before: photoKeys,
       after: [],
     });
-}
-
-async function removeApplication(work: Work, application: Application): Promise<void> {
-  await callOffJob(work, application);
-  await takeContactBack(work, application);
-  work.update(table('applications').doc(application.id), {
-    status: 'rejected',
-    rejectionReason: 'removed',
-    message: '',
-  });
 }
 
 export async function requestSubject(work: Work, id: string): Promise<Subject | null> {
@@ -62,6 +46,8 @@ export async function applicationSubject(work: Work, id: string): Promise<Subjec
     counterpartId: application.householdId,
     content: applicationContent(application),
     isVisibleTo: (user) => !isRemoved && user.id === application.householdId,
-    measures: isRemoved ? {} : { remove: () => removeApplication(work, application) },
+    measures: isRemoved
+      ? {}
+      : { remove: () => sendToEach(work, [application], { type: 'remove_application', by: 'moderator' }) },
   };
 }

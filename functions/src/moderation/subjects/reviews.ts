@@ -1,11 +1,10 @@
-import { keptUntil } from '@/domain/moderation/schema';
-import { contentBy, reviewContent } from '@/domain/moderation/content';
-import type { Review } from '@/types/review';
 import { installerName } from '@/domain/accounts/names';
+import { contentBy, reviewContent } from '@/domain/moderation/content';
+import { keptUntil } from '@/domain/moderation/schema';
+import type { Review } from '@/types/review';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import { storeReview } from '../../reviews/storeReview';
-import { withheldReplies } from '../records';
 import type { Subject } from './subject';
 
 function amend(work: Work, review: Review, fields: Partial<Review>): Promise<void> {
@@ -31,7 +30,7 @@ export async function replySubject(work: Work, reviewId: string): Promise<Subjec
   if (!review || (!review.reply && !review.replyHidden)) return null;
 
   const { installerId, reply } = review;
-  const withheldRef = withheldReplies.doc(reviewId);
+  const withheldRef = table('withheldReplies').doc(reviewId);
   const [withheld, profile] = await Promise.all([
     work.read(withheldRef),
     work.read(table('installers').doc(installerId)),

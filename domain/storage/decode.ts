@@ -1,0 +1,98 @@
+import { identity, uniq } from 'es-toolkit';
+import { LANGUAGES } from '@/constants/app';
+import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
+import {
+  APPLICATION_STATUSES,
+  CANCEL_REASONS,
+  HISTORY_EVENTS,
+  REJECTION_REASONS,
+} from '@/constants/lifecycle';
+import { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_GROUNDS } from '@/constants/moderation';
+import { REQUEST_STATUSES } from '@/constants/requests';
+import { VISIT_STAGES } from '@/constants/visits';
+import type { Terms } from '@/types/application';
+import type { Documents } from '@/types/documents';
+import type { HistoryEntry } from '@/types/history';
+import type { ServiceRequest } from '@/types/request';
+import { knownKind } from '../alerts/kinds';
+
+// A later server may store values that this app does not know. Here each becomes a harmless one.
+
+function known<Value, Fallback>(
+  value: unknown,
+  values: readonly Value[],
+  fallback: Fallback,
+): Value | Fallback {
+  return values.find((one) => one === value) ?? fallback;
+}
+
+function knownAmong<Value>(stored: Value[], values: readonly Value[]): Value[] {
+  return stored.filter((value) => values.includes(value));
+}
+
+function decodeHistory(history: HistoryEntry[] = []): HistoryEntry[] {
+  return history.filter(({ event }) => HISTORY_EVENTS.includes(event));
+}
+
+function withCategory<T extends Pick<ServiceRequest, 'category'>>(stored: T): T {
+  return { ...stored, category: known(stored.category, CATEGORIES, 'unknown') };
+}
+
+function decodeEstimate(estimate: Terms['estimate']): Terms['estimate'] {
+  return !estimate || estimate.kind === 'amount' || estimate.kind === 'after_inspection'
+    ? estimate
+    : { kind: 'unknown' };
+}
+
+const TARGET_KINDS = [...CONTENT_KINDS, 'account'] as const;
+
+const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Documents[Name] } = {
+  users: (user) => ({ ...user, language: known(user.language, LANGUAGES, 'ro') }),
+  installers: (profile) => ({
+    ...profile,
+    categories: knownAmong(profile.categories, CATEGORIES),
+    authorisations: knownAmong(profile.authorisations, AUTHORISATIONS),
+  }),
+  favourites: ({ installer, ...favourite }) => ({
+    ...favourite,
+    installer: installer && { ...installer, categories: knownAmong(installer.categories, CATEGORIES) },
+  }),
+  requests: (request) => ({
+    ...withCategory(request),
+    status: known(request.status, REQUEST_STATUSES, 'unknown'),
+    cancelReason: known(request.cancelReason, CANCEL_REASONS, null),
+    history: decodeHistory(request.history),
+  }),
+  applications: ({ visit, installer, ...application }) => ({
+    ...application,
+    status: known(application.status, APPLICATION_STATUSES, 'unknown'),
+    rejectionReason: known(application.rejectionReason, REJECTION_REASONS, null),
+    estimate: decodeEstimate(application.estimate),
+    visit: visit ? { ...visit, stage: known(visit.stage, VISIT_STAGES, 'unknown') } : null,
+    installer: { ...installer, authorisations: knownAmong(installer.authorisations, AUTHORISATIONS) },
+    request: withCategory(application.request),
+    history: decodeHistory(application.history),
+  }),
+  notifications: (alert) => ({
+    ...alert,
+    type: knownKind(alert.type),
+    kind: knownKind(alert.kind, alert.type),
+    about: alert.about ? withCategory(alert.about) : null,
+  }),
+  cases: (open) => ({
+    ...open,
+    reasons: uniq(open.reasons.map((reason) => known(reason, REPORT_GROUNDS, 'other'))),
+  }),
+  decisions: (decision) => ({ ...decision, action: known(decision.action, MODERATION_ACTIONS, 'unknown') }),
+  notices: (notice) => {
+    const isKnown =
+      MODERATION_ACTIONS.some((action) => action === notice.action) && TARGET_KINDS.includes(notice.kind);
+    return isKnown ? notice : { ...notice, action: 'unknown' };
+  },
+};
+
+export function decoderOf<Name extends keyof Documents>(
+  name: Name,
+): (stored: Documents[Name]) => Documents[Name] {
+  return DECODERS[name] ?? identity;
+}

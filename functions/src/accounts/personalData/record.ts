@@ -1,0 +1,149 @@
+import { subMonths } from 'date-fns/subMonths';
+import { pick } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
+import { MODERATION_MONTHS } from '@/constants/moderation';
+import { identifiersOf } from '@/domain/accounts/identifiers';
+import type { Role } from '@/types/user';
+import { storeProfile } from '../../directory/storeProfile';
+import { eraseReport } from '../../moderation/reportContent';
+import { table, type Collections, type Subcollections } from '../../platform/collections';
+import { identifierHash } from '../../platform/keyedHash';
+import { codesRef } from '../codes';
+import { identifierRef } from '../identifiers';
+import { keepSuspension } from '../keptSuspensions';
+import { APPLICATION_DATA, REQUEST_DATA, REVIEW_DATA } from './jobRows';
+import type { Link, PersonalData } from './row';
+
+const NAMES_NOBODY: PersonalData<never> = { links: [], kept: 'while in use' };
+const NAMES_NOBODY_AND_EXPIRES: PersonalData<never> = { links: [], kept: 'until expireAt' };
+
+/** `storeProfile` takes a row out together with its profile. */
+const FOLLOWS_THE_PROFILE = NAMES_NOBODY;
+
+type Rows = {
+  [Name in keyof (Collections & Subcollections)]: PersonalData<(Collections & Subcollections)[Name]>;
+};
+
+/** What each collection holds of a person: how it is exported and erased, and how long it is kept. Erased in this order. */
+export const PERSONAL_DATA: Rows = {
+  users: {
+    links: [{ field: 'id', exported: { as: 'account', single: true }, erased: 'closing' }],
+    close: (work, { id }) => work.delete(table('users').doc(id)),
+    kept: 'while in use',
+  },
+  identifiers: {
+    links: [{ field: 'userId', erased: 'closing' }],
+    close: (work, user) =>
+      identifiersOf(user).forEach((identifier) => work.delete(identifierRef(identifier))),
+    kept: 'while in use',
+  },
+  signInCodes: {
+    links: [],
+    close: (work, user) => identifiersOf(user).forEach((identifier) => work.delete(codesRef(identifier))),
+    kept: 'until expireAt',
+  },
+  keptSuspensions: {
+    links: [],
+    close: (work, user) => keepSuspension(work, user, identifiersOf(user).map(identifierHash)),
+    kept: 'until expireAt',
+  },
+  installers: {
+    links: [
+      { field: 'userId', role: 'installer', exported: { as: 'profile', single: true }, erased: 'closing' },
+    ],
+    close: async (work, { id }) =>
+      storeProfile(work, await work.read(table('installers').doc(id)), undefined),
+    kept: 'while in use',
+  },
+  tiles: FOLLOWS_THE_PROFILE,
+  listings: FOLLOWS_THE_PROFILE,
+  requests: REQUEST_DATA,
+  // The contact document is exported, erased and swept with its request.
+  private: { links: [], kept: 'while in use' },
+  applications: APPLICATION_DATA,
+  reviews: REVIEW_DATA,
+  favourites: {
+    links: [
+      {
+        field: 'householdId',
+        role: 'household',
+        exported: {
+          as: 'favourites',
+          view: (favourite) => pick(favourite, ['installerId', 'list', 'createdAt']),
+        },
+        erased: 'deleted',
+      },
+      {
+        field: 'installerId',
+        role: 'installer',
+        erased: (work, _, ref) => work.update(ref, { installer: null }),
+      },
+    ],
+    kept: 'while in use',
+  },
+  deviceTokens: {
+    links: [{ field: 'userId', exported: { as: 'devices' }, erased: 'deleted' }],
+    kept: 'while in use',
+  },
+  // After the jobs, whose ending consults the blocks and may still draw an alert to the inbox.
+  notifications: {
+    links: [{ field: 'userId', exported: { as: 'notifications' }, erased: 'deleted' }],
+    kept: 'until expireAt',
+  },
+  blocks: {
+    links: [
+      { field: 'blockerId', exported: { as: 'blocks' }, erased: 'deleted' },
+      { field: 'blockedId', erased: 'deleted' },
+    ],
+    kept: 'while in use',
+  },
+  reports: {
+    links: [
+      {
+        field: 'reporterId',
+        exported: {
+          as: 'reports',
+          view: (report) => pick(report, ['target', 'reason', 'details', 'createdAt']),
+        },
+        erased: (work, _, ref) => work.update(ref, { reporterId: null }),
+      },
+      { field: 'authorId', erased: 'kept' },
+    ],
+    kept: {
+      due: (now) => table('reports').where('createdAt', '<', subMonths(now, MODERATION_MONTHS)),
+      erase: eraseReport,
+    },
+  },
+  cases: { links: [{ field: 'partyIds', erased: 'kept' }], kept: 'until expireAt' },
+  decisions: {
+    links: [
+      { field: 'author.id', erased: (work, _, ref) => work.update(ref, { author: null }) },
+      { field: 'moderator.id', erased: (work, _, ref) => work.update(ref, { moderator: null }) },
+    ],
+    kept: 'until expireAt',
+  },
+  notices: {
+    links: [{ field: 'userId', exported: { as: 'notices' }, erased: 'deleted' }],
+    kept: 'until expireAt',
+  },
+  withheldReplies: {
+    links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }],
+    kept: 'until expireAt',
+  },
+  callRates: { links: [{ field: 'userId', erased: 'deleted' }], kept: 'until expireAt' },
+  // It goes last of all, once the rest of the erasure has succeeded.
+  deletions: { links: [{ field: 'userId', erased: 'kept' }], kept: 'while in use' },
+  deliveries: NAMES_NOBODY_AND_EXPIRES,
+  signInQuotas: NAMES_NOBODY_AND_EXPIRES,
+  directory: NAMES_NOBODY,
+  service: NAMES_NOBODY,
+};
+
+/** Every way in which stored documents lead to this person, each with the query that finds them. */
+export function linksTo(userId: string, role: Role): { link: Link<unknown>; found: Query<unknown> }[] {
+  return Object.entries(PERSONAL_DATA).flatMap(([name, { links }]: [string, PersonalData<unknown>]) =>
+    links
+      .filter((link) => (link.role ?? role) === role)
+      .map((link) => ({ link, found: table(name as keyof Collections).where(link.field, '==', userId) })),
+  );
+}

@@ -1,0 +1,1 @@
+export { copyToNewFavourite, refreshHouseholdCopies, refreshInstallerCopies } from './triggers';

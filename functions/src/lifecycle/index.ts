@@ -1,0 +1,1 @@
+export { expireRequests, remindOfVisits, remindToComplete } from './clock';

@@ -1,0 +1,98 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { shortName } from '@/domain/accounts/names';
+import { applicantCopyOf } from '@/domain/applications/copies';
+import { bookedTime, isBooking, isCounted } from '@/domain/lifecycle/state';
+import { isPlanned } from '@/domain/lifecycle/view';
+import {
+  upgradeAlert,
+  upgradeApplication,
+  upgradeRequest,
+  type Format1Application,
+  type Format1Request,
+} from '@/domain/storage/fromFormat1';
+import type { Application } from '@/types/application';
+import type { ServiceRequest } from '@/types/request';
+import { refreshCopies } from '../copies/copiedFacts';
+import { rebuildDirectory } from '../directory/rebuild';
+import { stillLive } from '../lifecycle/liveJobs';
+import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
+import { claimTime, sendEvent } from '../lifecycle/sendEvent';
+import { changeEach } from '../platform/changeEach';
+import { contactRef, table } from '../platform/collections';
+import { forEachFound } from '../platform/forEachFound';
+import { applicationIdOf } from '../platform/ids';
+import type { Work } from '../platform/work';
+
+async function upgradeJob(
+  work: Work,
+  stored: ServiceRequest,
+  ref: DocumentReference<ServiceRequest>,
+): Promise<void> {
+  if (stored.formatVersion >= 2) return;
+  const request = upgradeRequest(stored as unknown as Format1Request);
+  const [old, contact] = await Promise.all([
+    work.list(table('applications').where('requestId', '==', request.id)),
+    work.read(contactRef(request.id)),
+  ]);
+  const profiles = await Promise.all(
+    old.map(({ installerId }) => work.read(table('installers').doc(installerId))),
+  );
+
+  const applications = old.map((one, index) => {
+    const { visit, installer, ...application } = upgradeApplication(
+      one as unknown as Format1Application,
+      request,
+      work.now,
+    );
+    const profile = profiles[index];
+    const wasShared = contact?.sharedWith === application.installerId;
+    return {
+      ...application,
+      installer: profile ? applicantCopyOf(profile, request) : installer,
+      visit: visit && {
+        ...visit,
+        sharedUntil: wasShared ? (contact.sharedUntil ?? visit.sharedUntil) : null,
+      },
+    };
+  });
+  for (const application of applications) work.set(table('applications').doc(application.id), application);
+  work.set(ref, { ...request, applicationCount: applications.filter(isCounted).length });
+  const sharedUntil = applications.find(isBooking)?.visit?.sharedUntil ?? null;
+  if (contact)
+    work.update(contactRef(request.id), { sharedWith: sharedUntil && contact.sharedWith, sharedUntil });
+}
+
+/** Format 1 let a job outlast a block or a hidden profile, and offered one hour to several households. */
+async function settleJob(work: Work, application: Application): Promise<void> {
+  const job = await jobOfApplication(work, application);
+  const { profile, isBlocked } = await readApplicant(work, application.installerId, job);
+  const time = bookedTime(application);
+  // A block that was lifted has left only this trace.
+  const hasLostAddress = isPlanned(application) && !application.visit?.sharedUntil;
+  if (profile?.hidden) await sendEvent(work, job, { type: 'installer_leaves', by: 'moderator' });
+  else if (isBlocked || hasLostAddress)
+    await sendEvent(work, job, { type: 'separate', by: 'block', blocker: 'household' });
+  else if (time && time > work.now) await claimTime(work, application, time);
+}
+
+export async function toFormat2(): Promise<void> {
+  await forEachFound(table('notifications'), async (found) => {
+    if (found.data().kind) return;
+    const { kind, about, targetId, userId } = upgradeAlert(found.data());
+    // One that is still waiting for the morning goes out only if its job stands.
+    const applicationId = kind === 'application_accepted' ? applicationIdOf(targetId, userId) : null;
+    await found.ref.update({ kind, about, applicationId });
+  });
+  await changeEach(table('requests'), upgradeJob);
+  const applications = table('applications');
+  for (const live of [...stillLive(applications), applications.where('visit.sharedUntil', '>', new Date())])
+    await changeEach(live, settleJob);
+  // Reviews kept the name that their author had when writing them.
+  await forEachFound(table('users').where('role', '==', 'household'), async (found) => {
+    const written = await table('reviews').where('householdId', '==', found.id).get();
+    const name = shortName(found.data().displayName);
+    if (written.docs.some((review) => review.data().authorName !== name))
+      await refreshCopies('users', found.id);
+  });
+  await rebuildDirectory();
+}

@@ -1,0 +1,1 @@
+export { changeVisit, reportCannotCome } from './calls';

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { CLOSING_DAYS } from '@/constants/visits';
+import { callServer } from '@/lib/callServer';
+import type { Booking } from '@/types/application';
+import { useDecision, type Decision } from '../useDecision';
+
+/** The steps of a visit that cannot be taken back, and so ask first. */
+export function useVisitDecision(
+  step: 'done' | 'no_show' | 'cannot_come',
+  { id, requestId }: Booking,
+): Decision {
+  const { t } = useTranslation();
+  return useDecision(
+    {
+      title: t(`visits.questions.${step}.title`),
+      message: t(`visits.questions.${step}.message`, { days: CLOSING_DAYS.afterDone }),
+      confirmLabel: t(`visits.questions.${step}.confirm`),
+      cancelLabel: t(`visits.questions.${step}.keep`),
+      destructive: step !== 'done',
+    },
+    () =>
+      step === 'cannot_come'
+        ? callServer('reportCannotCome', { applicationId: id })
+        : callServer('changeVisit', { requestId, action: step }),
+    t(`visits.sent.${step}`),
+  );
+}
