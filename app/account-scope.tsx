@@ -1,9 +1,9 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccountContext } from '@/hooks/useAccount';
-import { createQueryClient } from '@/lib/queryClient';
-import { savedListsOf } from '@/lib/savedLists';
+import { AccountContext } from '@/hooks/accounts/useAccount';
+import { createQueryClient } from '@/lib/storage/queryClient';
+import { savedListsOf } from '@/lib/storage/savedLists';
 import type { User } from '@/types/user';
 
 type AccountScopeProps = { account: User | null; children: ReactNode };

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/LoadState';
-import { ScrollBody } from '@/components/ui/Screen';
-import { forgetSavedLists } from '@/lib/savedLists';
+import { EmptyState } from '@/components/ui/lists/LoadState';
+import { ScrollBody } from '@/components/ui/frame/Screen';
+import { forgetSavedLists } from '@/lib/storage/savedLists';
 import { settings } from '@/lib/settings';
 
 export function CrashedScreen({ onRestart }: { onRestart(): void }): ReactElement {

@@ -1,7 +1,7 @@
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
-import { signedInUid } from '@/lib/session';
-import { closeSheets } from '@/lib/sheets';
+import { signedInUid } from '@/lib/accounts/session';
+import { closeSheets } from '@/lib/ui/sheets';
 
 // A link waits here until someone is signed in, so that an e-mail's button survives the sign-in.
 let waiting = getLinkingURL();

@@ -5,14 +5,14 @@ import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { EmptyState } from '@/components/ui/LoadState';
+import { EmptyState } from '@/components/ui/lists/LoadState';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { ScrollBody } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/frame/Screen';
 import { formatPhone } from '@/domain/input/phones';
-import { AccountContext } from '@/hooks/useAccount';
-import { useSavedNumbers } from '@/hooks/useSavedNumbers';
-import { dial } from '@/lib/dialler';
-import { openUpdate } from '@/lib/release';
+import { AccountContext } from '@/hooks/accounts/useAccount';
+import { useSavedNumbers } from '@/hooks/storage/useSavedNumbers';
+import { dial } from '@/lib/device/dialler';
+import { openUpdate } from '@/lib/server/release';
 
 /** All that an app shows once the server no longer supports its version. */
 export function OutdatedScreen(): ReactElement {

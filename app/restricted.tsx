@@ -5,9 +5,9 @@ import { AccountExits } from '@/components/accounts/AccountExits';
 import { Explanation } from '@/components/moderation/Explanation';
 import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Column } from '@/components/ui/Layout';
-import { ScrollBody } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/frame/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/accounts/useAccount';
 
 /** All that a suspended account sees. */
 export function RestrictedScreen(): ReactElement {

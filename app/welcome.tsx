@@ -7,12 +7,12 @@ import { SafetyLink } from '@/components/safety/SafetyLink';
 import { SignInCard } from '@/components/sign-in/SignInCard';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
-import { Logo } from '@/components/ui/Logo';
-import { AboveKeyboard, ScrollBody } from '@/components/ui/Screen';
+import { Logo } from '@/components/ui/frame/Logo';
+import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';
 import { Text } from '@/components/ui/Text';
 import { APP_NAME } from '@/constants/app';
 import { SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {

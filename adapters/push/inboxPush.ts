@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { pushAlert } from '@/domain/alerts/wording';
 import { UNREAD_WATCHED, watchUnread } from '@/lib/alerts/inbox';
 import type { PushGateway } from '@/lib/gateways/PushGateway';
-import { signedInUid, useSession } from '@/lib/session';
+import { signedInUid, useSession } from '@/lib/accounts/session';
 import type { Alert } from '@/types/alert';
 
 const TOKEN = 'inboxPush.token';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockedRow } from '@/components/moderation/BlockedRow';
-import { List } from '@/components/ui/List';
-import { Screen } from '@/components/ui/Screen';
+import { List } from '@/components/ui/lists/List';
+import { Screen } from '@/components/ui/frame/Screen';
 import { Text } from '@/components/ui/Text';
-import { useBlocks } from '@/hooks/useBlocks';
+import { useBlocks } from '@/hooks/moderation/useBlocks';
 
 export function BlockedScreen(): ReactElement {
   const { t } = useTranslation();

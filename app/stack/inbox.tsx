@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxRow } from '@/components/alerts/InboxRow';
 import { Button } from '@/components/ui/Button';
-import { List } from '@/components/ui/List';
-import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useInbox, useMarkAllRead, useOpenAlert, useUnread } from '@/hooks/useInbox';
+import { List } from '@/components/ui/lists/List';
+import { Screen } from '@/components/ui/frame/Screen';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useInbox, useMarkAllRead, useOpenAlert, useUnread } from '@/hooks/alerts/useInbox';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();

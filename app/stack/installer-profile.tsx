@@ -5,12 +5,12 @@ import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
 import { PublicProfile } from '@/components/profiles/PublicProfile';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Button } from '@/components/ui/Button';
-import { LoadState, type EmptyStateProps } from '@/components/ui/LoadState';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useBlockedIds } from '@/hooks/useBlocks';
-import { useInstaller } from '@/hooks/useInstaller';
-import { useReviews } from '@/hooks/useReviews';
+import { LoadState, type EmptyStateProps } from '@/components/ui/lists/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useBlockedIds } from '@/hooks/moderation/useBlocks';
+import { useInstaller } from '@/hooks/installers/useInstaller';
+import { useReviews } from '@/hooks/reviews/useReviews';
 import type { ScreenProps } from '@/types/navigation';
 import { installerName } from '@/domain/accounts/names';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { TextSections } from '@/components/legal/TextSections';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useLanguage } from '@/lib/language';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { useLanguage } from '@/lib/accounts/language';
 import { settings } from '@/lib/settings';
 import type { ScreenProps } from '@/types/navigation';
 import { legalText } from '@/domain/legal/texts';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation } from '@/components/moderation/Explanation';
-import { LoadState } from '@/components/ui/LoadState';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useModerationNotice } from '@/hooks/useModeration';
+import { LoadState } from '@/components/ui/lists/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { useModerationNotice } from '@/hooks/moderation/useModeration';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ModerationNoticeScreen({ route }: ScreenProps<'ModerationNotice'>): ReactElement {

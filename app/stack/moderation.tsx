@@ -10,7 +10,7 @@ import { NoShows } from '@/components/moderation/lists/NoShows';
 import { Queue } from '@/components/moderation/lists/Queue';
 import { SuspendedAccounts } from '@/components/moderation/lists/SuspendedAccounts';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
-import { Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/frame/Screen';
 import { SPACE } from '@/constants/theme';
 import type { ModerationTarget, Person } from '@/types/moderation';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingCard } from '@/components/profiles/RatingCard';
 import { ReviewList } from '@/components/reviews/ReviewList';
-import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/useAccount';
-import { useOwnProfile } from '@/hooks/useInstaller';
-import { useReviews } from '@/hooks/useReviews';
+import { Screen } from '@/components/ui/frame/Screen';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useOwnProfile } from '@/hooks/installers/useInstaller';
+import { useReviews } from '@/hooks/reviews/useReviews';
 
 export function MyReviewsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFromRequest } from '@/components/requests/FormFromRequest';
 import { PostRequestForm } from '@/components/requests/PostRequestForm';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileEditor } from '@/components/profiles/editor/ProfileEditor';
-import { LoadState } from '@/components/ui/LoadState';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useOwnProfile } from '@/hooks/useInstaller';
+import { LoadState } from '@/components/ui/lists/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { useOwnProfile } from '@/hooks/installers/useInstaller';
 
 export function ProfileEditorScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestOverview } from '@/components/requests/RequestOverview';
-import { LoadState } from '@/components/ui/LoadState';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { useRequest } from '@/hooks/useRequest';
+import { LoadState } from '@/components/ui/lists/LoadState';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { useRequest } from '@/hooks/requests/useRequest';
 import type { ScreenProps } from '@/types/navigation';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {

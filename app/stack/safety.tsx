@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { HazardCard } from '@/components/safety/HazardCard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { PinnedFooter } from '@/components/ui/PinnedFooter';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { PinnedFooter } from '@/components/ui/frame/PinnedFooter';
+import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import { Text } from '@/components/ui/Text';
-import { dial } from '@/lib/dialler';
+import { dial } from '@/lib/device/dialler';
 
 const EMERGENCY_NUMBER = '112';
 

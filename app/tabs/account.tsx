@@ -8,9 +8,9 @@ import { SignInMethods } from '@/components/accounts/SignInMethods';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { ScrollBody } from '@/components/ui/Screen';
-import { TabTitle } from '@/components/ui/TitleRow';
-import { useAccount } from '@/hooks/useAccount';
+import { ScrollBody } from '@/components/ui/frame/Screen';
+import { TabTitle } from '@/components/ui/frame/TitleRow';
+import { useAccount } from '@/hooks/accounts/useAccount';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();

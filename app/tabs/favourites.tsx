@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { ListChooser } from '@/components/favourites/ListChooser';
 import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
-import { GroupedList, type Group } from '@/components/ui/GroupedList';
-import { TabTitle } from '@/components/ui/TitleRow';
+import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
+import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { listNamesOf } from '@/domain/favourites/lists';
-import { useBlockedIds } from '@/hooks/useBlocks';
-import { useFavourites } from '@/hooks/useFavourites';
+import { useBlockedIds } from '@/hooks/moderation/useBlocks';
+import { useFavourites } from '@/hooks/favourites/useFavourites';
 import type { Favourite, FavouriteInstaller } from '@/types/favourite';
 
 export function FavouritesScreen(): ReactElement {

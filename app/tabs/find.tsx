@@ -8,12 +8,12 @@ import { SearchPanel } from '@/components/find/SearchPanel';
 import { WidenSearch } from '@/components/find/WidenSearch';
 import { InstallerCard } from '@/components/installers/InstallerCard';
 import type { ResultsView } from '@/components/map/ViewToggle';
-import { List } from '@/components/ui/List';
-import type { EmptyStateProps } from '@/components/ui/LoadState';
-import { AboveKeyboard, ScrollBody } from '@/components/ui/Screen';
+import { List } from '@/components/ui/lists/List';
+import type { EmptyStateProps } from '@/components/ui/lists/LoadState';
+import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';
 import { PAGE_SIZE } from '@/constants/limits';
-import { useFindChoices } from '@/hooks/useFindChoices';
-import { useInstallerSearch } from '@/hooks/useInstallerSearch';
+import { useFindChoices } from '@/hooks/find/useFindChoices';
+import { useInstallerSearch } from '@/hooks/find/useInstallerSearch';
 
 const PAGE_SIZES: Record<ResultsView, number> = { list: PAGE_SIZE, map: 100 };
 

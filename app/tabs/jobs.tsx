@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { JobBoard } from '@/components/jobs/JobBoard';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
 import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
-import { LoadState } from '@/components/ui/LoadState';
-import { ScrollBody } from '@/components/ui/Screen';
-import { TabTitle } from '@/components/ui/TitleRow';
-import { useOwnProfile } from '@/hooks/useInstaller';
+import { LoadState } from '@/components/ui/lists/LoadState';
+import { ScrollBody } from '@/components/ui/frame/Screen';
+import { TabTitle } from '@/components/ui/frame/TitleRow';
+import { useOwnProfile } from '@/hooks/installers/useInstaller';
 
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation();

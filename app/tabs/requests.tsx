@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { REQUEST_TONES } from '@/components/requests/RequestStatusPill';
 import { Button } from '@/components/ui/Button';
-import { GroupedList, type Group } from '@/components/ui/GroupedList';
-import { TabTitle } from '@/components/ui/TitleRow';
+import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
+import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { REQUEST_STATUSES } from '@/constants/requests';
 import { requestStatusAt } from '@/domain/lifecycle/state';
-import { useNow } from '@/hooks/useNow';
-import { useOwnRequests } from '@/hooks/useOwnRequests';
+import { useNow } from '@/hooks/ui/useNow';
+import { useOwnRequests } from '@/hooks/requests/useOwnRequests';
 import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { ServiceRequest } from '@/types/request';
 

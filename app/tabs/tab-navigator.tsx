@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { TabBar, TabPane } from '@/components/ui/TabBar';
-import { useAccount } from '@/hooks/useAccount';
-import { useStoredFavourites } from '@/hooks/useFavourites';
-import { useRequestsUnderWay } from '@/hooks/useOwnRequests';
+import { TabBar, TabPane } from '@/components/ui/frame/TabBar';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useStoredFavourites } from '@/hooks/favourites/useFavourites';
+import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
 import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { TabRoutes } from '@/types/navigation';
 import { AccountScreen } from './account';

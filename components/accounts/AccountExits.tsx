@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
-import { askToSignOut, useDownloadMyData } from '@/hooks/useAccountExits';
+import { askToSignOut, useDownloadMyData } from '@/hooks/accounts/useAccountExits';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 /** What every account may do, even a suspended one. */

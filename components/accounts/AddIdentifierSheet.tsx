@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../sign-in/CodeForm';
 import { IdentifierForm } from '../sign-in/IdentifierForm';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { formatIdentifier } from '@/domain/accounts/identifiers';
-import { useAccount } from '@/hooks/useAccount';
-import { callServer } from '@/lib/callServer';
-import { showToast } from '@/lib/toast';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { callServer } from '@/lib/server/callServer';
+import { showToast } from '@/lib/ui/toast';
 import type { IdentifierKind } from '@/types/user';
 
 type AddIdentifierSheetProps = { kind: IdentifierKind; onClose(): void };

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { SwitchRow } from '../ui/SwitchRow';
+import { Sheet } from '../ui/overlays/Sheet';
+import { SwitchRow } from '../ui/forms/SwitchRow';
 import { Text } from '../ui/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useDeleteAccount } from '@/hooks/useAccountExits';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useDeleteAccount } from '@/hooks/accounts/useAccountExits';
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

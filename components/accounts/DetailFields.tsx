@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import type { Role } from '@/types/user';
 
 type DetailFieldProps = {

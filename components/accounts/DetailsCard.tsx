@@ -9,7 +9,7 @@ import { Ornament } from '../ui/Ornament';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { formatPhone } from '@/domain/input/phones';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/accounts/useAccount';
 import { DetailsSheet } from './DetailsSheet';
 
 export function DetailsCard(): ReactElement {

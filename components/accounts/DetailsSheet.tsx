@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { accountDetailsSchema } from '@/domain/accounts/schema';
 import { formatPhone } from '@/domain/input/phones';
-import { useAccount } from '@/hooks/useAccount';
-import { useForm } from '@/hooks/useForm';
-import { useStoredValues } from '@/hooks/useStoredValues';
-import { callServer } from '@/lib/callServer';
-import { showToast } from '@/lib/toast';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useForm } from '@/hooks/forms/useForm';
+import { useStoredValues } from '@/hooks/forms/useStoredValues';
+import { callServer } from '@/lib/server/callServer';
+import { showToast } from '@/lib/ui/toast';
 import { ContactPhoneField, NameField } from './DetailFields';
 
 export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {

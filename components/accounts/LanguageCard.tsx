@@ -5,8 +5,8 @@ import { Row } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { LANGUAGES } from '@/constants/app';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountLanguage } from '@/hooks/useAccountLanguage';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useAccountLanguage } from '@/hooks/accounts/useAccountLanguage';
 
 export function LanguageCard(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { Ornament } from '../ui/Ornament';
 import { Text } from '../ui/Text';
 import { formatIdentifier, identifierKind, identifiersOf } from '@/domain/accounts/identifiers';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/accounts/useAccount';
 import { settings } from '@/lib/settings';
 import type { IdentifierKind } from '@/types/user';
 import { AddIdentifierSheet } from './AddIdentifierSheet';

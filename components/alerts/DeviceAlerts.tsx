@@ -1,13 +1,13 @@
 import { pushGateway } from '@gateway/push';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { quietUntil } from '@/domain/alerts/timing';
-import { useAccount } from '@/hooks/useAccount';
-import { useAlertPermission } from '@/hooks/useAlertSettings';
-import { useOpenAlert } from '@/hooks/useInbox';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useAlertPermission } from '@/hooks/alerts/useAlertSettings';
+import { useOpenAlert } from '@/hooks/alerts/useInbox';
 import { bestEffort } from '@/lib/alerts/bestEffort';
 import { registerDevice } from '@/lib/alerts/device';
 import { tray } from '@/lib/alerts/tray';
-import { useIsOnline } from '@/lib/connection';
+import { useIsOnline } from '@/lib/server/connection';
 import type { PushAlert } from '@/types/alert';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
 

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_BELL_COUNT } from '@/constants/alerts';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useUnread } from '@/hooks/useInbox';
-import { themedStyles } from '@/hooks/useTheme';
+import { useUnread } from '@/hooks/alerts/useInbox';
+import { themedStyles } from '@/hooks/ui/useTheme';
 
 export function InboxBell(): ReactElement {
   const { t } = useTranslation();

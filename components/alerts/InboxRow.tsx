@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { alertWords } from '@/domain/alerts/wording';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
-import { useLanguage } from '@/lib/language';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
+import { useLanguage } from '@/lib/accounts/language';
 import type { Alert, AlertKind } from '@/types/alert';
 
 const ICONS: Record<AlertKind, IconName> = {

@@ -1,9 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
-import { useAccount } from '@/hooks/useAccount';
-import { useAlertPermission } from '@/hooks/useAlertSettings';
-import { useOwnProfile } from '@/hooks/useInstaller';
-import { useRemembered } from '@/hooks/useRemembered';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useAlertPermission } from '@/hooks/alerts/useAlertSettings';
+import { useOwnProfile } from '@/hooks/installers/useInstaller';
+import { useRemembered } from '@/hooks/storage/useRemembered';
 
 /** Asks to send notifications once, when there is first something to wait for. */
 export function TimelyPermissionRequest(): ReactElement {

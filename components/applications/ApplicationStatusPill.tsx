@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/constants/theme';
 import { applicationGroup, type ApplicationGroup } from '@/domain/lifecycle/view';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import type { Application } from '@/types/application';
 import { Pill } from '../ui/Pill';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clashAt, EMPTY_DIARY, type Clash } from '@/domain/visits/diary';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { useDiary } from '@/hooks/visits/useDiary';
 import { Notice } from '../ui/Notice';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Facts } from '@/components/ui/Facts';
-import { useEstimateText } from '@/hooks/useEstimateText';
-import { useFormat } from '@/hooks/useFormat';
+import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Application } from '@/types/application';
 
 type TimeAndEstimateProps = { application: Application; timeLabel?: string };

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { Field } from '../ui/forms/Field';
 import { Row } from '@/components/ui/Layout';
-import { MomentField } from '@/components/ui/MomentField';
-import { useFormat } from '@/hooks/useFormat';
+import { MomentField } from '../ui/forms/MomentField';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { wallClock } from '@/utils/romanianTime';
 
 type VisitTimeFieldProps = {

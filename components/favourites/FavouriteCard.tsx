@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
-import { useSetFavourite } from '@/hooks/useFavourites';
+import { useAction } from '@/hooks/forms/useAction';
+import { useSetFavourite } from '@/hooks/favourites/useFavourites';
 import type { FavouriteInstaller } from '@/types/favourite';
 import { HeartButton } from './HeartButton';
 

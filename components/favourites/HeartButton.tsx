@@ -5,9 +5,9 @@ import heart from '@/assets/images/heart.png';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
-import { haptics } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
+import { haptics } from '@/lib/device/haptics';
+import { showToast } from '@/lib/ui/toast';
 
 type HeartButtonProps = {
   isFavourite: boolean;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
 import { Column } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { Sheet } from '../ui/overlays/Sheet';
+import { TextField } from '../ui/forms/TextField';
 import { LIST_NAME_LENGTH, listNameSchema, matchListName } from '@/domain/favourites/lists';
-import { useAction } from '@/hooks/useAction';
-import { useMoveFavourite } from '@/hooks/useFavourites';
-import { useForm } from '@/hooks/useForm';
+import { useAction } from '@/hooks/forms/useAction';
+import { useMoveFavourite } from '@/hooks/favourites/useFavourites';
+import { useForm } from '@/hooks/forms/useForm';
 import type { Favourite } from '@/types/favourite';
 
 type ListChooserProps = { favourite: Favourite; listNames: string[]; onClose(): void };

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { NO_FILTERS } from '@/domain/find/search';
 import { placeById } from '@/domain/places';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { FilterProps } from './filterProps';
 
 /** The filters that would otherwise be out of sight in the sheet, each one tap from gone. */

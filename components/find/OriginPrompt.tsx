@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/hooks/useTheme';
-import type { LocationFailure } from '@/lib/location';
+import { useTheme } from '@/hooks/ui/useTheme';
+import type { LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
 
 type OriginPromptProps = { failure: LocationFailure | undefined; onChoose(location: ChosenLocation): void };

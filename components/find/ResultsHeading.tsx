@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ViewToggle, type ResultsView } from '@/components/map/ViewToggle';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { RADII_KM } from '@/constants/limits';
 import { isNarrowed, NO_FILTERS } from '@/domain/find/search';
-import { useFormat } from '@/hooks/useFormat';
-import { useWiderRadius } from '@/hooks/useInstallerSearch';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useWiderRadius } from '@/hooks/find/useInstallerSearch';
 import type { Point } from '@/types/place';
 import type { FilterProps } from './filterProps';
 

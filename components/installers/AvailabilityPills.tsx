@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
 import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
 
 type AvailabilityPillsProps = {

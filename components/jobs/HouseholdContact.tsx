@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { withLocality } from '@/domain/places/address';
 import { formatPhone } from '@/domain/input/phones';
-import { dial } from '@/lib/dialler';
+import { dial } from '@/lib/device/dialler';
 import type { JobContact } from '@/types/job';
 
 type HouseholdContactProps = { contact: JobContact; city: string; withCall?: boolean };

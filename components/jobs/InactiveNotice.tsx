@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { isInactiveOn } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InactiveRange } from '@/types/installer';
 
 export function InactiveNotice({ range }: { range: InactiveRange }): ReactElement | null {

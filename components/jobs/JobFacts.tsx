@@ -4,8 +4,8 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { distanceKm } from '@/domain/places/distance';
-import { useAccount } from '@/hooks/useAccount';
-import { useFormat } from '@/hooks/useFormat';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Point } from '@/types/place';
 import type { ServiceRequest } from '@/types/request';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
 import { Column, Row } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { CATEGORY_ICONS } from '@/constants/categories';
 import { RADII_KM } from '@/constants/limits';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { JobFilters, WorkArea } from '@/types/job';
 
 type JobFilterBarProps = { area: WorkArea; value: JobFilters; onChange(filters: JobFilters): void };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PinMap } from '@/components/map/PinMap';
 import { Card } from '@/components/ui/Card';
-import { LoadState } from '@/components/ui/LoadState';
+import { LoadState } from '../ui/lists/LoadState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { JobContact } from '@/types/job';

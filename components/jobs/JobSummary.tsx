@@ -7,8 +7,8 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { isOpen, isShared, type Job } from '@/domain/lifecycle/state';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import type { Point } from '@/types/place';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 

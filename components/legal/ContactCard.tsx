@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { settings } from '@/lib/settings';
-import { writeToSupport } from '@/lib/writeToSupport';
+import { writeToSupport } from '@/lib/device/writeToSupport';
 
 export function ContactCard(): ReactElement {
   const { t } = useTranslation();

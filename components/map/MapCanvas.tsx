@@ -4,7 +4,7 @@ import MapView, { Circle, Marker, PROVIDER_GOOGLE, type LatLng, type Region } fr
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import type { Point } from '@/types/place';
 import { reachOf, type MapCanvasProps } from './mapGeometry';
 import { useSpots, type DrawnSpot } from './useSpots';

@@ -14,7 +14,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import type { Point } from '@/types/place';
 import { countiesLayer, placeNamesLayer, scaleBarCss, spotMarker } from './browserLayers';
 import { MAX_ZOOM, type MapCanvasProps } from './mapGeometry';

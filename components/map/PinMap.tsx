@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { settings } from '@/lib/settings';
 import { MapCanvas } from './MapCanvas';
 import type { MapCanvasProps } from './mapGeometry';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/ui/Segments';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { canShowMap } from './PinMap';
 
 export type ResultsView = 'list' | 'map';

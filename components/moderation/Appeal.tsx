@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { settings } from '@/lib/settings';
-import { writeToSupport } from '@/lib/writeToSupport';
+import { writeToSupport } from '@/lib/device/writeToSupport';
 
 export function Appeal(): ReactElement {
   const { t } = useTranslation();

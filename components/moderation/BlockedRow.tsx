@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Block } from '@/types/moderation';
 import { BlockToggle } from './BlockToggle';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { Field } from '@/components/ui/Field';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
+import { Field } from '../ui/forms/Field';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 

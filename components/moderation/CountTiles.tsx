@@ -5,9 +5,9 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { MAX_COUNTED } from '@/constants/moderation';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useModerationTotals } from '@/hooks/useModeration';
-import { themedStyles } from '@/hooks/useTheme';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import { useModerationTotals } from '@/hooks/moderation/useModeration';
+import { themedStyles } from '@/hooks/ui/useTheme';
 
 const TILES = ['waiting', 'hiddenProfiles', 'hiddenReviews', 'suspended'] as const;
 /** Narrower than this, the tiles stand two by two. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionLabel } from '@/components/ui/Field';
+import { SectionLabel } from '../ui/forms/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
-import { Revealed } from '@/components/ui/Revealed';
-import { TextField } from '@/components/ui/TextField';
+import { Revealed } from '../ui/forms/Revealed';
+import { TextField } from '../ui/forms/TextField';
 import { DECISION_REASON_LENGTH } from '@/constants/moderation';
 import type { ModerationAction } from '@/types/moderation';
 

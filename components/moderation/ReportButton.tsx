@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/accounts/useAccount';
 import type { Person, ReportTarget } from '@/types/moderation';
 import { ReportSheet } from './ReportSheet';
 

@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { useAnnounced } from '@/hooks/useAnnounced';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { useTheme } from '@/hooks/useTheme';
+import { useAnnounced } from '@/hooks/ui/useAnnounced';
+import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Zoomable } from './Zoomable';
 
 type FullPhotoProps = { photoKey: string; label: string; onSwipe(by: number): void };

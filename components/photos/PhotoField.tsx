@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/ui/Field';
+import { Field } from '../ui/forms/Field';
 import { Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
-import { Sheet } from '@/components/ui/Sheet';
-import { usePhotoPicking, type PhotoList } from '@/hooks/usePhotoPicking';
-import { askToConfirm } from '@/lib/confirm';
-import { describeError } from '@/lib/errors';
+import { Sheet } from '../ui/overlays/Sheet';
+import { usePhotoPicking, type PhotoList } from '@/hooks/photos/usePhotoPicking';
+import { askToConfirm } from '@/lib/ui/confirm';
+import { describeError } from '@/lib/server/errors';
 import { arePhotosAvailable } from '@/lib/photos/sources';
 import { startUploads, useUploads } from '@/lib/photos/uploads';
 import type { DraftPhoto, PhotoOrigin } from '@/types/photo';

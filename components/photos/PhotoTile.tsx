@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import type { Upload } from '@/types/photo';
 import { Thumbnail, useThumbnailStyles } from './Thumbnail';
 

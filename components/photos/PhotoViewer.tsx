@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Layer } from '@/components/ui/Layer';
+import { Layer } from '../ui/overlays/Layer';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
-import { useOpenSheet } from '@/lib/sheets';
+import { themedStyles } from '@/hooks/ui/useTheme';
+import { useOpenSheet } from '@/lib/ui/sheets';
 import { FullPhoto } from './FullPhoto';
 
 type PhotoViewerProps = {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { themedStyles } from '@/hooks/useTheme';
+import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
+import { themedStyles } from '@/hooks/ui/useTheme';
 
 type ThumbnailProps = {
   photoKey: string;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { describeError } from '@/lib/errors';
+import { describeError } from '@/lib/server/errors';
 import { startUploads, useUploads } from '@/lib/photos/uploads';
 import type { DraftPhoto } from '@/types/photo';
 

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Select } from '@/components/ui/Select';
+import { Select } from '../ui/forms/Select';
 import { COUNTIES } from '@/domain/places/counties';
 import { placesInCounty } from '@/domain/places';
 import type { Area } from '@/types/place';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, type FieldProps } from '@/components/ui/Field';
-import { FieldButton } from '@/components/ui/FieldButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { Field, type FieldProps } from '../ui/forms/Field';
+import { FieldButton } from '../ui/forms/FieldButton';
+import { Sheet } from '../ui/overlays/Sheet';
 import { locate } from '@/domain/places';
 import type { ChosenLocation } from '@/types/place';
 import { LocationPicker } from './LocationPicker';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canShowMap, PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '../ui/forms/Field';
 import { Text } from '@/components/ui/Text';
 import { isInRomania } from '@/domain/places/border';
 import { nearestPlace } from '@/domain/places';

@@ -2,10 +2,10 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import { searchPlaces } from '@/domain/places';
 import { withoutDiacritics } from '@/utils/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Place } from '@/types/place';
 
 type PlaceSearchProps = {

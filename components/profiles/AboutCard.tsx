@@ -8,8 +8,8 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { slotOn } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useHoursText } from '@/hooks/useHoursText';
-import { useNow } from '@/hooks/useNow';
+import { useHoursText } from '@/hooks/profiles/useHoursText';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
 
 export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { shiftDay } from '@/utils/romanianTime';
-import { ClockInput } from '../ui/ClockInput';
-import { Field, type FieldProps } from '../ui/Field';
+import { ClockInput } from '../ui/forms/ClockInput';
+import { Field, type FieldProps } from '../ui/forms/Field';
 import { Text } from '../ui/Text';
 import { PauseWarning } from '../visits/PauseWarning';
 

@@ -5,10 +5,10 @@ import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { ACTIVE, isInactiveOn, plannedInactivity } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useAction } from '@/hooks/useAction';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
-import { useSaveInactivity } from '@/hooks/useSaveProfile';
+import { useAction } from '@/hooks/forms/useAction';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
+import { useSaveInactivity } from '@/hooks/profiles/useSaveProfile';
 import type { InstallerProfile } from '@/types/installer';
 
 type InactivityNoticeProps = { profile: InstallerProfile; onChangeDates(): void };

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { plannedInactivity, weekAwayFrom } from '@/domain/profiles/availability';
 import { inactiveRangeSchema } from '@/domain/profiles/schema';
 import { wallClock } from '@/utils/romanianTime';
-import { useForm } from '@/hooks/useForm';
-import { useNow } from '@/hooks/useNow';
-import { useSaveInactivity } from '@/hooks/useSaveProfile';
+import { useForm } from '@/hooks/forms/useForm';
+import { useNow } from '@/hooks/ui/useNow';
+import { useSaveInactivity } from '@/hooks/profiles/useSaveProfile';
 import type { InstallerProfile } from '@/types/installer';
 import { InactiveRangeFields } from './InactiveRangeFields';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, type ColorName } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 
 type MeterProps = { value: number; total: number; color: ColorName };
 

@@ -7,7 +7,7 @@ import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { plannedInactivity } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
 import { InactivityNotice } from './InactivityNotice';
 import { InactivitySheet } from './InactivitySheet';

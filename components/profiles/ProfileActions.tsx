@@ -6,10 +6,10 @@ import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { isInactiveOn } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useAccount } from '@/hooks/useAccount';
-import { useHeart } from '@/hooks/useFavourites';
-import { useNow } from '@/hooks/useNow';
-import { dial } from '@/lib/dialler';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useHeart } from '@/hooks/favourites/useFavourites';
+import { useNow } from '@/hooks/ui/useNow';
+import { dial } from '@/lib/device/dialler';
 import type { InstallerProfile } from '@/types/installer';
 import { FindInstallerButton } from './FindInstallerButton';
 

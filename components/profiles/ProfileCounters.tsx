@@ -5,8 +5,8 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { SPACE } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useFormat } from '@/hooks/useFormat';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { InstallerProfile } from '@/types/installer';
 
 const COUNTER_WIDTH = 90;

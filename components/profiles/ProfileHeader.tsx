@@ -8,8 +8,8 @@ import { Column, Row } from '../ui/Layout';
 import { RatingLine } from '../ui/RatingLine';
 import { Text } from '../ui/Text';
 import { RADIUS, SHADOW } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/hooks/useTheme';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import type { InstallerProfile } from '@/types/installer';
 import { installerName } from '@/domain/accounts/names';
 

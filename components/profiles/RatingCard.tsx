@@ -8,7 +8,7 @@ import { RatingLine } from '../ui/RatingLine';
 import { Text } from '../ui/Text';
 import { SPACE } from '@/constants/theme';
 import { STARS } from '@/domain/reviews/ratings';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { InstallerProfile } from '@/types/installer';
 import { Meter } from './Meter';
 

@@ -7,9 +7,9 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { plannedInactivity, slotOn, WEEKDAYS } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useFormat } from '@/hooks/useFormat';
-import { useHoursText } from '@/hooks/useHoursText';
-import { useNow } from '@/hooks/useNow';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useHoursText } from '@/hooks/profiles/useHoursText';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
 
 export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canShowMap, PinMap } from '../map/PinMap';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { InstallerProfile } from '@/types/installer';
 
 export function ServiceAreaCard({ profile }: { profile: InstallerProfile }): ReactElement {

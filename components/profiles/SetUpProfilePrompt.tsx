@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/LoadState';
-import { useRemembered } from '@/hooks/useRemembered';
+import { EmptyState } from '../ui/lists/LoadState';
+import { useRemembered } from '@/hooks/storage/useRemembered';
 
 /** Stands in for whatever needs a profile. The first time on this phone, it opens the set-up by itself. */
 export function SetUpProfilePrompt(): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { Field } from '@/components/ui/Field';
-import { FieldButton } from '@/components/ui/FieldButton';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
+import { Field } from '../ui/forms/Field';
+import { FieldButton } from '../ui/forms/FieldButton';
 import { Column } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { CATEGORIES, CATEGORY_ICONS } from '@/constants/categories';
 import type { Category } from '@/types/category';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { obstacleTo } from '@/domain/lifecycle/table';
 import { draftToEdit, type WholeRequest } from '@/domain/requests/draft';
-import { useNow } from '@/hooks/useNow';
-import { useRequestForm } from '@/hooks/useRequestForm';
-import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import { showToast } from '@/lib/toast';
+import { useNow } from '@/hooks/ui/useNow';
+import { useRequestForm } from '@/hooks/requests/useRequestForm';
+import { useUnsavedGuard } from '@/hooks/forms/useUnsavedGuard';
+import { showToast } from '@/lib/ui/toast';
 import { RequestFormCard } from './RequestFormCard';
 
 type EditRequestFormProps = { original: WholeRequest; onSaved(requestId: string): void };

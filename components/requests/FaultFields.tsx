@@ -4,15 +4,15 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
 import { CARD_PADDING } from '@/constants/theme';
 import { holdsContacts } from '@/domain/input/masking';
 import type { RequestDraft } from '@/domain/requests/draft';
 import { speaksOfDanger } from '@/domain/safety/dangerWords';
 import { SYMPTOMS, withSymptom } from '@/domain/requests/symptoms';
-import type { Form } from '@/hooks/useForm';
-import { useLanguage } from '@/lib/language';
+import type { Form } from '@/hooks/forms/useForm';
+import { useLanguage } from '@/lib/accounts/language';
 import { CategoryField } from './CategoryField';
 
 export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElement {

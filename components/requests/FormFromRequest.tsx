@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { LoadState } from '@/components/ui/LoadState';
-import { useRequest, useWholeRequest } from '@/hooks/useRequest';
+import { LoadState } from '../ui/lists/LoadState';
+import { useRequest, useWholeRequest } from '@/hooks/requests/useRequest';
 import type { ServiceRequest } from '@/types/request';
 import { EditRequestForm } from './EditRequestForm';
 import { PostRequestForm } from './PostRequestForm';

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { LocationField } from '@/components/places/LocationField';
 import { IconLine } from '@/components/ui/IconLine';
-import { FieldButton } from '@/components/ui/FieldButton';
+import { FieldButton } from '../ui/forms/FieldButton';
 import { Row } from '@/components/ui/Layout';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import { composeAddress, withLocality } from '@/domain/places/address';
 import { locate } from '@/domain/places';
 import type { RequestDraft } from '@/domain/requests/draft';
-import { useFontScale } from '@/hooks/useFontScale';
-import type { Form } from '@/hooks/useForm';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import type { Form } from '@/hooks/forms/useForm';
 import type { AddressParts } from '@/types/request';
 
 type PartProps = { label: string; value: string; onChange(value: string): void };

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { withLocality } from '@/domain/places/address';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { ServiceRequest } from '@/types/request';
 import { RequestStatusPill } from './RequestStatusPill';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stateOf, type JobState } from '@/domain/lifecycle/state';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 import { Notice } from '../ui/Notice';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/theme';
 import { requestStatusAt } from '@/domain/lifecycle/state';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 
 export const REQUEST_TONES: Record<ServiceRequest['status'], Tone> = {

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { isInactiveOn } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import { useInstaller } from '@/hooks/useInstaller';
-import { useNow } from '@/hooks/useNow';
+import { useInstaller } from '@/hooks/installers/useInstaller';
+import { useNow } from '@/hooks/ui/useNow';
 import { installerName } from '@/domain/accounts/names';
 
 type TargetNoticeProps = { installerId: string; onRemove(): void };

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconLine } from '@/components/ui/IconLine';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '../ui/forms/Field';
 import { Row } from '@/components/ui/Layout';
-import { MomentField } from '@/components/ui/MomentField';
+import { MomentField } from '../ui/forms/MomentField';
 import { presetTiming, type RequestDraft } from '@/domain/requests/draft';
 import { WINDOW_PRESETS, withStart } from '@/domain/requests/window';
-import type { Form } from '@/hooks/useForm';
-import { useFormat } from '@/hooks/useFormat';
+import type { Form } from '@/hooks/forms/useForm';
+import { useFormat } from '@/hooks/ui/useFormat';
 
 export function WindowFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();

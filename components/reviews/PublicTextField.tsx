@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { holdsContacts } from '@/domain/input/masking';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reviewSchema } from '@/domain/reviews/schema';
-import { useAccount } from '@/hooks/useAccount';
-import { useForm } from '@/hooks/useForm';
-import { useSendReview } from '@/hooks/useReviews';
-import { showToast } from '@/lib/toast';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useForm } from '@/hooks/forms/useForm';
+import { useSendReview } from '@/hooks/reviews/useReviews';
+import { showToast } from '@/lib/ui/toast';
 import type { Review } from '@/types/review';
 import { shortName } from '@/domain/accounts/names';
 import { PublicTextField } from './PublicTextField';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/ui/List';
+import { List } from '../ui/lists/List';
 import type { Paged } from '@/types/loadable';
 import type { Review } from '@/types/review';
 import { ReplyDialog } from './ReplyDialog';

@@ -5,9 +5,9 @@ import { Column, Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
-import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/hooks/useTheme';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import type { Review } from '@/types/review';
 
 export function ReviewReply({ review }: { review: Review }): ReactElement | null {

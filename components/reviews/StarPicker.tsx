@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '../ui/forms/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { Star } from '@/components/ui/Star';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { STARS } from '@/domain/reviews/ratings';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/lib/device/haptics';
 
 type StarPickerProps = { value: number; error?: string; onChange(stars: number): void };
 

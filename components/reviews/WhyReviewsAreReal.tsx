@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
 import { REVIEW_EDIT_DAYS } from '@/domain/reviews/schema';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import type { Form } from '@/hooks/useForm';
-import { closeSheets } from '@/lib/sheets';
+import { Sheet } from '../ui/overlays/Sheet';
+import type { Form } from '@/hooks/forms/useForm';
+import { closeSheets } from '@/lib/ui/sheets';
 
 type WritingDialogProps = {
   title: string;

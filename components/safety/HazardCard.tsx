@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 
 const ICONS = { gas: 'wind', monoxide: 'alert-octagon', fire: 'zap', flood: 'droplet' } as const;
 

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '../ui/forms/TextField';
 import { CODE } from '@/constants/signIn';
 import { FONTS, TYPE } from '@/constants/theme';
 import { isWholeCode, proofSchema, readCode } from '@/domain/accounts/schema';
 import { formatIdentifier, identifierKind } from '@/domain/accounts/identifiers';
 import { needsNewCode } from '@/domain/accounts/oneTimeCodes';
-import { useSignInForm } from '@/hooks/useSignInForm';
-import { refusalOf } from '@/lib/errors';
+import { useSignInForm } from '@/hooks/accounts/useSignInForm';
+import { refusalOf } from '@/lib/server/errors';
 import { ResendButton } from './ResendButton';
 import { SubmitOrRetry } from './SubmitOrRetry';
 

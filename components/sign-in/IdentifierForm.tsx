@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useSheetGuard } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { useSheetGuard } from '../ui/overlays/Sheet';
+import { TextField } from '../ui/forms/TextField';
 import { CODE } from '@/constants/signIn';
 import { requestCodeSchema } from '@/domain/accounts/schema';
 import { identifierField } from '@/domain/accounts/identifiers';
-import { useSignInForm } from '@/hooks/useSignInForm';
-import { callServer } from '@/lib/callServer';
-import { useLanguage } from '@/lib/language';
+import { useSignInForm } from '@/hooks/accounts/useSignInForm';
+import { callServer } from '@/lib/server/callServer';
+import { useLanguage } from '@/lib/accounts/language';
 import type { IdentifierKind } from '@/types/user';
 import { SubmitOrRetry } from './SubmitOrRetry';
 

@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { RESEND_AFTER_SECONDS } from '@/constants/signIn';
-import { useAction } from '@/hooks/useAction';
-import { callServer } from '@/lib/callServer';
-import { useLanguage } from '@/lib/language';
-import { showToast } from '@/lib/toast';
+import { useAction } from '@/hooks/forms/useAction';
+import { callServer } from '@/lib/server/callServer';
+import { useLanguage } from '@/lib/accounts/language';
+import { showToast } from '@/lib/ui/toast';
 
 type ResendButtonProps = { identifier: string; skipsWait: boolean; onSent(): void };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { describeError, refusalOf } from '@/lib/errors';
+import { describeError, refusalOf } from '@/lib/server/errors';
 import type { RefusalReason } from '@/locales';
 
 type SubmitOrRetryProps = {

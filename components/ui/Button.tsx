@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, type ColorName } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

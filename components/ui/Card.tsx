@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_PADDING, RADIUS, SHADOW, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

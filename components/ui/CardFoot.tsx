@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
-import { haptics } from '@/lib/haptics';
+import { themedStyles } from '@/hooks/ui/useTheme';
+import { haptics } from '@/lib/device/haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
-import { themedStyles } from '@/hooks/useTheme';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { Row } from './Layout';
 import { Text } from './Text';
 

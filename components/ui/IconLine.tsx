@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { MAX_FONT_SCALE, TYPE } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';

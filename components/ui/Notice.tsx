@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
-import { useAnnounced } from '@/hooks/useAnnounced';
-import { useTheme } from '@/hooks/useTheme';
+import { useAnnounced } from '@/hooks/ui/useAnnounced';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Ornament } from './Ornament';

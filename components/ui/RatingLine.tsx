@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Rating } from '@/types/installer';
 import { OnFirstLine } from './IconLine';
 import { Row } from './Layout';

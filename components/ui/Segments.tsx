@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';

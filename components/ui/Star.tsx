@@ -2,7 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import star from '@/assets/images/star.png';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 type StarProps = { size?: number; lit?: boolean };
 

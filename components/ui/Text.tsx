@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { MAX_FONT_SCALE, TYPE, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { fontScaleLimit } from './fontScaleLimit';
 
 type Variant = keyof typeof TYPE;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
-import { useEstimateText } from '@/hooks/useEstimateText';
-import { useJobContact } from '@/hooks/useJobContacts';
+import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { useJobContact } from '@/hooks/jobs/useJobContacts';
 import { useDiary } from '@/hooks/visits/useDiary';
 import { useVisitDecision } from '@/hooks/visits/useVisitDecision';
 import type { Booking } from '@/types/application';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRAVEL_MINUTES } from '@/constants/visits';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/forms/useAction';
 import { useVisitChange } from '@/hooks/visits/useVisitChange';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '../ui/Text';
 
 type OnMyWaySheetProps = { requestId: string; onClose(): void };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useFormat } from '@/hooks/useFormat';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useAction } from '@/hooks/forms/useAction';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useVisitChange } from '@/hooks/visits/useVisitChange';
 import type { Booking } from '@/types/application';
 import type { Proposal } from '@/types/visit';

@@ -5,17 +5,17 @@ import { daysAfter } from '@/domain/lifecycle/timers';
 import type { Diary } from '@/domain/visits/diary';
 import { visitChangeSchema } from '@/domain/visits/schema';
 import { suggestedTimes } from '@/domain/visits/suggestions';
-import { useAccount } from '@/hooks/useAccount';
-import { useForm } from '@/hooks/useForm';
-import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useForm } from '@/hooks/forms/useForm';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { useVisitChange } from '@/hooks/visits/useVisitChange';
 import type { Booking } from '@/types/application';
 import { instantAt, wallClock } from '@/utils/romanianTime';
 import { ClashWarning } from '../applications/ClashWarning';
 import { VisitTimeField } from '../applications/VisitTimeField';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/overlays/Sheet';
 
 type ProposalSheetProps = { booking: Booking; diary: Diary; onClose(): void };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/ui/useTheme';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { MenuRow } from '../ui/MenuRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { HistoryEntry, HistoryEvent } from '@/types/history';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

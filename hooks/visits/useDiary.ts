@@ -1,7 +1,7 @@
 import { bookedTime } from '@/domain/lifecycle/state';
 import { overlaps, type Diary } from '@/domain/visits/diary';
-import { useOwnProfile } from '../useInstaller';
-import { useOwnApplications } from '../useOwnApplications';
+import { useOwnProfile } from '../installers/useInstaller';
+import { useOwnApplications } from '../applications/useOwnApplications';
 import { useOpenVisits } from './useOpenVisits';
 
 /** Whether this phone knows of no visit near a time, and so has warned of none. */

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { checkInput } from '@/domain/input/fields';
 import { draftToReplace, inputOf } from '@/domain/requests/draft';
 import { requestSchema } from '@/domain/requests/schema';
-import { callServer } from '@/lib/callServer';
-import { contactRef } from '@/lib/collections';
-import { readDocument } from '@/lib/documents';
-import { haptics } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { callServer } from '@/lib/server/callServer';
+import { contactRef } from '@/lib/server/collections';
+import { readDocument } from '@/lib/server/documents';
+import { haptics } from '@/lib/device/haptics';
+import { showToast } from '@/lib/ui/toast';
 import type { ServiceRequest } from '@/types/request';
-import { useAction, type Action } from '../useAction';
+import { useAction, type Action } from '../forms/useAction';
 
 /** Posts a request again with no form, and opens the new one. */
 export function useFindAnother(request: ServiceRequest): Action<void> {

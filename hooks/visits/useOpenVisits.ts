@@ -2,13 +2,13 @@ import { sortBy } from 'es-toolkit';
 import { query, where } from 'firebase/firestore';
 import { isBooking } from '@/domain/lifecycle/state';
 import { isPlanned, isVisitAhead } from '@/domain/lifecycle/view';
-import { table } from '@/lib/collections';
-import { watchAll } from '@/lib/watchPages';
+import { table } from '@/lib/server/collections';
+import { watchAll } from '@/lib/server/watchPages';
 import type { Booking } from '@/types/application';
 import type { Loadable } from '@/types/loadable';
-import { useAccount } from '../useAccount';
-import { useLive } from '../useLive';
-import { useNow } from '../useNow';
+import { useAccount } from '../accounts/useAccount';
+import { useLive } from '../storage/useLive';
+import { useNow } from '../ui/useNow';
 
 /** Every visit of this account whose request is still assigned. Those close by themselves, so the list stays short. */
 export function useOpenVisits(): Loadable<Booking[]> {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { callServer } from '@/lib/callServer';
-import { haptics } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { callServer } from '@/lib/server/callServer';
+import { haptics } from '@/lib/device/haptics';
+import { showToast } from '@/lib/ui/toast';
 import type { VisitChange } from '@/types/visit';
-import { useAccount } from '../useAccount';
+import { useAccount } from '../accounts/useAccount';
 import { useSeemsFree } from './useDiary';
 
 /** Sends one change to a visit, and says that it went. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { CLOSING_DAYS } from '@/constants/visits';
-import { callServer } from '@/lib/callServer';
+import { callServer } from '@/lib/server/callServer';
 import type { Booking } from '@/types/application';
-import { useDecision, type Decision } from '../useDecision';
+import { useDecision, type Decision } from '../forms/useDecision';
 
 /** The steps of a visit that cannot be taken back, and so ask first. */
 export function useVisitDecision(

@@ -3,8 +3,8 @@ import type { Tone } from '@/constants/theme';
 import { visitPhase, type VisitPhase } from '@/domain/lifecycle/view';
 import type { Booking } from '@/types/application';
 import { wallClock } from '@/utils/romanianTime';
-import { useFormat } from '../useFormat';
-import { useNow } from '../useNow';
+import { useFormat } from '../ui/useFormat';
+import { useNow } from '../ui/useNow';
 
 type VisitWords = { phase: VisitPhase; label: string; tone: Tone; headline: string };
 

@@ -2,12 +2,12 @@ import { pushGateway } from '@gateway/push';
 import { doc } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { withinTime } from '@/utils/timeout';
-import { accountStorage } from '../accountStorage';
-import { callServer } from '../callServer';
-import { table } from '../collections';
-import { isOnline } from '../connection';
-import { writeNow } from '../documents';
-import { onAccountLeft, signedInUid } from '../session';
+import { accountStorage } from '../storage/accountStorage';
+import { callServer } from '../server/callServer';
+import { table } from '../server/collections';
+import { isOnline } from '../server/connection';
+import { writeNow } from '../server/documents';
+import { onAccountLeft, signedInUid } from '../accounts/session';
 import { bestEffort } from './bestEffort';
 import { tray } from './tray';
 

@@ -2,8 +2,8 @@ import { doc, limit, orderBy, query, where, type Query } from 'firebase/firestor
 import { MAX_BELL_COUNT } from '@/constants/alerts';
 import { MAX_LIST_SIZE } from '@/constants/limits';
 import type { Alert } from '@/types/alert';
-import { table } from '../collections';
-import { readList, watchList, writeNow, type Watch } from '../documents';
+import { table } from '../server/collections';
+import { readList, watchList, writeNow, type Watch } from '../server/documents';
 
 /** One more than the bell counts, to tell that there are more. */
 export const UNREAD_WATCHED = MAX_BELL_COUNT + 1;

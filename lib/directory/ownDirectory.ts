@@ -1,6 +1,6 @@
-import { accountStorage } from '../accountStorage';
-import { firestore } from '../firebase';
-import { onAccountLeft } from '../session';
+import { accountStorage } from '../storage/accountStorage';
+import { firestore } from '../server/firebase';
+import { onAccountLeft } from '../accounts/session';
 import { cachedReader, type CachedReader } from './cachedReader';
 import { createDirectoryReader } from './reader';
 

@@ -1,7 +1,7 @@
 import type { JobContact } from '@/types/job';
-import { contactRef } from '../collections';
-import { watchDocument, type Watch } from '../documents';
-import { isDenied } from '../errors';
+import { contactRef } from '../server/collections';
+import { watchDocument, type Watch } from '../server/documents';
+import { isDenied } from '../server/errors';
 
 /** By request id. Null where the household no longer shares it. */
 export type JobContacts = Record<string, JobContact | null>;

@@ -1,6 +1,6 @@
 import { TIMEOUT_MS } from '@/constants/limits';
 import type { MediaFile } from '../gateways/MediaStore';
-import { signedInUid } from '../session';
+import { signedInUid } from '../accounts/session';
 import type { DevicePhotos } from './DevicePhotos';
 
 // Cache Storage has room for photos, unlike localStorage, and can be emptied, unlike the HTTP cache.

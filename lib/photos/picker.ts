@@ -6,8 +6,8 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { PhotoOrigin, PickedPhoto } from '@/types/photo';
-import { accountStorage } from '../accountStorage';
-import { Refusal } from '../errors';
+import { accountStorage } from '../storage/accountStorage';
+import { Refusal } from '../server/errors';
 
 /** Which account's field opened the picker. */
 type Opener = { uid: string; field: string };

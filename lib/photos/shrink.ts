@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
 import { MAX_PHOTO_BYTES, PHOTO_LONG_EDGE, TARGET_PHOTO_BYTES } from '@/constants/photos';
 import type { PickedPhoto } from '@/types/photo';
-import { Refusal } from '../errors';
+import { Refusal } from '../server/errors';
 import type { MediaFile } from '../gateways/MediaStore';
 import { onDevice } from './onDevice';
 

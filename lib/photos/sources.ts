@@ -1,7 +1,7 @@
 import { mediaStore } from '@gateway/media-store';
 import type { ImageSource } from 'expo-image';
 import type { PhotoSize } from '@/types/photo';
-import { Refusal } from '../errors';
+import { Refusal } from '../server/errors';
 import type { MediaStore } from '../gateways/MediaStore';
 import { onDevice } from './onDevice';
 

@@ -2,7 +2,7 @@ import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'exp
 import { Platform } from 'react-native';
 import { TIME_ZONE } from '@/constants/app';
 import type { CalendarEntry } from '@/types/visit';
-import { Refusal } from '../errors';
+import { Refusal } from '../server/errors';
 
 /** Opens the system's own form, filled in. The newer API would need access to the whole calendar for that. */
 export async function addToCalendar({ title, location, start, end }: CalendarEntry): Promise<void> {

@@ -6,7 +6,7 @@ import { pushGateway as localPush, pushSender as localSender } from '@/dev/gatew
 import { pushAlert } from '@/domain/alerts/wording';
 import { table } from '@/functions/src/platform/collections';
 import { unregisterDevice } from '@/lib/alerts/device';
-import { auth } from '@/lib/firebase';
+import { auth } from '@/lib/server/firebase';
 import type { Alert, PushAlert } from '@/types/alert';
 import { addAlert, tokensOf } from '../support/alerts';
 import { addInstaller, addRequest, addUser, inboxOf } from '../support/data';

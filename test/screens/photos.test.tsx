@@ -13,10 +13,10 @@ import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/con
 import { mediaStore as localMediaStore } from '@/dev/gateways/localMediaStore';
 import { table } from '@/functions/src/platform/collections';
 import { auth as adminAuth } from '@/functions/src/platform/firebase';
-import { auth } from '@/lib/firebase';
+import { auth } from '@/lib/server/firebase';
 import { onDevice } from '@/lib/photos/onDevice';
 import { finishUploads, useUploads } from '@/lib/photos/uploads';
-import { useSession } from '@/lib/session';
+import { useSession } from '@/lib/accounts/session';
 import { i18n } from '@/locales';
 import type { DraftPhoto } from '@/types/photo';
 import type { User } from '@/types/user';

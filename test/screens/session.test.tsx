@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { table } from '@/functions/src/platform/collections';
-import { auth } from '@/lib/firebase';
-import { secureStorage } from '@/lib/secureStorage';
+import { auth } from '@/lib/server/firebase';
+import { secureStorage } from '@/lib/storage/secureStorage';
 import { addUser } from '../support/data';
 import { openApp } from './support/app';
 import { keychainText, plainText } from './support/storage';

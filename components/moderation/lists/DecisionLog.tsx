@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/ui/List';
+import { List } from '../../ui/lists/List';
 import { Pill } from '@/components/ui/Pill';
 import { contentBy } from '@/domain/moderation/content';
-import { useFormat } from '@/hooks/useFormat';
-import { useDecisionLog } from '@/hooks/useModeration';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useDecisionLog } from '@/hooks/moderation/useModeration';
 import type { Decision } from '@/types/moderation';
 import { ACTION_LOOKS } from '../actionLooks';
 import { EntryCard, type EntryListProps } from './EntryCard';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/ui/List';
-import { TextField } from '@/components/ui/TextField';
+import { List } from '../../ui/lists/List';
+import { TextField } from '../../ui/forms/TextField';
 import { formatPhone } from '@/domain/input/phones';
 import { profileContent } from '@/domain/moderation/content';
-import { useFoundProfiles } from '@/hooks/useModeration';
+import { useFoundProfiles } from '@/hooks/moderation/useModeration';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
 export function FoundProfiles({ header, onOpen }: EntryListProps): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { contentBy } from '@/domain/moderation/content';
-import { useNoShows } from '@/hooks/useModeration';
-import { List } from '../../ui/List';
+import { useNoShows } from '@/hooks/moderation/useModeration';
+import { List } from '../../ui/lists/List';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
 export function NoShows({ header, onOpen }: EntryListProps): ReactElement {

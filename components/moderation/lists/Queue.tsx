@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/ui/List';
+import { List } from '../../ui/lists/List';
 import { Pill } from '@/components/ui/Pill';
-import { useAccount } from '@/hooks/useAccount';
-import { useFormat } from '@/hooks/useFormat';
-import { useModerationTotals, useQueue } from '@/hooks/useModeration';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useModerationTotals, useQueue } from '@/hooks/moderation/useModeration';
 import type { Case } from '@/types/moderation';
 import { EntryCard, type EntryListProps } from './EntryCard';
 

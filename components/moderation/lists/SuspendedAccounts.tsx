@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/ui/List';
+import { List } from '../../ui/lists/List';
 import { contentBy } from '@/domain/moderation/content';
-import { useSuspendedAccounts } from '@/hooks/useModeration';
+import { useSuspendedAccounts } from '@/hooks/moderation/useModeration';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
 export function SuspendedAccounts({ header, onOpen }: EntryListProps): ReactElement {

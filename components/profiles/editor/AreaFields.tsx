@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { LocationField } from '../../places/LocationField';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Layout';
-import { TextField } from '../../ui/TextField';
-import { useFormat } from '@/hooks/useFormat';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import { TextField } from '../../ui/forms/TextField';
+import { useFormat } from '@/hooks/ui/useFormat';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 
 const USUAL_RADII_KM = [10, 25, 50, 100];
 

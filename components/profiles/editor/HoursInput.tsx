@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../ui/Chip';
-import { ClockInput } from '../../ui/ClockInput';
-import { FieldError } from '../../ui/Field';
+import { ClockInput } from '../../ui/forms/ClockInput';
+import { FieldError } from '../../ui/forms/Field';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { ALL_DAY, isAllDay, runsPastMidnight, USUAL_HOURS } from '@/domain/profiles/availability';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import type { Hours } from '@/types/installer';
 
 type HoursInputProps = { day: string; value: Hours; error?: string; onChange(hours: Hours): void };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../photos/PhotoField';
-import { SwitchRow } from '../../ui/SwitchRow';
-import { TextField } from '../../ui/TextField';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import { SwitchRow } from '../../ui/forms/SwitchRow';
+import { TextField } from '../../ui/forms/TextField';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 
 export function IdentityFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();

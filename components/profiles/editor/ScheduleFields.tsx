@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/forms/SwitchRow';
 import { Text } from '../../ui/Text';
 import { inWeekOrder, USUAL_HOURS, WEEKDAYS } from '@/domain/profiles/availability';
-import { useFormat } from '@/hooks/useFormat';
-import { useHoursText } from '@/hooks/useHoursText';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useHoursText } from '@/hooks/profiles/useHoursText';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 import type { Hours } from '@/types/installer';
 import { HoursInput } from './HoursInput';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/forms/SwitchRow';
 import { ACTIVE, weekAwayFrom } from '@/domain/profiles/availability';
 import { wallClock } from '@/utils/romanianTime';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 import { InactiveRangeFields } from '../InactiveRangeFields';
 
 export function TimeAwayFields({ form }: { form: ProfileForm }): ReactElement {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../photos/PhotoField';
 import { Chip } from '../../ui/Chip';
-import { ChoiceCard } from '../../ui/ChoiceCard';
-import { Field } from '../../ui/Field';
+import { ChoiceCard } from '../../ui/forms/ChoiceCard';
+import { Field } from '../../ui/forms/Field';
 import { Row } from '../../ui/Layout';
-import { TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/forms/TextField';
 import { AUTHORISATIONS, CATEGORIES, CATEGORY_ICONS } from '@/constants/categories';
 import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 
 function toggled<T>(chosen: T[], item: T): T[] {
   return chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item];

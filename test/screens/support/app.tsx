@@ -4,8 +4,8 @@ import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { App } from '@/app/app';
 import { auth as adminAuth, firestore as adminFirestore } from '@/functions/src/platform/firebase';
-import { auth, firestore } from '@/lib/firebase';
-import { useSession } from '@/lib/session';
+import { auth, firestore } from '@/lib/server/firebase';
+import { useSession } from '@/lib/accounts/session';
 import { clearData } from '../../support/data';
 import { phone } from './phone';
 

@@ -1,0 +1,55 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect } from 'react';
+import { distanceKm } from '@/domain/places/distance';
+import { locate, nearestPlace } from '@/domain/places';
+import { locateDevice, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
+import type { ChosenLocation } from '@/types/place';
+import type { Origin } from '@/types/search';
+import { useRememberedOrigin } from './useKnownOrigin';
+
+export type OriginState = {
+  /** Undefined while the remembered one is read; null while there is none. */
+  origin: Origin | null | undefined;
+  /** Why the device gave no position. With `unavailable`, the origin may be its last one. */
+  failure: LocationFailure | undefined;
+  moveTo(location: ChosenLocation): void;
+};
+
+const DEVICE_POSITION = ['devicePosition'];
+const POSITION_FRESH_MS = 5 * millisecondsInMinute;
+
+function originAt(location: ChosenLocation): Origin {
+  return { ...locate(location), source: location.source };
+}
+
+/** Where Find measures from: the device, until the household chooses a place. */
+export function useOrigin(): OriginState {
+  const queryClient = useQueryClient();
+  const [origin, remember] = useRememberedOrigin();
+  const followsDevice = origin === null || origin?.source === 'device';
+  const { data: device } = useQuery({
+    queryKey: DEVICE_POSITION,
+    queryFn: locateDevice,
+    enabled: followsDevice,
+    networkMode: 'always',
+    staleTime: POSITION_FRESH_MS,
+  });
+  const { point, failure } = (followsDevice && device) || {};
+
+  useEffect(() => {
+    // A fix wanders by a few metres, which should not restart the search.
+    if (point && !(origin && distanceKm(origin, point) === 0))
+      remember(originAt({ ...point, placeId: nearestPlace(point).id, source: 'device' }));
+  }, [point, origin, remember]);
+
+  return {
+    origin: failure && failure !== 'unavailable' ? null : origin,
+    failure,
+    moveTo: (location) => {
+      if (location.source === 'device')
+        queryClient.setQueryData<DeviceLocation>(DEVICE_POSITION, { point: location });
+      remember(originAt(location));
+    },
+  };
+}

@@ -1,9 +1,0 @@
-import { useEffect } from 'react';
-import { announce } from '@/lib/announce';
-
-/** Has a screen reader say each new message. */
-export function useAnnounced(message: string | false | undefined): void {
-  useEffect(() => {
-    if (message) announce(message);
-  }, [message]);
-}

@@ -1,7 +1,0 @@
-import { useLanguage } from '@/lib/language';
-import { formatterFor, type Formatter } from '@/domain/wording/format';
-import { useNow } from './useNow';
-
-export function useFormat(): Formatter {
-  return formatterFor(useLanguage(), useNow());
-}
