@@ -1,19 +1,18 @@
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { APP_ID, APP_NAME, APP_SCHEME } from './constants/app';
 import { THEMES } from './constants/theme';
-import { readAppSettings } from './lib/readAppSettings';
 import { PERMISSION_TEXTS } from './locales/permissions';
 import { version } from './package.json';
-import { isRelease, refuseUnfitSettings } from './scripts/release/settings';
+import { withoutFreezeReports, withSettingsRequired } from './scripts/release/configPlugins';
+import { buildSettingsIfGiven, isRelease } from './scripts/release/settings';
 
-const settings = readAppSettings(process.env);
-if (isRelease(process.env)) refuseUnfitSettings(process.env);
+const settings = buildSettingsIfGiven(process.env);
 
 const [light, dark] = [THEMES.light.colors, THEMES.dark.colors];
 const texts = PERMISSION_TEXTS.ro;
 
-const config: ExpoConfig = {
+const app: ExpoConfig = {
   name: APP_NAME,
   slug: 'vine-mesterul',
   scheme: APP_SCHEME,
@@ -64,7 +63,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: texts.NSMotionUsageDescription,
       },
     ],
     [
@@ -77,7 +76,6 @@ const config: ExpoConfig = {
     ],
     [
       'expo-calendar',
-      // Apple refuses an upload that lacks the text for any permission that the compiled module could ask for.
       {
         calendarPermission: texts.NSCalendarsUsageDescription,
         remindersPermission: texts.NSRemindersUsageDescription,
@@ -89,13 +87,17 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-maps',
-      { androidGoogleMapsApiKey: settings.mapKeys.android, iosGoogleMapsApiKey: settings.mapKeys.ios },
+      { androidGoogleMapsApiKey: settings?.mapKeys.android, iosGoogleMapsApiKey: settings?.mapKeys.ios },
     ],
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails a build that has no token to do it with.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
-  extra: { settings },
 };
 
-export default config;
+/** `config` is app.json, where `eas init` writes the project's id and owner. */
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
+  return withSettingsRequired(
+    withoutFreezeReports({ ...config, ...app, extra: { ...config.extra, settings } }),
+  );
+}

@@ -1,8 +1,12 @@
 require('tsx/cjs');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
-const { readAppSettings } = require('./lib/readAppSettings');
 const { appGateways } = require('./scripts/gateways');
-const { isRelease, refuseDevModule } = require('./scripts/release/settings');
+const {
+  buildSettings,
+  buildSettingsIfGiven,
+  isRelease,
+  refuseDevModule,
+} = require('./scripts/release/settings');
 
 // Firebase is tested on React Native's own fetch, not on Expo's replacement.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
@@ -10,8 +14,11 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 const gateways = appGateways(process.env);
 const resolveOthers = config.resolver.resolveRequest;
+let settings = buildSettingsIfGiven(process.env);
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // This file loads with no settings, but nothing is bundled without them.
+  settings ??= buildSettings(process.env);
   const resolution = resolveOthers(context, gateways[name] ?? name, platform);
   if (isRelease(process.env) && resolution.type === 'sourceFile') refuseDevModule(resolution.filePath);
   return resolution;
@@ -19,6 +26,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.run[\\/]/].flat();
 
 // The web build inlines the settings, so a transform cached under other settings would be stale.
-config.cacheVersion = isRelease(process.env) ? 'release' : JSON.stringify(readAppSettings(process.env));
+config.cacheVersion = isRelease(process.env) ? 'release' : JSON.stringify({ settings });
 
 module.exports = config;

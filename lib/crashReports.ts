@@ -44,6 +44,11 @@ export function startCrashReports(): void {
     // Breadcrumbs record console output and request URLs, on the native side too.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
+    // What the native side reports by itself never passes `beforeSend`, so it only stores and sends ours.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     beforeSend: scrub,
   });
 }

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { distanceKm } from '@/domain/places/distance';
 import { locate, nearestPlace } from '@/domain/places';
-import { locateDevice, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
+import { locateDeviceQuietly, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
 import { useRememberedOrigin } from './useKnownOrigin';
@@ -30,7 +30,7 @@ export function useOrigin(): OriginState {
   const followsDevice = origin === null || origin?.source === 'device';
   const { data: device } = useQuery({
     queryKey: DEVICE_POSITION,
-    queryFn: locateDevice,
+    queryFn: locateDeviceQuietly,
     enabled: followsDevice,
     networkMode: 'always',
     staleTime: POSITION_FRESH_MS,

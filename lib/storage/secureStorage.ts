@@ -20,10 +20,16 @@ async function deleteParts(names: string[]): Promise<void> {
   await Promise.all(names.map((name) => SecureStore.deleteItemAsync(name, OPTIONS)));
 }
 
+/** Android throws at every read of a value that its keystore can no longer decrypt. Such a value is gone. */
+function readPart(name: string): Promise<string | null> {
+  return SecureStore.getItemAsync(name, OPTIONS).catch((error: { code?: unknown }) => {
+    if (error.code === 'ERR_DECRYPT') return null;
+    throw error;
+  });
+}
+
 async function read(key: string): Promise<string | null> {
-  const parts = await Promise.all(
-    (await partNames(key)).map((name) => SecureStore.getItemAsync(name, OPTIONS)),
-  );
+  const parts = await Promise.all((await partNames(key)).map(readPart));
   return parts.length === 0 || parts.includes(null) ? null : parts.join('');
 }
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { readAppSettings, type AppSettings } from '../../lib/readAppSettings';
 import type { Environment } from '../../types/settings';
 import { ROOT } from '../gateways';
 
@@ -40,4 +41,16 @@ export function refuseUnfitSettings(env: Environment): void {
   const missing = needed.filter((name) => !env[name]?.trim()).map((name) => `${name} is missing`);
   if (unfit.length + missing.length > 0)
     throw new Error(`These settings cannot be released:\n- ${[...missing, ...unfit].join('\n- ')}`);
+}
+
+/** The app's settings. Throws if this kind of build must not be made with them. */
+export function buildSettings(env: Environment): AppSettings {
+  const settings = readAppSettings(env);
+  if (isRelease(env)) refuseUnfitSettings(env);
+  return settings;
+}
+
+/** EAS loads the Expo and Metro configs before it has fetched any setting. */
+export function buildSettingsIfGiven(env: Environment): AppSettings | undefined {
+  return env.FIREBASE_PROJECT_ID ? buildSettings(env) : undefined;
 }

@@ -1,15 +1,30 @@
-import { sentReports } from './support/sentryModule';
+import { nativeOptions, sentReports } from './support/sentryModule';
 import { captureException, close, flush, getClient, setUser, addBreadcrumb } from '@sentry/react-native';
 import { startCrashReports } from '@/lib/crashReports';
 import { settings } from '@/lib/settings';
 
-afterAll(() => close());
-
-test('a crash report says where the code failed, and nothing about the person', async () => {
+beforeAll(() => {
   // In development Sentry asks Metro to name stack frames.
   Object.assign(globalThis, { __DEV__: false });
   settings.sentryDsn = 'https://key@crashes.vinemesterul.test/1';
   startCrashReports();
+});
+
+afterAll(() => close());
+
+test('the native side, which is never given our scrubbing, reports nothing by itself', () => {
+  expect(nativeOptions).not.toHaveProperty('beforeSend');
+  expect(nativeOptions).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+    enableCaptureFailedRequests: false,
+    enableAutoSessionTracking: false,
+  });
+});
+
+test('a crash report says where the code failed, and nothing about the person', async () => {
   expect(getClient()?.getDsn()?.host).toBe('crashes.vinemesterul.test');
 
   setUser({ email: 'maria@mail.test' });

@@ -39,7 +39,11 @@ jest.mock('expo-secure-store', () => {
     return key;
   };
   return {
-    getItemAsync: async (key: string) => mockPhone.keychain.get(checked(key)) ?? null,
+    getItemAsync: async (key: string) => {
+      if (mockPhone.keychainError)
+        throw Object.assign(new Error('SecureStore failed.'), { code: mockPhone.keychainError });
+      return mockPhone.keychain.get(checked(key)) ?? null;
+    },
     deleteItemAsync: async (key: string) => void mockPhone.keychain.delete(checked(key)),
     setItemAsync: async (key: string, value: string) => {
       if (Buffer.byteLength(value) > 2048) throw new Error('SecureStore can fail on values over 2 KB.');
@@ -50,22 +54,36 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: () => undefined,
+  refresh: async () => mockPhone.setConnected(mockPhone.isConnected),
   addEventListener: (listener) => {
     mockPhone.networkListeners.add(listener);
-    listener({ isConnected: true });
+    listener({ isConnected: mockPhone.isConnected });
     return () => mockPhone.networkListeners.delete(listener);
   },
 }));
 
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.position !== null }),
-  enableNetworkProviderAsync: async () => undefined,
-  getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: async () => ({
-    coords: { latitude: mockPhone.position?.lat, longitude: mockPhone.position?.lng },
-  }),
-}));
+// As LocationModule.kt, for a user who declines Google's dialog whenever it shows.
+jest.mock('expo-location', () => {
+  const Accuracy = { Balanced: 3, High: 4 };
+  const enableNetworkProviderAsync = async () => {
+    if (!mockPhone.hasOnlyGps) return;
+    mockPhone.accuracyDialogs += 1;
+    throw new Error('Location request failed due to unsatisfied device settings');
+  };
+  return {
+    Accuracy,
+    enableNetworkProviderAsync,
+    requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.position !== null }),
+    getProviderStatusAsync: async () => ({ networkAvailable: !mockPhone.hasOnlyGps }),
+    getLastKnownPositionAsync: async () => null,
+    getCurrentPositionAsync: async ({ accuracy, mayShowUserSettingsDialog = true }) => {
+      if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
+      if (mockPhone.hasOnlyGps && accuracy < Accuracy.High)
+        throw new Error('Current location is unavailable.');
+      return { coords: { latitude: mockPhone.position?.lat, longitude: mockPhone.position?.lng } };
+    },
+  };
+});
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: () => null,
