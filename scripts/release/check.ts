@@ -1,4 +1,7 @@
 import { runScript } from '../runScript';
-import { checkRelease, releaseEnvironment } from './checkRelease';
+import { buildRelease, checkSettings, releaseEnvironment } from './checkRelease';
 
-runScript(async () => checkRelease(releaseEnvironment()));
+runScript(async () => {
+  const env = releaseEnvironment();
+  await buildRelease(env, checkSettings(env).projectId);
+});

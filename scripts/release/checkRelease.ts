@@ -14,7 +14,7 @@ import { refuseUnfitSettings } from './settings';
 type Settings = [name: string, value: string][];
 
 /** What the functions are deployed with. */
-export type Deployment = { projectId: string; plain: Settings; secrets: Settings };
+type Deployment = { projectId: string; plain: Settings; secrets: Settings };
 
 /** The file given as `--settings`, or `.env`, over the process's own environment. */
 export function releaseEnvironment(): Environment {
@@ -24,7 +24,8 @@ export function releaseEnvironment(): Environment {
   return { ...process.env, ...parseEnv(readFileSync(settings, 'utf8')) };
 }
 
-function deploymentOf(env: Environment): Deployment {
+export function checkSettings(env: Environment): Deployment {
+  console.log('Checking the settings…');
   refuseUnfitSettings(env);
   const { projectId } = readAppSettings(env).firebase;
   const { smsGateway } = createRequire(__filename)(serverGateways(env)['@gateway/sms'] ?? '') as {
@@ -49,13 +50,10 @@ function deploymentOf(env: Environment): Deployment {
 }
 
 /** Leaves the functions built and ready to deploy. */
-export async function checkRelease(env: Environment): Promise<Deployment> {
-  console.log('Checking the settings…');
-  const deployment = deploymentOf(env);
+export async function buildRelease(env: Environment, projectId: string): Promise<void> {
   console.log('Building the functions…');
   await buildFunctions(env, path.join(ROOT, 'functions'));
   console.log('Exporting the app for Android and iOS…');
   exportApp(env, path.join(ROOT, '.run/release'));
-  console.log(`Ready to release to ${deployment.projectId}.`);
-  return deployment;
+  console.log(`Ready to release to ${projectId}.`);
 }

@@ -1,8 +1,11 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
+import { pick } from 'es-toolkit';
 import { plainShell, releaseSettings, SETTINGS_FILE } from './settings';
+import { deployedByCli, startStandInProject } from './standInProject';
 
 const PLANTED = 'dist/planted';
 const DEPLOYED_SETTINGS = `functions/.env.${releaseSettings.FIREBASE_PROJECT_ID}`;
@@ -13,9 +16,12 @@ function plant(name: string, text: string) {
   return `${PLANTED}/${name}`;
 }
 
+function commandFor(script: string, settingsFile: string) {
+  return ['--import', 'tsx', `scripts/release/${script}.ts`, '--settings', settingsFile];
+}
+
 function run(script: string, settingsFile: string, shell = {}) {
-  const args = ['--import', 'tsx', `scripts/release/${script}.ts`, '--settings', settingsFile];
-  const { status, stdout, stderr } = spawnSync('node', args, {
+  const { status, stdout, stderr } = spawnSync('node', commandFor(script, settingsFile), {
     env: { ...plainShell, ...shell },
     encoding: 'utf8',
   });
@@ -37,22 +43,37 @@ test('the test values have the shape of .env.example, which is itself refused', 
   expect(run('check', '.env.example')).toEqual(failure('SMTP_URL is a placeholder'));
 });
 
-test('a deployment exports Android, iOS and the functions, and passes secrets only to Functions secrets', () => {
-  // No real project can be reached, so the CLI is replaced by a script that records its calls.
-  plant('firebase', `#!/bin/sh\necho "$* <$(cat)" >> ${PLANTED}/calls\n`);
-  expect(run('deploy', SETTINGS_FILE, { PATH: `${path.resolve(PLANTED)}:${plainShell.PATH}` })).toEqual({
-    status: 0,
-    output: expect.stringContaining('Ready to release'),
+test('a deployment with no credentials for the migration stops before it builds anything', () => {
+  const refused = run('deploy', SETTINGS_FILE, { HOME: path.resolve(PLANTED) });
+  expect(refused).toEqual(failure('gcloud auth application-default login'));
+  expect(refused.output).not.toContain('Building');
+});
+
+test('a deployment exports the apps, takes its steps in order, and passes secrets only to Functions secrets', async () => {
+  const project = await startStandInProject();
+  project.indexStates = ['CREATING'];
+  project.functions = ['refreshFavouriteCopies', 'emptyFavouriteCopies'].map(deployedByCli);
+
+  const deployment = spawn('node', commandFor('deploy', SETTINGS_FILE), {
+    env: { ...plainShell, ...project.shell },
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
+  const [status] = await once(deployment, 'exit').finally(project.stop);
+
+  expect(status).toBe(0);
+  const steps = project.commands.map((line) => /^(?:deploy --only |run )?(\S+)/.exec(line)?.[1]).join(' ');
+  expect(steps).toMatch(
+    /^(functions:secrets:set )+(firestore:indexes ){3}firestore:rules (functions:\S+ )+functions:list functions:delete admin:migrate$/,
+  );
+  expect(project.commands.filter((line) => !line.includes('--project vine-mesterul-check'))).toEqual([]);
+  const deployed = project.functions.map(({ id }) => id);
+  expect(deployed).toEqual(expect.arrayContaining(['verifyCode', 'media-photo', 'expireRequests']));
+  expect(deployed.join()).not.toContain('FavouriteCopies');
+  expect(project.probed).toEqual(expect.arrayContaining(['verifyCode', 'media-photo', 'privacyPage']));
+  expect(project.probed).not.toContain('expireRequests');
 
   const secrets = ['CODE_HASH_KEY', 'SMS_HTTP_SECRET', 'SMTP_URL'];
-  expect(readFileSync(`${PLANTED}/calls`, 'utf8').trim().split('\n').sort()).toEqual([
-    'deploy --only firestore,functions --project vine-mesterul-check <',
-    ...secrets.map(
-      (name) =>
-        `functions:secrets:set ${name} --data-file - --project vine-mesterul-check <${releaseSettings[name]}`,
-    ),
-  ]);
+  expect(project.secrets).toEqual(pick(releaseSettings, secrets));
   const bundles = readdirSync('.run/release', { recursive: true }).filter((file) =>
     /(android|ios)\/.*\.js$/.test(file),
   );

@@ -1,0 +1,63 @@
+import { chunk, difference } from 'es-toolkit';
+import { FUNCTIONS_REGION } from '@/constants/app';
+import type { BuiltFunction } from '../listFunctions';
+import type { FirebaseCli } from './firebaseCli';
+
+/** Each function takes a CPU as it starts, and a new project may have only 20. The CLI would start 40. */
+const BATCH_SIZE = 8;
+const COLD_START_MS = 60_000;
+
+type Deployed = { id: string; region: string; codebase?: string; labels?: Record<string, string> };
+
+function deletionOf(names: string[]): string[] {
+  return ['functions:delete', ...names, '--region', FUNCTIONS_REGION, '--force'];
+}
+
+/** Not an extension's, another codebase's or one made by hand. */
+function isOurs({ region, codebase, labels }: Deployed): boolean {
+  const isFromCli = labels?.['deployment-tool']?.startsWith('cli-firebase') ?? false;
+  return isFromCli && codebase === 'default' && region === FUNCTIONS_REGION;
+}
+
+/** Leaves the project with the functions of this build, and none of an earlier one. */
+export function deployFunctions(firebase: FirebaseCli, functions: BuiltFunction[]): void {
+  const names = functions.map(({ name }) => name);
+  // `--force` agrees to retried triggers, and to clearing out old container images.
+  for (const batch of chunk(names, BATCH_SIZE))
+    firebase.run(['deploy', '--only', batch.map((name) => `functions:${name}`).join(), '--force']);
+
+  const { result } = JSON.parse(firebase.read(['functions:list', '--json'])) as { result: Deployed[] };
+  const obsolete = difference(
+    result.filter(isOurs).map(({ id }) => id),
+    names,
+  );
+  if (obsolete.length > 0) firebase.run(deletionOf(obsolete));
+}
+
+/** None of our functions answers a bare GET with 403 or a failure, so that is Google answering for it. */
+async function faultAt(address: string): Promise<string | null> {
+  const response = await fetch(address, { signal: AbortSignal.timeout(COLD_START_MS) }).catch(() => null);
+  if (!response) return 'does not answer';
+  await response.body?.cancel();
+  return response.status === 403 || response.status >= 500 ? `answers ${response.status}` : null;
+}
+
+/** Throws, naming the repair, unless anyone can reach each call and page. */
+export async function probeFunctions(
+  functionsUrl: string,
+  functions: BuiltFunction[],
+  projectId: string,
+): Promise<void> {
+  const faults = new Map<string, string>();
+  for (const { name } of functions.filter(({ trigger }) => trigger === 'http')) {
+    const fault = await faultAt(`${functionsUrl}/${name}`);
+    if (fault) faults.set(name, `- ${functionsUrl}/${name} ${fault}`);
+  }
+  if (faults.size === 0) return;
+  throw new Error(`Everything is deployed, but:
+${[...faults.values()].join('\n')}
+Firebase makes a function public only as it creates it, so one whose first deployment failed answers 403.
+For any other answer, read its logs first. To create these afresh:
+  npx firebase ${deletionOf([...faults.keys()]).join(' ')} --project ${projectId}
+  npm run deploy`);
+}
