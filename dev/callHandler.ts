@@ -2,7 +2,7 @@ import type { CallableFunction, CallableRequest } from 'firebase-functions/https
 import type { CallName, CallResult } from '@/types/calls';
 
 type Caller = { id: string; role?: string } | null;
-type Call = <Name extends string>(
+export type Call = <Name extends string>(
   caller: Caller,
   name: Name,
   input?: unknown,

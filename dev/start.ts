@@ -2,11 +2,16 @@ import { demoStack, isForPhone } from './demoStack';
 import { setTimeout } from 'node:timers/promises';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { migrate } from '@/functions/src/migrations/migrate';
+import { builtFunctions } from './builtFunctions';
+import { handlerCaller } from './callHandler';
 import { LOGINS } from './logins';
+import { demoPeople } from './mailbox/demoPeople';
 import { startMailbox } from './mailbox/server';
 import { seedDemo } from './seed/seedDemo';
 import { startEmulators } from './stack/emulators';
-import { runCommand, shutDown, startProcess } from './stack/processes';
+import { claimPorts } from './stack/ports';
+import { fail, runCommand, startProcess } from './stack/processes';
+import { KEEP_DATA, keepSaving, restoreSignIns } from './stack/savedData';
 import { startTicker } from './ticker';
 
 const { host, ports } = demoStack;
@@ -23,7 +28,7 @@ async function startExpo(): Promise<void> {
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
-  expo.on('exit', () => void shutDown(1));
+  expo.on('exit', () => fail('Expo has stopped.'));
 
   let page: Response | null = null;
   while (!page) page = await fetch(appUrl).catch(() => setTimeout(500, null));
@@ -32,14 +37,18 @@ async function startExpo(): Promise<void> {
 }
 
 async function startServer(): Promise<void> {
-  await startMailbox(demoStack);
-  await startEmulators(demoStack, ['--import', 'data', '--export-on-exit']);
+  const mailbox = await startMailbox(demoStack);
+  await startEmulators(demoStack, KEEP_DATA);
+  await restoreSignIns(demoStack);
   await seedDemo();
   for (const format of await migrate()) console.log(`The demo's data is now in format ${format}.`);
+  await keepSaving(demoStack);
+  mailbox.offerSteps(demoPeople(handlerCaller(builtFunctions)));
   startTicker(demoStack);
 }
 
 runCommand(async () => {
+  await claimPorts(demoStack);
   console.log('Starting the emulators, the mailbox and Expo…');
   await Promise.all([startServer(), startExpo()]);
   console.log(`

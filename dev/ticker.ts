@@ -1,20 +1,14 @@
-import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import { listFunctions } from '@/scripts/listFunctions';
 import { builtFunctions } from './builtFunctions';
 import { functionsUrlOf, type Stack } from './stack/stack';
 
 const TICK_MS = 60_000;
 
-function scheduledNames(group: object): string[] {
-  return Object.entries(group).flatMap(([name, member]: [string, ScheduleFunction | object]) => {
-    if (typeof member !== 'function') return scheduledNames(member).map((inner) => `${name}-${inner}`);
-    return 'scheduleTrigger' in (member as ScheduleFunction).__endpoint ? [name] : [];
-  });
-}
-
 /** The emulator fires no schedule, so the demo runs each of them every minute. */
 export function startTicker(stack: Stack): void {
+  const schedules = listFunctions(builtFunctions()).filter(({ trigger }) => trigger === 'schedule');
   const tick = async (): Promise<void> => {
-    for (const name of scheduledNames(builtFunctions())) {
+    for (const { name } of schedules) {
       const response = await fetch(`${functionsUrlOf(stack)}/${name}-0`, { method: 'POST' }).catch(
         () => null,
       );

@@ -174,16 +174,17 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
     details: 'Nu cred că are experiența din descriere.',
   });
 
-  await hire(
-    ioan,
-    await post(
-      maria,
-      2,
-      'Curge sub chiuvetă',
-      'Picură de la sifon și s-a udat dulapul din bucătărie.',
-      sanitary,
-    ),
+  const moved = await post(
+    maria,
+    2,
+    'Curge sub chiuvetă',
+    'Picură de la sifon și s-a udat dulapul din bucătărie.',
+    sanitary,
   );
+  await hire(ioan, moved);
+  const afternoon = { requestId: moved.id, at: daysFromNow(moved.days, '16:30') };
+  await call(ioan, 'changeVisit', { ...afternoon, action: 'propose' });
+  await call(maria, 'changeVisit', { ...afternoon, action: 'confirm' });
 
   const photoKeys = await upload(maria, ['boiler', 'gauge']);
   const open = await post(

@@ -1,14 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { copyFileSync, createWriteStream, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
+import { once } from 'es-toolkit';
 import { context } from 'esbuild';
 import manifest from '@/functions/package.json';
 import { readServerSettings, SECRET_NAMES } from '@/functions/src/platform/settings';
 import { functionsBuild } from '@/scripts/functionsBuild';
 import { ROOT } from '@/scripts/gateways';
-import { onShutdown, startProcess } from './processes';
+import { fail, hasEnded, onShutdown, startProcess } from './processes';
 import { folderOf, LOOPBACK, type Stack } from './stack';
 
 const MISSING_JAVA = `The Firestore emulator needs Java 17 or newer. Install it with one of:
@@ -70,6 +70,8 @@ export async function startEmulators(stack: Stack, flags: string[] = [], entryPo
 
   // With the inspector on, all functions share one process instead of cold-starting one each.
   const inspector = ['--inspect-functions', String(stack.ports.inspector)];
+  // A file, as a pipe would break if we were killed, and end the emulators before they had saved and stopped Java.
+  const log = openSync(logFile, 'w');
   const emulators = startProcess(
     'firebase',
     [
@@ -88,21 +90,17 @@ export async function startEmulators(stack: Stack, flags: string[] = [], entryPo
         PATH: pathPreferringInstalled(),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },
-      stdio: ['ignore', 'pipe', 'pipe'],
+      stdio: ['ignore', log, log],
     },
   );
-  const log = createWriteStream(logFile);
-  emulators.stdout?.pipe(log, { end: false });
-  emulators.stderr?.pipe(log, { end: false });
 
-  await new Promise<void>((resolve, reject) => {
-    const fail = (): void =>
-      reject(new Error(`The emulators did not start:\n${readFileSync(logFile, 'utf8').slice(-3000)}`));
-    emulators.on('close', fail);
-    createInterface(emulators.stdout as Readable).on('line', (line) => {
-      if (line.includes('downloading')) console.log(line);
-      if (line.includes('Failed to load function definition')) fail();
-      if (line.includes('All emulators ready')) resolve();
-    });
-  });
+  const tellOfDownload = once(() => console.log('Downloading the Firestore emulator…'));
+  for (let output = ''; !output.includes('All emulators ready');) {
+    await setTimeout(200);
+    output = readFileSync(logFile, 'utf8');
+    if (output.includes('downloading')) tellOfDownload();
+    if (hasEnded(emulators) || output.includes('Failed to load function definition'))
+      throw new Error(`The emulators did not start:\n${output.slice(-3000)}`);
+  }
+  emulators.on('exit', () => fail(`The emulators have stopped. See ${logFile}.`));
 }

@@ -19,15 +19,29 @@ export function shutDown(exitCode: number): Promise<never> {
   return stopping;
 }
 
+/** Says why, unless we are stopping already, and stops everything. */
+export function fail(error: unknown): void {
+  if (!stopping) console.error(`\n${error instanceof Error ? error.message : String(error)}`);
+  void shutDown(1);
+}
+
 /** Runs a command's steps so that no process outlives it, however it ends. */
 export function runCommand(steps: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void shutDown(130));
-  const fail = (error: unknown): void => {
-    if (!stopping) console.error(`\n${error instanceof Error ? error.message : String(error)}`);
-    void shutDown(1);
-  };
   process.on('uncaughtException', fail);
   steps().catch(fail);
+}
+
+export function hasEnded({ exitCode, signalCode }: ChildProcess): boolean {
+  return exitCode !== null || signalCode !== null;
+}
+
+/** Interrupts a process group once its own input ends, which happens however we die, `kill -9` included. */
+function startWatchdog(group: number): ChildProcess {
+  return spawn('sh', ['-c', `read -r _; kill -s INT -- -${group}`], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
 }
 
 /**
@@ -36,9 +50,12 @@ export function runCommand(steps: () => Promise<void>): void {
  */
 export function startProcess(command: string, args: string[], options: SpawnOptions): ChildProcess {
   const child = spawn(command, args, { ...options, detached: true });
+  if (child.pid === undefined) return child;
+  const watchdog = startWatchdog(child.pid);
+  child.on('exit', () => watchdog.kill());
   onShutdown(async () => {
-    if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
-    process.kill(-child.pid, 'SIGINT');
+    if (hasEnded(child)) return;
+    watchdog.stdin?.end();
     await once(child, 'exit');
   });
   return child;
