@@ -86,7 +86,8 @@ jest.mock('expo-location', () => {
 });
 
 jest.mock('expo-linking', () => ({
-  getLinkingURL: () => null,
+  getLinkingURL: () => mockPhone.launchUrl,
+  clearInitialURL: () => void (mockPhone.launchUrl = null),
   openSettings: async () => void mockPhone.openedUrls.push('app-settings:'),
   openURL: async (url: string) => {
     if (url.startsWith('tel:') && !mockPhone.canCall) throw new Error('No app handles tel:.');

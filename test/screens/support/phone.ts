@@ -13,6 +13,8 @@ export const phone = {
   calendar: [] as object[],
   openedUrls: [] as string[],
   canCall: true,
+  /** The link that started the current activity. */
+  launchUrl: null as string | null,
   /** What Android's date and time dialogs give back. */
   dialogAnswer: new Date(),
   /** Set directly, it is a change that NetInfo missed. */
