@@ -19,3 +19,9 @@ export const PRIVATE_DATA_MONTHS = 12;
 
 /** In the order that lists group them. */
 export const REQUEST_STATUSES = ['open', 'assigned', 'completed', 'expired', 'cancelled'] as const;
+
+/** An urgent request lasts so many hours. If they end in the night, it lasts until the noon after. */
+export const URGENT_WINDOW = { hours: 6, night: { from: '23:00', until: '12:00' } };
+
+/** When an urgent request has no application, how many installers its household is sent to call. */
+export const INSTALLERS_TO_CALL = { afterMinutes: 20, count: 3 };

@@ -93,6 +93,7 @@ export function sampleRequest(household: User, fields: Partial<ServiceRequest> =
     windowStart: daysFromNow(1, '09:00'),
     windowEnd: daysFromNow(1, '12:00'),
     targetInstallerId: null,
+    urgent: false,
     notifiedCount: 0,
   };
   return {

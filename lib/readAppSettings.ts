@@ -13,6 +13,7 @@ export type AppSettings = {
   mapKeys: { android?: string; ios?: string };
   smsSignIn: boolean;
   smsAlerts: boolean;
+  pushReachesClosedApp: boolean;
   operator: Operator;
 };
 
@@ -30,8 +31,9 @@ const schema = object({
   SENTRY_DSN: string().url(),
   GOOGLE_MAPS_ANDROID_KEY: string(),
   GOOGLE_MAPS_IOS_KEY: string(),
+  PUSH_SENDER_MODULE: string(),
   SMS_GATEWAY_MODULE: string(),
-  SMS_ALERTS: boolean().default(false).typeError('${path} must be true or false'),
+  SMS_ALERTS: boolean().default(true).typeError('${path} must be true or false'),
 });
 
 /** Runs when the app is built or served. The app itself reads the result from `lib/settings`. */
@@ -55,6 +57,7 @@ export function readAppSettings(env: Environment): AppSettings {
     mapKeys: { android: values.GOOGLE_MAPS_ANDROID_KEY, ios: values.GOOGLE_MAPS_IOS_KEY },
     smsSignIn: hasSms,
     smsAlerts: hasSms && values.SMS_ALERTS,
+    pushReachesClosedApp: values.PUSH_SENDER_MODULE !== undefined,
     operator: operatorFrom(values),
   };
 }

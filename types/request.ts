@@ -22,6 +22,7 @@ export type ServiceRequest = Located &
     description: string;
     photoKeys: string[];
     targetInstallerId: string | null;
+    urgent: boolean;
     status: OrUnknown<RequestStatus>;
     cancelReason: CancelReason | null;
     acceptedApplicationId: string | null;
@@ -31,6 +32,8 @@ export type ServiceRequest = Located &
     replacedById: string | null;
     /** How many hold an alert for it as it now stands. */
     notifiedCount: number;
+    /** How many installers have opened it in the app, or applied. */
+    lookedCount: number;
     /** Without those that were withdrawn or removed. */
     applicationCount: number;
     redirectCount: number;
@@ -47,7 +50,7 @@ export type ServiceRequest = Located &
 /** What every installer may read of the form. */
 export type RequestContent = Located &
   TimeWindow &
-  Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId'>;
+  Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId' | 'urgent'>;
 
 export type RequestContact = Point & {
   address: string;
@@ -67,6 +70,8 @@ export type RequestInput = Point &
     windowStart: string;
     windowEnd: string;
     targetInstallerId?: string | null;
+    /** Left out, it stays as the edited or replaced request has it. */
+    urgent?: boolean;
     /** The closed or called-off request that this one is posted in place of. */
     replacesId?: string | null;
   };
@@ -77,6 +82,7 @@ export type RequestCalls = {
   /** With `alreadyPostedId`, nothing was posted: that request replaces the same one. */
   postRequest(input: RequestInput): { notified: number; alreadyPostedId?: string };
   editRequest(input: RequestInput): { notified: number };
+  lookAtRequest(input: { requestId: string }): void;
   cancelRequest(input: { requestId: string }): void;
   /** `cameAfterAll` takes back a reported no-show. */
   completeRequest(input: { requestId: string; cameAfterAll?: boolean }): void;

@@ -38,5 +38,6 @@ export type AccountCalls = {
   updateAccount(input: AccountDetails): void;
   addIdentifier(input: { identifier: string; code: string }): void;
   exportMyData(input: Record<string, never>): { json: string };
+  readClock(input: Record<string, never>): { now: number };
   deleteAccount(input: { alsoReviews?: boolean }): void;
 };

@@ -10,55 +10,45 @@ import { SwitchRow } from '../ui/forms/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { QUIET_HOURS } from '@/constants/alerts';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { useAlertPermission, useAlertPreferences } from '@/hooks/alerts/useAlertSettings';
+import { useAlertPermission, useAlertPreference } from '@/hooks/alerts/useAlertSettings';
+import { obstacleTo } from '@/lib/alerts/channels';
 import { settings } from '@/lib/settings';
 import type { AlertPreferences } from '@/types/alert';
-import type { User } from '@/types/user';
-
-type Preference = keyof AlertPreferences;
-type Obstacle = 'unavailable' | 'needsEmail' | 'needsPhone';
-
-function obstacleTo(name: Preference, { email, provedPhone }: User): Obstacle | null {
-  if ((name === 'push' && !pushGateway) || (name === 'sms' && !settings.smsAlerts)) return 'unavailable';
-  if (name === 'sms' && !provedPhone) return 'needsPhone';
-  return name === 'email' && !email ? 'needsEmail' : null;
-}
+import { UnreachableNotice } from './UnreachableNotice';
 
 export function AlertSettings(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const { preferences, isSaving, choose } = useAlertPreferences();
-
-  const switchFor = (name: Preference, hint?: string): ReactElement => {
-    const obstacle = obstacleTo(name, account);
-    // Not a disabled switch, whose dimmed words would be hard to read.
-    if (obstacle)
-      return (
-        <Column gap="none">
-          <Text variant="label">{t(`alerts.settings.${name}`)}</Text>
-          <Text variant="meta">{t(`alerts.settings.${obstacle}`)}</Text>
-        </Column>
-      );
-    return (
-      <SwitchRow
-        label={t(`alerts.settings.${name}`)}
-        hint={hint}
-        value={preferences[name]}
-        disabled={isSaving}
-        onChange={(isOn) => choose({ name, isOn })}
-      />
-    );
-  };
-
+  const { alerts } = useAccount();
   return (
     <Card title={t('alerts.title')} gap="sm">
       <Text variant="meta">{t('alerts.settings.inboxAlways')}</Text>
-      {switchFor('push')}
-      {pushGateway && preferences.push && <MissingPermission />}
-      {switchFor('email')}
-      {switchFor('sms')}
-      {switchFor('quietHours', t('alerts.settings.quietHint', QUIET_HOURS))}
+      <Preference
+        name="push"
+        hint={settings.pushReachesClosedApp ? undefined : t('alerts.settings.pushHint')}
+      />
+      {pushGateway && alerts.push && <MissingPermission />}
+      <Preference name="email" />
+      <Preference name="sms" hint={t('alerts.settings.smsHint')} />
+      <Preference name="quietHours" hint={t('alerts.settings.quietHint', QUIET_HOURS)} />
+      {/* Last, so that it moves no switch from under a finger as it appears. */}
+      <UnreachableNotice />
     </Card>
+  );
+}
+
+function Preference({ name, hint }: { name: keyof AlertPreferences; hint?: string }): ReactElement {
+  const { t } = useTranslation();
+  const obstacle = obstacleTo(name, useAccount());
+  const { isOn, isSaving, choose } = useAlertPreference(name);
+  const label = t(`alerts.settings.${name}`);
+  if (!obstacle)
+    return <SwitchRow label={label} hint={hint} value={isOn} disabled={isSaving} onChange={choose} />;
+  // Not a disabled switch, whose dimmed words would be hard to read.
+  return (
+    <Column gap="none">
+      <Text variant="label">{label}</Text>
+      <Text variant="meta">{t(`alerts.settings.${obstacle}`)}</Text>
+    </Column>
   );
 }
 

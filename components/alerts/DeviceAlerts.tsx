@@ -6,10 +6,12 @@ import { useAlertPermission } from '@/hooks/alerts/useAlertSettings';
 import { useOpenAlert } from '@/hooks/alerts/useInbox';
 import { bestEffort } from '@/lib/alerts/bestEffort';
 import { registerDevice } from '@/lib/alerts/device';
+import { setReminders } from '@/lib/alerts/reminders';
 import { tray } from '@/lib/alerts/tray';
 import { useIsOnline } from '@/lib/server/connection';
 import type { PushAlert } from '@/types/alert';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
+import { VisitReminders } from './VisitReminders';
 
 /** Joins the push gateway, the device's tray and the navigator. Mount it once, while signed in. */
 export function DeviceAlerts(): ReactElement | null {
@@ -17,10 +19,13 @@ export function DeviceAlerts(): ReactElement | null {
   const isOnline = useIsOnline();
   const { permission } = useAlertPermission();
   const isAllowed = permission === 'granted';
+  const isWanted = isAllowed && alerts.push;
 
   const open = useEffectEvent(useOpenAlert());
   const show = useEffectEvent((alert: PushAlert) => {
-    if (isAllowed && alerts.push && !quietUntil(alerts, new Date())) void bestEffort(tray.show(alert));
+    const isShownByPhone = alert.type === 'visit_reminder' && tray.schedule;
+    const isHeld = !alert.passesQuietHours && quietUntil(alerts, new Date());
+    if (isWanted && !isShownByPhone && !isHeld) void bestEffort(tray.show(alert));
   });
 
   useEffect(() => tray.onTap((link) => void open(link)), []);
@@ -29,6 +34,10 @@ export function DeviceAlerts(): ReactElement | null {
   useEffect(() => {
     if (isAllowed && isOnline) registerDevice(id);
   }, [id, isAllowed, isOnline]);
+  useEffect(() => {
+    if (!alerts.push) setReminders([]);
+  }, [alerts.push]);
 
+  if (isWanted) return <VisitReminders />;
   return pushGateway && alerts.push && permission === 'askable' ? <TimelyPermissionRequest /> : null;
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UrgentPill } from '@/components/requests/UrgentPill';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
@@ -18,6 +20,8 @@ import type { Alert, AlertKind } from '@/types/alert';
 const ICONS: Record<AlertKind, IconName> = {
   new_request: 'briefcase',
   invited_again: 'repeat',
+  installer_found: 'user-plus',
+  installers_to_call: 'phone',
   new_application: 'send',
   application_changed: 'edit-2',
   application_withdrawn: 'corner-up-left',
@@ -55,8 +59,8 @@ export function InboxRow({ alert, onPress }: InboxRowProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const format = useFormat();
-  const { title, topic, advice } = alertWords(alert, useLanguage(), useNow());
-  const { kind, read, createdAt } = alert;
+  const { title, topic, details, advice } = alertWords(alert, useLanguage(), useNow());
+  const { kind, about, read, createdAt } = alert;
   const { tone } = ALERT_KINDS[kind];
   return (
     <Card onPress={onPress} style={!read && styles.unread} testID="alert">
@@ -73,12 +77,24 @@ export function InboxRow({ alert, onPress }: InboxRowProps): ReactElement {
             </Text>
             {!read && <View role="img" aria-label={t('alerts.inbox.unread')} style={styles.dot} />}
           </Row>
+          {about?.lead && (about.urgent || about.lead.isAskedFor) && (
+            <Row wrap gap="xs">
+              {about.urgent && <UrgentPill />}
+              {about.lead.isAskedFor && <Pill tone="chosen" label={t('jobs.card.askedForYou')} />}
+            </Row>
+          )}
           {topic !== null && (
-            <Text variant="metaBold" color={read ? 'muted' : 'accent'}>
+            <Text variant="label" color={read ? 'muted' : 'accent'}>
               {topic}
             </Text>
           )}
-          <Text>{advice}</Text>
+          {details.map((detail, index) => (
+            <Text key={index} color="heading">
+              {detail}
+            </Text>
+          ))}
+          {/* Every job would repeat the same advice. */}
+          {!about?.lead && <Text>{advice}</Text>}
           <Text variant="meta">{format.age(createdAt)}</Text>
         </Column>
       </Row>

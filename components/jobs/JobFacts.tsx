@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UrgentPill } from '@/components/requests/UrgentPill';
 import { IconLine } from '@/components/ui/IconLine';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { distanceKm } from '@/domain/places/distance';
+import { roughKm } from '@/domain/requests/matching';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Point } from '@/types/place';
@@ -17,6 +18,7 @@ export function JobPills({ request }: JobFactProps): ReactElement {
   const isAskedFor = request.targetInstallerId === useAccount().id;
   return (
     <>
+      {request.urgent && <UrgentPill />}
       {isAskedFor && <Pill tone="chosen" label={t('jobs.card.askedForYou')} />}
       <Pill label={t(`categories.${request.category}.short`)} />
     </>
@@ -25,8 +27,7 @@ export function JobPills({ request }: JobFactProps): ReactElement {
 
 export function JobWhereabouts({ request, base }: JobFactProps & { base: Point }): ReactElement {
   const { t } = useTranslation();
-  // The point is only good to a kilometre, so tenths would mislead.
-  const distance = useFormat().distance(Math.max(1, Math.round(distanceKm(base, request))));
+  const distance = useFormat().distance(roughKm(base, request));
   return (
     <IconLine accent icon="map-pin" text={t('jobs.card.whereabouts', { distance, city: request.city })} />
   );

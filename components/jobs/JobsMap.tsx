@@ -17,8 +17,15 @@ export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
   const hasMore = useIsOnline() && jobs.hasNextPage;
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const pins = useMemo(
-    () => jobs.data?.map(({ id, lat, lng, title }) => ({ id, lat, lng, label: title })) ?? [],
-    [jobs.data],
+    () =>
+      jobs.data?.map(({ id, lat, lng, title, urgent }) => ({
+        id,
+        lat,
+        lng,
+        urgent,
+        label: urgent ? `${t('jobs.card.urgent')}: ${title}` : title,
+      })) ?? [],
+    [jobs.data, t],
   );
   const chosen = jobs.data?.filter(({ id }) => chosenIds.includes(id)) ?? [];
   const close = (): void => setChosenIds([]);

@@ -64,12 +64,12 @@ export function scaleBarCss({ card, onQuiet }: Palette): string {
 }
 
 export function spotMarker(spot: DrawnSpot, colors: Palette): Marker {
-  const html = element(spot.ids.length > 1 ? String(spot.ids.length) : '●', {
+  const html = element(spot.sign || '●', {
     width: `${PIN_SIDE}px`,
     margin: '5px',
     font: `12px/30px ${FONTS.bold}`,
     color: colors.onPrimary,
-    background: spot.isSelected ? colors.accent : colors.primary,
+    background: colors[spot.fill],
     border: `2px solid ${colors.card}`,
     borderRadius: '50%',
     boxShadow: SHADOW,

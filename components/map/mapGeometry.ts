@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import type { Point } from '@/types/place';
 
-export type Pin = Point & { id: string; label: string };
+export type Pin = Point & { id: string; label: string; urgent?: boolean };
 
 export type MapCanvasProps = {
   /** The map frames this circle, and again whenever it changes. */

@@ -1,8 +1,16 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ColorName } from '@/constants/theme';
 import { clusterPins, type Pin, type Spot } from './mapGeometry';
 
-export type DrawnSpot = Spot & { ids: string[]; label: string; isSelected: boolean };
+export type DrawnSpot = Spot & {
+  ids: string[];
+  label: string;
+  isSelected: boolean;
+  fill: ColorName;
+  /** What stands on the disc in place of a dot: a count, and an urgent job's mark. */
+  sign: string;
+};
 
 /** What both maps draw at a zoom level. */
 export function useSpots(pins: Pin[], zoom: number, selectedId: string | null | undefined): DrawnSpot[] {
@@ -12,7 +20,11 @@ export function useSpots(pins: Pin[], zoom: number, selectedId: string | null | 
       clusterPins(pins, zoom).map((spot) => {
         const ids = spot.pins.map((pin) => pin.id);
         const label = (ids.length === 1 && spot.pins[0]?.label) || t('places.cluster', { count: ids.length });
-        return { ...spot, ids, label, isSelected: ids.some((id) => id === selectedId) };
+        const isSelected = ids.some((id) => id === selectedId);
+        const isUrgent = spot.pins.some((pin) => pin.urgent);
+        const usual = isUrgent ? 'danger' : 'primary';
+        const sign = `${ids.length > 1 ? ids.length : ''}${isUrgent ? '!' : ''}`;
+        return { ...spot, ids, label, isSelected, sign, fill: isSelected ? 'accent' : usual };
       }),
     [pins, zoom, selectedId, t],
   );

@@ -8,6 +8,7 @@ import { withLocality } from '@/domain/places/address';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { ServiceRequest } from '@/types/request';
 import { RequestStatusPill } from './RequestStatusPill';
+import { UrgentPill } from './UrgentPill';
 
 type RequestHeadingProps = {
   request: ServiceRequest;
@@ -25,6 +26,7 @@ export function RequestHeading({ request, address = '', large, when }: RequestHe
     <Column gap="sm">
       <Row wrap gap="xs">
         <RequestStatusPill request={request} />
+        {request.urgent && <UrgentPill />}
         <Pill label={t(`categories.${request.category}.short`)} />
       </Row>
       <Text variant={large ? 'detailTitle' : 'cardTitle'} heading={large ? 2 : undefined}>

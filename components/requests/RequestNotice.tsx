@@ -3,27 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { stateOf, type JobState } from '@/domain/lifecycle/state';
 import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
+import { UnreachableNotice } from '../alerts/UnreachableNotice';
 import { Notice } from '../ui/Notice';
 
 /** Where a request with no visit stands, in words. */
 export function RequestNotice({ request }: { request: ServiceRequest }): ReactElement | null {
   const { t } = useTranslation();
-  const { notifiedCount, applicationCount } = request;
-  const notices: Partial<Record<JobState, ReactElement | false>> = {
-    open:
-      notifiedCount > 0 ? (
-        <Notice tone="success" title={t('requests.detail.told', { count: notifiedCount })} />
-      ) : (
-        applicationCount === 0 && (
+  const { notifiedCount, lookedCount, applicationCount } = request;
+  const looked =
+    lookedCount > 0 ? t('requests.detail.looked', { count: lookedCount }) : t('requests.detail.nobodyLooked');
+  const notices: Partial<Record<JobState, ReactElement>> = {
+    open: (
+      <>
+        {notifiedCount > 0 ? (
           <Notice
-            tone="warning"
-            title={t('requests.detail.toldNobody')}
-            message={t('requests.detail.toldNobodyHelp')}
+            tone="success"
+            title={t('requests.detail.told', { count: notifiedCount })}
+            message={looked}
           />
-        )
-      ),
+        ) : (
+          applicationCount === 0 && (
+            <Notice
+              tone="warning"
+              title={t('requests.detail.toldNobody')}
+              message={t('requests.detail.toldNobodyHelp')}
+            />
+          )
+        )}
+        <UnreachableNotice />
+      </>
+    ),
     expired: <Notice tone="late" icon="clock" message={t('requests.detail.expired')} />,
     unknown: <Notice tone="neutral" message={t('update.toSee')} />,
   };
-  return notices[stateOf({ request, application: null }, useNow())] || null;
+  return notices[stateOf({ request, application: null }, useNow())] ?? null;
 }

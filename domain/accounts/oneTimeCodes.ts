@@ -1,7 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { CODE, WRONG_CODE_DELAY } from '@/constants/signIn';
+import { CODE, RESEND_AFTER_SECONDS, WRONG_CODE_DELAY } from '@/constants/signIn';
 import type { RefusalReason } from '@/locales';
 
 type SentCode = {
@@ -34,6 +35,16 @@ function minutesUntil(moment: Date, now: Date): { count: number } {
 
 function changeNewest({ sent }: CodeHistory, change: Partial<SentCode>): SentCode[] {
   return sent.map((code) => (code === sent.at(-1) ? { ...code, ...change } : code));
+}
+
+/** Whether an untried code is still on its way. */
+export function wasJustSent({ sent }: CodeHistory, now: Date): boolean {
+  const newest = sent.at(-1);
+  return (
+    newest?.spentBy === null &&
+    newest.wrongGuesses === 0 &&
+    now < addSeconds(newest.sentAt, RESEND_AFTER_SECONDS)
+  );
 }
 
 export function addCode(history: CodeHistory, hash: string, now: Date): CodeOutcome {

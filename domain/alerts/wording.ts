@@ -1,34 +1,87 @@
-import { APP_NAME } from '@/constants/app';
+import { compact } from 'es-toolkit';
 import { translatorFor } from '@/locales';
-import type { Alert, PushAlert } from '@/types/alert';
+import type { Alert, AlertFacts, NamedInstaller, PushAlert } from '@/types/alert';
 import type { Language } from '@/types/user';
-import { withoutDiacritics } from '@/utils/text';
+import { formatAmounts } from '../applications/amounts';
+import { formatPhone } from '../input/phones';
 import { formatterFor } from '../wording/format';
+import { passesQuietHours } from './timing';
 
-type Worded = Pick<Alert, 'kind' | 'about'>;
+type AlertWords = {
+  /** What happened. */
+  title: string;
+  /** The same, led by what sets a job apart. */
+  headline: string;
+  /** To which request, if any. */
+  topic: string | null;
+  /** A line for each of who, where and when. */
+  details: string[];
+  advice: string;
+};
 
-/** What happened, to which request if any, and what to do next. */
-type AlertWords = { title: string; topic: string | null; advice: string };
-
-export function alertWords({ kind, about }: Worded, language: Language, now: Date): AlertWords {
+export function priceWords(estimate: AlertFacts['estimate'], language: Language): string | null {
   const t = translatorFor(language);
-  const time = about?.time ? ` · ${formatterFor(language, now).moment(about.time)}` : '';
+  if (estimate?.kind === 'after_inspection') return t('jobs.estimate.afterInspection');
+  return estimate?.kind === 'amount'
+    ? t('jobs.estimate.lei', { amount: formatAmounts(estimate, language) })
+    : null;
+}
+
+function line(...parts: (string | null | undefined | false)[]): string {
+  return compact(parts).join(' · ');
+}
+
+function installerLine({ name, phone }: NamedInstaller): string {
+  return line(name, phone && formatPhone(phone));
+}
+
+function detailsOf(
+  { city, time, lead, estimate, installers = [] }: AlertFacts,
+  language: Language,
+  now: Date,
+): string[] {
+  const t = translatorFor(language);
+  const format = formatterFor(language, now);
+  if (lead)
+    return [
+      t('jobs.card.whereabouts', { distance: format.distance(lead.distanceKm), city }),
+      format.window(lead),
+    ];
+  return compact([
+    ...installers.map(installerLine),
+    line(time && format.moment(time), priceWords(estimate, language)),
+  ]);
+}
+
+export function alertWords(
+  { kind, about }: Pick<Alert, 'kind' | 'about'>,
+  language: Language,
+  now: Date,
+): AlertWords {
+  const t = translatorFor(language);
+  const title = t(`alerts.kinds.${kind}.title`);
   return {
-    title: t(`alerts.kinds.${kind}.title`),
-    topic: about && `${t(`categories.${about.category}.name`)}, ${about.city}${time}`,
+    title,
+    headline: line(
+      about?.lead && about.urgent && t('jobs.card.urgent'),
+      about?.lead?.isAskedFor && t('jobs.card.askedForYou'),
+      title,
+    ),
+    topic: about && (about.title || `${t(`categories.${about.category}.name`)}, ${about.city}`),
+    details: about ? detailsOf(about, language, now) : [],
     advice: t(`alerts.kinds.${kind}.advice`),
   };
 }
 
 export function pushAlert(alert: Alert, language: Language, now: Date): PushAlert {
   const { id, type, targetId } = alert;
-  const { title, topic, advice } = alertWords(alert, language, now);
-  return { id, type, targetId, title, body: topic ? `${topic}. ${advice}` : advice };
-}
-
-/** A single diacritic would shorten an SMS part from 160 characters to 70. */
-export function smsAlert(alert: Worded, language: Language, now: Date): string {
-  const { title, topic } = alertWords(alert, language, now);
-  const news = topic ? `${title} (${topic.replace(' ·', ';')})` : title;
-  return withoutDiacritics(translatorFor(language)('alerts.sms', { app: APP_NAME, news }));
+  const { headline, topic, details, advice } = alertWords(alert, language, now);
+  return {
+    id,
+    type,
+    targetId,
+    title: headline,
+    body: topic ? `${line(topic, ...details)}. ${advice}` : advice,
+    ...(passesQuietHours(alert) && { passesQuietHours: true }),
+  };
 }

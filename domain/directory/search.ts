@@ -1,6 +1,6 @@
 import type { FoundInstaller, InstallerRow, Search } from '@/types/search';
 import { localityOf } from '../places/areas';
-import { answerAmong } from './ranking';
+import { answerAmong, type SearchByLot } from './ranking';
 import { leastKm, MARGIN_KM } from './boxes';
 import { searchListings, type ReadListings } from './listings';
 import { leavesOf, NO_TREE, type Tree } from './tree';
@@ -34,7 +34,7 @@ function listingPages({ order, area, count }: Search, unread: number, found: num
 async function searchTree(
   tree: Tree,
   reader: DirectoryReader,
-  search: Search,
+  search: SearchByLot,
 ): Promise<FoundInstaller[] | null> {
   const { origin, radiusKm, order, count } = search;
   let unread = leavesOf(tree)
@@ -59,7 +59,10 @@ async function searchTree(
 }
 
 /** The exact first `count` installers, from as few reads as prove that no other comes before them. */
-export async function searchDirectory(reader: DirectoryReader, search: Search): Promise<FoundInstaller[]> {
+export async function searchDirectory(
+  reader: DirectoryReader,
+  search: SearchByLot,
+): Promise<FoundInstaller[]> {
   for (let restarts = 0; restarts <= MAX_RESTARTS; restarts += 1) {
     const tree = await reader.tree(restarts > 0);
     if (restarts > 0 && tree === NO_TREE) return [];

@@ -45,6 +45,7 @@ export function postedRequest(
     acceptedApplicationId: null,
     acceptedInstallerId: null,
     replacedById: null,
+    lookedCount: 0,
     applicationCount: 0,
     redirectCount: 0,
     reviewId: null,

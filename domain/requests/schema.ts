@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { WINDOW_LIMITS } from '@/constants/requests';
 import type { RequestInput } from '@/types/request';
@@ -55,6 +55,7 @@ export const requestSchema = object({
   windowStart,
   windowEnd,
   targetInstallerId: idField().nullable().default(null),
+  urgent: boolean(),
   replacesId: idField().nullable().default(null),
 });
 

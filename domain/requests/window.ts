@@ -1,15 +1,15 @@
+import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
-import { WINDOW_LIMITS } from '@/constants/requests';
+import { URGENT_WINDOW, WINDOW_LIMITS } from '@/constants/requests';
 import type { TimeWindow } from '@/types/request';
 import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
 
 export const WINDOW_PRESETS = ['urgent', 'tomorrowMorning', 'tomorrowEvening', 'withinAWeek'] as const;
 export type WindowPreset = (typeof WINDOW_PRESETS)[number];
 
-const URGENT_MS = 6 * millisecondsInHour;
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 
 export function startedTooLongAgo(windowStart: Date, now: Date): boolean {
@@ -24,13 +24,22 @@ export function morningOf(day: string): TimeWindow {
   return { windowStart: instantAt(day, '09:00'), windowEnd: instantAt(day, '12:00') };
 }
 
+/** An urgent request that would end in the night lasts until noon, so that someone can offer the morning. */
+function urgentEnd(start: Date): Date {
+  const { hours, night } = URGENT_WINDOW;
+  const end = addHours(start, hours);
+  const { day, time } = wallClock(end);
+  if (time >= night.from) return instantAt(shiftDay(day, 1), night.until);
+  return time < night.until ? instantAt(day, night.until) : end;
+}
+
 export function presetWindow(preset: WindowPreset, now: Date): TimeWindow {
   const today = wallClock(now).day;
   const inDays = (days: number, time: string): Date => instantAt(shiftDay(today, days), time);
   const thisQuarter = now.getTime() - (now.getTime() % QUARTER_HOUR_MS);
   switch (preset) {
     case 'urgent':
-      return { windowStart: new Date(thisQuarter), windowEnd: new Date(thisQuarter + URGENT_MS) };
+      return { windowStart: new Date(thisQuarter), windowEnd: urgentEnd(new Date(thisQuarter)) };
     case 'tomorrowMorning':
       return morningOf(shiftDay(today, 1));
     case 'tomorrowEvening':

@@ -10,6 +10,7 @@ import {
 import { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_GROUNDS } from '@/constants/moderation';
 import { REQUEST_STATUSES } from '@/constants/requests';
 import { VISIT_STAGES } from '@/constants/visits';
+import type { AlertFacts } from '@/types/alert';
 import type { Terms } from '@/types/application';
 import type { Documents } from '@/types/documents';
 import type { HistoryEntry } from '@/types/history';
@@ -42,6 +43,10 @@ function decodeEstimate(estimate: Terms['estimate']): Terms['estimate'] {
   return !estimate || estimate.kind === 'amount' || estimate.kind === 'after_inspection'
     ? estimate
     : { kind: 'unknown' };
+}
+
+function decodeFacts(facts: AlertFacts): AlertFacts {
+  return { ...withCategory(facts), ...(facts.estimate && { estimate: decodeEstimate(facts.estimate) }) };
 }
 
 const TARGET_KINDS = [...CONTENT_KINDS, 'account'] as const;
@@ -77,7 +82,7 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
     ...alert,
     type: knownKind(alert.type),
     kind: knownKind(alert.kind, alert.type),
-    about: alert.about ? withCategory(alert.about) : null,
+    about: alert.about ? decodeFacts(alert.about) : null,
   }),
   cases: (open) => ({
     ...open,

@@ -16,7 +16,7 @@ import { ACTIVE } from '../profiles/availability';
 
 export type Format1Request = Omit<
   ServiceRequest,
-  'seriesId' | 'replacedById' | 'redirectCount' | 'history' | 'formatVersion'
+  'seriesId' | 'replacedById' | 'redirectCount' | 'history' | 'formatVersion' | 'urgent' | 'lookedCount'
 > & {
   installerCannotCome: boolean;
 };
@@ -40,7 +40,16 @@ export function upgradeRequest({ installerCannotCome: _, ...request }: Format1Re
   const history: HistoryEntry[] = [{ event: 'posted', by: 'household', at: createdAt, time: null }];
   const ending = CLOSED.find((closed) => closed === status);
   if (ending && closedAt) history.push({ event: ending, by: null, at: closedAt, time: null });
-  return { ...request, seriesId: id, replacedById: null, redirectCount: 0, history, formatVersion: 2 };
+  return {
+    ...request,
+    seriesId: id,
+    replacedById: null,
+    redirectCount: 0,
+    urgent: false,
+    lookedCount: request.applicationCount,
+    history,
+    formatVersion: 2,
+  };
 }
 
 /** However old, a job that is still assigned gets its warning before it closes. */

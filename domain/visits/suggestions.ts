@@ -5,12 +5,17 @@ import type { TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
 import { clashAt, type Diary } from './diary';
 
+type Wanted = TimeWindow & { urgent?: boolean };
+
 const HALF_HOUR_MS = millisecondsInHour / 2;
 const MAX_SUGGESTIONS = 6;
 const SUGGESTED_SPAN_MS = 3 * millisecondsInDay;
 
 /** A household that gives less time than this means its night hours too. */
 const LONG_WINDOW_MS = 12 * millisecondsInHour;
+
+/** However long its window, an urgent request wants someone within this time, by night too. */
+const AT_ONCE_MS = 2 * millisecondsInHour;
 
 /** With no free time, the least troublesome are suggested, under a warning. */
 const CLASH_WEIGHTS = { none: 0, hours: 1, application: 2, visit: 3, pause: 4 };
@@ -20,7 +25,7 @@ function isDaytime(moment: Date): boolean {
   return '08:00' <= time && time < '20:00';
 }
 
-function halfHoursLeft({ windowStart, windowEnd }: TimeWindow, now: Date): Date[] {
+function halfHoursLeft({ windowStart, windowEnd, urgent }: Wanted, now: Date): Date[] {
   if (windowEnd < now) return [];
   const afterTravel = (Math.ceil(now.getTime() / HALF_HOUR_MS) + 1) * HALF_HOUR_MS;
   const first = Math.max(windowStart.getTime(), afterTravel);
@@ -28,11 +33,13 @@ function halfHoursLeft({ windowStart, windowEnd }: TimeWindow, now: Date): Date[
   if (span <= 0) return [windowEnd];
   return range(first, first + span, HALF_HOUR_MS)
     .map((instant) => new Date(instant))
-    .filter((time) => span <= LONG_WINDOW_MS || isDaytime(time));
+    .filter(
+      (time) => span <= LONG_WINDOW_MS || isDaytime(time) || (urgent && time.getTime() < first + AT_ONCE_MS),
+    );
 }
 
 /** A few times that the installer can keep, spread over the soonest days that have any. None once the window has ended. */
-export function suggestedTimes(window: TimeWindow, diary: Diary, now: Date): Date[] {
+export function suggestedTimes(window: Wanted, diary: Diary, now: Date): Date[] {
   let best = { weight: Infinity, until: Infinity, times: [] as Date[] };
   for (const time of halfHoursLeft(window, now)) {
     if (best.weight === 0 && time.getTime() >= best.until) break;

@@ -7,6 +7,7 @@ export * from './lifecycle';
 export * from './moderation';
 export * from './pages';
 export * from './photos';
+export * from './platform/clock';
 export * from './profiles';
 export * from './requests';
 export * from './reviews';

@@ -10,12 +10,7 @@ import type { AlertPreferences } from '@/types/alert';
 import { useAccount } from '../accounts/useAccount';
 import { useAction } from '../forms/useAction';
 
-type Choice = { name: keyof AlertPreferences; isOn: boolean };
-type Preferences = {
-  preferences: AlertPreferences;
-  isSaving: boolean;
-  choose(choice: Choice): Promise<boolean>;
-};
+type Preference = { isOn: boolean; isSaving: boolean; choose(isOn: boolean): Promise<boolean> };
 
 export function useAlertPermission(): { permission: AlertPermission | undefined; ask(): Promise<void> } {
   const { data, refetch } = useQuery({
@@ -34,12 +29,12 @@ export function useAlertPermission(): { permission: AlertPermission | undefined;
   };
 }
 
-/** A choice shows at once, and goes back if it cannot be saved. */
-export function useAlertPreferences(): Preferences {
+/** A choice shows at once, and goes back if it cannot be saved. Each is saved by itself, so none waits for another. */
+export function useAlertPreference(name: keyof AlertPreferences): Preference {
   const { id, alerts } = useAccount();
-  const [chosen, setChosen] = useState<Choice & { over: AlertPreferences }>();
-  const { run, isRunning } = useAction(async ({ name, isOn }: Choice) => {
-    setChosen({ name, isOn, over: alerts });
+  const [chosen, setChosen] = useState<boolean>();
+  const { run, isRunning } = useAction(async (isOn: boolean) => {
+    setChosen(isOn);
     try {
       await writeNow((transaction) => transaction.update(doc(table('users'), id), `alerts.${name}`, isOn));
     } catch (error) {
@@ -47,9 +42,7 @@ export function useAlertPreferences(): Preferences {
       throw error;
     }
   });
-  return {
-    preferences: chosen?.over === alerts ? { ...alerts, [chosen.name]: chosen.isOn } : alerts,
-    isSaving: isRunning,
-    choose: run,
-  };
+  // Once the account has caught up, it speaks for itself again.
+  if (chosen === alerts[name] && !isRunning) setChosen(undefined);
+  return { isOn: chosen ?? alerts[name], isSaving: isRunning, choose: run };
 }

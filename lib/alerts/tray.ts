@@ -1,12 +1,14 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
   dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
@@ -49,6 +51,15 @@ export const tray: Tray = {
       content: { title, body, data: link, sound: true },
       trigger: { channelId: CHANNEL },
     }),
+  schedule: async (reminders) => {
+    await cancelAllScheduledNotificationsAsync();
+    for (const { title, body, at, ...link } of reminders)
+      await scheduleNotificationAsync({
+        identifier: link.id,
+        content: { title, body, data: link, sound: true },
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      });
+  },
   onTap: (open) => {
     const handle = (response: NotificationResponse | null): void => {
       if (!response) return;

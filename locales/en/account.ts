@@ -119,6 +119,8 @@ export const accountRefusals = {
   code_delayed: 'Too many wrong codes. Try again in {{count}} min.',
   too_many_codes: 'You have asked for too many codes in an hour. Try again in {{count}} min.',
   code_not_sent: 'We could not send the code. Try again in a moment.',
+  code_not_sent_unanswered:
+    'We cannot tell whether the code went out. If it arrives, choose “I already have a code”.',
   sms_paused: 'We cannot send codes by SMS right now. Use an e-mail address, or try again tomorrow.',
   identifier_taken: 'This number or address belongs to another account.',
   identifier_already_set: 'Your account already has another one for signing in.',

@@ -14,6 +14,7 @@ export const jobs = {
     showAll: 'Show all jobs',
   },
   card: {
+    urgent: 'Urgent',
     askedForYou: 'Asked for you',
     applied: 'You applied',
     whereabouts: 'about {{distance}} · {{city}}',

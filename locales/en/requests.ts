@@ -130,6 +130,9 @@ export const requests = {
     title: 'Request Detail',
     told_one: 'We alerted one installer.',
     told_other: 'We alerted {{count}} installers nearby.',
+    nobodyLooked: 'Nobody has looked at it in the app yet.',
+    looked_one: '1 installer has looked at it.',
+    looked_other: '{{count}} installers have looked at it.',
     toldNobody: 'We could not alert any installer',
     toldNobodyHelp:
       'None in this category covers your area right now. The request stays open, and you can call one from further away.',

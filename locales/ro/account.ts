@@ -120,6 +120,7 @@ export const accountRefusals = {
   code_delayed: 'Prea multe coduri greșite. Încercați din nou peste {{count}} min.',
   too_many_codes: 'Ați cerut prea multe coduri într-o oră. Încercați din nou peste {{count}} min.',
   code_not_sent: 'Nu am putut trimite codul. Încercați din nou în câteva clipe.',
+  code_not_sent_unanswered: 'Nu știm sigur dacă a plecat codul. Dacă îl primiți, alegeți „Am deja un cod”.',
   sms_paused: 'Acum nu putem trimite coduri prin SMS. Folosiți un e-mail sau reveniți mâine.',
   identifier_taken: 'Numărul sau adresa aparține altui cont.',
   identifier_already_set: 'Contul dvs. are deja alt număr sau altă adresă pentru autentificare.',

@@ -14,6 +14,7 @@ export const jobs = {
     showAll: 'Arată toate lucrările',
   },
   card: {
+    urgent: 'Urgent',
     askedForYou: 'V-a ales pe dvs.',
     applied: 'Ofertă trimisă',
     whereabouts: 'cca. {{distance}} · {{city}}',

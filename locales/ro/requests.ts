@@ -131,6 +131,10 @@ export const requests = {
     told_one: 'Am anunțat un meșter.',
     told_few: 'Am anunțat {{count}} meșteri din apropiere.',
     told_other: 'Am anunțat {{count}} de meșteri din apropiere.',
+    nobodyLooked: 'Încă nu a deschis-o nimeni în aplicație.',
+    looked_one: 'Un meșter a văzut cererea.',
+    looked_few: '{{count}} meșteri au văzut cererea.',
+    looked_other: '{{count}} de meșteri au văzut cererea.',
     toldNobody: 'Nu am putut anunța niciun meșter',
     toldNobodyHelp:
       'Niciunul din această categorie nu acoperă acum zona dvs. Cererea rămâne deschisă și puteți suna un meșter de mai departe.',

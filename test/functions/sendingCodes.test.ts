@@ -95,14 +95,31 @@ test('while mail and SMS are down the caller is told, and loses neither the last
   );
 });
 
-test('mail and SMS that hang are given up on', async () => {
-  jest.spyOn(smsGateway!, 'send').mockReturnValue(new Promise(() => undefined));
+test('fault: mail and SMS that do not answer in time are given up on, and a code that arrives all the same works', async () => {
+  const { send } = smsGateway!;
+  jest
+    .spyOn(smsGateway!, 'send')
+    .mockImplementation((to, text) => send(to, text).then(() => new Promise(() => undefined)));
+  const identifier = newMobile();
   await withMailServer(
     (socket) => socket.resume(),
     async () =>
-      expect(await Promise.all([ask(newEmail()), ask(newMobile())])).toEqual([
+      expect(await Promise.all([ask(newEmail()), ask(identifier)])).toEqual([
         'code_not_sent',
         'code_not_sent',
       ]),
   );
+  expect(await call(null, 'verifyCode', { identifier, code: await lastCodeSentTo(identifier) })).toEqual({
+    needsSignUp: true,
+  });
+});
+
+test('fault: 25 tries while the gateway is down leave the day’s allowance untouched', async () => {
+  await startCounting();
+  jest.replaceProperty(settings(), 'SMS_CODES_PER_DAY', 1);
+  const down = jest.spyOn(smsGateway!, 'send').mockRejectedValue(new Error('The gateway is down.'));
+  const mobile = newMobile();
+  for (let tries = 0; tries < 25; tries++) expect(await ask(mobile)).toBe('code_not_sent');
+  down.mockRestore();
+  expect(await ask(mobile)).toBe(SENT);
 });

@@ -186,6 +186,16 @@ function post({ model, id, by }: Scene, category: Category, shunned: string[]) {
   return true;
 }
 
+function takeFreePlace(model: Model, job: Job, person: Person) {
+  const told = model.alerts.filter((alert) => alert.endsWith(` new_request ${job.id}`));
+  const knowsOfIt = job.applications[person.id] || told.some((alert) => alert.startsWith(`${person.id} `));
+  if (job.status !== 'open' || knowsOfIt || job.shunned.includes(person.id) || !mayApply(model, job, person))
+    return;
+  tell(model, person.id, 'new_request', job.id);
+  if (told.length === 0 && !Object.values(job.applications).includes('pending'))
+    tell(model, job.householdId, 'installer_found', job.id);
+}
+
 /** Whether the decision is new. Each one that is sends its notice. */
 function decide<T>({ model, id }: Scene, authorId: string, subject: T | undefined, change: Partial<T>) {
   if (!subject || Object.entries(change).every(([field, value]) => subject[field] === value)) return false;
@@ -312,8 +322,12 @@ const EFFECTS = {
   editReview({ job, by, roll }: Scene) {
     if (job.householdId === by && job.review) job.review.stars = roll;
   },
-  saveProfile: ({ model, by, roll }: Scene) =>
-    Object.assign(model.people[by], { category: categoryOf(roll), isNear: isNear(roll) }),
+  saveProfile({ model, by, roll }: Scene) {
+    const person = model.people[by];
+    if (person.category === categoryOf(roll) && person.isNear === isNear(roll)) return;
+    Object.assign(person, { category: categoryOf(roll), isNear: isNear(roll) });
+    for (const job of Object.values(model.jobs)) takeFreePlace(model, job, person);
+  },
   report: () => undefined,
   block({ model, by, personId }: Scene) {
     for (const job of Object.values(model.jobs)) {

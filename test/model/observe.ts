@@ -17,7 +17,7 @@ async function everything<T>(query: Query<T>) {
     ...row.data(),
     path: row.ref.path,
     version: row.updateTime.valueOf(),
-    isRewritten: !row.updateTime.isEqual(row.createTime),
+    isRewritten: row.get('createdAt')?.toMillis() > row.createTime.toMillis(),
   }));
 }
 
@@ -31,7 +31,7 @@ export async function observe({ people, jobs }: Model) {
       everything(firestore.collectionGroup('private')),
       everything(table('applications')),
       everything(table('reviews')),
-      everything(table('notifications').select('userId', 'type', 'targetId')),
+      everything(table('notifications').select('userId', 'type', 'targetId', 'createdAt')),
       everything(table('blocks')),
       everything(table('directory')),
       everything(table('tiles')),

@@ -5,6 +5,7 @@ import { refusal } from '@/functions/src/platform/refusal';
 import { settings } from '@/functions/src/platform/settings';
 import { Work } from '@/functions/src/platform/work';
 import { photoUrl } from '../protocol';
+import { photoFor } from './access';
 import { erase, isReport, media } from './documents';
 
 // One transaction can change a photo's uses twice, and its reads never see its own writes.
@@ -45,4 +46,5 @@ export const mediaKeeper: MediaKeeper = {
     );
   },
   urlOf: (key) => photoUrl(settings().FUNCTIONS_URL, key),
+  photoFor,
 };

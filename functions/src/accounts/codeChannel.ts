@@ -9,18 +9,22 @@ import type { Language } from '@/types/user';
 import { withinTime } from '@/utils/timeout';
 import { sendBySmtp } from '../email/sendBySmtp';
 import { signInCodeEmail } from '../email/templates/signInCode';
+import { isUnanswered } from '../gateways/unanswered';
 import { logFailure } from '../platform/log';
 import { invalidInput, refusal } from '../platform/refusal';
 import { settings } from '../platform/settings';
 import { spendSmsQuota } from './quotas';
 
-type CodeChannel = (code: string) => Promise<void>;
+/** Rejects only when the code surely did not go. */
+type CodeChannel = (code: string) => Promise<'sent' | 'unanswered'>;
 
-async function handOver(sending: Promise<void>): Promise<void> {
+async function handOver(sending: Promise<void>): ReturnType<CodeChannel> {
   try {
     await withinTime(sending, GATEWAY_TIMEOUT_MS);
+    return 'sent';
   } catch (error) {
     logFailure('sendCode', error);
+    if (isUnanswered(error)) return 'unanswered';
     throw refusal('unavailable', 'code_not_sent');
   }
 }
@@ -37,9 +41,12 @@ export function codeChannel(identifier: string, language: Language): CodeChannel
     throw invalidInput({ identifier: problem('account.problems.noSmsThere') });
 
   return async (code) => {
-    await spendSmsQuota();
+    const refund = await spendSmsQuota();
     const text = translatorFor(language)('account.message.sms', { code, minutes: CODE.minutes });
     // One diacritic would cut an SMS part from 160 characters to 70.
-    await handOver(gateway.send(identifier, withoutDiacritics(text)));
+    return handOver(gateway.send(identifier, withoutDiacritics(text))).catch(async (error: unknown) => {
+      await refund();
+      throw error;
+    });
   };
 }

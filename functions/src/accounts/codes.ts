@@ -7,6 +7,7 @@ import {
   addCode,
   guessCode,
   NO_CODES,
+  wasJustSent,
   withdrawCode,
   type CodeHistory,
   type CodeRefusal,
@@ -38,24 +39,32 @@ function errorOf({ reason, values }: CodeRefusal): HttpsError {
 }
 
 /** It never looks for an account, so a known identifier and an unknown one get the same reply. */
-export async function sendCode(identifier: string, language: Language): Promise<void> {
+export async function sendCode(
+  identifier: string,
+  language: Language,
+  { unlessJustSent = false } = {},
+): Promise<void> {
   const send = codeChannel(identifier, language);
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
   const hash = keyedHash('code', identifier, code);
 
-  await Work.run(async (work) => {
-    const { history, refused } = addCode(await readHistory(work, identifier), hash, work.now);
+  const isNeeded = await Work.run(async (work) => {
+    const before = await readHistory(work, identifier);
+    if (unlessJustSent && wasJustSent(before, work.now)) return false;
+    const { history, refused } = addCode(before, hash, work.now);
     if (refused) throw errorOf(refused);
     storeHistory(work, identifier, history);
+    return true;
   });
-  try {
-    await send(code);
-  } catch (error) {
+  if (!isNeeded) return;
+  const outcome = await send(code).catch(async (error: unknown) => {
     await Work.run(async (work) =>
       storeHistory(work, identifier, withdrawCode(await readHistory(work, identifier), hash)),
     );
     throw error;
-  }
+  });
+  // It may still arrive, so it stays good.
+  if (outcome === 'unanswered') throw refusal('unavailable', 'code_not_sent', { context: outcome });
 }
 
 /**

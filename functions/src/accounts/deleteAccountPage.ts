@@ -1,35 +1,25 @@
 import { smsGateway } from '@gateway/sms';
-import { HttpsError, type Request } from 'firebase-functions/https';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { TFunction } from 'i18next';
 import { CODE } from '@/constants/signIn';
-import { proofSchema, requestCodeSchema } from '@/domain/accounts/schema';
 import { identifierKind } from '@/domain/accounts/identifiers';
-import { describeProblem, type FieldProblems, type MessageValues } from '@/domain/input/problems';
-import { translatorFor, type RefusalReason } from '@/locales';
-import type { Language } from '@/types/user';
+import { proofSchema, requestCodeSchema } from '@/domain/accounts/schema';
+import type { Link } from '../email/frame';
+import type { Content } from '../pages/page';
+import { explain, pageApp, pageFunction, pageUrl, postedIn, show, type PageContext } from '../pages/pageApp';
+import { table } from '../platform/collections';
+import { cleanInput, refuseOversized } from '../platform/input';
+import { keyedHash } from '../platform/keyedHash';
 import { callerOf } from './caller';
 import { redeemCode, sendCode } from './codes';
 import { closeAccount, eraseNowOrLater } from './deleteAccount';
 import { ownerOf } from './identifiers';
 import { spendCallerQuota } from './quotas';
-import { cleanInput, refuseOversized } from '../platform/input';
-import { logFailure } from '../platform/log';
-import { pageUrl, publicPage, type Content } from '../pages/publicPage';
 
 /** What the last form sent. The first has no code. */
-type Posted = { identifier: string; code?: string; alsoReviews: boolean };
-type RefusalDetails = { reason: RefusalReason; values?: MessageValues; fields?: FieldProblems };
+type Posted = { identifier: string; code?: string; hasCode: boolean; alsoReviews: boolean };
 
-function postedIn({ body }: Request): Posted {
-  const { identifier, code, alsoReviews } = (body ?? {}) as Record<string, unknown>;
-  return {
-    identifier: typeof identifier === 'string' ? identifier : '',
-    code: typeof code === 'string' ? code : undefined,
-    alsoReviews: alsoReviews === 'on',
-  };
-}
-
-function askIdentifier(t: TFunction, { identifier }: Posted): Content {
+function askIdentifier(t: TFunction, { identifier }: Pick<Posted, 'identifier'>): Content {
   const label = t(`account.identifier.${smsGateway ? 'either' : 'email'}.label`);
   return {
     title: t('account.deletion.action'),
@@ -40,8 +30,10 @@ function askIdentifier(t: TFunction, { identifier }: Posted): Content {
     })),
     form: {
       submitLabel: t('account.identifier.send'),
+      otherwise: { name: 'hasCode', label: t('account.identifier.haveCode') },
       inputs: [
         {
+          type: 'text',
           name: 'identifier',
           label,
           value: identifier,
@@ -66,8 +58,15 @@ function askCode(t: TFunction, { identifier, alsoReviews }: Posted): Content {
       submitLabel: t('account.deletion.confirm'),
       destructive: true,
       inputs: [
-        { name: 'identifier', value: identifier },
-        { name: 'code', label, inputmode: 'numeric', autocomplete: 'one-time-code', required: true },
+        { type: 'hidden', name: 'identifier', value: identifier },
+        {
+          type: 'text',
+          name: 'code',
+          label,
+          inputmode: 'numeric',
+          autocomplete: 'one-time-code',
+          required: true,
+        },
         {
           name: 'alsoReviews',
           type: 'checkbox',
@@ -79,59 +78,73 @@ function askCode(t: TFunction, { identifier, alsoReviews }: Posted): Content {
   };
 }
 
-async function answer(language: Language, caller: string, posted: Posted): Promise<Content> {
-  const t = translatorFor(language);
+/** Resolves to whether there was an account. A second tap finds the code gone with it, so the first leaves a receipt. */
+async function deleteWithCode(
+  proof: { identifier: string; code: string },
+  alsoReviews: boolean,
+): Promise<boolean> {
+  const receipt = table('deletionReceipts').doc(keyedHash('deletion', proof.identifier, proof.code));
+  try {
+    const deletion = await redeemCode(proof, async (work) => {
+      const user = await ownerOf(work, proof.identifier);
+      if (!user) return null;
+      work.set(receipt, { expireAt: addMinutes(work.now, CODE.minutes) });
+      return closeAccount(work, user, alsoReviews);
+    });
+    if (deletion) await eraseNowOrLater(deletion);
+    return deletion !== null;
+  } catch (error) {
+    const validUntil = (await receipt.get()).data()?.expireAt;
+    if (validUntil && validUntil > new Date()) return true;
+    throw error;
+  }
+}
+
+async function answer(c: PageContext, posted: Posted): Promise<Content> {
+  const { language, t } = c.var;
+  const caller = callerOf(c.env.incoming);
   refuseOversized(posted);
   if (posted.code === undefined) {
     const { identifier } = cleanInput(requestCodeSchema, posted);
-    await spendCallerQuota(caller, 'codes');
-    await sendCode(identifier, language);
+    if (!posted.hasCode) {
+      await spendCallerQuota(caller, 'codes');
+      // With no script, nothing keeps the button from being tapped twice.
+      await sendCode(identifier, language, { unlessJustSent: true });
+    }
     return askCode(t, posted);
   }
 
   const proof = cleanInput(proofSchema, posted);
   await spendCallerQuota(caller, 'guesses');
-  const deletion = await redeemCode(proof, async (work) => {
-    const user = await ownerOf(work, proof.identifier);
-    return user && closeAccount(work, user, posted.alsoReviews);
-  });
-  if (!deletion)
-    return {
-      title: t('account.deletion.action'),
-      paragraphs: [t('account.deletionPage.noAccount', { identifier: posted.identifier })],
-    };
-  await eraseNowOrLater(deletion);
-  return { title: t('account.deletion.done'), paragraphs: [t('account.deletionPage.kept')] };
+  return (await deleteWithCode(proof, posted.alsoReviews))
+    ? { title: t('account.deletion.done'), paragraphs: [t('account.deletionPage.kept')] }
+    : {
+        title: t('account.deletion.action'),
+        paragraphs: [t('account.deletionPage.noAccount', { identifier: posted.identifier })],
+      };
 }
 
-function explain(t: TFunction, error: unknown): Pick<Content, 'status' | 'problem'> {
-  if (!(error instanceof HttpsError)) {
-    logFailure('deleteAccountPage', error);
-    return { status: 503, problem: t('refusals.server_failed') };
-  }
-  const { reason, values = {}, fields = {} } = error.details as RefusalDetails;
-  const [ofField] = Object.values(fields);
-  return {
-    status: error.httpErrorCode.status,
-    problem: ofField ? describeProblem(ofField, t) : t(`refusals.${reason}`, values),
-  };
+function privacyLink({ var: { language, t } }: PageContext): Link {
+  return { label: t('legal.privacy.title'), url: pageUrl('privacyPage', language) };
 }
+
+const app = pageApp()
+  .get('*', (c) => show(c, { ...askIdentifier(c.var.t, { identifier: '' }), links: [privacyLink(c)] }))
+  .post('*', async (c) => {
+    const { language, t } = c.var;
+    const { identifier = '', code, hasCode, alsoReviews } = await postedIn(c);
+    const posted = { identifier, code, hasCode: hasCode !== undefined, alsoReviews: alsoReviews === 'on' };
+    const askAgain = code === undefined ? askIdentifier : askCode;
+    const content = await answer(c, posted).catch((error: unknown) => ({
+      ...askAgain(t, posted),
+      ...explain(error, t),
+    }));
+    const startAgain = {
+      label: t('account.deletionPage.startAgain'),
+      url: pageUrl('deleteAccountPage', language),
+    };
+    return show(c, { ...content, links: [startAgain, privacyLink(c)] });
+  });
 
 /** Deletion for someone who no longer has the app. It keeps no session: the code is the only proof. */
-export const deleteAccountPage = publicPage(async (language, request) => {
-  const t = translatorFor(language);
-  const posted = postedIn(request);
-  const privacy = { label: t('legal.privacy.title'), url: pageUrl('privacyPage', language) };
-  if (request.method !== 'POST') return { ...askIdentifier(t, posted), links: [privacy] };
-
-  const askAgain = posted.code === undefined ? askIdentifier : askCode;
-  const content = await answer(language, callerOf(request), posted).catch((error: unknown) => ({
-    ...askAgain(t, posted),
-    ...explain(t, error),
-  }));
-  const startAgain = {
-    label: t('account.deletionPage.startAgain'),
-    url: pageUrl('deleteAccountPage', language),
-  };
-  return { ...content, links: [startAgain, privacy] };
-});
+export const deleteAccountPage = pageFunction(app);

@@ -1,44 +1,55 @@
 import { addDays } from 'date-fns/addDays';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { INBOX_DAYS } from '@/constants/alerts';
+import { factsOf, type Happening } from '@/domain/alerts/facts';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import type { Alert } from '@/types/alert';
-import type { ServiceRequest } from '@/types/request';
 import { isBlockedBetween } from '../blocks/lookUp';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
 import type { Work } from '../platform/work';
 
-type News = Pick<Alert, 'userId' | 'kind' | 'targetId'> & {
-  /** The other person whom it is about. A block between the two may stop it. */
-  fromId?: string | null;
-  applicationId?: string | null;
-  request?: Pick<ServiceRequest, 'category' | 'city'>;
-  time?: Date | null;
-};
+type News = Pick<Alert, 'userId' | 'kind' | 'targetId'> &
+  Partial<Happening> & {
+    /** The other person whom it is about. A block between the two may stop it. */
+    fromId?: string | null;
+    applicationId?: string | null;
+  };
+
+/** Where this news is stored, or would be. */
+export function alertRef(
+  { userId, kind, targetId, applicationId }: News,
+  now: Date,
+): DocumentReference<Alert> {
+  const { type = kind, folds } = ALERT_KINDS[kind];
+  const moment = folds ? [] : [now.toISOString()];
+  return table('notifications').doc(
+    idOf('notification', userId, type, targetId, applicationId ?? '', ...moment),
+  );
+}
 
 /** Writes the inbox row with the action that causes it. Delivery follows from that row. */
 export async function notify(work: Work, news: News): Promise<void> {
-  const { userId, kind, targetId, fromId, applicationId = null, request, time = null } = news;
-  const { type = kind, folds, crossesBlock } = ALERT_KINDS[kind];
+  const { userId, kind, targetId, fromId, applicationId = null, request } = news;
+  const { type = kind, crossesBlock } = ALERT_KINDS[kind];
   if (fromId && !crossesBlock && (await isBlockedBetween(work, userId, fromId))) return;
-  const id = idOf(
-    'notification',
-    userId,
-    type,
-    targetId,
-    applicationId ?? '',
-    ...(folds ? [] : [work.now.toISOString()]),
-  );
-  work.set(table('notifications').doc(id), {
-    id,
+  const ref = alertRef(news, work.now);
+  work.set(ref, {
+    id: ref.id,
     userId,
     type,
     kind,
     targetId,
     applicationId,
-    about: request ? { category: request.category, city: request.city, time } : null,
+    about: request ? factsOf(kind, { ...news, request }) : null,
     read: false,
     createdAt: work.now,
     expireAt: addDays(work.now, INBOX_DAYS),
   });
+}
+
+/** For a request that has lost its text. */
+export async function eraseTitleFromAlerts(work: Work, requestId: string): Promise<void> {
+  for (const { id, about } of await work.list(table('notifications').where('targetId', '==', requestId)))
+    if (about?.title) work.update(table('notifications').doc(id), { about: { ...about, title: '' } });
 }

@@ -3,10 +3,11 @@ import { applicationIdSchema, applicationSchema, applicationSchemaFor } from '@/
 import type { User } from '@/types/user';
 import { ownJob, ownJobByApplication, readApplicant } from '../lifecycle/readJob';
 import { refuseUnseenClash, sendEvent } from '../lifecycle/sendEvent';
-import { transactionCall } from '../platform/calls';
+import { asCaller, transactionCall } from '../platform/calls';
 import { applicationIdOf } from '../platform/ids';
 import { cleanInput } from '../platform/input';
 import type { Work } from '../platform/work';
+import { countLook } from '../requests/looks';
 
 async function offerTerms(
   type: 'apply' | 'revise',
@@ -25,14 +26,25 @@ async function offerTerms(
   if (await sendEvent(work, job, { type, by: 'installer', id, terms, ...applicant })) {
     cleanInput(applicationSchemaFor(job.request), input, work.now);
     if (input.onlyIfFree) await refuseUnseenClash(work, caller.id, job, terms.proposedAt);
+    if (type === 'apply') await countLook(work, caller.id, job.request);
   }
   return { applicationId: id };
 }
 
-export const applyToRequest = transactionCall(
-  { name: 'applyToRequest', who: 'installer', perHour: 120, schema: applicationSchema },
-  (work, caller, input) => offerTerms('apply', work, caller, input),
-);
+const APPLYING = {
+  name: 'applyToRequest',
+  who: 'installer',
+  perHour: 120,
+  schema: applicationSchema,
+} as const;
+const apply = offerTerms.bind(null, 'apply');
+
+export const applyToRequest = transactionCall(APPLYING, apply);
+
+/** The same call, for an installer who is known by their link. */
+export function applyAs({ id, role }: User, data: unknown): Promise<unknown> {
+  return asCaller(APPLYING, { auth: { uid: id, token: { role } }, data }, apply);
+}
 
 export const editApplication = transactionCall(
   { name: 'editApplication', who: 'installer', perHour: 120, schema: applicationSchema },

@@ -1,1 +1,3 @@
 export { acceptApplication, applyToRequest, editApplication, withdrawApplication } from './calls';
+// Named by `SHORT_LINK_PAGE`.
+export { shortLinkPage as a } from './shortLinkPage';

@@ -1,6 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { installerName, shortName } from '@/domain/accounts/names';
+import { naming } from '@/domain/alerts/facts';
 import { applicantCopyOf, applicantIdentityOf } from '@/domain/applications/copies';
 import { installerCopyOf } from '@/domain/favourites/lists';
 import type { Application } from '@/types/application';
@@ -55,7 +56,7 @@ function householdName({ displayName }: User): string {
 
 /**
  * Each fact that is copied so that a list needs no read for each row, by its source. Three more copies change
- * in the commit that changes their source: a profile's directory row, a request's summary on its applications,
+ * in the commit that changes their source: a profile's directory row, a request's summary on its applications and alerts,
  * and a visit's `sharedUntil` on the contact document.
  */
 export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unknown>[] } = {
@@ -77,6 +78,18 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
         pick(profile, ['ratingAvg', 'ratingCount', 'inactiveFrom', 'inactiveUntil', 'lat', 'lng']),
       heldBy: (id) => stillLive(applicationsBy(id)),
       write: writeApplicant,
+    }),
+    copy({
+      facts: (profile: InstallerProfile) => pick(applicantIdentityOf(profile), ['name', 'phone']),
+      heldBy: (id) => [table('notifications').where('about.installerIds', 'array-contains', id)],
+      write: (work, profile, alert, ref) => {
+        if (!alert.about?.installers) return;
+        const { name, phone } = applicantIdentityOf(profile);
+        const installers = alert.about.installers.map((named) =>
+          named.id === profile.userId ? { ...named, name, phone: named.phone && phone } : named,
+        );
+        updateIfStale(work, ref, alert, { about: { ...alert.about, ...naming(installers) } });
+      },
     }),
     nameOnBlocks<InstallerProfile>(installerName),
   ],

@@ -6,13 +6,19 @@ import { settings } from '../platform/settings';
 
 export type Link = { label: string; url: string };
 
+type Card = { title: string; lines: string[]; url?: string };
+
 /** What a template gives. All of it is plain text: the frame alone makes HTML. */
 export type Email = {
+  /** The same on each attempt, so that a mail client can drop a repeat. */
+  id?: string;
   language: Language;
   subject: string;
   heading: string;
   /** Set large, as a code is. */
   highlight?: string;
+  /** Each in a box of its own, before the paragraphs. */
+  cards?: Card[];
   paragraphs: string[];
   action?: Link;
   unsubscribe?: Link;
@@ -25,11 +31,19 @@ export function signature(): string {
   return [OPERATOR_NAME, OPERATOR_ADDRESS, SUPPORT_EMAIL].join(' · ');
 }
 
-export function emailText({ heading, highlight, paragraphs, action, unsubscribe }: Email): string {
+export function emailText({
+  heading,
+  highlight,
+  cards = [],
+  paragraphs,
+  action,
+  unsubscribe,
+}: Email): string {
   const written = (link?: Link): string | undefined => link && `${link.label}: ${link.url}`;
   return [
     heading,
     highlight,
+    ...cards.map(({ title, lines, url }) => [title, ...lines, url].filter(Boolean).join('\n')),
     ...paragraphs,
     written(action),
     `${APP_NAME} · ${signature()}`,
@@ -44,6 +58,7 @@ export function emailHtml({
   subject,
   heading,
   highlight,
+  cards = [],
   paragraphs,
   action,
   unsubscribe,
@@ -52,6 +67,10 @@ export function emailHtml({
     link ? `<a href="${escape(link.url)}" style="${style}">${escape(link.label)}</a>` : '';
   const button = `display:inline-block;padding:12px 20px;border-radius:10px;background:${colors.accent};color:${colors.onAccent};font-weight:700;text-decoration:none`;
   const large = `padding:16px;border-radius:10px;background:${colors.accentTint};color:${colors.accent};font-size:32px;font-weight:800;letter-spacing:6px;text-align:center`;
+  const card = ({ title, lines, url }: Card): string =>
+    `<p style="padding:12px 14px;border-radius:10px;background:${colors.quiet}"><strong style="color:${colors.heading}">${
+      url ? anchor({ label: title, url }, `color:${colors.accent}`) : escape(title)
+    }</strong>${lines.map((line) => `<br>${escape(line)}`).join('')}</p>`;
   return `<!doctype html>
 <html lang="${language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>
@@ -61,6 +80,7 @@ export function emailHtml({
 <div style="padding:24px;border:1px solid ${colors.border};border-radius:14px;background:${colors.card}">
 <h1 style="margin:0;color:${colors.heading};font-size:22px">${escape(heading)}</h1>
 ${highlight ? `<p style="${large}">${escape(highlight)}</p>` : ''}
+${cards.map(card).join('\n')}
 ${paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`).join('\n')}
 ${anchor(action, button)}
 </div>

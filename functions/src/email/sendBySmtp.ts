@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { APP_NAME } from '@/constants/app';
 import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
+import { Unanswered } from '../gateways/unanswered';
 import { settings } from '../platform/settings';
 import { emailHtml, emailText, type Email } from './frame';
 
@@ -15,7 +16,17 @@ export async function sendBySmtp(to: string, email: Email): Promise<void> {
     greetingTimeout: GATEWAY_TIMEOUT_MS,
     socketTimeout: GATEWAY_TIMEOUT_MS,
   });
-  await transport.sendMail({
+  // Nodemailer reads the message only once it has connected and signed in.
+  let isHandedOver = false;
+  transport.use('stream', ({ message }, done) => {
+    message.processFunc((stream) => {
+      isHandedOver = true;
+      return stream;
+    });
+    done();
+  });
+  const sending = transport.sendMail({
+    messageId: email.id && `<${email.id}@${MAIL_FROM.split('@').at(-1)}>`,
     from: { name: APP_NAME, address: MAIL_FROM },
     // As an object, the address is never parsed into several.
     to: { name: '', address: to },
@@ -27,5 +38,8 @@ export async function sendBySmtp(to: string, email: Email): Promise<void> {
       'List-Unsubscribe': `<${email.unsubscribe.url}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
+  });
+  await sending.catch((error: { responseCode?: number }) => {
+    throw isHandedOver && !error.responseCode ? new Unanswered('The mail server did not answer.') : error;
   });
 }

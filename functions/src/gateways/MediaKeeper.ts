@@ -1,3 +1,5 @@
+import type { PhotoSize } from '@/types/photo';
+import type { User } from '@/types/user';
 import type { Work } from '../platform/work';
 
 export type PhotoChange = {
@@ -19,4 +21,6 @@ export interface MediaKeeper {
   removeAllOf(ownerId: string): Promise<void>;
   /** Null when the store has no address that other devices could use. */
   urlOf(key: string): string | null;
+  /** The JPEG, if this person may see it. Without this, the page behind a job's link shows no photos. */
+  photoFor?(viewer: User, key: string, size: PhotoSize): Promise<Buffer | undefined>;
 }

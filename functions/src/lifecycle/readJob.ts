@@ -36,7 +36,8 @@ export async function findHouseholdJob(
   return request && jobOfRequest(work, request);
 }
 
-async function findInstallerJob(
+/** Undefined when there is no such request, or its household has left. */
+export async function findInstallerJob(
   work: Work,
   installerId: string,
   requestId: string,

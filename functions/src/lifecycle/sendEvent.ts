@@ -1,5 +1,6 @@
 import { isEqual, uniqBy } from 'es-toolkit';
 import { FORMAT_VERSION } from '@/constants/app';
+import { happeningTo } from '@/domain/alerts/facts';
 import { requestCopyOf } from '@/domain/applications/copies';
 import { otherSide } from '@/domain/lifecycle/changes';
 import type { JobEvent } from '@/domain/lifecycle/events';
@@ -9,7 +10,7 @@ import { decide } from '@/domain/lifecycle/table';
 import { overlapAround, overlaps } from '@/domain/visits/diary';
 import type { Application } from '@/types/application';
 import type { RequestContact, ServiceRequest } from '@/types/request';
-import { notify } from '../alerts/notify';
+import { eraseTitleFromAlerts, notify } from '../alerts/notify';
 import { storeProfile } from '../directory/storeProfile';
 import { contactRef, table } from '../platform/collections';
 import { applicationIdOf } from '../platform/ids';
@@ -158,17 +159,26 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
   store(work, before, outcome.job);
 
   const sides = { household: request.householdId, installer: application?.installerId };
-  const alerts = outcome.alerts.map(({ to, ...news }) => {
+  const alerts = outcome.alerts.map(({ to, kind, time }) => {
     const userId = sides[to];
     // The request is the household's own, so only what the installer does to it is news from the installer.
     const fromId = to === 'installer' || event.by === 'installer' ? sides[otherSide(to)] : null;
+    const happening = happeningTo(to, [before, outcome.job], time, work.now);
     return (
       userId &&
-      notify(work, { ...news, userId, fromId, request, targetId: request.id, applicationId: application?.id })
+      notify(work, {
+        ...happening,
+        kind,
+        userId,
+        fromId,
+        targetId: request.id,
+        applicationId: application?.id,
+      })
     );
   });
   await Promise.all([
     ...alerts,
+    before.request.title !== '' && request.title === '' && eraseTitleFromAlerts(work, request.id),
     updateRivals(work, before.request, request),
     updateDiary(work, before.application, application),
     countCompletedJob(work, before.application, application),

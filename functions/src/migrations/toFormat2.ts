@@ -18,7 +18,7 @@ import { stillLive } from '../lifecycle/liveJobs';
 import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
 import { claimTime, sendEvent } from '../lifecycle/sendEvent';
 import { changeEach } from '../platform/changeEach';
-import { contactRef, table } from '../platform/collections';
+import { contactRef, table, type Delivery } from '../platform/collections';
 import { forEachFound } from '../platform/forEachFound';
 import { applicationIdOf } from '../platform/ids';
 import type { Work } from '../platform/work';
@@ -75,6 +75,23 @@ async function settleJob(work: Work, application: Application): Promise<void> {
   else if (time && time > work.now) await claimTime(work, application, time);
 }
 
+type Format1Delivery = { sentRoutes: string[]; attempts: number; dueAt: Date | null };
+
+/** A delivery that is still owed keeps its turn, and what has gone out is not repeated. */
+async function upgradeDelivery(
+  work: Work,
+  stored: Delivery,
+  ref: DocumentReference<Delivery>,
+): Promise<void> {
+  if (stored.userId) return;
+  const { sentRoutes, attempts, dueAt } = stored as unknown as Format1Delivery;
+  const alert = await work.read(table('notifications').doc(ref.id));
+  if (!alert) return work.delete(ref);
+  const done = { attempts, unanswered: 0, isSending: false, dueAt: null };
+  const progress = Object.fromEntries(sentRoutes.map((name) => [name, done]));
+  work.set(ref, { userId: alert.userId, progress, dueAt, expireAt: stored.expireAt });
+}
+
 export async function toFormat2(): Promise<void> {
   await forEachFound(table('notifications'), async (found) => {
     if (found.data().kind) return;
@@ -83,6 +100,7 @@ export async function toFormat2(): Promise<void> {
     const applicationId = kind === 'application_accepted' ? applicationIdOf(targetId, userId) : null;
     await found.ref.update({ kind, about, applicationId });
   });
+  await changeEach(table('deliveries'), upgradeDelivery);
   await changeEach(table('requests'), upgradeJob);
   const applications = table('applications');
   for (const live of [...stillLive(applications), applications.where('visit.sharedUntil', '>', new Date())])

@@ -1,76 +1,90 @@
-import escape from 'escape-html';
-import type { HttpsFunction } from 'firebase-functions/https';
+import { html, raw } from 'hono/html';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { APP_NAME } from '@/constants/app';
-import type { Language } from '@/types/user';
 import type { TextSection } from '@/domain/legal/texts';
+import type { Language } from '@/types/user';
 import { signature, type Link } from '../email/frame';
-import { formHtml, type PageForm } from './form';
-import { PAGE_STYLE } from './style';
+import { formHtml, problemHtml, type Fault, type Html, type PageForm } from './form';
+import { PAGE_STYLE, type PageTone } from './style';
 
-type PageResponse = Parameters<HttpsFunction>[1];
-
-/** All of it is plain text: the page alone makes HTML. */
-export type Page = {
-  language: Language;
+/** All of it is plain text, which Hono's templates escape. */
+export type Content = Fault & {
   title: string;
   /** 200 unless given. */
-  status?: number;
-  /** What went wrong, in a red box. */
-  problem?: string;
+  status?: ContentfulStatusCode;
+  pills?: { label: string; tone: PageTone }[];
+  /** Short lines under the title, the first in the accent colour. */
+  facts?: string[];
   paragraphs?: string[];
+  photos?: (Link & { thumbnailUrl: string })[];
   sections?: TextSection[];
-  /** Posts to the page's own address, query included. */
   form?: PageForm;
+  /** Gives the form a card of its own. */
+  isFormApart?: boolean;
   /** Drawn as a button. */
   action?: Link;
   links?: Link[];
 };
 
-// The pages run no script and load nothing, and an address may hold a token.
-const HEADERS = {
-  'Content-Type': 'text/html; charset=utf-8',
-  'Content-Security-Policy':
-    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'",
-  'Cache-Control': 'no-store',
-  'Referrer-Policy': 'no-referrer',
-  'X-Content-Type-Options': 'nosniff',
-};
+const STYLE = raw(`<style>${PAGE_STYLE}</style>`);
 
-function paragraphsHtml(paragraphs: string[] = []): string {
-  return paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`).join('\n');
+const LOGO = html`<svg viewBox="0 0 100 100" width="28" height="28" aria-hidden="true">
+  <path d="M50 2a41 41 0 0 1 41 41c0 23-23 42-41 55C32 85 9 66 9 43A41 41 0 0 1 50 2z" />
+  <g transform="rotate(45 50 43)">
+    <circle class="cut" cx="50" cy="31" r="14.5" />
+    <rect class="cut" x="44" y="36" width="12" height="35" rx="6" />
+    <rect x="45" y="12" width="10" height="20" rx="3" />
+  </g>
+</svg>`;
+
+function paragraphsHtml(paragraphs: string[] = []): Html[] {
+  return paragraphs.map((paragraph) => html`<p>${paragraph}</p>`);
 }
 
-function linkHtml({ label, url }: Link, kind: 'button' | 'link'): string {
-  return `<a class="${kind}" href="${escape(url)}">${escape(label)}</a>`;
+function linkHtml({ label, url }: Link, kind: 'button' | 'link'): Html {
+  return html`<a class="${kind}" href="${url}">${label}</a>`;
 }
 
-function pageHtml(page: Page): string {
-  const { language, title, problem, paragraphs, sections = [], form, action, links = [] } = page;
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escape(title)} · ${APP_NAME}</title>
-<style>${PAGE_STYLE}</style>
-</head>
-<body>
-<header>${APP_NAME}</header>
-<main>
-<h1>${escape(title)}</h1>
-${paragraphsHtml(paragraphs)}
-${sections.map((section) => `<h2>${escape(section.heading)}</h2>${paragraphsHtml(section.paragraphs)}`).join('\n')}
-${problem ? `<p role="alert">${escape(problem)}</p>` : ''}
-${form ? formHtml(form) : ''}
-${action ? linkHtml(action, 'button') : ''}
-</main>
-<footer>${links.map((link) => linkHtml(link, 'link')).join('')}<p>${escape(signature())}</p></footer>
-</body>
-</html>`;
+function textHtml({ title, pills, facts, paragraphs, photos = [], sections }: Content): Html {
+  return html`${pills?.map(({ label, tone }) => html`<span class="pill ${tone}">${label}</span>`)}
+    <h1>${title}</h1>
+    ${
+      facts &&
+      html`<ul>
+        ${facts.map((fact) => html`<li>${fact}</li>`)}
+      </ul>`
+    }
+    ${paragraphsHtml(paragraphs)}
+    ${photos.length > 0 && html`<div class="photos">${photos.map(({ label, url, thumbnailUrl }) => html`<a href="${url}"><img src="${thumbnailUrl}" alt="${label}" /></a>`)}</div>`}
+    ${sections?.map(
+      (section) =>
+        html`<h2>${section.heading}</h2>
+          ${paragraphsHtml(section.paragraphs)}`,
+    )}`;
 }
 
-export function sendPage(response: PageResponse, page: Page): void {
-  response
-    .status(page.status ?? 200)
-    .set(HEADERS)
-    .send(pageHtml(page));
+export function pageHtml(content: Content, language: Language): Html {
+  const { title, problem, form, isFormApart, action, links = [] } = content;
+  const answer = [
+    form ? formHtml(form, content) : problemHtml(problem),
+    action && linkHtml(action, 'button'),
+  ];
+  const cards = isFormApart ? [textHtml(content), answer] : [[textHtml(content), answer]];
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · ${APP_NAME}</title>
+        ${STYLE}
+      </head>
+      <body>
+        <header>${LOGO}${APP_NAME}</header>
+        <main>${cards.map((card) => html`<div class="card">${card}</div>`)}</main>
+        <footer>
+          ${links.map((link) => linkHtml(link, 'link'))}
+          <p>${signature()}</p>
+        </footer>
+      </body>
+    </html>`;
 }

@@ -69,9 +69,10 @@ export function publicCall<Name extends CallName, Input>(
   return guarded(definition, (request) => handle(cleanInput(definition.schema, request.data), request));
 }
 
-async function asCaller<Input, Result>(
+/** Runs a call's handler for whoever has proved to be `auth`: by their ID token, or by a link that only they were sent. */
+export async function asCaller<Input, Result>(
   { name, schema, who, perHour }: Definition<string, Input> & Access,
-  { auth, data }: CallableRequest<unknown>,
+  { auth, data }: { auth?: { uid: string; token: Record<string, unknown> }; data: unknown },
   handle: (work: Work, caller: User, input: Input) => Promise<Result>,
 ): Promise<Result> {
   if (!auth) throw refusal('unauthenticated', 'signed_out');

@@ -1,5 +1,7 @@
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import type { CodeHistory } from '@/domain/accounts/oneTimeCodes';
+import type { SentMessage } from '@/domain/alerts/pace';
+import type { Owed } from '@/domain/alerts/plan';
 import type { Documents } from '@/types/documents';
 import type { Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
@@ -13,11 +15,11 @@ type Expiring = { expireAt: Date };
 /** Exists from the moment that an account is closed until nothing of it is left. */
 export type Deletion = { userId: string; role: Role; alsoReviews: boolean; startedAt: Date };
 
-/** How far one alert, whose id it shares, has got. It names nobody, so it may outlive an account. */
+/** How far one alert, whose id it shares, has got. */
 export type Delivery = Expiring & {
-  sentRoutes: string[];
-  attempts: number;
-  /** Null once nothing more will be tried. */
+  userId: string;
+  progress: Owed['progress'];
+  /** The soonest of its routes' times. Null once nothing more will be tried. */
   dueAt: Date | null;
 };
 
@@ -27,7 +29,17 @@ export type Collections = Documents & {
   /** By review id. Rules cannot hide one field of a public review, so a hidden reply waits here. */
   withheldReplies: Expiring & Pick<Review, 'installerId' | 'reply'>;
   deliveries: Delivery;
+  /** By uid. */
+  sentMessages: Expiring & { userId: string; sent: SentMessage[] };
+  /** By Romanian day. */
+  smsBudgets: Expiring & { spent: number; isOperatorTold: boolean };
+  /** By the keyed hash of the link's token. */
+  alertLinks: Expiring & { userId: string; alertId: string };
+  /** That an installer has opened a request, under the id that their application to it would have. */
+  looks: Expiring & { installerId: string };
   deletions: Deletion;
+  /** By the keyed hash of the identifier and code that deleted an account. */
+  deletionReceipts: Expiring;
   callRates: Expiring & { userId: string; count: number };
   signInQuotas: Expiring & { count: number };
   // These three go by the keyed hash of a phone number or e-mail address.

@@ -23,7 +23,8 @@ const SERVER_SETTINGS = object({
   APP_LINK_PREFIX: string()
     .default(`${APP_SCHEME}://`)
     .matches(/^[a-z]+:\/\/(\S+\/)?$/, '${path} must be an address that ends with a slash'),
-  SMS_ALERTS: boolean().default(false).typeError('${path} must be true or false'),
+  SMS_ALERTS: boolean().default(true).typeError('${path} must be true or false'),
+  SMS_ALERTS_PER_DAY: cap(500),
   SMS_PREFIXES: string()
     .default('+407')
     .matches(/^\+\d+(,\+\d+)*$/, '${path} must look like +407,+373'),

@@ -32,6 +32,13 @@ export class Work {
     });
   }
 
+  /** For steps that only read. They see one moment, and lock nothing. */
+  static look<T>(steps: (work: Work) => Promise<T>): Promise<T> {
+    return firestore.runTransaction((transaction) => steps(new Work(transaction, new Date())), {
+      readOnly: true,
+    });
+  }
+
   /** Documents that are asked for together travel in one request. */
   async read<T>(ref: DocumentReference<T>): Promise<T | undefined> {
     const { refs, found } = (this.unsentReads ??= this.gatherReads());

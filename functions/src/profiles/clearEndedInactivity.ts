@@ -4,11 +4,14 @@ import { storeProfile } from '../directory/storeProfile';
 import { changeEach } from '../platform/changeEach';
 import { table } from '../platform/collections';
 import { scheduled } from '../platform/schedule';
+import { takeFreePlaces } from '../requests/freePlaces';
 
-/** Only tidies up: every reader works out for itself that a range has ended. */
-export const clearEndedInactivity = scheduled('clearEndedInactivity', 'every day 00:05', (now) => {
+/** Every reader has known since midnight that the range has ended. The jobs that were missed can wait for the morning. */
+export const clearEndedInactivity = scheduled('clearEndedInactivity', 'every day 07:05', (now) => {
   const today = wallClock(now).day;
   return changeEach(table('installers').where('inactiveUntil', '<', today), async (work, profile) => {
-    if (!plannedInactivity(profile, today)) await storeProfile(work, profile, { ...profile, ...ACTIVE });
+    if (plannedInactivity(profile, today)) return;
+    const back = { ...profile, ...ACTIVE };
+    await Promise.all([storeProfile(work, profile, back), takeFreePlaces(work, back)]);
   });
 });

@@ -1,4 +1,5 @@
 import { mediaKeeper } from '@gateway/media-keeper';
+import { isEqual, pick } from 'es-toolkit';
 import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
 import { profileContent } from '@/domain/moderation/content';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
@@ -14,6 +15,7 @@ import { sendToEach } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
+import { takeFreePlaces } from '../requests/freePlaces';
 
 /** What only the server writes, as a new profile has it. */
 const FIRST_STANDING = {
@@ -23,6 +25,8 @@ const FIRST_STANDING = {
   hidden: false,
   hiddenReason: null,
 };
+
+const MATCHED_BY = ['categories', 'lat', 'lng', 'radiusKm', 'inactiveFrom', 'inactiveUntil'] as const;
 
 /** About a metre. More digits would only lengthen the directory's rows. */
 function toFiveDecimals(degrees: number): number {
@@ -67,6 +71,7 @@ export const saveProfile = transactionCall(
       }),
       storeProfile(work, before, after),
       before && pauseOfferedTimes(work, before, after),
+      !isEqual(before && pick(before, MATCHED_BY), pick(after, MATCHED_BY)) && takeFreePlaces(work, after),
     ]);
   },
 );

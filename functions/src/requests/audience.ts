@@ -1,30 +1,36 @@
-import { isEqual, partition, pick, uniq } from 'es-toolkit';
+import { compact, isEqual, memoize, partition, uniqBy } from 'es-toolkit';
 import { MATCHED_INSTALLERS } from '@/constants/limits';
+import { factsOf, leadFor } from '@/domain/alerts/facts';
 import { searchDirectory } from '@/domain/directory/search';
 import { isInReach } from '@/domain/jobs/reach';
-import { isInactiveOn } from '@/domain/profiles/availability';
-import { matchingSearch } from '@/domain/requests/matching';
+import { matchingSearch, takesRequests } from '@/domain/requests/matching';
 import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Alert } from '@/types/alert';
 import type { InstallerProfile } from '@/types/installer';
-import { wallClock } from '@/utils/romanianTime';
+import type { Point } from '@/types/place';
 import { notify } from '../alerts/notify';
 import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
+import { idOf } from '../platform/ids';
 import type { Work } from '../platform/work';
 import { publicContent } from './content';
 import type { EarlierInstallers } from './series';
 
-/** Who is to hold an alert for a request, in order, and of which kind. */
-export type Audience = Map<string, 'new_request' | 'invited_again'>;
+type Installer = Point & { userId: string };
 
-async function takingRequests(work: Work, installerIds: string[]): Promise<InstallerProfile[]> {
-  const profiles = await Promise.all(installerIds.map((id) => work.read(table('installers').doc(id))));
-  const today = wallClock(work.now).day;
-  return profiles.flatMap((profile) =>
-    profile && !profile.hidden && !isInactiveOn(profile, today) ? profile : [],
-  );
+/** Who is to hold an alert for a request, of which kind, and after how many others. */
+export type Audience = Map<
+  string,
+  { installer: Installer; kind: 'new_request' | 'invited_again'; place: number }
+>;
+
+async function profilesOf(work: Work, installerIds: string[]): Promise<InstallerProfile[]> {
+  return compact(await Promise.all(installerIds.map((id) => work.read(table('installers').doc(id)))));
+}
+
+export async function takingRequests(work: Work, installerIds: string[]): Promise<InstallerProfile[]> {
+  return (await profilesOf(work, installerIds)).filter((profile) => takesRequests(profile, work.now));
 }
 
 /**
@@ -38,27 +44,32 @@ export async function audienceOf(
   keeping: string[] = [],
 ): Promise<Audience> {
   const target = request.targetInstallerId ? [request.targetInstallerId] : [];
-  const nearestBut = async (blocked: Iterable<string>): Promise<string[]> => {
+  // Drawn afresh for each request, so that installers on one spot share the work.
+  const lotOf = memoize((userId: string) => idOf('lot', request.id, userId));
+  const nearestBut = (blocked: Iterable<string>): Promise<Installer[]> => {
     const search = matchingSearch(request, new Set([...target, ...failed, ...blocked]), work.now);
-    return (await searchDirectory(directoryReader, search)).map(({ userId }) => userId);
+    return searchDirectory(directoryReader, { ...search, lotOf });
   };
   // Seldom is anyone blocked, so the search does not wait to learn who, and runs again if it must.
-  const [blocked, named, nearest] = await Promise.all([
+  const [blocked, kept, named, nearest] = await Promise.all([
     blockedEitherWay(work, request.householdId),
+    profilesOf(work, keeping),
     takingRequests(work, [...target, ...invited]),
     nearestBut([]),
   ]);
-  const others = nearest.some((userId) => blocked.has(userId)) ? await nearestBut(blocked) : nearest;
-  const reached = named
-    .filter((profile) => isInReach(profile, publicContent(request)))
-    .map(({ userId }) => userId);
+  const others = nearest.some(({ userId }) => blocked.has(userId)) ? await nearestBut(blocked) : nearest;
+  const reached = named.filter((profile) => isInReach(profile, publicContent(request)));
   const [asked, rest] = partition(
-    uniq([...keeping, ...reached, ...others]).filter((userId) => !blocked.has(userId)),
-    (userId) => target.includes(userId),
+    uniqBy([...kept, ...reached, ...others], ({ userId }) => userId).filter(
+      ({ userId }) => !blocked.has(userId),
+    ),
+    ({ userId }) => target.includes(userId),
   );
-  const chosen = [...asked, ...rest.slice(0, MATCHED_INSTALLERS)];
   return new Map(
-    chosen.map((userId) => [userId, invited.includes(userId) ? 'invited_again' : 'new_request']),
+    [...asked.entries(), ...rest.slice(0, MATCHED_INSTALLERS).entries()].map(([place, installer]) => [
+      installer.userId,
+      { installer, place, kind: invited.includes(installer.userId) ? 'invited_again' : 'new_request' },
+    ]),
   );
 }
 
@@ -75,15 +86,17 @@ export async function alertAudience(
   audience: Audience,
   held: Alert[] = [],
 ): Promise<void> {
-  const request = pick(publicContent(input), ['category', 'city']);
-  for (const { id, userId, about } of held) {
-    const ref = table('notifications').doc(id);
-    const current = { ...request, time: null };
-    if (!audience.has(userId)) work.delete(ref);
-    else if (!isEqual(about, current)) work.update(ref, { about: current });
-  }
-  for (const [userId, kind] of audience) {
-    if (!held.some((alert) => alert.userId === userId))
-      await notify(work, { userId, kind, targetId: input.id, request });
+  const request = publicContent(input);
+  for (const { id, userId } of held) if (!audience.has(userId)) work.delete(table('notifications').doc(id));
+  for (const [userId, { installer, kind, place }] of audience) {
+    const lead = leadFor(installer, request, { place, since: work.now, now: work.now });
+    const own = held.find((alert) => alert.userId === userId);
+    if (!own) {
+      await notify(work, { userId, kind, targetId: input.id, request, lead });
+      continue;
+    }
+    const textAfterMinutes = own.about?.lead?.textAfterMinutes ?? 0;
+    const about = factsOf(own.kind, { request, lead: { ...lead, textAfterMinutes } });
+    if (!isEqual(own.about, about)) work.update(table('notifications').doc(own.id), { about });
   }
 }

@@ -14,6 +14,7 @@ export function publicContent(input: CheckedRequest): RequestContent {
     windowStart: new Date(input.windowStart),
     windowEnd: new Date(input.windowEnd),
     targetInstallerId: input.targetInstallerId,
+    urgent: input.urgent ?? false,
   };
 }
 

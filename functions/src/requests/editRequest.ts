@@ -14,7 +14,7 @@ import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { alertAudience, alertsOf, audienceOf } from './audience';
 import { privateContent, publicContent } from './content';
-import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
+import { installersBefore, withoutFailedTarget } from './series';
 
 function alreadyHolds(document: object | undefined, fields: object): boolean {
   return isEqual({ ...document }, { ...document, ...fields });
@@ -29,8 +29,12 @@ export async function reviseRequest(
 ): Promise<{ notified: number }> {
   const { request: stored } = job;
   const { id, householdId } = typed;
-  const earlier = stored.seriesId === id ? NOBODY_EARLIER : await earlierInstallers(work, stored.seriesId);
-  const input = { ...withoutFailedTarget(typed, earlier), householdId };
+  const earlier = await installersBefore(work, stored);
+  const input = {
+    ...withoutFailedTarget(typed, earlier),
+    householdId,
+    urgent: typed.urgent ?? stored.urgent,
+  };
   const [content, contact] = [publicContent(input), privateContent(input)];
   if (alreadyHolds(stored, content) && alreadyHolds(await work.read(contactRef(id)), contact))
     return { notified: stored.notifiedCount };

@@ -40,7 +40,11 @@ export const postRequest = transactionCall(
     const householdId = caller.id;
     const replaced = replacesId ? await ownJob(work, caller, replacesId) : null;
     const earlier = replaced ? await earlierInstallers(work, replaced.request.seriesId) : NOBODY_EARLIER;
-    const input = { ...withoutFailedTarget(typed, earlier), householdId };
+    // An emergency outlasts the installer who let it down, but not its own window.
+    const urgent =
+      typed.urgent ??
+      (replaced && replaced.request.windowEnd > work.now ? replaced.request.urgent : undefined);
+    const input = { ...withoutFailedTarget(typed, earlier), householdId, urgent };
     const [stored, overQuota, audience] = await Promise.all([
       findHouseholdJob(work, householdId, id),
       quotaRefusal(work, householdId),

@@ -3,6 +3,7 @@ import { MATCHED_INSTALLERS } from '@/constants/limits';
 import { hasFailed, isCounted } from '@/domain/lifecycle/state';
 import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Application } from '@/types/application';
+import type { ServiceRequest } from '@/types/request';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 
@@ -26,4 +27,12 @@ export async function earlierInstallers(work: Work, seriesId: string): Promise<E
 /** A request that is posted again no longer asks for the installer who let it down. */
 export function withoutFailedTarget(input: CheckedRequest, { failed }: EarlierInstallers): CheckedRequest {
   return failed.some((id) => id === input.targetInstallerId) ? { ...input, targetInstallerId: null } : input;
+}
+
+/** Those whom a stored request's earlier postings met. */
+export async function installersBefore(
+  work: Work,
+  { id, seriesId }: ServiceRequest,
+): Promise<EarlierInstallers> {
+  return seriesId === id ? NOBODY_EARLIER : earlierInstallers(work, seriesId);
 }

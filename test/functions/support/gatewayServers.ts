@@ -38,6 +38,8 @@ export function mailServer() {
   const mail = {
     address: '',
     isDown: false,
+    /** Takes each message, and hangs up without saying so. */
+    isMute: false,
     received: [] as ParsedMail[],
     nextMessage: () => once(arrivals, 'message'),
   };
@@ -49,7 +51,8 @@ export function mailServer() {
     onData: (stream, _, done) =>
       void simpleParser(stream).then((message) => {
         mail.received.push(message);
-        done();
+        if (mail.isMute) server.connections.forEach((connection) => connection.close());
+        else done();
         arrivals.emit('message');
       }, done),
   });
@@ -57,7 +60,26 @@ export function mailServer() {
     await once(server.listen(0, LOOPBACK), 'listening');
     mail.address = `smtp://${LOOPBACK}:${(server.server.address() as AddressInfo).port}`;
   });
-  beforeEach(() => void Object.assign(mail, { isDown: false, received: [] }));
+  beforeEach(() => void Object.assign(mail, { isDown: false, isMute: false, received: [] }));
   afterAll(() => new Promise<void>((resolve) => server.close(resolve)));
   return mail;
+}
+
+/** Serves a page's function on loopback for this test file, as its `FUNCTIONS_URL`. */
+export function servePage(page: (request: never, response: never) => unknown) {
+  const server = createServer(page);
+  beforeAll(async () => {
+    await once(server.listen(0, LOOPBACK), 'listening');
+    process.env.FUNCTIONS_URL = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+  });
+  afterAll(() => server.close().closeAllConnections());
+}
+
+/** Gets a page, or posts these fields to it. */
+export async function visit(url: string, fields?: Record<string, string>) {
+  const response = await fetch(url, {
+    headers: { 'accept-language': 'en' },
+    ...(fields && { method: 'POST', body: new URLSearchParams(fields) }),
+  });
+  return { status: response.status, headers: response.headers, html: await response.text() };
 }

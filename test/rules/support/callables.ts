@@ -44,6 +44,7 @@ const nothing = () => ({});
 export const CALLABLES: Record<string, Callable> = {
   requestCode: { by: MEMBERS, also: 'anyone', input: () => ({ identifier: newAddress() }) },
   verifyCode: { by: MEMBERS, also: 'anyone', input: proof },
+  readClock: { by: MEMBERS, also: 'anyone', input: nothing },
   addIdentifier: { by: MEMBERS, input: proof },
   updateAccount: { by: MEMBERS, input: () => ({ displayName: 'Ana Pop', phone: '0722000333' }) },
   exportMyData: { by: MEMBERS, also: 'suspended', input: nothing },
@@ -58,6 +59,7 @@ export const CALLABLES: Record<string, Callable> = {
     by: ['owner'],
     input: async ({ people }) => requestInput({ id: (await addRequest(people.owner)).id }),
   },
+  lookAtRequest: { by: INSTALLERS, input: ({ requests }) => ({ requestId: requests.open.id }) },
   cancelRequest: { by: ['owner'], input: assigned },
   completeRequest: { by: ['owner'], input: assigned },
   applyToRequest: { by: ['otherInstaller', 'acceptedInstaller'], input: offer },

@@ -23,16 +23,21 @@ export type Row = Partial<Record<Operation, readonly Member[]>> & {
 };
 
 const SERVER_ONLY = [
+  'alertLinks',
   'callRates',
+  'deletionReceipts',
   'deletions',
   'deliveries',
   'identifiers',
   'keptSuspensions',
+  'looks',
   'media',
   'mediaFiles',
   'reports',
+  'sentMessages',
   'signInCodes',
   'signInQuotas',
+  'smsBudgets',
   'withheldReplies',
 ];
 

@@ -8,6 +8,8 @@ export const notifications = {
   answer: 'granted' as 'granted' | 'askable' | 'denied',
   timesAsked: 0,
   shown: [] as Request[],
+  /** What the system will show at its time, whether or not the app runs. */
+  scheduled: [] as (Request & { trigger: { date: Date } })[],
   lastResponse: null as Response | null,
   listeners: new Set<(response: Response) => void>(),
 
@@ -35,6 +37,8 @@ jest.mock('expo-notifications', () => {
   let handler;
   return {
     AndroidImportance: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    cancelAllScheduledNotificationsAsync: async () => void (mockState.scheduled = []),
     setNotificationChannelAsync: async () => null,
     setNotificationHandler: (given) => void (handler = given),
     getPermissionsAsync: async () => ({
@@ -46,7 +50,8 @@ jest.mock('expo-notifications', () => {
       if (mockState.permission === 'askable') mockState.permission = mockState.answer;
     },
     scheduleNotificationAsync: async (request) => {
-      if ((await handler?.handleNotification())?.shouldShowBanner) mockState.shown.push(request);
+      if (request.trigger?.type === 'date') mockState.scheduled.push(request);
+      else if ((await handler?.handleNotification())?.shouldShowBanner) mockState.shown.push(request);
     },
     dismissNotificationAsync: async (identifier: string) => {
       mockState.shown = mockState.shown.filter((request) => request.identifier !== identifier);

@@ -5,6 +5,7 @@ import { applicantIdentityOf } from '@/domain/applications/copies';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
+import { eraseTitleFromAlerts } from '../../alerts/notify';
 import { jobOfRequest } from '../../lifecycle/readJob';
 import { sendEvent, sendToEach } from '../../lifecycle/sendEvent';
 import { contactRef, table } from '../../platform/collections';
@@ -14,7 +15,10 @@ import type { Link, PersonalData } from './row';
 // The rows of the record that two people share. Each job is ended before it loses its words.
 
 const endRequest: Link<ServiceRequest>['erased'] = async (work, request, ref) => {
-  await sendEvent(work, await jobOfRequest(work, request), { type: 'household_leaves', by: 'deletion' });
+  // Without its title, which the alerts of this very event would otherwise repeat.
+  const job = await jobOfRequest(work, { ...request, title: '' });
+  await sendEvent(work, job, { type: 'household_leaves', by: 'deletion' });
+  await eraseTitleFromAlerts(work, request.id);
   work.update(ref, {
     householdId: null,
     householdName: '',

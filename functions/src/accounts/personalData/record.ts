@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { MODERATION_MONTHS } from '@/constants/moderation';
 import { identifiersOf } from '@/domain/accounts/identifiers';
+import { naming } from '@/domain/alerts/facts';
 import type { Role } from '@/types/user';
 import { storeProfile } from '../../directory/storeProfile';
 import { eraseReport } from '../../moderation/reportContent';
@@ -16,6 +17,10 @@ import type { Link, PersonalData } from './row';
 
 const NAMES_NOBODY: PersonalData<never> = { links: [], kept: 'while in use' };
 const NAMES_NOBODY_AND_EXPIRES: PersonalData<never> = { links: [], kept: 'until expireAt' };
+const OWN_BOOKKEEPING: PersonalData<never> = {
+  links: [{ field: 'userId', erased: 'deleted' }],
+  kept: 'until expireAt',
+};
 
 /** `storeProfile` takes a row out together with its profile. */
 const FOLLOWS_THE_PROFILE = NAMES_NOBODY;
@@ -87,7 +92,19 @@ export const PERSONAL_DATA: Rows = {
   },
   // After the jobs, whose ending consults the blocks and may still draw an alert to the inbox.
   notifications: {
-    links: [{ field: 'userId', exported: { as: 'notifications' }, erased: 'deleted' }],
+    links: [
+      { field: 'userId', exported: { as: 'notifications' }, erased: 'deleted' },
+      {
+        field: 'about.installerIds',
+        among: true,
+        role: 'installer',
+        erased: (work, { about }, ref, { userId }) =>
+          about?.installers &&
+          work.update(ref, {
+            about: { ...about, ...naming(about.installers.filter(({ id }) => id !== userId)) },
+          }),
+      },
+    ],
     kept: 'until expireAt',
   },
   blocks: {
@@ -130,10 +147,15 @@ export const PERSONAL_DATA: Rows = {
     links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }],
     kept: 'until expireAt',
   },
-  callRates: { links: [{ field: 'userId', erased: 'deleted' }], kept: 'until expireAt' },
+  callRates: OWN_BOOKKEEPING,
+  deliveries: OWN_BOOKKEEPING,
+  sentMessages: OWN_BOOKKEEPING,
+  alertLinks: OWN_BOOKKEEPING,
+  looks: { links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }], kept: 'until expireAt' },
   // It goes last of all, once the rest of the erasure has succeeded.
   deletions: { links: [{ field: 'userId', erased: 'kept' }], kept: 'while in use' },
-  deliveries: NAMES_NOBODY_AND_EXPIRES,
+  deletionReceipts: NAMES_NOBODY_AND_EXPIRES,
+  smsBudgets: NAMES_NOBODY_AND_EXPIRES,
   signInQuotas: NAMES_NOBODY_AND_EXPIRES,
   directory: NAMES_NOBODY,
   service: NAMES_NOBODY,
@@ -144,6 +166,13 @@ export function linksTo(userId: string, role: Role): { link: Link<unknown>; foun
   return Object.entries(PERSONAL_DATA).flatMap(([name, { links }]: [string, PersonalData<unknown>]) =>
     links
       .filter((link) => (link.role ?? role) === role)
-      .map((link) => ({ link, found: table(name as keyof Collections).where(link.field, '==', userId) })),
+      .map((link) => ({
+        link,
+        found: table(name as keyof Collections).where(
+          link.field,
+          link.among ? 'array-contains' : '==',
+          userId,
+        ),
+      })),
   );
 }

@@ -7,6 +7,8 @@ import type { Work } from '../../platform/work';
 export type Link<T> = {
   /** The field that holds their uid. */
   field: string;
+  /** When that field is a list of uids. */
+  among?: true;
   /** When only one role can be there. */
   role?: Role;
   /** The export's key for these documents, and what it shows of each. Nothing, unless given. */

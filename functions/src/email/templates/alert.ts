@@ -4,17 +4,15 @@ import type { Alert } from '@/types/alert';
 import type { Language } from '@/types/user';
 import type { Email } from '../frame';
 
-type Urls = { open: string; unsubscribe: string };
-
-export function alertEmail(alert: Alert, language: Language, urls: Urls): Email {
+export function alertEmail(alert: Alert, url: string, language: Language, now: Date): Email {
   const t = translatorFor(language);
-  const { title, topic, advice } = alertWords(alert, language, new Date());
+  const { headline, topic, details, advice } = alertWords(alert, language, now);
   return {
     language,
-    subject: topic ? `${title}: ${topic}` : title,
-    heading: title,
-    paragraphs: topic ? [topic, advice] : [advice],
-    action: { label: t('alerts.mail.open'), url: urls.open },
-    unsubscribe: { label: t('alerts.mail.unsubscribe'), url: urls.unsubscribe },
+    subject: topic ? `${headline}: ${topic}` : headline,
+    heading: headline,
+    cards: topic ? [{ title: topic, lines: details }] : [],
+    paragraphs: [advice],
+    action: { label: t(alert.type === 'new_request' ? 'alerts.mail.apply' : 'alerts.mail.open'), url },
   };
 }

@@ -1,0 +1,112 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import { compact } from 'es-toolkit';
+import { TEXT_LENGTH } from '@/constants/limits';
+import { priceWords } from '@/domain/alerts/wording';
+import { roughKm } from '@/domain/requests/matching';
+import { clashAt, type Diary } from '@/domain/visits/diary';
+import { suggestedTimes } from '@/domain/visits/suggestions';
+import { formatterFor } from '@/domain/wording/format';
+import { translatorFor } from '@/locales';
+import type { Application } from '@/types/application';
+import type { ServiceRequest } from '@/types/request';
+import type { Language } from '@/types/user';
+import type { PageForm } from '../pages/form';
+import type { Content } from '../pages/page';
+import type { LinkedJob } from './linkedJob';
+
+// What the page behind a job's link says.
+
+export type TypedTerms = Partial<Record<'proposedAt' | 'estimate' | 'message', string>>;
+
+/** `token` is the last part of the page's address, to which the photos' addresses are relative. */
+export function jobContent(
+  { request, profile }: LinkedJob,
+  token: string,
+  language: Language,
+  now: Date,
+): Content {
+  const { title, description, category, city, urgent, targetInstallerId, applicationCount: count } = request;
+  const t = translatorFor(language);
+  const format = formatterFor(language, now);
+  const applicants = count > 0 ? t('jobs.card.applicants', { count }) : t('jobs.card.noApplicants');
+  return {
+    title,
+    pills: compact([
+      urgent && { tone: 'late', label: t('jobs.card.urgent') },
+      targetInstallerId === profile.userId && { tone: 'chosen', label: t('jobs.card.askedForYou') },
+      { tone: 'neutral', label: t(`categories.${category}.short`) },
+    ] as const),
+    facts: [
+      t('jobs.card.whereabouts', { distance: format.distance(roughKm(profile, request)), city }),
+      `${format.window(request)} · ${applicants}`,
+    ],
+    paragraphs: [description],
+    photos: (mediaKeeper.photoFor ? request.photoKeys : []).map((_, index) => ({
+      label: t('alerts.page.photo', { number: index + 1 }),
+      url: `${token}/full/${index}`,
+      thumbnailUrl: `${token}/thumbnail/${index}`,
+    })),
+  };
+}
+
+/** The first time is chosen already, so that one tap applies. */
+export function applyForm(
+  request: ServiceRequest,
+  diary: Diary,
+  typed: TypedTerms,
+  language: Language,
+  now: Date,
+): PageForm {
+  const t = translatorFor(language);
+  const format = formatterFor(language, now);
+  const times = suggestedTimes(request, diary, now);
+  // The suggestions are all free, or else all clash in the same way.
+  const clash = times[0] && clashAt(diary, times[0], now);
+  const options = times.map((time) => ({ value: time.toISOString(), label: format.moment(time) }));
+  return {
+    submitLabel: t('jobs.apply.send'),
+    warning: clash ? t(`jobs.apply.clashes.${clash.kind}`) : undefined,
+    inputs: [
+      {
+        type: 'choice',
+        name: 'proposedAt',
+        label: t('jobs.apply.time'),
+        options,
+        value: typed.proposedAt ?? options[0]?.value,
+      },
+      {
+        type: 'text',
+        name: 'estimate',
+        label: t('alerts.page.price'),
+        placeholder: t('jobs.estimate.placeholder'),
+        value: typed.estimate,
+      },
+      {
+        type: 'paragraphs',
+        name: 'message',
+        label: t('alerts.page.message'),
+        placeholder: t('jobs.apply.messagePlaceholder'),
+        maxLength: TEXT_LENGTH.applicationMessage.max,
+        value: typed.message,
+      },
+      { type: 'hidden', name: 'onlyIfFree', value: String(clash?.kind !== 'visit') },
+    ],
+  };
+}
+
+export function appliedContent(
+  { request, proposedAt, estimate }: Application,
+  language: Language,
+  now: Date,
+): Content {
+  const t = translatorFor(language);
+  return {
+    title: t('jobs.apply.sent'),
+    pills: [{ tone: 'warning', label: t('jobs.application.status.pending') }],
+    facts: [
+      compact([formatterFor(language, now).moment(proposedAt), priceWords(estimate, language)]).join(' · '),
+      request.title,
+    ],
+    paragraphs: [t('alerts.page.next')],
+  };
+}

@@ -1,0 +1,114 @@
+import { mediaKeeper } from '@gateway/media-keeper';
+import type { RefusalReason } from '@/locales';
+import type { Alert } from '@/types/alert';
+import type { User } from '@/types/user';
+import { linkIntoApp, wayIntoApp } from '../alerts/openAlert';
+import { followShortLink, SHORT_LINK_PAGE } from '../alerts/shortLinks';
+import type { Content } from '../pages/page';
+import {
+  brokenLink,
+  explain,
+  pageApp,
+  pageFunction,
+  postedIn,
+  show,
+  speak,
+  type PageContext,
+} from '../pages/pageApp';
+import { refuseOversized } from '../platform/input';
+import { Work } from '../platform/work';
+import { applyAs } from './calls';
+import { appliedContent, applyForm, jobContent, type TypedTerms } from './jobPage';
+import { diaryOf, readLinkedJob, type LinkedJob } from './linkedJob';
+
+/** Only the link of a new request has a job. Any other leads into the app. */
+type Followed = { alert: Alert; user: User; job?: LinkedJob | RefusalReason };
+
+type Attempt = { typed: TypedTerms; failure?: ReturnType<typeof explain> };
+
+function tokenOf(c: PageContext): string {
+  return c.req.param('token') ?? '';
+}
+
+async function follow(work: Work, c: PageContext): Promise<Followed | null> {
+  const link = await followShortLink(work, tokenOf(c));
+  if (!link) return null;
+  const { alert, user } = link;
+  speak(c, user.language);
+  return alert.type === 'new_request'
+    ? { ...link, job: await readLinkedJob(work, user, alert.targetId) }
+    : link;
+}
+
+async function describe(work: Work, c: PageContext, { typed, failure }: Attempt): Promise<Content> {
+  const followed = await follow(work, c);
+  const { language, t } = c.var;
+  if (!followed) return brokenLink(t, 404);
+  const { alert, user, job } = followed;
+  if (!job) return wayIntoApp(alert, user.role, t);
+
+  const intoApp = linkIntoApp(alert, user.role, t);
+  if (job === 'application_accepted')
+    return { ...wayIntoApp({ ...alert, kind: job }, user.role, t), status: 410 };
+  if (typeof job === 'string')
+    return {
+      status: 410,
+      title: t('alerts.page.ended'),
+      paragraphs: [t(`refusals.${job}`)],
+      action: intoApp,
+    };
+  if (job.application) return { ...appliedContent(job.application, language, work.now), action: intoApp };
+  return {
+    ...jobContent(job, tokenOf(c), language, work.now),
+    ...failure,
+    form: applyForm(job.request, await diaryOf(work, job.profile), typed, language, work.now),
+    isFormApart: true,
+    links: [intoApp],
+  };
+}
+
+async function showJob(c: PageContext, attempt: Attempt = { typed: {} }): Promise<Response> {
+  c.header('X-Robots-Tag', 'noindex');
+  return show(c, await Work.look((work) => describe(work, c, attempt)));
+}
+
+/** Whatever comes of it, the page then shows the job as it stands, so a second tap sees the first one's application. */
+async function apply(c: PageContext): Promise<Response> {
+  const [followed, typed] = await Promise.all([Work.look((work) => follow(work, c)), postedIn(c)]);
+  if (typeof followed?.job !== 'object' || followed.job.application) return showJob(c);
+  const { proposedAt, estimate, message = '', onlyIfFree } = typed;
+  try {
+    refuseOversized(typed);
+    await applyAs(followed.user, {
+      requestId: followed.alert.targetId,
+      proposedAt,
+      estimate,
+      message,
+      onlyIfFree: onlyIfFree !== 'false',
+    });
+  } catch (error) {
+    return showJob(c, { typed, failure: explain(error, c.var.t) });
+  }
+  return showJob(c);
+}
+
+async function showPhoto(c: PageContext): Promise<Response> {
+  const followed = await Work.look((work) => follow(work, c));
+  if (typeof followed?.job !== 'object') return c.notFound();
+  const key = followed.job.request.photoKeys[Number(c.req.param('index'))];
+  const size = c.req.param('size') === 'full' ? 'full' : 'thumbnail';
+  const jpeg = key && (await mediaKeeper.photoFor?.(followed.user, key, size));
+  return jpeg ? c.body(new Uint8Array(jpeg), 200, { 'Content-Type': 'image/jpeg' }) : c.notFound();
+}
+
+/** Cloud Functions takes the function's name off the path. An operator's own proxy may not. */
+function paths(path: string): string[] {
+  return [path, `/${SHORT_LINK_PAGE}${path}`];
+}
+
+export const shortLinkPage = pageFunction(
+  pageApp()
+    .on('GET', paths('/:token'), (c) => showJob(c))
+    .on('POST', paths('/:token'), apply)
+    .on('GET', paths('/:token/:size/:index'), showPhoto),
+);
