@@ -13,9 +13,11 @@ import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { useIsOutdated } from '@/lib/server/release';
+import { showToast } from '@/lib/ui/toast';
+import { i18n } from '@/locales';
 import type { StackRoutes } from '@/types/navigation';
-import type { User } from '@/types/user';
-import { forgetLink, waitingPath, watchLinks } from './opening-link';
+import type { Role, User } from '@/types/user';
+import { forgetLink, pathOf, screenAt, takeOpeningPath, watchLinks } from './opening-link';
 import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
@@ -36,6 +38,23 @@ import { WelcomeScreen } from './welcome';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** The screens that only one role has, below. */
+const ROLE_OF_SCREEN: Partial<Record<string, Role>> = {
+  NewRequest: 'household',
+  RequestDetail: 'household',
+  JobDetail: 'installer',
+  ProfileEditor: 'installer',
+  MyReviews: 'installer',
+} satisfies Partial<Record<keyof StackRoutes, Role>>;
+
+/** Whether a link is for the other role, in which case this says so. */
+function turnsAway(account: User | null, path: string): boolean {
+  const role = ROLE_OF_SCREEN[screenAt(path) ?? ''];
+  if (!account || !role || role === account.role) return false;
+  showToast(i18n.t(`alerts.otherRole.${role}`));
+  return true;
+}
+
 export function Navigator({ account }: { account: User | null }): ReactElement {
   const { colors, scheme } = useTheme();
   const theme = {
@@ -53,11 +72,12 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
   const home = account ? 'Tabs' : 'Welcome';
   const linking: LinkingOptions<StackRoutes> = {
     prefixes: [`${APP_SCHEME}://`],
-    subscribe: watchLinks,
+    subscribe: (follow) => watchLinks((url) => turnsAway(account, pathOf(url)) || follow(url)),
     config: { initialRouteName: home, screens: SCREEN_PATHS },
   };
+  const [openingPath] = useState(takeOpeningPath);
   const [initialState] = useState(
-    () => getStateFromPath(waitingPath(), linking.config) ?? { routes: [{ name: home }] },
+    () => getStateFromPath(openingPath, linking.config) ?? { routes: [{ name: home }] },
   );
   const isOutdated = useIsOutdated();
   // A suspended account, like an outdated app, keeps only the explanation and the pages that anyone may read.
@@ -68,7 +88,10 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
       theme={theme}
       linking={linking}
       initialState={initialState}
-      onReady={account ? forgetLink : undefined}
+      onReady={() => {
+        if (account) forgetLink();
+        turnsAway(account, openingPath);
+      }}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>

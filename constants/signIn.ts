@@ -6,4 +6,7 @@ export const WRONG_CODE_DELAY = { afterFailures: 10, maxMinutes: 60 };
 /** How long the app gives a code to arrive before it offers another. */
 export const RESEND_AFTER_SECONDS = 30;
 
+/** How long the phone remembers a sign-in that was left half done. */
+export const SIGN_IN_KEPT_MINUTES = 30;
+
 export const ROLES = ['household', 'installer'] as const;

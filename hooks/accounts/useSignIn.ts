@@ -7,6 +7,7 @@ import { callServer } from '@/lib/server/callServer';
 import { refusalOf } from '@/lib/server/errors';
 import { auth } from '@/lib/server/firebase';
 import { useLanguage } from '@/lib/accounts/language';
+import { keepForSignIn, usePendingSignIn } from '@/lib/accounts/pendingSignIn';
 import { signedInUid, useSession } from '@/lib/accounts/session';
 import type { SignUp } from '@/types/user';
 import { withinTime } from '@/utils/timeout';
@@ -39,7 +40,13 @@ function sessionStarted(): Promise<void> {
 export function useSignIn(): SignIn {
   const language = useLanguage();
   const [attemptId] = useState(randomUUID);
-  const [progress, setProgress] = useState<Progress>({ step: 'identifier', identifier: '', code: '' });
+  const awaited = usePendingSignIn((pending) => pending.identifier);
+  const [made, setProgress] = useState<Progress>();
+  const progress: Progress = made ?? {
+    step: awaited ? 'code' : 'identifier',
+    identifier: awaited ?? '',
+    code: '',
+  };
   const { identifier } = progress;
 
   const verify = async (code: string, signUp = progress.lapsed?.signUp): Promise<void> => {
@@ -56,7 +63,13 @@ export function useSignIn(): SignIn {
   return {
     ...progress,
     verify,
-    awaitCode: (sentTo) => setProgress({ step: 'code', identifier: sentTo, code: '' }),
-    startOver: () => setProgress({ step: 'identifier', identifier, code: '' }),
+    awaitCode: (sentTo) => {
+      keepForSignIn({ identifier: sentTo });
+      setProgress({ step: 'code', identifier: sentTo, code: '' });
+    },
+    startOver: () => {
+      keepForSignIn({ identifier: null });
+      setProgress({ step: 'identifier', identifier, code: '' });
+    },
   };
 }
