@@ -36,12 +36,19 @@ async function startExpo(): Promise<void> {
   await (await fetch(`${appUrl}${bundle}`)).arrayBuffer();
 }
 
+async function migrateDemo(): Promise<void> {
+  const migration = migrate();
+  const isSlow = (await Promise.race([migration, setTimeout(3000, 'slow')])) === 'slow';
+  if (isSlow) console.log("Bringing the demo's data up to this version, which can take a few minutes…");
+  for (const format of await migration) console.log(`The demo's data is now in format ${format}.`);
+}
+
 async function startServer(): Promise<void> {
   const mailbox = await startMailbox(demoStack);
   await startEmulators(demoStack, KEEP_DATA);
   await restoreSignIns(demoStack);
   await seedDemo();
-  for (const format of await migrate()) console.log(`The demo's data is now in format ${format}.`);
+  await migrateDemo();
   await keepSaving(demoStack);
   mailbox.offerSteps(demoPeople(handlerCaller(builtFunctions)));
   startTicker(demoStack);

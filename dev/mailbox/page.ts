@@ -33,7 +33,7 @@ function stepsPanel({ requests, chosenId, steps, outcome }: StepsPanel): string 
   );
   return `<section>
   <h2>Have the demo's people answer</h2>
-  <form action="/"><label>Request <select name="request" onchange="this.form.submit()">${options.join('')}</select></label></form>
+  <form action="/"><label>Request <select name="request" onchange="this.form.requestSubmit()">${options.join('')}</select></label></form>
   <form method="post" action="/requests/${escape(chosenId)}">${groups.join('') || '<p>No demo person has a step to take on this request.</p>'}</form>
   ${outcome ? `<p role="status">${escape(outcome)}</p>` : ''}
 </section>`;
@@ -43,6 +43,7 @@ export function mailboxPage(messages: Message[], panel?: StepsPanel): string {
   return `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width">
+<link rel="icon" href="data:,">
 <title>${APP_NAME} mailbox</title>
 <style>
   body { max-width: 640px; margin: auto; padding: 12px; background: ${colors.page}; color: ${colors.body}; font: 15px/1.4 system-ui }
@@ -56,15 +57,24 @@ export function mailboxPage(messages: Message[], panel?: StepsPanel): string {
   select { width: 100%; margin-top: 4px; border: 1px solid ${colors.inputBorder}; background: none; color: inherit }
   button { border: 0; background: ${colors.accentTint}; color: ${colors.accent}; font-weight: 700; cursor: pointer }
   button:active { opacity: 0.85 }
+  @media (min-width: 1000px) {
+    body:has(section) { max-width: 1100px }
+    main:has(section) { display: grid; grid-template-columns: 1fr 1fr; gap: 16px; align-items: start }
+  }
 </style>
 <h1>${APP_NAME} mailbox</h1>
+<main>
 ${panel ? stepsPanel(panel) : ''}
-${messages.slice(-SHOWN).reverse().map(card).join('\n') || '<p>Nothing yet. Sign-in codes and alerts appear here, newest first.</p>'}
+<div>${messages.slice(-SHOWN).reverse().map(card).join('\n') || '<p>Nothing yet. Sign-in codes and alerts appear here, newest first.</p>'}</div>
+</main>
 <script>
-  // A reload would cut off a step that is under way.
-  let isSending = false;
-  const refresh = () => isSending || location.reload();
-  addEventListener('submit', () => (isSending = true));
+  // A reload would cut off a step, or another reload, that is under way.
+  let isLeaving = false;
+  addEventListener('submit', () => (isLeaving = true));
+  function refresh() {
+    if (!isLeaving) location.reload();
+    isLeaving = true;
+  }
   // What was done in the app meanwhile may have sent no message.
   document.addEventListener('visibilitychange', () => document.hidden || refresh());
   setInterval(async () => {
