@@ -34,30 +34,32 @@ export function deployFunctions(firebase: FirebaseCli, functions: BuiltFunction[
   if (obsolete.length > 0) firebase.run(deletionOf(obsolete));
 }
 
-/** None of our functions answers a bare GET with 403 or a failure, so that is Google answering for it. */
-async function faultAt(address: string): Promise<string | null> {
+async function statusAt(address: string): Promise<number | null> {
   const response = await fetch(address, { signal: AbortSignal.timeout(COLD_START_MS) }).catch(() => null);
-  if (!response) return 'does not answer';
-  await response.body?.cancel();
-  return response.status === 403 || response.status >= 500 ? `answers ${response.status}` : null;
+  await response?.body?.cancel();
+  return response?.status ?? null;
 }
 
-/** Throws, naming the repair, unless anyone can reach each call and page. */
+/** Throws, naming the repair, unless anyone can reach each call and page. None of ours answers a bare GET with 403. */
 export async function probeFunctions(
   functionsUrl: string,
   functions: BuiltFunction[],
   projectId: string,
 ): Promise<void> {
-  const faults = new Map<string, string>();
+  const closed: string[] = [];
+  const faults: string[] = [];
   for (const { name } of functions.filter(({ trigger }) => trigger === 'http')) {
-    const fault = await faultAt(`${functionsUrl}/${name}`);
-    if (fault) faults.set(name, `- ${functionsUrl}/${name} ${fault}`);
+    const address = `${functionsUrl}/${name}`;
+    const status = await statusAt(address);
+    if (status === null) faults.push(`- ${address} does not answer. Check this computer's connection.`);
+    else if (status >= 500) faults.push(`- ${address} answers ${status}. Read its logs.`);
+    else if (status === 403) closed.push(name);
   }
-  if (faults.size === 0) return;
-  throw new Error(`Everything is deployed, but:
-${[...faults.values()].join('\n')}
-Firebase makes a function public only as it creates it, so one whose first deployment failed answers 403.
-For any other answer, read its logs first. To create these afresh:
-  npx firebase ${deletionOf([...faults.keys()]).join(' ')} --project ${projectId}
+  if (closed.length > 0) {
+    faults.push(`${closed.map((name) => `- ${functionsUrl}/${name} answers 403`).join('\n')}
+Firebase makes a function public only as it creates it, so one whose first deployment failed stays closed. To repair it:
+  npx firebase ${deletionOf(closed).join(' ')} --project ${projectId}
   npm run deploy`);
+  }
+  if (faults.length > 0) throw new Error(`Everything is deployed, but:\n${faults.join('\n')}`);
 }

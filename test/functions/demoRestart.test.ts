@@ -2,9 +2,11 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { restoreSignIns } from '@/dev/stack/savedData';
 import { folderOf } from '@/dev/stack/stack';
 import { auth } from '@/functions/src/platform/firebase';
-import { testStack } from '../support/stack';
 
-const stack = { ...testStack, projectId: process.env.GCLOUD_PROJECT };
+const stack = {
+  projectId: process.env.GCLOUD_PROJECT,
+  ports: { auth: Number(process.env.FIREBASE_AUTH_EMULATOR_HOST!.split(':')[1]) },
+};
 
 afterAll(() => rmSync(folderOf(stack), { recursive: true }));
 

@@ -29,6 +29,14 @@ test('a function whose first deployment failed is found, and the repair that is 
   await expect(probe()).resolves.toBeUndefined();
 });
 
+test('an address that does not answer is named, with no advice to delete its function', async () => {
+  const gone = await startStandInProject();
+  gone.stop();
+  const { message } = await probeFunctions(gone.url, FUNCTIONS, 'ours').catch((error) => error);
+  expect(message).toContain('/call0 does not answer');
+  expect(message).not.toContain('functions:delete');
+});
+
 test("an earlier version's functions are removed, and nobody else's", () => {
   const others = [
     { ...deployedByCli('ext-backup'), labels: { 'deployment-tool': 'firebase-extensions' } },
