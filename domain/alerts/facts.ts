@@ -13,6 +13,8 @@ import { ALERT_KINDS } from './kinds';
 /** All that an alert could say. */
 export type Happening = Partial<Pick<AlertFacts, 'time' | 'lead' | 'estimate' | 'visitAt' | 'installers'>> & {
   request: Pick<RequestContent, 'category' | 'city' | 'title' | 'urgent'>;
+  /** News of a visit names its agreed time, unless it has a time of its own. */
+  agreedAt?: Date | null;
 };
 
 /** In a message from us, a stranger's link would pass for ours. A bare domain may be a typed sentence, so it only gains a space. */
@@ -32,14 +34,14 @@ export function naming(installers: NamedInstaller[]): Pick<AlertFacts, 'installe
 
 /** What an alert of this kind keeps of it. */
 export function factsOf(kind: AlertKind, happening: Happening): AlertFacts {
-  const { request, time = null, lead, estimate, visitAt, installers } = happening;
+  const { request, time, agreedAt = null, lead, estimate, visitAt, installers } = happening;
   const { facts, priority } = ALERT_KINDS[kind];
   const named = installers?.map((one) => (facts.includes('number') ? one : { ...one, phone: null }));
   return {
     category: request.category,
     city: request.city,
     urgent: request.urgent,
-    time,
+    time: time ?? (priority === 'visit' ? agreedAt : null),
     ...(lead && { lead }),
     ...(facts.includes('title') && { title: withoutLinks(request.title) }),
     ...(facts.includes('installer') && named && naming(named)),
@@ -63,7 +65,8 @@ export function happeningTo(
   const { installerId: id, installer, estimate } = application;
   return {
     request,
-    time: time ?? application.visit?.at,
+    time,
+    agreedAt: application.visit?.at,
     visitAt: nearest ?? (request.urgent ? now : request.windowEnd),
     ...(side === 'household' && {
       estimate,

@@ -122,7 +122,7 @@ export const legal = {
       {
         heading: 'What we use, and why',
         paragraphs: [
-          'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, reviews and favourites; your alerts and the tokens of the devices that receive them.',
+          'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, reviews and favourites; your alerts, when they were sent, and the tokens of the devices that receive them; for an installer, which requests you have opened, of which a household sees only a count.',
           'For our legitimate interest in a safe, working service (article 6(1)(f)): reports, blocks and moderators’ decisions; counts of attempts for each account and IP address; technical logs; and crash reports, from which personal data is removed.',
           'With your permission, the device’s position orders the search results. We store a position only when you put it in a request or a profile. Location data is removed from photos.',
         ],

@@ -123,7 +123,7 @@ export const legal = {
       {
         heading: 'Ce folosim și de ce',
         paragraphs: [
-          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, recenziile și favoriții; notificările și identificatorii dispozitivelor care le primesc.',
+          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, recenziile și favoriții; notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
           'În interesul nostru legitim de a avea un serviciu sigur și funcțional (art. 6 alin. 1 lit. f): raportările, blocările și deciziile moderatorilor; numărul de încercări pentru fiecare cont și adresă IP; jurnale tehnice; rapoarte de eroare, din care eliminăm datele personale.',
           'Cu permisiunea dvs., poziția dispozitivului ordonează rezultatele căutării. Păstrăm o poziție doar când o puneți într-o cerere sau în profil. Din fotografii eliminăm datele de localizare.',
         ],

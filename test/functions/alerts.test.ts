@@ -5,6 +5,7 @@ import { daysFromNow } from '@/dev/sampleDocuments';
 import { releaseHeldAlerts, retryAlerts } from '@/functions/src';
 import { deliveries, deliverTo } from '@/functions/src/alerts/deliver';
 import { deviceRef } from '@/functions/src/alerts/devices';
+import { migrate } from '@/functions/src/migrations/migrate';
 import { table } from '@/functions/src/platform/collections';
 import { settings } from '@/functions/src/platform/settings';
 import type { PushAlert } from '@/types/alert';
@@ -191,6 +192,14 @@ test('nor is an SMS whose connection was cut after the gateway had it', async ()
   await trigger(await addAlert(await addUser(REACHABLE)));
   await retryLater();
   expect(counts()).toEqual({ emails: 1, smsTries: 1 });
+});
+
+test('an alert that version 1.0.0 still owed by SMS goes out after the migration, and its e-mail is not repeated', async () => {
+  const { id, expireAt } = await addAlert(await addUser({ ...REACHABLE, formatVersion: 1 }));
+  await deliveries.doc(id).set({ sentRoutes: ['email'], attempts: 1, dueAt: new Date(), expireAt });
+  await migrate();
+  await retryLater();
+  expect(counts()).toEqual({ emails: 0, smsTries: 1 });
 });
 
 describe('quiet hours', () => {

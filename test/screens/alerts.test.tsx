@@ -3,13 +3,14 @@ import { signOut } from 'firebase/auth';
 import { pushGateway as inboxPush } from '@/adapters/push/inboxPush';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { pushGateway as localPush, pushSender as localSender } from '@/dev/gateways/localPush';
+import { daysFromNow } from '@/dev/sampleDocuments';
 import { pushAlert } from '@/domain/alerts/wording';
 import { table } from '@/functions/src/platform/collections';
 import { unregisterDevice } from '@/lib/alerts/device';
 import { auth } from '@/lib/server/firebase';
 import type { Alert, PushAlert } from '@/types/alert';
 import { addAlert, tokensOf } from '../support/alerts';
-import { addInstaller, addRequest, addUser, inboxOf } from '../support/data';
+import { addApplication, addInstaller, addRequest, addUser, inboxOf } from '../support/data';
 import { openApp } from './support/app';
 import { press } from './support/controls';
 import { notifications } from './support/notifications';
@@ -105,6 +106,31 @@ test.each([
   await addAlert(household);
   await bell(2);
   expect(notifications).toMatchObject({ shown: [], timesAsked: 0 });
+});
+
+test('the phone holds a visit’s reminders, moves them with it, and drops them at sign-out', async () => {
+  notifications.permission = 'granted';
+  const [household, installer] = [await addUser(), await addInstaller()];
+  const window = { windowStart: daysFromNow(3, '09:00'), windowEnd: daysFromNow(3, '12:00') };
+  const request = await addRequest(household, { ...window, status: 'assigned' });
+  const { id } = await addApplication(installer, request, { status: 'accepted' });
+  const expectReminders = (...times: Date[]) =>
+    waitFor(() => expect(notifications.scheduled.map(({ trigger }) => trigger.date)).toEqual(times));
+  await openApp(household);
+  await expectReminders(daysFromNow(2, '18:00'), daysFromNow(3, '07:00'));
+
+  await table('applications')
+    .doc(id)
+    .update({ 'visit.at': daysFromNow(4, '15:00') });
+  await expectReminders(daysFromNow(3, '18:00'), daysFromNow(4, '13:00'));
+  expect(notifications.scheduled.map(({ content }) => content.body)).toEqual(
+    ['Tomorrow, 15:00', 'Today, 15:00'].map(expect.stringContaining),
+  );
+  await act(async () => notifications.tap(notifications.scheduled[0]!));
+  await screen.findByTestId('request-summary');
+
+  await act(() => signOut(auth));
+  await expectReminders();
 });
 
 // To hold another module to the contract, add its row.

@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
 import { daysFromNow, sampleReview } from '@/dev/sampleDocuments';
+import { factsOf } from '@/domain/alerts/facts';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import { idOf } from '@/functions/src/platform/ids';
@@ -104,7 +105,12 @@ function addReputation({ maria, company, ioan }: People, words: Words) {
 }
 
 /** One alert of every kind. */
-function addAlerts({ id: userId }: User, { id: targetId, category, city }: ServiceRequest) {
+function addAlerts(
+  { id: userId }: User,
+  request: ServiceRequest,
+  { id: installerId, displayName: name, phone }: User,
+) {
+  const happening = { request, time: request.windowStart, installers: [{ id: installerId, name, phone }] };
   return Promise.all(
     Object.keys(ALERT_KINDS).map((type, index) => {
       const id = randomUUID();
@@ -116,8 +122,8 @@ function addAlerts({ id: userId }: User, { id: targetId, category, city }: Servi
           userId,
           type,
           kind: type,
-          targetId,
-          about: { category, city, time: null },
+          targetId: request.id,
+          about: factsOf(type, happening),
           read: index > 1,
           ...times,
         });
@@ -129,6 +135,6 @@ function addAlerts({ id: userId }: User, { id: targetId, category, city }: Servi
 export async function addWorld(language: Language, words: Words) {
   const people = await addPeople(language, words);
   const [requests] = await Promise.all([addRequests(people, words), addReputation(people, words)]);
-  await addAlerts(people.maria, requests.open);
+  await addAlerts(people.maria, requests.open, people.ioan);
   return { ...people, requests, words };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { shortName } from '@/domain/accounts/names';
 import { applicantCopyOf } from '@/domain/applications/copies';
@@ -100,16 +101,18 @@ export async function toFormat2(): Promise<void> {
     const applicationId = kind === 'application_accepted' ? applicationIdOf(targetId, userId) : null;
     await found.ref.update({ kind, about, applicationId });
   });
-  await changeEach(table('deliveries'), upgradeDelivery);
+  // The finished ones are never read again, and expire within two days.
+  await changeEach(table('deliveries').where('dueAt', '!=', null), upgradeDelivery);
   await changeEach(table('requests'), upgradeJob);
   const applications = table('applications');
   for (const live of [...stillLive(applications), applications.where('visit.sharedUntil', '>', new Date())])
     await changeEach(live, settleJob);
   // Reviews kept the name that their author had when writing them.
+  const reviews = await table('reviews').select('householdId', 'authorName').get();
+  const byAuthor = groupBy(reviews.docs, (review) => String(review.get('householdId')));
   await forEachFound(table('users').where('role', '==', 'household'), async (found) => {
-    const written = await table('reviews').where('householdId', '==', found.id).get();
     const name = shortName(found.data().displayName);
-    if (written.docs.some((review) => review.data().authorName !== name))
+    if (byAuthor[found.id]?.some((review) => review.get('authorName') !== name))
       await refreshCopies('users', found.id);
   });
   await rebuildDirectory();
