@@ -82,7 +82,7 @@ export function MapCanvas({
       {spots.map((spot) => (
         // A marker that does not track changes is drawn once, so a new look needs a new key.
         <Marker
-          key={`${spot.key}${spot.isSelected}${scheme}`}
+          key={`${spot.key}${spot.fill}${spot.sign}${scheme}`}
           accessibilityLabel={spot.label}
           coordinate={coordinateOf(spot)}
           anchor={{ x: 0.5, y: 0.5 }}
@@ -91,10 +91,10 @@ export function MapCanvas({
         >
           {/* Android sizes a marker by its first native view. */}
           <View collapsable={false} style={styles.target}>
-            <View style={[styles.disc, spot.isSelected && styles.selected]}>
-              {spot.ids.length > 1 ? (
+            <View style={[styles.disc, { backgroundColor: colors[spot.fill] }]}>
+              {spot.sign ? (
                 <Text variant="pill" color="onPrimary" allowFontScaling={false}>
-                  {spot.ids.length}
+                  {spot.sign}
                 </Text>
               ) : (
                 <View style={styles.dot} />
@@ -118,6 +118,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.card,
     backgroundColor: colors.primary,
   },
-  selected: { backgroundColor: colors.accent },
   dot: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: colors.onPrimary },
 }));

@@ -59,7 +59,7 @@ export function environmentOf(stack: Stack): Record<string, string> {
     CODE_HASH_KEY: 'demo-key-for-local-emulators-and-nothing-else',
     CODES_PER_CALLER_HOUR: '100000',
     SMS_CODES_PER_DAY: '100000',
-    SMS_ALERTS: 'true',
+    SMS_ALERTS_PER_DAY: '100000',
     SMS_GATEWAY_MODULE: 'dev/gateways/mailboxSms',
     MAILBOX_URL: `http://${LOOPBACK}:${ports.mailbox}`,
     MEDIA_STORE_MODULE: 'adapters/media/app',
