@@ -17,7 +17,7 @@ export const alerts = {
   },
   kinds: {
     new_request: { title: 'New request', advice: 'See the job and apply.' },
-    new_application: { title: 'You have a new application', advice: 'See who can come, and when.' },
+    new_application: { title: 'You have a new application', advice: 'You can accept it in the app.' },
     application_accepted: {
       title: 'Your application was accepted',
       advice: 'See the address and call the household.',

@@ -18,7 +18,7 @@ export const alerts = {
   },
   kinds: {
     new_request: { title: 'Cerere nouă', advice: 'Vedeți lucrarea și trimiteți o ofertă.' },
-    new_application: { title: 'Ați primit o ofertă', advice: 'Vedeți cine poate veni și când.' },
+    new_application: { title: 'Ați primit o ofertă', advice: 'O puteți accepta din aplicație.' },
     application_accepted: {
       title: 'Oferta dvs. a fost acceptată',
       advice: 'Vedeți adresa și sunați clientul.',

@@ -12,7 +12,7 @@ import type { PushAlert } from '@/types/alert';
 import type { User } from '@/types/user';
 import { addAlert, tokensOf } from '../support/alerts';
 import { call, refusalOf } from '../support/calls';
-import { addInstaller, addRequest, addUser, clearData, inboxOf, requestInput } from '../support/data';
+import { addInstaller, addRequest, addUser, inboxOf, requestInput } from '../support/data';
 import { alertChannels, startClockAt, trigger } from './support/alertChannels';
 
 jest.mock('@gateway/sms', () => jest.requireActual('@/adapters/sms/httpSms'));

@@ -64,7 +64,7 @@ describe('a newcomer', () => {
   });
 
   test('takes none across a block or in a closed request, and of two only one takes the twentieth', async () => {
-    for (const _ of range(19)) await addInstaller();
+    for (let count = 0; count < 19; count += 1) await addInstaller();
     const [blocked, ...rivals] = await Promise.all(range(3).map(() => addUser({ role: 'installer' })));
     await call(household, 'blockPerson', { userId: blocked.id });
     await addRequest(household, { status: 'cancelled' });

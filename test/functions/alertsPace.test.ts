@@ -77,7 +77,7 @@ test('further jobs fold into one summary of those still open, and one that asks 
 
 test('one household reaches an installer with three jobs a day, even by triggers that race', async () => {
   const [installer, household] = [await addInstaller({}, reachable()), await addUser()];
-  for (const _ of range(4)) await post({ urgent: true }, household);
+  for (let count = 0; count < 4; count += 1) await post({ urgent: true }, household);
   const alerts = await inboxOf(installer);
   for (const alert of alerts.slice(0, 2)) await trigger(alert);
   await Promise.all(alerts.slice(2).map(trigger));
@@ -115,7 +115,7 @@ describe('the day’s budget', () => {
       [4, urgent],
       [3, { type: 'installer_cannot_come' }],
     ]) {
-      for (const _ of range(count)) await text(fields);
+      for (let tries = 0; tries < count; tries += 1) await text(fields);
       totals.push(sms.received.length);
     }
     expect(totals).toEqual([5, 8, 10]);

@@ -9,6 +9,7 @@ function colours({ scheme, colors, tones }: Theme): string {
   return `
 body { color-scheme: ${scheme}; background: ${colors.page}; color: ${colors.body}; accent-color: ${colors.accent} }
 svg { fill: ${colors.accent} }
+img { background: ${colors.quiet} }
 .cut { fill: ${colors.page} }
 .link, li:first-child { color: ${colors.accent} }
 .card { background: ${colors.card}; border: 1px solid ${colors.border} }
