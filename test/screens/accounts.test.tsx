@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AccessibilityInfo } from 'react-native';
+import { forgetSignIn } from '@/lib/accounts/pendingSignIn';
 import { settings } from '@/lib/settings';
 import { en } from '@/locales/en';
 import { lastCodeSentTo } from '../support/mailbox';
@@ -10,6 +11,8 @@ import { openApp } from './support/app';
 import { phone } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+beforeEach(forgetSignIn);
 
 test('the safety card dials 112 before sign-in and with no connection', async () => {
   await openApp(null);

@@ -154,7 +154,7 @@ test.each([
     const [staying, leaving, sent]: [PushAlert[], PushAlert[], PushAlert[]] = [[], [], []];
     const stops = [staying, leaving].map((received) => gateway.onReceive((alert) => received.push(alert)));
     const send = async (notification: Alert) => {
-      const alert = pushAlert(notification, user.language);
+      const alert = pushAlert(notification, user.language, new Date());
       sent.push(alert);
       await sender?.send({ userId: user.id, token, platform: 'ios', registeredAt: new Date() }, alert);
       await waitFor(() => expect(staying).toContainEqual(alert));
