@@ -143,7 +143,7 @@ export const alerts = {
     ended: 'This job is no longer available',
   },
   budget: {
-    title: 'Today’s SMS budget is running low',
+    title: 'Today’s SMS budget is down to half',
     spent: 'Alerts texted today: {{spent}} of {{budget}}.',
     effect:
       'Until midnight only news of visits and urgent jobs is texted, for as long as the budget lasts. E-mails and sign-in codes are not affected.',

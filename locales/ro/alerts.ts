@@ -143,7 +143,7 @@ export const alerts = {
     ended: 'Lucrarea nu mai este disponibilă',
   },
   budget: {
-    title: 'Bugetul de SMS de azi este pe terminate',
+    title: 'Bugetul de SMS de azi a ajuns la jumătate',
     spent: 'Notificări trimise azi prin SMS: {{spent}} din {{budget}}.',
     effect:
       'Până la miezul nopții mai trimitem prin SMS doar vești despre vizite și urgențe, cât ajunge bugetul. E-mailurile și codurile de intrare nu sunt afectate.',
