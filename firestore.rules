@@ -66,7 +66,7 @@ service cloud.firestore {
 
     match /installers/{uid} {
       allow get: if isMember() && (isMe(uid) || isModerator() || !resource.data.hidden);
-      // Search goes through the directory, so nobody else can page through the phone numbers.
+      // Search goes through the directory, which leaves out hidden profiles.
       allow list: if moderatorAsksForAPage();
     }
 

@@ -15,9 +15,10 @@ import { Overlays } from '@/components/ui/overlays/Overlays';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import { syncAccount } from '@/lib/accounts/accountSync';
+import { useSession } from '@/lib/accounts/session';
+import { syncClock } from '@/lib/server/clock';
 import { syncConnection } from '@/lib/server/connection';
 import { syncRelease } from '@/lib/server/release';
-import { useSession } from '@/lib/accounts/session';
 import { i18n } from '@/locales';
 import { AccountScope } from './account-scope';
 import { CrashedScreen } from './crashed';
@@ -38,6 +39,7 @@ export function App(): ReactElement | null {
 
   useEffect(() => syncConnection(), []);
   useEffect(() => syncRelease(), []);
+  useEffect(() => syncClock(), []);
   useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
 
   if (!isRestored || !(hasFonts || fontError)) return null;
@@ -56,7 +58,7 @@ export function App(): ReactElement | null {
               </AccountScope>
             </ErrorBoundary>
           </View>
-          <Overlays />
+          <Overlays sheetId={null} />
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

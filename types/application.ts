@@ -21,7 +21,7 @@ export type ApplicantIdentity = Pick<InstallerProfile, 'photoKey' | 'authorisati
 };
 
 /** Kept current only while the application is pending or its visit open. */
-type ApplicantStanding = Rating & InactiveRange & { distanceKm: number };
+type ApplicantStanding = Rating & InactiveRange & { distanceKm: number; revision?: number };
 
 export type Application = Terms & {
   id: string;

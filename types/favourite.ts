@@ -1,6 +1,7 @@
 import type { InstallerRow } from './search';
 
-export type InstallerCopy = InstallerRow & { phone: string };
+/** All that a favourite keeps of an installer who is hidden or deleted. */
+export type FormerInstaller = Pick<InstallerRow, 'categories' | 'city' | 'revision'> & { hasLeft: true };
 
 export type Favourite = {
   householdId: string;
@@ -8,8 +9,12 @@ export type Favourite = {
   /** The name of the household's list that holds it; null for none. */
   list: string | null;
   createdAt: Date;
-  /** Only the server writes it, a moment after the heart. Null for an installer who is hidden or deleted. */
-  installer?: InstallerCopy | null;
+  /** Only the server writes it, a moment after the heart. Null when nothing at all is known of them. */
+  installer?: InstallerRow | FormerInstaller | null;
 };
 
-export type FavouriteInstaller = Required<Favourite>;
+/** A favourite as the phone keeps it. Its installer's row is in that installer's own record. */
+export type KeptFavourite = Omit<Favourite, 'installer'> & { former: FormerInstaller | null };
+
+/** Null for an installer who is no longer listed. */
+export type FavouriteInstaller = KeptFavourite & { installer: InstallerRow | null };

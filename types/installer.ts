@@ -38,6 +38,8 @@ export type InstallerProfile = Located &
     completedJobs: number;
     hidden: boolean;
     hiddenReason: string | null;
+    /** Counts the changes to its directory row, so that a phone can tell the newer of two copies. */
+    revision?: number;
   };
 
 export type ProfileInput = Point &

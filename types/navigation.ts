@@ -17,8 +17,8 @@ export type StackRoutes = {
   InstallerProfile: { installerId: string };
   ProfileEditor: undefined;
   MyReviews: undefined;
-  /** `editId` edits an open request; `copyId` starts from a closed one. */
-  NewRequest: { installerId?: string; editId?: string; copyId?: string } | undefined;
+  /** `editId` edits an open request; `copyId` starts from a closed one; `draftId` goes on with an unsent one. */
+  NewRequest: { installerId?: string; editId?: string; copyId?: string; draftId?: string } | undefined;
   RequestDetail: { requestId: string };
   JobDetail: { requestId: string };
   Inbox: undefined;

@@ -1,5 +1,9 @@
 /** A photo in a form. It is plain JSON, so it can be kept in a draft; its copy on the phone is found by its key. */
-export type DraftPhoto = { key: string };
+export type DraftPhoto = {
+  key: string;
+  /** Picked for this form, and so nowhere else until it has been uploaded. */
+  isNew?: true;
+};
 
 export type PhotoSize = 'full' | 'thumbnail';
 export type PhotoOrigin = 'camera' | 'gallery';

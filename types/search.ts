@@ -2,15 +2,16 @@ import type { Category } from './category';
 import type { InactiveRange, InstallerProfile, Rating } from './installer';
 import type { Area, ChosenLocation, Located, Point } from './place';
 
-/** What a list needs to filter, rank and draw an installer. It never holds a phone number. */
+/** What a list needs to filter, rank, draw and call an installer. */
 export type InstallerRow = Located &
   InactiveRange &
   Rating &
   Pick<
     InstallerProfile,
-    'userId' | 'photoKey' | 'categories' | 'radiusKm' | 'schedule' | 'takesEmergencies'
+    'userId' | 'phone' | 'photoKey' | 'categories' | 'radiusKm' | 'schedule' | 'takesEmergencies'
   > & {
     name: string;
+    revision: number;
   };
 
 export type FoundInstaller = InstallerRow & { distanceKm: number };

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { pushAlert } from '@/domain/alerts/wording';
+import { signedInUid, useSession } from '@/lib/accounts/session';
 import { UNREAD_WATCHED, watchUnread } from '@/lib/alerts/inbox';
 import type { PushGateway } from '@/lib/gateways/PushGateway';
-import { signedInUid, useSession } from '@/lib/accounts/session';
+import { serverNow } from '@/lib/server/clock';
 import type { Alert } from '@/types/alert';
 
 const TOKEN = 'inboxPush.token';
@@ -37,7 +38,7 @@ export const pushGateway: PushGateway = {
       (rows) => {
         const { account } = useSession.getState();
         if (account?.id === uid)
-          arrivedAmong(rows).forEach((row) => handler(pushAlert(row, account.language, new Date())));
+          arrivedAmong(rows).forEach((row) => handler(pushAlert(row, account.language, serverNow())));
       },
       // The bell reports this listener's failures.
       () => undefined,

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InstallerCard } from '@/components/installers/InstallerCard';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
 import { PublicProfile } from '@/components/profiles/PublicProfile';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Button } from '@/components/ui/Button';
-import { LoadState, type EmptyStateProps } from '@/components/ui/lists/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { LoadState, type EmptyStateProps } from '@/components/ui/lists/LoadState';
+import { installerName } from '@/domain/accounts/names';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useInstaller } from '@/hooks/installers/useInstaller';
+import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useReviews } from '@/hooks/reviews/useReviews';
 import type { ScreenProps } from '@/types/navigation';
-import { installerName } from '@/domain/accounts/names';
 
 export function InstallerProfileScreen({ route, navigation }: ScreenProps<'InstallerProfile'>): ReactElement {
   const { installerId: id } = route.params;
@@ -42,6 +43,7 @@ export function InstallerProfileScreen({ route, navigation }: ScreenProps<'Insta
     return (
       <Screen title={t('profile.title')}>
         <ScrollBody>
+          {installer.row && !isBlocked && <InstallerCard installer={installer.row} />}
           <LoadState source={installer} empty={absence} />
         </ScrollBody>
       </Screen>

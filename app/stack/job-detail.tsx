@@ -6,13 +6,15 @@ import { JobSummary } from '@/components/jobs/JobSummary';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
 import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
-import { LoadState } from '@/components/ui/lists/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
+import { LoadState } from '@/components/ui/lists/LoadState';
 import { InstallerVisit } from '@/components/visits/InstallerVisit';
+import { requestAsKnown } from '@/domain/lifecycle/impliedStatus';
 import { isBooking } from '@/domain/lifecycle/state';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
-import { useOwnProfile } from '@/hooks/installers/useInstaller';
+import { useJobLookedAt } from '@/hooks/alerts/useJobLookedAt';
 import { useOwnApplication } from '@/hooks/applications/useOwnApplications';
+import { useOwnProfile } from '@/hooks/installers/useInstaller';
 import { useRequest } from '@/hooks/requests/useRequest';
 import type { InstallerProfile } from '@/types/installer';
 import type { ScreenProps } from '@/types/navigation';
@@ -38,7 +40,8 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
   const source = useRequest(requestId);
   const application = useOwnApplication(requestId);
   useSeenAlertsAbout(requestId);
-  const request = source.data;
+  const request = source.data && requestAsKnown(source.data, application.data);
+  useJobLookedAt(request);
   const booking = isBooking(application.data) ? application.data : null;
 
   const report = request?.householdId && (

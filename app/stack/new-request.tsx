@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFromRequest } from '@/components/requests/FormFromRequest';
-import { PostRequestForm } from '@/components/requests/PostRequestForm';
+import { RequestForm } from '@/components/requests/RequestForm';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>): ReactElement {
   const { t } = useTranslation();
-  const { installerId, editId, copyId } = route.params ?? {};
+  const { installerId, editId, copyId, draftId } = route.params ?? {};
   const originalId = editId ?? copyId;
 
   const showRequest = (requestId: string): void => {
@@ -21,11 +21,11 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
         {originalId ? (
           <FormFromRequest
             requestId={originalId}
-            purpose={editId ? 'edit' : 'repost'}
+            call={editId ? 'editRequest' : 'postRequest'}
             onSaved={showRequest}
           />
         ) : (
-          <PostRequestForm installerId={installerId} onSaved={showRequest} />
+          <RequestForm call="postRequest" draftId={draftId} installerId={installerId} onSaved={showRequest} />
         )}
       </ScrollBody>
     </Screen>

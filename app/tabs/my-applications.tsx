@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { APPLICATION_TONES } from '@/components/applications/ApplicationStatusPill';
 import { OwnApplicationCard } from '@/components/applications/OwnApplicationCard';
 import { Button } from '@/components/ui/Button';
+import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
 import { Segments } from '@/components/ui/Segments';
-import { TabTitle } from '@/components/ui/frame/TitleRow';
-import { bookedTime } from '@/domain/lifecycle/state';
+import { bookedTime, isShared } from '@/domain/lifecycle/state';
 import { applicationGroup, isVisitAhead, type ApplicationGroup } from '@/domain/lifecycle/view';
-import { useFormat } from '@/hooks/ui/useFormat';
-import { useAgendaContacts } from '@/hooks/jobs/useJobContacts';
-import { useNow } from '@/hooks/ui/useNow';
 import { useOwnApplications } from '@/hooks/applications/useOwnApplications';
+import { useSavedContacts } from '@/hooks/jobs/useJobContacts';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { useAgenda } from '@/hooks/visits/useOpenVisits';
 import type { Application } from '@/types/application';
 import { wallClock } from '@/utils/romanianTime';
@@ -27,7 +27,7 @@ export function MyApplicationsScreen(): ReactElement {
   const now = useNow();
   const [view, setView] = useState<'all' | 'agenda'>('all');
   const sources = { all: useOwnApplications(), agenda: useAgenda() };
-  const contacts = useAgendaContacts(sources.agenda.data);
+  const [contacts] = useSavedContacts();
 
   const byStatus = (rows: Application[]): Group<Application>[] =>
     GROUPS.map((group) => ({
@@ -62,7 +62,7 @@ export function MyApplicationsScreen(): ReactElement {
       renderRow={(row) => (
         <OwnApplicationCard
           application={row}
-          contact={contacts[row.requestId]}
+          contact={isShared(row, now) ? contacts?.[row.requestId] : null}
           agenda={sources.agenda.data ?? []}
         />
       )}

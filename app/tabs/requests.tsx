@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { REQUEST_TONES } from '@/components/requests/RequestStatusPill';
+import { UnsentRequests } from '@/components/requests/UnsentRequests';
 import { Button } from '@/components/ui/Button';
-import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
 import { TabTitle } from '@/components/ui/frame/TitleRow';
+import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
 import { REQUEST_STATUSES } from '@/constants/requests';
 import { requestStatusAt } from '@/domain/lifecycle/state';
-import { useNow } from '@/hooks/ui/useNow';
 import { useOwnRequests } from '@/hooks/requests/useOwnRequests';
+import { useNow } from '@/hooks/ui/useNow';
 import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { ServiceRequest } from '@/types/request';
 
@@ -45,7 +46,12 @@ export function RequestsScreen(): ReactElement {
       renderRow={(request) => (
         <RequestCard request={request} booking={visits?.find(({ requestId }) => requestId === request.id)} />
       )}
-      header={<TabTitle title={t('tabs.Requests')} action={!isEmpty && newRequest} />}
+      header={
+        <>
+          <TabTitle title={t('tabs.Requests')} action={!isEmpty && newRequest} />
+          <UnsentRequests />
+        </>
+      }
       empty={{
         icon: 'clipboard',
         title: t('requests.list.emptyTitle'),

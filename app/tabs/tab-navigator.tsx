@@ -1,10 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { KeptOffline } from '@/components/storage/KeptOffline';
 import { TabBar, TabPane } from '@/components/ui/frame/TabBar';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { useStoredFavourites } from '@/hooks/favourites/useFavourites';
-import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
-import { useOpenVisits } from '@/hooks/visits/useOpenVisits';
 import type { TabRoutes } from '@/types/navigation';
 import { AccountScreen } from './account';
 import { FavouritesScreen } from './favourites';
@@ -16,19 +14,11 @@ import { RequestsScreen } from './requests';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-/** Keeps favourites and chosen installers callable offline, even if their tabs are never opened. */
-function KnownNumbers(): null {
-  useStoredFavourites();
-  useRequestsUnderWay();
-  useOpenVisits();
-  return null;
-}
-
 export function TabNavigator(): ReactElement {
   const { role } = useAccount();
   return (
     <>
-      {role === 'household' && <KnownNumbers />}
+      <KeptOffline />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
@@ -43,8 +33,8 @@ export function TabNavigator(): ReactElement {
         ) : (
           <>
             <Tab.Screen name="Jobs" component={JobsScreen} />
-            {/* Mounted from the start, as it keeps accepted jobs' addresses ready for offline use. */}
-            <Tab.Screen name="MyApplications" component={MyApplicationsScreen} options={{ lazy: false }} />
+
+            <Tab.Screen name="MyApplications" component={MyApplicationsScreen} />
             <Tab.Screen name="Profile" component={OwnProfileScreen} />
           </>
         )}

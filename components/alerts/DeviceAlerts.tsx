@@ -8,6 +8,7 @@ import { bestEffort } from '@/lib/alerts/bestEffort';
 import { registerDevice } from '@/lib/alerts/device';
 import { setReminders } from '@/lib/alerts/reminders';
 import { tray } from '@/lib/alerts/tray';
+import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
 import type { PushAlert } from '@/types/alert';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
@@ -24,7 +25,7 @@ export function DeviceAlerts(): ReactElement | null {
   const open = useEffectEvent(useOpenAlert());
   const show = useEffectEvent((alert: PushAlert) => {
     const isShownByPhone = alert.type === 'visit_reminder' && tray.schedule;
-    const isHeld = !alert.passesQuietHours && quietUntil(alerts, new Date());
+    const isHeld = !alert.passesQuietHours && quietUntil(alerts, serverNow());
     if (isWanted && !isShownByPhone && !isHeld) void bestEffort(tray.show(alert));
   });
 

@@ -6,19 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/forms/useAction';
-import { useSetFavourite } from '@/hooks/favourites/useFavourites';
 import type { FavouriteInstaller } from '@/types/favourite';
 import { HeartButton } from './HeartButton';
 
 type FavouriteCardProps = { favourite: FavouriteInstaller; isBlocked: boolean; onChooseList(): void };
 
 export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteCardProps): ReactElement {
-  const { installerId, installer } = favourite;
+  const { installerId, installer, former } = favourite;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setFavourite = useAction(useSetFavourite(installerId));
-  const heart = <HeartButton isFavourite onToggle={() => setFavourite.run(false)} />;
+  const heart = <HeartButton installerId={installerId} />;
 
   // The row stays, since a hidden profile can be restored and a block lifted.
   if (!installer || isBlocked) {
@@ -29,6 +26,14 @@ export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteC
             <Text variant="label">
               {installer ? t('profile.blocked.title', { name: installer.name }) : t('profile.gone.title')}
             </Text>
+            {former && (
+              <Text variant="metaBold" color="accent">
+                {[
+                  ...former.categories.map((category) => t(`categories.${category}.short`)),
+                  former.city,
+                ].join(' · ')}
+              </Text>
+            )}
             <Text variant="meta">{t(installer ? 'profile.blocked.message' : 'profile.gone.message')}</Text>
           </Column>
           {heart}

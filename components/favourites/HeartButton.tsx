@@ -5,28 +5,23 @@ import heart from '@/assets/images/heart.png';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { useHeart } from '@/hooks/favourites/useFavourites';
 import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import { haptics } from '@/lib/device/haptics';
-import { showToast } from '@/lib/ui/toast';
 
-type HeartButtonProps = {
-  isFavourite: boolean;
-  /** Resolves to whether it succeeded. */
-  onToggle(): Promise<boolean>;
-};
-
-export function HeartButton({ isFavourite, onToggle }: HeartButtonProps): ReactElement {
+export function HeartButton({ installerId }: { installerId: string }): ReactElement {
+  const { isFavourite, toggle } = useHeart(installerId);
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const toggle = async (): Promise<void> => {
+  const turn = (): void => {
     haptics.choice();
-    if (await onToggle()) showToast(t(isFavourite ? 'favourites.removed' : 'favourites.added'));
+    toggle();
   };
   return (
     <Touchable
       aria-label={t(isFavourite ? 'favourites.remove' : 'favourites.add')}
-      onPress={toggle}
+      onPress={turn}
       style={[styles.button, isFavourite && styles.chosen]}
     >
       {isFavourite ? (

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ChoiceCard } from '../ui/forms/ChoiceCard';
 import { Column } from '@/components/ui/Layout';
-import { Sheet } from '../ui/overlays/Sheet';
-import { TextField } from '../ui/forms/TextField';
 import { LIST_NAME_LENGTH, listNameSchema, matchListName } from '@/domain/favourites/lists';
+import { moveFavourites } from '@/hooks/favourites/useFavourites';
 import { useAction } from '@/hooks/forms/useAction';
-import { useMoveFavourite } from '@/hooks/favourites/useFavourites';
 import { useForm } from '@/hooks/forms/useForm';
-import type { Favourite } from '@/types/favourite';
+import type { KeptFavourite } from '@/types/favourite';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
+import { TextField } from '../ui/forms/TextField';
+import { Sheet } from '../ui/overlays/Sheet';
 
-type ListChooserProps = { favourite: Favourite; listNames: string[]; onClose(): void };
+type ListChooserProps = { favourite: KeptFavourite; listNames: string[]; onClose(): void };
 
 export function ListChooser({ favourite, listNames, onClose }: ListChooserProps): ReactElement {
   const { t } = useTranslation();
-  const moveTo = useMoveFavourite(favourite.installerId);
+  const moveTo = (list: string | null): Promise<void> => moveFavourites([favourite], list);
   const choose = useAction((list: string | null) => moveTo(list).then(onClose));
   const form = useForm({
     initialValues: { list: '' },

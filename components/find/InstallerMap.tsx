@@ -6,13 +6,13 @@ import { InstallerCard } from '@/components/installers/InstallerCard';
 import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { LoadState, type EmptyStateProps } from '../ui/lists/LoadState';
 import { Text } from '@/components/ui/Text';
 import { COLUMN_WIDTH, SPACE } from '@/constants/theme';
 import { useIsOnline } from '@/lib/server/connection';
 import type { Paged } from '@/types/loadable';
 import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller } from '@/types/search';
+import { LoadState, RefreshFailure, type EmptyStateProps } from '../ui/lists/LoadState';
 
 type InstallerMapProps = {
   source: Paged<FoundInstaller>;
@@ -53,6 +53,7 @@ export function InstallerMap({ source, origin, filters, header, empty }: Install
       contentContainerStyle={styles.page}
     >
       {header}
+      <RefreshFailure source={source} />
       {pins.length === 0 ? (
         <LoadState source={source} empty={empty} />
       ) : (
@@ -89,7 +90,7 @@ export function InstallerMap({ source, origin, filters, header, empty }: Install
           <Button
             small
             variant="quiet"
-            label={t(source.error ? 'common.retry' : 'common.showMore')}
+            label={t('common.showMore')}
             busy={source.isFetchingNextPage}
             onPress={source.fetchNextPage}
           />

@@ -26,7 +26,12 @@ export function NearestToCall({ request }: { request: ServiceRequest }): ReactEl
     [category],
   );
   const failed = useEarlierApplications(request)?.filter(hasFailed);
-  const { data = [] } = useInstallerSearch(failed ? request : null, filters, SHOWN + (failed?.length ?? 0));
+  const { data = [] } = useInstallerSearch(
+    failed ? request : null,
+    filters,
+    SHOWN + (failed?.length ?? 0),
+    'meanwhile',
+  );
   const nearest = data.filter(({ userId }) => !failed?.some(({ installerId }) => installerId === userId));
   if (nearest.length === 0) return null;
   return (

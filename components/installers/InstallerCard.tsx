@@ -12,13 +12,13 @@ import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isInactiveOn } from '@/domain/profiles/availability';
-import { wallClock } from '@/utils/romanianTime';
-import { useCallInstaller } from '@/hooks/installers/useCallInstaller';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useNow } from '@/hooks/ui/useNow';
+import { dial } from '@/lib/device/dialler';
 import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
+import { wallClock } from '@/utils/romanianTime';
 import { AvailabilityPills } from './AvailabilityPills';
 import { CategoryPills } from './CategoryPills';
 
@@ -30,22 +30,20 @@ type InstallerCardProps = {
 };
 
 export function InstallerCard({ installer, sought = [], children }: InstallerCardProps): ReactElement {
-  const { userId, name, city, distanceKm } = installer;
+  const { userId, name, phone, city, distanceKm } = installer;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { call, isCalling } = useCallInstaller(userId);
   const isAway = isInactiveOn(installer, wallClock(useNow()).day);
   const isCramped = useIsCramped();
-  const callButton = !isAway && (
+  const callButton = !isAway && phone !== '' && (
     <Button
       iconOnly={!isCramped}
       variant="accent"
       icon="phone"
       label={t('call.action')}
       spokenLabel={t('call.named', { name })}
-      busy={isCalling}
-      onPress={call}
+      onPress={() => dial(phone)}
     />
   );
 

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ViewToggle, type ResultsView } from '@/components/map/ViewToggle';
 import { Button } from '@/components/ui/Button';
-import { List } from '../ui/lists/List';
-import type { EmptyStateProps } from '../ui/lists/LoadState';
-import { TabTitle } from '../ui/frame/TitleRow';
 import { SPACE } from '@/constants/theme';
 import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { useJobs } from '@/hooks/jobs/useJobs';
 import type { InstallerProfile } from '@/types/installer';
+import { UnreachableNotice } from '../alerts/UnreachableNotice';
+import { TabTitle } from '../ui/frame/TitleRow';
+import { List } from '../ui/lists/List';
+import type { EmptyStateProps } from '../ui/lists/LoadState';
 import { InactiveNotice } from './InactiveNotice';
 import { JobCard } from './JobCard';
 import { JobFilterBar } from './JobFilterBar';
@@ -28,6 +29,7 @@ export function JobBoard({ profile }: { profile: InstallerProfile }): ReactEleme
       <TabTitle title={t('tabs.Jobs')} action={<ViewToggle value={view} onChange={setView} />} />
       <JobFilterBar area={profile} value={filters} onChange={setFilters} />
       <InactiveNotice range={profile} />
+      <UnreachableNotice />
     </>
   );
 

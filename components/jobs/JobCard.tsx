@@ -8,7 +8,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { usePrimeRequest } from '@/hooks/requests/useRequest';
 import type { ListedJob } from '@/types/job';
 import type { Point } from '@/types/place';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
@@ -19,10 +18,9 @@ export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const primeRequest = usePrimeRequest();
+
   const open = (): void => {
     onOpen?.();
-    primeRequest(job);
     navigation.navigate('JobDetail', { requestId: job.id });
   };
 

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Layer } from '../ui/overlays/Layer';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import { useOpenSheet } from '@/lib/ui/sheets';
+import { Layer } from '../ui/overlays/Layer';
+import { Overlays } from '../ui/overlays/Overlays';
 import { FullPhoto } from './FullPhoto';
 
 type PhotoViewerProps = {
@@ -22,14 +23,18 @@ type PhotoViewerProps = {
 
 type ControlProps = { icon: IconName; label: string; onPress(): void };
 
-export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): ReactElement | null {
+export function PhotoViewer({ shownKey, ...viewer }: PhotoViewerProps): ReactElement | null {
+  return shownKey !== null && viewer.photoKeys.includes(shownKey) ? (
+    <OpenViewer {...viewer} shownKey={shownKey} />
+  ) : null;
+}
+
+function OpenViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps & { shownKey: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const close = (): void => onShow(null);
-  useOpenSheet(close);
-
-  if (shownKey === null || !photoKeys.includes(shownKey)) return null;
+  const id = useOpenSheet(close);
 
   const index = photoKeys.indexOf(shownKey);
   const position = { number: index + 1, total: photoKeys.length };
@@ -51,6 +56,7 @@ export function PhotoViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps): 
             <Control icon="chevron-right" label={t('photos.next')} onPress={() => step(1)} />
           </Row>
         )}
+        <Overlays sheetId={id} />
       </GestureHandlerRootView>
     </Layer>
   );

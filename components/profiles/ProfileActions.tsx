@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeartButton } from '../favourites/HeartButton';
-import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Layout';
 import { isInactiveOn } from '@/domain/profiles/availability';
-import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { useHeart } from '@/hooks/favourites/useFavourites';
 import { useNow } from '@/hooks/ui/useNow';
 import { dial } from '@/lib/device/dialler';
 import type { InstallerProfile } from '@/types/installer';
+import { wallClock } from '@/utils/romanianTime';
+import { HeartButton } from '../favourites/HeartButton';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
 import { FindInstallerButton } from './FindInstallerButton';
-
-function ProfileHeart({ installerId }: { installerId: string }): ReactElement {
-  const { isFavourite, toggle } = useHeart(installerId);
-  return <HeartButton isFavourite={isFavourite} onToggle={toggle} />;
-}
 
 export function ProfileActions({ profile }: { profile: InstallerProfile }): ReactElement | null {
   const { t } = useTranslation();
@@ -32,7 +26,7 @@ export function ProfileActions({ profile }: { profile: InstallerProfile }): Reac
     <>
       <Row>
         <Column grow>{call ?? <FindInstallerButton label={t('profile.gone.findAnother')} />}</Column>
-        <ProfileHeart installerId={profile.userId} />
+        <HeartButton installerId={profile.userId} />
       </Row>
       {!isAway && (
         <Button

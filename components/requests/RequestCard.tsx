@@ -5,7 +5,6 @@ import { Card } from '@/components/ui/Card';
 import { CardFoot } from '@/components/ui/CardFoot';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { usePrimeRequest } from '@/hooks/requests/useRequest';
 import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { VisitLine } from '../visits/VisitLine';
@@ -17,13 +16,10 @@ export function RequestCard({ request, booking }: RequestCardProps): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const prime = usePrimeRequest();
+
   const count = request.applicationCount;
 
-  const open = (): void => {
-    prime(request);
-    navigation.navigate('RequestDetail', { requestId: request.id });
-  };
+  const open = (): void => navigation.navigate('RequestDetail', { requestId: request.id });
 
   return (
     <Card testID="request-card" onPress={open}>

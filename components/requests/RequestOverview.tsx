@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import type { ApplicationOrder } from '@/domain/applications/order';
 import { isOpen, isPending } from '@/domain/lifecycle/state';
-import { useApplications, useBooking } from '@/hooks/applications/useApplications';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
-import { useNow } from '@/hooks/ui/useNow';
+import { useApplications } from '@/hooks/applications/useApplications';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
+import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 import { ApplicationCard } from '../applications/ApplicationCard';
 import { ApplicationsHeading } from '../applications/ApplicationsHeading';
@@ -29,8 +29,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const { t } = useTranslation();
   const now = useNow();
   const [order, setOrder] = useState<ApplicationOrder>('time');
-  const applications = useApplications(request, order);
-  const booking = useBooking(request);
+  const { booking, others: applications } = useApplications(request, order);
   const contact = useWholeRequest(request).data?.contact;
   useSeenAlertsAbout(request.id);
 
@@ -69,7 +68,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
             hasVisit
               ? t('requests.applications.others')
               : t('requests.applications.count', {
-                  count: applications.hasNextPage ? request.applicationCount : shown.length,
+                  count: shown.length,
                 })
           }
           isSortable={pending.length > 1}

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconLine } from '@/components/ui/IconLine';
-import { FieldError } from '../ui/forms/Field';
 import { Row } from '@/components/ui/Layout';
-import { MomentField } from '../ui/forms/MomentField';
 import { presetTiming, type RequestDraft } from '@/domain/requests/draft';
 import { WINDOW_PRESETS, withStart } from '@/domain/requests/window';
 import type { Form } from '@/hooks/forms/useForm';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { serverNow } from '@/lib/server/clock';
+import { FieldError } from '../ui/forms/Field';
+import { MomentField } from '../ui/forms/MomentField';
 
 export function WindowFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function WindowFields({ form }: { form: Form<RequestDraft> }): ReactEleme
             role="radio"
             label={t(`requests.form.windows.${preset}`)}
             selected={form.values.preset === preset}
-            onPress={() => form.change(presetTiming(preset, new Date()))}
+            onPress={() => form.change(presetTiming(preset, serverNow()))}
           />
         ))}
         <Chip

@@ -20,7 +20,7 @@ type RequestReviewProps = { request: ServiceRequest; booking: Booking };
 export function RequestReview({ request, booking }: RequestReviewProps): ReactElement {
   const { t } = useTranslation();
   const { reviewId } = request;
-  const { installerId, installer } = booking;
+  const { installer } = booking;
   const stored = useOwnReview(reviewId);
   const review = stored.data;
   const canReview = may('review', { request, application: booking }, 'household', useNow());
@@ -46,7 +46,7 @@ export function RequestReview({ request, booking }: RequestReviewProps): ReactEl
         <ReviewDialog
           {...dialog}
           requestId={request.id}
-          installerId={installerId}
+
           onClose={() => setDialog(null)}
         />
       )}

@@ -13,21 +13,20 @@ import { WritingDialog } from './WritingDialog';
 
 type ReviewDialogProps = {
   requestId: string;
-  installerId: string;
   /** Null for a new review. */
   edited: Review | null;
   onClose(): void;
 };
 
-export function ReviewDialog({ requestId, installerId, edited, onClose }: ReviewDialogProps): ReactElement {
+export function ReviewDialog({ requestId, edited, onClose }: ReviewDialogProps): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useAccount();
-  const send = useSendReview(installerId);
+  const send = useSendReview(edited !== null);
   const form = useForm({
     initialValues: { requestId, stars: edited?.stars ?? 0, text: edited?.text ?? '' },
     schema: reviewSchema,
     onSubmit: async (input) => {
-      await send(edited ? 'editReview' : 'createReview', input);
+      await send(input);
       showToast(t(edited ? 'reviews.form.saved' : 'reviews.form.published'));
       onClose();
     },

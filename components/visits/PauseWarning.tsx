@@ -4,7 +4,7 @@ import { isInactiveOn } from '@/domain/profiles/availability';
 import { claimedTime } from '@/domain/visits/diary';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
-import { useOwnApplications } from '@/hooks/applications/useOwnApplications';
+import { useDiary } from '@/hooks/visits/useDiary';
 import type { InactiveRange } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
 import { Notice } from '../ui/Notice';
@@ -14,7 +14,7 @@ export function PauseWarning({ range }: { range: InactiveRange }): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const lines = (useOwnApplications().data ?? []).flatMap((application) => {
+  const lines = (useDiary(null)?.applications ?? []).flatMap((application) => {
     const time = claimedTime(application, now);
     return time && time > now && isInactiveOn(range, wallClock(time).day)
       ? `${format.moment(time)} · ${application.request.title}`

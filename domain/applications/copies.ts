@@ -18,12 +18,13 @@ export function applicantIdentityOf(profile: InstallerProfile | undefined): Appl
 }
 
 export function applicantCopyOf(profile: InstallerProfile, request: Point): Application['installer'] {
-  const { ratingAvg, ratingCount, inactiveFrom, inactiveUntil } = profile;
+  const { ratingAvg, ratingCount, inactiveFrom, inactiveUntil, revision = 0 } = profile;
   const standing = {
     ratingAvg,
     ratingCount,
     inactiveFrom,
     inactiveUntil,
+    revision,
     distanceKm: distanceKm(profile, request),
   };
   return { ...applicantIdentityOf(profile), ...standing };

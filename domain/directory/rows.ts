@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { CATEGORIES } from '@/constants/categories';
 import type { Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
@@ -16,9 +17,12 @@ type PackedRow = [
   ratingAvg: number,
   ratingCount: number,
   schedule: string,
-  photoKey?: string | null,
-  inactiveFrom?: string | null,
-  inactiveUntil?: string | null,
+  // A zero is a shorter null.
+  photoKey: string | 0,
+  inactiveFrom: string | 0,
+  inactiveUntil: string | 0,
+  phone: number,
+  revision: number,
 ];
 
 /** Stored in every row, so a category keeps its bit for good. An app ignores the bits that it does not know. */
@@ -74,17 +78,19 @@ export function encodeRow(profile: InstallerProfile): string {
     profile.ratingAvg,
     profile.ratingCount,
     packSchedule(profile.schedule),
-    profile.photoKey,
-    profile.inactiveFrom,
-    profile.inactiveUntil,
+    profile.photoKey ?? 0,
+    profile.inactiveFrom ?? 0,
+    profile.inactiveUntil ?? 0,
+    Number(profile.phone),
+    profile.revision ?? 0,
   ];
-  return JSON.stringify(packed).replace(/(,null)+]$/, ']');
+  return JSON.stringify(packed);
 }
 
 export function decodeRow(userId: string, text: string): InstallerRow {
   const [name, lat, lng, placeId, categories, takesEmergencies, ...rest] = JSON.parse(text) as PackedRow;
-  const [radiusKm, ratingAvg, ratingCount, schedule, ...optional] = rest;
-  const [photoKey = null, inactiveFrom = null, inactiveUntil = null] = optional;
+  const [radiusKm, ratingAvg, ratingCount, schedule, photoKey, inactiveFrom, inactiveUntil, phone, revision] =
+    rest;
   return {
     userId,
     name,
@@ -94,10 +100,31 @@ export function decodeRow(userId: string, text: string): InstallerRow {
     ratingAvg,
     ratingCount,
     schedule: unpackSchedule(schedule),
-    photoKey,
-    inactiveFrom,
-    inactiveUntil,
+    photoKey: photoKey || null,
+    inactiveFrom: inactiveFrom || null,
+    inactiveUntil: inactiveUntil || null,
+    phone: `+${phone}`,
+    revision,
     ...locate({ placeId, lat, lng }),
+  };
+}
+
+/** What `decodeRow` would make of this profile's row. */
+export function rowOf(profile: InstallerProfile): InstallerRow {
+  return {
+    ...pick(profile, [
+      'userId',
+      'phone',
+      'photoKey',
+      'categories',
+      'radiusKm',
+      'schedule',
+      'takesEmergencies',
+    ]),
+    ...pick(profile, ['ratingAvg', 'ratingCount', 'inactiveFrom', 'inactiveUntil']),
+    ...pick(profile, ['placeId', 'lat', 'lng', 'county', 'city']),
+    name: installerName(profile),
+    revision: profile.revision ?? 0,
   };
 }
 

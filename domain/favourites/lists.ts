@@ -1,9 +1,10 @@
 import { object } from 'yup';
-import type { Favourite, InstallerCopy } from '@/types/favourite';
+import type { Favourite, FormerInstaller } from '@/types/favourite';
 import type { InstallerProfile } from '@/types/installer';
-import { decodeRow, encodeRow } from '../directory/rows';
-import { lineField } from '../input/fields';
+import type { InstallerRow } from '@/types/search';
 import { withoutDiacritics } from '@/utils/text';
+import { rowOf } from '../directory/rows';
+import { lineField } from '../input/fields';
 
 /** firestore.rules holds the same limits. */
 export const LIST_NAME_LENGTH = { min: 1, max: 40 };
@@ -25,8 +26,22 @@ export function matchListName(typed: string, names: string[]): string {
   return names.find((name) => comparable(name) === comparable(typed)) ?? typed;
 }
 
-/** What a row on Find shows, and the number. Of a hidden or deleted installer a favourite keeps nothing. */
-export function installerCopyOf(profile: InstallerProfile | null | undefined): InstallerCopy | null {
-  if (!profile || profile.hidden) return null;
-  return { ...decodeRow(profile.userId, encodeRow(profile)), phone: profile.phone };
+function formerInstaller(
+  { categories, city }: Pick<InstallerRow, 'categories' | 'city'>,
+  revision: number,
+): FormerInstaller {
+  return { hasLeft: true, categories, city, revision };
+}
+
+export function copyAfterLeaving(copy: Favourite['installer']): FormerInstaller | null {
+  if (!copy) return null;
+  return 'hasLeft' in copy ? copy : formerInstaller(copy, copy.revision + 1);
+}
+
+/** Of a hidden installer, a favourite keeps only what helps to find another. */
+export function installerCopyOf(
+  profile: InstallerProfile | undefined,
+): InstallerRow | FormerInstaller | null {
+  if (!profile) return null;
+  return profile.hidden ? formerInstaller(profile, profile.revision ?? 0) : rowOf(profile);
 }

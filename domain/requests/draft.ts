@@ -106,6 +106,7 @@ export function inputOf(draft: RequestDraft): object {
   return {
     ...draft,
     ...draft.location,
+    urgent: draft.preset ? draft.preset === 'urgent' : undefined,
     address: composeAddress(draft.address),
     photoKeys: draft.photos.map((photo) => photo.key),
     windowStart: draft.windowStart.toISOString(),

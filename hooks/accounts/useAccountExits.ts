@@ -1,21 +1,25 @@
 import { signOut } from 'firebase/auth';
+import { signedInUid } from '@/lib/accounts/session';
 import { unregisterDevice } from '@/lib/alerts/device';
+import { saveFile } from '@/lib/device/saveFile';
 import { callServer } from '@/lib/server/callServer';
-import { askToConfirm } from '@/lib/ui/confirm';
+import { serverNow } from '@/lib/server/clock';
 import { refusalOf } from '@/lib/server/errors';
 import { auth } from '@/lib/server/firebase';
-import { saveFile } from '@/lib/device/saveFile';
-import { signedInUid } from '@/lib/accounts/session';
+import { askToConfirm } from '@/lib/ui/confirm';
 import { showToast } from '@/lib/ui/toast';
 import { i18n } from '@/locales';
 import { wallClock } from '@/utils/romanianTime';
-import { useAccount } from './useAccount';
 import { useAction, type Action } from '../forms/useAction';
+import { useAccount } from './useAccount';
 
 export function useDownloadMyData(): Action<void> {
+  const { id } = useAccount();
   return useAction(async () => {
     const { json } = await callServer('exportMyData', {});
-    await saveFile(`vine-mesterul-${wallClock(new Date()).day}.json`, json, 'application/json');
+    // Whoever holds the phone now may be someone else.
+    if (signedInUid() !== id) return;
+    await saveFile(`vine-mesterul-${wallClock(serverNow()).day}.json`, json, 'application/json');
   });
 }
 

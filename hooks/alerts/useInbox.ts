@@ -1,41 +1,59 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import { doc } from 'firebase/firestore';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { alertTarget } from '@/domain/alerts/target';
 import { bestEffort } from '@/lib/alerts/bestEffort';
-import { inboxRows, markAllRead, markRead, watchUnread } from '@/lib/alerts/inbox';
+import { inboxOf, markAllRead, markRead, UNREAD_WATCHED, unreadOf } from '@/lib/alerts/inbox';
 import { tray } from '@/lib/alerts/tray';
 import { table } from '@/lib/server/collections';
 import { isOnline } from '@/lib/server/connection';
 import { readDocument } from '@/lib/server/documents';
 import { isDenied } from '@/lib/server/errors';
+import { inPages } from '@/lib/server/listSources';
+import { changeRecords } from '@/lib/storage/records';
 import { closeSheets } from '@/lib/ui/sheets';
 import { showToast } from '@/lib/ui/toast';
+import type { Alert, AlertLink } from '@/types/alert';
 import type { Paged } from '@/types/loadable';
-import type { AlertLink, Alert } from '@/types/alert';
 import { useAccount } from '../accounts/useAccount';
 import { useAction, type Action } from '../forms/useAction';
-import { useLive } from '../storage/useLive';
-import { useLivePages } from '../storage/useLivePages';
+import { useList } from '../storage/useList';
+import { useRecords } from '../storage/useRecords';
 
 export function useInbox(): Paged<Alert> {
-  return useLivePages({ queryKey: ['inbox'], rows: inboxRows(useAccount().id), saved: true });
+  return useList({
+    key: ['inbox'],
+    source: inPages('notifications', inboxOf(useAccount().id)),
+    keep: 'saved',
+  });
 }
 
 /** The newest, up to just past `MAX_BELL_COUNT`. */
 export function useUnread(): Alert[] {
-  const watch = watchUnread(useAccount().id);
-  return useLive({ queryKey: ['unreadAlerts'], watch, saved: true }).data ?? [];
+  const source = inPages('notifications', unreadOf(useAccount().id), UNREAD_WATCHED);
+  return useList({ key: ['unreadAlerts'], source, keep: 'saved' }).data?.filter(({ read }) => !read) ?? [];
+}
+
+/** Once the server has taken it. Only the inbox's first page would learn of it by itself. */
+function useShowAsRead(): (alerts: { id: string }[]) => void {
+  const queryClient = useQueryClient();
+  return (alerts) =>
+    changeRecords(queryClient, (change) =>
+      alerts.forEach(({ id }) => change('notifications', id, (alert) => alert && { ...alert, read: true })),
+    );
 }
 
 /** Whoever opens or leaves a request's screen has seen its news. Not in between: the phone may be in a pocket. */
 export function useSeenAlertsAbout(requestId: string): void {
   const seen = useUnread().filter(({ targetId }) => targetId === requestId);
   const isFocused = useIsFocused();
+  const showAsRead = useShowAsRead();
   const markSeen = useEffectEvent(() => {
     for (const { id } of seen) void bestEffort(tray.dismiss(id));
-    if (seen.length > 0 && isOnline()) void bestEffort(markRead(seen));
+    if (seen.length > 0 && isOnline()) void bestEffort(markRead(seen).then(() => showAsRead(seen)));
   });
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -46,8 +64,11 @@ export function useSeenAlertsAbout(requestId: string): void {
 
 export function useMarkAllRead(): Action<void> {
   const { id } = useAccount();
+  const known = compact(Object.values(useRecords('notifications')));
+  const showAsRead = useShowAsRead();
   return useAction(async () => {
     await markAllRead(id);
+    showAsRead(known);
     await bestEffort(tray.dismissAll());
   });
 }
@@ -62,11 +83,12 @@ export function useOpenAlert(): (link: AlertLink) => Promise<void> {
   const { t } = useTranslation();
   const { role } = useAccount();
   const navigation = useNavigation();
+  const showAsRead = useShowAsRead();
   return async (link) => {
     if (!(await closeSheets())) return;
     void bestEffort(tray.dismiss(link.id));
     if (isOnline()) {
-      void bestEffort(markRead([link]));
+      void bestEffort(markRead([link]).then(() => showAsRead([link])));
       // Every other target has a screen of its own, which says when it is gone.
       if (link.type === 'review_received' && (await isReviewGone(link.targetId)))
         return showToast(t('alerts.inbox.reviewGone'));

@@ -1,11 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { callServer } from '@/lib/server/callServer';
 import { haptics } from '@/lib/device/haptics';
+import { callServer } from '@/lib/server/callServer';
 import { showToast } from '@/lib/ui/toast';
 import type { Application, ApplicationInput } from '@/types/application';
 import { useDecision, type Decision } from '../forms/useDecision';
-import { markJobApplied } from '../jobs/useJobs';
 import { useRemembered } from '../storage/useRemembered';
 import { useSeemsFree } from '../visits/useDiary';
 
@@ -17,7 +15,6 @@ type Applying = {
 
 export function useApplying(): Applying {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const [lastMessage, rememberMessage] = useRemembered<string>('lastApplicationMessage');
 
   const seemsFree = useSeemsFree();
@@ -25,9 +22,8 @@ export function useApplying(): Applying {
     ...input,
     onlyIfFree: seemsFree(input.requestId, input.proposedAt),
   });
-  const finish = ({ requestId, message }: ApplicationInput, outcome: 'sent' | 'saved'): void => {
+  const finish = ({ message }: ApplicationInput, outcome: 'sent' | 'saved'): void => {
     rememberMessage(message);
-    markJobApplied(queryClient, requestId, true);
     haptics.success();
     showToast(t(`jobs.apply.${outcome}`));
   };
@@ -39,9 +35,8 @@ export function useApplying(): Applying {
   };
 }
 
-export function useWithdraw({ id, requestId }: Application): Decision {
+export function useWithdraw({ id }: Application): Decision {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   return useDecision(
     {
       title: t('jobs.withdraw.title'),
@@ -50,10 +45,7 @@ export function useWithdraw({ id, requestId }: Application): Decision {
       cancelLabel: t('jobs.withdraw.keep'),
       destructive: true,
     },
-    () =>
-      callServer('withdrawApplication', { applicationId: id }).then(() =>
-        markJobApplied(queryClient, requestId, false),
-      ),
+    () => callServer('withdrawApplication', { applicationId: id }),
     t('jobs.withdraw.done'),
   );
 }

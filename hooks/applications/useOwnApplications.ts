@@ -1,47 +1,40 @@
 import { uniqBy } from 'es-toolkit';
-import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
-import { table } from '@/lib/server/collections';
-import { watchList } from '@/lib/server/documents';
-import { watchAll } from '@/lib/server/watchPages';
+import { orderBy, where, type QueryConstraint } from 'firebase/firestore';
+import { inPages, whole } from '@/lib/server/listSources';
 import type { Application } from '@/types/application';
 import type { Loadable, Paged } from '@/types/loadable';
 import { useAccount } from '../accounts/useAccount';
-import { useLive } from '../storage/useLive';
-import { useLivePages } from '../storage/useLivePages';
+import { useList } from '../storage/useList';
+import { useRecords } from '../storage/useRecords';
 import { useOpenVisits } from '../visits/useOpenVisits';
 
-function useOwnRows(): Query<Application> {
-  return query(table('applications'), where('installerId', '==', useAccount().id));
+function useOwn(): QueryConstraint {
+  return where('installerId', '==', useAccount().id);
+}
+
+export function usePendingApplications(): Loadable<Application[]> {
+  const source = whole('applications', [useOwn(), where('status', '==', 'pending')]);
+  return useList({ key: ['pendingApplications'], source, keep: 'saved' });
 }
 
 /** The signed-in installer's applications, newest first. Those under way are there whatever their page. */
 export function useOwnApplications(): Paged<Application> {
-  const own = useOwnRows();
-  const source = useLivePages({
-    queryKey: ['ownApplications'],
-    rows: query(own, orderBy('createdAt', 'desc')),
-    saved: true,
-  });
-  const { data: visits = [] } = useOpenVisits();
-  const { data: pending = [] } = useLive({
-    queryKey: ['pendingApplications'],
-    watch: source.hasNextPage ? watchAll(query(own, where('status', '==', 'pending'))) : null,
-    saved: true,
-  });
-  const paged = source.data ?? [];
-  const rows = source.hasNextPage ? [...paged, ...visits, ...pending] : paged;
-  return { ...source, data: source.data && uniqBy(rows, ({ id }) => id) };
+  const source = inPages('applications', [useOwn(), orderBy('createdAt', 'desc')]);
+  const paged = useList({ key: ['ownApplications'], source, keep: 'saved' });
+  const known = uniqBy(
+    [paged, useOpenVisits(), usePendingApplications()].flatMap(({ data }) => data ?? []),
+    ({ id }) => id,
+  );
+  return { ...paged, data: paged.data || known.length > 0 ? known : undefined };
 }
 
 /** The signed-in installer's application to one request; null when they have not applied. */
 export function useOwnApplication(requestId: string): Loadable<Application | null> {
-  const planned = useOpenVisits().data?.find((application) => application.requestId === requestId);
   // A query, because the rules deny reading a document that does not exist.
-  const source = useLive({
-    queryKey: ['ownApplication', requestId],
-    watch: watchList(query(useOwnRows(), where('requestId', '==', requestId), limit(1))),
-    saved: true,
-  });
-  // Offline, the agenda is newer than what was saved when this job was last opened.
-  return { ...source, data: planned ?? (source.data && (source.data[0] ?? null)) };
+  const source = whole('applications', [useOwn(), where('requestId', '==', requestId)]);
+  const list = useList({ key: ['ownApplication', requestId], source, keep: 'saved' });
+  const known = Object.values(useRecords('applications')).find(
+    (application) => application?.requestId === requestId,
+  );
+  return { ...list, data: known ?? (list.data && null) };
 }

@@ -1,101 +1,81 @@
-import { useQueries, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { doc, orderBy, query, serverTimestamp, where, type DocumentReference } from 'firebase/firestore';
+import { doc, orderBy, serverTimestamp, where, type DocumentReference } from 'firebase/firestore';
 import { useState } from 'react';
-import { installerCopyOf } from '@/domain/favourites/lists';
+import { useTranslation } from 'react-i18next';
 import { table } from '@/lib/server/collections';
-import { watchDocument, writeNow } from '@/lib/server/documents';
-import type { Pages } from '@/lib/server/watchPages';
-import type { Favourite, FavouriteInstaller } from '@/types/favourite';
-import type { Paged } from '@/types/loadable';
+import { writeNow } from '@/lib/server/documents';
+import { whole } from '@/lib/server/listSources';
+import { showError, showToast } from '@/lib/ui/toast';
+import type { Favourite, FavouriteInstaller, KeptFavourite } from '@/types/favourite';
+import type { Loadable } from '@/types/loadable';
 import { useAccount } from '../accounts/useAccount';
 import { useAction } from '../forms/useAction';
-import { installerQuery } from '../installers/useInstaller';
-import { useLive } from '../storage/useLive';
-import { useLivePages } from '../storage/useLivePages';
+import { useList } from '../storage/useList';
+import { useRecords } from '../storage/useRecords';
 
-const FAVOURITES = ['favourites'];
-const FAVOURITES_PAGE = 50;
-
-function useFavouriteRef(installerId: string): DocumentReference<Favourite> {
-  return doc(table('favourites'), `${useAccount().id}_${installerId}`);
+function favouriteRef({
+  householdId,
+  installerId,
+}: Pick<Favourite, 'householdId' | 'installerId'>): DocumentReference<Favourite> {
+  return doc(table('favourites'), `${householdId}_${installerId}`);
 }
 
-/** Newest first. They stay on the phone with their numbers, so that they can be called offline. */
-export function useStoredFavourites(): Paged<Favourite> {
-  return useLivePages({
-    queryKey: FAVOURITES,
-    rows: query(
-      table('favourites'),
-      where('householdId', '==', useAccount().id),
-      orderBy('createdAt', 'desc'),
-    ),
-    pageSize: FAVOURITES_PAGE,
-    saved: true,
-  });
-}
-
-export function savedFavourite(queryClient: QueryClient, installerId: string): Favourite | undefined {
-  return queryClient
-    .getQueryData<Pages<Favourite>>(FAVOURITES)
-    ?.rows.find((favourite) => favourite.installerId === installerId);
-}
-
-export function useFavourites(): Paged<FavouriteInstaller> {
-  const favourites = useStoredFavourites();
-  // Until the server's copy arrives, the profile on which the heart was just tapped stands in.
-  const waiting = (favourites.data ?? []).filter(({ installer }) => installer === undefined);
-  const profiles = useQueries({ queries: waiting.map(({ installerId }) => installerQuery(installerId)) });
-  const known = favourites.data?.flatMap((favourite) => {
-    const profile = profiles[waiting.indexOf(favourite)]?.data;
-    const installer = profile === undefined ? favourite.installer : installerCopyOf(profile);
+/** All of them, newest first. They stay on the phone with their numbers, so that they can be called offline. */
+export function useFavourites(): Loadable<FavouriteInstaller[]> {
+  const source = whole('favourites', [
+    where('householdId', '==', useAccount().id),
+    orderBy('createdAt', 'desc'),
+  ]);
+  const list = useList({ key: ['favourites'], source, keep: 'pinned' });
+  const installers = useRecords('installers');
+  // One that another device has just saved has no installer until the server has copied it in.
+  const known = list.data?.flatMap((favourite) => {
+    const installer = installers[favourite.installerId]?.row;
     return installer === undefined ? [] : { ...favourite, installer };
   });
-
-  return {
-    ...favourites,
-    data: waiting.length > 0 && known?.length === 0 ? undefined : known,
-    error: favourites.error ?? profiles.find(({ error }) => error)?.error,
-    refetch: () => Promise.all([favourites, ...profiles].map(({ refetch }) => refetch())),
-  };
+  return { ...list, data: list.data?.length && !known?.length ? undefined : known };
 }
 
-/** The heart turns at once, and turns back if the write fails. `toggle` resolves to whether it succeeded. */
-export function useHeart(installerId: string): { isFavourite: boolean; toggle(): Promise<boolean> } {
-  const ref = useFavouriteRef(installerId);
-  const { data: isStored = false } = useLive<boolean>({
-    queryKey: heartKey(installerId),
-    watch: (onData, onError) => watchDocument(ref)((favourite) => onData(favourite !== null), onError),
-    saved: true,
+function addFavourite(favourite: Pick<Favourite, 'householdId' | 'installerId' | 'list'>): Promise<void> {
+  const ref = favouriteRef(favourite);
+  return writeNow(async (transaction) => {
+    // One that another device has saved keeps its list and its date.
+    if (!(await transaction.get(ref)).exists())
+      transaction.set(ref, { ...favourite, createdAt: serverTimestamp() });
   });
-  const [isWanted, setIsWanted] = useState(false);
-  const setFavourite = useSetFavourite(installerId);
-  const change = useAction((wanted: boolean) => {
-    setIsWanted(wanted);
-    return setFavourite(wanted);
-  });
-  return { isFavourite: change.isRunning ? isWanted : isStored, toggle: () => change.run(!isStored) };
 }
 
-function heartKey(installerId: string): QueryKey {
-  return ['isFavourite', installerId];
-}
-
-export function useSetFavourite(installerId: string): (isFavourite: boolean) => Promise<void> {
+/** The heart turns at once, and turns back if the write fails. Taking it away can be undone from the toast. */
+export function useHeart(installerId: string): { isFavourite: boolean; toggle(): unknown } {
+  const { t } = useTranslation();
   const householdId = useAccount().id;
-  const ref = useFavouriteRef(installerId);
-  const queryClient = useQueryClient();
-  return async (isFavourite) => {
-    await writeNow(async (transaction) => {
-      if (!isFavourite) transaction.delete(ref);
-      // One that another device has saved keeps its list and its date.
-      else if (!(await transaction.get(ref)).exists())
-        transaction.set(ref, { householdId, installerId, list: null, createdAt: serverTimestamp() });
-    });
-    queryClient.setQueryData(heartKey(installerId), isFavourite);
-  };
+  const stored = useRecords('favourites')[favouriteRef({ householdId, installerId }).id];
+  const isListed = Boolean(useRecords('installers')[installerId]?.row);
+  const isStored = Boolean(stored);
+  // Held until the list agrees, which is a moment after the write.
+  const [wanted, setWanted] = useState<boolean | null>(null);
+  if (wanted === isStored) setWanted(null);
+
+  const change = useAction(
+    async (isWanted: boolean) => {
+      setWanted(isWanted);
+      const favourite = { householdId, installerId, list: stored?.list ?? null };
+      if (isWanted) return addFavourite(favourite).then(() => showToast(t('favourites.added')));
+      await writeNow((transaction) => transaction.delete(favouriteRef(favourite)));
+      const undo = { label: t('favourites.undo'), onPress: () => addFavourite(favourite).catch(showError) };
+      showToast(t('favourites.removed'), isListed ? undo : undefined);
+    },
+    (error) => {
+      setWanted(null);
+      showError(error);
+    },
+  );
+  const isFavourite = wanted ?? isStored;
+  return { isFavourite, toggle: () => change.run(!isFavourite) };
 }
 
-export function useMoveFavourite(installerId: string): (list: string | null) => Promise<void> {
-  const ref = useFavouriteRef(installerId);
-  return (list) => writeNow((transaction) => transaction.update(ref, { list }));
+/** Renaming a list is moving all that it holds. */
+export function moveFavourites(favourites: KeptFavourite[], list: string | null): Promise<void> {
+  return writeNow((transaction) =>
+    favourites.forEach((favourite) => transaction.update(favouriteRef(favourite), { list })),
+  );
 }

@@ -4,79 +4,124 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { isEqual, omit, pick } from 'es-toolkit';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
+import { answerAmong } from '@/domain/directory/ranking';
 import { searchDirectory } from '@/domain/directory/search';
 import { findSearch, rowsToSave } from '@/domain/find/search';
-import { answerAmong, ORDERS } from '@/domain/directory/ranking';
+import { distanceKm } from '@/domain/places/distance';
 import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
-import { SAVED } from '@/lib/storage/savedLists';
+import { serverNow } from '@/lib/server/clock';
+import { useIsOnline } from '@/lib/server/connection';
+import { LIST_KEY, type IdList } from '@/lib/storage/followList';
+import { keepInstallerRows, recordsIn, type Records } from '@/lib/storage/records';
 import type { Paged } from '@/types/loadable';
 import type { Point } from '@/types/place';
-import type { Filters, FoundInstaller, InstallerRow } from '@/types/search';
+import type { Filters, FoundInstaller, InstallerRow, Search } from '@/types/search';
+import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
 import { useBlockedIds } from '../moderation/useBlocks';
-import { useProfilesReady } from '../installers/useInstaller';
+import { useCatchingUp } from '../storage/useCatchingUp';
+import { useRecords } from '../storage/useRecords';
+import { useRemembered } from '../storage/useRemembered';
 import { useNow } from '../ui/useNow';
 
 // A search's own key holds its origin, so it is never saved; the rows of recent searches are.
-const SAVED_ROWS = ['installerRows'];
+const SAVED_ROWS = [LIST_KEY, 'foundInstallers'];
 
-const NUMBERS_KEPT_READY = 3;
+/** A position moves by less than this between two starts at home. */
+const SAME_ORIGIN_KM = 1;
 
-/** So that the nearest can be called offline. */
-function useNumbersReady(found: FoundInstaller[] = []): void {
-  const nearest = [...found].sort(ORDERS.nearest).slice(0, NUMBERS_KEPT_READY);
-  useProfilesReady(nearest.map(({ userId }) => userId));
+/** Working hours begin on the quarter. */
+const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
+
+type Asked = { origin: Point; filters: Filters; pageSize: number };
+
+function rowsOf(ids: string[], known: Records['installers']): InstallerRow[] {
+  return ids.flatMap((id) => known?.[id]?.row ?? []);
 }
 
-/** Until the server answers, and while offline, the same search runs over the saved rows. */
+function keepAnswer(queryClient: QueryClient, answer: FoundInstaller[], search: Search): void {
+  keepInstallerRows(
+    queryClient,
+    answer.map((found) => omit(found, ['distanceKm'])),
+  );
+  queryClient.setQueryData<IdList>(SAVED_ROWS, (saved) => {
+    const rows = rowsToSave(answer, rowsOf(saved?.ids ?? [], recordsIn(queryClient).installers), search);
+    return { kind: 'installers', keep: 'pinned', ids: rows.map(({ userId }) => userId), hasMore: false };
+  });
+}
+
+/**
+ * Offline, the same search runs over the saved rows. Online they stand in only for a repeat of the last search,
+ * as for any other they would be a part of the answer that looked like the whole.
+ */
 export function useInstallerSearch(
   origin: Point | null,
   filters: Filters,
   pageSize: number,
+  name = 'find',
 ): Paged<FoundInstaller> {
   const directory = directoryOf(useAccount().id);
   const queryClient = useQueryClient();
   const blocked = useBlockedIds();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const now = useNow();
-  const { data: savedRows } = useQuery<InstallerRow[]>({
-    ...SAVED,
-    queryKey: SAVED_ROWS,
-    queryFn: skipToken,
-  });
+  const known = useRecords('installers');
+  const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });
+  const [last, rememberLast] = useRemembered<Asked>(`lastSearch.${name}`, { secure: true });
 
-  const findFirst = async (count: number, from: Point): Promise<FoundInstaller[]> => {
-    const search = findSearch(filters, count, { origin: from, blocked, now: new Date() });
+  const findFirst = async (count: number, from: Point): Promise<string[]> => {
+    const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });
     const answer = await searchDirectory(directory, search);
-    queryClient.setQueryData<InstallerRow[]>(SAVED_ROWS, (saved = []) => rowsToSave(answer, saved, search));
-    return answer;
+    keepAnswer(queryClient, answer, search);
+    rememberLast({ origin: pick(from, ['lat', 'lng']), filters, pageSize });
+    return answer.map(({ userId }) => userId);
   };
 
   // Each page is the whole list, a little longer, so no row is doubled or skipped when ranks change.
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['installerSearch', origin?.lat, origin?.lng, filters, pageSize, [...blocked]],
-    queryFn: origin ? ({ pageParam }): Promise<FoundInstaller[]> => findFirst(pageParam, origin) : skipToken,
+    queryFn: origin ? ({ pageParam }): Promise<string[]> => findFirst(pageParam, origin) : skipToken,
     initialPageParam: pageSize,
     getNextPageParam: (found, _, count) => (found.length < count ? null : count + pageSize),
     maxPages: 1,
     staleTime: DIRECTORY_FRESH_MS,
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
-  const found = data?.pages[0];
-  useNumbersReady(found);
+  const foundIds = data?.pages[0];
 
-  const foundInSaved = useMemo(() => {
-    if (found || !origin || !savedRows) return undefined;
-    const rows = answerAmong(savedRows, findSearch(filters, Infinity, { origin, blocked, now }));
-    return rows.length > 0 ? rows : undefined;
-  }, [found, origin, savedRows, filters, blocked, now]);
+  // Whoever has closed or gone away drops out below. Finding who has opened or come back takes a new search.
+  const period = filters.workingNow ? Math.floor(now.getTime() / QUARTER_HOUR_MS) : wallClock(now).day;
+  const searchAgain = useEffectEvent(() => foundIds && isFocused && refetch());
+  useEffect(() => void searchAgain(), [period]);
+
+  const isRepeat =
+    last &&
+    origin &&
+    distanceKm(last.origin, origin) <= SAME_ORIGIN_KM &&
+    last.pageSize >= pageSize &&
+    isEqual(last.filters, filters);
+  const ids = foundIds ?? (isRepeat || !isOnline ? saved?.ids : undefined);
+  const rows = useMemo(
+    () =>
+      ids && origin
+        ? answerAmong(rowsOf(ids, known), findSearch(filters, Infinity, { origin, blocked, now }))
+        : [],
+    [ids, known, origin, filters, blocked, now],
+  );
+  const standIn = isOnline ? rows.slice(0, pageSize) : rows;
+  useCatchingUp(isOnline && isFocused && !foundIds && standIn.length > 0);
 
   return {
-    data: found ?? foundInSaved,
+    data: foundIds ? rows : standIn.length > 0 ? standIn : undefined,
     error,
     hasNextPage,
     isFetchingNextPage,
@@ -95,7 +140,7 @@ export function useWiderRadius(origin: Point, filters: Filters): UseQueryResult<
   return useQuery({
     queryKey: ['widerRadius', origin.lat, origin.lng, filters, [...blocked]],
     queryFn: async () => {
-      const search = findSearch(filters, 1, { origin, blocked, now: new Date() });
+      const search = findSearch(filters, 1, { origin, blocked, now: serverNow() });
       const widest = { ...search, order: 'nearest', radiusKm: Math.max(...RADII_KM) } as const;
       const [nearest] = await searchDirectory(directory, widest);
       return RADII_KM.find((km) => nearest && km > filters.radiusKm && km >= nearest.distanceKm) ?? null;

@@ -3,19 +3,18 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 const PAUSE_MS = 300;
 
 /**
- * Saves each change once typing pauses, or as the screen closes. The function it returns saves at
- * once, in place of any change still waiting.
+ * Saves each change once typing pauses, or as the screen closes. The function it returns drops a change that still waits.
  */
-export function useAutosave<T>(value: T, save: (value: T | null) => void): (value: T | null) => void {
+export function useAutosave<T>(value: T, save: (value: T) => void): () => void {
   const first = useRef(value);
   const isWaiting = useRef(false);
 
-  const saveNow = (next: T | null): void => {
+  const drop = (): void => {
     isWaiting.current = false;
-    save(next);
   };
   const flush = useEffectEvent(() => {
-    if (isWaiting.current) saveNow(value);
+    if (isWaiting.current) save(value);
+    drop();
   });
 
   useEffect(() => {
@@ -25,5 +24,5 @@ export function useAutosave<T>(value: T, save: (value: T | null) => void): (valu
   }, [value]);
   useEffect(() => () => flush(), []);
 
-  return saveNow;
+  return drop;
 }

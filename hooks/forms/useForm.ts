@@ -4,6 +4,7 @@ import { ValidationError, type Schema } from 'yup';
 import { create } from 'zustand';
 import { checkInput } from '@/domain/input/fields';
 import { describeProblem, problemsOf, type FieldProblems } from '@/domain/input/problems';
+import { serverNow } from '@/lib/server/clock';
 import { fieldProblemsOf } from '@/lib/server/errors';
 import { hideToast, showError, showToast } from '@/lib/ui/toast';
 import { useAction } from './useAction';
@@ -41,7 +42,8 @@ export const useSubmits = create(() => 0);
 export function useForm<Values extends object, Clean>(options: FormOptions<Values, Clean>): Form<Values> {
   const { initialValues, schema, toInput, onSubmit, onError = showError } = options;
   const { t } = useTranslation();
-  const clean = (values: Values): Clean => checkInput(schema, toInput ? toInput(values) : values, new Date());
+  const clean = (values: Values): Clean =>
+    checkInput(schema, toInput ? toInput(values) : values, serverNow());
 
   const validate = (values: Values): FieldProblems => {
     try {

@@ -23,7 +23,7 @@ export function useSavedContacts(): ReturnType<typeof useRemembered<JobContacts>
  * Keeps the agenda's addresses and phone numbers in the secure store, for use offline. The copy is always
  * written whole, so a job that leaves the agenda or is no longer shared leaves the phone too.
  */
-export function useAgendaContacts(agenda: Booking[] | undefined): JobContacts {
+export function useKeepContacts(agenda: Booking[] | undefined): void {
   const [kept, keep] = useSavedContacts();
   const now = useNow();
   const isOnline = useIsOnline();
@@ -39,13 +39,10 @@ export function useAgendaContacts(agenda: Booking[] | undefined): JobContacts {
 
   // Sharing ends on its date, with or without a signal.
   const isOutdated = !isOnline && needed && Object.keys(kept ?? {}).some((id) => !needed.includes(id));
-  const current = pick(kept ?? {}, needed ?? []);
-  const dropOutdated = useEffectEvent(() => keep(current));
+  const dropOutdated = useEffectEvent(() => keep(pick(kept ?? {}, needed ?? [])));
   useEffect(() => {
     if (isOutdated) dropOutdated();
   }, [isOutdated]);
-
-  return current;
 }
 
 /** The address and phone number of an accepted job; null once they are no longer shared. */

@@ -1,11 +1,16 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { doc, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
+import { useInfiniteQuery, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { doc, orderBy, where, type QueryConstraint } from 'firebase/firestore';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { PAGE_SIZE } from '@/constants/limits';
 import { parsePhone } from '@/domain/input/phones';
 import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
 import { callServer } from '@/lib/server/callServer';
 import { table } from '@/lib/server/collections';
 import { readDocument } from '@/lib/server/documents';
+import { inPages } from '@/lib/server/listSources';
+import type { ListSource } from '@/lib/storage/followList';
+import type { Kind, RecordOf } from '@/lib/storage/records';
 import { SAVED } from '@/lib/storage/savedLists';
 import type { InstallerProfile } from '@/types/installer';
 import type { Loadable, Paged } from '@/types/loadable';
@@ -21,20 +26,29 @@ import type {
   SuspendedAccount,
 } from '@/types/moderation';
 import type { Review } from '@/types/review';
-import { useLivePages } from '../storage/useLivePages';
+import { useList } from '../storage/useList';
 
 // Nothing that only moderators may read is saved on the phone, where it would outlast the flag.
 
 /** Heads the key of whatever has no listener, and so is fetched again after a decision. */
 const FETCHED = 'moderationOverview';
 
+const useDecisionsMade = create(() => 0);
+
+/** A decision can change a row on any page, and only the first is live. */
+function useModeratedList<Name extends Kind>(key: QueryKey, source: ListSource<Name>): Paged<RecordOf<Name>> {
+  const list = useList({ key, source });
+  const { refetch } = list;
+  useEffect(() => useDecisionsMade.subscribe(() => refetch()), [refetch]);
+  return list;
+}
+
 export function useQueue(): Paged<Case> {
-  return useLivePages({ queryKey: ['cases'], rows: query(table('cases'), orderBy('openedAt')) });
+  return useModeratedList(['cases'], inPages('cases', [orderBy('openedAt')]));
 }
 
 export function useDecisionLog(): Paged<Decision> {
-  const rows = query(table('decisions'), orderBy('createdAt', 'desc'));
-  return useLivePages({ queryKey: ['decisions'], rows });
+  return useList({ key: ['decisions'], source: inPages('decisions', [orderBy('createdAt', 'desc')]) });
 }
 
 /** By phone number or by words of a name. With neither, the hidden profiles. */
@@ -42,24 +56,24 @@ export function useFoundProfiles(text: string): Paged<InstallerProfile> {
   const phone = parsePhone(text).e164;
   const [word, ...otherWords] = phone ? [] : wordsOf(text);
   const byName = word ? where('nameWords', 'array-contains', word) : where('hidden', '==', true);
-  const found = useLivePages({
-    queryKey: ['foundProfiles', phone, word],
-    rows: query(table('installers'), phone ? where('phone', '==', phone) : byName),
-  });
+  const found = useModeratedList(
+    ['foundProfiles', phone, word],
+    inPages('installers', [phone ? where('phone', '==', phone) : byName]),
+  );
   // A query can ask an array for only one word.
   const hasOtherWords = (profile: InstallerProfile): boolean =>
     otherWords.every((other) => nameWordsOf(profile).includes(other));
-  return { ...found, data: found.data?.filter(hasOtherWords) };
+  return { ...found, data: found.data?.flatMap(({ profile }) => profile ?? []).filter(hasOtherWords) };
 }
 
 export function useFoundReviews(installerId: string | undefined, hiddenOnly: boolean): Paged<Review> {
   const filters: QueryConstraint[] = [];
   if (installerId) filters.push(where('installerId', '==', installerId));
   if (hiddenOnly) filters.push(where('hidden', '==', true));
-  return useLivePages({
-    queryKey: ['foundReviews', installerId, hiddenOnly],
-    rows: query(table('reviews'), ...filters, orderBy('createdAt', 'desc')),
-  });
+  return useModeratedList(
+    ['foundReviews', installerId, hiddenOnly],
+    inPages('reviews', [...filters, orderBy('createdAt', 'desc')]),
+  );
 }
 
 export function useSuspendedAccounts(): Paged<SuspendedAccount> {
@@ -96,6 +110,7 @@ export function useDecide(): (decision: DecisionInput) => Promise<void> {
   const queryClient = useQueryClient();
   return async (decision) => {
     await callServer('moderate', decision);
+    useDecisionsMade.setState((count) => count + 1);
     void queryClient.invalidateQueries({ queryKey: [FETCHED] });
   };
 }

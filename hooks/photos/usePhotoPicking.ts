@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Refusal } from '@/lib/server/errors';
+import { onDevice } from '@/lib/photos/onDevice';
 import { pickPhotos, recoverPickedPhotos } from '@/lib/photos/picker';
 import { addPhoto, discardPhoto, releaseLocalCopies, startUploads, useUploads } from '@/lib/photos/uploads';
 import type { DraftPhoto, PhotoOrigin, PickedPhoto } from '@/types/photo';
@@ -47,6 +48,8 @@ export function usePhotoPicking({ label, max, value, onChange }: PhotoList): Pho
     if (picked.length === 0) return;
     const [kept, replaced] = max === 1 ? [[], latest.current.value] : [latest.current.value, []];
     const added = picked.slice(0, max - kept.length).map(addPhoto);
+    // The picker's copies still say where they were taken.
+    picked.slice(added.length).forEach(({ uri }) => onDevice.dropScratch(uri));
     if (added.length < picked.length) refuseAsFull();
     change([...kept, ...added.map(({ photo }) => photo)]);
     for (const { photo, prepared } of added) {

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { profileSchema } from '@/domain/profiles/schema';
 import { firstValues, inputOf, valuesOf, type ProfileValues } from '@/domain/profiles/formValues';
-import { wallClock } from '@/utils/romanianTime';
+import { profileSchema } from '@/domain/profiles/schema';
 import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
 import { showToast } from '@/lib/ui/toast';
 import type { InstallerProfile } from '@/types/installer';
 import type { DraftPhoto } from '@/types/photo';
+import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
 import { useForm, type Form } from '../forms/useForm';
-import { useNow } from '../ui/useNow';
-import { useSaveProfile } from './useSaveProfile';
 import { useStoredValues } from '../forms/useStoredValues';
 import { useUnsavedGuard } from '../forms/useUnsavedGuard';
+import { useNow } from '../ui/useNow';
+import { saveProfile } from './useSaveProfile';
 
 export type ProfileForm = Form<ProfileValues>;
 
@@ -26,7 +26,6 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useNavigation();
-  const save = useSaveProfile();
   const today = wallClock(useNow()).day;
   const [isSaved, setIsSaved] = useState(false);
   const storedValues = profile ? valuesOf(profile, today) : firstValues(account);
@@ -37,7 +36,7 @@ export function useProfileForm(profile: InstallerProfile | null): ProfileForm {
     toInput: inputOf,
     onSubmit: async (input) => {
       await finishUploads(photosOf(form.values));
-      await save(input);
+      await saveProfile(input);
       showToast(t(profile ? 'profile.editor.saved' : 'profile.setUp.published'));
       setIsSaved(true);
     },

@@ -1,38 +1,40 @@
-import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { uniqBy } from 'es-toolkit';
+import { orderBy, where, type QueryConstraint } from 'firebase/firestore';
 import { CLOSED, UNDER_WAY } from '@/domain/lifecycle/state';
-import { table } from '@/lib/server/collections';
-import { watchList } from '@/lib/server/documents';
+import { inPages, whole } from '@/lib/server/listSources';
 import type { Paged } from '@/types/loadable';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 import { useAccount } from '../accounts/useAccount';
-import { useLive } from '../storage/useLive';
-import { useLivePages } from '../storage/useLivePages';
+import { useList } from '../storage/useList';
+import { useRecords } from '../storage/useRecords';
 
-function useOwnQuery(): Query<ServiceRequest> {
-  return query(table('requests'), where('householdId', '==', useAccount().id));
-}
-
-function useRequestsIn(...statuses: RequestStatus[]): Paged<ServiceRequest> {
-  return useLivePages({
-    queryKey: ['ownRequests', ...statuses],
-    rows: query(useOwnQuery(), where('status', 'in', statuses), orderBy('createdAt', 'desc')),
-    saved: true,
-  });
+function useOwnIn(statuses: readonly RequestStatus[]): QueryConstraint[] {
+  return [
+    where('householdId', '==', useAccount().id),
+    where('status', 'in', statuses),
+    orderBy('createdAt', 'desc'),
+  ];
 }
 
 export function useRequestsUnderWay(): Paged<ServiceRequest> {
-  return useRequestsIn(...UNDER_WAY);
+  return useList({
+    key: ['ownRequests', ...UNDER_WAY],
+    source: whole('requests', useOwnIn(UNDER_WAY)),
+    keep: 'pinned',
+  });
 }
 
 /** Closed requests are paged apart, so that no number of them hides one that is still under way. */
 export function useOwnRequests(): Paged<ServiceRequest> {
   const underWay = useRequestsUnderWay();
-  const closed = useRequestsIn(...CLOSED);
-  // For a moment, one that has just closed can be in both.
-  const closedIds = new Set(closed.data?.map(({ id }) => id));
-  const known = underWay.data?.filter(({ id }) => !closedIds.has(id)).concat(closed.data ?? []);
+  const closed = useList({
+    key: ['ownRequests', ...CLOSED],
+    source: inPages('requests', useOwnIn(CLOSED)),
+    keep: 'saved',
+  });
+  const known = underWay.data && uniqBy([...underWay.data, ...(closed.data ?? [])], ({ id }) => id);
   return {
-    ...(underWay.hasNextPage ? underWay : closed),
+    ...closed,
     // It takes both to say that there are none.
     data: closed.data || known?.length ? known : undefined,
     error: underWay.error ?? closed.error,
@@ -42,7 +44,7 @@ export function useOwnRequests(): Paged<ServiceRequest> {
 
 /** Whether a draft reached the server after all. A query, as the rules deny getting a missing request. */
 export function useIsPosted(draftId: string | null): boolean {
-  const posted = query(useOwnQuery(), where('id', '==', draftId), limit(1));
-  const { data } = useLive({ queryKey: ['postedDraft', draftId], watch: draftId ? watchList(posted) : null });
-  return Boolean(data?.length);
+  const source = whole('requests', [where('householdId', '==', useAccount().id), where('id', '==', draftId)]);
+  useList({ key: ['postedDraft', draftId], source, enabled: draftId !== null });
+  return Boolean(useRecords('requests')[draftId ?? '']);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import {
   blankDraft,
+  draftToEdit,
   draftToRepost,
   resumedDraft,
   unaddressedHome,
@@ -8,37 +9,60 @@ import {
   type RequestDraft,
   type WholeRequest,
 } from '@/domain/requests/draft';
+import type { Unsent } from '@/lib/requests/outbox';
+import { serverNow } from '@/lib/server/clock';
 import { useRememberedOrigin } from '../places/useKnownOrigin';
 import { useRemembered } from '../storage/useRemembered';
+import { useOutbox } from './useOutbox';
 
-export type DraftOrigin = { original?: WholeRequest; installerId?: string };
-
-export type DraftStore = {
-  /** The kept draft if there is one, or else a new one. */
-  open(): { draft: RequestDraft; isResumed: boolean };
-  keep(draft: RequestDraft | null): void;
-  rememberHome(home: Home): void;
+/** What the form was opened for. With an original, it edits that or posts it again. */
+export type DraftOrigin = {
+  call: Unsent['call'];
+  original?: WholeRequest;
+  installerId?: string;
+  draftId?: string;
 };
 
-/** Undefined while the secure store is being read. A repost has a draft of its own, and so spoils no other. */
-export function useRequestDraft({ original, installerId }: DraftOrigin): DraftStore | undefined {
-  const name = original ? `requestDraft.${original.request.id}` : 'requestDraft';
-  const [kept, keep] = useRemembered<RequestDraft>(name, { secure: true });
-  const [lastHome, rememberHome] = useRemembered<Home>('lastHome', { secure: true });
-  const [searchedNear] = useRememberedOrigin();
-  if (kept === undefined || lastHome === undefined || searchedNear === undefined) return undefined;
+export type OpenedDraft = Unsent & { isResumed: boolean };
 
-  const start = (now: Date): RequestDraft => {
-    if (kept) return resumedDraft(kept, now);
+/** Gives the way to open a draft: the newest that waits for this purpose, or a new one. Undefined while the phone is read. */
+export function useDraftOpener({
+  call,
+  original,
+  installerId,
+  draftId,
+}: DraftOrigin): (() => OpenedDraft) | undefined {
+  const { outbox, drafts } = useOutbox();
+  const [lastHome] = useLastHome();
+  const [searchedNear] = useRememberedOrigin();
+  if (!drafts || lastHome === undefined || searchedNear === undefined) return undefined;
+
+  const originalId = original?.request.id ?? null;
+  const fits = ({ call: its, draft }: Unsent): boolean => {
+    if (its !== call || outbox.inUse.has(draft.id)) return false;
+    if (installerId && outbox.sendingOf(draft.id) && draft.targetInstallerId !== installerId) return false;
+    if (draftId) return draft.id === draftId;
+    return (call === 'editRequest' ? draft.id : draft.replacesId) === originalId;
+  };
+  const fresh = (now: Date): RequestDraft => {
+    if (original && call === 'editRequest') return draftToEdit(original);
     const blank = blankDraft(randomUUID(), lastHome ?? unaddressedHome(searchedNear), now);
     return original ? draftToRepost(original, blank, now) : blank;
   };
-  return {
-    open: () => ({
-      draft: { ...start(new Date()), ...(installerId && { targetInstallerId: installerId }) },
-      isResumed: kept !== null,
-    }),
-    keep,
-    rememberHome: ({ address, location }) => rememberHome({ address, location }),
+
+  return () => {
+    const waiting = drafts.findLast(fits);
+    if (waiting && outbox.sendingOf(waiting.draft.id)) return { ...waiting, isResumed: true };
+    const draft = waiting ? resumedDraft(waiting.draft, serverNow()) : fresh(serverNow());
+    return {
+      ...waiting,
+      call,
+      draft: { ...draft, ...(installerId && { targetInstallerId: installerId }) },
+      isResumed: Boolean(waiting),
+    };
   };
+}
+
+export function useLastHome(): ReturnType<typeof useRemembered<Home>> {
+  return useRemembered<Home>('lastHome', { secure: true });
 }

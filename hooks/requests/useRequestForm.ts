@@ -1,33 +1,69 @@
+import { noop, pick } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { inputOf, type RequestDraft } from '@/domain/requests/draft';
 import { requestSchemaKeeping } from '@/domain/requests/schema';
-import { callServer } from '@/lib/server/callServer';
 import { haptics } from '@/lib/device/haptics';
-import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
-import type { CallResult } from '@/types/calls';
+import type { Unsent } from '@/lib/requests/outbox';
+import { refusalOf } from '@/lib/server/errors';
+import { showError, showToast } from '@/lib/ui/toast';
+import { useAutosave } from '../forms/useAutosave';
 import { useForm, type Form } from '../forms/useForm';
+import { useOutbox } from './useOutbox';
+import { useLastHome } from './useRequestDraft';
+type DraftForm = Form<RequestDraft> & { drop(way: 'discard' | 'forget'): Promise<void> };
 
-type RequestFormOptions = {
-  call: 'postRequest' | 'editRequest';
-  initialValues: RequestDraft;
-  /** The id is another request's when that one had already replaced the same original. */
-  onSaved(draft: RequestDraft, requestId: string): void;
-  onError?(error: unknown): void;
-};
+/** A view of one draft in the outbox. Its sending goes on if the form is left, and shows again if it is reopened. */
+export function useRequestForm(
+  { call, draft }: Unsent,
+  storedStart: Date | null,
+  onSent: (requestId: string) => void,
+): DraftForm {
+  const { t } = useTranslation();
+  const { outbox, sendingIds } = useOutbox();
+  const [, rememberHome] = useLastHome();
 
-/** The form behind posting and editing: it stores the photos, then makes the call. */
-export function useRequestForm({ call, onSaved, ...options }: RequestFormOptions): Form<RequestDraft> {
   const form: Form<RequestDraft> = useForm({
-    ...options,
-    schema: requestSchemaKeeping(call === 'editRequest' ? options.initialValues.windowStart : null),
+    initialValues: draft,
+    schema: requestSchemaKeeping(storedStart),
     toInput: inputOf,
     onSubmit: async (input) => {
-      const draft = form.values;
-      await finishUploads(draft.photos);
-      const { alreadyPostedId }: CallResult<'postRequest'> = await callServer(call, input);
+      const { values } = form;
+      dropWaitingSave();
+      const requestId = await outbox.send({ call, draft: values }, input);
+      if (!requestId) return;
       haptics.success();
-      onSaved(draft, alreadyPostedId ?? draft.id);
-      await releaseLocalCopies(draft.photos);
+      if (call === 'postRequest') rememberHome(pick(values, ['address', 'location']));
+      if (requestId !== values.id) showToast(t('refusals.request_already_replaced'));
+      onSent(requestId);
+    },
+    onError: (error) => {
+      showError(error);
+      if (refusalOf(error) !== 'request_already_posted') return;
+      // What was changed since the first try can now only go out as a request of its own.
+      const [first, id] = [form.values, randomUUID()];
+      form.change({ id });
+      void outbox.keep({ call, draft: { ...first, id } }, first.id);
     },
   });
-  return form;
+  const { id } = form.values;
+  const dropWaitingSave = useAutosave(form.values, (values) => void outbox.keep({ call, draft: values }));
+
+  const onSentEarlier = useEffectEvent(onSent);
+  useEffect(() => {
+    outbox.inUse.add(id);
+    // Whoever started the sending reports its failure.
+    outbox.sendingOf(id)?.then((requestId) => requestId && onSentEarlier(requestId), noop);
+    return () => void outbox.inUse.delete(id);
+  }, [outbox, id]);
+
+  return {
+    ...form,
+    isSubmitting: form.isSubmitting || sendingIds.includes(id),
+    drop: (way) => {
+      dropWaitingSave();
+      return outbox[way](id);
+    },
+  };
 }

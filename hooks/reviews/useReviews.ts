@@ -1,44 +1,40 @@
-import { doc, orderBy, query, where } from 'firebase/firestore';
-import { callServer } from '@/lib/server/callServer';
-import { table } from '@/lib/server/collections';
-import { watchDocument } from '@/lib/server/documents';
+import { orderBy, where } from 'firebase/firestore';
+import { useRef } from 'react';
 import { haptics } from '@/lib/device/haptics';
+import { callServer } from '@/lib/server/callServer';
+import { refusalOf } from '@/lib/server/errors';
+import { inPages } from '@/lib/server/listSources';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { Review, ReviewInput } from '@/types/review';
-import { useRefreshInstaller } from '../installers/useInstaller';
-import { useLive } from '../storage/useLive';
-import { useLivePages } from '../storage/useLivePages';
+import { useList, useRecord } from '../storage/useList';
 
 /** An installer's visible reviews, newest first. */
 export function useReviews(installerId: string): Paged<Review> {
-  return useLivePages({
-    queryKey: ['reviews', installerId],
-    rows: query(
-      table('reviews'),
-      where('installerId', '==', installerId),
-      where('hidden', '==', false),
-      orderBy('createdAt', 'desc'),
-    ),
-    saved: true,
-  });
+  const source = inPages('reviews', [
+    where('installerId', '==', installerId),
+    where('hidden', '==', false),
+    orderBy('createdAt', 'desc'),
+  ]);
+  const list = useList({ key: ['reviewsOf', installerId], source, keep: 'saved' });
+  // Its author may have learnt that one on an earlier page is hidden.
+  return { ...list, data: list.data?.filter(({ hidden }) => !hidden) };
 }
 
 /** For its author, who still sees it when it is hidden. */
 export function useOwnReview(reviewId: string | null): Loadable<Review | null> {
-  return useLive({
-    queryKey: ['review', reviewId],
-    watch: reviewId ? watchDocument(doc(table('reviews'), reviewId)) : null,
-    saved: true,
-  });
+  return useRecord('reviews', reviewId);
 }
 
-export function useSendReview(
-  installerId: string,
-): (call: 'createReview' | 'editReview', input: ReviewInput) => Promise<void> {
-  const refreshInstaller = useRefreshInstaller();
-  return async (call, input) => {
-    await callServer(call, input);
+export function useSendReview(isEdit: boolean): (input: ReviewInput) => Promise<void> {
+  const mayHaveArrived = useRef(false);
+  return async (input) => {
+    await callServer(isEdit ? 'editReview' : 'createReview', input).catch((error: unknown) => {
+      // The review that is there is this form's own first try, whose reply was lost.
+      if (mayHaveArrived.current && refusalOf(error) === 'already_reviewed')
+        return callServer('editReview', input);
+      mayHaveArrived.current ||= !refusalOf(error);
+      throw error;
+    });
     haptics.success();
-    void refreshInstaller(installerId);
   };
 }

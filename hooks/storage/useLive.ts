@@ -13,18 +13,17 @@ type LiveOptions<T> = {
   queryKey: QueryKey;
   /** Null while there is nothing to listen to. */
   watch: Watch<T> | null;
-  /** Restarts the listener too, while the rows already there stay. */
-  variant?: number;
+
   saved?: boolean;
 };
 
-/** A Firestore listener that feeds React Query, so that its rows are shared and saved like any query's. */
-export function useLive<T>({ queryKey, watch, variant, saved = false }: LiveOptions<T>): Loadable<T> {
+/** A listener for what has no record of its own, such as an address. Documents come through `useList`. */
+export function useLive<T>({ queryKey, watch, saved = false }: LiveOptions<T>): Loadable<T> {
   const queryClient = useQueryClient();
   const { data } = useQuery<T>({ queryKey, queryFn: skipToken, ...(saved && SAVED) });
   const [attempt, setAttempt] = useState(0);
   const [failure, setFailure] = useState<{ listener: string; error: Error } | null>(null);
-  const listener = useIsOnline() && watch ? hashKey([queryKey, variant, attempt]) : null;
+  const listener = useIsOnline() && watch ? hashKey([queryKey, attempt]) : null;
 
   const listen = useEffectEvent((name: string) => {
     const timer = setTimeout(() => setFailure({ listener: name, error: new TimeoutError() }), TIMEOUT_MS);

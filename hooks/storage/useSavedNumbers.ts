@@ -1,23 +1,20 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
-import { installerName } from '@/domain/accounts/names';
-import type { Pages } from '@/lib/server/watchPages';
-import type { Application } from '@/types/application';
-import type { Favourite } from '@/types/favourite';
-import type { InstallerProfile } from '@/types/installer';
+import { compact, uniqBy } from 'es-toolkit';
+import { withNewestApplicant } from '@/domain/installers/knownInstaller';
 import { useAccount } from '../accounts/useAccount';
 import { useSavedContacts } from '../jobs/useJobContacts';
+import { useRecords } from './useRecords';
 
 type SavedNumber = { name: string; phone: string };
 
 /** The numbers that this phone already holds. It asks the server nothing. */
 export function useSavedNumbers(): SavedNumber[] {
   const { role } = useAccount();
-  const queryClient = useQueryClient();
+
   const [contacts] = useSavedContacts();
-  const visits = queryClient.getQueryData<Application[]>(['openVisits']) ?? [];
-  const favourites = queryClient.getQueryData<Pages<Favourite>>(['favourites'])?.rows ?? [];
-  const profiles = queryClient.getQueriesData<InstallerProfile | null>({ queryKey: ['installer'] });
+  const applications = compact(Object.values(useRecords('applications')));
+  const installers = useRecords('installers');
+  const visits = applications.filter(({ visit }) => visit?.closesAt);
+  const favourites = compact(Object.values(useRecords('favourites')));
   const people =
     role === 'installer'
       ? visits.map(({ request, requestId }) => ({
@@ -25,8 +22,9 @@ export function useSavedNumbers(): SavedNumber[] {
           phone: contacts?.[requestId]?.phone,
         }))
       : [
-          ...[...visits, ...favourites].map(({ installer }) => installer),
-          ...profiles.map(([, profile]) => profile && { name: installerName(profile), phone: profile.phone }),
+          ...visits.map((visit) => withNewestApplicant(visit, installers[visit.installerId]).installer),
+          ...favourites.map(({ installerId }) => installers[installerId]?.row),
+          ...Object.values(installers).map((known) => known?.row),
         ];
   const numbers = people.flatMap((person) =>
     person?.phone ? { name: person.name, phone: person.phone } : [],

@@ -1,7 +1,7 @@
 import { bookedTime } from '@/domain/lifecycle/state';
 import { overlaps, type Diary } from '@/domain/visits/diary';
+import { usePendingApplications } from '../applications/useOwnApplications';
 import { useOwnProfile } from '../installers/useInstaller';
-import { useOwnApplications } from '../applications/useOwnApplications';
 import { useOpenVisits } from './useOpenVisits';
 
 /** Whether this phone knows of no visit near a time, and so has warned of none. */
@@ -14,6 +14,8 @@ export function useSeemsFree(): (requestId: string, time: string) => boolean {
 /** What claims the signed-in installer's time, apart from this request. Undefined until that is known. */
 export function useDiary(requestId: string | null): Diary | undefined {
   const profile = useOwnProfile().data;
-  const applications = useOwnApplications().data?.filter((other) => other.requestId !== requestId);
+  const [pending, visits] = [usePendingApplications().data, useOpenVisits().data];
+  const applications =
+    pending && visits && [...visits, ...pending].filter((other) => other.requestId !== requestId);
   return profile && applications ? { ...profile, applications } : undefined;
 }

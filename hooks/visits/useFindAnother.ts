@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { checkInput } from '@/domain/input/fields';
 import { draftToReplace, inputOf } from '@/domain/requests/draft';
 import { requestSchema } from '@/domain/requests/schema';
+import { haptics } from '@/lib/device/haptics';
 import { callServer } from '@/lib/server/callServer';
+import { serverNow } from '@/lib/server/clock';
 import { contactRef } from '@/lib/server/collections';
 import { readDocument } from '@/lib/server/documents';
-import { haptics } from '@/lib/device/haptics';
 import { showToast } from '@/lib/ui/toast';
 import type { ServiceRequest } from '@/types/request';
 import { useAction, type Action } from '../forms/useAction';
@@ -18,7 +19,7 @@ export function useFindAnother(request: ServiceRequest): Action<void> {
   const navigation = useNavigation();
   return useAction(async () => {
     const contact = await readDocument(contactRef(request.id));
-    const now = new Date();
+    const now = serverNow();
     const draft = draftToReplace({ request, contact }, randomUUID(), now);
     const { alreadyPostedId } = await callServer(
       'postRequest',

@@ -1,24 +1,19 @@
 import { sortBy } from 'es-toolkit';
-import { query, where } from 'firebase/firestore';
+import { where } from 'firebase/firestore';
 import { isBooking } from '@/domain/lifecycle/state';
 import { isPlanned, isVisitAhead } from '@/domain/lifecycle/view';
-import { table } from '@/lib/server/collections';
-import { watchAll } from '@/lib/server/watchPages';
+import { whole } from '@/lib/server/listSources';
 import type { Booking } from '@/types/application';
 import type { Loadable } from '@/types/loadable';
 import { useAccount } from '../accounts/useAccount';
-import { useLive } from '../storage/useLive';
+import { useList } from '../storage/useList';
 import { useNow } from '../ui/useNow';
 
 /** Every visit of this account whose request is still assigned. Those close by themselves, so the list stays short. */
 export function useOpenVisits(): Loadable<Booking[]> {
   const { id, role } = useAccount();
-  const open = query(
-    table('applications'),
-    where(`${role}Id`, '==', id),
-    where('visit.closesAt', '!=', null),
-  );
-  const source = useLive({ queryKey: ['openVisits'], watch: watchAll(open), saved: true });
+  const open = whole('applications', [where(`${role}Id`, '==', id), where('visit.closesAt', '!=', null)]);
+  const source = useList({ key: ['openVisits'], source: open, keep: 'pinned' });
   return { ...source, data: source.data?.filter(isBooking) };
 }
 

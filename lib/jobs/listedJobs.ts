@@ -1,14 +1,21 @@
+import { uniqBy } from 'es-toolkit';
 import { isInReach, passesJobFilters } from '@/domain/jobs/reach';
 import { isOpen } from '@/domain/lifecycle/state';
-import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
-import type { JobsPage } from './readJobs';
+import type { JobFilters, WorkArea } from '@/types/job';
+import type { ServiceRequest } from '@/types/request';
 
-/** The pages' jobs, each once and newest first, without the box's corners or what has expired. */
-export function listedJobs(pages: JobsPage[], area: WorkArea, filters: JobFilters, now: Date): ListedJob[] {
-  const distinct = new Map(pages.flatMap(({ jobs }) => jobs).map((job) => [job.id, job]));
+type ReadJobs = { nearby: ServiceRequest[]; hasMore: boolean; asking: ServiceRequest[] };
+
+/** Each job once and newest first, without the box's corners or what has expired. */
+export function listedJobs(
+  { nearby, hasMore, asking }: ReadJobs,
+  area: WorkArea,
+  filters: JobFilters,
+  now: Date,
+): ServiceRequest[] {
   // An older job that asks for this installer waits for its page, so that rows never move as more load.
-  const [readBackTo] = pages.at(-1)?.next ?? [new Date(0)];
-  return [...distinct.values()]
+  const readBackTo = (hasMore && nearby.at(-1)?.createdAt) || new Date(0);
+  return uniqBy([...nearby, ...asking], ({ id }) => id)
     .filter(
       (job) =>
         job.createdAt >= readBackTo &&

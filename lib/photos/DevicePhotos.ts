@@ -11,5 +11,7 @@ export interface DevicePhotos {
   dropCopy(key: string): Promise<void>;
   /** A source that is downloaded once, and then shown offline too. */
   cached(uri: string, headers: StoredMedia['headers']): Promise<ImageSource>;
+  /** Empties the image cache, and leaves drafts' copies. */
+  forgetSeen(): Promise<void>;
   wipe(): Promise<void>;
 }

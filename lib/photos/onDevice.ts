@@ -35,8 +35,11 @@ export const onDevice: DevicePhotos = {
   dropCopy: async (key) => MIME_TYPES.forEach((type) => deleteIfThere(copyFile(key, type))),
   // The headers change with each new token, so they are left out of the cache's key.
   cached: async (uri, headers) => ({ uri, headers, cacheKey: uri }),
+  forgetSeen: async () => {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
   wipe: async () => {
     deleteIfThere(copiesFolder());
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await onDevice.forgetSeen();
   },
 };

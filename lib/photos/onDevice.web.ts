@@ -53,6 +53,11 @@ export const onDevice: DevicePhotos = {
     if (!(await open(uri))) await save(uri, uri, headers);
     return { uri: (await open(uri))?.uri };
   },
+  forgetSeen: async () => {
+    const cache = await caches.open(CACHE_NAME);
+    const seen = (await cache.keys()).filter(({ url }) => !url.includes(copyName('')));
+    await Promise.all(seen.map((entry) => cache.delete(entry)));
+  },
   wipe: async () => {
     await caches.delete(CACHE_NAME);
     [...opened.keys()].forEach(close);

@@ -4,10 +4,10 @@ import { UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/constants/photos';
 import type { DraftPhoto, PickedPhoto, Upload } from '@/types/photo';
 import { oneAtATime } from '@/utils/oneAtATime';
 import { withinTime } from '@/utils/timeout';
-import { isOnline } from '../server/connection';
-import { Refusal } from '../server/errors';
-import type { MediaFile } from '../gateways/MediaStore';
 import { onAccountLeft } from '../accounts/session';
+import type { MediaFile } from '../gateways/MediaStore';
+import { isOnline, useConnection } from '../server/connection';
+import { Refusal } from '../server/errors';
 import { onDevice } from './onDevice';
 import { shrinkPhoto } from './shrink';
 import { chosenStore } from './sources';
@@ -24,6 +24,13 @@ const inSendingTurn = oneAtATime();
 onAccountLeft(() => {
   useUploads.setState({}, true);
   return onDevice.wipe();
+});
+
+// Picking a photo is asking for it to go, so one that met no signal goes when that is back.
+useConnection.subscribe((connection, before) => {
+  if (!isOnline(connection) || isOnline(before)) return;
+  const failed = Object.entries(useUploads.getState()).filter(([, upload]) => upload?.stage === 'failed');
+  startUploads(failed.map(([key]) => ({ key })));
 });
 
 /** False once the photo has been removed or its account has left, which can happen during any wait. */
@@ -81,7 +88,7 @@ export function addPhoto(picked: PickedPhoto): { photo: DraftPhoto; prepared: Pr
   const prepared = inDecodingTurn(() => prepare(key, picked));
   const stored = prepared.then(() => queueCopy(key));
   void track(key, stored);
-  return { photo: { key }, prepared };
+  return { photo: { key, isNew: true }, prepared };
 }
 
 /** Resolves once every photo is stored, retrying those that failed. Await it before the server call. */

@@ -24,8 +24,8 @@ export async function readDocument<T>(ref: DocumentReference<T>): Promise<T | nu
   return (await withinTime(getDocFromServer(ref), TIMEOUT_MS)).data() ?? null;
 }
 
-export async function readList<T>(query: Query<T>): Promise<T[]> {
-  return (await withinTime(getDocsFromServer(query), TIMEOUT_MS)).docs.map((row) => row.data());
+export async function readSnapshots<T>(query: Query<T>): Promise<QueryDocumentSnapshot<T>[]> {
+  return (await withinTime(getDocsFromServer(query), TIMEOUT_MS)).docs;
 }
 
 export function watchDocument<T>(ref: DocumentReference<T>): Watch<T | null> {

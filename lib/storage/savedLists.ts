@@ -2,38 +2,19 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { FORMAT_VERSION } from '@/constants/app';
 import { fromJson, toJson } from '@/utils/storedDates';
-import { accountStorage } from './accountStorage';
 import { signedInUid } from '../accounts/session';
+import { serverNow } from '../server/clock';
+import { accountStorage } from './accountStorage';
 import { migrateSavedLists } from './migrateSavedLists';
+import { isSaved, whatToSave } from './whatToSave';
 
 /** Spread into a query's options to keep its result on the phone. Never for an address or a household's number. */
 export const SAVED = { meta: { saved: true }, gcTime: Infinity };
 
 const STORAGE_NAME = 'lists';
 
-// Android cannot read back an AsyncStorage entry over 2 MB, and a character can take three bytes.
-const MAX_CHARACTERS = 600_000;
-
-type SavedQuery = PersistedClient['clientState']['queries'][number];
-
-function newestThatFit(queries: SavedQuery[]): SavedQuery[] {
-  let room = MAX_CHARACTERS;
-  return [...queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const size = toJson(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
-}
-
-function withoutFailure(query: SavedQuery): SavedQuery {
-  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
-}
-
 function serialize(client: PersistedClient): string {
-  const queries = newestThatFit(client.clientState.queries.map(withoutFailure));
+  const queries = whatToSave(client.clientState.queries);
   return toJson({ ...client, clientState: { mutations: [], queries } });
 }
 
@@ -43,14 +24,11 @@ export function savedListsOf(uid: string | undefined): Omit<PersistQueryClientOp
       storage: uid ? accountStorage(uid) : null,
       key: STORAGE_NAME,
       serialize,
-      deserialize: (json) => migrateSavedLists(fromJson(json), new Date()),
+      deserialize: (json) => migrateSavedLists(fromJson(json), serverNow()),
     }),
     buster: String(FORMAT_VERSION),
     maxAge: Infinity,
-    // A list whose refresh has just failed still holds its last rows, and they stay saved.
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => meta?.saved === true && state.data !== undefined,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isSaved },
   };
 }
 

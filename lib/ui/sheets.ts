@@ -1,23 +1,22 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useQuestion } from './confirm';
-
-/** Resolves to false if the person chooses to keep editing. */
-type Close = () => Promise<boolean> | void;
-
-const openSheets = new Set<Close>();
-
-export function useOpenSheet(close: Close): void {
+import { useEffect, useEffectEvent, useId } from 'react';
+import { changeOverlays, useOverlays, type OpenSheet } from './overlays';
+/** Counts a sheet as open for as long as it is rendered, and returns its id. */
+export function useOpenSheet(close: OpenSheet['close']): string {
+  const id = useId();
   const closeNow = useEffectEvent(close);
   useEffect(() => {
-    const sheet: Close = () => closeNow();
-    openSheets.add(sheet);
-    return () => void openSheets.delete(sheet);
-  }, []);
+    const others = (): OpenSheet[] => useOverlays.getState().sheets.filter((sheet) => sheet.id !== id);
+    changeOverlays({ sheets: [...others(), { id, close: () => closeNow() }] });
+    return () => changeOverlays({ sheets: others() });
+  }, [id]);
+  return id;
 }
 
 /** Before following an alert or a link: a sheet would cover the new screen, or vanish with what was typed. */
 export async function closeSheets(): Promise<boolean> {
-  useQuestion.getState().question?.answer(false);
-  for (const close of [...openSheets].reverse()) if ((await close()) === false) return false;
+  const { question, sheets } = useOverlays.getState();
+  question?.answer(false);
+  useOverlays.setState({ undialled: null });
+  for (const { close } of [...sheets].reverse()) if ((await close()) === false) return false;
   return true;
 }

@@ -2,10 +2,14 @@ import { create } from 'zustand';
 import { announce } from '../device/announce';
 import { describeError, isDenied } from '../server/errors';
 
-export const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+type ToastAction = { label: string; onPress(): unknown };
 
-export function showToast(message: string): void {
-  useToast.setState({ toast: { message } });
+export const useToast = create<{ toast: { message: string; action?: ToastAction } | null }>(() => ({
+  toast: null,
+}));
+
+export function showToast(message: string, action?: ToastAction): void {
+  useToast.setState({ toast: { message, action } });
   announce(message);
 }
 

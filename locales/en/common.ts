@@ -21,6 +21,14 @@ export const common = {
     confirm: 'Discard changes',
     keep: 'Keep editing',
   },
+  catchingUp: { title: 'Updating', banner: 'What you see may be out of date.' },
+  outbox: {
+    sending: 'Sending…',
+    stillSending: 'This request is still being sent. Starting over stops it.',
+    unsent: { postRequest: 'Not posted yet', editRequest: 'Changes not saved yet' },
+    lostPhotos_one: 'Photo {{numbers}} was lost when the app closed, so we removed it. Add it again.',
+    lostPhotos_other: 'Photos {{numbers}} were lost when the app closed, so we removed them. Add them again.',
+  },
   offline: {
     title: 'Offline',
     banner: 'Only saved data is available.',
@@ -143,7 +151,7 @@ export const common = {
 
 export const commonRefusals = {
   offline: 'You are offline. Try again when the signal is back.',
-  number_not_saved: 'This number is not saved on the phone. Try a nearer installer or a favourite.',
+
   installer_unavailable: 'This installer is not available now.',
   invalid_input: 'Some details are not valid. Check them and try again.',
   input_too_large: 'That is too much data to send at once.',

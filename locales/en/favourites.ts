@@ -6,6 +6,7 @@ export const favourites = {
   remove: 'Remove from favourites',
   added: 'Saved to Favourites.',
   removed: 'Removed from Favourites.',
+  undo: 'Undo',
   profile: 'Profile',
   profileOf: 'Profile of {{name}}',
   lists: {
@@ -17,6 +18,10 @@ export const favourites = {
     newList: 'New list',
     example: 'Home, Parents',
     hint: 'A list lasts for as long as it has someone in it.',
+    rename: 'Rename the list',
+    renameNamed: 'Rename the list {{name}}',
+    name: 'Name',
+    mergeHint: 'Giving it the name of another list joins the two.',
     create: 'Create list',
   },
 };

@@ -21,6 +21,18 @@ export const common = {
     confirm: 'Renunță la modificări',
     keep: 'Continuă completarea',
   },
+  catchingUp: { title: 'Se actualizează', banner: 'Datele afișate pot fi vechi.' },
+  outbox: {
+    sending: 'Se trimite…',
+    stillSending: 'Cererea încă se trimite. Dacă o luați de la capăt, trimiterea se oprește.',
+    unsent: { postRequest: 'Încă nepublicată', editRequest: 'Modificări nesalvate' },
+    lostPhotos_one:
+      'Fotografia {{numbers}} s-a pierdut la închiderea aplicației, așa că am scos-o. Adăugați-o din nou.',
+    lostPhotos_few:
+      'Fotografiile {{numbers}} s-au pierdut la închiderea aplicației, așa că le-am scos. Adăugați-le din nou.',
+    lostPhotos_other:
+      'Fotografiile {{numbers}} s-au pierdut la închiderea aplicației, așa că le-am scos. Adăugați-le din nou.',
+  },
   offline: {
     title: 'Fără conexiune',
     banner: 'Vedeți doar datele salvate.',
@@ -158,7 +170,7 @@ export const common = {
 
 export const commonRefusals = {
   offline: 'Nu aveți conexiune. Încercați din nou când revine semnalul.',
-  number_not_saved: 'Numărul nu este salvat pe telefon. Încercați un meșter mai apropiat sau un favorit.',
+
   installer_unavailable: 'Acest meșter nu este disponibil acum.',
   invalid_input: 'Unele date nu sunt corecte. Verificați-le și încercați din nou.',
   input_too_large: 'Ați trimis prea multe date deodată.',

@@ -6,6 +6,7 @@ export const favourites = {
   remove: 'Scoate din favoriți',
   added: 'Salvat la Favoriți.',
   removed: 'Scos din Favoriți.',
+  undo: 'Anulează',
   profile: 'Profil',
   profileOf: 'Profil: {{name}}',
   lists: {
@@ -17,6 +18,10 @@ export const favourites = {
     newList: 'Listă nouă',
     example: 'Acasă, La țară',
     hint: 'O listă rămâne cât timp are cel puțin un meșter.',
+    rename: 'Redenumește lista',
+    renameNamed: 'Redenumește lista {{name}}',
+    name: 'Nume',
+    mergeHint: 'Dacă îi dați numele altei liste, cele două se unesc.',
     create: 'Creează lista',
   },
 };

@@ -1,16 +1,13 @@
-import type { Page } from '@playwright/test';
 import { PAGE_SIZE } from '@/constants/limits';
 import { daysFromNow, sampleApplication, sampleRequest } from '@/dev/sampleDocuments';
-import { wallClock } from '@/utils/romanianTime';
 import { table } from '@/functions/src/platform/collections';
+import { wallClock } from '@/utils/romanianTime';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
 import { addApplication, addInstaller, addRequest, addUser, kmNorth, requestInput } from '../support/data';
 import { entry, storeAll, times } from '../support/longLists';
-import { button, radio } from './support/controls';
+import { button, openTab, radio } from './support/controls';
 import { expect, restartOffline, savedFor, test } from './support/test';
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 test('Jobs lists the work area newest first, narrows by filters, and pins the same jobs', async ({
   openApp,

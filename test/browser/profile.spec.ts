@@ -1,9 +1,9 @@
-import { instantAt, shiftDay } from '@/utils/romanianTime';
 import { formatterFor } from '@/domain/wording/format';
+import { instantAt, shiftDay } from '@/utils/romanianTime';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { profileOf } from '../support/profiles';
 import { button, input } from './support/controls';
-import { expect, test } from './support/test';
+import { expect, setServerTime, test } from './support/test';
 
 test('a new installer is led through the set-up, then previews and edits the profile', async ({
   openApp,
@@ -81,10 +81,10 @@ test('acceptance 5: an installer inactive for 7 days is absent from Find, and ba
   await expect(header).toContainText(`Unavailable until ${formatterFor('en', new Date()).date(lastDay)}`);
   await expect(header.getByRole('button', { name: 'Call' })).toHaveCount(0);
 
-  await page.clock.setFixedTime(instantAt(lastDay, '23:59'));
+  await setServerTime(page, instantAt(lastDay, '23:58'));
   await page.goto('/find');
   await expect(rows).toHaveText([/Vasile Pop/]);
-  await page.clock.setFixedTime(instantAt(shiftDay(today, 8), '00:00'));
+  await setServerTime(page, instantAt(shiftDay(today, 8), '00:00'));
   await page.reload();
   await expect(rows).toHaveText([/Ioan Mureșan/, /Vasile Pop/]);
 

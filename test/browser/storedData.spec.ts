@@ -1,22 +1,18 @@
 // The fixtures are what version 1.0.0 stored. They are never rewritten: every later version must open them.
-import type { Page } from '@playwright/test';
 import { migrate } from '@/functions/src/migrations/migrate';
 import { table } from '@/functions/src/platform/collections';
 import phones from '../fixtures/format-1/phones.json';
 import { addAlert } from '../support/alerts';
 import { restoreFormat1 } from '../support/format1';
 import { addCast, jobIn } from '../support/jobStates';
-import { askForCode, button, enterCode, input, radio } from './support/controls';
+import { askForCode, button, enterCode, input, openTab, radio, shows } from './support/controls';
 import { signedInStorage } from './support/signIn';
-import { expect, restartOffline, savedFor, test, type OpenApp } from './support/test';
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const shows = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+import { expect, restartOffline, savedFor, setServerTime, test, type OpenApp } from './support/test';
 
 async function signIn(openApp: OpenApp, email: string, path: string) {
-  const page = await openApp(null, { path });
-  await page.clock.setSystemTime(phones.recordedAt);
+  const page = await openApp(null, { path: 'about:blank' });
+  await setServerTime(page, phones.recordedAt);
+  await page.goto(path);
   await askForCode(page, email);
   await enterCode(page, email);
   return page;
@@ -25,7 +21,7 @@ async function signIn(openApp: OpenApp, email: string, path: string) {
 /** With no server behind it, so that all it shows comes from the phone. */
 async function restorePhone(openApp: OpenApp, id: 'household' | 'installer') {
   const page = await openApp(null, { path: '/metadata.json' });
-  await page.context().route(/Firestore|identitytoolkit|securetoken/, (route) => route.abort());
+  await page.context().route(/Firestore|identitytoolkit|securetoken|readClock/, (route) => route.abort());
   await page.clock.setSystemTime(phones.recordedAt);
   const [signIn] = (await signedInStorage(id)).origins[0].localStorage;
   await page.evaluate((stored) => Object.assign(localStorage, stored), {
@@ -77,15 +73,13 @@ test('values from a later server break no screen', async ({ openApp }) => {
       estimate: { kind: 'later' },
       history,
     });
-  await table('notices')
-    .doc('one')
-    .set({
-      userId: cast.household.id,
-      action: 'later',
-      kind: 'later',
-      reason: 'Why.',
-      createdAt: new Date(),
-    });
+  await table('notices').doc('one').set({
+    userId: cast.household.id,
+    action: 'later',
+    kind: 'later',
+    reason: 'Why.',
+    createdAt: new Date(),
+  });
 
   const [household, installer] = [await openApp(cast.household), await openApp(cast.installer)];
   for (const [page, path, ...texts] of [

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { ROLES } from '@/constants/signIn';
 import { daysFromNow } from '@/dev/sampleDocuments';
 import { JOB_STATES, stateOf } from '@/domain/lifecycle/state';
-import type { Page } from '@/functions/src/pages/page';
+import type { Page } from '@playwright/test';
 import { table } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';
 import type { User } from '@/types/user';
@@ -13,7 +13,7 @@ import { call, refusalOf } from '../support/calls';
 import { addApplication, addRequest, addUser } from '../support/data';
 import { addCast, jobIn, WAYS_TO_STATES, type Cast } from '../support/jobStates';
 import { addVisits } from '../support/longLists';
-import { button, radio } from './support/controls';
+import { button, radio, shows } from './support/controls';
 import { expect, restartOffline, savedFor, test, type OpenApp } from './support/test';
 
 const LABELS = {
@@ -38,8 +38,6 @@ const LABELS = {
 };
 
 const phase = (page: Page) => page.getByTestId('visit-phase').filter({ visible: true });
-const shows = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 async function storedJobs() {
   const found = await Promise.all(

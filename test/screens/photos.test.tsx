@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as picker from 'expo-image-picker';
 import { signInWithCustomToken } from 'firebase/auth';
@@ -13,6 +13,8 @@ import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/con
 import { mediaStore as localMediaStore } from '@/dev/gateways/localMediaStore';
 import { table } from '@/functions/src/platform/collections';
 import { auth as adminAuth } from '@/functions/src/platform/firebase';
+import { useDropUnsharedPhotos } from '@/hooks/photos/useDropUnsharedPhotos';
+import { accountStorage } from '@/lib/storage/accountStorage';
 import { auth } from '@/lib/server/firebase';
 import { onDevice } from '@/lib/photos/onDevice';
 import { finishUploads, useUploads } from '@/lib/photos/uploads';
@@ -97,6 +99,32 @@ test('fault: gallery photos are turned upright, never enlarged, and decoded one 
   await act(async () => useSession.setState({ account: null }));
   expect(copies.map(({ uri }) => bytesAt(uri))).toEqual([null, null]);
   expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('what a picker gives over the limit does not stay on the phone', async () => {
+  const result = picked([await locatedPhoto(), 800, 600], [await locatedPhoto(), 800, 600]);
+  launchImageLibraryAsync.mockResolvedValueOnce(result);
+  render(<Form max={1} />);
+  await choose('Choose from the gallery');
+
+  await act(() => finishUploads(draft));
+  expect(result.assets.map(({ uri }) => bytesAt(uri))).toEqual([null, null]);
+});
+
+test("a job's photos leave the image cache when its installer loses them", async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  const jobUntil = (sharedUntil: Date | null) => [{ requestId: 'boiler', visit: { sharedUntil } }];
+  const { rerender } = renderHook(useDropUnsharedPhotos, {
+    wrapper: SignedIn,
+    initialProps: jobUntil(new Date(Date.now() + 3_600_000)),
+  });
+  await waitFor(async () =>
+    expect(await accountStorage(account.id).getItem('sharedPhotos')).toContain('boiler'),
+  );
+  expect(clearDiskCache).not.toHaveBeenCalled();
+
+  rerender(jobUntil(null));
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
 });
 
 test('a denied camera leads to the settings', async () => {

@@ -2,10 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { useLanguage } from '@/lib/accounts/language';
+import { serverNow } from '@/lib/server/clock';
+import { wallClock } from '@/utils/romanianTime';
 import type { ClockInputProps } from './clockInputProps';
 import { FieldButton } from './FieldButton';
 import { WheelSheet } from './WheelSheet';
@@ -45,7 +46,7 @@ export function ClockInput({ mode, label, value, onChange, invalid }: ClockInput
   });
 
   const open = (): void => {
-    const { day, time } = wallClock(new Date());
+    const { day, time } = wallClock(serverNow());
     const start = value || (mode === 'date' ? day : time);
     if (Platform.OS === 'android')
       DateTimePickerAndroid.open({ ...pickerProps(start, onChange), is24Hour: true, firstDayOfWeek: 1 });

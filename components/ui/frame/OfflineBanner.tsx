@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '@/constants/theme';
+import { useIsCatchingUp } from '@/hooks/storage/useCatchingUp';
 import { useAnnounced } from '@/hooks/ui/useAnnounced';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { themedStyles } from '@/hooks/ui/useTheme';
@@ -17,13 +18,14 @@ export function OfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   // Every screen in the stack has a banner of its own.
   useAnnounced(useIsFocused() && !isOnline && t('offline.title'));
-  if (isOnline) return null;
+  if (!useIsCatchingUp() && isOnline) return null;
+  const state = isOnline ? 'catchingUp' : 'offline';
   return (
-    <Row role="status" testID="offline-banner" centred style={styles.banner}>
-      <Icon name="wifi-off" size={16} tone="warning" />
+    <Row role="status" testID={`${state}-banner`} centred style={styles.banner}>
+      <Icon name={isOnline ? 'refresh-cw' : 'wifi-off'} size={16} tone="warning" />
       <Text variant="metaBold" style={styles.words}>
-        {t('offline.title')}
-        {!isCramped && <Text variant="meta" style={styles.words}>{` · ${t('offline.banner')}`}</Text>}
+        {t(`${state}.title`)}
+        {!isCramped && <Text variant="meta" style={styles.words}>{` · ${t(`${state}.banner`)}`}</Text>}
       </Text>
     </Row>
   );

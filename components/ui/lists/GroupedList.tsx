@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
-import { List, type ListProps } from './List';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { List, type ListProps } from './List';
 
-export type Group<T> = { title: string; tone?: Tone; rows: T[] };
+export type Group<T> = { title: string; tone?: Tone; action?: ReactNode; rows: T[] };
 
 type GroupedListProps<T> = ListProps<T> & {
   /** In the order shown. Empty groups are left out. */
@@ -34,20 +35,24 @@ export function GroupedList<T>({
         ...(collapsed[group.title] ? [] : group.rows.map((row) => ({ row }))),
       ]);
 
-  const renderHeading = ({ title, tone, rows }: Group<T>): ReactElement => (
-    <Touchable
-      aria-label={`${title} (${rows.length})`}
-      aria-expanded={!collapsed[title]}
-      onPress={() => setCollapsed({ ...collapsed, [title]: !collapsed[title] })}
-    >
-      <Row>
-        <Row grow>
-          <Text variant="cardTitle">{title}</Text>
-          <Pill tone={tone} label={String(rows.length)} />
+  const renderHeading = ({ title, tone, action, rows }: Group<T>): ReactElement => (
+    <Row gap="none">
+      <Touchable
+        style={styles.toggle}
+        aria-label={`${title} (${rows.length})`}
+        aria-expanded={!collapsed[title]}
+        onPress={() => setCollapsed({ ...collapsed, [title]: !collapsed[title] })}
+      >
+        <Row>
+          <Row grow>
+            <Text variant="cardTitle">{title}</Text>
+            <Pill tone={tone} label={String(rows.length)} />
+          </Row>
+          <Icon name={collapsed[title] ? 'chevron-down' : 'chevron-up'} color="muted" />
         </Row>
-        <Icon name={collapsed[title] ? 'chevron-down' : 'chevron-up'} color="muted" />
-      </Row>
-    </Touchable>
+      </Touchable>
+      {action}
+    </Row>
   );
 
   return (
@@ -59,3 +64,5 @@ export function GroupedList<T>({
     />
   );
 }
+
+const styles = StyleSheet.create({ toggle: { flex: 1 } });

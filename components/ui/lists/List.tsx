@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useIsOnline } from '@/lib/server/connection';
-import { describeError } from '@/lib/server/errors';
 import type { Loadable, Paged } from '@/types/loadable';
 import { Button } from '../Button';
 import { Column } from '../Layout';
-import { LoadState, type EmptyStateProps } from './LoadState';
-import { Notice } from '../Notice';
+import { LoadState, RefreshFailure, type EmptyStateProps } from './LoadState';
 
 export type ListProps<T> = {
   source: Loadable<T[]> & Partial<Paged<T>>;
@@ -47,11 +45,7 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
         header || isOutdated ? (
           <Column>
             {header}
-            {isOutdated && (
-              <Notice tone="warning" announced message={describeError(source.error)}>
-                <Button small variant="outline" label={t('common.retry')} onPress={refresh} />
-              </Notice>
-            )}
+            <RefreshFailure source={source} />
           </Column>
         ) : null
       }

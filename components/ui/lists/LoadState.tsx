@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
 import { Text } from '../Text';
 
 export type EmptyStateProps = { icon: IconName; title: string; message?: string; action?: ReactNode };
@@ -35,6 +36,17 @@ export function LoadState({ source, empty }: LoadStateProps): ReactElement {
   if (!failure) return <Skeleton />;
   const retry = <Button icon="refresh-cw" label={t('common.retry')} onPress={source.refetch} />;
   return <EmptyState icon="alert-circle" title={t('errors.title')} message={failure} action={retry} />;
+}
+
+/** Above data that is shown although its refresh has failed. */
+export function RefreshFailure({ source }: { source: Loadable<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useIsOnline() || source.data === undefined || !source.error) return null;
+  return (
+    <Notice tone="warning" announced message={describeError(source.error)}>
+      <Button small variant="outline" label={t('common.retry')} onPress={source.refetch} />
+    </Notice>
+  );
 }
 
 export function EmptyState({

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQuestion } from '@/lib/ui/confirm';
+import { useOverlays } from '@/lib/ui/overlays';
 import { Button } from '../Button';
-import { ModalFrame } from './ModalFrame';
 import { Text } from '../Text';
+import { ModalFrame } from './ModalFrame';
+import { TapShield } from './TapShield';
 
 export function ConfirmDialog(): ReactElement | null {
   const { t } = useTranslation();
-  const { question } = useQuestion();
+  const question = useOverlays((overlays) => overlays.question);
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, answer } = question;
@@ -23,7 +24,7 @@ export function ConfirmDialog(): ReactElement | null {
     </>
   );
   return (
-    <ModalFrame dialog title={title} onClose={() => answer(false)} actions={actions}>
+    <ModalFrame dialog title={title} onClose={() => answer(false)} actions={actions} overlays={<TapShield />}>
       <Text>{message}</Text>
     </ModalFrame>
   );

@@ -2,20 +2,21 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@/domain/input/phones';
-import { useUndialled } from '@/lib/device/dialler';
+import { changeOverlays, useOverlays } from '@/lib/ui/overlays';
 import { Button } from '../Button';
-import { ModalFrame } from './ModalFrame';
 import { Text } from '../Text';
+import { ModalFrame } from './ModalFrame';
+import { TapShield } from './TapShield';
 
 /** What Call shows on a device that cannot call. */
 export function NumberDialog(): ReactElement | null {
   const { t } = useTranslation();
-  const { phone } = useUndialled();
+  const phone = useOverlays((overlays) => overlays.undialled);
   const [isCopied, setIsCopied] = useState(false);
   if (!phone) return null;
 
   const close = (): void => {
-    useUndialled.setState({ phone: null });
+    changeOverlays({ undialled: null });
     setIsCopied(false);
   };
   const copy = (
@@ -28,7 +29,7 @@ export function NumberDialog(): ReactElement | null {
     />
   );
   return (
-    <ModalFrame dialog title={t('call.action')} onClose={close} actions={copy}>
+    <ModalFrame dialog title={t('call.action')} onClose={close} actions={copy} overlays={<TapShield />}>
       <Text selectable variant="screenTitle" centred maxFontSizeMultiplier={1.1}>
         {formatPhone(phone)}
       </Text>

@@ -1,27 +1,17 @@
-import { useEffect, useId, type ReactElement } from 'react';
-import { create } from 'zustand';
+import type { ReactElement } from 'react';
+import { useOverlays } from '@/lib/ui/overlays';
 import { ConfirmDialog } from './ConfirmDialog';
 import { NumberDialog } from './NumberDialog';
+import { TapShield } from './TapShield';
 import { Toast } from './Toast';
 
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-/**
- * Toasts and questions. The app's root and every sheet hold one, and only the newest draws: a native
- * modal covers whatever is outside it.
- */
-export function Overlays(): ReactElement | null {
-  const id = useId();
-  const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
-
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-
+/** The toast and the dialogs. The app's root, whose id is null, and every sheet hold one, and only the newest draws. */
+export function Overlays({ sheetId }: { sheetId: string | null }): ReactElement {
+  const isOnTop = useOverlays(({ sheets }) => (sheets.at(-1)?.id ?? null) === sheetId);
   return (
     <>
       <Toast isOnTop={isOnTop} />
+      <TapShield />
       {isOnTop && <ConfirmDialog />}
       {isOnTop && <NumberDialog />}
     </>

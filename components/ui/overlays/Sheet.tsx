@@ -19,11 +19,11 @@ export function Sheet({ hasUnsavedWork, onClose, ...frame }: SheetProps): ReactE
     onClose();
     return true;
   };
-  useOpenSheet(close);
+  const id = useOpenSheet(close);
 
   return (
     <GuardContext value={setIsGuarded}>
-      <ModalFrame {...frame} onClose={close} overlays={<Overlays />} />
+      <ModalFrame {...frame} onClose={close} overlays={<Overlays sheetId={id} />} />
     </GuardContext>
   );
 }

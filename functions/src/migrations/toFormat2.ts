@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { shortName } from '@/domain/accounts/names';
 import { applicantCopyOf } from '@/domain/applications/copies';
+import { installerCopyOf } from '@/domain/favourites/lists';
 import { bookedTime, isBooking, isCounted } from '@/domain/lifecycle/state';
 import { isPlanned } from '@/domain/lifecycle/view';
 import {
@@ -13,7 +14,7 @@ import {
 } from '@/domain/storage/fromFormat1';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
-import { refreshCopies } from '../copies/copiedFacts';
+import { refreshCopies, updateIfStale } from '../copies/copiedFacts';
 import { rebuildDirectory } from '../directory/rebuild';
 import { stillLive } from '../lifecycle/liveJobs';
 import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
@@ -114,6 +115,10 @@ export async function toFormat2(): Promise<void> {
     const name = shortName(found.data().displayName);
     if (byAuthor[found.id]?.some((review) => review.get('authorName') !== name))
       await refreshCopies('users', found.id);
+  });
+  await changeEach(table('favourites'), async (work, favourite, ref) => {
+    const profile = await work.read(table('installers').doc(favourite.installerId));
+    updateIfStale(work, ref, favourite, { installer: installerCopyOf(profile) });
   });
   await rebuildDirectory();
 }

@@ -67,6 +67,27 @@ export async function cutConnection(page: Page) {
   await page.context().setOffline(true);
 }
 
+/** Makes the app take this for the server's time, and sets the phone's clock to match. */
+export async function setServerTime(page: Page, time: Date | string) {
+  await page.route('**/readClock', (route) =>
+    route.fulfill({
+      json: { result: { now: new Date(time).getTime() } },
+      headers: { 'access-control-allow-origin': '*' },
+    }),
+  );
+  await page.clock.setSystemTime(time);
+}
+
+/** Holds back all that the app asks of Firestore from now on. Resolves to the way to let it through. */
+export async function stallFirestore(page: Page) {
+  let release: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(/Firestore\/Listen/, (route) =>
+    route.request().method() === 'POST' ? released.then(() => route.fallback()) : route.fallback(),
+  );
+  return release;
+}
+
 export async function restartOffline(page: Page) {
   await cutConnection(page);
   await page.reload();

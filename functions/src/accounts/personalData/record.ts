@@ -4,6 +4,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { MODERATION_MONTHS } from '@/constants/moderation';
 import { identifiersOf } from '@/domain/accounts/identifiers';
 import { naming } from '@/domain/alerts/facts';
+import { copyAfterLeaving } from '@/domain/favourites/lists';
 import type { Role } from '@/types/user';
 import { storeProfile } from '../../directory/storeProfile';
 import { eraseReport } from '../../moderation/reportContent';
@@ -81,7 +82,7 @@ export const PERSONAL_DATA: Rows = {
       {
         field: 'installerId',
         role: 'installer',
-        erased: (work, _, ref) => work.update(ref, { installer: null }),
+        erased: (work, { installer }, ref) => work.update(ref, { installer: copyAfterLeaving(installer) }),
       },
     ],
     kept: 'while in use',

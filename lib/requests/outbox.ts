@@ -1,0 +1,156 @@
+import { keyBy, noop, omit } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import type { RequestDraft } from '@/domain/requests/draft';
+import type { CheckedRequest } from '@/domain/requests/schema';
+import type { CallResult } from '@/types/calls';
+import type { DraftPhoto } from '@/types/photo';
+
+export type Unsent = {
+  call: 'postRequest' | 'editRequest';
+  draft: RequestDraft;
+  /** The places, counted from 1, of photos that were still being prepared when the app closed. */
+  lostPhotos?: number[];
+  /** Its call has left at least once, whatever came of it. */
+  mayBePosted?: boolean;
+  /** Discarded after that. It stays, out of sight, until the server has cancelled it or is known not to have it. */
+  isRecalled?: true;
+};
+
+type OutboxState = {
+  /** By the draft's id, oldest first. Undefined while they are being read. */
+  drafts: Record<string, Unsent> | undefined;
+  sendingIds: string[];
+};
+
+/** The outside world, as the outbox needs it. */
+export type Couriers = {
+  load(): Promise<Unsent[]>;
+  save(drafts: Unsent[]): Promise<void>;
+  hasCopy(photo: DraftPhoto): Promise<boolean>;
+  upload(photos: DraftPhoto[]): Promise<void>;
+  release(photos: DraftPhoto[]): Promise<void>;
+  call(name: Unsent['call'], input: CheckedRequest): Promise<CallResult<'postRequest'>>;
+  /** Succeeds also when there is nothing to cancel. */
+  cancel(requestId: string): Promise<void>;
+};
+
+export type Outbox = {
+  state: StoreApi<OutboxState>;
+  /** The drafts that a form has open. A second form never takes one of these. */
+  inUse: Set<string>;
+  /** `formerId` is for a draft that has taken a new id. */
+  keep(unsent: Unsent, formerId?: string): Promise<void>;
+  /** Resolves to the id of the request to show, or to null if the draft was discarded meanwhile. */
+  send(unsent: Unsent, input: CheckedRequest): Promise<string | null>;
+  /** The sending that is under way for a draft, if any. */
+  sendingOf(id: string): Promise<string | null> | undefined;
+  /** Stops its sending, and cancels the request if that got through. */
+  discard(id: string): Promise<void>;
+  /** Drops the draft of a request that is to stay posted. */
+  forget(id: string): Promise<void>;
+  /** Tries again to cancel what was discarded. */
+  finishRecalls(): Promise<unknown>;
+};
+
+/** Owns each draft and its sending, so that neither depends on a screen. It sends nothing unless asked. */
+export function createOutbox(couriers: Couriers): Outbox {
+  const state = createStore<OutboxState>(() => ({ drafts: undefined, sendingIds: [] }));
+  const sendings = new Map<string, Promise<string | null>>();
+  const calls = new Map<string, Promise<unknown>>();
+  const drafts = (): Record<string, Unsent> => state.getState().drafts ?? {};
+
+  const store = (next: Record<string, Unsent>): Promise<void> => {
+    state.setState({ drafts: next });
+    return couriers.save(Object.values(next));
+  };
+  const keep = (unsent: Unsent, formerId = unsent.draft.id): Promise<void> => {
+    const { id } = unsent.draft;
+    return store({
+      ...omit(drafts(), [formerId]),
+      [id]: { mayBePosted: drafts()[id]?.mayBePosted, ...unsent },
+    });
+  };
+  const forget = async (id: string): Promise<void> => {
+    const photos = drafts()[id]?.draft.photos ?? [];
+    await store(omit(drafts(), [id]));
+    await couriers.release(photos);
+  };
+
+  const showSendings = (): void => state.setState({ sendingIds: [...sendings.keys()] });
+  const finishRecalls = (): Promise<unknown> => {
+    const recalled = Object.values(drafts()).filter(({ isRecalled }) => isRecalled);
+    return Promise.allSettled(
+      recalled.map(async ({ draft: { id } }) => {
+        // A call that has left cannot be stopped, only undone once it is over.
+        await calls.get(id)?.catch(noop);
+        await couriers.cancel(id);
+        await forget(id);
+      }),
+    );
+  };
+  const discard = async (id: string): Promise<void> => {
+    const unsent = drafts()[id];
+    sendings.delete(id);
+    showSendings();
+    if (!unsent?.mayBePosted || unsent.call !== 'postRequest') return forget(id);
+    await keep({ ...unsent, isRecalled: true });
+    void finishRecalls();
+  };
+
+  const deliver = async (
+    unsent: Unsent,
+    input: CheckedRequest,
+    isWanted: () => boolean,
+  ): Promise<string | null> => {
+    const { call, draft } = unsent;
+    await keep(unsent);
+    await couriers.upload(draft.photos);
+    // This has to outlive the app before the call leaves.
+    if (isWanted()) await keep({ ...unsent, mayBePosted: true });
+    if (!isWanted()) return null;
+    const answer = couriers.call(call, input);
+    calls.set(draft.id, answer);
+    const { alreadyPostedId } = await answer;
+    return isWanted() ? forget(draft.id).then(() => alreadyPostedId ?? draft.id) : null;
+  };
+  const send = (unsent: Unsent, input: CheckedRequest): Promise<string | null> => {
+    const { id } = unsent.draft;
+    const isWanted = (): boolean => sendings.get(id) === sending;
+    const sending: Promise<string | null> =
+      sendings.get(id) ??
+      deliver(unsent, input, isWanted)
+        .catch((error: unknown) => (isWanted() ? Promise.reject(error) : null))
+        .finally(() => isWanted() && sendings.delete(id) && showSendings());
+    sendings.set(id, sending);
+    showSendings();
+    return sending;
+  };
+
+  const withoutLostPhotos = async (unsent: Unsent): Promise<Unsent> => {
+    const { photos } = unsent.draft;
+    const isThere = await Promise.all(photos.map((photo) => !photo.isNew || couriers.hasCopy(photo)));
+    const lostPhotos = photos.flatMap((_, index) => (isThere[index] ? [] : index + 1));
+    if (lostPhotos.length === 0) return unsent;
+    return {
+      ...unsent,
+      lostPhotos,
+      draft: { ...unsent.draft, photos: photos.filter((_, index) => isThere[index]) },
+    };
+  };
+  void couriers
+    .load()
+    .then((saved) => Promise.all(saved.map(withoutLostPhotos)))
+    .then((saved) => state.setState({ drafts: keyBy(saved, ({ draft }) => draft.id) }))
+    .then(finishRecalls);
+
+  return {
+    state,
+    inUse: new Set(),
+    keep,
+    send,
+    discard,
+    forget,
+    finishRecalls,
+    sendingOf: (id) => sendings.get(id),
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  doc,
+  limit,
+  query,
+  startAfter,
+  type Query,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+import { MAX_LIST_SIZE, PAGE_SIZE } from '@/constants/limits';
+import type { Documents } from '@/types/documents';
+import type { ListSource, Page } from '../storage/followList';
+import type { Found, Kind } from '../storage/records';
+import { table } from './collections';
+import { readDocument, readSnapshots, watchDocument, watchSnapshots, type Watch } from './documents';
+import { isDenied } from './errors';
+
+type Rows<Name extends Kind> = Query<Documents[Name]>;
+type Snapshots<Name extends Kind> = QueryDocumentSnapshot<Documents[Name]>[];
+
+function foundIn<Name extends Kind>(snapshots: Snapshots<Name>): Found<Name>[] {
+  return snapshots.map((snapshot) => ({ id: snapshot.id, document: snapshot.data() }));
+}
+
+/** The rules deny a document that is gone and one that is not ours alike. */
+function sourceOf<Name extends Kind>(kind: Name, watchHead: Watch<Page<Name>>): ListSource<Name> {
+  const readOne = (id: string): Promise<Documents[Name] | null> =>
+    readDocument(doc(table(kind), id)).catch((error: unknown) =>
+      isDenied(error) ? null : Promise.reject(error),
+    );
+  return { kind, watchHead, readOne };
+}
+
+/** A live first page, and later ones fetched by cursor. More may follow a full page; reading on to be sure would cost. */
+export function inPages<Name extends Kind>(
+  kind: Name,
+  constraints: QueryConstraint[],
+  size = PAGE_SIZE,
+): ListSource<Name> {
+  const rows = query(table(kind), ...constraints, limit(size));
+  const pageOf = (snapshots: Snapshots<Name>): Page<Name> => {
+    const last = snapshots[size - 1];
+    return {
+      found: foundIn(snapshots),
+      readNext: last ? () => readSnapshots(query(rows, startAfter(last))).then(pageOf) : null,
+    };
+  };
+  return sourceOf(kind, (onData, onError) => watchSnapshots(rows)((found) => onData(pageOf(found)), onError));
+}
+
+/** One query may ask for only so many rows, so a longer list is a chain, each link starting where the last ends. */
+function watchChain<Name extends Kind>(rows: Rows<Name>): Watch<Snapshots<Name>> {
+  return (onData, onError) => {
+    let stopRest: (() => void) | undefined;
+    const stopFirst = watchSnapshots(query(rows, limit(MAX_LIST_SIZE)))((first) => {
+      const stopOldRest = stopRest;
+      stopRest = undefined;
+      if (first.length < MAX_LIST_SIZE) onData(first);
+      else
+        stopRest = watchChain<Name>(query(rows, startAfter(first.at(-1))))(
+          (rest) => onData([...first, ...rest]),
+          onError,
+        );
+      // Stopped last, so that Firestore carries an unchanged query over without reading it again.
+      stopOldRest?.();
+    }, onError);
+    return () => {
+      stopFirst();
+      stopRest?.();
+    };
+  };
+}
+
+/** A list that is all head: for one that is sorted, counted or grouped on the phone. */
+export function whole<Name extends Kind>(kind: Name, constraints: QueryConstraint[]): ListSource<Name> {
+  const watch = watchChain<Name>(query(table(kind), ...constraints));
+  return sourceOf(kind, (onData, onError) =>
+    watch((all) => onData({ found: foundIn(all), readNext: null }), onError),
+  );
+}
+
+export function oneDocument<Name extends Kind>(kind: Name, id: string): ListSource<Name> {
+  return sourceOf(kind, (onData, onError) => {
+    const give = (document: Documents[Name] | null): void =>
+      onData({ found: [{ id, document }], readNext: null });
+    return watchDocument(doc(table(kind), id))(give, (error) =>
+      isDenied(error) ? give(null) : onError(error),
+    );
+  });
+}
