@@ -19,25 +19,26 @@ function isOurs({ region, codebase, labels }: Deployed): boolean {
   return isFromCli && codebase === 'default' && region === FUNCTIONS_REGION;
 }
 
-/** Leaves the project with the functions of this build, and none of an earlier one. */
 export function deployFunctions(firebase: FirebaseCli, functions: BuiltFunction[]): void {
   const names = functions.map(({ name }) => name);
   // `--force` agrees to retried triggers, and to clearing out old container images.
   for (const batch of chunk(names, BATCH_SIZE))
     firebase.run(['deploy', '--only', batch.map((name) => `functions:${name}`).join(), '--force']);
+}
 
+export function removeOldFunctions(firebase: FirebaseCli, functions: BuiltFunction[]): void {
   const { result } = JSON.parse(firebase.read(['functions:list', '--json'])) as { result: Deployed[] };
   const obsolete = difference(
     result.filter(isOurs).map(({ id }) => id),
-    names,
+    functions.map(({ name }) => name),
   );
   if (obsolete.length > 0) firebase.run(deletionOf(obsolete));
 }
 
-async function statusAt(address: string): Promise<number | null> {
+async function answerAt(address: string): Promise<Response | null> {
   const response = await fetch(address, { signal: AbortSignal.timeout(COLD_START_MS) }).catch(() => null);
   await response?.body?.cancel();
-  return response?.status ?? null;
+  return response;
 }
 
 /** Throws, naming the repair, unless anyone can reach each call and page. None of ours answers a bare GET with 403. */
@@ -50,10 +51,13 @@ export async function probeFunctions(
   const faults: string[] = [];
   for (const { name } of functions.filter(({ trigger }) => trigger === 'http')) {
     const address = `${functionsUrl}/${name}`;
-    const status = await statusAt(address);
-    if (status === null) faults.push(`- ${address} does not answer. Check this computer's connection.`);
+    const { status, headers } = (await answerAt(address)) ?? {};
+    if (!status) faults.push(`- ${address} does not answer. Check this computer's connection.`);
     else if (status >= 500) faults.push(`- ${address} answers ${status}. Read its logs.`);
     else if (status === 403) closed.push(name);
+    // Our own "not found" pages carry this header.
+    else if (status === 404 && !headers?.has('content-security-policy'))
+      faults.push(`- ${address} answers 404: no function is there.`);
   }
   if (closed.length > 0) {
     faults.push(`${closed.map((name) => `- ${functionsUrl}/${name} answers 403`).join('\n')}

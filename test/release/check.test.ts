@@ -63,7 +63,7 @@ test('a deployment exports the apps, takes its steps in order, and passes secret
   expect(status).toBe(0);
   const steps = project.commands.map((line) => /^(?:deploy --only |run )?(\S+)/.exec(line)?.[1]).join(' ');
   expect(steps).toMatch(
-    /^(functions:secrets:set )+(firestore:indexes ){3}firestore:rules (functions:\S+ )+functions:list functions:delete admin:migrate$/,
+    /^(functions:secrets:set )+(firestore:indexes ){3}firestore:rules (functions:\S+ )+admin:migrate functions:list functions:delete$/,
   );
   expect(project.commands.filter((line) => !line.includes('--project vine-mesterul-check'))).toEqual([]);
   const deployed = project.functions.map(({ id }) => id);

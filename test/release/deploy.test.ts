@@ -1,4 +1,4 @@
-import { deployFunctions, probeFunctions } from '@/scripts/release/deployFunctions';
+import { deployFunctions, probeFunctions, removeOldFunctions } from '@/scripts/release/deployFunctions';
 import { deployIndexes } from '@/scripts/release/deployIndexes';
 import { deployedByCli, startStandInProject } from './standInProject';
 
@@ -37,6 +37,10 @@ test('an address that does not answer is named, with no advice to delete its fun
   expect(message).not.toContain('functions:delete');
 });
 
+test('an address with no function behind it is named', async () => {
+  await expect(probeFunctions(project.url, FUNCTIONS, 'ours')).rejects.toThrow('/call0 answers 404');
+});
+
 test("an earlier version's functions are removed, and nobody else's", () => {
   const others = [
     { ...deployedByCli('ext-backup'), labels: { 'deployment-tool': 'firebase-extensions' } },
@@ -46,6 +50,7 @@ test("an earlier version's functions are removed, and nobody else's", () => {
   project.functions = [deployedByCli('emptyFavouriteCopies'), ...others];
 
   deployFunctions(project.cli, FUNCTIONS);
+  removeOldFunctions(project.cli, FUNCTIONS);
 
   expect(project.functions).toEqual([...others, ...FUNCTIONS.map(({ name }) => deployedByCli(name))]);
 });

@@ -70,7 +70,8 @@ export async function startStandInProject() {
         .catch(({ message }) => response.writeHead(500).end(message));
     }
     project.probed.push(name);
-    response.writeHead(project.functions.find(({ id }) => id === name)?.isPublic ? 400 : 403).end();
+    const found = project.functions.find(({ id }) => id === name);
+    response.writeHead(found ? (found.isPublic ? 400 : 403) : 404).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
