@@ -19,8 +19,11 @@ export type Happening = Partial<Pick<AlertFacts, 'time' | 'lead' | 'estimate' | 
 
 /** In a message from us, a stranger's link would pass for ours. A bare domain may be a typed sentence, so it only gains a space. */
 function withoutLinks(text: string): string {
+  // An SMS drops accents, so one must not be able to hide a link here.
   return text
-    .replace(/(?:[a-z][a-z\d+.-]*:\/\/|\bwww\.)\S*\s?/gi, '')
+    .normalize('NFC')
+    .replace(/\p{M}/gu, '')
+    .replace(/(?:[\p{L}\d+.-]*:\/\/|\bwww\.)\S*\s?/giu, '')
     .replace(/([\p{L}\d])\.(?=\p{L}{2})/gu, '$1. ')
     .trim();
 }

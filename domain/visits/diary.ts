@@ -8,7 +8,11 @@ import { bookedTime, isPending } from '../lifecycle/state';
 import { ACTIVE, isInactiveOn, isWorkingAt } from '../profiles/availability';
 
 /** All that claims an installer's time: their hours, their pause, their visits and their pending applications. */
-export type Diary = InactiveRange & { schedule: WeeklySlot[]; applications: Application[] };
+export type Diary = InactiveRange & {
+  schedule: WeeklySlot[];
+  takesEmergencies?: boolean;
+  applications: Application[];
+};
 
 export type Clash =
   { kind: 'pause' | 'hours' } | { kind: 'visit' | 'application'; with: Application; at: Date };

@@ -40,10 +40,11 @@ function halfHoursLeft({ windowStart, windowEnd, urgent }: Wanted, now: Date): D
 
 /** A few times that the installer can keep, spread over the soonest days that have any. None once the window has ended. */
 export function suggestedTimes(window: Wanted, diary: Diary, now: Date): Date[] {
+  const bound = window.urgent && diary.takesEmergencies ? { ...diary, schedule: [] } : diary;
   let best = { weight: Infinity, until: Infinity, times: [] as Date[] };
   for (const time of halfHoursLeft(window, now)) {
     if (best.weight === 0 && time.getTime() >= best.until) break;
-    const weight = CLASH_WEIGHTS[clashAt(diary, time, now)?.kind ?? 'none'];
+    const weight = CLASH_WEIGHTS[clashAt(bound, time, now)?.kind ?? 'none'];
     if (weight < best.weight) best = { weight, until: time.getTime() + SUGGESTED_SPAN_MS, times: [] };
     if (weight === best.weight && time.getTime() < best.until) best.times.push(time);
   }

@@ -118,6 +118,7 @@ export const alerts = {
     summary_other: '{{count}} jobs. Latest',
   },
   summary: {
+    open: 'See the job',
     title_one: 'A new job in your area',
     title_other: '{{count}} new jobs in your area',
     advice: 'Open a job to apply. You will find them all in the app.',

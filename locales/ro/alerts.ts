@@ -117,6 +117,7 @@ export const alerts = {
     summary_other: '{{count}} de lucrări. Ultima',
   },
   summary: {
+    open: 'Vezi lucrarea',
     title_one: 'O lucrare nouă în zona dvs.',
     title_few: '{{count}} lucrări noi în zona dvs.',
     title_other: '{{count}} de lucrări noi în zona dvs.',

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { LANGUAGES } from '@/constants/app';
 import { CATEGORIES } from '@/constants/categories';
+import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
 import { factsOf } from '@/domain/alerts/facts';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import { ended, planDelivery } from '@/domain/alerts/plan';
@@ -199,9 +200,24 @@ test.each([
 
 test('one posted in the evening can be offered tonight or at 08:00', () => {
   const now = instantAt('2027-09-01', '19:30');
-  const times = suggestedTimes({ ...presetWindow('urgent', now), urgent: true }, EMPTY_DIARY, now);
-  expect(times.slice(0, 3).map((time) => wallClock(time).time)).toEqual(['20:00', '21:00', '08:00']);
+  const firstTimes = (diary) =>
+    suggestedTimes({ ...presetWindow('urgent', now), urgent: true }, { ...EMPTY_DIARY, ...diary }, now)
+      .slice(0, 3)
+      .map((time) => wallClock(time).time);
+  const { schedule } = sampleProfile(sampleUser());
+  expect(firstTimes({})).toEqual(['20:00', '21:00', '08:00']);
+  expect(firstTimes({ schedule, takesEmergencies: true })).toEqual(['20:00', '21:00', '08:00']);
+  expect(firstTimes({ schedule })[0]).toBe('08:00');
 });
+
+test.each(['https:\u0301//rau.\u0301example/x', 'httpś://10.1.2.3/x', 'ẃww.rau.example'])(
+  'accents do not carry the link in "%s" into an SMS',
+  (link) => {
+    const request = { category: 'thermal', city: 'Cluj', urgent: false, title: `Vezi ${link}` } as const;
+    const alert = { kind: 'request_cancelled', about: factsOf('request_cancelled', { request }) } as const;
+    expect(smsAlert([alert], 'LINK', 'en', new Date())).not.toMatch(/:\/\/|\w\.[a-z]/);
+  },
+);
 
 test.each([
   ['new_request', 'installer', 'jobs/42'],

@@ -258,6 +258,19 @@ describe('quiet hours', () => {
     expect(textsTo(installer)).toEqual([expect.stringContaining('The visit is off')]);
   });
 
+  test('a held alert never names a time that has been changed since', async () => {
+    startClockAt('05:00');
+    const [household, installer] = [await addUser(), await addInstaller({}, QUIET)];
+    const job = await applied(household, installer, daysFromNow(1, '10:00'));
+    await call(household, 'acceptApplication', job);
+    await deliver(10);
+    const change = { requestId: job.requestId, at: daysFromNow(3, '15:00') };
+    await call(installer, 'changeVisit', { ...change, action: 'propose' });
+    await call(household, 'changeVisit', { ...change, action: 'confirm' });
+    await deliver(110);
+    expect(textsTo(installer)).toEqual([expect.stringContaining('15:00')]);
+  });
+
   test('fault: an application at night that is withdrawn, to a request that is cancelled, leaves nothing for the morning', async () => {
     startClockAt('05:00');
     const [household, installer] = [await addUser(QUIET), await addInstaller()];

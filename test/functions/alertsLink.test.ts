@@ -70,6 +70,28 @@ test('with the example’s settings, two people who have only a phone get from a
   expect(JSON.stringify([page, answers, pages])).not.toMatch(PRIVATE);
 });
 
+test('a summary’s link lists each of its jobs that is still open, and each can be applied to', async () => {
+  await texted();
+  const jobs = [];
+  for (const title of ['Second job', 'Third job', 'Gone job']) {
+    jobs.push({ owner: await addUser(), request: requestInput({ title }) });
+    await call(jobs.at(-1).owner, 'postRequest', jobs.at(-1).request);
+    await deliver(1);
+  }
+  await deliver(120);
+  await call(jobs[2].owner, 'cancelRequest', { requestId: jobs[2].request.id });
+
+  const link = linkIn(textsTo(installer).at(-1));
+  const { html } = await visit(link);
+  expect(html.match(/\w+ job(?=<\/h1>)/g)).toEqual(['Third job', 'Second job']);
+  const second = new URL([...html.matchAll(/class="button" href="([^"]+)"/g)][1][1], link).href;
+  const terms = { proposedAt: timesOn((await visit(second)).html)[0] };
+  await visit(link, terms);
+  expect(await applications()).toEqual([]);
+  await visit(second, terms);
+  expect(await applications()).toMatchObject([{ requestId: jobs[0].request.id }]);
+});
+
 test('the fullest page is under 15 kB, runs no script, keeps typed text as text, and serves only its own photos', async () => {
   const photoKeys = await Promise.all([1, 2, 3, 4, 5, 6].map(() => addUpload(household)));
   const { link } = await texted({

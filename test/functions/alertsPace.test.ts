@@ -75,6 +75,19 @@ test('further jobs fold into one summary of those still open, and one that asks 
   expect(mail.received[2].text.match(/\/a\/\w{16}/g)).toHaveLength(2);
 });
 
+test('a job that waits for a summary is texted at once when it is made urgent, and no text is repeated', async () => {
+  const [installer, household] = [await addInstaller({}, reachable()), await addUser()];
+  const jobs = [];
+  for (const title of ['First job', 'Second job']) {
+    jobs.push(await post({ title }, household));
+    await deliver(1);
+  }
+  for (const job of jobs) await call(household, 'editRequest', { ...job, urgent: true });
+  await deliver(1);
+
+  expect(textsTo(installer)).toEqual(['New job: First', 'URGENT: Second'].map(expect.stringContaining));
+});
+
 test('one household reaches an installer with three jobs a day, even by triggers that race', async () => {
   const [installer, household] = [await addInstaller({}, reachable()), await addUser()];
   for (let count = 0; count < 4; count += 1) await post({ urgent: true }, household);

@@ -26,6 +26,8 @@ async function copiesOf({ id }: Installer) {
   return docs.map((favourite) => favourite.data().installer);
 }
 
+const LEFT = { hasLeft: true, categories: ['thermal'], city: 'Cluj-Napoca' };
+
 test('every favourite holds what its row and Call need, and follows the profile', async () => {
   const installer = await addInstaller();
   const [listed] = [await heart(installer), await heart(installer)];
@@ -47,20 +49,20 @@ test('a hidden installer leaves the favourites until restored, even if an older 
   const deliverHiding = await edit(installer, { hidden: true });
   await deliverHiding();
   await deliverLate();
-  expect(await copiesOf(installer)).toEqual([null]);
+  expect(await copiesOf(installer)).toEqual([{ ...LEFT, revision: 2 }]);
 
   await heart(installer);
-  expect(await copiesOf(installer)).toEqual([null, null]);
+  expect(await copiesOf(installer)).toEqual(Array(2).fill({ ...LEFT, revision: 2 }));
   const deliverRestoring = await edit(installer, { hidden: false });
   await deliverRestoring();
   expect(await copiesOf(installer)).toMatchObject([{ name: 'Ioan Pop' }, { name: 'Ioan Pop' }]);
 });
 
-test('nothing of a deleted installer stays in a favourite', async () => {
+test('only the trade and town of a deleted installer stay in a favourite', async () => {
   const installer = await addInstaller();
   await heart(installer);
   await call(installer, 'deleteAccount');
-  expect(await copiesOf(installer)).toEqual([null]);
+  expect(await copiesOf(installer)).toEqual([{ ...LEFT, revision: 1 }]);
 });
 
 test('a favourite that is removed before its copy arrives stays removed', async () => {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { isUnanswered } from '@/functions/src/gateways/unanswered';
 import { smsGateway as httpSms } from '@/adapters/sms/httpSms';
 import { smsGateway as mailboxSms } from '@/dev/gateways/mailboxSms';
 import { httpGateway, type Received } from './support/gatewayServers';
@@ -5,6 +8,8 @@ import { httpGateway, type Received } from './support/gatewayServers';
 const TO = '+40722000111';
 const SECRET = 'k&y="1"+\\$&';
 const AWKWARD = 'Ș & to=+1 "100%" \\ #?\n{secret} $& 🔧';
+
+const TIME_IS_UP = new DOMException('Time is up', 'TimeoutError');
 
 const server = httpGateway();
 const original = process.env;
@@ -79,8 +84,8 @@ describe.each([
   test('gives up on a gateway that hangs', async () => {
     const timeout = new AbortController();
     jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
-    server.answer = () => timeout.abort(new Error('Time is up'));
-    await expect(gateway.send(TO, 'Hello')).rejects.toThrow('Time is up');
+    server.answer = () => timeout.abort(TIME_IS_UP);
+    expect(await gateway.send(TO, 'Hello').catch(isUnanswered)).toBe(true);
   });
 
   test('passes on its own settings, secrets included, and names a missing one', () => {
@@ -121,6 +126,27 @@ describe('the HTTP adapter', () => {
     await httpSms.send(TO, 'Hello');
     server.answer = (response) => response.end('no credit');
     await expect(httpSms.send(TO, 'Hello')).rejects.toMatchObject({ code: 'no-success-text' });
+  });
+
+  test('knows that nothing went to a gateway that hangs while connecting', async () => {
+    const timeout = new AbortController();
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
+    const silent = createServer((socket) => socket.on('data', () => timeout.abort(TIME_IS_UP)));
+    await once(silent.listen(0, '127.0.0.1'), 'listening');
+    const SMS_HTTP_URL = `https://127.0.0.1:${silent.address().port}/?{secret}{to}{text}`;
+    withSettings({ ...inQuery(), SMS_HTTP_URL });
+
+    const failure = await httpSms.send(TO, 'Hello').catch((error) => error);
+    silent.close();
+    expect([failure.code, isUnanswered(failure)]).toEqual(['unreachable', false]);
+  });
+
+  test('takes a reply that breaks off, or a proxy’s timeout, as a text that may have gone', async () => {
+    withSettings({ ...inQuery(), SMS_HTTP_SUCCESS_TEXT: 'accepted' });
+    server.answer = (response) => response.writeHead(200).write('acc', () => response.destroy());
+    expect(await httpSms.send(TO, 'Hello').catch(isUnanswered)).toBe(true);
+    server.answer = (response) => response.writeHead(504).end();
+    expect(await httpSms.send(TO, 'Hello').catch(isUnanswered)).toBe(true);
   });
 
   test('follows no redirect', async () => {

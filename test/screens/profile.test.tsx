@@ -16,7 +16,7 @@ test('an installer picks days away on the native wheel, and previews the map and
   await pickMoment(/^Last day away/, `${range.inactiveUntil}T12:00Z`);
   await press('Save');
   await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
-  expect(await profileOf(installer)).toEqual({ ...installer.profile, ...range });
+  expect(await profileOf(installer)).toEqual({ ...installer.profile, ...range, revision: 1 });
 
   await press('Preview');
   const { lat: latitude, lng: longitude } = installer.profile;

@@ -3,7 +3,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { INBOX_DAYS } from '@/constants/alerts';
 import { factsOf, type Happening } from '@/domain/alerts/facts';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
-import type { Alert } from '@/types/alert';
+import type { Alert, AlertFacts } from '@/types/alert';
 import { isBlockedBetween } from '../blocks/lookUp';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
@@ -46,6 +46,15 @@ export async function notify(work: Work, news: News): Promise<void> {
     createdAt: work.now,
     expireAt: addDays(work.now, INBOX_DAYS),
   });
+}
+
+/** For news that has grown weightier: it is unread again, and each channel that has not carried it is asked again. */
+export async function alertAfresh(work: Work, { id }: Alert, about: AlertFacts): Promise<void> {
+  const delivery = await work.read(table('deliveries').doc(id));
+  work.update(table('notifications').doc(id), { about, read: false, createdAt: work.now });
+  if (!delivery?.progress) return;
+  const tried = Object.entries(delivery.progress).filter(([, { attempts }]) => attempts > 0);
+  work.update(table('deliveries').doc(id), { progress: Object.fromEntries(tried), dueAt: work.now });
 }
 
 /** For a request that has lost its text. */

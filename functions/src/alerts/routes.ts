@@ -32,11 +32,11 @@ const JOBS_IN_AN_EMAIL = 10;
 async function emailOf(alerts: Bundle, user: User, now: Date): Promise<Email> {
   const [first] = alerts;
   if (alerts.length === 1) {
-    const url = first.type === 'new_request' ? await shortLinkTo(first) : openAlertUrl(first, user);
+    const url = first.type === 'new_request' ? await shortLinkTo(alerts) : openAlertUrl(first, user);
     return alertEmail(first, url, user.language, now);
   }
   const shown = await Promise.all(
-    alerts.slice(0, JOBS_IN_AN_EMAIL).map(async (alert) => ({ alert, url: await shortLinkTo(alert) })),
+    alerts.slice(0, JOBS_IN_AN_EMAIL).map(async (alert) => ({ alert, url: await shortLinkTo([alert]) })),
   );
   return jobSummaryEmail({ shown, count: alerts.length }, user.language, now);
 }
@@ -63,7 +63,7 @@ function smsRoutes({ alerts: preferences, provedPhone, language }: User): Route[
   if (!gateway || !preferences.sms || !provedPhone) return [];
   const send: Route['send'] = (alerts, now) =>
     withinBudget(priorityOf(alerts[0]), now, async () =>
-      gateway.send(provedPhone, smsAlert(alerts, await shortLinkTo(alerts[0]), language, now)),
+      gateway.send(provedPhone, smsAlert(alerts, await shortLinkTo(alerts), language, now)),
     );
   return [{ name: 'sms', channel: 'sms', send }];
 }

@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import type { Bundle } from '@/domain/alerts/plan';
 import type { Alert } from '@/types/alert';
 import type { User } from '@/types/user';
 import { table, type Collections } from '../platform/collections';
@@ -12,31 +14,45 @@ export const SHORT_LINK_PAGE = 'a';
 /** 95 bits. */
 const TOKEN_LENGTH = 16;
 
+/** Keeps a summary's page small. */
+const MAX_ALERTS = 15;
+
+/** `path` is the last part of the address that leads to this alert alone. */
+export type LinkedAlert = { alert: Alert; path: string };
+
 function linkRef(token: string): DocumentReference<Collections['alertLinks']> {
   return table('alertLinks').doc(keyedHash('stored link', token));
 }
 
-/** The same for an alert's e-mail, its SMS and every attempt. */
-export async function shortLinkTo({ id, userId, expireAt }: Alert): Promise<string> {
+/** The same for a message's e-mail, its SMS and every attempt. */
+export async function shortLinkTo(alerts: Bundle): Promise<string> {
+  const [{ userId, expireAt }] = alerts;
+  const alertIds = alerts.slice(0, MAX_ALERTS).map(({ id }) => id);
   // Letters and digits only: a phone leaves a final dash out of a link.
-  const token = Buffer.from(keyedHash('link', id), 'hex')
+  const token = Buffer.from(keyedHash('link', ...alertIds), 'hex')
     .toString('base64')
     .replace(/\W/g, '')
     .slice(0, TOKEN_LENGTH);
-  await linkRef(token).set({ userId, alertId: id, expireAt });
+  await linkRef(token).set({ userId, alertIds, expireAt });
   return `${settings().FUNCTIONS_URL}/${SHORT_LINK_PAGE}/${token}`;
 }
 
-/** Null for a token that was never sent, or whose alert or account is gone. */
+/** A path is a token, or `token-place` for one alert of a summary. Null if it was never sent, or all it led to is gone. */
 export async function followShortLink(
   work: Work,
-  token: string,
-): Promise<{ alert: Alert; user: User } | null> {
+  path: string,
+): Promise<{ user: User; linked: [LinkedAlert, ...LinkedAlert[]] } | null> {
+  const [token = ''] = path.split('-');
   const link = token.length === TOKEN_LENGTH && (await work.read(linkRef(token)));
   if (!link) return null;
-  const [alert, user] = await Promise.all([
-    work.read(table('notifications').doc(link.alertId)),
+  const [user, ...alerts] = await Promise.all([
     work.read(table('users').doc(link.userId)),
+    ...link.alertIds.map(async (id, place) => {
+      const own = link.alertIds.length > 1 ? `${token}-${place}` : token;
+      const alert = [token, own].includes(path) && (await work.read(table('notifications').doc(id)));
+      return alert && { alert, path: own };
+    }),
   ]);
-  return alert && user ? { alert, user } : null;
+  const [first, ...others] = compact(alerts);
+  return first && user ? { user, linked: [first, ...others] } : null;
 }

@@ -1,9 +1,11 @@
+import { isEqual } from 'es-toolkit';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import type { News } from '@/domain/alerts/pace';
 import { isNews } from '@/domain/alerts/timing';
 import { isIn, isOpen } from '@/domain/lifecycle/state';
 import { takesRequests } from '@/domain/requests/matching';
 import type { Alert } from '@/types/alert';
+import type { Application } from '@/types/application';
 import type { User } from '@/types/user';
 import { isBlockedBetween } from '../blocks/lookUp';
 import { table } from '../platform/collections';
@@ -20,6 +22,16 @@ async function isShutOut(work: Work, installerId: string, householdId: string, n
   return isBlocked || !profile || !takesRequests(profile, now);
 }
 
+/** The history names the time of each step, so a later step with another time has outdated this news. */
+function hasOldTime({ about, createdAt }: Alert, application: Application | null): boolean {
+  const { at, proposal, arrivesAt } = application?.visit ?? {};
+  const time = about?.time;
+  const hasMovedOn = application?.history.some((step) => step.time && step.at > createdAt);
+  return Boolean(
+    at && time && hasMovedOn && ![at, proposal?.at, arrivesAt].some((one) => isEqual(one, time)),
+  );
+}
+
 /** Null once an alert is no longer worth sending: one that was held back may outlive what it tells of. */
 export async function stillNews(work: Work, user: User, alert: Alert, now: Date): Promise<News | null> {
   const { trueWhile, whileOpen, reachesSuspended } = ALERT_KINDS[alert.kind];
@@ -34,6 +46,7 @@ export async function stillNews(work: Work, user: User, alert: Alert, now: Date)
   ]);
   if (!request?.householdId || (whileOpen && !isOpen(request, now))) return null;
   if (trueWhile && !isIn({ request, application }, trueWhile, now)) return null;
+  if (hasOldTime(alert, application)) return null;
   if (isLead && (await isShutOut(work, user.id, request.householdId, now))) return null;
   const from = isLead ? keyedHash('lead', request.householdId, user.id).slice(0, 12) : null;
   return { alert, from, applicationCount: request.applicationCount };

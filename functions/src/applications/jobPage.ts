@@ -1,5 +1,5 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { compact } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { priceWords } from '@/domain/alerts/wording';
 import { roughKm } from '@/domain/requests/matching';
@@ -49,6 +49,22 @@ export function jobContent(
   };
 }
 
+export function summaryContent(
+  jobs: (LinkedJob & { path: string })[],
+  language: Language,
+  now: Date,
+): Content {
+  const t = translatorFor(language);
+  return {
+    title: t('alerts.summary.title', { count: jobs.length }),
+    paragraphs: [t('alerts.summary.advice')],
+    items: jobs.map((job) => ({
+      ...pick(jobContent(job, job.path, language, now), ['title', 'pills', 'facts']),
+      action: { label: t('alerts.summary.open'), url: job.path },
+    })),
+  };
+}
+
 /** The first time is chosen already, so that one tap applies. */
 export function applyForm(
   request: ServiceRequest,
@@ -60,7 +76,6 @@ export function applyForm(
   const t = translatorFor(language);
   const format = formatterFor(language, now);
   const times = suggestedTimes(request, diary, now);
-  // The suggestions are all free, or else all clash in the same way.
   const clash = times[0] && clashAt(diary, times[0], now);
   const options = times.map((time) => ({ value: time.toISOString(), label: format.moment(time) }));
   return {

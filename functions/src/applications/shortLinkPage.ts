@@ -1,9 +1,8 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import type { RefusalReason } from '@/locales';
-import type { Alert } from '@/types/alert';
 import type { User } from '@/types/user';
 import { linkIntoApp, wayIntoApp } from '../alerts/openAlert';
-import { followShortLink, SHORT_LINK_PAGE } from '../alerts/shortLinks';
+import { followShortLink, SHORT_LINK_PAGE, type LinkedAlert } from '../alerts/shortLinks';
 import type { Content } from '../pages/page';
 import {
   brokenLink,
@@ -18,33 +17,42 @@ import {
 import { refuseOversized } from '../platform/input';
 import { Work } from '../platform/work';
 import { applyAs } from './calls';
-import { appliedContent, applyForm, jobContent, type TypedTerms } from './jobPage';
+import { appliedContent, applyForm, jobContent, summaryContent, type TypedTerms } from './jobPage';
 import { diaryOf, readLinkedJob, type LinkedJob } from './linkedJob';
 
 /** Only the link of a new request has a job. Any other leads into the app. */
-type Followed = { alert: Alert; user: User; job?: LinkedJob | RefusalReason };
+type Followed = LinkedAlert & { user: User; job?: LinkedJob | RefusalReason };
 
 type Attempt = { typed: TypedTerms; failure?: ReturnType<typeof explain> };
 
-function tokenOf(c: PageContext): string {
-  return c.req.param('token') ?? '';
+/** One alert, or those of a summary whose jobs are still open. */
+async function follow(work: Work, c: PageContext): Promise<Followed[]> {
+  const link = await followShortLink(work, c.req.param('token') ?? '');
+  if (!link) return [];
+  const { user, linked } = link;
+  speak(c, user.language);
+  const all = await Promise.all(
+    linked.map(async ({ alert, path }): Promise<Followed> => {
+      const job = alert.type === 'new_request' ? await readLinkedJob(work, user, alert.targetId) : undefined;
+      return { alert, path, user, job };
+    }),
+  );
+  const open = all.filter(({ job }) => typeof job === 'object');
+  return open.length > 0 ? open : all.slice(0, 1);
 }
 
-async function follow(work: Work, c: PageContext): Promise<Followed | null> {
-  const link = await followShortLink(work, tokenOf(c));
-  if (!link) return null;
-  const { alert, user } = link;
-  speak(c, user.language);
-  return alert.type === 'new_request'
-    ? { ...link, job: await readLinkedJob(work, user, alert.targetId) }
-    : link;
+/** A summary's own address only lists: a form posted to it could reach another job than the one it showed. */
+function ownLink(c: PageContext, followed: Followed[]): Followed | undefined {
+  return followed.find(({ path }) => path === c.req.param('token'));
 }
 
 async function describe(work: Work, c: PageContext, { typed, failure }: Attempt): Promise<Content> {
   const followed = await follow(work, c);
   const { language, t } = c.var;
-  if (!followed) return brokenLink(t, 404);
-  const { alert, user, job } = followed;
+  if (!followed[0]) return brokenLink(t, 404);
+  const { alert, path, user, job } = followed[0];
+  const open = followed.flatMap((one) => (typeof one.job === 'object' ? { ...one.job, path: one.path } : []));
+  if (open.length > 0 && !ownLink(c, followed)) return summaryContent(open, language, work.now);
   if (!job) return wayIntoApp(alert, user.role, t);
 
   const intoApp = linkIntoApp(alert, user.role, t);
@@ -59,7 +67,7 @@ async function describe(work: Work, c: PageContext, { typed, failure }: Attempt)
     };
   if (job.application) return { ...appliedContent(job.application, language, work.now), action: intoApp };
   return {
-    ...jobContent(job, tokenOf(c), language, work.now),
+    ...jobContent(job, path, language, work.now),
     ...failure,
     form: applyForm(job.request, await diaryOf(work, job.profile), typed, language, work.now),
     isFormApart: true,
@@ -74,7 +82,8 @@ async function showJob(c: PageContext, attempt: Attempt = { typed: {} }): Promis
 
 /** Whatever comes of it, the page then shows the job as it stands, so a second tap sees the first one's application. */
 async function apply(c: PageContext): Promise<Response> {
-  const [followed, typed] = await Promise.all([Work.look((work) => follow(work, c)), postedIn(c)]);
+  const [all, typed] = await Promise.all([Work.look((work) => follow(work, c)), postedIn(c)]);
+  const followed = ownLink(c, all);
   if (typeof followed?.job !== 'object' || followed.job.application) return showJob(c);
   const { proposedAt, estimate, message = '', onlyIfFree } = typed;
   try {
@@ -93,7 +102,7 @@ async function apply(c: PageContext): Promise<Response> {
 }
 
 async function showPhoto(c: PageContext): Promise<Response> {
-  const followed = await Work.look((work) => follow(work, c));
+  const followed = ownLink(c, await Work.look((work) => follow(work, c)));
   if (typeof followed?.job !== 'object') return c.notFound();
   const key = followed.job.request.photoKeys[Number(c.req.param('index'))];
   const size = c.req.param('size') === 'full' ? 'full' : 'thumbnail';

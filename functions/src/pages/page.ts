@@ -23,6 +23,8 @@ export type Content = Fault & {
   isFormApart?: boolean;
   /** Drawn as a button. */
   action?: Link;
+  /** Further cards. */
+  items?: (Pick<Content, 'title' | 'pills' | 'facts'> & { action: Link })[];
   links?: Link[];
 };
 
@@ -64,12 +66,15 @@ function textHtml({ title, pills, facts, paragraphs, photos = [], sections }: Co
 }
 
 export function pageHtml(content: Content, language: Language): Html {
-  const { title, problem, form, isFormApart, action, links = [] } = content;
+  const { title, problem, form, isFormApart, action, items = [], links = [] } = content;
   const answer = [
     form ? formHtml(form, content) : problemHtml(problem),
     action && linkHtml(action, 'button'),
   ];
-  const cards = isFormApart ? [textHtml(content), answer] : [[textHtml(content), answer]];
+  const cards = [
+    ...(isFormApart ? [textHtml(content), answer] : [[textHtml(content), answer]]),
+    ...items.map((item) => [textHtml(item), linkHtml(item.action, 'button')]),
+  ];
   return html`<!doctype html>
     <html lang="${language}">
       <head>

@@ -34,7 +34,7 @@ export type Collections = Documents & {
   /** By Romanian day. */
   smsBudgets: Expiring & { spent: number; isOperatorTold: boolean };
   /** By the keyed hash of the link's token. */
-  alertLinks: Expiring & { userId: string; alertId: string };
+  alertLinks: Expiring & { userId: string; alertIds: string[] };
   /** That an installer has opened a request, under the id that their application to it would have. */
   looks: Expiring & { installerId: string };
   deletions: Deletion;

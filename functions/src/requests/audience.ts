@@ -8,7 +8,7 @@ import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Alert } from '@/types/alert';
 import type { InstallerProfile } from '@/types/installer';
 import type { Point } from '@/types/place';
-import { notify } from '../alerts/notify';
+import { alertAfresh, notify } from '../alerts/notify';
 import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
@@ -93,6 +93,10 @@ export async function alertAudience(
     const own = held.find((alert) => alert.userId === userId);
     if (!own) {
       await notify(work, { userId, kind, targetId: input.id, request, lead });
+      continue;
+    }
+    if (request.urgent && !own.about?.urgent) {
+      await alertAfresh(work, own, factsOf(own.kind, { request, lead }));
       continue;
     }
     const textAfterMinutes = own.about?.lead?.textAfterMinutes ?? 0;

@@ -7,7 +7,7 @@ import { covers, takesRequests } from '@/domain/requests/matching';
 import type { InstallerProfile } from '@/types/installer';
 import { alertRef, notify } from '../alerts/notify';
 import { isBlockedBetween } from '../blocks/lookUp';
-import { contactRef, table } from '../platform/collections';
+import { table } from '../platform/collections';
 import { applicationIdOf } from '../platform/ids';
 import type { Work } from '../platform/work';
 import { alertsOf } from './audience';
@@ -46,15 +46,15 @@ async function requestsWithRoom(profile: InstallerProfile, now: Date): Promise<s
 
 async function takePlace(work: Work, profile: InstallerProfile, targetId: string): Promise<void> {
   const { userId } = profile;
-  const [request, contact, ownAlert, ownApplication] = await Promise.all([
+  const [request, ownAlert, ownApplication] = await Promise.all([
     work.read(table('requests').doc(targetId)),
-    work.read(contactRef(targetId)),
     work.read(alertRef({ userId, kind: 'new_request', targetId }, work.now)),
     work.read(table('applications').doc(applicationIdOf(targetId, userId))),
   ]);
-  if (!request?.householdId || !contact || ownAlert || ownApplication || !isOpen(request, work.now)) return;
+  if (!request?.householdId || ownAlert || ownApplication || !isOpen(request, work.now)) return;
   const isAskedFor = request.targetInstallerId === userId;
-  if (!isAskedFor && !covers(profile, { ...contact, category: request.category })) return;
+  // The rounded point: against the exact one, moving a pin until the alert came would locate the house.
+  if (!isAskedFor && !covers(profile, request)) return;
 
   const [held, { failed }, isBlocked] = await Promise.all([
     alertsOf(work, targetId),

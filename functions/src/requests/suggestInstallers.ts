@@ -19,6 +19,7 @@ import { installersBefore } from './series';
 async function suggest(work: Work, request: ServiceRequest): Promise<void> {
   const { id, householdId, category, applicationCount } = request;
   if (!householdId || category === 'unknown' || applicationCount > 0 || !isOpen(request, work.now)) return;
+  if (request.windowStart < subHours(work.now, 24)) return;
   const news = { userId: householdId, kind: 'installers_to_call', targetId: id } as const;
   if (await work.read(alertRef(news, work.now))) return;
 
@@ -52,8 +53,7 @@ export const suggestInstallers = scheduled('suggestInstallers', 'every 2 minutes
       .where('status', '==', 'open')
       .where('urgent', '==', true)
       .where('applicationCount', '==', 0)
-      .where('createdAt', '<=', subMinutes(now, INSTALLERS_TO_CALL.afterMinutes))
-      .where('createdAt', '>', subHours(now, 24)),
+      .where('createdAt', '<=', subMinutes(now, INSTALLERS_TO_CALL.afterMinutes)),
     suggest,
   ),
 );
