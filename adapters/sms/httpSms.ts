@@ -26,7 +26,7 @@ async function handOver(settings: SmsSettings, values: Values): Promise<Incoming
   );
   const url = new URL(fill(settings.SMS_HTTP_URL, values, 'url'));
   const isSecure = url.protocol === 'https:';
-  const request = (isSecure ? https : http).request(url, {
+  const request = (isSecure ? https : http).request(url.href, {
     method: method ?? (body ? 'POST' : 'GET'),
     headers: Object.fromEntries(headers),
     agent: false,
