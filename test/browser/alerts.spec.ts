@@ -1,6 +1,7 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
+import { randomInt, randomUUID } from 'node:crypto';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
+import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
 import { table } from '@/functions/src/platform/collections';
 import { addAlert } from '../support/alerts';
 import { storedRequest } from '../support/applications';
@@ -181,7 +182,10 @@ test('fault: a job’s link and the identifier outlast a restart while the code 
   openApp,
 }) => {
   const page = await openApp(null, { path: 'about:blank' });
-  const { email } = await addAccount({ role: 'installer' });
+  const { email, id: userId } = await addAccount({ role: 'installer' });
+  await table('installers')
+    .doc(userId)
+    .set(sampleProfile(sampleUser({ id: userId })));
   const { id } = await addRequest(await addUser());
   await page.goto(`/jobs/${id}`);
   await askForCode(page, email);

@@ -1,4 +1,5 @@
 import { blockRef } from '@/functions/src/blocks/lookUp';
+import { call } from '../support/calls';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { addFavourite, changeProfile, dayFromToday } from '../support/profiles';
 import { expect, restartOffline, test } from './support/test';
@@ -38,7 +39,7 @@ test('favourites keep their lists, explain who is away or gone, and can be calle
   const [, away, hidden, deleted, blocked] = installers;
   await changeProfile(away, { inactiveFrom: dayFromToday(-1), inactiveUntil: dayFromToday(3) });
   await changeProfile(hidden, { hidden: true });
-  await changeProfile(deleted, null);
+  await call(deleted, 'deleteAccount', {});
   await blockRef(household.id, blocked.id).set({
     blockerId: household.id,
     blockedId: blocked.id,

@@ -8,7 +8,7 @@ import { addUpload } from '../support/pictures';
 import { button } from './support/controls';
 import { expect, restartOffline, savedFor, test } from './support/test';
 
-const summary = (page: Page) => page.getByTestId('request-summary');
+const summary = (page: Page) => page.getByTestId('request-summary').filter({ visible: true });
 
 test('acceptance 9: accepting one application rejects the other and shows the winner the address', async ({
   openApp,

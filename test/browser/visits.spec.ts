@@ -1,4 +1,4 @@
-import { isEqual, range, uniq } from 'es-toolkit';
+import { isEqualWith, range, uniq } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { ROLES } from '@/constants/signIn';
 import { daysFromNow } from '@/dev/sampleDocuments';
@@ -39,6 +39,9 @@ const LABELS = {
 
 const phase = (page: Page) => page.getByTestId('visit-phase').filter({ visible: true });
 
+/** A review's trigger refreshes the applicant's copied rating a moment later. */
+const ignoringCopies = (_a, _b, field) => field === 'installer' || undefined;
+
 async function storedJobs() {
   const found = await Promise.all(
     ['requests', 'private', 'applications', 'reviews'].map((name) => firestore.collectionGroup(name).get()),
@@ -58,7 +61,11 @@ async function allowedByServer(job, user: User, moves: string[]) {
   const before = await storedJobs();
   const allowed = [];
   for (const move of moves) {
-    if ((await refusalOf(job[move](user))) !== 'not refused' || isEqual(await storedJobs(), before)) continue;
+    if (
+      (await refusalOf(job[move](user))) !== 'not refused' ||
+      isEqualWith(await storedJobs(), before, ignoringCopies)
+    )
+      continue;
     allowed.push(move);
     await restoreJobs(before);
   }
