@@ -18,4 +18,7 @@ export const CATEGORY_ICONS = {
   post_install_repair: 'layers',
 } as const;
 
-export const AUTHORISATIONS = ['anre', 'iscir', 'fgas'] as const;
+export const SPECIFIC_AUTHORISATIONS = ['anre_gas', 'anre_electrical', 'iscir', 'fgas'] as const;
+
+/** `anre` does not say whether it is for gas or for wiring. It stays on a profile until its installer does. */
+export const AUTHORISATIONS = ['anre', ...SPECIFIC_AUTHORISATIONS] as const;

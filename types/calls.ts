@@ -1,6 +1,7 @@
 import type { AlertCalls } from './alert';
 import type { ApplicationCalls } from './application';
 import type { InstallerCalls } from './installer';
+import type { JobCalls } from './job';
 import type { ModerationCalls } from './moderation';
 import type { RequestCalls } from './request';
 import type { ReviewCalls } from './review';
@@ -12,6 +13,7 @@ type Calls = AccountCalls &
   AlertCalls &
   ApplicationCalls &
   InstallerCalls &
+  JobCalls &
   ModerationCalls &
   RequestCalls &
   ReviewCalls &

@@ -1,7 +1,7 @@
 import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
 import type { Favourite } from './favourite';
-import type { InstallerProfile } from './installer';
+import type { AuthorisationDocument, InstallerProfile } from './installer';
 import type { Block, Case, Decision, ModerationNotice } from './moderation';
 import type { ServiceRequest } from './request';
 import type { Review } from './review';
@@ -15,6 +15,7 @@ export type Release = { oldestAppVersion: string };
 export type Documents = {
   users: User;
   installers: InstallerProfile;
+  authorisations: AuthorisationDocument;
   requests: ServiceRequest;
   applications: Application;
   reviews: Review;

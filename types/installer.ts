@@ -27,8 +27,10 @@ export type InstallerProfile = Located &
     photoUrl: string | null;
     workPhotoKeys: string[];
     categories: Category[];
-    /** Declared by the installer; nobody has checked them. */
+    /** As the installer declares them. */
     authorisations: Authorisation[];
+    /** The last valid day of each one whose document a moderator has seen. */
+    seenUntil?: Partial<Record<Authorisation, string>>;
     description: string;
     radiusKm: number;
     schedule: WeeklySlot[];
@@ -55,6 +57,17 @@ export type ProfileInput = Point &
       >
   >;
 
+export type DocumentInput = { kind: Authorisation; photoKey: string; expiresOn: string };
+
+/** The latest photo that an installer has sent of one authorisation. */
+export type AuthorisationDocument = DocumentInput & {
+  id: string;
+  installerId: string;
+  state: 'waiting' | 'seen' | 'refused';
+  sentAt: Date;
+};
+
 export type InstallerCalls = {
+  sendAuthorisation(input: DocumentInput): void;
   saveProfile(input: ProfileInput): void;
 };

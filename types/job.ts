@@ -10,4 +10,14 @@ export type JobFilters = { category: Category | null; radiusKm: number | null };
 /** An open request as one installer's list holds it. */
 export type ListedJob = ServiceRequest & { hasApplied: boolean };
 
-export type JobContact = Pick<RequestContact, 'address' | 'phone' | 'lat' | 'lng'>;
+export type JobContact = Pick<RequestContact, 'address' | 'phone' | 'lat' | 'lng' | 'original'>;
+
+export type JobCalls = {
+  /** A page of Jobs, for an installer who may not list requests. `json` holds them with their dates. */
+  listJobs(input: Partial<JobFilters> & { askingForMe?: boolean; afterId?: string }): {
+    json: string;
+    nextAfterId: string | null;
+  };
+  /** All that an installer learns of a request that they may not read. Null when it is gone, or behind a block. */
+  readJobStatus(input: { requestId: string }): { status: ServiceRequest['status'] | null };
+};

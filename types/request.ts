@@ -56,6 +56,8 @@ export type RequestContact = Point & {
   address: string;
   phone: string;
   householdId: string;
+  /** What the household typed, where the request shows it masked. */
+  original?: Pick<ServiceRequest, 'title' | 'description' | 'householdName'> | null;
   /** The one installer who may read this document, until `sharedUntil`. The rules read this copy of the visit's. */
   sharedWith: string | null;
   sharedUntil: Date | null;

@@ -12,12 +12,21 @@ export type Review = {
   hiddenReason: string | null;
   /** A moderator keeps the reply out of this public document. The reason is in the installer's notice. */
   replyHidden: boolean;
+  /** Its household has reviewed this installer more than once. */
+  isRepeat?: boolean;
+  /** Hidden only until a moderator has looked. */
+  isHeld?: boolean;
   createdAt: Date;
   editedAt?: Date;
 };
 
 export type ReviewInput = { requestId: string; stars: number; text: string };
-type ReplyInput = { reviewId: string; text: string };
+type ReplyInput = {
+  reviewId: string;
+  text: string;
+  /** From `wordingOf`. Refused if the review has changed since. */
+  reviewSeen?: string;
+};
 
 export type ReviewCalls = {
   createReview(input: ReviewInput): { reviewId: string };

@@ -5,6 +5,7 @@ import { JobLocationCard } from '@/components/jobs/JobLocation';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { HiddenProfileNotice } from '@/components/moderation/HiddenProfileNotice';
 import { ReportButton } from '@/components/moderation/ReportButton';
+import { ClosedJob } from '@/components/privacy/ClosedJob';
 import { SetUpProfilePrompt } from '@/components/profiles/SetUpProfilePrompt';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import { LoadState } from '@/components/ui/lists/LoadState';
@@ -58,6 +59,8 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
         {booking && <InstallerVisit request={request} booking={booking} />}
         {request ? (
           <JobSummary request={request} application={application.data ?? null} base={profile} />
+        ) : source.data === null ? (
+          !booking && <ClosedJob requestId={requestId} application={application.data} />
         ) : (
           <LoadState source={source} />
         )}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { CountTiles } from '@/components/moderation/CountTiles';
 import { DecisionSheet } from '@/components/moderation/DecisionSheet';
 import { DecisionLog } from '@/components/moderation/lists/DecisionLog';
+import type { EntryListProps } from '@/components/moderation/lists/EntryCard';
+import { FoundAccounts } from '@/components/moderation/lists/FoundAccounts';
 import { FoundProfiles } from '@/components/moderation/lists/FoundProfiles';
 import { FoundReviews } from '@/components/moderation/lists/FoundReviews';
 import { NoShows } from '@/components/moderation/lists/NoShows';
@@ -14,20 +16,23 @@ import { Screen } from '@/components/ui/frame/Screen';
 import { SPACE } from '@/constants/theme';
 import type { ModerationTarget, Person } from '@/types/moderation';
 
-const VIEWS = ['queue', 'profiles', 'reviews', 'noShows', 'suspended', 'log'] as const;
+const VIEWS = ['queue', 'profiles', 'reviews', 'accounts', 'noShows', 'suspended', 'log'] as const;
 
 type Shown = { view: (typeof VIEWS)[number]; installer?: Person };
 
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation();
   const [{ view, installer }, show] = useState<Shown>({ view: 'queue' });
-  const [target, setTarget] = useState<ModerationTarget | null>(null);
+  const [opened, setOpened] = useState<{ target: ModerationTarget; decisionId?: string } | null>(null);
 
   const showReviews = (of?: Person): void => {
-    setTarget(null);
+    setOpened(null);
     show({ view: 'reviews', installer: of });
   };
-  const list = { header: <CountTiles />, onOpen: setTarget };
+  const list: EntryListProps = {
+    header: <CountTiles />,
+    onOpen: (target, decisionId) => setOpened({ target, decisionId }),
+  };
   return (
     <Screen title={t('moderation.title')}>
       <View role="radiogroup" aria-label={t('moderation.title')} style={styles.views}>
@@ -46,12 +51,11 @@ export function ModerationScreen(): ReactElement {
       {view === 'queue' && <Queue {...list} />}
       {view === 'profiles' && <FoundProfiles {...list} />}
       {view === 'reviews' && <FoundReviews {...list} installer={installer} onShowAll={() => showReviews()} />}
+      {view === 'accounts' && <FoundAccounts {...list} />}
       {view === 'noShows' && <NoShows {...list} />}
       {view === 'suspended' && <SuspendedAccounts {...list} />}
       {view === 'log' && <DecisionLog {...list} />}
-      {target && (
-        <DecisionSheet target={target} onShowReviews={showReviews} onClose={() => setTarget(null)} />
-      )}
+      {opened && <DecisionSheet {...opened} onShowReviews={showReviews} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askToSignOut, useDownloadMyData, useSignOutElsewhere } from '@/hooks/accounts/useAccountExits';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
-import { askToSignOut, useDownloadMyData } from '@/hooks/accounts/useAccountExits';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 /** What every account may do, even a suspended one. */
 export function AccountExits(): ReactElement {
   const { t } = useTranslation();
   const download = useDownloadMyData();
+  const signOutElsewhere = useSignOutElsewhere();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <>
@@ -20,6 +21,12 @@ export function AccountExits(): ReactElement {
           onPress={download.run}
         />
         <MenuRow icon="log-out" label={t('account.signOut.action')} onPress={askToSignOut} />
+        <MenuRow
+          icon="shield-off"
+          label={t('account.elsewhere.action')}
+          detail={t('account.elsewhere.detail')}
+          {...signOutElsewhere}
+        />
         <MenuRow
           danger
           icon="trash-2"

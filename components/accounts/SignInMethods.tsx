@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
-import { MenuRow } from '../ui/MenuRow';
-import { Ornament } from '../ui/Ornament';
-import { Text } from '../ui/Text';
 import { formatIdentifier, identifierKind, identifiersOf } from '@/domain/accounts/identifiers';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { settings } from '@/lib/settings';
 import type { IdentifierKind } from '@/types/user';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { MenuRow } from '../ui/MenuRow';
+import { Ornament } from '../ui/Ornament';
+import { Text } from '../ui/Text';
 import { AddIdentifierSheet } from './AddIdentifierSheet';
+import { ChangeIdentifierSheet } from './ChangeIdentifierSheet';
+import { ConfirmChangeSheet } from './ConfirmChangeSheet';
+import { WaitingChange } from './WaitingChange';
 
 const ICONS = { provedPhone: 'smartphone', email: 'mail' } as const;
 
@@ -18,6 +22,8 @@ export function SignInMethods(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const [adding, setAdding] = useState<IdentifierKind | null>(null);
+  const [changing, setChanging] = useState<IdentifierKind | 'confirm' | null>(null);
+  const [confirm, close] = [(): void => setChanging('confirm'), (): void => setChanging(null)];
   const offered: IdentifierKind[] = settings.smsSignIn ? ['provedPhone', 'email'] : ['email'];
   return (
     <Card title={t('account.methods.title')}>
@@ -26,9 +32,21 @@ export function SignInMethods(): ReactElement {
           <Ornament>
             <Icon name={ICONS[identifierKind(identifier)]} color="muted" />
           </Ornament>
-          <Text color="heading">{formatIdentifier(identifier)}</Text>
+          <Column grow>
+            <Text color="heading">{formatIdentifier(identifier)}</Text>
+          </Column>
+          {!account.pendingChange && offered.includes(identifierKind(identifier)) && (
+            <Button
+              small
+              variant="tinted"
+              label={t('account.change.action')}
+              spokenLabel={t('account.change.actionFor', { identifier: formatIdentifier(identifier) })}
+              onPress={() => setChanging(identifierKind(identifier))}
+            />
+          )}
         </Row>
       ))}
+      {account.pendingChange && <WaitingChange change={account.pendingChange} onConfirm={confirm} />}
       {offered
         .filter((kind) => account[kind] === null)
         .map((kind) => (
@@ -41,6 +59,11 @@ export function SignInMethods(): ReactElement {
           />
         ))}
       {adding && <AddIdentifierSheet kind={adding} onClose={() => setAdding(null)} />}
+      {changing === 'confirm' ? (
+        <ConfirmChangeSheet onClose={close} />
+      ) : (
+        changing && <ChangeIdentifierSheet kind={changing} onChangeBegun={confirm} onClose={close} />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
@@ -5,7 +6,11 @@ import { Column, Row } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { Star } from '@/components/ui/Star';
 import { Text } from '@/components/ui/Text';
+import { formatPhone } from '@/domain/input/phones';
+import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Content } from '@/types/moderation';
+import { ReviewBody } from '../reviews/ReviewBody';
 
 type ContentViewProps = {
   content: Content;
@@ -15,7 +20,22 @@ type ContentViewProps = {
 
 export function ContentView({ content, brief }: ContentViewProps): ReactElement {
   const { t } = useTranslation();
-  const { authorName, title, text, stars, photoKeys } = content;
+  const format = useFormat();
+  const estimateText = useEstimateText();
+  const { authorName, title, text, stars, photoKeys, review } = content;
+  const { installerName, city, phone, terms, authorisation } = content;
+  const facts = compact([
+    installerName && t('moderation.facts.about', { name: installerName }),
+    authorisation &&
+      t('moderation.facts.validUntil', {
+        name: t(`authorisations.${authorisation.kind}.name`),
+        date: format.date(authorisation.expiresOn),
+      }),
+    terms && estimateText(terms.estimate),
+    terms && format.moment(new Date(terms.proposedAt)),
+    city,
+    phone && formatPhone(phone),
+  ]);
   return (
     <Column gap="xs">
       <Row wrap>
@@ -27,8 +47,15 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
           </Row>
         )}
       </Row>
+      {facts.length > 0 && <Text variant="metaBold">{facts.join(' · ')}</Text>}
       {title !== '' && <Text variant="label">{title}</Text>}
       {text !== '' && (brief ? <Text numberOfLines={3}>{text}</Text> : <LongText text={text} />)}
+      {!brief && review && (
+        <>
+          <Text variant="metaBold">{t('moderation.facts.answers')}</Text>
+          <ReviewBody review={review} />
+        </>
+      )}
       {!brief && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
     </Column>
   );

@@ -2,23 +2,27 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { LoadState } from '../ui/lists/LoadState';
-import { Sheet } from '../ui/overlays/Sheet';
 import { decisionSchema } from '@/domain/moderation/schema';
 import { useForm } from '@/hooks/forms/useForm';
 import { useDecide, useInspection } from '@/hooks/moderation/useModeration';
-import { askToConfirm } from '@/lib/ui/confirm';
 import { refusalOf } from '@/lib/server/errors';
+import { askToConfirm } from '@/lib/ui/confirm';
 import { closeSheets } from '@/lib/ui/sheets';
 import { showError, showToast } from '@/lib/ui/toast';
-import type { ModerationAction, ModerationTarget, Person } from '@/types/moderation';
-import { ACTION_LOOKS } from './actionLooks';
+import type { Inspection, ModerationAction, ModerationTarget, Person } from '@/types/moderation';
+import { LoadState } from '../ui/lists/LoadState';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/overlays/Sheet';
+import { ACTION_LOOKS, outcomeOf } from './actionLooks';
+import { CaseView } from './CaseView';
 import { Choices } from './Choices';
-import { Evidence } from './Evidence';
 import { ReasonField, wordingsFor } from './ReasonField';
+import { WhatChanged } from './WhatChanged';
 
 type DecisionSheetProps = {
   target: ModerationTarget;
+  /** The log's entry, when it is opened from there. */
+  decisionId?: string;
   onShowReviews(installer: Person): void;
   onClose(): void;
 };
@@ -26,9 +30,15 @@ type DecisionSheetProps = {
 /** What these end cannot be brought back. */
 const IRREVERSIBLE: ModerationAction[] = ['remove', 'suspend'];
 
-export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetProps): ReactElement {
+export function DecisionSheet({
+  target,
+  decisionId,
+  onShowReviews,
+  onClose,
+}: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const inspection = useInspection(target);
+  const inspection = useInspection(target, decisionId);
+  const [outdated, setOutdated] = useState<Inspection>();
   const decide = useDecide();
   const [id] = useState(randomUUID);
 
@@ -44,13 +54,19 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
     schema: decisionSchema,
     onSubmit: async (decision) => {
       if (IRREVERSIBLE.includes(decision.action) && !(await confirm(decision.action))) return;
-      await decide({ ...decision, reportsSeen: inspection.data?.reportCount });
+      const { staysHidden } = await decide({
+        ...decision,
+        reportsSeen: inspection.data?.reportCount,
+        versionSeen: inspection.data?.version,
+      });
       onClose();
-      showToast(t(`moderation.actions.${decision.action}.done`));
+      showToast(outcomeOf({ action: decision.action, staysHidden }, t));
     },
     onError: (error) => {
       showError(error);
-      if (refusalOf(error)) inspection.refetch();
+      if (!refusalOf(error)) return;
+      setOutdated(inspection.data);
+      inspection.refetch();
     },
   });
 
@@ -62,16 +78,30 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
       t(`moderation.decision.wordings.${name}.text`),
     );
     const ownWords = sentences.reduce((text, sentence) => text.replace(sentence, ''), reason).trim();
-    const usual = action === 'dismiss' ? t('moderation.decision.wordings.fine.text') : '';
+    const isRoutine = action === 'dismiss' || action === 'approve';
+    const usual = isRoutine ? t(`moderation.decision.wordings.${wordingsFor(action)[0]}.text`) : '';
     form.change({ action, reason: ownWords || usual });
   };
 
-  const options = (inspection.data?.actions ?? []).map((value) => ({
-    value,
-    label: t(`moderation.actions.${value}.name`),
-    hint: t(`moderation.actions.${value}.hint`),
-    icon: ACTION_LOOKS[value].icon,
-  }));
+  const isHeld = inspection.data?.state === 'waiting';
+  const isSuspendedProfile = target.kind === 'profile' && inspection.data?.author?.isSuspended;
+  const options = (inspection.data?.actions ?? []).map((value) => {
+    const words =
+      isHeld && (value === 'hide' || value === 'restore')
+        ? (`held.${value}` as const)
+        : (`actions.${value}` as const);
+    return {
+      value,
+      label: t(`moderation.${words}.name`),
+      hint: t(
+        isSuspendedProfile && value === 'restore'
+          ? 'moderation.staysHidden.hint'
+          : `moderation.${words}.hint`,
+      ),
+      icon: ACTION_LOOKS[value].icon,
+    };
+  });
+  const chosen = options.find(({ value }) => value === form.values.action)?.value;
   const canDecide = options.length > 0;
   const name = inspection.data?.content?.authorName;
   return (
@@ -91,7 +121,14 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
         )
       }
     >
-      {inspection.data ? <Evidence inspection={inspection.data} /> : <LoadState source={inspection} />}
+      {inspection.data ? (
+        <CaseView kind={target.kind} inspection={inspection.data} decisionId={decisionId} />
+      ) : refusalOf(inspection.error) === 'own_matter' ? (
+        <Notice tone="neutral" message={t('moderation.queue.own')} />
+      ) : (
+        <LoadState source={inspection} />
+      )}
+      {outdated && inspection.data && <WhatChanged opened={outdated} now={inspection.data} />}
       {target.kind === 'profile' && name ? (
         <Button
           small
@@ -109,9 +146,7 @@ export function DecisionSheet({ target, onShowReviews, onClose }: DecisionSheetP
           onChange={choose}
         />
       )}
-      {form.values.action && (
-        <ReasonField action={form.values.action} author={name} {...form.field('reason')} />
-      )}
+      {chosen && <ReasonField action={chosen} author={name} {...form.field('reason')} />}
     </Sheet>
   );
 }

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionLabel } from '../ui/forms/Field';
 import { Column, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { byVersion, versionOf } from '@/domain/moderation/content';
 import type { Inspection } from '@/types/moderation';
+import { SectionLabel } from '../ui/forms/Field';
 import { ContentView } from './ContentView';
 
-/** Each version that was reported with what people said of it, then the content as it is now if that differs. */
-export function Evidence({ inspection }: { inspection: Inspection }): ReactElement {
+type EvidenceProps = Pick<Inspection, 'content' | 'reports'> & {
+  /** Heads `content`, when it is not one of the versions reported. */
+  title?: string;
+  testID: string;
+};
+
+/** Each version that was reported with what people said of it, then the content itself if that differs. */
+export function Evidence({ content: own, reports: all, title, testID }: EvidenceProps): ReactElement {
   const { t } = useTranslation();
-  const { content: current } = inspection;
-  const versions = byVersion(inspection.reports);
+  const versions = byVersion(all);
+
   return (
     <>
       {[...versions].map(([version, { content, reports }]) => (
@@ -28,11 +33,10 @@ export function Evidence({ inspection }: { inspection: Inspection }): ReactEleme
           ))}
         </Column>
       ))}
-      {!current && <Notice tone="neutral" message={t('moderation.decision.gone')} />}
-      {current && !versions.has(versionOf(current)) && (
-        <Column gap="sm" testID="as-now">
-          {versions.size > 0 && <SectionLabel title={t('moderation.decision.asNow')} />}
-          <ContentView content={current} />
+      {own && !versions.has(versionOf(own)) && (
+        <Column gap="sm" testID={testID}>
+          {title !== undefined && <SectionLabel title={title} />}
+          <ContentView content={own} />
         </Column>
       )}
     </>

@@ -19,8 +19,19 @@ type ReasonFieldProps = {
 const BREACHES = ['abuse', 'fraud', 'personal_data', 'spam'] as const;
 const NO_BREACH = ['fine'] as const;
 
-export function wordingsFor(action: ModerationAction): typeof BREACHES | typeof NO_BREACH {
-  return ['hide', 'remove', 'suspend'].includes(action) ? BREACHES : NO_BREACH;
+const WORDINGS = {
+  hide: BREACHES,
+  remove: BREACHES,
+  suspend: BREACHES,
+  restore: NO_BREACH,
+  dismiss: NO_BREACH,
+  lift: NO_BREACH,
+  approve: ['matches'],
+  refuse: ['unreadable', 'mismatch'],
+} as const;
+
+export function wordingsFor(action: ModerationAction): (typeof WORDINGS)[ModerationAction] {
+  return WORDINGS[action];
 }
 
 /** The reason for a decision, with the usual wordings one tap away. */

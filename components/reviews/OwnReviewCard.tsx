@@ -21,7 +21,10 @@ export function OwnReviewCard({ review, onEdit }: OwnReviewCardProps): ReactElem
   const { day, time } = wallClock(editableUntil(review));
   return (
     <Card title={t('reviews.own.title')} gap="sm" testID="own-review">
-      {review.hidden && (
+      {review.isHeld && (
+        <Notice tone="info" icon="clock" title={t('reviews.own.held')} message={t('reviews.own.heldWhy')} />
+      )}
+      {review.hidden && !review.isHeld && (
         <Notice
           tone="warning"
           icon="eye-off"

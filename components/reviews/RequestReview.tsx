@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { hasFailed } from '@/domain/lifecycle/state';
 import { may } from '@/domain/lifecycle/view';
 import { useNow } from '@/hooks/ui/useNow';
-import { useOwnReview } from '@/hooks/reviews/useReviews';
+import { useReview } from '@/hooks/reviews/useReviews';
 import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
@@ -21,7 +21,7 @@ export function RequestReview({ request, booking }: RequestReviewProps): ReactEl
   const { t } = useTranslation();
   const { reviewId } = request;
   const { installer } = booking;
-  const stored = useOwnReview(reviewId);
+  const stored = useReview(reviewId);
   const review = stored.data;
   const canReview = may('review', { request, application: booking }, 'household', useNow());
   // Fixed as the dialog opens, so that a review sent from another device meanwhile is never overwritten.

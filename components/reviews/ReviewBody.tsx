@@ -6,7 +6,11 @@ import { Star } from '@/components/ui/Star';
 import { STARS } from '@/domain/reviews/ratings';
 import type { Review } from '@/types/review';
 
-export function ReviewBody({ review: { stars, text } }: { review: Review }): ReactElement {
+export function ReviewBody({
+  review: { stars, text },
+}: {
+  review: Pick<Review, 'stars' | 'text'>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="sm">

@@ -6,10 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { isAnswered } from '@/domain/reviews/schema';
+import { canBeAnswered } from '@/domain/reviews/schema';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Review } from '@/types/review';
+import { Pill } from '../ui/Pill';
 import { ReviewBody } from './ReviewBody';
 import { ReviewReply } from './ReviewReply';
 
@@ -19,6 +21,7 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const readerId = useAccount().id;
+  const blocked = useBlockedIds();
   const { id, householdId, replyHidden } = review;
   const name = review.authorName ?? t('reviews.formerUser');
   const isAboutReader = review.installerId === readerId;
@@ -29,7 +32,10 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
           <Text variant="label" color="heading">
             {name}
           </Text>
-          <Text variant="meta">{format.age(review.createdAt)}</Text>
+          <Row wrap>
+            <Text variant="meta">{format.age(review.createdAt)}</Text>
+            {review.isRepeat && <Pill label={t('reviews.repeat')} />}
+          </Row>
         </Column>
         {householdId !== readerId && (
           <ReportButton
@@ -48,7 +54,7 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
           message={t('reviews.reply.whyHidden')}
         />
       )}
-      {isAboutReader && !isAnswered(review) && (
+      {isAboutReader && canBeAnswered(review) && !blocked.has(householdId ?? '') && (
         <Button
           small
           variant="tinted"

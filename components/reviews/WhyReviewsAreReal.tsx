@@ -11,6 +11,7 @@ import { REVIEW_EDIT_DAYS } from '@/domain/reviews/schema';
 const POINTS = [
   ['job', 'check-circle'],
   ['once', 'edit-2'],
+  ['repeat', 'repeat'],
   ['unpaid', 'bar-chart-2'],
   ['moderated', 'shield'],
 ] as const;

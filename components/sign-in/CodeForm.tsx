@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '../ui/forms/TextField';
 import { CODE } from '@/constants/signIn';
 import { FONTS, TYPE } from '@/constants/theme';
-import { isWholeCode, proofSchema, readCode } from '@/domain/accounts/schema';
 import { formatIdentifier, identifierKind } from '@/domain/accounts/identifiers';
 import { needsNewCode } from '@/domain/accounts/oneTimeCodes';
+import { isWholeCode, proofSchema, readCode } from '@/domain/accounts/schema';
 import { useSignInForm } from '@/hooks/accounts/useSignInForm';
+import { useCodeInDoubt } from '@/lib/accounts/askForCode';
 import { refusalOf } from '@/lib/server/errors';
+import { TextField } from '../ui/forms/TextField';
+import { Notice } from '../ui/Notice';
 import { ResendButton } from './ResendButton';
 import { SubmitOrRetry } from './SubmitOrRetry';
 
@@ -25,6 +27,7 @@ type CodeFormProps = {
 export function CodeForm({ identifier, earlierFailure, onCode, onBack }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const kind = identifierKind(identifier);
+  const isInDoubt = useCodeInDoubt((doubt) => doubt.identifier === identifier);
   const blank = { identifier, code: '' };
   const form = useSignInForm(
     { initialValues: blank, schema: proofSchema, onSubmit: ({ code }) => onCode(code) },
@@ -44,12 +47,20 @@ export function CodeForm({ identifier, earlierFailure, onCode, onBack }: CodeFor
 
   return (
     <>
-      <Column accessible gap="none">
-        <Text centred>{t(`account.code.sentTo.${kind}`)}</Text>
-        <Text variant="section" centred>
-          {formatIdentifier(identifier)}
-        </Text>
-      </Column>
+      {isInDoubt ? (
+        <Notice
+          announced
+          tone="warning"
+          message={t('account.code.accountsOnly', { identifier: formatIdentifier(identifier) })}
+        />
+      ) : (
+        <Column accessible gap="none">
+          <Text centred>{t(`account.code.sentTo.${kind}`)}</Text>
+          <Text variant="section" centred>
+            {formatIdentifier(identifier)}
+          </Text>
+        </Column>
+      )}
       <TextField
         {...code}
         onChange={(typed) => code.onChange(readCode(typed))}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useSheetGuard } from '../ui/overlays/Sheet';
-import { TextField } from '../ui/forms/TextField';
 import { CODE } from '@/constants/signIn';
-import { requestCodeSchema } from '@/domain/accounts/schema';
 import { identifierField } from '@/domain/accounts/identifiers';
+import { requestCodeSchema } from '@/domain/accounts/schema';
 import { useSignInForm } from '@/hooks/accounts/useSignInForm';
-import { callServer } from '@/lib/server/callServer';
+import { askForCode } from '@/lib/accounts/askForCode';
 import { useLanguage } from '@/lib/accounts/language';
 import type { IdentifierKind } from '@/types/user';
+import { TextField } from '../ui/forms/TextField';
+import { useSheetGuard } from '../ui/overlays/Sheet';
 import { SubmitOrRetry } from './SubmitOrRetry';
 
 type IdentifierFormProps = { only?: IdentifierKind; initial?: string; onSent(identifier: string): void };
@@ -29,7 +29,7 @@ export function IdentifierForm({ only, initial = '', onSent }: IdentifierFormPro
     schema: requestCodeSchema.shape({ identifier }),
     toInput: (values) => ({ ...values, language }),
     onSubmit: async (input) => {
-      await callServer('requestCode', input);
+      await askForCode(input.identifier, language);
       onSent(input.identifier);
     },
   });

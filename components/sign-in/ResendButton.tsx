@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { RESEND_AFTER_SECONDS } from '@/constants/signIn';
 import { useAction } from '@/hooks/forms/useAction';
-import { callServer } from '@/lib/server/callServer';
+import { askForCode } from '@/lib/accounts/askForCode';
 import { useLanguage } from '@/lib/accounts/language';
 import { showToast } from '@/lib/ui/toast';
 
@@ -31,9 +31,8 @@ export function ResendButton({ identifier, skipsWait, onSent }: ResendButtonProp
   const language = useLanguage();
   const [seconds, restart] = useCountdown(RESEND_AFTER_SECONDS);
   const resend = useAction(async () => {
-    await callServer('requestCode', { identifier, language });
+    if (await askForCode(identifier, language)) showToast(t('account.code.resent'));
     restart();
-    showToast(t('account.code.resent'));
     onSent();
   });
   const isWaiting = seconds > 0 && !skipsWait;

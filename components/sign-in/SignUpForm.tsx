@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactPhoneField, NameField } from '../accounts/DetailFields';
 import { Button } from '@/components/ui/Button';
-import { ChoiceCard } from '../ui/forms/ChoiceCard';
-import { Field, FieldError } from '../ui/forms/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { ROLES } from '@/constants/signIn';
+import { formatIdentifier, identifierKind, needsContactPhone } from '@/domain/accounts/identifiers';
 import { verifyCodeSchema } from '@/domain/accounts/schema';
-import { identifierKind, needsContactPhone } from '@/domain/accounts/identifiers';
-import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useSignInForm } from '@/hooks/accounts/useSignInForm';
 import { askToDiscard } from '@/hooks/forms/useUnsavedGuard';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { settings } from '@/lib/settings';
 import { hideToast } from '@/lib/ui/toast';
 import type { Role, SignUp } from '@/types/user';
+import { ContactPhoneField, NameField } from '../accounts/DetailFields';
+import { ChoiceCard } from '../ui/forms/ChoiceCard';
+import { Field, FieldError } from '../ui/forms/Field';
+import { Notice } from '../ui/Notice';
 import { SubmitOrRetry } from './SubmitOrRetry';
 
 type SignUpFormProps = {
@@ -40,9 +42,19 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
     if (!form.isDirty || (await askToDiscard())) onBack();
   };
   useAndroidBack(leave);
+  const kind = identifierKind(identifier);
 
   return (
     <>
+      <Notice
+        tone="info"
+        title={t('account.signUp.noAccount', { identifier: formatIdentifier(identifier) })}
+        message={settings.smsSignIn ? t(`account.signUp.usedOther.${kind}`) : undefined}
+      >
+        {settings.smsSignIn && (
+          <Button small variant="outline" label={t(`account.signUp.useOther.${kind}`)} onPress={leave} />
+        )}
+      </Notice>
       <Field required label={t('account.signUp.role')} hint={t('account.signUp.roleHint')} error={roleError}>
         <Column role="radiogroup" aria-label={t('account.signUp.role')} gap="sm">
           {ROLES.map((choice) => (
@@ -86,12 +98,7 @@ export function SignUpForm({ identifier, code, onSignUp, onBack }: SignUpFormPro
         </Row>
       </Column>
       <SubmitOrRetry label={t('account.signUp.submit')} form={form} />
-      <Button
-        variant="link"
-        icon="arrow-left"
-        label={t(`account.code.change.${identifierKind(identifier)}`)}
-        onPress={leave}
-      />
+      <Button variant="link" icon="arrow-left" label={t(`account.code.change.${kind}`)} onPress={leave} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { JobContactCard } from '../jobs/JobLocation';
 import { Avatar } from '../photos/Avatar';
+import { OriginalWords } from '../privacy/OriginalWords';
 import { Column, Row } from '../ui/Layout';
 import { Ornament } from '../ui/Ornament';
 import { Text } from '../ui/Text';
@@ -72,6 +73,7 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
         }}
       >
         <JobContactCard contact={contact} city={booking.request.city} />
+        <OriginalWords words={contact.data?.original} />
       </VisitLayout>
       {sheet === 'propose' && <ProposalSheet booking={booking} diary={diary} onClose={close} />}
       {sheet === 'on_my_way' && <OnMyWaySheet requestId={requestId} onClose={close} />}

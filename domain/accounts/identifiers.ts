@@ -1,8 +1,10 @@
+import { addDays } from 'date-fns/addDays';
 import { string, type StringSchema } from 'yup';
+import { CHANGE_WAIT_DAYS } from '@/constants/signIn';
 import type { IdentifierKind, User } from '@/types/user';
+import { cleanLine } from '@/utils/text';
 import { dialledDigits, formatPhone, parsePhone } from '../input/phones';
 import { problem } from '../input/problems';
-import { cleanLine } from '@/utils/text';
 
 // Yup follows the HTML standard, which allows stray dots and a domain with no ending.
 const EMAIL = string()
@@ -58,4 +60,11 @@ export function identifierField(only?: IdentifierKind): StringSchema<string> {
       const message = problemWith(identifier, only);
       return message === null || createError({ message });
     });
+}
+
+/** Those whose code ends a change's wait. Whoever borrows a signed-in phone can add their own, so a new one cannot. */
+export function vouchingIdentifiers(user: User, now: Date): string[] {
+  const { added } = user;
+  const tooNew = added && now < addDays(added.at, CHANGE_WAIT_DAYS) ? added.identifier : null;
+  return identifiersOf(user).filter((identifier) => identifier !== tooNew);
 }

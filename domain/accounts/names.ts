@@ -1,4 +1,5 @@
 import type { InstallerProfile } from '@/types/installer';
+import { MASK, maskContacts } from '../input/masking';
 
 export function installerName(
   profile: Pick<InstallerProfile, 'displayName' | 'isCompany' | 'companyName'>,
@@ -12,8 +13,8 @@ function initial([first = '']: string): string {
 
 /** How a household is named to others: "Maria P." */
 export function shortName(displayName: string): string {
-  const [first = '', ...rest] = displayName.trim().split(/\s+/);
-  const last = rest.at(-1);
+  const [first = '', ...rest] = maskContacts(displayName).trim().split(/\s+/);
+  const last = rest.findLast((word) => !word.startsWith(MASK));
   return last ? `${first} ${initial(last)}.` : first;
 }
 

@@ -14,7 +14,7 @@ import { MAX_PHOTOS } from '@/constants/limits';
 import type { Category } from '@/types/category';
 import type { Point } from '@/types/place';
 import { isCalendarDay } from '@/utils/romanianTime';
-import { cleanLine, cleanParagraphs } from '@/utils/text';
+import { characterCount, cleanLine, cleanParagraphs, saysNothing } from '@/utils/text';
 import { placeById } from '../places';
 import { isInRomania } from '../places/border';
 import { distanceKm } from '../places/distance';
@@ -40,9 +40,11 @@ export function nowOf({ options }: TestContext): Date {
 function textField({ min, max }: Length, clean: (typed: string) => string): TextSchema {
   return string()
     .transform((typed: unknown) => (typeof typed === 'string' ? clean(typed) : (typed ?? '')))
+    .transform((text: unknown) => (typeof text === 'string' && saysNothing(text) ? '' : text))
     .defined()
     .default('')
-    .test('length', ({ length }, { createError }) => {
+    .test('length', (text, { createError }) => {
+      const length = characterCount(text);
       if (length > max)
         return createError({ message: problem('validation.tooLong', { count: length - max }) });
       if (length >= min) return true;

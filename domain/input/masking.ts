@@ -1,12 +1,12 @@
-/** No longer than anything it hides, so masked text still fits its field. */
+import { anyOf, withoutDiacritics } from '@/utils/text';
+import { digitsSpelledIn, SPELLED_NUMBER } from './spelledNumber';
+import { STREET_ADDRESS } from './streetAddress';
+
+/** Nothing shorter is hidden, so masked text still fits its field. */
 export const MASK = '[•••]';
 
-function anyOf(...patterns: string[]): string {
-  return `(?:${patterns.join('|')})`;
-}
-
-const MAILBOX = '[\\wăâîșțşţ.%+-]{1,64}';
-const HOST = '[a-z\\dăâîșț-]{1,63}';
+const MAILBOX = '[\\w.%+-]{1,64}';
+const HOST = '[a-z\\d-]{1,63}';
 const AT = ' ?(?:@|[([](?:at|arond|@)[)\\]]| a ?rond ) ?';
 const DOT = ' ?(?:[.,]|[([](?:dot|punct|\\.)[)\\]]| (?:dot|punct) ) ?';
 const ENDING = `${DOT}(?:ro|com|net|org|eu)\\b`;
@@ -49,9 +49,36 @@ const HARMLESS = anyOf(
 
 const NUMBER = new RegExp(`(${HARMLESS})|(?:\\((?=[+\\d]{2,5}\\)))?(?<!\\d)${PHONE}(?!\\d)`, 'gi');
 
-/** Hides phone numbers and e-mail addresses. Error codes, model numbers, dates and prices stay. */
+const SPELLED = new RegExp(`(${HARMLESS})|${SPELLED_NUMBER}`, 'gi');
+
+/** Without diacritics or wide forms, letter for letter, so that a match has the same place in the text. */
+function plainLetters(text: string): string {
+  return text.replace(/[\u00c0-\u024f\uff01-\uff5e]/g, (letter) => {
+    const plain = withoutDiacritics(letter.normalize('NFKC'));
+    return plain.length === 1 ? plain : letter;
+  });
+}
+
+/** What a pattern's first group matches is harmless. */
+function hide(text: string, pattern: RegExp, isPrivate: (found: string) => boolean = () => true): string {
+  let masked = '';
+  let from = 0;
+  for (const { 0: found, 1: harmless, index } of plainLetters(text).matchAll(pattern)) {
+    if (harmless || found.length < MASK.length || !isPrivate(found)) continue;
+    masked += text.slice(from, index) + MASK;
+    from = index + found.length;
+  }
+  return masked + text.slice(from);
+}
+
+function spellsPhone(found: string): boolean {
+  return /[a-z]/i.test(found) && /0[237]\d{7}|^7\d{8}/.test(digitsSpelledIn(found));
+}
+
+/** Hides phone numbers, e-mails and street addresses. Error codes, model numbers, dates and prices stay. */
 export function maskContacts(text: string): string {
-  return text.replace(EMAIL, MASK).replace(NUMBER, (_, harmless?: string) => harmless ?? MASK);
+  const withoutPhones = hide(hide(hide(text, EMAIL), NUMBER), SPELLED, spellsPhone);
+  return hide(withoutPhones, STREET_ADDRESS);
 }
 
 export function holdsContacts(text: string): boolean {

@@ -4,13 +4,14 @@ import { sortBy } from 'es-toolkit';
 import type { RefusalReason } from '@/locales';
 import type { Application, Booking, RejectionReason } from '@/types/application';
 import type { HistoryEntry } from '@/types/history';
-import type { ServiceRequest } from '@/types/request';
+import type { RequestStatus, ServiceRequest } from '@/types/request';
 import type { Role } from '@/types/user';
 import type { Visit } from '@/types/visit';
 import { admittedToApply } from './applicationRules';
 import type { Applicant, EventType } from './events';
 import {
   applicationAt,
+  CLOSED,
   hasFailed,
   isBooking,
   isPending,
@@ -125,4 +126,11 @@ export function endingOf(application: Application, now: Date): RejectionReason |
 /** Oldest first. */
 export function historyOf({ request, application }: Job): HistoryEntry[] {
   return sortBy([...request.history, ...(application?.history ?? [])], ['at']);
+}
+
+/** What an installer is told of a request that they may not read. */
+export function endingShownFor(
+  status: ServiceRequest['status'] | null,
+): Exclude<RequestStatus, 'open'> | null {
+  return (['assigned', ...CLOSED] as const).find((ended) => ended === status) ?? null;
 }

@@ -1,5 +1,6 @@
+import { isPlainObject } from 'es-toolkit';
 import type { Application } from '@/types/application';
-import type { InstallerProfile } from '@/types/installer';
+import type { DocumentInput, InstallerProfile } from '@/types/installer';
 import type { Content } from '@/types/moderation';
 import type { ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
@@ -15,27 +16,59 @@ export function profileContent(profile: InstallerProfile): Content {
   const claims = [
     isCompany && displayName,
     cui && `CUI ${cui}`,
-    ...authorisations.map((kind) => kind.toUpperCase()),
+    ...authorisations.map((kind) => kind.toUpperCase().replace('_', ' ')),
   ];
   const text = `${description}\n${claims.filter(Boolean).join(' · ')}`.trim();
-  return contentBy(installerName(profile), { text, photoKeys });
+  return contentBy(installerName(profile), { text, photoKeys, phone: profile.phone, city: profile.city });
 }
 
-export function reviewContent({ authorName, text, stars }: Review): Content {
-  return contentBy(authorName, { text, stars });
+export function reviewContent({ authorName, text, stars }: Review, rated?: InstallerProfile): Content {
+  return contentBy(authorName, { text, stars, ...(rated && { installerName: installerName(rated) }) });
 }
 
-export function requestContent({ householdName, title, description, photoKeys }: ServiceRequest): Content {
-  return contentBy(householdName || null, { title, text: description, photoKeys });
+/** With all that the paper should match: both of the profile's names, and its CUI. */
+export function documentContent(
+  { kind, expiresOn, photoKey }: DocumentInput,
+  profile: InstallerProfile,
+): Content {
+  const { isCompany, displayName, cui } = profile;
+  const text = [isCompany && displayName, cui && `CUI ${cui}`].filter(Boolean).join(' · ');
+  return contentBy(installerName(profile), {
+    text,
+    photoKeys: [photoKey],
+    authorisation: { kind, expiresOn },
+  });
 }
 
-export function applicationContent({ installer, message }: Application): Content {
-  return contentBy(installer.name || null, { text: message });
+export function requestContent({
+  householdName,
+  title,
+  description,
+  photoKeys,
+  city,
+}: ServiceRequest): Content {
+  return contentBy(householdName || null, { title, text: description, photoKeys, city });
+}
+
+export function applicationContent({
+  installer: { name, phone },
+  message,
+  estimate,
+  proposedAt,
+}: Application): Content {
+  const terms = { estimate, proposedAt: proposedAt.toISOString() };
+  return contentBy(name || null, { text: message, terms, ...(phone && { phone }) });
 }
 
 /** Equal for equal content, whatever order its fields were stored in. */
-export function versionOf({ authorName, title, text, stars, photoKeys }: Content): string {
-  return JSON.stringify([authorName, title, text, stars, photoKeys]);
+export function versionOf(content: Content): string {
+  return JSON.stringify(content, (_, value: unknown) =>
+    isPlainObject(value)
+      ? Object.keys(value)
+          .sort()
+          .map((key): unknown => [key, value[key]])
+      : value,
+  );
 }
 
 type Version<T> = { content: Content; reports: T[] };

@@ -7,8 +7,9 @@ import {
   MODERATION_MONTHS,
   REPORT_DETAILS_LENGTH,
   REPORT_GROUNDS,
+  TARGET_KINDS,
 } from '@/constants/moderation';
-import type { ModerationTarget } from '@/types/moderation';
+import type { Case, ModerationTarget } from '@/types/moderation';
 import { idField, paragraphsField } from '../input/fields';
 import { problem } from '../input/problems';
 
@@ -24,9 +25,7 @@ export const reportSchema = object({
 
 export const targetSchema = object({
   target: object({
-    kind: string()
-      .required()
-      .oneOf([...CONTENT_KINDS, 'account'] as const),
+    kind: string().required().oneOf(TARGET_KINDS),
     id: idField(),
   }),
 });
@@ -36,6 +35,7 @@ export const decisionSchema = targetSchema.shape({
   action: string().required(problem('moderation.decision.chooseAction')).oneOf(MODERATION_ACTIONS),
   reason: paragraphsField(DECISION_REASON_LENGTH),
   reportsSeen: number().integer(),
+  versionSeen: string(),
 });
 
 export function caseIdOf({ kind, id }: ModerationTarget): string {
@@ -44,4 +44,18 @@ export function caseIdOf({ kind, id }: ModerationTarget): string {
 
 export function keptUntil(now: Date): Date {
   return addMonths(now, MODERATION_MONTHS);
+}
+
+export function newCase(
+  facts: Pick<Case, 'target' | 'authorId' | 'partyIds' | 'content' | 'reasons'>,
+  now: Date,
+): Case {
+  return {
+    ...facts,
+    id: caseIdOf(facts.target),
+    isAuthorSuspended: false,
+    reportCount: 0,
+    openedAt: now,
+    expireAt: keptUntil(now),
+  };
 }

@@ -62,6 +62,7 @@ function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
 export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
   return {
     ...pick(request, ['id', 'title', 'description', 'windowStart', 'windowEnd', 'targetInstallerId']),
+    ...(contact?.original && pick(contact.original, ['title', 'description'])),
     category: request.category === 'unknown' ? null : request.category,
     ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
     photos: request.photoKeys.map((key) => ({ key })),

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { number, object } from 'yup';
+import { number, object, string } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
 import type { Review } from '@/types/review';
 import { idField, paragraphsField } from '../input/fields';
@@ -17,7 +17,11 @@ export const reviewSchema = object({
   text: paragraphsField(TEXT_LENGTH.review),
 });
 
-export const replySchema = object({ reviewId: idField(), text: paragraphsField(REPLY_LENGTH) });
+export const replySchema = object({
+  reviewId: idField(),
+  text: paragraphsField(REPLY_LENGTH),
+  reviewSeen: string(),
+});
 
 /** The last moment at which its author can change it. Editing does not extend it. */
 export function editableUntil({ createdAt }: Pick<Review, 'createdAt'>): Date {
@@ -31,4 +35,14 @@ export function isEditableAt(review: Pick<Review, 'createdAt'>, now: Date): bool
 /** A reply that a moderator has hidden was still the one reply. */
 export function isAnswered({ reply, replyHidden }: Review): boolean {
   return reply !== null || replyHidden;
+}
+
+/** A reply could name an author who has since left. */
+export function canBeAnswered(review: Review): boolean {
+  return !isAnswered(review) && review.authorName !== null;
+}
+
+/** Equal for as long as a review says the same. */
+export function wordingOf({ stars, text }: Review): string {
+  return `${stars} ${text}`;
 }

@@ -7,7 +7,7 @@ import {
   HISTORY_EVENTS,
   REJECTION_REASONS,
 } from '@/constants/lifecycle';
-import { CONTENT_KINDS, MODERATION_ACTIONS, REPORT_GROUNDS } from '@/constants/moderation';
+import { CASE_GROUNDS, MODERATION_ACTIONS, TARGET_KINDS } from '@/constants/moderation';
 import { REQUEST_STATUSES } from '@/constants/requests';
 import { VISIT_STAGES } from '@/constants/visits';
 import type { AlertFacts } from '@/types/alert';
@@ -49,8 +49,6 @@ function decodeFacts(facts: AlertFacts): AlertFacts {
   return { ...withCategory(facts), ...(facts.estimate && { estimate: decodeEstimate(facts.estimate) }) };
 }
 
-const TARGET_KINDS = [...CONTENT_KINDS, 'account'] as const;
-
 const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Documents[Name] } = {
   users: (user) => ({ ...user, language: known(user.language, LANGUAGES, 'ro') }),
   installers: (profile) => ({
@@ -86,7 +84,7 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
   }),
   cases: (open) => ({
     ...open,
-    reasons: uniq(open.reasons.map((reason) => known(reason, REPORT_GROUNDS, 'other'))),
+    reasons: uniq(open.reasons.map((reason) => known(reason, CASE_GROUNDS, 'other'))),
   }),
   decisions: (decision) => ({ ...decision, action: known(decision.action, MODERATION_ACTIONS, 'unknown') }),
   notices: (notice) => {

@@ -1,25 +1,34 @@
-import { signOut } from 'firebase/auth';
+import { compact } from 'es-toolkit';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { useTranslation } from 'react-i18next';
+import { TIMEOUT_MS } from '@/constants/limits';
+import { formatIdentifier } from '@/domain/accounts/identifiers';
+import type { Decision } from '@/hooks/forms/useDecision';
+import { archiveOf } from '@/lib/accounts/archive';
 import { signedInUid } from '@/lib/accounts/session';
-import { unregisterDevice } from '@/lib/alerts/device';
+import { registerDevice, unregisterDevice } from '@/lib/alerts/device';
 import { saveFile } from '@/lib/device/saveFile';
 import { callServer } from '@/lib/server/callServer';
 import { serverNow } from '@/lib/server/clock';
-import { refusalOf } from '@/lib/server/errors';
+import { Refusal, refusalOf } from '@/lib/server/errors';
 import { auth } from '@/lib/server/firebase';
 import { askToConfirm } from '@/lib/ui/confirm';
 import { showToast } from '@/lib/ui/toast';
 import { i18n } from '@/locales';
 import { wallClock } from '@/utils/romanianTime';
+import { withinTime } from '@/utils/timeout';
 import { useAction, type Action } from '../forms/useAction';
+import { useDecision } from '../forms/useDecision';
 import { useAccount } from './useAccount';
 
 export function useDownloadMyData(): Action<void> {
   const { id } = useAccount();
   return useAction(async () => {
-    const { json } = await callServer('exportMyData', {});
+    const data = await callServer('exportMyData', {});
+    const archive = signedInUid() === id && (await archiveOf(data));
     // Whoever holds the phone now may be someone else.
-    if (signedInUid() !== id) return;
-    await saveFile(`vine-mesterul-${wallClock(serverNow()).day}.json`, json, 'application/json');
+    if (!archive || signedInUid() !== id) return;
+    await saveFile(`vine-mesterul-${wallClock(serverNow()).day}.zip`, archive, 'application/zip');
   });
 }
 
@@ -33,6 +42,31 @@ export async function askToSignOut(): Promise<void> {
   if (!confirmed) return;
   await unregisterDevice();
   await signOut(auth);
+}
+
+export function useSignOutElsewhere(): Decision {
+  const { t } = useTranslation();
+  const { id, pendingChange } = useAccount();
+  const alsoCancels =
+    pendingChange &&
+    t('account.elsewhere.cancelsChange', { identifier: formatIdentifier(pendingChange.identifier) });
+  return useDecision(
+    {
+      title: t('account.elsewhere.title'),
+      message: compact([t('account.elsewhere.message'), alsoCancels]).join('\n\n'),
+      confirmLabel: t('account.elsewhere.confirm'),
+    },
+    async () => {
+      // First this device gets a token of its own, so that a lost reply cannot sign it out too.
+      const { token } = await callServer('renewSession', {});
+      if (signedInUid() !== id) throw new Refusal('signed_out');
+      await withinTime(signInWithCustomToken(auth, token), TIMEOUT_MS);
+      await callServer('signOutElsewhere', {});
+      // Every push token has gone, this phone's too.
+      registerDevice(id);
+    },
+    t('account.elsewhere.done'),
+  );
 }
 
 export function useDeleteAccount(): Action<{ alsoReviews: boolean }> {

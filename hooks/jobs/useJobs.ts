@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { JOBS_PAGE_SIZE, jobsAskingFor, nearbyJobs } from '@/lib/jobs/jobQueries';
+import { jobsSource } from '@/lib/jobs/jobsSource';
 import { listedJobs } from '@/lib/jobs/listedJobs';
+import { callServer } from '@/lib/server/callServer';
 import { useIsOnline } from '@/lib/server/connection';
 import { inPages, whole } from '@/lib/server/listSources';
+import type { CallResult } from '@/types/calls';
 import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
-import type { Paged } from '@/types/loadable';
+import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
 import { useBlockedIds } from '../moderation/useBlocks';
@@ -22,7 +26,7 @@ function useNearbyJobs(area: WorkArea, filters: JobFilters, enabled: boolean): P
   const key = ['jobs', pick(area, ['lat', 'lng', 'radiusKm', 'categories']), filters];
   return useList({
     key,
-    source: inPages('requests', nearbyJobs(area, filters), JOBS_PAGE_SIZE),
+    source: jobsSource(inPages('requests', nearbyJobs(area, filters), JOBS_PAGE_SIZE), area.userId, filters),
     keep: 'saved',
     enabled,
   });
@@ -36,7 +40,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   const saved = useNearbyJobs(area, NO_JOB_FILTERS, false).data;
   const asking = useList({
     key: ['jobsAskingForMe'],
-    source: whole('requests', jobsAskingFor(area)),
+    source: jobsSource(whole('requests', jobsAskingFor(area)), area.userId, { askingForMe: true }),
     keep: 'saved',
   }).data;
   const pending = usePendingApplications().data;
@@ -70,4 +74,12 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
     [nearby, hasMore, asking, pending, area, filters, now, blocked],
   );
   return { ...filtered, data: jobs, fetchNextPage };
+}
+
+/** For a request that this installer may not read. */
+export function useJobStatus(requestId: string): Loadable<CallResult<'readJobStatus'>> {
+  return useQuery({
+    queryKey: ['jobStatus', requestId],
+    queryFn: () => callServer('readJobStatus', { requestId }),
+  });
 }

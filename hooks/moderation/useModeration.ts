@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import { doc, orderBy, where, type QueryConstraint } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -12,12 +13,14 @@ import { inPages } from '@/lib/server/listSources';
 import type { ListSource } from '@/lib/storage/followList';
 import type { Kind, RecordOf } from '@/lib/storage/records';
 import { SAVED } from '@/lib/storage/savedLists';
+import type { CallResult } from '@/types/calls';
 import type { InstallerProfile } from '@/types/installer';
 import type { Loadable, Paged } from '@/types/loadable';
 import type {
   Case,
   Decision,
   DecisionInput,
+  FoundAccount,
   Inspection,
   ModerationNotice,
   ModerationTarget,
@@ -43,8 +46,20 @@ function useModeratedList<Name extends Kind>(key: QueryKey, source: ListSource<N
   return list;
 }
 
-export function useQueue(): Paged<Case> {
-  return useModeratedList(['cases'], inPages('cases', [orderBy('openedAt')]));
+/** An empty `kind` or `reason` lets all through. */
+export function useQueue({ kind, reason }: Record<'kind' | 'reason', string>): Paged<Case> {
+  const filters = compact([
+    kind && where('target.kind', '==', kind),
+    reason && where('reasons', 'array-contains', reason),
+  ]);
+  return useModeratedList(['cases', kind, reason], inPages('cases', [...filters, orderBy('openedAt')]));
+}
+
+export function useFoundAccounts(text: string): Loadable<FoundAccount[]> {
+  return useQuery({
+    queryKey: [FETCHED, 'accounts', text],
+    queryFn: () => (text ? callServer('findAccounts', { text }) : []),
+  });
 }
 
 export function useDecisionLog(): Paged<Decision> {
@@ -98,20 +113,23 @@ export function useModerationTotals(): Loadable<ModerationTotals> {
   });
 }
 
-export function useInspection(target: ModerationTarget): Loadable<Inspection> {
+/** Never refreshed unasked, or a decision could rest on a version that nobody read. */
+export function useInspection(target: ModerationTarget, decisionId?: string): Loadable<Inspection> {
   return useQuery({
-    queryKey: ['inspection', target],
-    queryFn: () => callServer('inspectContent', { target }),
+    queryKey: ['inspection', target, decisionId],
+    queryFn: () => callServer('inspectContent', { target, decisionId }),
+    staleTime: Infinity,
     gcTime: 0,
   });
 }
 
-export function useDecide(): (decision: DecisionInput) => Promise<void> {
+export function useDecide(): (decision: DecisionInput) => Promise<CallResult<'moderate'>> {
   const queryClient = useQueryClient();
   return async (decision) => {
-    await callServer('moderate', decision);
+    const outcome = await callServer('moderate', decision);
     useDecisionsMade.setState((count) => count + 1);
     void queryClient.invalidateQueries({ queryKey: [FETCHED] });
+    return outcome;
   };
 }
 

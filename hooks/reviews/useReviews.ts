@@ -20,8 +20,8 @@ export function useReviews(installerId: string): Paged<Review> {
   return { ...list, data: list.data?.filter(({ hidden }) => !hidden) };
 }
 
-/** For its author, who still sees it when it is hidden. */
-export function useOwnReview(reviewId: string | null): Loadable<Review | null> {
+/** One review, live. Its author still sees it when it is hidden. */
+export function useReview(reviewId: string | null): Loadable<Review | null> {
   return useRecord('reviews', reviewId);
 }
 

@@ -12,9 +12,13 @@ onAccountLeft(() => {
 });
 
 /** Hands a file to the share sheet, from which it can be saved or sent. iOS takes its type from its name. */
-export async function saveFile(name: string, text: string, mimeType: string): Promise<void> {
+export async function saveFile(
+  name: string,
+  content: string | Uint8Array<ArrayBuffer>,
+  mimeType: string,
+): Promise<void> {
   const file = new File(folder(), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { JobContact } from '@/types/job';
 import { contactRef } from '../server/collections';
 import { watchDocument, type Watch } from '../server/documents';
@@ -10,8 +11,7 @@ export type JobContacts = Record<string, JobContact | null>;
 export function watchContact(requestId: string): Watch<JobContact | null> {
   return (onData, onError) =>
     watchDocument(contactRef(requestId))(
-      (found) =>
-        onData(found && { address: found.address, phone: found.phone, lat: found.lat, lng: found.lng }),
+      (found) => onData(found && pick(found, ['address', 'phone', 'lat', 'lng', 'original'])),
       (error) => (isDenied(error) ? onData(null) : onError(error)),
     );
 }

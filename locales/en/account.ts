@@ -21,10 +21,20 @@ export const account = {
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}}\u00a0s',
     resent: 'We sent a new code.',
+    accountsOnly:
+      'Today we can text only numbers that already have an account. If {{identifier}} has one, the code is on its way. If not, use an e-mail address.',
     change: { provedPhone: 'Use another number', email: 'Use another e-mail' },
   },
   signUp: {
     title: 'Create your account',
+    noAccount: 'No account signs in with {{identifier}} yet',
+    usedOther: {
+      provedPhone:
+        'Did you sign up with an e-mail before? Sign in with it, then add this number under Account.',
+      email:
+        'Did you sign up with a phone number before? Sign in with it, then add this address under Account.',
+    },
+    useOther: { provedPhone: 'Sign in with my e-mail', email: 'Sign in with my number' },
     role: 'How will you use the app?',
     roleHint: 'This cannot be changed later. The other role needs a new account.',
     acceptsTerms: 'I accept the terms and have read the privacy policy',
@@ -56,11 +66,66 @@ export const account = {
     why: 'A second way to sign in and to get alerts.',
     added: 'Added. You can now sign in with it too.',
   },
+  change: {
+    action: 'Change',
+    actionFor: 'Change {{identifier}}',
+    title: { provedPhone: 'Change your number', email: 'Change your e-mail' },
+    effect: {
+      provedPhone: 'The new number will sign you in, get your alerts and be your contact phone.',
+      email: 'The new address will sign you in and get your alerts.',
+    },
+    alsoPublic: 'Show it on my public profile too',
+    waiting: 'Changing to {{identifier}}',
+    waitingDetail: 'It takes effect by itself on {{date}}, at about {{time}}.',
+    vouchTitle: 'Confirm that it is you',
+    vouchIntro: 'To change it now, enter a code sent to where you sign in today.',
+    vouchWith: 'Code to {{identifier}}',
+    wait: 'I have no access: wait {{days}} days',
+    finishNow: 'Confirm now',
+    cancel: 'Cancel the change',
+    cancelled: 'The change is cancelled.',
+    done: 'Done. You now sign in with {{identifier}}.',
+    message: {
+      heading: 'A change to how you sign in',
+      warning: {
+        provedPhone: 'Your account moves to another phone number within {{days}} days.',
+        email: 'Your account moves to another e-mail address within {{days}} days.',
+      },
+      stop: 'Not you? Stop it',
+      done: 'You now sign in with {{identifier}}.',
+      failed: 'We could not move your account to {{identifier}}. You sign in as before.',
+    },
+    page: {
+      stop: 'Stop it and sign out everywhere',
+      ask: {
+        title: 'Stop this change?',
+        text: 'Someone who is signed in to your account asked to change its phone number or e-mail. If it was not you, stop it. Every device will be signed out, and any number or address added in the last 3 days removed.',
+      },
+      stopped: {
+        title: 'The change is stopped',
+        text: 'Every device is signed out. Sign in again in the app, and check “You sign in with” under Account.',
+      },
+      over: {
+        title: 'No change is waiting',
+        text: 'It has been stopped or made already. If you can no longer sign in, write to us at the address below.',
+      },
+    },
+  },
+  elsewhere: {
+    action: 'Sign out everywhere else',
+    detail: 'For a lost or borrowed phone',
+    title: 'Sign out everywhere else?',
+    message:
+      'Your other devices lose access at once, and the links in messages that we have already sent stop working. If your SIM was lost too, have it blocked or change your number here.',
+    cancelsChange: 'The change to {{identifier}} is cancelled too.',
+    confirm: 'Sign them out',
+    done: 'You are now signed in only here.',
+  },
   language: { title: 'Language', ro: 'Română', en: 'English' },
   links: { blocked: 'Blocked', moderation: 'Moderation' },
   download: {
     action: 'Download my data',
-    detail: 'A file with the data in your account',
+    detail: 'An archive with your data and photos',
     busy: 'Preparing the file…',
   },
   signOut: {
@@ -87,7 +152,7 @@ export const account = {
     household: 'If you are a household',
     installer: 'If you are an installer',
     noAccount: 'No account signs in with {{identifier}}, so there was nothing to delete.',
-    kept: 'Only reported content and the record of a suspension are kept, for 12 months. You can create a new account at any time.',
+    kept: 'For 12 months we keep only reported content, a suspension, blocks against the account, and how many reviews and jobs it had with each installer. You can create a new account at any time.',
     startAgain: 'Start again',
   },
   message: {
@@ -122,6 +187,14 @@ export const accountRefusals = {
   code_not_sent_unanswered:
     'We cannot tell whether the code went out. If it arrives, choose “I already have a code”.',
   sms_paused: 'We cannot send codes by SMS right now. Use an e-mail address, or try again tomorrow.',
-  identifier_taken: 'This number or address belongs to another account.',
+  too_many_codes_usable:
+    'We cannot send another code for {{count}} min. The last one that we sent works until then.',
+  identifier_taken:
+    'This number or address belongs to another account. If that account is yours too, sign in to it and delete it first.',
+  identifier_unchanged: 'You already sign in with this.',
+  identifier_cannot_vouch: 'This number or address cannot confirm the change.',
+  no_change_waiting: 'No change is waiting any more.',
+  warning_not_sent:
+    'We could not tell your present number or e-mail, so nothing has changed. Ask for a new code and try again later.',
   identifier_already_set: 'Your account already has another one for signing in.',
 };

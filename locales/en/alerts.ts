@@ -37,7 +37,7 @@ export const alerts = {
       title: 'The installer can no longer come',
       advice: 'Post the request again to get other applications.',
     },
-    moderation_notice: { title: 'Moderation decision', advice: 'See the reason, and whom you can write to.' },
+    moderation_notice: { title: 'Moderation decision', advice: 'Open it to see what was decided.' },
     invited_again: {
       title: 'A household is looking again',
       advice: 'You applied before. Your terms are ready to send again.',
@@ -73,7 +73,7 @@ export const alerts = {
       title: 'The installer has left the app',
       advice: 'Your request with them is closed. You can post it again.',
     },
-    request_completed: { title: 'The job was marked completed', advice: 'It now counts on your profile.' },
+    request_completed: { title: 'The job was marked completed', advice: 'The household can now review it.' },
     completed_early: {
       title: 'Job completed before the visit',
       advice: 'If you have not been yet, call before you go.',

@@ -121,7 +121,9 @@ export const common = {
     },
   },
   authorisations: {
-    anre: { name: 'ANRE', declared: 'ANRE (declared)' },
+    anre: { name: 'ANRE, type not stated', declared: 'ANRE, type not stated (declared)' },
+    anre_gas: { name: 'ANRE gas', declared: 'ANRE gas (declared)' },
+    anre_electrical: { name: 'ANRE electrical', declared: 'ANRE electrical (declared)' },
     iscir: { name: 'ISCIR', declared: 'ISCIR (declared)' },
     fgas: { name: 'F-gas', declared: 'F-gas (declared)' },
   },

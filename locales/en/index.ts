@@ -1,6 +1,7 @@
 import { account, accountRefusals } from './account';
 import { alerts } from './alerts';
 import { common, commonRefusals } from './common';
+import { documents } from './documents';
 import { favourites } from './favourites';
 import { find } from './find';
 import { jobs, jobsRefusals } from './jobs';
@@ -8,6 +9,7 @@ import { legal } from './legal';
 import { moderation, moderationRefusals } from './moderation';
 import { photos, photosRefusals } from './photos';
 import { places } from './places';
+import { privacy } from './privacy';
 import { profile } from './profile';
 import { requests, requestsRefusals } from './requests';
 import { reviews, reviewsRefusals } from './reviews';
@@ -18,6 +20,7 @@ export const en = {
   ...common,
   account,
   alerts,
+  documents,
   favourites,
   find,
   jobs,
@@ -25,6 +28,7 @@ export const en = {
   moderation,
   photos,
   places,
+  privacy,
   profile,
   requests,
   reviews,

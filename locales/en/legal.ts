@@ -29,7 +29,13 @@ export const legal = {
       {
         heading: 'Are installers checked?',
         paragraphs: [
-          'Authorisations are declared by each installer, and we do not check them. Ask to see the papers, above all for work on gas, boilers and wiring. A review can come only from a household whose request that installer completed.',
+          'Each installer declares their authorisations. “Document seen” means that a moderator saw a photo of one; we do not check with its issuer. Ask to see the papers, above all for work on gas, boilers and wiring. A review can come only from a household whose request that installer completed.',
+        ],
+      },
+      {
+        heading: 'I have lost my phone, or have a new number',
+        paragraphs: [
+          'Sign in on any device and choose “Sign out everywhere else” in Account. You can change your number or e-mail there too: at once with a code to one that you still have, or otherwise after 3 days.',
         ],
       },
       {
@@ -80,7 +86,7 @@ export const legal = {
       {
         heading: 'Installers',
         paragraphs: [
-          'You are responsible for holding the authorisations that your work needs, and for your taxes, warranties and duties to consumers. We show what you declare without checking it.',
+          'You are responsible for holding the authorisations that your work needs, and for your taxes, warranties and duties to consumers. We show what you declare, and say so when a moderator has seen a photo of the document.',
           'Results are ordered by distance or, on request, by rating. Nobody can pay for a higher position.',
         ],
       },
@@ -94,7 +100,7 @@ export const legal = {
       {
         heading: 'Moderation',
         paragraphs: [
-          'Any user can report content. A person, never a program, decides whether to hide it or suspend the account, and we give the reason. To contest a decision, write to {{email}}.',
+          'Any user can report content. A person, never a program, decides whether to hide it or suspend the account, and we give the reason. A household’s third review of one installer in 12 months, and each after it, is held automatically until a moderator has looked. To contest a decision, write to {{email}}.',
         ],
       },
       {
@@ -122,7 +128,7 @@ export const legal = {
       {
         heading: 'What we use, and why',
         paragraphs: [
-          'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, reviews and favourites; your alerts, when they were sent, and the tokens of the devices that receive them; for an installer, which requests you have opened, of which a household sees only a count.',
+          'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, reviews, favourites and any photo of an authorisation, which only moderators see; your alerts, when they were sent, and the tokens of the devices that receive them; for an installer, which requests you have opened, of which a household sees only a count.',
           'For our legitimate interest in a safe, working service (article 6(1)(f)): reports, blocks and moderators’ decisions; counts of attempts for each account and IP address; technical logs; and crash reports, from which personal data is removed.',
           'With your permission, the device’s position orders the search results. We store a position only when you put it in a request or a profile. Location data is removed from photos.',
         ],
@@ -131,7 +137,7 @@ export const legal = {
         heading: 'Who sees it',
         paragraphs: [
           'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial.',
-          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes by itself, or for 30 days after it is completed. Moderators never see them.',
+          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes by itself, or for 30 days after it is completed. Moderators never see them. Phone numbers, e-mails and addresses in a request’s text or a household’s name are hidden from all but that installer. A closed request is shown only to those who applied to it.',
         ],
       },
       {
@@ -144,7 +150,7 @@ export const legal = {
         heading: 'How long we keep it',
         paragraphs: [
           'Account data: until you delete the account. A request’s exact address, phone number and photos: 12 months after it closes. Alerts: 90 days. Records of sign-in codes: about two days.',
-          'After deletion, reviews stay without their author, unless you choose to delete them too, and past requests and applications stay without your name or text. Reported content with the decisions on it and, for a suspended account, a keyed hash of its phone number and e-mail are kept for 12 months.',
+          'After deletion, reviews stay without their author, unless you choose to delete them too, and past requests and applications stay without your name or text. Reported content and the decisions on it are kept for 12 months. So are, under a keyed hash of the phone number and e-mail: a suspension, the blocks against the account, and how many reviews and completed jobs it had with each installer, naming none of them.',
         ],
       },
       {

@@ -4,6 +4,7 @@ export const moderation = {
   hidden: 'Hidden',
   reason: 'Reason',
   kinds: {
+    document: 'Document',
     profile: 'Profile',
     review: 'Review',
     reply: 'Reply',
@@ -11,7 +12,48 @@ export const moderation = {
     application: 'Application',
     account: 'Account',
   },
+  states: {
+    visible: 'Visible',
+    hidden: 'Hidden',
+    removed: 'Removed',
+    waiting: 'Awaiting a decision',
+    seen: 'Document seen',
+    refused: 'Not accepted',
+  },
+  authorSuspended: 'Account suspended',
+  facts: { about: 'About {{name}}', answers: 'In reply to', validUntil: '{{name}}, valid until {{date}}' },
+  record: {
+    title: 'The author’s record',
+    joined: 'Joined',
+    reports: 'Reports in 12 months',
+    clean: 'No other decisions about them.',
+    earlier: 'Other decisions on it',
+    pattern: 'This household’s reviews of this installer',
+    earlierAccounts: 'From its deleted accounts: {{number}} more.',
+  },
+  accounts: {
+    search: 'Name, phone number or e-mail',
+    find: 'Search',
+    prompt: 'Find a household or an installer',
+    noneFound: 'No account matches',
+    hint: 'Type a whole word of the name, or the whole number or address.',
+    joined: 'Joined {{age}}',
+  },
+  outcome: {
+    upheld: {
+      title: 'We acted on your report',
+      effect: 'A moderator has taken down what you reported. Thank you for telling us.',
+    },
+    dismissed: {
+      title: 'We looked at your report',
+      effect: 'A moderator found no reason to take it down. You can still block its author.',
+    },
+    reported: 'You reported',
+    on: 'Sent',
+  },
   reasons: {
+    repeat: { name: 'Repeated reviews' },
+    unchecked: { name: 'To be checked' },
     abuse: { name: 'Abuse', hint: 'Insults, threats, hatred or indecent pictures' },
     fraud: { name: 'False or a scam', hint: 'Made-up claims, or a trick to get money' },
     personal_data: { name: 'Personal data', hint: 'Someone’s address, number or picture' },
@@ -68,6 +110,7 @@ export const moderation = {
     empty: 'No household has reported a no-show',
   },
   views: {
+    accounts: 'Accounts',
     noShows: 'No-shows',
     queue: 'Queue',
     profiles: 'Profiles',
@@ -76,6 +119,9 @@ export const moderation = {
     log: 'Log',
   },
   queue: {
+    kind: 'Type',
+    all: 'All',
+    noneMatch: 'No case matches these filters',
     reports_one: 'One report',
     reports_other: '{{count}} reports',
     own: 'This concerns you, so another moderator will decide.',
@@ -102,7 +148,25 @@ export const moderation = {
     empty: 'No decisions yet',
     emptyHint: 'Each decision stays here for 12 months, and nobody can change it.',
   },
+  held: {
+    restore: { name: 'Publish', hint: 'It appears on the profile and counts in the rating.' },
+    hide: { name: 'Keep hidden', hint: 'It stays off the profile and out of the rating.' },
+  },
+  staysHidden: {
+    hint: 'The profile stays hidden until the suspension is lifted.',
+    done: 'Cleared, but hidden while suspended',
+  },
   actions: {
+    approve: {
+      name: 'Mark as seen',
+      hint: 'The name, kind and date match the photo. The profile says so until that date.',
+      done: 'Document seen',
+    },
+    refuse: {
+      name: 'Do not accept',
+      hint: 'The profile shows the authorisation only as declared.',
+      done: 'Document not accepted',
+    },
     unknown: { done: 'Other decision' },
     hide: { name: 'Hide', hint: 'Others no longer see it. It can be restored.', done: 'Content hidden' },
     remove: {
@@ -130,6 +194,10 @@ export const moderation = {
   decision: {
     asReported: 'As it was reported',
     asNow: 'As it is now',
+    asDecided: 'As it was decided on',
+    thisOne: 'This decision',
+    changed: 'This has changed since you opened it',
+    asOpened: 'As it was when you opened it',
     gone: 'It has since been deleted.',
     title: 'Decision',
     chooseAction: 'Choose a decision.',
@@ -139,6 +207,12 @@ export const moderation = {
     apply: 'Apply decision',
     question: '{{action}}?',
     wordings: {
+      matches: { name: 'Matches', text: 'The document matches your profile.' },
+      unreadable: { name: 'Unreadable', text: 'The photo cannot be read.' },
+      mismatch: {
+        name: 'Does not match',
+        text: 'The name, kind or date on the document is not the one that you gave.',
+      },
       abuse: { name: 'Abuse', text: 'Insults, threats and indecent content are not allowed.' },
       fraud: { name: 'Misleading', text: 'False or misleading information is not allowed.' },
       personal_data: { name: 'Personal data', text: 'Other people’s personal data may not be published.' },
@@ -149,6 +223,11 @@ export const moderation = {
   notice: {
     title: 'Moderation decision',
     taken: {
+      document: {
+        title: 'Your document was not accepted',
+        effect:
+          'Your profile shows this authorisation as declared. You can send another photo from Edit profile.',
+      },
       unknown: { title: 'A moderator made a decision', effect: 'Update the app to see what it changes.' },
       profile: {
         title: 'Your profile is hidden',
@@ -175,6 +254,15 @@ export const moderation = {
       },
     },
     undone: {
+      approve: {
+        title: 'We have seen your document',
+        effect: 'Beside this authorisation, your profile says “document seen” until it expires.',
+      },
+      staysHidden: {
+        title: 'Your profile was cleared',
+        effect:
+          'A moderator found that it breaks no rule. It is shown only while your account is not suspended.',
+      },
       restore: {
         title: 'Your content was restored',
         effect: 'A moderator looked again, and it is no longer hidden.',
@@ -194,6 +282,7 @@ export const moderationRefusals = {
   block_self: 'You cannot block yourself.',
   too_many_blocks: 'You can block at most {{max}} people. Unblock someone in Account first.',
   own_matter: 'This concerns you, so another moderator must decide.',
+  case_changed: 'This has changed since you opened it. Read what changed before you decide.',
   reports_unread: 'More reports have arrived meanwhile. Read them before you decide.',
   already_decided: 'This has already been decided. Look at it again.',
 };

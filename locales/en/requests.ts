@@ -34,7 +34,7 @@ export const requests = {
     descriptionExample: 'What happens, since when, and the make or error code if you know it',
     photos: 'Photos',
     masking:
-      'We will hide the phone number or e-mail in your text. The installer you accept gets your number from us.',
+      'We will hide the phone number, e-mail or address in your text. Only the installer you accept will read it.',
     locality: 'Locality',
     address: 'Address',
     addressPrivacy: 'Only the installer you accept sees your exact address and phone number.',

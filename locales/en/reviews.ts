@@ -8,7 +8,8 @@ export const reviews = {
   stars_other: '{{count}} stars',
   verdicts: { stars1: 'Very poor', stars2: 'Poor', stars3: 'Fair', stars4: 'Good', stars5: 'Excellent' },
   starsMissing: 'Choose from 1 to 5 stars.',
-  contactsMasked: 'Phone numbers and e-mail addresses in this text will be hidden.',
+  contactsMasked: 'Phone numbers, e-mails and street addresses in this text will be hidden.',
+  repeat: 'Repeat customer',
   invitation: {
     title: 'How did the job go?',
     message: 'Your review of {{name}} helps other households choose.',
@@ -18,6 +19,9 @@ export const reviews = {
     title: 'Your review',
     edit: 'Edit review',
     editableUntil: 'You can edit it until {{date}}, {{time}}.',
+    held: 'Your review is waiting for a moderator',
+    heldWhy:
+      'You have reviewed this installer twice in the last year, so this one appears once it has been checked.',
     hidden: 'A moderator has hidden this review',
   },
   form: {
@@ -35,6 +39,8 @@ export const reviews = {
     action: 'Reply',
     whyHidden: 'The reason is in your notifications.',
     outdated: 'The review was edited after this reply.',
+    before: 'What it said when you began',
+    now: 'What it says now',
     actionFor: 'Reply to {{name}}',
     text: 'Your reply',
     once: 'You can reply once. The reply is public and cannot be changed.',
@@ -51,9 +57,13 @@ export const reviews = {
       title: 'One for each job',
       text: 'Its author can change it for {{days}} days. The installer can reply once, and cannot change or remove it.',
     },
+    repeat: {
+      title: 'One customer cannot make a rating',
+      text: 'Reviews from the same household are marked. From its third in a year, each waits for a moderator.',
+    },
     unpaid: {
       title: 'Nobody pays',
-      text: 'Reviews appear at once, newest first, good or bad. The rating is the plain average of their stars.',
+      text: 'Other reviews appear at once, newest first, good or bad. The rating is the plain average of their stars.',
     },
     moderated: {
       title: 'Abuse is removed',
@@ -68,4 +78,6 @@ export const reviewsRefusals = {
   review_locked: 'A review can be edited only in its first {{days}} days.',
   reviewed_installer_gone: 'This installer has deleted their account and can no longer be reviewed.',
   already_replied: 'You have already replied to this review.',
+  reply_unavailable: 'You cannot reply to this review.',
+  review_changed: 'The review has just been edited. Read it again before you reply.',
 };

@@ -21,10 +21,19 @@ export const account = {
     resend: 'Trimite alt cod',
     resendIn: 'Alt cod în {{seconds}}\u00a0s',
     resent: 'V-am trimis un cod nou.',
+    accountsOnly:
+      'Azi mai putem trimite SMS doar la numerele care au deja cont. Dacă {{identifier}} are, codul este pe drum. Dacă nu, folosiți un e-mail.',
     change: { provedPhone: 'Schimbă numărul', email: 'Schimbă e-mailul' },
   },
   signUp: {
     title: 'Creați-vă contul',
+    noAccount: 'Încă nu există un cont pentru {{identifier}}',
+    usedOther: {
+      provedPhone: 'V-ați înscris înainte cu un e-mail? Intrați cu el, apoi adăugați acest număr din Cont.',
+      email:
+        'V-ați înscris înainte cu un număr de telefon? Intrați cu el, apoi adăugați această adresă din Cont.',
+    },
+    useOther: { provedPhone: 'Intră cu e-mailul', email: 'Intră cu numărul' },
     role: 'Cum veți folosi aplicația?',
     roleHint: 'Alegerea nu se mai poate schimba. Pentru celălalt rol vă trebuie un cont nou.',
     acceptsTerms: 'Accept termenii și am citit politica privind datele personale',
@@ -56,11 +65,67 @@ export const account = {
     why: 'Încă un mod de a intra în cont și de a primi notificări.',
     added: 'Gata. De acum puteți intra în cont și așa.',
   },
+  change: {
+    action: 'Schimbă',
+    actionFor: 'Schimbă {{identifier}}',
+    title: { provedPhone: 'Schimbați numărul', email: 'Schimbați e-mailul' },
+    effect: {
+      provedPhone:
+        'Cu noul număr veți intra în cont și veți primi notificări. Va fi și telefonul dvs. de contact.',
+      email: 'Cu noua adresă veți intra în cont și veți primi notificări.',
+    },
+    alsoPublic: 'Afișează-l și în profilul meu public',
+    waiting: 'Treceți la {{identifier}}',
+    waitingDetail: 'Schimbarea se face automat pe {{date}}, în jurul orei {{time}}.',
+    vouchTitle: 'Confirmați că sunteți dvs.',
+    vouchIntro: 'Ca schimbarea să se facă acum, introduceți un cod trimis acolo unde îl primeați până azi.',
+    vouchWith: 'Cod la {{identifier}}',
+    wait: 'Nu mai am acces: aștept {{days}} zile',
+    finishNow: 'Confirmă acum',
+    cancel: 'Anulează schimbarea',
+    cancelled: 'Schimbarea a fost anulată.',
+    done: 'Gata. De acum intrați în cont cu {{identifier}}.',
+    message: {
+      heading: 'Se schimbă modul în care intrați în cont',
+      warning: {
+        provedPhone: 'Contul dvs. trece pe alt număr de telefon în cel mult {{days}} zile.',
+        email: 'Contul dvs. trece pe altă adresă de e-mail în cel mult {{days}} zile.',
+      },
+      stop: 'Nu ați cerut asta? Opriți',
+      done: 'De acum intrați în cont cu {{identifier}}.',
+      failed: 'Nu am putut trece contul dvs. pe {{identifier}}. Intrați în cont ca până acum.',
+    },
+    page: {
+      stop: 'Oprește și deconectează tot',
+      ask: {
+        title: 'Opriți schimbarea?',
+        text: 'Cineva conectat la contul dvs. a cerut schimbarea telefonului sau a e-mailului. Dacă nu ați fost dvs., opriți-o. Toate dispozitivele vor fi deconectate, iar un număr sau o adresă adăugată în ultimele 3 zile se șterge.',
+      },
+      stopped: {
+        title: 'Schimbarea a fost oprită',
+        text: 'Toate dispozitivele sunt deconectate. Intrați din nou în aplicație și verificați în Cont secțiunea „Intrați în cont cu”.',
+      },
+      over: {
+        title: 'Nicio schimbare în așteptare',
+        text: 'A fost deja oprită sau făcută. Dacă nu mai puteți intra în cont, scrieți-ne la adresa de mai jos.',
+      },
+    },
+  },
+  elsewhere: {
+    action: 'Deconectează celelalte dispozitive',
+    detail: 'Pentru un telefon pierdut sau împrumutat',
+    title: 'Deconectați celelalte dispozitive?',
+    message:
+      'Ele pierd accesul imediat, iar linkurile din mesajele trimise până acum nu mai funcționează. Dacă ați pierdut și cartela SIM, blocați-o la operator sau schimbați numărul aici.',
+    cancelsChange: 'Se anulează și trecerea la {{identifier}}.',
+    confirm: 'Deconectează',
+    done: 'Contul mai este deschis doar aici.',
+  },
   language: { title: 'Limba', ro: 'Română', en: 'English' },
   links: { blocked: 'Persoane blocate', moderation: 'Moderare' },
   download: {
     action: 'Descarcă datele mele',
-    detail: 'Un fișier cu datele din contul dvs.',
+    detail: 'O arhivă cu datele și fotografiile dvs.',
     busy: 'Pregătim fișierul…',
   },
   signOut: {
@@ -87,7 +152,7 @@ export const account = {
     household: 'Dacă sunteți client',
     installer: 'Dacă sunteți meșter',
     noAccount: 'Nu există niciun cont pentru {{identifier}}, așa că nu am avut ce șterge.',
-    kept: 'Păstrăm doar conținutul raportat și evidența unei suspendări, timp de 12 luni. Vă puteți crea oricând un cont nou.',
+    kept: 'Timp de 12 luni păstrăm doar conținutul raportat, o eventuală suspendare, blocările contului și numărul de recenzii și lucrări cu fiecare meșter. Vă puteți crea oricând un cont nou.',
     startAgain: 'Începe din nou',
   },
   message: {
@@ -122,6 +187,14 @@ export const accountRefusals = {
   code_not_sent: 'Nu am putut trimite codul. Încercați din nou în câteva clipe.',
   code_not_sent_unanswered: 'Nu știm sigur dacă a plecat codul. Dacă îl primiți, alegeți „Am deja un cod”.',
   sms_paused: 'Acum nu putem trimite coduri prin SMS. Folosiți un e-mail sau reveniți mâine.',
-  identifier_taken: 'Numărul sau adresa aparține altui cont.',
+  too_many_codes_usable:
+    'Putem trimite alt cod abia peste {{count}} min. Până atunci este valabil ultimul cod trimis.',
+  identifier_taken:
+    'Numărul sau adresa aparține altui cont. Dacă și acela este al dvs., intrați în el și ștergeți-l mai întâi.',
+  identifier_unchanged: 'Intrați deja în cont așa.',
+  identifier_cannot_vouch: 'Schimbarea nu poate fi confirmată cu acest număr sau această adresă.',
+  no_change_waiting: 'Nu mai este nicio schimbare în așteptare.',
+  warning_not_sent:
+    'Nu am putut anunța numărul sau e-mailul actual, așa că nu s-a schimbat nimic. Cereți alt cod și încercați mai târziu.',
   identifier_already_set: 'Contul dvs. are deja alt număr sau altă adresă pentru autentificare.',
 };

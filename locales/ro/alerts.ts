@@ -38,7 +38,7 @@ export const alerts = {
       title: 'Meșterul nu mai poate veni',
       advice: 'Publicați cererea din nou ca să primiți alte oferte.',
     },
-    moderation_notice: { title: 'Decizie de moderare', advice: 'Vedeți motivul și cui îi puteți scrie.' },
+    moderation_notice: { title: 'Decizie de moderare', advice: 'Deschideți ca să vedeți ce s-a decis.' },
     invited_again: {
       title: 'Clientul caută din nou un meșter',
       advice: 'Ați mai trimis o ofertă. O puteți retrimite dintr-o atingere.',
@@ -70,7 +70,7 @@ export const alerts = {
     },
     request_completed: {
       title: 'Lucrarea a fost finalizată',
-      advice: 'Acum apare în numărul de lucrări din profil.',
+      advice: 'Clientul poate lăsa acum o recenzie.',
     },
     completed_early: {
       title: 'Lucrare finalizată înainte de vizită',

@@ -138,7 +138,9 @@ export const common = {
     },
   },
   authorisations: {
-    anre: { name: 'ANRE', declared: 'ANRE (declarat)' },
+    anre: { name: 'ANRE, tip neprecizat', declared: 'ANRE, tip neprecizat (declarat)' },
+    anre_gas: { name: 'ANRE gaze', declared: 'ANRE gaze (declarat)' },
+    anre_electrical: { name: 'ANRE electric', declared: 'ANRE electric (declarat)' },
     iscir: { name: 'ISCIR', declared: 'ISCIR (declarat)' },
     fgas: { name: 'F-gaze', declared: 'F-gaze (declarat)' },
   },

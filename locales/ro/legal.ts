@@ -30,7 +30,13 @@ export const legal = {
       {
         heading: 'Meșterii sunt verificați?',
         paragraphs: [
-          'Autorizațiile sunt declarate de fiecare meșter, iar noi nu le verificăm. Cereți să vedeți actele, mai ales pentru lucrări la gaze, centrale și instalații electrice. O recenzie poate fi scrisă doar de un client a cărui cerere a fost finalizată cu acel meșter.',
+          'Autorizațiile sunt declarate de fiecare meșter. „Document văzut” înseamnă că un moderator a văzut o fotografie a actului; nu îl verificăm la emitent. Cereți să vedeți actele, mai ales pentru lucrări la gaze, centrale și instalații electrice. O recenzie poate fi scrisă doar de un client a cărui cerere a fost finalizată cu acel meșter.',
+        ],
+      },
+      {
+        heading: 'Mi-am pierdut telefonul sau am alt număr',
+        paragraphs: [
+          'Intrați în cont de pe orice dispozitiv și alegeți în Cont „Deconectează celelalte dispozitive”. Tot acolo puteți schimba numărul sau e-mailul: imediat, cu un cod primit pe unul la care mai aveți acces, sau altfel după 3 zile.',
         ],
       },
       {
@@ -81,7 +87,7 @@ export const legal = {
       {
         heading: 'Meșterii',
         paragraphs: [
-          'Răspundeți pentru autorizațiile cerute de lucrările dvs., pentru taxe, garanții și obligațiile față de consumatori. Afișăm ce declarați, fără să verificăm.',
+          'Răspundeți pentru autorizațiile cerute de lucrările dvs., pentru taxe, garanții și obligațiile față de consumatori. Afișăm ce declarați și precizăm când un moderator a văzut o fotografie a documentului.',
           'Rezultatele sunt ordonate după distanță sau, la alegere, după notă. Nimeni nu poate plăti pentru un loc mai bun.',
         ],
       },
@@ -95,7 +101,7 @@ export const legal = {
       {
         heading: 'Moderarea',
         paragraphs: [
-          'Orice utilizator poate raporta conținut. Un om, nu un program, hotărăște dacă îl ascunde sau suspendă contul, iar noi comunicăm motivul. Puteți contesta decizia la {{email}}.',
+          'Orice utilizator poate raporta conținut. Un om, nu un program, hotărăște dacă îl ascunde sau suspendă contul, iar noi comunicăm motivul. A treia recenzie a unui client pentru același meșter în 12 luni și cele de după ea sunt reținute automat până le vede un moderator. Puteți contesta decizia la {{email}}.',
         ],
       },
       {
@@ -123,7 +129,7 @@ export const legal = {
       {
         heading: 'Ce folosim și de ce',
         paragraphs: [
-          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, recenziile și favoriții; notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
+          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, recenziile, favoriții și fotografiile autorizațiilor, pe care le văd doar moderatorii; notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
           'În interesul nostru legitim de a avea un serviciu sigur și funcțional (art. 6 alin. 1 lit. f): raportările, blocările și deciziile moderatorilor; numărul de încercări pentru fiecare cont și adresă IP; jurnale tehnice; rapoarte de eroare, din care eliminăm datele personale.',
           'Cu permisiunea dvs., poziția dispozitivului ordonează rezultatele căutării. Păstrăm o poziție doar când o puneți într-o cerere sau în profil. Din fotografii eliminăm datele de localizare.',
         ],
@@ -132,7 +138,7 @@ export const legal = {
         heading: 'Cine le vede',
         paragraphs: [
           'Toți utilizatorii cu cont văd profilul unui meșter, inclusiv telefonul și punctul de pe hartă, și recenziile lui, cu prenumele și inițiala fiecărui autor.',
-          'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până când vizita se anulează sau cererea se închide automat, ori timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată.',
+          'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până când vizita se anulează sau cererea se închide automat, ori timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată. Telefoanele, e-mailurile și adresele din textul cererii sau din numele clientului sunt ascunse pentru toți, în afară de acel meșter. O cerere închisă este văzută doar de cei care au trimis oferte.',
         ],
       },
       {
@@ -145,7 +151,7 @@ export const legal = {
         heading: 'Cât timp le păstrăm',
         paragraphs: [
           'Datele contului: până îl ștergeți. Adresa exactă, telefonul și fotografiile unei cereri: 12 luni de la închiderea ei. Notificările: 90 de zile. Evidența codurilor de autentificare: circa două zile.',
-          'După ștergerea contului, recenziile rămân fără autor, dacă nu alegeți să le ștergeți și pe ele, iar cererile și ofertele vechi rămân fără numele și textele dvs. Păstrăm 12 luni conținutul raportat, cu deciziile luate, și, pentru un cont suspendat, o amprentă criptografică a telefonului și a e-mailului.',
+          'După ștergerea contului, recenziile rămân fără autor, dacă nu alegeți să le ștergeți și pe ele, iar cererile și ofertele vechi rămân fără numele și textele dvs. Păstrăm 12 luni conținutul raportat, cu deciziile luate. Tot 12 luni păstrăm, sub o amprentă criptografică a telefonului și a e-mailului: o eventuală suspendare, blocările contului și numărul de recenzii și de lucrări finalizate cu fiecare meșter, fără a le identifica.',
         ],
       },
       {

@@ -4,6 +4,7 @@ export const moderation = {
   hidden: 'Conținut ascuns',
   reason: 'Motiv',
   kinds: {
+    document: 'Document',
     profile: 'Profil',
     review: 'Recenzie',
     reply: 'Răspuns',
@@ -11,7 +12,52 @@ export const moderation = {
     application: 'Ofertă',
     account: 'Cont',
   },
+  states: {
+    visible: 'Vizibil',
+    hidden: 'Ascuns',
+    removed: 'Eliminat',
+    waiting: 'Așteaptă o decizie',
+    seen: 'Document văzut',
+    refused: 'Neacceptat',
+  },
+  authorSuspended: 'Cont suspendat',
+  facts: {
+    about: 'Despre {{name}}',
+    answers: 'Răspunde la',
+    validUntil: '{{name}}, valabil până la {{date}}',
+  },
+  record: {
+    title: 'Istoricul autorului',
+    joined: 'Cont creat',
+    reports: 'Raportări în 12 luni',
+    clean: 'Nu există alte decizii despre acest cont.',
+    earlier: 'Alte decizii în acest caz',
+    pattern: 'Recenziile acestui client pentru acest meșter',
+    earlierAccounts: 'Din conturile sale șterse: încă {{number}}.',
+  },
+  accounts: {
+    search: 'Nume, telefon sau e-mail',
+    find: 'Caută',
+    prompt: 'Căutați un client sau un meșter',
+    noneFound: 'Niciun cont nu se potrivește',
+    hint: 'Scrieți un cuvânt întreg din nume ori numărul sau adresa întreagă.',
+    joined: 'Cont creat {{age}}',
+  },
+  outcome: {
+    upheld: {
+      title: 'Am luat măsuri după raportarea dvs.',
+      effect: 'Un moderator a retras conținutul raportat. Vă mulțumim că ne-ați spus.',
+    },
+    dismissed: {
+      title: 'Am verificat raportarea dvs.',
+      effect: 'Un moderator nu a găsit motive să retragă conținutul. Puteți totuși să blocați autorul.',
+    },
+    reported: 'Ați raportat',
+    on: 'Data raportării',
+  },
   reasons: {
+    repeat: { name: 'Recenzii repetate' },
+    unchecked: { name: 'De verificat' },
     abuse: { name: 'Abuz', hint: 'Jigniri, amenințări, ură sau imagini indecente' },
     fraud: { name: 'Fals sau înșelătorie', hint: 'Afirmații inventate sau o încercare de a lua bani' },
     personal_data: { name: 'Date personale', hint: 'Adresa, numărul sau fotografia cuiva' },
@@ -71,6 +117,7 @@ export const moderation = {
     empty: 'Niciun client nu a semnalat o neprezentare',
   },
   views: {
+    accounts: 'Conturi',
     noShows: 'Neprezentări',
     queue: 'Raportări',
     profiles: 'Profiluri',
@@ -79,6 +126,9 @@ export const moderation = {
     log: 'Jurnal',
   },
   queue: {
+    kind: 'Tip',
+    all: 'Toate',
+    noneMatch: 'Niciun caz pentru aceste filtre',
     reports_one: '{{count}} raportare',
     reports_few: '{{count}} raportări',
     reports_other: '{{count}} de raportări',
@@ -106,7 +156,25 @@ export const moderation = {
     empty: 'Încă nu există decizii',
     emptyHint: 'Fiecare decizie rămâne aici 12 luni și nimeni nu o poate modifica.',
   },
+  held: {
+    restore: { name: 'Publică', hint: 'Apare în profil și intră în notă.' },
+    hide: { name: 'Păstrează ascunsă', hint: 'Nu apare în profil și nu intră în notă.' },
+  },
+  staysHidden: {
+    hint: 'Profilul rămâne ascuns până la ridicarea suspendării.',
+    done: 'În regulă, dar ascuns pe durata suspendării',
+  },
   actions: {
+    approve: {
+      name: 'Marchează ca văzut',
+      hint: 'Numele, tipul și data corespund fotografiei. Profilul arată asta până la acea dată.',
+      done: 'Document văzut',
+    },
+    refuse: {
+      name: 'Nu accepta',
+      hint: 'În profil, autorizația apare doar ca declarată.',
+      done: 'Document neacceptat',
+    },
     unknown: { done: 'Altă decizie' },
     hide: {
       name: 'Ascunde',
@@ -138,6 +206,10 @@ export const moderation = {
   decision: {
     asReported: 'La momentul raportării',
     asNow: 'Cum arată acum',
+    asDecided: 'La momentul deciziei',
+    thisOne: 'Această decizie',
+    changed: 'S-a schimbat ceva de când ați deschis cazul',
+    asOpened: 'Cum arăta când l-ați deschis',
     gone: 'Conținutul a fost șters între timp.',
     title: 'Decizie',
     chooseAction: 'Alegeți o decizie.',
@@ -147,6 +219,12 @@ export const moderation = {
     apply: 'Aplică decizia',
     question: 'Confirmați decizia „{{action}}”?',
     wordings: {
+      matches: { name: 'Corespunde', text: 'Documentul corespunde profilului dvs.' },
+      unreadable: { name: 'Ilizibil', text: 'Fotografia nu se poate citi.' },
+      mismatch: {
+        name: 'Nu corespunde',
+        text: 'Numele, tipul sau data din document diferă de ce ați declarat.',
+      },
       abuse: { name: 'Abuz', text: 'Jignirile, amenințările și conținutul indecent nu sunt permise.' },
       fraud: { name: 'Înșelător', text: 'Informațiile false sau înșelătoare nu sunt permise.' },
       personal_data: { name: 'Date personale', text: 'Datele personale ale altora nu pot fi publicate.' },
@@ -157,6 +235,11 @@ export const moderation = {
   notice: {
     title: 'Decizie de moderare',
     taken: {
+      document: {
+        title: 'Documentul dvs. nu a fost acceptat',
+        effect:
+          'În profil, autorizația apare ca declarată. Puteți trimite altă fotografie când modificați profilul.',
+      },
       unknown: {
         title: 'Un moderator a luat o decizie',
         effect: 'Actualizați aplicația ca să vedeți ce se schimbă.',
@@ -186,6 +269,15 @@ export const moderation = {
       },
     },
     undone: {
+      approve: {
+        title: 'Am văzut documentul dvs.',
+        effect: 'Lângă această autorizație, în profil apare „document văzut” până când expiră.',
+      },
+      staysHidden: {
+        title: 'Profilul dvs. este în regulă',
+        effect:
+          'Un moderator a constatat că nu încalcă regulile. El apare doar cât timp contul nu este suspendat.',
+      },
       restore: {
         title: 'Conținutul dvs. a fost restabilit',
         effect: 'Un moderator l-a verificat din nou și nu mai este ascuns.',
@@ -205,6 +297,7 @@ export const moderationRefusals = {
   block_self: 'Nu vă puteți bloca propriul cont.',
   too_many_blocks: 'Puteți bloca cel mult {{max}} de persoane. Deblocați mai întâi pe cineva din Cont.',
   own_matter: 'Vă privește, așa că trebuie să decidă alt moderator.',
+  case_changed: 'S-a schimbat ceva de când ați deschis cazul. Citiți ce anume înainte să decideți.',
   reports_unread: 'Între timp au sosit și alte raportări. Citiți-le înainte să decideți.',
   already_decided: 'S-a luat deja o decizie aici. Verificați din nou.',
 };

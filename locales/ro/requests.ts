@@ -34,7 +34,7 @@ export const requests = {
     descriptionExample: 'Ce se întâmplă, de când și, dacă le știți, marca sau codul de eroare',
     photos: 'Fotografii',
     masking:
-      'Vom ascunde telefonul sau e-mailul din text. Meșterul pe care îl alegeți primește numărul dvs. de la noi.',
+      'Vom ascunde telefonul, e-mailul sau adresa din text. Le va citi doar meșterul pe care îl alegeți.',
     locality: 'Localitate',
     address: 'Adresă',
     addressPrivacy: 'Doar meșterul pe care îl alegeți vă vede adresa exactă și telefonul.',

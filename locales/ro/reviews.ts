@@ -15,7 +15,8 @@ export const reviews = {
     stars5: 'Excelent',
   },
   starsMissing: 'Alegeți între 1 și 5 stele.',
-  contactsMasked: 'Numerele de telefon și adresele de e-mail din acest text vor fi ascunse.',
+  contactsMasked: 'Telefoanele, e-mailurile și adresele din acest text vor fi ascunse.',
+  repeat: 'Client care a revenit',
   invitation: {
     title: 'Cum a decurs lucrarea?',
     message: 'Părerea dvs. despre {{name}} îi ajută pe alții să aleagă.',
@@ -25,6 +26,8 @@ export const reviews = {
     title: 'Recenzia dvs.',
     edit: 'Modifică recenzia',
     editableUntil: 'O puteți modifica până pe {{date}}, ora {{time}}.',
+    held: 'Recenzia dvs. așteaptă un moderator',
+    heldWhy: 'Ați evaluat deja acest meșter de două ori în ultimul an, așa că ea apare după verificare.',
     hidden: 'Un moderator a ascuns această recenzie',
   },
   form: {
@@ -42,6 +45,8 @@ export const reviews = {
     action: 'Răspunde',
     whyHidden: 'Găsiți motivul în notificări.',
     outdated: 'Recenzia a fost modificată după acest răspuns.',
+    before: 'Ce scria când ați început',
+    now: 'Ce scrie acum',
     actionFor: 'Răspunde: {{name}}',
     text: 'Răspunsul dvs.',
     once: 'Puteți răspunde o singură dată. Răspunsul este public și nu se poate modifica.',
@@ -58,9 +63,13 @@ export const reviews = {
       title: 'Una pentru fiecare lucrare',
       text: 'Autorul o poate modifica timp de {{days}} zile. Meșterul poate răspunde o dată, dar nu o poate schimba sau șterge.',
     },
+    repeat: {
+      title: 'Un singur client nu face nota',
+      text: 'Recenziile aceluiași client sunt marcate. De la a treia într-un an, fiecare așteaptă un moderator.',
+    },
     unpaid: {
       title: 'Nimeni nu plătește',
-      text: 'Recenziile apar imediat, bune sau rele, începând cu cele mai noi. Nota este media simplă a stelelor.',
+      text: 'Celelalte recenzii apar imediat, bune sau rele, începând cu cele mai noi. Nota este media simplă a stelelor.',
     },
     moderated: {
       title: 'Abuzurile sunt înlăturate',
@@ -75,4 +84,6 @@ export const reviewsRefusals = {
   review_locked: 'O recenzie poate fi modificată doar în primele {{days}} zile.',
   reviewed_installer_gone: 'Meșterul și-a șters contul și nu mai poate primi recenzii.',
   already_replied: 'Ați răspuns deja la această recenzie.',
+  reply_unavailable: 'Nu puteți răspunde la această recenzie.',
+  review_changed: 'Recenzia tocmai a fost modificată. Citiți-o din nou înainte să răspundeți.',
 };

@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
@@ -97,7 +98,9 @@ test('an account is corrected, given a phone, downloaded and deleted', async ({ 
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
-  const { account } = JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  const { account } = JSON.parse(
+    strFromU8(unzipSync(await readFile(await (await download).path()))['data.json']),
+  );
   expect(account).toMatchObject({ phone: '+40264123456', provedPhone: mobile });
 
   await page.getByRole('radio', { name: 'Română' }).click();

@@ -105,7 +105,7 @@ test('a moderator works from the oldest report, suspends and lifts, finds an unr
   await press(moderator, 'Suspend the account');
   await expect(household.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
   await expect(household.getByText('Repeated advertising.')).toBeVisible();
-  await expect(household.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await expect(household.getByRole('button', { name: 'Sign out', exact: true })).toBeVisible();
 
   await choose(moderator, 'Suspended');
   await entries(moderator).filter({ hasText: 'Repeated advertising.' }).click();

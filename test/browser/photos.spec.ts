@@ -132,7 +132,7 @@ test('a profile picture reaches Find, stays there offline, and is wiped at sign-
 
   await page.context().setOffline(false);
   await page.getByRole('tab', { name: 'Account' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => page.evaluate(() => caches.keys())).toEqual([]);
 });

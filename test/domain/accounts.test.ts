@@ -71,10 +71,17 @@ test('in any sequence, five codes go out an hour, and only the newest works: onc
         const newest = codes.at(-1);
         const hash = { newest: newest?.hash, older: history.sent.at(-2)?.hash, wrong: 'wrong' }[action];
         if (!newest || !hash) return;
-        const { refused, history: next } = guessCode(history, { hash, attempt: `attempt ${index}` }, now);
+        const { refused, history: next } = guessCode(
+          history,
+          { hash, attempt: `attempt ${index}`, caller: 'one' },
+          now,
+        );
         history = next;
         if (refused?.reason === 'code_delayed') return;
-        const isLive = !newest.isSpent && newest.wrong < 5 && minute < newest.minute + 10;
+        const isLive =
+          !newest.isSpent &&
+          newest.wrong < 5 &&
+          minute < Math.max(newest.minute + 10, (codes.at(-5)?.minute ?? -60) + 60);
         expect(!refused).toBe(action === 'newest' && isLive);
         newest.isSpent ||= !refused;
         newest.wrong += Number(action === 'wrong');
@@ -85,11 +92,38 @@ test('in any sequence, five codes go out an hour, and only the newest works: onc
 
 test('from the tenth failure in a row the wait doubles, but never passes an hour', () => {
   const waitAfter = (failures: number) => {
-    const { history } = addCode({ ...NO_CODES, failures: failures - 1 }, 'right', START);
-    const failed = guessCode(history, { hash: 'wrong', attempt: 'a' }, START).history;
-    return guessCode(failed, { hash: 'right', attempt: 'a' }, START).refused?.values?.count;
+    const { history } = addCode(
+      {
+        sent: [],
+        guessers: [
+          { caller: 'one', failures: failures - 1, waitUntil: null, codeHash: 'older', wrongGuesses: 5 },
+        ],
+      },
+      'right',
+      START,
+    );
+    const failed = guessCode(history, { hash: 'wrong', attempt: 'a', caller: 'one' }, START).history;
+    return guessCode(failed, { hash: 'right', attempt: 'a', caller: 'one' }, START).refused?.values?.count;
   };
   expect([9, 10, 11, 12, 15, 16, 5000].map(waitAfter)).toEqual([undefined, 1, 2, 4, 32, 60, 60]);
+});
+
+test('however many callers guess, a code is tried 50 times at most, and nine of them cannot keep its owner out', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 30 }), (callers) => {
+      let { history } = addCode(NO_CODES, 'right', START);
+      for (let guess = 0; guess < callers * 8; guess++)
+        ({ history } = guessCode(
+          history,
+          { hash: 'wrong', attempt: 'a', caller: `${guess % callers}` },
+          START,
+        ));
+      expect(history.sent[0].wrongGuesses).toBe(Math.min(50, callers * 5));
+      expect(!guessCode(history, { hash: 'right', attempt: 'b', caller: 'owner' }, START).refused).toBe(
+        callers < 10,
+      );
+    }),
+  );
 });
 
 test.each([

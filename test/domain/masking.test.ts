@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { shortName } from '@/domain/accounts/names';
 import { holdsContacts, MASK, maskContacts } from '@/domain/input/masking';
 
 test.each([
@@ -32,6 +33,34 @@ test.each([
   'maria(at)firma(dot)ro',
   'maria arond firma punct ro',
   'maria at gmail dot com',
+  '０７２２１２３４５６',
+  'zero șapte patru patru unu doi trei patru cinci șase',
+  'ZERO SAPTE doi doi, unu doi trei, patru cinci sase',
+  'zeroșaptedoidoi123456',
+  '07 patru patru 123 456',
+  'zero șapte sute patruzeci și patru, o sută douăzeci și trei, patru sute șase',
+  'zero șapte douăzeci, doișpe, treizeci și patru, cinșpe',
+  'oh seven double four one two three four five six',
+  'Str. Teilor nr. 14, bl. M3, ap. 52',
+  'Str. Teilor nr. 14, bl. M3, sc. B, et. 4, ap. 52',
+  'str teilor 14 bl m3 sc a ap 52',
+  'STR. TEILOR NR. 14',
+  'strada Ștefan cel Mare 7A',
+  'strada mihai viteazu numărul 3',
+  'strada florilor',
+  'Bd. 1 Decembrie 1918 nr. 5',
+  'B-dul Gen. I. Dragalina 20',
+  'Calea Victoriei 120',
+  'Șos. Pantelimon 243',
+  'Aleea Băița',
+  'Piața Unirii nr.1',
+  'Intrarea Zorilor 2',
+  'Teilor nr. 14',
+  'Avram Iancu 14, bloc C, apartamentul 3',
+  'bl. M3, ap. 52',
+  'sat Feleacu nr. 312',
+  'casa nr. 12',
+  '14 Teilor Street',
 ])('%s is hidden', (contact) => {
   expect(maskContacts(`Mă găsiți la ${contact}, după 18.`)).toBe(`Mă găsiți la ${MASK}, după 18.`);
 });
@@ -61,6 +90,18 @@ test.each([
   'Buget 1.200 - 1.500 lei, maximum 2 000',
   'Aparat de 12000 BTU, 230V @ 50Hz, 2 bar @ 60. Apoi scade',
   'Bought at emag.ro in 2020',
+  'Apartament 2 camere, la etajul 4, într-un bloc cu 10 etaje',
+  'Toată strada e fără curent de 2 ore',
+  'Curge apă în stradă. Centrala are 3 ani',
+  'Pe strada mea sunt 3 case',
+  'STRADA ESTE INUNDATĂ',
+  'La intrarea apei 2 bar, pe calea de evacuare 80 mm',
+  'SOS Centrala nu pornește',
+  'Eroarea nr. 14 pe Ariston 24, caloriferul nr. 2',
+  'Stau la bloc. A picat siguranța',
+  'Aduceți o scară 3 m',
+  'Două sau trei prize, una nouă, cinci sute de lei',
+  'Pe 07.01.2027 două trei ore',
 ])('"%s" stays as it is', (text) => {
   expect(maskContacts(text)).toBe(text);
 });
@@ -78,7 +119,10 @@ test('a mobile number is hidden however it is grouped', () => {
 });
 
 test('masked text is no longer than before, and has nothing left to hide', () => {
-  const word = fc.oneof(typedMobile, fc.constantFrom('a@b.ro', 'E10', '200 lei', '07.01.2027', 'și'));
+  const word = fc.oneof(
+    typedMobile,
+    fc.constantFrom('Str. Teilor nr. 14', 'ap 5', 'a@b.ro', 'E10', '200 lei', '07.01.2027', 'și'),
+  );
   fc.assert(
     fc.property(fc.array(word), (words) => {
       const text = words.join(', ');
@@ -86,4 +130,13 @@ test('masked text is no longer than before, and has nothing left to hide', () =>
       expect(holdsContacts(maskContacts(text))).toBe(false);
     }),
   );
+});
+
+test.each([
+  ['Suna:0744123456', `Suna:${MASK}`],
+  ['Ana Pop 0744 123 456', 'Ana P.'],
+  ['ana@gmail.com', MASK],
+  ['Maria Popescu', 'Maria P.'],
+])('a household named %s is shown as %s', (name, shown) => {
+  expect(shortName(name)).toBe(shown);
 });

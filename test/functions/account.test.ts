@@ -12,8 +12,7 @@ import { Work } from '@/functions/src/platform/work';
 import { alertKindsOf } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addApplication, addInstaller, addRequest, clearData, inboxOf, requestInput } from '../support/data';
-import { lastCodeSentTo } from '../support/mailbox';
-import { addAccount, newEmail } from '../support/signIn';
+import { addAccount, newEmail, signUpAs } from '../support/signIn';
 import { collectionsHolding, storedText } from '../support/storedText';
 
 jest.mock('@/functions/src/platform/log');
@@ -132,13 +131,6 @@ function interruptWrites(allowed: { writes: number }) {
   }
 }
 
-async function signUpAgain(email: string) {
-  await call(null, 'requestCode', { identifier: email });
-  const signUp = { role: 'installer', displayName: 'Alt Nume', phone: '0722000111', acceptsTerms: true };
-  await call(null, 'verifyCode', { identifier: email, code: await lastCodeSentTo(email), signUp });
-  return (await table('users').where('email', '==', email).get()).docs[0].data();
-}
-
 beforeEach(clearData);
 afterEach(() => jest.restoreAllMocks());
 
@@ -205,7 +197,7 @@ test.each([[null], [{ reason: 'Abuse', at: new Date(0) }]])(
     await call(user, 'deleteAccount');
     expect(await refusalOf(call(user, 'exportMyData'))).toBe('signed_out');
 
-    const next = await signUpAgain(user.email);
+    const next = await signUpAs('installer', user.email);
     expect(next.id).not.toBe(user.id);
     expect(next).toMatchObject({ role: 'installer', suspension });
   },

@@ -13,7 +13,7 @@ import { clearData } from '@/dev/stack/clearData';
 import { fieldOverrides } from '@/firestore.indexes.json';
 import { PERSONAL_DATA } from '@/functions/src/accounts/personalData/record';
 import { migrate } from '@/functions/src/migrations/migrate';
-import { contactRef, table } from '@/functions/src/platform/collections';
+import { applicantRef, contactRef, table } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';
 import { applicationIdOf } from '@/functions/src/platform/ids';
 import { sampleAlert } from '../support/alerts';
@@ -27,6 +27,7 @@ import {
 } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { format1Documents, restoreFormat1 } from '../support/format1';
+import { collectionsHolding } from '../support/storedText';
 
 const ASSIGNED = { id: '83dc6b32-31cf-4035-8a97-a38a822fca2f' };
 const BOOKING = { id: applicationIdOf(ASSIGNED.id, 'installer') };
@@ -147,4 +148,21 @@ test('exactly the collections that the personal-data record lets expire have a T
       .map(({ collectionGroup }) => collectionGroup)
       .sort(),
   ).toEqual(expiring.sort());
+});
+
+test('what format 1 left public is masked, and its blocks, applicants, cases and names hold as today’s do', async () => {
+  const description = 'Come to Str. Plopilor nr. 9, ap. 52.';
+  await restoreWith(3, { [`requests/${ASSIGNED.id}`]: { description } });
+  await migrate();
+
+  expect(await collectionsHolding('Plopilor')).toEqual(['private']);
+  expect((await table('users').doc('rival').get()).data().isShutOut).toBe(true);
+  expect((await applicantRef(ASSIGNED.id, 'installer').get()).exists).toBe(true);
+  expect((await table('cases').get()).docs[0].data()).toMatchObject({ authorId: 'household' });
+  expect((await table('reviews').get()).docs.map((row) => row.data())).toMatchObject(
+    Array(3).fill({ isRepeat: true, hidden: false }),
+  );
+  expect(await call({ id: 'moderator', role: 'household' }, 'findAccounts', { text: 'Maria' })).toMatchObject(
+    [{ id: 'household' }],
+  );
 });

@@ -87,7 +87,7 @@ test('a hidden reply leaves the public review, cannot be written again, and come
   const before = await stored();
 
   await decide(moderator, 'hide', { kind: 'reply', id });
-  expect(await collectionsHolding('You are a liar.')).toEqual(['notices', 'withheldReplies']);
+  expect(await collectionsHolding('You are a liar.')).toEqual(['evidence', 'notices', 'withheldReplies']);
   expect(await collectionsHolding('Against the terms.')).toEqual(['decisions', 'notices']);
   expect(await refusalOf(call(installer, 'replyToReview', { reviewId: id, text: 'Still a liar.' }))).toBe(
     'already_replied',
@@ -109,7 +109,7 @@ test('a removed request is cancelled, and its text leaves every document that in
     status: 'rejected',
     rejectionReason: 'request_cancelled',
   });
-  expect(await collectionsHolding(request.title, request.description)).toEqual(['notices']);
+  expect(await collectionsHolding(request.title, request.description)).toEqual(['evidence', 'notices']);
   expect(await contactReader(request)).toBeNull();
 });
 

@@ -72,6 +72,7 @@ test('what installers can read holds no address, exact point, phone or e-mail', 
   });
   expect(JSON.stringify(request)).not.toMatch(/Teilor|\+40|Popescu/);
   expect((await contactRef(input.id).get()).data()).toEqual({
+    original: { title: input.title, description: input.description, householdName: 'Maria P.' },
     address: input.address,
     phone: household.phone,
     lat: input.lat,

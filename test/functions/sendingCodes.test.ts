@@ -1,12 +1,12 @@
+import { smsGateway } from '@gateway/sms';
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
-import { smsGateway } from '@gateway/sms';
 import { requestCode } from '@/functions/src';
 import { settings } from '@/functions/src/platform/settings';
 import { call, refusalOf } from '../support/calls';
 import { clearData } from '../support/data';
 import { lastCodeSentTo, messagesTo } from '../support/mailbox';
-import { newEmail, newMobile, passMinutes } from '../support/signIn';
+import { addAccount, newEmail, newMobile, passMinutes } from '../support/signIn';
 
 jest.mock('@/functions/src/platform/log');
 
@@ -122,4 +122,26 @@ test('fault: 25 tries while the gateway is down leave the day’s allowance unto
   for (let tries = 0; tries < 25; tries++) expect(await ask(mobile)).toBe('code_not_sent');
   down.mockRestore();
   expect(await ask(mobile)).toBe(SENT);
+});
+
+test('fault: a few callers use up the day’s texts, and existing accounts have a reserve that names none of them', async () => {
+  await startCounting();
+  jest.replaceProperty(settings(), 'SMS_CODES_PER_DAY', 8);
+  const [{ provedPhone: known }, unknown] = [await addAccount({ provedPhone: newMobile() }), newMobile()];
+  const answerTo = (identifier: string) => call(null, 'requestCode', { identifier });
+  for (let count = 0; count < 12; count++) await ask(newMobile());
+
+  expect([await answerTo(known), await answerTo(unknown)]).toEqual(
+    Array(2).fill({ isForAccountsOnly: true }),
+  );
+  expect(await messagesTo(unknown)).toEqual([]);
+  expect(
+    await call(null, 'verifyCode', { identifier: known, code: await lastCodeSentTo(known) }),
+  ).toHaveProperty('token');
+
+  expect([await ask(known), await ask(known), await ask(unknown)]).toEqual([
+    SENT,
+    'sms_paused',
+    'sms_paused',
+  ]);
 });

@@ -84,7 +84,7 @@ const CHOICES: Record<Part, Partial<Record<Kind, Choice>>> = {
     saveProfile: { weight: 6 },
   },
   moderator: {
-    report: { weight: 6, person: ({ part }) => part === 'installer' },
+    report: { weight: 1, person: ({ part }) => part === 'installer' },
     hideReview: { weight: 12, job: ({ review }) => review && !review.hidden },
     restoreReview: { weight: 12, job: ({ review }) => review?.hidden },
     hideProfile: { weight: 3, person: ({ part }) => part === 'installer' },

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { range } from 'es-toolkit';
+import { countBy, range } from 'es-toolkit';
 import { isDeepStrictEqual } from 'node:util';
 import { encodeRow } from '@/domain/directory/rows';
 import { tileIdOf } from '@/domain/directory/tree';
@@ -10,7 +10,11 @@ import type { Observed } from './observe';
 // These need only what is stored and which actions were ever sent, not their order, so they
 // hold however many calls ran at once. Each returns what is wrong.
 
-type Invariant = (state: Observed, wasSent: (...words: unknown[]) => boolean) => string[];
+type Invariant = (
+  state: Observed,
+  wasSent: (...words: unknown[]) => boolean,
+  posters: Map<string, string>,
+) => string[];
 
 const unlessEqual = (subject: string, found: unknown, expected: unknown) =>
   isDeepStrictEqual(found, expected)
@@ -60,7 +64,7 @@ const rightReaders: Invariant = ({ requests, applications, users, blocks, reader
     return unlessEqual(`readers of ${id}`, readers[id], members(householdId, reads && installerId));
   });
 
-const trueRatings: Invariant = ({ profiles, reviews, applications }) =>
+const trueRatings: Invariant = ({ profiles, reviews, applications }, _, posters) =>
   profiles.flatMap(({ userId, ratingAvg, ratingCount, completedJobs }) => {
     const visible = reviews.filter(({ installerId, hidden }) => installerId === userId && !hidden);
     const tenths = visible.reduce((sum, { stars }) => sum + stars * 10, 0);
@@ -70,7 +74,10 @@ const trueRatings: Invariant = ({ profiles, reviews, applications }) =>
     const expected = [
       visible.length,
       visible.length && Math.round(tenths / visible.length) / 10,
-      jobs.length,
+      Object.values(countBy(jobs, ({ requestId }) => posters.get(requestId))).reduce(
+        (sum, count) => sum + Math.min(2, count),
+        0,
+      ),
     ];
     return unlessEqual(
       `reviews, rating and jobs of ${userId}`,
@@ -128,7 +135,9 @@ const alertsOnce: Invariant = ({ users, requests, applications, reviews, ...stat
     if (rejectionReason! in rejections && surelyHears(application) && !hadFailed)
       count(due, installerId, rejections[rejectionReason!], requestId);
   }
-  for (const { id, installerId } of reviews.filter(surelyHears))
+  for (const { id, installerId } of reviews.filter(
+    (review) => surelyHears(review) && !(review.isRepeat && review.hidden),
+  ))
     count(due, installerId, 'review_received', id);
   return [
     ...[...new Set([...due.keys(), ...sent.keys()])].flatMap((key) =>
@@ -210,5 +219,10 @@ export function brokenInvariants(state: Observed, history: Action[]) {
       keyOf(kind, jobId),
     ]),
   );
-  return INVARIANTS.flatMap((invariant) => invariant(state, (...words) => sent.has(keyOf(...words))));
+  const posters = new Map(
+    history.filter(({ kind }) => kind.startsWith('post')).map(({ id, by }) => [id, by]),
+  );
+  return INVARIANTS.flatMap((invariant) =>
+    invariant(state, (...words) => sent.has(keyOf(...words)), posters),
+  );
 }

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { REQUEST_QUOTA } from '@/constants/requests';
+import { idOf } from '@/functions/src/platform/ids';
 import { reviewIdOf } from '@/functions/src/reviews/reviewIdOf';
 import type { AlertKind } from '@/types/alert';
 import type { ApplicationStatus } from '@/types/application';
@@ -17,6 +18,8 @@ export type Person = {
   hidden: boolean;
   category: Category;
   isNear: boolean;
+  /** Whose reports of this profile await a decision. */
+  reporters?: string[];
 };
 
 export type Job = {
@@ -43,7 +46,7 @@ export type Job = {
     isParted?: boolean;
     failure?: 'called off' | 'no-show';
   };
-  review?: { stars: number; hidden: boolean };
+  review?: { stars: number; hidden: boolean; isHeld: boolean };
 };
 
 /** Each kind uses the fields that it needs. `personId` is whom it is about; `roll` is from 1 to 5. */
@@ -204,6 +207,15 @@ function decide<T>({ model, id }: Scene, authorId: string, subject: T | undefine
   return true;
 }
 
+function decideOnProfile(scene: Scene, hidden: boolean) {
+  const { model, id, by, person } = scene;
+  const { reporters = [] } = person;
+  if (reporters.includes(by) || !decide(scene, person.id, person, { hidden })) return false;
+  for (const reporter of reporters) tell(model, reporter, 'moderation_notice', idOf('outcome', id, reporter));
+  person.reporters = [];
+  return true;
+}
+
 const EFFECTS = {
   post: (scene: Scene) => post(scene, categoryOf(scene.roll), []),
   postAgain(scene: Scene) {
@@ -316,8 +328,12 @@ const EFFECTS = {
     if (job.householdId !== by || !isOver || job.review) return;
     if (model.people[job.installerId!].standing === 'deleted') return;
     job.status = 'completed';
-    job.review = { stars: roll, hidden: false };
-    tell(model, job.installerId!, 'review_received', reviewIdOf(job.id), by);
+    const isHeld =
+      Object.values(model.jobs).filter(
+        (other) => other.review && other.householdId === by && other.installerId === job.installerId,
+      ).length >= 2;
+    job.review = { stars: roll, hidden: isHeld, isHeld };
+    if (!isHeld) tell(model, job.installerId!, 'review_received', reviewIdOf(job.id), by);
   },
   editReview({ job, by, roll }: Scene) {
     if (job.householdId === by && job.review) job.review.stars = roll;
@@ -328,7 +344,9 @@ const EFFECTS = {
     Object.assign(person, { category: categoryOf(roll), isNear: isNear(roll) });
     for (const job of Object.values(model.jobs)) takeFreePlace(model, job, person);
   },
-  report: () => undefined,
+  report({ person, by }: Scene) {
+    if (isListed(person)) person.reporters = [...new Set([...(person.reporters ?? []), by])];
+  },
   block({ model, by, personId }: Scene) {
     for (const job of Object.values(model.jobs)) {
       if (job.householdId !== by && job.householdId !== personId) continue;
@@ -351,11 +369,22 @@ const EFFECTS = {
       if (job.householdId === by && roll > 3) delete job.review;
     }
   },
-  hideReview: (scene: Scene) => decide(scene, scene.job.householdId, scene.job.review, { hidden: true }),
-  restoreReview: (scene: Scene) => decide(scene, scene.job.householdId, scene.job.review, { hidden: false }),
-  hideProfile: (scene: Scene) =>
-    decide(scene, scene.personId, scene.person, { hidden: true }) && unlist(scene.model, scene.personId),
-  restoreProfile: (scene: Scene) => decide(scene, scene.personId, scene.person, { hidden: false }),
+  hideReview: (scene: Scene) =>
+    decide(scene, scene.job.householdId, scene.job.review, { hidden: true, isHeld: false }),
+  restoreReview(scene: Scene) {
+    const { id, review, householdId, installerId } = scene.job;
+    if (review?.isHeld)
+      tell(
+        scene.model,
+        installerId!,
+        'review_received',
+        reviewIdOf(id),
+        scene.model.people[householdId].standing === 'deleted' ? '' : householdId,
+      );
+    decide(scene, householdId, review, { hidden: false, isHeld: false });
+  },
+  hideProfile: (scene: Scene) => decideOnProfile(scene, true) && unlist(scene.model, scene.personId),
+  restoreProfile: (scene: Scene) => decideOnProfile(scene, false),
   removeRequest(scene: Scene) {
     const { model, job } = scene;
     if (!decide(scene, job.householdId, job.removed, { [job.householdId]: true })) return;

@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -59,7 +60,7 @@ test('with no SMS gateway an e-mail signs in; a shared export leaves the phone a
   expect(screen.queryByText('Add a mobile number')).not.toBeOnTheScreen();
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(jest.mocked(shareAsync).mock.calls[0][0]);
-  expect(JSON.parse(await file.text()).account.id).toBe(id);
+  expect(JSON.parse(strFromU8(unzipSync(await file.bytes())['data.json'])).account.id).toBe(id);
 
   fireEvent.press(screen.getByText('Sign out'));
   fireEvent.press(await screen.findByLabelText('Sign out'));

@@ -1,5 +1,6 @@
 import { handlerCaller } from '@/dev/callHandler';
 import * as functions from '@/functions/src';
+import type { User } from '@/types/user';
 
 export const call = handlerCaller(() => functions);
 
@@ -9,4 +10,14 @@ export function refusalOf(attempt: Promise<unknown>) {
     () => 'not refused',
     (error) => error.details?.reason ?? Promise.reject(error),
   );
+}
+
+/** A call from this network address, or with these claims in its token. */
+export function callWith(
+  { from = '127.0.0.1', user, claims }: { from?: string; user?: User; claims?: object },
+  name: string,
+  data = {},
+) {
+  const auth = user && { uid: user.id, token: { role: user.role, ...claims } };
+  return functions[name].run({ data, auth, rawRequest: { headers: { 'x-forwarded-for': from } } });
 }

@@ -11,7 +11,7 @@ import {
 import { plannedVisit } from '@/domain/lifecycle/timers';
 import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import { storeProfile } from '@/functions/src/directory/storeProfile';
-import { contactRef, table } from '@/functions/src/platform/collections';
+import { applicantRef, contactRef, table } from '@/functions/src/platform/collections';
 import { auth } from '@/functions/src/platform/firebase';
 import { Work } from '@/functions/src/platform/work';
 import type { Application } from '@/types/application';
@@ -85,6 +85,7 @@ export async function addApplication(
   const application = sampleApplication(installer.profile, request, { visit, ...fields });
   const sharedUntil = application.visit?.sharedUntil;
   if (sharedUntil) await contactRef(request.id).update({ sharedWith: installer.id, sharedUntil });
+  await applicantRef(request.id, installer.id).set({ installerId: installer.id });
   await table('applications').doc(application.id).set(application);
   return application;
 }

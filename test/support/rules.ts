@@ -3,7 +3,13 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { getApps, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 
-export type Token = { uid: string; role?: string; moderator?: boolean } | null;
+export type Token = {
+  uid: string;
+  role?: string;
+  moderator?: boolean;
+  epoch?: number;
+  device?: string;
+} | null;
 
 export const RULES = readFileSync('firestore.rules', 'utf8');
 

@@ -1,5 +1,7 @@
 import { isOpen, isShared } from '@/domain/lifecycle/state';
+import { isBlockedBetween } from '@/functions/src/blocks/lookUp';
 import { table } from '@/functions/src/platform/collections';
+import { Work } from '@/functions/src/platform/work';
 import type { PhotoSize } from '@/types/photo';
 import type { User } from '@/types/user';
 import { fileRef, isReport, media, type Media } from './documents';
@@ -8,11 +10,12 @@ async function isListed(installerId: string): Promise<boolean> {
   return (await table('installers').doc(installerId).get()).data()?.hidden === false;
 }
 
-// Blocks play no part: a photo that failed to load would tell an installer who had blocked them.
 async function maySeeRequest(viewer: User, requestId: string): Promise<boolean> {
   if (viewer.role !== 'installer') return false;
   const request = (await table('requests').doc(requestId).get()).data();
-  if (!request) return false;
+  const householdId = request?.householdId;
+  if (!householdId || (await Work.look((work) => isBlockedBetween(work, viewer.id, householdId))))
+    return false;
   const { acceptedInstallerId, acceptedApplicationId } = request;
   if (acceptedInstallerId === viewer.id && acceptedApplicationId)
     return isShared(
@@ -26,7 +29,7 @@ async function maySeeThrough(viewer: User, path: string): Promise<boolean> {
   const [collection, id = ''] = path.split('/');
   if (collection === 'requests') return maySeeRequest(viewer, id);
   if (collection === 'installers') return viewer.moderator || isListed(id);
-  return isReport(path) && viewer.moderator;
+  return (collection === 'authorisations' || isReport(path)) && viewer.moderator;
 }
 
 async function maySee(viewer: User, { ownerId, usedBy }: Media): Promise<boolean> {

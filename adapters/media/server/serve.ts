@@ -6,6 +6,7 @@ import { table } from '@/functions/src/platform/collections';
 import { auth } from '@/functions/src/platform/firebase';
 import { logFailure } from '@/functions/src/platform/log';
 import { RUNTIME } from '@/functions/src/platform/runtime';
+import { isSessionOf } from '@/functions/src/platform/session';
 import type { User } from '@/types/user';
 import { photoFor } from './access';
 import { PHOTO_SIZES } from './documents';
@@ -22,10 +23,12 @@ async function viewerOf(authorization = ''): Promise<User | undefined> {
   const token = await auth.verifyIdToken(authorization.replace(/^Bearer /, '')).catch(() => undefined);
   if (!token) return undefined;
   const user = (await table('users').doc(token.uid).get()).data();
-  return user?.role === token.role ? user : undefined;
+  return user && isSessionOf(user, token) ? user : undefined;
 }
 
-export const photo = onRequest({ ...RUNTIME, cors: true }, async ({ headers, query }, response) => {
+export const photo = onRequest({ ...RUNTIME, cors: true }, async ({ headers, url }, response) => {
+  // Express would make objects of names such as `key[toString]`.
+  const query: unknown = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
   response.set('Cache-Control', 'no-store');
   try {
     const viewer = await viewerOf(headers.authorization);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '../../ui/lists/List';
 import { Pill } from '@/components/ui/Pill';
 import { contentBy } from '@/domain/moderation/content';
-import { useFormat } from '@/hooks/ui/useFormat';
 import { useDecisionLog } from '@/hooks/moderation/useModeration';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { Decision } from '@/types/moderation';
-import { ACTION_LOOKS } from '../actionLooks';
+import { List } from '../../ui/lists/List';
+import { ACTION_LOOKS, outcomeOf } from '../actionLooks';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
 export function DecisionLog({ header, onOpen }: EntryListProps): ReactElement {
@@ -14,8 +14,10 @@ export function DecisionLog({ header, onOpen }: EntryListProps): ReactElement {
   const format = useFormat();
 
   const renderDecision = ({
+    id,
     target,
     action,
+    staysHidden,
     reason,
     author,
     moderator,
@@ -26,9 +28,9 @@ export function DecisionLog({ header, onOpen }: EntryListProps): ReactElement {
       <EntryCard
         target={target}
         content={contentBy(author?.name ?? null, { text: reason })}
-        pills={<Pill tone={ACTION_LOOKS[action].tone} label={t(`moderation.actions.${action}.done`)} />}
+        pills={<Pill tone={ACTION_LOOKS[action].tone} label={outcomeOf({ action, staysHidden }, t)} />}
         footnote={`${by} · ${format.moment(createdAt)}`}
-        onOpen={onOpen}
+        onOpen={() => onOpen(target, id)}
       />
     );
   };

@@ -9,7 +9,10 @@ import type { Content, ModerationTarget } from '@/types/moderation';
 import { ContentView } from '../ContentView';
 
 /** What each of the moderator's lists is given. */
-export type EntryListProps = { header: ReactNode; onOpen(target: ModerationTarget): void };
+export type EntryListProps = {
+  header: ReactNode;
+  onOpen(target: ModerationTarget, decisionId?: string): void;
+};
 
 type EntryCardProps = Partial<Pick<EntryListProps, 'onOpen'>> & {
   target: ModerationTarget;

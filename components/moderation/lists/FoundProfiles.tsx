@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '../../ui/lists/List';
-import { TextField } from '../../ui/forms/TextField';
-import { formatPhone } from '@/domain/input/phones';
 import { profileContent } from '@/domain/moderation/content';
 import { useFoundProfiles } from '@/hooks/moderation/useModeration';
+import { TextField } from '../../ui/forms/TextField';
+import { List } from '../../ui/lists/List';
 import { EntryCard, type EntryListProps } from './EntryCard';
 
 export function FoundProfiles({ header, onOpen }: EntryListProps): ReactElement {
@@ -32,7 +31,7 @@ export function FoundProfiles({ header, onOpen }: EntryListProps): ReactElement 
           target={{ kind: 'profile', id: profile.userId }}
           content={profileContent(profile)}
           hidden={profile.hidden}
-          footnote={`${profile.city} · ${formatPhone(profile.phone)}`}
+
           onOpen={onOpen}
         />
       )}

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AUTHORISATIONS, CATEGORIES, CATEGORY_ICONS, SPECIFIC_AUTHORISATIONS } from '@/constants/categories';
+import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
+import { declaredAuthorisations } from '@/domain/profiles/authorisations';
+import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
+import { DocumentRows } from '../../authorisations/DocumentRows';
 import { PhotoField } from '../../photos/PhotoField';
 import { Chip } from '../../ui/Chip';
 import { ChoiceCard } from '../../ui/forms/ChoiceCard';
 import { Field } from '../../ui/forms/Field';
-import { Row } from '../../ui/Layout';
 import { TextField } from '../../ui/forms/TextField';
-import { AUTHORISATIONS, CATEGORIES, CATEGORY_ICONS } from '@/constants/categories';
-import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
-import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
+import { Row } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
 
 function toggled<T>(chosen: T[], item: T): T[] {
   return chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item];
@@ -17,6 +20,7 @@ function toggled<T>(chosen: T[], item: T): T[] {
 export function TradeFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
   const { categories, authorisations } = form.values;
+  const isAnreUnspecified = authorisations.includes('anre');
   return (
     <>
       <Field required label={t('profile.editor.categories')} error={form.errorOf('categories')}>
@@ -41,16 +45,20 @@ export function TradeFields({ form }: { form: ProfileForm }): ReactElement {
       />
       <Field label={t('profile.editor.authorisations')} hint={t('profile.editor.authorisationsHint')}>
         <Row wrap>
-          {AUTHORISATIONS.map((kind) => (
+          {(isAnreUnspecified ? AUTHORISATIONS : SPECIFIC_AUTHORISATIONS).map((kind) => (
             <Chip
               key={kind}
               label={t(`authorisations.${kind}.name`)}
               selected={authorisations.includes(kind)}
-              onPress={() => form.change({ authorisations: toggled(authorisations, kind) })}
+              onPress={() =>
+                form.change({ authorisations: declaredAuthorisations(toggled(authorisations, kind)) })
+              }
             />
           ))}
         </Row>
       </Field>
+      {isAnreUnspecified && <Notice tone="warning" message={t('documents.whichAnre')} />}
+      <DocumentRows declared={authorisations} />
       <PhotoField
         label={t('profile.workPhotos')}
         max={MAX_PHOTOS}

@@ -3,9 +3,10 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, SPACE } from '@/constants/theme';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { Field, useFieldStyles, type FieldProps } from './Field';
+import { characterCount } from '@/utils/text';
 import { fontScaleLimit } from '../fontScaleLimit';
 import { ScrollingContext } from '../frame/Scroller';
+import { Field, useFieldStyles, type FieldProps } from './Field';
 
 type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> & {
@@ -41,7 +42,7 @@ export function TextField({
       required={required}
       hint={hint}
       error={error}
-      counter={limit ? `${input.value.length}/${limit}` : undefined}
+      counter={limit ? `${characterCount(input.value)}/${limit}` : undefined}
     >
       <TextInput
         aria-label={label}

@@ -9,24 +9,27 @@ import {
   NO_CODES,
   wasJustSent,
   withdrawCode,
+  withoutRetries,
   type CodeHistory,
   type CodeRefusal,
 } from '@/domain/accounts/oneTimeCodes';
-import type { Language } from '@/types/user';
+import { translatorFor } from '@/locales';
+import type { CallResult } from '@/types/calls';
+import type { Language, Proof } from '@/types/user';
+import { signInCodeEmail } from '../email/templates/signInCode';
 import { table, type Collections } from '../platform/collections';
 import { identifierHash, keyedHash } from '../platform/keyedHash';
 import { refusal } from '../platform/refusal';
 import { Work } from '../platform/work';
-import { codeChannel } from './codeChannel';
-
-type Proof = { identifier: string; code: string; attemptId?: string };
+import { channelTo } from './channel';
+import { spendCallerQuota } from './quotas';
 
 export function codesRef(identifier: string): DocumentReference<Collections['signInCodes']> {
   return table('signInCodes').doc(identifierHash(identifier));
 }
 
 async function readHistory(work: Work, identifier: string): Promise<CodeHistory> {
-  return (await work.read(codesRef(identifier))) ?? NO_CODES;
+  return { ...NO_CODES, ...(await work.read(codesRef(identifier))) };
 }
 
 function storeHistory(work: Work, identifier: string, history: CodeHistory): void {
@@ -38,13 +41,15 @@ function errorOf({ reason, values }: CodeRefusal): HttpsError {
   return refusal(values ? 'resource-exhausted' : 'invalid-argument', reason, values);
 }
 
-/** It never looks for an account, so a known identifier and an unknown one get the same reply. */
+/** A known identifier and an unknown one get the same reply. */
 export async function sendCode(
   identifier: string,
   language: Language,
+  caller: string,
   { unlessJustSent = false } = {},
-): Promise<void> {
-  const send = codeChannel(identifier, language);
+): Promise<CallResult<'requestCode'>> {
+  await spendCallerQuota(caller, 'codes');
+  const send = channelTo(identifier, caller);
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
   const hash = keyedHash('code', identifier, code);
 
@@ -56,15 +61,25 @@ export async function sendCode(
     storeHistory(work, identifier, history);
     return true;
   });
-  if (!isNeeded) return;
-  const outcome = await send(code).catch(async (error: unknown) => {
-    await Work.run(async (work) =>
-      storeHistory(work, identifier, withdrawCode(await readHistory(work, identifier), hash)),
-    );
-    throw error;
-  });
+  if (!isNeeded) return { isForAccountsOnly: false };
+
+  const sms = translatorFor(language)('account.message.sms', { code, minutes: CODE.minutes });
+  const outcome = await send({ email: signInCodeEmail(code, language), sms }).catch(
+    async (error: unknown) => {
+      await Work.run(async (work) =>
+        storeHistory(work, identifier, withdrawCode(await readHistory(work, identifier), hash)),
+      );
+      throw error;
+    },
+  );
   // It may still arrive, so it stays good.
   if (outcome === 'unanswered') throw refusal('unavailable', 'code_not_sent', { context: outcome });
+  return { isForAccountsOnly: outcome === 'if_known' };
+}
+
+/** A device that has just signed in could otherwise repeat its attempt for a new token. */
+export async function endRetries(work: Work, identifier: string): Promise<void> {
+  storeHistory(work, identifier, withoutRetries(await readHistory(work, identifier)));
 }
 
 /**
@@ -72,10 +87,16 @@ export async function sendCode(
  * the code stays usable.
  */
 export async function redeemCode<T>(
-  { identifier, code, attemptId = randomUUID() }: Proof,
+  { identifier, code, attemptId = randomUUID() }: Proof & { attemptId?: string },
+  caller: string,
   whenProved: (work: Work) => Promise<T>,
 ): Promise<T> {
-  const guess = { hash: keyedHash('code', identifier, code), attempt: keyedHash('attempt', attemptId) };
+  await spendCallerQuota(caller, 'guesses');
+  const guess = {
+    hash: keyedHash('code', identifier, code),
+    attempt: keyedHash('attempt', attemptId),
+    caller: keyedHash('guesser', identifier, caller),
+  };
   const outcome = await Work.run(async (work): Promise<{ refused: CodeRefusal } | { result: T }> => {
     const before = await readHistory(work, identifier);
     const { history, refused } = guessCode(before, guess, work.now);

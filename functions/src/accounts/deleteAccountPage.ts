@@ -4,17 +4,17 @@ import type { TFunction } from 'i18next';
 import { CODE } from '@/constants/signIn';
 import { identifierKind } from '@/domain/accounts/identifiers';
 import { proofSchema, requestCodeSchema } from '@/domain/accounts/schema';
+import type { Proof } from '@/types/user';
 import type { Link } from '../email/frame';
 import type { Content } from '../pages/page';
 import { explain, pageApp, pageFunction, pageUrl, postedIn, show, type PageContext } from '../pages/pageApp';
 import { table } from '../platform/collections';
-import { cleanInput, refuseOversized } from '../platform/input';
+import { cleanInput } from '../platform/input';
 import { keyedHash } from '../platform/keyedHash';
 import { callerOf } from './caller';
 import { redeemCode, sendCode } from './codes';
 import { closeAccount, eraseNowOrLater } from './deleteAccount';
 import { ownerOf } from './identifiers';
-import { spendCallerQuota } from './quotas';
 
 /** What the last form sent. The first has no code. */
 type Posted = { identifier: string; code?: string; hasCode: boolean; alsoReviews: boolean };
@@ -79,13 +79,10 @@ function askCode(t: TFunction, { identifier, alsoReviews }: Posted): Content {
 }
 
 /** Resolves to whether there was an account. A second tap finds the code gone with it, so the first leaves a receipt. */
-async function deleteWithCode(
-  proof: { identifier: string; code: string },
-  alsoReviews: boolean,
-): Promise<boolean> {
+async function deleteWithCode(proof: Proof, caller: string, alsoReviews: boolean): Promise<boolean> {
   const receipt = table('deletionReceipts').doc(keyedHash('deletion', proof.identifier, proof.code));
   try {
-    const deletion = await redeemCode(proof, async (work) => {
+    const deletion = await redeemCode(proof, caller, async (work) => {
       const user = await ownerOf(work, proof.identifier);
       if (!user) return null;
       work.set(receipt, { expireAt: addMinutes(work.now, CODE.minutes) });
@@ -103,20 +100,17 @@ async function deleteWithCode(
 async function answer(c: PageContext, posted: Posted): Promise<Content> {
   const { language, t } = c.var;
   const caller = callerOf(c.env.incoming);
-  refuseOversized(posted);
+
   if (posted.code === undefined) {
     const { identifier } = cleanInput(requestCodeSchema, posted);
-    if (!posted.hasCode) {
-      await spendCallerQuota(caller, 'codes');
-      // With no script, nothing keeps the button from being tapped twice.
-      await sendCode(identifier, language, { unlessJustSent: true });
-    }
+    // With no script, nothing keeps the button from being tapped twice.
+    if (!posted.hasCode) await sendCode(identifier, language, caller, { unlessJustSent: true });
     return askCode(t, posted);
   }
 
   const proof = cleanInput(proofSchema, posted);
-  await spendCallerQuota(caller, 'guesses');
-  return (await deleteWithCode(proof, posted.alsoReviews))
+
+  return (await deleteWithCode(proof, caller, posted.alsoReviews))
     ? { title: t('account.deletion.done'), paragraphs: [t('account.deletionPage.kept')] }
     : {
         title: t('account.deletion.action'),

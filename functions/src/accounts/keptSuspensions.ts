@@ -12,15 +12,17 @@ export function keepSuspension(work: Work, { suspension }: User, identifierHashe
   for (const hash of identifierHashes) work.set(keptSuspensions.doc(hash), { suspension, expireAt });
 }
 
+export async function keptSuspension(work: Work, identifierHash: string): Promise<User['suspension']> {
+  const kept = await work.read(keptSuspensions.doc(identifierHash));
+  // Firestore deletes an expired document up to a day late.
+  return kept && kept.expireAt > work.now ? kept.suspension : null;
+}
+
 /**
  * The suspension that the account taking this identifier must carry. It moves onto that account,
  * so that a moderator who lifts it there ends it.
  */
-export async function inheritedSuspension(work: Work, identifierHash: string): Promise<User['suspension']> {
-  const ref = keptSuspensions.doc(identifierHash);
-  const kept = await work.read(ref);
-  if (!kept) return null;
-  work.delete(ref);
-  // Firestore deletes an expired document up to a day late.
-  return kept.expireAt > work.now ? kept.suspension : null;
+export function inheritedSuspension(work: Work, identifierHash: string): Promise<User['suspension']> {
+  work.delete(keptSuspensions.doc(identifierHash));
+  return keptSuspension(work, identifierHash);
 }

@@ -2,20 +2,21 @@ import { randomUUID } from 'node:crypto';
 import type { InferType } from 'yup';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
-import { requestCodeSchema, verifyCodeSchema } from '@/domain/accounts/schema';
 import { identifierKind } from '@/domain/accounts/identifiers';
+import { requestCodeSchema, verifyCodeSchema } from '@/domain/accounts/schema';
 import type { User } from '@/types/user';
-import { inheritedSuspension } from './keptSuspensions';
 import { publicCall } from '../platform/calls';
 import { auth } from '../platform/firebase';
+import { identifierHash } from '../platform/keyedHash';
 import type { Work } from '../platform/work';
 import { ensureAuthUser } from './authUser';
 import { callerOf } from './caller';
 import { redeemCode, sendCode } from './codes';
 import { storeAccount } from './createAccount';
 import { ownerOf } from './identifiers';
-import { identifierHash } from '../platform/keyedHash';
-import { spendCallerQuota } from './quotas';
+import { inheritRecord } from './keptRecords';
+import { inheritedSuspension } from './keptSuspensions';
+import { sessionClaims } from './sessions';
 
 async function register(
   work: Work,
@@ -38,28 +39,26 @@ async function register(
     createdAt: work.now,
   };
   storeAccount(work, user);
+  await inheritRecord(work, user, identifier);
   return user;
 }
 
 export const requestCode = publicCall(
   { name: 'requestCode', schema: requestCodeSchema },
-  async ({ identifier, language }, { rawRequest }) => {
-    await spendCallerQuota(callerOf(rawRequest), 'codes');
-    await sendCode(identifier, language);
-  },
+  ({ identifier, language }, { rawRequest }) => sendCode(identifier, language, callerOf(rawRequest)),
 );
 
 export const verifyCode = publicCall(
   { name: 'verifyCode', schema: verifyCodeSchema },
   async (input, { rawRequest }) => {
-    await spendCallerQuota(callerOf(rawRequest), 'guesses');
     const user = await redeemCode(
       input,
+      callerOf(rawRequest),
       async (work) => (await ownerOf(work, input.identifier)) ?? register(work, input),
     );
     if (!user) return { needsSignUp: true };
     await ensureAuthUser(user);
-    // With no claims of its own: one inside the token would outlive any change to the stored claim.
-    return { token: await auth.createCustomToken(user.id) };
+    // The role stays out of it: a claim inside the token would outlive any change to the stored one.
+    return { token: await auth.createCustomToken(user.id, user.sessions && sessionClaims(user)) };
   },
 );

@@ -4,6 +4,8 @@ import { installerName, shortName } from '@/domain/accounts/names';
 import { naming } from '@/domain/alerts/facts';
 import { applicantCopyOf, applicantIdentityOf } from '@/domain/applications/copies';
 import { installerCopyOf } from '@/domain/favourites/lists';
+import { originalWords } from '@/domain/input/originalWords';
+import { nameWordsOf } from '@/domain/moderation/nameWords';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { User } from '@/types/user';
@@ -95,12 +97,14 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
   ],
   users: [
     copy({
-      facts: (user: User) => [householdName(user), user.phone],
+      facts: (user: User) => [user.displayName, user.phone],
       heldBy: (id) => [table('requests').where('householdId', '==', id)],
       write: async (work, user, request, ref) => {
         updateIfStale(work, ref, request, { householdName: householdName(user) });
-        updateIfStale(work, contactRef(request.id), await work.read(contactRef(request.id)), {
+        const contact = await work.read(contactRef(request.id));
+        updateIfStale(work, contactRef(request.id), contact && { original: null, ...contact }, {
           phone: user.phone,
+          original: originalWords(contact?.original ?? request, user.displayName),
         });
       },
     }),
@@ -117,6 +121,11 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
       heldBy: (id) => [table('reviews').where('householdId', '==', id)],
       write: (work, user, review, ref) =>
         updateIfStale(work, ref, review, { authorName: householdName(user) }),
+    }),
+    copy({
+      facts: (user: User) => user.displayName,
+      heldBy: (id) => [table('accountNames').where('userId', '==', id)],
+      write: (work, user, name, ref) => updateIfStale(work, ref, name, { words: nameWordsOf(user) }),
     }),
     nameOnBlocks((user: User) => (user.role === 'household' ? householdName(user) : null)),
   ],

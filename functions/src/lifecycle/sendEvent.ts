@@ -1,5 +1,6 @@
 import { isEqual, uniqBy } from 'es-toolkit';
 import { FORMAT_VERSION } from '@/constants/app';
+import { REPEAT_LIMIT } from '@/constants/moderation';
 import { happeningTo } from '@/domain/alerts/facts';
 import { requestCopyOf } from '@/domain/applications/copies';
 import { otherSide } from '@/domain/lifecycle/changes';
@@ -12,10 +13,11 @@ import type { Application } from '@/types/application';
 import type { RequestContact, ServiceRequest } from '@/types/request';
 import { eraseTitleFromAlerts, notify } from '../alerts/notify';
 import { storeProfile } from '../directory/storeProfile';
-import { contactRef, table } from '../platform/collections';
+import { applicantRef, contactRef, table } from '../platform/collections';
 import { applicationIdOf } from '../platform/ids';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { recentJobs } from './dealings';
 import { jobOfApplication } from './readJob';
 
 // The one writer of a job's life cycle: statuses, the visit, the history and who may read the address.
@@ -47,9 +49,11 @@ function store(work: Work, before: Job, { request, application }: Job): void {
   if (!application || application === before.application) return;
   writtenIn(work).applications.set(application.id, application);
   work.set(table('applications').doc(application.id), application);
+  const { installerId } = application;
+  if (!before.application) work.set(applicantRef(request.id, installerId), { installerId });
   const sharedUntil = application.visit?.sharedUntil ?? null;
   if (!isEqual(sharedUntil, before.application?.visit?.sharedUntil ?? null))
-    work.update(contactRef(request.id), { sharedWith: sharedUntil && application.installerId, sharedUntil });
+    work.update(contactRef(request.id), { sharedWith: sharedUntil && installerId, sharedUntil });
 }
 
 /** What a change to the request means for its other applications. */
@@ -144,8 +148,20 @@ async function countCompletedJob(
   application: Application | null,
 ): Promise<void> {
   if (application?.visit?.stage !== 'completed' || before?.visit?.stage === 'completed') return;
-  const profile = await work.read(table('installers').doc(application.installerId));
-  if (profile) await storeProfile(work, profile, { ...profile, completedJobs: profile.completedJobs + 1 });
+  const { installerId, householdId } = application;
+  if (!householdId) return;
+  const [profile, earlier] = await Promise.all([
+    work.read(table('installers').doc(installerId)),
+    recentJobs(work, householdId, installerId),
+  ]);
+  // Or one friend could make a newcomer look like a veteran in an evening.
+  if (profile && (earlier[installerId] ?? 0) < REPEAT_LIMIT.count)
+    await storeProfile(work, profile, { ...profile, completedJobs: profile.completedJobs + 1 });
+}
+
+async function eraseCopiedText(work: Work, { id, erasedAt }: ServiceRequest): Promise<void> {
+  if (!erasedAt) work.update(contactRef(id), { original: null });
+  await eraseTitleFromAlerts(work, id);
 }
 
 /** Asks the table, then stores its answer and all that follows from it. Resolves to whether the job changed. */
@@ -178,7 +194,7 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
   });
   await Promise.all([
     ...alerts,
-    before.request.title !== '' && request.title === '' && eraseTitleFromAlerts(work, request.id),
+    before.request.title !== '' && request.title === '' && eraseCopiedText(work, request),
     updateRivals(work, before.request, request),
     updateDiary(work, before.application, application),
     countCompletedJob(work, before.application, application),

@@ -1,8 +1,10 @@
-import { groupBy } from 'es-toolkit';
+import { countBy, groupBy, isEqual } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { shortName } from '@/domain/accounts/names';
 import { applicantCopyOf } from '@/domain/applications/copies';
 import { installerCopyOf } from '@/domain/favourites/lists';
+import { holdsContacts, maskContacts } from '@/domain/input/masking';
+import { originalWords } from '@/domain/input/originalWords';
 import { bookedTime, isBooking, isCounted } from '@/domain/lifecycle/state';
 import { isPlanned } from '@/domain/lifecycle/view';
 import {
@@ -13,17 +15,23 @@ import {
   type Format1Request,
 } from '@/domain/storage/fromFormat1';
 import type { Application } from '@/types/application';
+import type { Block, Case } from '@/types/moderation';
 import type { ServiceRequest } from '@/types/request';
+import type { Review } from '@/types/review';
+import { storeName } from '../accounts/createAccount';
+import { shutOut } from '../blocks/storeBlock';
 import { refreshCopies, updateIfStale } from '../copies/copiedFacts';
 import { rebuildDirectory } from '../directory/rebuild';
 import { stillLive } from '../lifecycle/liveJobs';
 import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
 import { claimTime, sendEvent } from '../lifecycle/sendEvent';
+import { readSubject } from '../moderation/subjects';
 import { changeEach } from '../platform/changeEach';
-import { contactRef, table, type Delivery } from '../platform/collections';
+import { applicantRef, contactRef, table, type Delivery } from '../platform/collections';
 import { forEachFound } from '../platform/forEachFound';
 import { applicationIdOf } from '../platform/ids';
-import type { Work } from '../platform/work';
+import { Work } from '../platform/work';
+import { storeReview } from '../reviews/storeReview';
 
 async function upgradeJob(
   work: Work,
@@ -31,7 +39,13 @@ async function upgradeJob(
   ref: DocumentReference<ServiceRequest>,
 ): Promise<void> {
   if (stored.formatVersion >= 2) return;
-  const request = upgradeRequest(stored as unknown as Format1Request);
+  const request = {
+    ...upgradeRequest(stored as unknown as Format1Request),
+    title: maskContacts(stored.title),
+    description: maskContacts(stored.description),
+  };
+  const household = stored.householdId && (await work.read(table('users').doc(stored.householdId)));
+  const original = household ? originalWords(stored, household.displayName) : null;
   const [old, contact] = await Promise.all([
     work.list(table('applications').where('requestId', '==', request.id)),
     work.read(contactRef(request.id)),
@@ -57,11 +71,19 @@ async function upgradeJob(
       },
     };
   });
-  for (const application of applications) work.set(table('applications').doc(application.id), application);
+  for (const application of applications) {
+    const { id, installerId } = application;
+    work.set(table('applications').doc(id), application);
+    work.set(applicantRef(request.id, installerId), { installerId });
+  }
   work.set(ref, { ...request, applicationCount: applications.filter(isCounted).length });
   const sharedUntil = applications.find(isBooking)?.visit?.sharedUntil ?? null;
   if (contact)
-    work.update(contactRef(request.id), { sharedWith: sharedUntil && contact.sharedWith, sharedUntil });
+    work.update(contactRef(request.id), {
+      sharedWith: sharedUntil && contact.sharedWith,
+      sharedUntil,
+      original,
+    });
 }
 
 /** Format 1 let a job outlast a block or a hidden profile, and offered one hour to several households. */
@@ -94,6 +116,43 @@ async function upgradeDelivery(
   work.set(ref, { userId: alert.userId, progress, dueAt, expireAt: stored.expireAt });
 }
 
+/** A review that was published stays so. */
+async function upgradeReviews(): Promise<void> {
+  const pairOf = ({ householdId, installerId }: Review): string => `${householdId} ${installerId}`;
+  const all = await table('reviews').select('householdId', 'installerId').get();
+  const counts = countBy(all.docs, (found) => pairOf(found.data() as Review));
+  const upgraded = (review: Review): Review => ({
+    ...review,
+    text: maskContacts(review.text),
+    reply:
+      review.reply && review.authorName !== null
+        ? { ...review.reply, text: maskContacts(review.reply.text) }
+        : null,
+    replyHidden: review.replyHidden && review.authorName !== null,
+    ...(review.householdId && (counts[pairOf(review)] ?? 0) > 1 && { isRepeat: true }),
+  });
+  await forEachFound(table('reviews'), async (found) => {
+    if (isEqual(found.data(), upgraded(found.data()))) return;
+    await Work.run(async (work) => {
+      const before = await work.read(found.ref);
+      if (before) await storeReview(work, { before, after: upgraded(before) });
+    });
+  });
+}
+
+async function upgradeBlock(work: Work, { blockerId, blockedId }: Block): Promise<void> {
+  const [blocker, blocked] = await Promise.all(
+    [blockerId, blockedId].map((id) => work.read(table('users').doc(id))),
+  );
+  if (blocker && blocked) shutOut(work, blocker, blocked);
+}
+
+async function upgradeCase(work: Work, { target }: Case, ref: DocumentReference<Case>): Promise<void> {
+  const authorId = (await readSubject(work, target))?.authorId ?? null;
+  const author = authorId ? await work.read(table('users').doc(authorId)) : undefined;
+  work.update(ref, { authorId, isAuthorSuspended: Boolean(author?.suspension) });
+}
+
 export async function toFormat2(): Promise<void> {
   await forEachFound(table('notifications'), async (found) => {
     if (found.data().kind) return;
@@ -113,9 +172,21 @@ export async function toFormat2(): Promise<void> {
   const byAuthor = groupBy(reviews.docs, (review) => String(review.get('householdId')));
   await forEachFound(table('users').where('role', '==', 'household'), async (found) => {
     const name = shortName(found.data().displayName);
-    if (byAuthor[found.id]?.some((review) => review.get('authorName') !== name))
+    if (
+      holdsContacts(found.data().displayName) ||
+      byAuthor[found.id]?.some((review) => review.get('authorName') !== name)
+    )
       await refreshCopies('users', found.id);
   });
+  await upgradeReviews();
+  await changeEach(table('blocks'), upgradeBlock);
+  await changeEach(table('cases'), upgradeCase);
+  await forEachFound(table('users'), ({ ref }) =>
+    Work.run(async (work) => {
+      const user = await work.read(ref);
+      if (user) storeName(work, user);
+    }),
+  );
   await changeEach(table('favourites'), async (work, favourite, ref) => {
     const profile = await work.read(table('installers').doc(favourite.installerId));
     updateIfStale(work, ref, favourite, { installer: installerCopyOf(profile) });

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { MAX_BLOCKS } from '@/constants/moderation';
 import { idField } from '@/domain/input/fields';
 import type { User } from '@/types/user';
-import { blockRef } from '../blocks/lookUp';
+import { deleteBlock, storeBlock } from '../blocks/storeBlock';
 import { sendToEach } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
@@ -37,12 +37,7 @@ export const blockPerson = transactionCall(
     if (blocks.length >= MAX_BLOCKS)
       throw refusal('resource-exhausted', 'too_many_blocks', { max: MAX_BLOCKS });
 
-    work.set(blockRef(blocker.id, userId), {
-      blockerId: blocker.id,
-      blockedId: userId,
-      blockedName: await publicName(work, blocked),
-      createdAt: work.now,
-    });
+    storeBlock(work, blocker, blocked, await publicName(work, blocked));
     await separate(work, blocker, userId);
   },
 );
@@ -50,5 +45,5 @@ export const blockPerson = transactionCall(
 /** A visit that the block called off stays off. */
 export const unblockPerson = transactionCall(
   { name: 'unblockPerson', ...ACCESS },
-  async (work, blocker, { userId }) => work.delete(blockRef(blocker.id, userId)),
+  (work, blocker, { userId }) => deleteBlock(work, { blockerId: blocker.id, blockedId: userId }),
 );

@@ -1,4 +1,5 @@
 export { blockPerson, unblockPerson } from './blockPerson';
-export { inspectContent, moderate } from './moderate';
+export { inspectContent } from './inspectContent';
+export { moderate } from './moderate';
 export { countModeration, listNoShows, listSuspended } from './overview';
 export { reportContent } from './reportContent';

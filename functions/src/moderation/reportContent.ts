@@ -1,7 +1,7 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { versionOf } from '@/domain/moderation/content';
-import { caseIdOf, keptUntil, reportSchema } from '@/domain/moderation/schema';
-import type { Report } from '@/types/moderation';
+import { caseIdOf, newCase, reportSchema } from '@/domain/moderation/schema';
+import type { Case, Report } from '@/types/moderation';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
@@ -26,14 +26,19 @@ async function changeKeptPhotos(
     });
 }
 
-async function addToCase(work: Work, report: Report, partyIds: string[]): Promise<void> {
-  const { caseId: id, target, content, reason } = report;
-  const open = await work.read(table('cases').doc(id));
-  work.set(table('cases').doc(id), {
-    ...(open ?? { id, target, content, openedAt: work.now, expireAt: keptUntil(work.now) }),
+async function addToCase(
+  work: Work,
+  open: Case,
+  { reason, authorId }: Report,
+  partyIds: string[],
+): Promise<void> {
+  const author = authorId ? await work.read(table('users').doc(authorId)) : undefined;
+  work.set(table('cases').doc(open.id), {
+    ...open,
     partyIds,
-    reasons: [...new Set([...(open?.reasons ?? []), reason])],
-    reportCount: (open?.reportCount ?? 0) + 1,
+    isAuthorSuspended: Boolean(author?.suspension),
+    reasons: [...new Set([...open.reasons, reason])],
+    reportCount: open.reportCount + 1,
   });
 }
 
@@ -43,26 +48,31 @@ export const reportContent = transactionCall(
     const subject = await readSubject(work, target);
     if (!subject) throw refusal('not-found', 'not_found');
     const { authorId, content } = subject;
-    // One report from each person for each version of the content.
-    const id = idOf('report', reporter.id, caseIdOf(target), versionOf(content));
+    const partyIds = partiesTo(subject);
+    const open =
+      (await work.read(table('cases').doc(caseIdOf(target)))) ??
+      newCase({ target, authorId, partyIds, content, reasons: [] }, work.now);
+    // In each case, one report from each person for each version of the content.
+    const id = idOf('report', reporter.id, open.id, open.openedAt.toISOString(), versionOf(content));
     if (await work.read(table('reports').doc(id))) return;
     if (authorId === reporter.id) throw refusal('failed-precondition', 'report_own');
     if (!(await subject.isVisibleTo(reporter))) throw refusal('not-found', 'not_found');
 
     const report: Report = {
       id,
-      caseId: caseIdOf(target),
+      caseId: open.id,
       target,
       reporterId: reporter.id,
       authorId,
       reason,
       details,
       content,
-      createdAt: work.now,
+      // A case finds its reports by their time, and another instance's clock may have opened it.
+      createdAt: work.now > open.openedAt ? work.now : open.openedAt,
     };
     work.set(table('reports').doc(id), report);
     await Promise.all([
-      addToCase(work, report, partiesTo(subject)),
+      addToCase(work, open, report, partyIds),
       changeKeptPhotos(work, report, [], content.photoKeys),
     ]);
   },

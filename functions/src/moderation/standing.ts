@@ -23,6 +23,8 @@ export async function storeStanding(
 
 async function storeSuspension(work: Work, userId: string, suspension: User['suspension']): Promise<void> {
   work.update(table('users').doc(userId), { suspension });
+  for (const { id } of await work.list(table('cases').where('authorId', '==', userId)))
+    work.update(table('cases').doc(id), { isAuthorSuspended: suspension !== null });
   const profile = await work.read(table('installers').doc(userId));
   if (profile)
     await storeStanding(work, profile, {

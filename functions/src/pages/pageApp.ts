@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/constants/app';
 import { describeProblem, type FieldProblems, type MessageValues } from '@/domain/input/problems';
 import { translatorFor, type RefusalReason } from '@/locales';
 import type { Language } from '@/types/user';
+import { refuseUnusable } from '../platform/input';
 import { logFailure } from '../platform/log';
 import { RUNTIME } from '../platform/runtime';
 import { settings } from '../platform/settings';
@@ -51,12 +52,14 @@ export async function show(c: PageContext, { links = [], ...content }: Content):
   return c.html(await pageHtml({ ...content, links: [...links, otherLanguage] }, language), content.status);
 }
 
-/** A posted form's fields, without any file. */
+/** A posted form's fields, without any file. An oversized form is refused here, so no page can echo it. */
 export async function postedIn(c: PageContext): Promise<Partial<Record<string, string>>> {
   const fields = Object.entries(await c.req.parseBody().catch(() => ({})));
-  return Object.fromEntries(
+  const posted = Object.fromEntries(
     fields.filter((field): field is [string, string] => typeof field[1] === 'string'),
   );
+  refuseUnusable(posted);
+  return posted;
 }
 
 export function brokenLink(t: TFunction, status: 400 | 404 = 400): Content {

@@ -10,10 +10,11 @@ import type { CallName, CallResult } from '@/types/calls';
 import type { Role, User } from '@/types/user';
 import { callRate } from './callRate';
 import { table } from './collections';
-import { cleanInput, refuseOversized } from './input';
+import { cleanInput, refuseUnusable } from './input';
 import { logFailure } from './log';
 import { refusal } from './refusal';
 import { RUNTIME } from './runtime';
+import { isSessionOf, type Claims } from './session';
 import { Work } from './work';
 
 type Callable = CallableFunction<unknown, Promise<unknown>>;
@@ -41,7 +42,7 @@ function guarded(
 ): Callable {
   return onCall({ ...RUNTIME, ...runtime }, async (request) => {
     try {
-      refuseOversized(request.data, maxCharacters);
+      refuseUnusable(request.data, maxCharacters);
       return await answer(request);
     } catch (error) {
       if (error instanceof HttpsError) throw error;
@@ -52,9 +53,7 @@ function guarded(
   });
 }
 
-function admit(user: User | undefined, roleClaim: unknown, who: Access['who']): User {
-  // A deleted user's token works for up to an hour, so only the live document counts.
-  if (!user || user.role !== roleClaim) throw refusal('unauthenticated', 'signed_out');
+function admit(user: User, who: Access['who']): User {
   if (who === 'account') return user;
   if (user.suspension) throw refusal('permission-denied', 'account_suspended');
   if (who === 'member' || who === user.role || (who === 'moderator' && user.moderator)) return user;
@@ -69,11 +68,15 @@ export function publicCall<Name extends CallName, Input>(
   return guarded(definition, (request) => handle(cleanInput(definition.schema, request.data), request));
 }
 
-/** Runs a call's handler for whoever has proved to be `auth`: by their ID token, or by a link that only they were sent. */
-export async function asCaller<Input, Result>(
+type Asking = { auth?: { uid: string; token: Claims }; data: unknown };
+
+type Handler<Input, Result> = (work: Work, caller: User, input: Input) => Promise<Result>;
+
+async function runCall<Input, Result>(
   { name, schema, who, perHour }: Definition<string, Input> & Access,
-  { auth, data }: { auth?: { uid: string; token: Record<string, unknown> }; data: unknown },
-  handle: (work: Work, caller: User, input: Input) => Promise<Result>,
+  { auth, data }: Asking,
+  handle: Handler<Input, Result>,
+  isProved: typeof isSessionOf = isSessionOf,
 ): Promise<Result> {
   if (!auth) throw refusal('unauthenticated', 'signed_out');
   const rate = callRate(auth.uid, name, perHour);
@@ -81,7 +84,8 @@ export async function asCaller<Input, Result>(
   try {
     return await Work.run(async (work) => {
       const [user] = await Promise.all([work.read(table('users').doc(auth.uid)), rate.refuseIfSpent()]);
-      const caller = admit(user, auth.token.role, who);
+      if (!user || !isProved(user, auth.token)) throw refusal('unauthenticated', 'signed_out');
+      const caller = admit(user, who);
       mustCount = true;
       rate.count(work);
       return handle(work, caller, cleanInput(schema, data, work.now));
@@ -93,21 +97,30 @@ export async function asCaller<Input, Result>(
   }
 }
 
+/** Runs a call's handler for someone who has no session, and is known by a link that only they were sent. */
+export function asCaller<Input, Result>(
+  definition: Definition<string, Input> & Access,
+  asking: Asking,
+  handle: Handler<Input, Result>,
+): Promise<Result> {
+  return runCall(definition, asking, handle, ({ role }, claims) => role === claims.role);
+}
+
 /** A signed-in call that is one transaction, from reading the caller to the last notification. */
 export function transactionCall<Name extends string, Input>(
   definition: Definition<Name, Input> & Access,
   handle: (work: Work, caller: User, input: Input) => Promise<ResultOf<Name>>,
 ): Callable {
-  return guarded(definition, (request) => asCaller(definition, request, handle));
+  return guarded(definition, (request) => runCall(definition, request, handle));
 }
 
 /** A signed-in call whose work is too long for a transaction, or reaches outside Firestore. */
 export function longCall<Name extends string, Input>(
   definition: Definition<Name, Input> & Access,
-  handle: (caller: User, input: Input) => Promise<ResultOf<Name>>,
+  handle: (caller: User, input: Input, request: CallableRequest<unknown>) => Promise<ResultOf<Name>>,
 ): Callable {
   return guarded(definition, async (request) => {
-    const admitted = await asCaller(definition, request, async (_, caller, input) => ({ caller, input }));
-    return handle(admitted.caller, admitted.input);
+    const admitted = await runCall(definition, request, async (_, caller, input) => ({ caller, input }));
+    return handle(admitted.caller, admitted.input, request);
   });
 }

@@ -3,7 +3,7 @@ import type { CodeHistory } from '@/domain/accounts/oneTimeCodes';
 import type { SentMessage } from '@/domain/alerts/pace';
 import type { Owed } from '@/domain/alerts/plan';
 import type { Documents } from '@/types/documents';
-import type { Report } from '@/types/moderation';
+import type { Case, Content, Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
 import type { Review } from '@/types/review';
 import type { Role, User } from '@/types/user';
@@ -23,9 +23,29 @@ export type Delivery = Expiring & {
   dueAt: Date | null;
 };
 
+/** What a person cannot shed by starting again. It names none of their reviews or jobs. */
+export type KeptRecord = Expiring & {
+  /** Null until an account has taken it over. */
+  userId: string | null;
+  /** The keyed hash of the uid that left it. */
+  leftBy: string;
+  blockerIds: string[];
+  /** How many, by installer. */
+  reviews: Record<string, number>;
+  jobs: Record<string, number>;
+};
+
 /** Every collection. One that is added here needs its row in `PERSONAL_DATA`. */
 export type Collections = Documents & {
   reports: Report;
+  /** By decision id: what it rested on. Kept out of the log, which even a moderator whom it concerns can list. */
+  evidence: Expiring & Pick<Case, 'authorId' | 'partyIds'> & { content: Content | null; reportIds: string[] };
+  /** By uid: the folded words of a name, by which a moderator finds the account. */
+  accountNames: { userId: string; words: string[] };
+  /** By `{requestId}_{installerId}`. The rules cannot work out an application's id, so they look here. */
+  applicants: { installerId: string };
+  /** By the keyed hash of an identifier that an account has left, and then by the uid of the next to take it. */
+  keptRecords: KeptRecord;
   /** By review id. Rules cannot hide one field of a public review, so a hidden reply waits here. */
   withheldReplies: Expiring & Pick<Review, 'installerId' | 'reply'>;
   deliveries: Delivery;
@@ -63,4 +83,11 @@ function tableUnder<Name extends keyof Subcollections>(
 
 export function contactRef(requestId: string): DocumentReference<RequestContact> {
   return tableUnder(table('requests').doc(requestId), 'private').doc('contact');
+}
+
+export function applicantRef(
+  requestId: string,
+  installerId: string,
+): DocumentReference<Collections['applicants']> {
+  return table('applicants').doc(`${requestId}_${installerId}`);
 }

@@ -21,6 +21,19 @@ export function refuseOversized(input: unknown, maxCharacters = CALL_INPUT.maxCh
   visit('', input, 0);
 }
 
+/** Firestore cannot store half a character, and a key such as `toString` breaks whatever prints its object. */
+function isMalformed(value: unknown): boolean {
+  if (typeof value === 'string') return /\p{Surrogate}/u.test(value);
+  if (typeof value !== 'object' || value === null) return false;
+  return Object.entries(value).some(([key, inner]) => key in Object.prototype || isMalformed(inner));
+}
+
+/** The first thing that every call and posted form goes through. */
+export function refuseUnusable(input: unknown, maxCharacters?: number): void {
+  refuseOversized(input, maxCharacters);
+  if (isMalformed(input)) throw invalidInput({});
+}
+
 export function cleanInput<T>(schema: Schema<T>, input: unknown, now = new Date()): T {
   try {
     return checkInput(schema, input ?? {}, now);

@@ -1,3 +1,4 @@
 export { clearEndedInactivity } from './clearEndedInactivity';
 
 export { saveProfile } from './saveProfile';
+export { sendAuthorisation } from './sendAuthorisation';

@@ -1,9 +1,10 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { isEqual, pick } from 'es-toolkit';
-import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
+import { CATEGORIES } from '@/constants/categories';
 import { profileContent } from '@/domain/moderation/content';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
+import { declaredAuthorisations } from '@/domain/profiles/authorisations';
 import { inWeekOrder, isInactiveOn } from '@/domain/profiles/availability';
 import { profileSchema } from '@/domain/profiles/schema';
 import { ratingFrom, STARS } from '@/domain/reviews/ratings';
@@ -59,7 +60,7 @@ export const saveProfile = transactionCall(
       nameWords: nameWordsOf(input),
       photoUrl: input.photoKey && mediaKeeper.urlOf(input.photoKey),
       categories: CATEGORIES.filter((category) => input.categories.includes(category)),
-      authorisations: AUTHORISATIONS.filter((kind) => input.authorisations.includes(kind)),
+      authorisations: declaredAuthorisations(input.authorisations),
       schedule: inWeekOrder(input.schedule),
     };
     await Promise.all([

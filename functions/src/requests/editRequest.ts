@@ -1,10 +1,12 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { isEqual } from 'es-toolkit';
+import { originalWords } from '@/domain/input/originalWords';
 import type { Job } from '@/domain/lifecycle/state';
 import { obstacleTo } from '@/domain/lifecycle/table';
 import { isRedirect } from '@/domain/requests/matching';
 import { requestSchema, requestSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
 import type { RefusalReason } from '@/locales';
+import type { User } from '@/types/user';
 import { ownJob } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
@@ -23,20 +25,23 @@ function alreadyHolds(document: object | undefined, fields: object): boolean {
 /** Makes a stored request say what the input says. If it does already, that succeeds in any status. */
 export async function reviseRequest(
   work: Work,
+  { id: householdId, displayName }: User,
   job: Job,
-  typed: CheckedRequest & { householdId: string },
+  typed: CheckedRequest,
   reasonIfTooLate?: RefusalReason,
 ): Promise<{ notified: number }> {
   const { request: stored } = job;
-  const { id, householdId } = typed;
+  const { id } = typed;
   const earlier = await installersBefore(work, stored);
   const input = {
     ...withoutFailedTarget(typed, earlier),
     householdId,
     urgent: typed.urgent ?? stored.urgent,
   };
-  const [content, contact] = [publicContent(input), privateContent(input)];
-  if (alreadyHolds(stored, content) && alreadyHolds(await work.read(contactRef(id)), contact))
+  const content = publicContent(input);
+  const contact = { ...privateContent(input), original: originalWords(input, displayName) };
+  const storedContact = { original: null, ...(await work.read(contactRef(id))) };
+  if (alreadyHolds(stored, content) && alreadyHolds(storedContact, contact))
     return { notified: stored.notifiedCount };
 
   const obstacle = obstacleTo('edit', job, 'household', work.now);
@@ -58,6 +63,5 @@ export async function reviseRequest(
 
 export const editRequest = transactionCall(
   { name: 'editRequest', who: 'household', perHour: 30, schema: requestSchema },
-  async (work, caller, input) =>
-    reviseRequest(work, await ownJob(work, caller, input.id), { ...input, householdId: caller.id }),
+  async (work, caller, input) => reviseRequest(work, caller, await ownJob(work, caller, input.id), input),
 );

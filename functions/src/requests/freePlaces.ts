@@ -1,7 +1,7 @@
 import { FORMAT_VERSION } from '@/constants/app';
 import { MATCHED_INSTALLERS } from '@/constants/limits';
 import { leadFor } from '@/domain/alerts/facts';
-import { isInReach, jobsBox } from '@/domain/jobs/reach';
+import { isInReach } from '@/domain/jobs/reach';
 import { isOpen } from '@/domain/lifecycle/state';
 import { covers, takesRequests } from '@/domain/requests/matching';
 import type { InstallerProfile } from '@/types/installer';
@@ -11,6 +11,7 @@ import { table } from '../platform/collections';
 import { applicationIdOf } from '../platform/ids';
 import type { Work } from '../platform/work';
 import { alertsOf } from './audience';
+import { openRequestsAround } from './readJobs';
 import { installersBefore } from './series';
 
 /** Bounds the transaction. Older requests are still in Jobs. */
@@ -18,18 +19,7 @@ const MAX_PLACES_AT_ONCE = 50;
 
 /** Newest first. Read outside the transaction, so that a profile's save locks only the requests that it may join. */
 async function requestsWithRoom(profile: InstallerProfile, now: Date): Promise<string[]> {
-  const { min, max } = jobsBox(profile, profile.radiusKm);
-  const { docs } = await table('requests')
-    .where('status', '==', 'open')
-    .where('category', 'in', profile.categories)
-    .where('lat', '>=', min.lat)
-    .where('lat', '<=', max.lat)
-    .where('lng', '>=', min.lng)
-    .where('lng', '<=', max.lng)
-    .orderBy('createdAt', 'desc')
-    .orderBy('lat', 'desc')
-    .orderBy('lng', 'desc')
-    .get();
+  const { docs } = await openRequestsAround(profile).get();
   return docs
     .map((found) => found.data())
     .filter(

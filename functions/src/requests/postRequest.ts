@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { Filter } from 'firebase-admin/firestore';
 import { REQUEST_QUOTA } from '@/constants/requests';
 import { shortName } from '@/domain/accounts/names';
+import { originalWords } from '@/domain/input/originalWords';
 import { isOpen } from '@/domain/lifecycle/state';
 import { requestSchema, requestSchemaKeeping } from '@/domain/requests/schema';
 import { findHouseholdJob, ownJob } from '../lifecycle/readJob';
@@ -51,7 +52,7 @@ export const postRequest = transactionCall(
       audienceOf(work, input, earlier),
     ]);
     // The reply to an earlier try was lost, and the form may have been changed since.
-    if (stored) return reviseRequest(work, stored, input, 'request_already_posted');
+    if (stored) return reviseRequest(work, caller, stored, input, 'request_already_posted');
     const alreadyPostedId = replaced?.request.replacedById;
     if (alreadyPostedId)
       return {
@@ -75,7 +76,12 @@ export const postRequest = transactionCall(
         householdName: shortName(caller.displayName),
         notifiedCount: audience.size,
       },
-      { ...privateContent(input), phone: caller.phone, householdId },
+      {
+        ...privateContent(input),
+        original: originalWords(input, caller.displayName),
+        phone: caller.phone,
+        householdId,
+      },
     );
     return { notified: audience.size };
   },

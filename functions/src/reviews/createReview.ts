@@ -1,15 +1,37 @@
+import { compact } from 'es-toolkit';
+import { REPEAT_LIMIT } from '@/constants/moderation';
 import { shortName } from '@/domain/accounts/names';
 import { maskContacts } from '@/domain/input/masking';
+import { reviewContent } from '@/domain/moderation/content';
+import { newCase } from '@/domain/moderation/schema';
 import { reviewSchema } from '@/domain/reviews/schema';
 import type { Review } from '@/types/review';
-import { notify } from '../alerts/notify';
+import { recentReviews, reviewsBy } from '../lifecycle/dealings';
 import { jobOfRequest } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
+import type { Work } from '../platform/work';
+import { announceReview } from './announceReview';
 import { reviewIdOf } from './reviewIdOf';
 import { storeReview } from './storeReview';
+
+async function holdForModerator(work: Work, review: Review): Promise<void> {
+  const { id, householdId: authorId, installerId } = review;
+  const content = reviewContent(review, await work.read(table('installers').doc(installerId)));
+  const held = newCase(
+    {
+      target: { kind: 'review', id },
+      authorId,
+      partyIds: compact([authorId, installerId]),
+      content,
+      reasons: ['repeat'],
+    },
+    work.now,
+  );
+  work.set(table('cases').doc(held.id), held);
+}
 
 /** A block never stops a review, or it would be a way to dodge a bad one. */
 export const createReview = transactionCall(
@@ -38,6 +60,12 @@ export const createReview = transactionCall(
       request.acceptedInstallerId && (await work.read(table('users').doc(request.acceptedInstallerId)));
     if (!installer) throw refusal('failed-precondition', 'reviewed_installer_gone');
 
+    const others = await reviewsBy(work, caller.id, installer.id);
+    const recent = (await recentReviews(work, caller.id, others))[installer.id] ?? 0;
+    const isHeld = recent >= REPEAT_LIMIT.count;
+    for (const other of others.filter(({ isRepeat }) => !isRepeat))
+      await storeReview(work, { before: other, after: { ...other, isRepeat: true } });
+
     const review: Review = {
       id: ref.id,
       requestId,
@@ -47,19 +75,15 @@ export const createReview = transactionCall(
       stars,
       text,
       reply: null,
-      hidden: false,
+      isRepeat: recent + others.length > 0,
+      isHeld,
+      hidden: isHeld,
       hiddenReason: null,
       replyHidden: false,
       createdAt: work.now,
     };
     await storeReview(work, { after: review });
-    await notify(work, {
-      userId: installer.id,
-      fromId: caller.id,
-      kind: 'review_received',
-      targetId: ref.id,
-      request,
-    });
+    await (isHeld ? holdForModerator(work, review) : announceReview(work, review));
     return { reviewId: ref.id };
   },
 );

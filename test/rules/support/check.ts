@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDoc,
   getDocs,
   limit,
   query,
@@ -23,6 +24,10 @@ export type Check = Attempt & { name: string; token: Token; allowed: boolean };
 
 export function tokenOf({ id, role }: User): Token {
   return { uid: id, role };
+}
+
+export function getting(path: string): Attempt {
+  return { path, run: (client) => getDoc(doc(client, path)) };
 }
 
 export function writing(path: string, fields: object): Attempt {

@@ -1,7 +1,7 @@
 import { collectionGroup, getDocs, limit, query, where } from 'firebase/firestore/lite';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { MAX_LIST_SIZE, TEXT_LENGTH } from '@/constants/limits';
-import { listing, tokenOf, writing, type Attempt, type Check } from './check';
+import { getting, listing, tokenOf, writing, type Attempt, type Check } from './check';
 import { favourite, rowsOf, type Row } from './paths';
 import type { Member, World } from './world';
 
@@ -14,6 +14,9 @@ const PRIVILEGES = {
   ratingAvg: 4.9,
   ratingCount: 99,
   hidden: false,
+  isShutOut: false,
+  sessions: { epoch: 0, keptDevice: null },
+  seenUntil: { iscir: '2099-01-01' },
 };
 
 const WRITABLE: Record<string, string[]> = {
@@ -70,12 +73,22 @@ export function edgeChecks(world: World): Record<string, Check[]> {
     ],
     'a user’s own fields take only well-formed values': [
       ...writes(true, user, [
-        ...named('Io', 'ș'.repeat(TEXT_LENGTH.name.max)),
+        ...named('Io', `A${'👍🏽'.repeat(TEXT_LENGTH.name.max - 1)}`, 'ș'.repeat(TEXT_LENGTH.name.max)),
         { language: 'en' },
         { alerts: { ...DEFAULT_ALERTS, sms: false } },
       ]),
       ...writes(false, user, [
-        ...named('I', 'a'.repeat(TEXT_LENGTH.name.max + 1), ' Ana', 'Ana\nPop', 'Ana\u202ePop', 42, null),
+        ...named(
+          'I',
+          'a'.repeat(TEXT_LENGTH.name.max + 1),
+          ' Ana',
+          '..',
+          '\u3164\u3164',
+          'Ana\nPop',
+          'Ana\u202ePop',
+          42,
+          null,
+        ),
         { language: 'de' },
         { alerts: null },
         { alerts: { ...DEFAULT_ALERTS, moderator: true } },
@@ -110,6 +123,28 @@ export function edgeChecks(world: World): Record<string, Check[]> {
           )
         : [],
     ),
+    'a blocked installer can neither get nor list a household’s request': [
+      getting(world.requests.open.path),
+      listing(rows['an open request'], 1),
+    ].map((attempt, index) => ({
+      ...check(false, ['get', 'list'][index], attempt),
+      token: tokenOf(world.blocked),
+    })),
+
+    'after a sign-out elsewhere, only the kept device and later sign-ins count': (
+      [
+        [false, {}],
+        [false, { epoch: 1, device: 'lost' }],
+        [true, { epoch: 1, device: 'kept' }],
+        [true, { epoch: 2, device: 'later' }],
+      ] as const
+    ).flatMap(([allowed, claims]) =>
+      [`users/${world.wary.id}`, rows['a tile'].path].map((path) => ({
+        ...check(allowed, `${path} with ${JSON.stringify(claims)}`, getting(path)),
+        token: { ...tokenOf(world.wary), ...claims },
+      })),
+    ),
+
     'addresses cannot be gathered across requests': [
       check(false, 'collection group', {
         path: world.requests.open.contactPath,

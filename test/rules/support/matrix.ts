@@ -1,6 +1,6 @@
-import { deleteDoc, doc, getDoc } from 'firebase/firestore/lite';
+import { deleteDoc, doc } from 'firebase/firestore/lite';
 import { MAX_LIST_SIZE } from '@/constants/limits';
-import { listing, tokenOf, writing, type Attempt, type Check } from './check';
+import { getting, listing, tokenOf, writing, type Attempt, type Check } from './check';
 import { OPERATIONS, type Operation, type Row } from './paths';
 import { MEMBERS, type Lapse, type World } from './world';
 
@@ -8,7 +8,7 @@ function attemptOf(operation: Operation, row: Row, world: World): Attempt {
   const { path, document = world.documents[path]!, created = { path: `${path}-new`, document } } = row;
   switch (operation) {
     case 'get':
-      return { path, run: (client) => getDoc(doc(client, path)) };
+      return getting(path);
     case 'list':
       return listing(row, row.maxListed ?? MAX_LIST_SIZE);
     case 'create':

@@ -23,12 +23,16 @@ export type Row = Partial<Record<Operation, readonly Member[]>> & {
 };
 
 const SERVER_ONLY = [
+  'accountNames',
   'alertLinks',
+  'applicants',
   'callRates',
   'deletionReceipts',
   'deletions',
   'deliveries',
+  'evidence',
   'identifiers',
+  'keptRecords',
   'keptSuspensions',
   'looks',
   'media',
@@ -52,7 +56,7 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
   const rated = { installerId: people.acceptedInstaller.id };
   const application = { path: `applications/${open.applicationId}`, get: ['owner', 'applicant'] } as const;
   const hiddenReview = { path: `reviews/${hiddenReviewId}`, get: ['owner', 'moderator'] } as const;
-  const readers = ['owner', ...LISTED] as const;
+  const sides = ['owner', 'acceptedInstaller'] as const;
   return {
     'a profile': {
       path: `installers/${people.applicant.id}`,
@@ -65,12 +69,37 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
       get: ['hiddenInstaller', 'moderator'],
       list: ['moderator'],
     },
-    'an open request': { path: open.path, get: readers, where: { status: 'open' }, list: LISTED },
-    'an assigned request': { path: assigned.path, get: readers, where: own, list: ['owner'] },
-    'a cancelled request': { path: cancelled.path, get: readers, where: { status: 'cancelled' } },
+    'an open request': {
+      path: open.path,
+      get: ['owner', ...LISTED],
+      where: { status: 'open' },
+      list: LISTED,
+    },
+    'an assigned request': { path: assigned.path, get: sides, where: own, list: ['owner'] },
+    'a cancelled request': {
+      path: cancelled.path,
+      get: [...sides, 'applicant'],
+      where: { status: 'cancelled' },
+    },
+    'a request past its window': { path: requests.lapsed.path, get: ['owner', 'applicant'] },
+    'an erased request': { path: requests.erased.path, get: ['owner'] },
+    'an authorisation’s document': {
+      path: `authorisations/${people.applicant.id}`,
+      document: { installerId: people.applicant.id },
+      where: { installerId: people.applicant.id },
+      change: { state: 'seen' },
+      list: ['applicant'],
+    },
+    'a review of a deleted installer': {
+      path: `reviews/${people.owner.id}`,
+      document: { ...own, installerId: 'gone', hidden: false },
+      get: ['owner', 'moderator'],
+      where: { installerId: 'gone', hidden: false },
+      list: ['moderator'],
+    },
     'the job of an installer hidden since': {
       path: assignedToHidden.path,
-      get: [...readers, 'hiddenInstaller'],
+      get: ['owner', 'hiddenInstaller'],
     },
     'the address of an open request': { path: open.contactPath, get: ['owner'], where: own },
     'the address of an assigned request': { path: assigned.contactPath, get: ['owner', 'acceptedInstaller'] },
@@ -103,13 +132,15 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
   };
 }
 
-function ownRows({ people: { owner, applicant, otherInstaller } }: World): Record<string, Row> {
+function ownRows({
+  people: { owner, applicant, otherInstaller, otherHousehold },
+}: World): Record<string, Row> {
   const mine = ['owner'] as const;
   const owned = { userId: owner.id };
   const saved = favourite(owner.id, applicant.id);
   const block = {
-    path: `blocks/${owner.id}_${otherInstaller.id}`,
-    document: { blockerId: owner.id, blockedId: otherInstaller.id },
+    path: `blocks/${owner.id}_${otherHousehold.id}`,
+    document: { blockerId: owner.id, blockedId: otherHousehold.id },
   };
   return {
     'a user': {
@@ -146,7 +177,7 @@ function ownRows({ people: { owner, applicant, otherInstaller } }: World): Recor
       whileSuspended: ['get', 'delete'],
     },
     'a block among those made': { ...block, where: { blockerId: owner.id }, list: mine },
-    'a block among those received': { ...block, where: { blockedId: otherInstaller.id } },
+    'a block among those received': { ...block, where: { blockedId: otherHousehold.id } },
     'a moderator’s notice': { path: `notices/${owner.id}`, document: owned, get: mine, where: owned },
   };
 }

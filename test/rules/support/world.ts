@@ -78,7 +78,23 @@ export function worldOf(name: string) {
     cancelled: addRequest('cancelled', 'cancelled', 'acceptedInstaller'),
     completed: addRequest('completed', 'completed', 'acceptedInstaller', sharedFor(24)),
     longCompleted: addRequest('old', 'completed', 'acceptedInstaller', sharedFor(-1)),
+    lapsed: addRequest('lapsed', 'open', 'applicant'),
+    erased: addRequest('erased', 'completed', 'acceptedInstaller'),
   };
+  Object.assign(documents[requests.lapsed.path], { windowEnd: new Date(Date.now() - 1000) });
+  Object.assign(documents[requests.erased.path], { erasedAt: new Date() });
+  for (const { id } of [requests.open, requests.lapsed, requests.cancelled])
+    documents[`applicants/${id}_${people.applicant.id}`] = { installerId: people.applicant.id };
+
+  // Beside the members: an installer whom the owner has blocked, and someone who has signed out elsewhere.
+  const blocked = sampleUser({ id: `${name}-blocked`, role: 'installer', isShutOut: true });
+  const wary = sampleUser({ id: `${name}-wary`, sessions: { epoch: 2, keptDevice: 'kept' } });
+  Object.assign(documents, {
+    [`users/${blocked.id}`]: blocked,
+    [`installers/${blocked.id}`]: sampleProfile(blocked),
+    [`blocks/${people.owner.id}_${blocked.id}`]: { blockerId: people.owner.id, blockedId: blocked.id },
+    [`users/${wary.id}`]: wary,
+  });
 
   const addReview = (requestId: string, hidden: boolean) => {
     const review = sampleReview(people.acceptedInstaller.id, {
@@ -91,7 +107,7 @@ export function worldOf(name: string) {
   };
   const reviewId = addReview(requests.longCompleted.id, false);
   const hiddenReviewId = addReview(`${name}-older`, true);
-  return { people, documents, requests, reviewId, hiddenReviewId };
+  return { people, blocked, wary, documents, requests, reviewId, hiddenReviewId };
 }
 
 /** The user's document after a lapse. An account with no role has only lost its token's claim. */

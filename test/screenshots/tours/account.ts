@@ -15,6 +15,7 @@ export const account: Tour = {
     dialog('details', ({ press, t }) => press(t('account.details.edit'))),
     dialog('add-phone', ({ press, t }) => press(t('account.methods.add.provedPhone'))),
     dialog('sign-out', ({ press, t }) => press(t('account.signOut.action'))),
+    dialog('sign-out-elsewhere', ({ press, t }) => press(t('account.elsewhere.action'))),
     dialog('delete-account', ({ press, t }) => press(t('account.deletion.action'))),
     {
       name: 'help',

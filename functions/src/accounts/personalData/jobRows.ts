@@ -37,7 +37,8 @@ export const REQUEST_DATA: PersonalData<ServiceRequest> = {
       role: 'household',
       exported: {
         as: 'requests',
-        view: async (request) => ({ ...request, contact: (await contactRef(request.id).get()).data() }),
+        view: async (request, work) => ({ ...request, contact: await work.read(contactRef(request.id)) }),
+        photos: ({ photoKeys }) => photoKeys,
       },
       erased: endRequest,
     },
@@ -74,6 +75,7 @@ export const APPLICATION_DATA: PersonalData<Application> = {
     {
       field: 'householdId',
       role: 'household',
+      exported: { as: 'applicationsReceived' },
       erased: (work, { request, history }, ref) =>
         work.update(ref, {
           householdId: null,
@@ -95,9 +97,24 @@ export const REVIEW_DATA: PersonalData<Review> = {
       role: 'household',
       exported: { as: 'reviews' },
       erased: (work, before, _, { alsoReviews }) => {
-        const after = { ...before, householdId: null, authorName: null, requestId: null };
+        // The reply may name them.
+        const after = {
+          ...before,
+          householdId: null,
+          authorName: null,
+          requestId: null,
+          reply: null,
+          replyHidden: false,
+        };
+        work.delete(table('withheldReplies').doc(before.id));
         return storeReview(work, alsoReviews ? { before } : { before, after });
       },
+    },
+    {
+      field: 'installerId',
+      role: 'installer',
+      exported: { as: 'reviewsReceived', view: (review) => !review.hidden && review },
+      erased: 'kept',
     },
     {
       field: 'installerId',

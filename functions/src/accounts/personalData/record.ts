@@ -1,19 +1,23 @@
 import { subMonths } from 'date-fns/subMonths';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { MODERATION_MONTHS } from '@/constants/moderation';
 import { identifiersOf } from '@/domain/accounts/identifiers';
 import { naming } from '@/domain/alerts/facts';
 import { copyAfterLeaving } from '@/domain/favourites/lists';
+import { profileContent } from '@/domain/moderation/content';
 import type { Role } from '@/types/user';
+import { deleteBlock } from '../../blocks/storeBlock';
 import { storeProfile } from '../../directory/storeProfile';
 import { eraseReport } from '../../moderation/reportContent';
 import { table, type Collections, type Subcollections } from '../../platform/collections';
 import { identifierHash } from '../../platform/keyedHash';
 import { codesRef } from '../codes';
 import { identifierRef } from '../identifiers';
+import { keepRecord } from '../keptRecords';
 import { keepSuspension } from '../keptSuspensions';
 import { APPLICATION_DATA, REQUEST_DATA, REVIEW_DATA } from './jobRows';
+import { CASE_DATA, EVIDENCE_DATA } from './moderationRows';
 import type { Link, PersonalData } from './row';
 
 const NAMES_NOBODY: PersonalData<never> = { links: [], kept: 'while in use' };
@@ -33,8 +37,19 @@ type Rows = {
 /** What each collection holds of a person: how it is exported and erased, and how long it is kept. Erased in this order. */
 export const PERSONAL_DATA: Rows = {
   users: {
-    links: [{ field: 'id', exported: { as: 'account', single: true }, erased: 'closing' }],
+    links: [
+      {
+        field: 'id',
+        exported: { as: 'account', single: true, view: (user) => omit(user, ['isShutOut', 'sessions']) },
+        erased: 'closing',
+      },
+    ],
     close: (work, { id }) => work.delete(table('users').doc(id)),
+    kept: 'while in use',
+  },
+  accountNames: {
+    links: [{ field: 'userId', erased: 'closing' }],
+    close: (work, { id }) => work.delete(table('accountNames').doc(id)),
     kept: 'while in use',
   },
   identifiers: {
@@ -53,12 +68,41 @@ export const PERSONAL_DATA: Rows = {
     close: (work, user) => keepSuspension(work, user, identifiersOf(user).map(identifierHash)),
     kept: 'until expireAt',
   },
+  keptRecords: {
+    links: [
+      { field: 'userId', erased: 'deleted' },
+      {
+        field: 'blockerIds',
+        among: true,
+        erased: (work, { blockerIds }, ref, { userId }) =>
+          work.update(ref, { blockerIds: blockerIds.filter((id) => id !== userId) }),
+      },
+    ],
+    close: (work, user) => keepRecord(work, user, identifiersOf(user)),
+    kept: 'until expireAt',
+  },
   installers: {
     links: [
-      { field: 'userId', role: 'installer', exported: { as: 'profile', single: true }, erased: 'closing' },
+      {
+        field: 'userId',
+        role: 'installer',
+        exported: { as: 'profile', single: true, photos: (profile) => profileContent(profile).photoKeys },
+        erased: 'closing',
+      },
     ],
     close: async (work, { id }) =>
       storeProfile(work, await work.read(table('installers').doc(id)), undefined),
+    kept: 'while in use',
+  },
+  authorisations: {
+    links: [
+      {
+        field: 'installerId',
+        role: 'installer',
+        exported: { as: 'authorisations', photos: ({ photoKey }) => [photoKey] },
+        erased: 'deleted',
+      },
+    ],
     kept: 'while in use',
   },
   tiles: FOLLOWS_THE_PROFILE,
@@ -67,6 +111,10 @@ export const PERSONAL_DATA: Rows = {
   // The contact document is exported, erased and swept with its request.
   private: { links: [], kept: 'while in use' },
   applications: APPLICATION_DATA,
+  applicants: {
+    links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }],
+    kept: 'while in use',
+  },
   reviews: REVIEW_DATA,
   favourites: {
     links: [
@@ -110,7 +158,7 @@ export const PERSONAL_DATA: Rows = {
   },
   blocks: {
     links: [
-      { field: 'blockerId', exported: { as: 'blocks' }, erased: 'deleted' },
+      { field: 'blockerId', exported: { as: 'blocks' }, erased: deleteBlock },
       { field: 'blockedId', erased: 'deleted' },
     ],
     kept: 'while in use',
@@ -132,7 +180,9 @@ export const PERSONAL_DATA: Rows = {
       erase: eraseReport,
     },
   },
-  cases: { links: [{ field: 'partyIds', erased: 'kept' }], kept: 'until expireAt' },
+  // After the reviews and authorisations, as it reads what is left of them.
+  cases: CASE_DATA,
+  evidence: EVIDENCE_DATA,
   decisions: {
     links: [
       { field: 'author.id', erased: (work, _, ref) => work.update(ref, { author: null }) },

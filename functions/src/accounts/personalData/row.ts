@@ -12,7 +12,13 @@ export type Link<T> = {
   /** When only one role can be there. */
   role?: Role;
   /** The export's key for these documents, and what it shows of each. Nothing, unless given. */
-  exported?: { as: string; single?: true; view?(document: T): unknown };
+  exported?: {
+    as: string;
+    single?: true;
+    view?(document: T, work: Work): unknown;
+    /** The person's own photos that it shows. */
+    photos?(document: T): string[];
+  };
   /** What deleting the account does to each. `closing` means that `close` has seen to it. */
   erased: 'deleted' | 'closing' | 'kept' | Edit<T, [deletion: Deletion]>;
 };

@@ -1,5 +1,6 @@
 import type { ModerationTarget } from '@/types/moderation';
 import type { Work } from '../../platform/work';
+import { documentSubject } from './documents';
 import { accountSubject, profileSubject } from './people';
 import { applicationSubject, requestSubject } from './requests';
 import { replySubject, reviewSubject } from './reviews';
@@ -12,6 +13,7 @@ const READERS = {
   reply: replySubject,
   request: requestSubject,
   application: applicationSubject,
+  document: documentSubject,
 };
 
 export function readSubject(work: Work, { kind, id }: ModerationTarget): Promise<Subject | null> {

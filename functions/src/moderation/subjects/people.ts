@@ -9,7 +9,14 @@ export async function accountSubject(work: Work, id: string): Promise<Subject | 
   const user = await work.read(table('users').doc(id));
   if (!user) return null;
   const content = contentBy(await publicName(work, user));
-  return { authorId: id, counterpartId: null, content, isVisibleTo: () => false, measures: {} };
+  return {
+    authorId: id,
+    counterpartId: null,
+    content,
+    state: 'visible',
+    isVisibleTo: () => false,
+    measures: {},
+  };
 }
 
 export async function profileSubject(work: Work, id: string): Promise<Subject | null> {
@@ -28,6 +35,7 @@ export async function profileSubject(work: Work, id: string): Promise<Subject | 
     authorId: id,
     counterpartId: null,
     content: profileContent(profile),
+    state: profile.hidden ? 'hidden' : 'visible',
     isVisibleTo: () => !profile.hidden,
     measures: isHiddenItself ? { restore: () => hideFor(null) } : { hide: hideFor },
   };

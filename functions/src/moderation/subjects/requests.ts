@@ -1,9 +1,10 @@
 import { mediaKeeper } from '@gateway/media-keeper';
+import { isOpen } from '@/domain/lifecycle/state';
 import { applicationContent, requestContent } from '@/domain/moderation/content';
 import type { ServiceRequest } from '@/types/request';
 import { jobOfRequest } from '../../lifecycle/readJob';
 import { sendEvent, sendToEach } from '../../lifecycle/sendEvent';
-import { table } from '../../platform/collections';
+import { applicantRef, table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
 import type { Subject } from './subject';
 
@@ -20,6 +21,16 @@ async function removeRequest(work: Work, request: ServiceRequest): Promise<void>
     });
 }
 
+/** As the rules have it, except that a block never stops a report, or it would be a way to dodge one. */
+async function mayRead(work: Work, installerId: string, request: ServiceRequest): Promise<boolean> {
+  if (installerId === request.acceptedInstallerId) return true;
+  const [profile, applicant] = await Promise.all([
+    work.read(table('installers').doc(installerId)),
+    work.read(applicantRef(request.id, installerId)),
+  ]);
+  return profile?.hidden === false && (isOpen(request, work.now) || applicant !== undefined);
+}
+
 export async function requestSubject(work: Work, id: string): Promise<Subject | null> {
   const request = await work.read(table('requests').doc(id));
   if (!request) return null;
@@ -29,10 +40,8 @@ export async function requestSubject(work: Work, id: string): Promise<Subject | 
     authorId: request.householdId,
     counterpartId: request.acceptedInstallerId,
     content: requestContent(request),
-    isVisibleTo: async (user) =>
-      hasText &&
-      (user.id === request.acceptedInstallerId ||
-        (await work.read(table('installers').doc(user.id)))?.hidden === false),
+    state: hasText ? 'visible' : 'removed',
+    isVisibleTo: (user) => hasText && mayRead(work, user.id, request),
     measures: hasText ? { remove: () => removeRequest(work, request) } : {},
   };
 }
@@ -45,6 +54,7 @@ export async function applicationSubject(work: Work, id: string): Promise<Subjec
     authorId: application.installerId,
     counterpartId: application.householdId,
     content: applicationContent(application),
+    state: isRemoved ? 'removed' : 'visible',
     isVisibleTo: (user) => !isRemoved && user.id === application.householdId,
     measures: isRemoved
       ? {}

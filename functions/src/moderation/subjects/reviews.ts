@@ -4,6 +4,7 @@ import { keptUntil } from '@/domain/moderation/schema';
 import type { Review } from '@/types/review';
 import { table } from '../../platform/collections';
 import type { Work } from '../../platform/work';
+import { announceReview } from '../../reviews/announceReview';
 import { storeReview } from '../../reviews/storeReview';
 import type { Subject } from './subject';
 
@@ -14,14 +15,20 @@ function amend(work: Work, review: Review, fields: Partial<Review>): Promise<voi
 export async function reviewSubject(work: Work, id: string): Promise<Subject | null> {
   const review = await work.read(table('reviews').doc(id));
   if (!review) return null;
+  const { hidden, isHeld } = review;
+  const hide = (hiddenReason: string): Promise<void> =>
+    amend(work, review, { hidden: true, hiddenReason, isHeld: false });
+  const restore = async (): Promise<void> => {
+    await amend(work, review, { hidden: false, hiddenReason: null, isHeld: false });
+    if (isHeld) await announceReview(work, review);
+  };
   return {
     authorId: review.householdId,
     counterpartId: review.installerId,
-    content: reviewContent(review),
-    isVisibleTo: () => !review.hidden,
-    measures: review.hidden
-      ? { restore: () => amend(work, review, { hidden: false, hiddenReason: null }) }
-      : { hide: (hiddenReason) => amend(work, review, { hidden: true, hiddenReason }) },
+    content: reviewContent(review, await work.read(table('installers').doc(review.installerId))),
+    state: isHeld ? 'waiting' : hidden ? 'hidden' : 'visible',
+    isVisibleTo: () => !hidden,
+    measures: { ...((isHeld || !hidden) && { hide }), ...(hidden && { restore }) },
   };
 }
 
@@ -48,7 +55,9 @@ export async function replySubject(work: Work, reviewId: string): Promise<Subjec
     counterpartId: review.householdId,
     content: contentBy(profile ? installerName(profile) : null, {
       text: (reply ?? withheld?.reply)?.text ?? '',
+      review: { stars: review.stars, text: review.text },
     }),
+    state: reply ? 'visible' : 'hidden',
     isVisibleTo: () => !review.hidden && reply !== null,
     measures: reply ? { hide } : { restore },
   };

@@ -1,4 +1,4 @@
-import type { Content, ModerationAction } from '@/types/moderation';
+import type { Content, ContentState, ModerationAction } from '@/types/moderation';
 import type { User } from '@/types/user';
 
 /** What can be done to something as it now stands, and how. */
@@ -10,6 +10,7 @@ export type Subject = {
   /** The other person whom it concerns, such as the installer whom a review rates. */
   counterpartId: string | null;
   content: Content;
+  state: ContentState;
   isVisibleTo(user: User): Promise<boolean> | boolean;
   measures: Measures;
 };

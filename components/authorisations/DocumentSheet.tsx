@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { documentSchema } from '@/domain/profiles/authorisations';
+import { useForm } from '@/hooks/forms/useForm';
+import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
+import { callServer } from '@/lib/server/callServer';
+import { showToast } from '@/lib/ui/toast';
+import type { Authorisation } from '@/types/category';
+import type { DraftPhoto } from '@/types/photo';
+import { PhotoField } from '../photos/PhotoField';
+import { Button } from '../ui/Button';
+import { ClockInput } from '../ui/forms/ClockInput';
+import { Field } from '../ui/forms/Field';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/overlays/Sheet';
+
+type DocumentSheetProps = { kind: Authorisation; onClose(): void };
+
+export function DocumentSheet({ kind, onClose }: DocumentSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { photos: [] as DraftPhoto[], expiresOn: '' },
+    schema: documentSchema,
+    toInput: ({ photos, expiresOn }) => ({ kind, photoKey: photos[0]?.key, expiresOn }),
+    onSubmit: async (input) => {
+      await finishUploads([{ key: input.photoKey }]);
+      await callServer('sendAuthorisation', input);
+      onClose();
+      showToast(t('documents.sent'));
+    },
+  });
+  const releasePhotos = useEffectEvent(() => releaseLocalCopies(form.values.photos));
+  useEffect(() => () => void releasePhotos(), []);
+  const { error, ...expiry } = form.field('expiresOn');
+
+  return (
+    <Sheet
+      title={t('documents.title', { name: t(`authorisations.${kind}.name`) })}
+      hasUnsavedWork={form.isDirty}
+      onClose={onClose}
+      actions={
+        <Button
+          grow
+          variant="accent"
+          label={t('documents.send')}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Notice tone="info" icon="lock" message={t('documents.intro')} />
+      <PhotoField
+        label={t('documents.photo')}
+        max={1}
+        {...form.field('photos')}
+        error={form.errorOf('photoKey')}
+      />
+      <Field required label={t('documents.expiresOn')} error={error}>
+        <ClockInput mode="date" label={t('documents.expiresOn')} invalid={Boolean(error)} {...expiry} />
+      </Field>
+    </Sheet>
+  );
+}
