@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { DeviceAlerts } from '@/components/alerts/DeviceAlerts';
 import { InboxBell } from '@/components/alerts/InboxBell';
-import { AppHeader } from '@/components/ui/frame/AppHeader';
+import { AppHeader, BellContext } from '@/components/ui/frame/AppHeader';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -37,6 +37,9 @@ import { TabNavigator } from './tabs/tab-navigator';
 import { WelcomeScreen } from './welcome';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** A pushed screen draws its own header, with its title. */
+const WITH_WORDMARK = { headerShown: true, header: (): ReactElement => <AppHeader /> };
 
 /** The screens that only one role has, below. */
 const ROLE_OF_SCREEN: Partial<Record<string, Role>> = {
@@ -94,40 +97,46 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
       }}
       documentTitle={{ formatter: () => APP_NAME }}
     >
-      <Stack.Navigator screenOptions={{ header: () => <AppHeader action={member && <InboxBell />} /> }}>
-        {isOutdated ? (
-          <Stack.Screen name={home} component={OutdatedScreen} />
-        ) : account ? (
-          <Stack.Screen name="Tabs" component={member ? TabNavigator : RestrictedScreen} />
-        ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
-        )}
-        {member && (
-          <>
-            <Stack.Screen name="InstallerProfile" component={InstallerProfileScreen} />
-            <Stack.Screen name="Inbox" component={InboxScreen} />
-            <Stack.Screen name="Blocked" component={BlockedScreen} />
-            <Stack.Screen name="ModerationNotice" component={ModerationNoticeScreen} />
-          </>
-        )}
-        {member?.role === 'household' && (
-          <>
-            <Stack.Screen name="NewRequest" component={NewRequestScreen} />
-            <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
-          </>
-        )}
-        {member?.role === 'installer' && (
-          <>
-            <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-            <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
-          </>
-        )}
-        {member?.moderator && <Stack.Screen name="Moderation" component={ModerationScreen} />}
-        <Stack.Screen name="Safety" component={SafetyScreen} />
-        <Stack.Screen name="Help" component={HelpScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-      </Stack.Navigator>
+      <BellContext value={member && <InboxBell />}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isOutdated ? (
+            <Stack.Screen name={home} component={OutdatedScreen} options={WITH_WORDMARK} />
+          ) : account ? (
+            <Stack.Screen
+              name="Tabs"
+              component={member ? TabNavigator : RestrictedScreen}
+              options={WITH_WORDMARK}
+            />
+          ) : (
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          )}
+          {member && (
+            <>
+              <Stack.Screen name="InstallerProfile" component={InstallerProfileScreen} />
+              <Stack.Screen name="Inbox" component={InboxScreen} />
+              <Stack.Screen name="Blocked" component={BlockedScreen} />
+              <Stack.Screen name="ModerationNotice" component={ModerationNoticeScreen} />
+            </>
+          )}
+          {member?.role === 'household' && (
+            <>
+              <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+              <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+            </>
+          )}
+          {member?.role === 'installer' && (
+            <>
+              <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+              <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+              <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+            </>
+          )}
+          {member?.moderator && <Stack.Screen name="Moderation" component={ModerationScreen} />}
+          <Stack.Screen name="Safety" component={SafetyScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Navigator>
+      </BellContext>
       {member && <DeviceAlerts />}
     </NavigationContainer>
   );

@@ -35,6 +35,8 @@ export type InstallerProfile = Located &
     radiusKm: number;
     schedule: WeeklySlot[];
     takesEmergencies: boolean;
+    /** Without it, Sunday's hours apply on a legal holiday. */
+    worksOnHolidays?: boolean;
     /** Visible reviews with one star, two stars and so on. */
     starCounts: number[];
     completedJobs: number;
@@ -53,7 +55,13 @@ export type ProfileInput = Point &
     InactiveRange &
       Pick<
         InstallerProfile,
-        'companyName' | 'cui' | 'photoKey' | 'workPhotoKeys' | 'authorisations' | 'takesEmergencies'
+        | 'companyName'
+        | 'cui'
+        | 'photoKey'
+        | 'workPhotoKeys'
+        | 'authorisations'
+        | 'takesEmergencies'
+        | 'worksOnHolidays'
       >
   >;
 

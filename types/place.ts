@@ -10,13 +10,23 @@ export type Place = Point & {
   /** Set when the place belongs to a commune or town of another name. */
   commune: string | null;
   population: number;
+  /** Part of a city or town, and not of a commune. */
+  isUrban: boolean;
+};
+
+/** What a typed name or address may mean. */
+export type PlaceMatch = {
+  place: Place;
+  /** The typed name of a village that is not bundled. `place` then stands for its commune. */
+  village?: string;
 };
 
 /** What a stored document says about where it is. */
 export type Located = Point & { placeId: number; county: string; city: string };
 
 /** A point and its locality as someone chose them. `centre` means that only the locality is known. */
-export type ChosenLocation = Point & { placeId: number; source: 'device' | 'pin' | 'centre' };
+export type ChosenLocation = Point &
+  Pick<PlaceMatch, 'village'> & { placeId: number; source: 'device' | 'pin' | 'centre' };
 
 /** A county, a locality in it, or neither. */
 export type Area = { county: string | null; placeId: number | null };
@@ -31,4 +41,5 @@ export type PlaceRow = [
   lng: number,
   population: number,
   searchKeys: string,
+  isUrban?: 1,
 ];

@@ -78,7 +78,10 @@ export type RequestInput = Point &
     replacesId?: string | null;
   };
 
-export type AddressParts = Record<'street' | 'number' | 'block' | 'stair' | 'floor' | 'flat', string>;
+export type AddressParts = Record<'street' | 'number' | 'block' | 'stair' | 'floor' | 'flat', string> & {
+  /** How to know a house that has no street or number to go by. */
+  landmark?: string;
+};
 
 export type RequestCalls = {
   /** With `alreadyPostedId`, nothing was posted: that request replaces the same one. */

@@ -8,10 +8,19 @@ export type InstallerRow = Located &
   Rating &
   Pick<
     InstallerProfile,
-    'userId' | 'phone' | 'photoKey' | 'categories' | 'radiusKm' | 'schedule' | 'takesEmergencies'
+    | 'userId'
+    | 'phone'
+    | 'photoKey'
+    | 'categories'
+    | 'radiusKm'
+    | 'schedule'
+    | 'takesEmergencies'
+    | 'worksOnHolidays'
   > & {
     name: string;
     revision: number;
+    /** They gave only their locality, so the point is its centre. */
+    isAtCentre?: boolean;
   };
 
 export type FoundInstaller = InstallerRow & { distanceKm: number };
@@ -27,6 +36,8 @@ export type Search = {
   /** An installer needs one of these; none means any. */
   categories: Category[];
   area: Area;
+  /** Nobody waits for it, so it spends round trips to save reads. */
+  isPatient?: boolean;
   accepts(installer: FoundInstaller): boolean;
 };
 
@@ -34,6 +45,10 @@ export type Search = {
 export type Filters = Pick<Search, 'radiusKm' | 'order' | 'categories' | 'area'> & {
   workingNow: boolean;
   emergencies: boolean;
+  /** Words that begin words of the installer's name. */
+  name?: string;
+  /** Asks instead for those past the radius whose own radius covers the origin. */
+  fromFurther?: boolean;
 };
 
 /** Where Find measures from. It carries its locality's name, so drawing it needs no list of places. */

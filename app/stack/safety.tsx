@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HazardCard } from '@/components/safety/HazardCard';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { PinnedFooter } from '@/components/ui/frame/PinnedFooter';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +14,6 @@ export function SafetyScreen(): ReactElement {
   return (
     <Screen title={t('safety.title')}>
       <ScrollBody>
-        <Notice tone="danger" title={t('safety.first.title')} message={t('safety.first.message')} />
         <HazardCard hazard="gas" />
         <HazardCard hazard="monoxide" />
         <HazardCard hazard="fire" />
@@ -25,6 +23,9 @@ export function SafetyScreen(): ReactElement {
         </Text>
       </ScrollBody>
       <PinnedFooter>
+        <Text variant="label" color="danger" centred maxFontSizeMultiplier={1.3}>
+          {t('safety.first')}
+        </Text>
         <Button
           variant="danger"
           icon="phone"

@@ -1,62 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FindShortcuts } from '@/components/find/FindShortcuts';
+import { StyleSheet, View } from 'react-native';
+import { FurtherAway } from '@/components/find/FurtherAway';
 import { InstallerMap } from '@/components/find/InstallerMap';
 import { OriginPrompt } from '@/components/find/OriginPrompt';
-import { ResultsHeading } from '@/components/find/ResultsHeading';
+import { RankingHelp } from '@/components/find/RankingHelp';
 import { SearchPanel } from '@/components/find/SearchPanel';
 import { WidenSearch } from '@/components/find/WidenSearch';
 import { InstallerCard } from '@/components/installers/InstallerCard';
 import type { ResultsView } from '@/components/map/ViewToggle';
+import { SafetyLink } from '@/components/safety/SafetyLink';
+import { Button } from '@/components/ui/Button';
+import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';
 import { List } from '@/components/ui/lists/List';
 import type { EmptyStateProps } from '@/components/ui/lists/LoadState';
-import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';
+import { Text } from '@/components/ui/Text';
 import { PAGE_SIZE } from '@/constants/limits';
-import { useFindChoices } from '@/hooks/find/useFindChoices';
+import { SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useFindChoices, type FindChoices } from '@/hooks/find/useFindChoices';
+import { useFurtherInstallers } from '@/hooks/find/useFurtherInstallers';
 import { useInstallerSearch } from '@/hooks/find/useInstallerSearch';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import type { Origin } from '@/types/search';
 
 const PAGE_SIZES: Record<ResultsView, number> = { list: PAGE_SIZE, map: 100 };
 
 export function FindScreen(): ReactElement | null {
-  const { t } = useTranslation();
-  const [view, setView] = useState<ResultsView>('list');
   const choices = useFindChoices();
-  const { origin, filters } = choices;
-  const results = useInstallerSearch(origin ?? null, filters, PAGE_SIZES[view]);
-
+  const { origin, home } = choices;
   if (origin === undefined) return null;
-  if (origin === null) {
-    return (
-      <AboveKeyboard>
-        <ScrollBody>
-          <OriginPrompt failure={choices.failure} onChoose={choices.moveTo} />
-          <FindShortcuts />
-        </ScrollBody>
-      </AboveKeyboard>
-    );
-  }
+  if (origin && home) return <Results {...choices} origin={origin} home={home} />;
+  return (
+    <AboveKeyboard>
+      <ScrollBody>
+        <SafetyLink />
+        <OriginPrompt failure={choices.failure} onChoose={choices.moveTo} />
+        <NewRequestButton />
+      </ScrollBody>
+    </AboveKeyboard>
+  );
+}
+
+function Results(choices: FindChoices & Record<'origin' | 'home', Origin>): ReactElement {
+  const { origin, home, filters, ownRadiusKm, setFilters } = choices;
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const [view, setView] = useState<ResultsView>('list');
+  const [showsFurther, setShowsFurther] = useState(false);
+  const results = useInstallerSearch(origin, filters, PAGE_SIZES[view]);
+  const further = useFurtherInstallers(origin, filters, results.isWhole);
+  const context = { sought: filters.categories, home, isOriginExact: origin.source !== 'centre' };
 
   const header = (
-    <>
-      <SearchPanel {...choices} origin={origin} />
-      <FindShortcuts />
-      <ResultsHeading order={filters.order} view={view} onChangeView={setView} />
-    </>
+    <View>
+      {/* The tab bar names the screen for the eye, and this for a screen reader. */}
+      <Text heading={1} style={styles.unseen}>
+        {t('find.title')}
+      </Text>
+      <SearchPanel {...choices} view={view} onChangeView={setView} />
+    </View>
+  );
+  const furtherAway = (
+    <FurtherAway
+      source={further}
+      context={context}
+      isOpen={showsFurther && view === 'list'}
+      onToggle={() => {
+        setShowsFurther(view === 'map' || !showsFurther);
+        setView('list');
+      }}
+    />
   );
   const empty: EmptyStateProps = {
     icon: 'search',
     title: t('find.empty.title'),
-    action: <WidenSearch origin={origin} filters={filters} onChange={choices.setFilters} />,
+    action: <WidenSearch origin={origin} filters={filters} ownRadiusKm={ownRadiusKm} onChange={setFilters} />,
   };
-  if (view === 'map')
-    return <InstallerMap source={results} origin={origin} filters={filters} header={header} empty={empty} />;
+
+  if (view === 'map') {
+    return (
+      <InstallerMap
+        source={results}
+        origin={origin}
+        radiusKm={filters.radiusKm}
+        context={context}
+        header={header}
+        footer={furtherAway}
+        empty={empty}
+      />
+    );
+  }
+  // With very large text a floating button would hide too much, so it scrolls with the list.
   return (
-    <List
-      source={results}
-      keyOf={({ userId }) => userId}
-      renderRow={(installer) => <InstallerCard installer={installer} sought={filters.categories} />}
-      header={header}
-      empty={empty}
+    <>
+      <List
+        source={results}
+        keyOf={({ userId }) => userId}
+        renderRow={(installer) => <InstallerCard installer={installer} {...context} />}
+        header={
+          <>
+            {header}
+            {isCramped && <NewRequestButton />}
+          </>
+        }
+        footer={
+          <>
+            {furtherAway}
+            {Boolean(results.data?.length) && <RankingHelp />}
+            {!isCramped && <View style={styles.underButton} />}
+          </>
+        }
+        empty={empty}
+      />
+      {!isCramped && <NewRequestButton floats />}
+    </>
+  );
+}
+
+function NewRequestButton({ floats }: { floats?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="primary"
+      icon="plus"
+      label={t('find.newRequest')}
+      style={floats && styles.floating}
+      onPress={() => navigation.navigate('NewRequest')}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+  floating: { position: 'absolute', right: SPACE.md, bottom: SPACE.md, boxShadow: SHADOW },
+  underButton: { height: TOUCH_TARGET },
+});

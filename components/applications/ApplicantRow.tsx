@@ -46,7 +46,7 @@ export function ApplicantRow({ application, detail }: ApplicantRowProps): ReactE
               isRated && (
                 <Row wrap>
                   <RatingLine rating={installer} />
-                  <IconLine accent icon="map-pin" text={format.distance(installer.distanceKm)} />
+                  <IconLine accent icon="map-pin" text={format.roughDistance(installer.distanceKm)} />
                 </Row>
               )
             )}

@@ -17,7 +17,6 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { VisitLine } from '../visits/VisitLine';
-import { ApplicationStatusPill } from './ApplicationStatusPill';
 import { ApplicationTerms } from './ApplicationTerms';
 import { ClashNotice } from './ClashWarning';
 
@@ -45,7 +44,6 @@ export function OwnApplicationCard({ application, contact, agenda }: OwnApplicat
         <Row>
           <Column grow gap="sm">
             <Row wrap gap="xs">
-              <ApplicationStatusPill application={application} />
               <Pill label={t(`categories.${request.category}.short`)} />
             </Row>
             <Text variant="cardTitle">{request.title || t(`categories.${request.category}.name`)}</Text>

@@ -13,20 +13,27 @@ import { NO_FILTERS, withArea } from '@/domain/find/search';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Area } from '@/types/place';
 import type { Filters } from '@/types/search';
-import { CategoryChips } from './CategoryChips';
+import { TradeGrid } from './TradeGrid';
+import { RankingHelp } from './RankingHelp';
+import { Text } from '../ui/Text';
 import type { FilterProps } from './filterProps';
 
-export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onClose(): void }): ReactElement {
+export function FilterSheet({
+  filters,
+  ownRadiusKm,
+  onChange,
+  onClose,
+}: FilterProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [draft, setDraft] = useState(filters);
-  const [ownRadiusKm, setOwnRadiusKm] = useState(filters.radiusKm);
+  const [chosenRadiusKm, setChosenRadiusKm] = useState(ownRadiusKm);
 
   const change = (changed: Partial<Filters>): void => {
     setDraft({ ...draft, ...changed });
-    setOwnRadiusKm(changed.radiusKm ?? ownRadiusKm);
+    setChosenRadiusKm(changed.radiusKm ?? chosenRadiusKm);
   };
-  const chooseArea = (area: Area): void => setDraft(withArea(draft, area, ownRadiusKm));
+  const chooseArea = (area: Area): void => setDraft(withArea(draft, area, chosenRadiusKm));
   const reset = (): void => change({ ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM });
   const apply = (): void => {
     onClose();
@@ -55,9 +62,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
       </Row>
 
       <SectionLabel title={t('find.filters.categories')} />
-      <Row wrap>
-        <CategoryChips filters={draft} onChange={setDraft} />
-      </Row>
+      <TradeGrid value={draft.categories} onChange={(categories) => change({ categories })} />
 
       <SectionLabel title={t('find.filters.installers')} />
       <SwitchRow
@@ -72,8 +77,9 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
         value={draft.emergencies}
         onChange={(emergencies) => change({ emergencies })}
       />
+      {draft.workingNow && draft.emergencies && <Text variant="meta">{t('find.filters.either')}</Text>}
       <SwitchRow
-        label={t('find.order.topRated')}
+        label={t('find.topRated')}
         hint={t('find.filters.topRatedHint', {
           reviews: t('rating.reviews', { count: TOP_RATED_MIN_REVIEWS }),
         })}
@@ -84,9 +90,10 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
       <SectionLabel title={t('find.filters.area')} />
       <PlaceSearch
         county={draft.area.county}
-        onPick={({ county, id }) => chooseArea({ county, placeId: id })}
+        onPick={({ place: { county, id } }) => chooseArea({ county, placeId: id })}
       />
       <AreaSelects optional value={draft.area} onChange={chooseArea} />
+      <RankingHelp inPlace />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { InstallerCard } from '@/components/installers/InstallerCard';
+import { InstallerCard, type SearchContext } from '@/components/installers/InstallerCard';
 import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -10,15 +10,20 @@ import { Text } from '@/components/ui/Text';
 import { COLUMN_WIDTH, SPACE } from '@/constants/theme';
 import { useIsOnline } from '@/lib/server/connection';
 import type { Paged } from '@/types/loadable';
-import type { Point } from '@/types/place';
-import type { Filters, FoundInstaller } from '@/types/search';
+import { isWorkingAt } from '@/domain/profiles/availability';
+import { useNow } from '@/hooks/ui/useNow';
+import { wallClock } from '@/utils/romanianTime';
+import { MapLegend } from '../map/MapLegend';
+import type { FoundInstaller, Origin } from '@/types/search';
 import { LoadState, RefreshFailure, type EmptyStateProps } from '../ui/lists/LoadState';
 
 type InstallerMapProps = {
   source: Paged<FoundInstaller>;
-  origin: Point;
-  filters: Filters;
+  origin: Origin;
+  radiusKm: number;
+  context: SearchContext;
   header: ReactNode;
+  footer: ReactNode;
   empty: EmptyStateProps;
 };
 
@@ -26,16 +31,32 @@ type InstallerMapProps = {
 const PEEK = 36;
 
 /** A pin opens its profile and stays chosen. Installers who share one spot are shown as cards side by side. */
-export function InstallerMap({ source, origin, filters, header, empty }: InstallerMapProps): ReactElement {
+export function InstallerMap({
+  source,
+  origin,
+  radiusKm,
+  context,
+  header,
+  footer,
+  empty,
+}: InstallerMapProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const page = useRef<ScrollView>(null);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
-  const pins = useMemo(
-    () => (source.data ?? []).map(({ userId, name, lat, lng }) => ({ id: userId, label: name, lat, lng })),
-    [source.data],
-  );
+  const now = useNow();
+  const pins = useMemo(() => {
+    const clock = wallClock(now);
+    return (source.data ?? []).map(({ userId, name, lat, lng, schedule, worksOnHolidays }) => ({
+      id: userId,
+      label: name,
+      lat,
+      lng,
+      working: isWorkingAt(schedule, clock, worksOnHolidays),
+    }));
+  }, [source.data, now]);
+  const here = t(origin.source === 'centre' ? 'find.origin.centre' : 'find.origin.you');
   const chosen = (source.data ?? []).filter(({ userId }) => chosenIds.includes(userId));
   const fullWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.md;
   const cardWidth = chosen.length > 1 ? fullWidth - PEEK : fullWidth;
@@ -60,11 +81,14 @@ export function InstallerMap({ source, origin, filters, header, empty }: Install
         <PinMap
           drawsRadius
           centre={origin}
-          radiusKm={filters.radiusKm}
+          centreLabel={here}
+          radiusKm={radiusKm}
           pins={pins}
           selectedId={chosen[0]?.userId}
           onSelect={choose}
-        />
+        >
+          <MapLegend centreLabel={here} />
+        </PinMap>
       )}
       {chosen.length > 0 && (
         <FlatList
@@ -74,7 +98,7 @@ export function InstallerMap({ source, origin, filters, header, empty }: Install
           keyExtractor={({ userId }) => userId}
           renderItem={({ item }) => (
             <View style={{ width: cardWidth }}>
-              <InstallerCard installer={item} sought={filters.categories} />
+              <InstallerCard installer={item} {...context} />
             </View>
           )}
           snapToInterval={cardWidth + SPACE.sm}
@@ -96,12 +120,13 @@ export function InstallerMap({ source, origin, filters, header, empty }: Install
           />
         </Row>
       )}
+      {footer}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
+  page: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md },
   cards: { flexGrow: 0, flexShrink: 0 },
   cardsContent: { gap: SPACE.sm, paddingBottom: SPACE.xs },
 });

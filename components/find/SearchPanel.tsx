@@ -1,84 +1,111 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { LocationPicker } from '@/components/places/LocationPicker';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ChipStrip } from '@/components/ui/Chip';
-import { IconLine } from '@/components/ui/IconLine';
-import { FieldButton } from '../ui/forms/FieldButton';
-import { Row } from '@/components/ui/Layout';
-import { Sheet } from '../ui/overlays/Sheet';
-import { CARD_PADDING } from '@/constants/theme';
+import { View } from 'react-native';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import type { FindChoices } from '@/hooks/find/useFindChoices';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { themedStyles } from '@/hooks/ui/useTheme';
+import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
+import { useViewChoice, type ResultsView } from '../map/ViewToggle';
+import { LikelyTowns } from '../places/LikelyTowns';
+import { LocationPicker } from '../places/LocationPicker';
+import { Button } from '../ui/Button';
+import { FieldButton } from '../ui/forms/FieldButton';
+import type { IconName } from '../ui/Icon';
+import { IconLine } from '../ui/IconLine';
+import { Column, Row } from '../ui/Layout';
+import { Sheet } from '../ui/overlays/Sheet';
 import { ActiveFilters } from './ActiveFilters';
-import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
+import { NameSearch } from './NameSearch';
+import { TradeGrid } from './TradeGrid';
 
-type SearchPanelProps = FindChoices & { origin: Origin };
+type SearchPanelProps = FindChoices & {
+  origin: Origin;
+  view: ResultsView;
+  onChangeView(view: ResultsView): void;
+};
 
 const ORIGIN_WIDTH = 160;
 
-export function SearchPanel({
-  origin,
-  failure,
-  moveTo,
-  filters,
-  setFilters,
-}: SearchPanelProps): ReactElement {
+export function SearchPanel(props: SearchPanelProps): ReactElement {
+  const { origin, failure, moveTo, filters, ownRadiusKm, setFilters, view } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const format = useFormat();
   const fontScale = useFontScale();
+  const chooseView = useViewChoice(props.onChangeView);
   const [sheet, setSheet] = useState<'origin' | 'filters' | null>(null);
+  const [isNaming, setIsNaming] = useState(Boolean(filters.name));
+  const filterProps = { filters, ownRadiusKm, onChange: setFilters };
+  const otherView = view === 'list' ? 'map' : 'list';
+
   const close = (): void => setSheet(null);
+  const chooseOrigin = (location: ChosenLocation): void => {
+    close();
+    moveTo(location);
+  };
+  const searchName = (typed: string): void => {
+    const { name: _, ...others } = filters;
+    setFilters(typed.trim() ? { ...others, name: typed } : others);
+  };
+  const toggleNaming = (): void => {
+    setIsNaming(!isNaming);
+    searchName('');
+  };
+  const tool = (icon: IconName, label: string, onPress: () => void): ReactElement => (
+    <Button iconOnly variant="outline" icon={icon} label={label} style={styles.tool} onPress={onPress} />
+  );
 
   return (
-    <Card gap="sm">
-      <Row wrap>
+    <Column gap="sm">
+      <Row wrap gap="xs">
         <View style={[styles.origin, { flexBasis: ORIGIN_WIDTH * fontScale }]}>
           <FieldButton
+            small
             icon={origin.source === 'device' ? 'navigation' : 'map-pin'}
             label={t('find.origin.label')}
-            value={`${origin.city} · ${format.distance(filters.radiusKm)}`}
+            value={`${origin.village ?? origin.city} · ${format.distance(filters.radiusKm)}`}
             placeholder={t('places.chooseCity')}
             onPress={() => setSheet('origin')}
           />
         </View>
-        <Button
-          small
-          variant="outline"
-          icon="sliders"
-          label={t('find.filters.title')}
-          style={styles.filters}
-          onPress={() => setSheet('filters')}
-        />
+        {isNaming
+          ? tool('x', t('find.name.close'), toggleNaming)
+          : tool('search', t('find.name.open'), toggleNaming)}
+        {tool('sliders', t('find.filters.title'), () => setSheet('filters'))}
+        {tool(otherView, t(`common.${otherView}`), () => chooseView(otherView))}
       </Row>
       {failure && <IconLine icon="alert-circle" text={t('find.origin.lastKnown')} />}
-      <ChipStrip inset={CARD_PADDING}>
-        <CategoryChips filters={filters} onChange={setFilters} />
-      </ChipStrip>
-      <ActiveFilters filters={filters} onChange={setFilters} />
+      {isNaming && <NameSearch value={filters.name ?? ''} onChange={searchName} />}
+      <TradeGrid
+        withSafety
+        value={filters.categories}
+        onChange={(categories) => setFilters({ ...filters, categories })}
+      />
+      <ActiveFilters {...filterProps} />
 
       {sheet === 'origin' && (
         <Sheet title={t('find.origin.label')} onClose={close}>
-          <LocationPicker
-            onChoose={(location) => {
-              close();
-              moveTo(location);
-            }}
-          />
+          {origin.source === 'device' && <LikelyTowns value={origin} onChange={chooseOrigin} />}
+          <LocationPicker onChoose={chooseOrigin} />
         </Sheet>
       )}
-      {sheet === 'filters' && <FilterSheet filters={filters} onChange={setFilters} onClose={close} />}
-    </Card>
+      {sheet === 'filters' && <FilterSheet {...filterProps} onClose={close} />}
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  // The button widens only once it has a line to itself.
+const useStyles = themedStyles(({ colors }) => ({
+  // The tools widen only once they have a line to themselves.
   origin: { flexGrow: 100, flexShrink: 1 },
-  filters: { flexGrow: 1, alignSelf: 'stretch' },
-});
+  tool: {
+    flexGrow: 1,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: RADIUS.input,
+    borderColor: colors.chipBorder,
+  },
+}));

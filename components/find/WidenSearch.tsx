@@ -10,7 +10,12 @@ import type { Point } from '@/types/place';
 import type { FilterProps } from './filterProps';
 
 /** The way on from an empty result. */
-export function WidenSearch({ origin, filters, onChange }: FilterProps & { origin: Point }): ReactElement {
+export function WidenSearch({
+  origin,
+  filters,
+  ownRadiusKm,
+  onChange,
+}: FilterProps & { origin: Point }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: radiusKm, isFetching } = useWiderRadius(origin, filters);
@@ -32,7 +37,7 @@ export function WidenSearch({ origin, filters, onChange }: FilterProps & { origi
         <Button
           variant="link"
           label={t('find.empty.clear')}
-          onPress={() => onChange({ ...filters, ...NO_FILTERS })}
+          onPress={() => onChange({ ...NO_FILTERS, radiusKm: ownRadiusKm })}
         />
       )}
     </>

@@ -1,3 +1,8 @@
 import type { Filters } from '@/types/search';
 
-export type FilterProps = { filters: Filters; onChange(filters: Filters): void };
+export type FilterProps = {
+  filters: Filters;
+  /** The radius that comes back when an area is no longer chosen. */
+  ownRadiusKm: number;
+  onChange(filters: Filters): void;
+};

@@ -8,7 +8,8 @@ import { useNow } from '@/hooks/ui/useNow';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
 
 type AvailabilityPillsProps = {
-  installer: InactiveRange & Pick<InstallerProfile, 'schedule' | 'takesEmergencies' | 'radiusKm'>;
+  installer: InactiveRange &
+    Pick<InstallerProfile, 'schedule' | 'takesEmergencies' | 'worksOnHolidays' | 'radiusKm'>;
   distanceKm?: number;
 };
 
@@ -26,11 +27,11 @@ export function AvailabilityPills({ installer, distanceKm }: AvailabilityPillsPr
     );
   }
 
-  const opening = nextOpening(installer.schedule, clock);
+  const opening = nextOpening(installer.schedule, clock, installer.worksOnHolidays);
   const opens = opening && wallClock(opening);
   return (
     <>
-      {isWorkingAt(installer.schedule, clock) ? (
+      {isWorkingAt(installer.schedule, clock, installer.worksOnHolidays) ? (
         <Pill tone="success" label={t('availability.workingNow')} />
       ) : (
         opens && (
@@ -40,7 +41,7 @@ export function AvailabilityPills({ installer, distanceKm }: AvailabilityPillsPr
           />
         )
       )}
-      {installer.takesEmergencies && <Pill tone="late" label={t('availability.emergencies')} />}
+      {installer.takesEmergencies && <Pill tone="late" label={t('availability.emergenciesShort')} />}
       {distanceKm !== undefined && distanceKm <= installer.radiusKm && (
         <Pill tone="info" label={t('availability.coversYou')} />
       )}

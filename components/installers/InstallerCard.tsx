@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/photos/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Ornament } from '@/components/ui/Ornament';
 import { RatingLine } from '@/components/ui/RatingLine';
@@ -20,72 +19,94 @@ import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { AvailabilityPills } from './AvailabilityPills';
-import { CategoryPills } from './CategoryPills';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { distanceKm } from '@/domain/places/distance';
+import type { Located } from '@/types/place';
 
-type InstallerCardProps = {
-  installer: InstallerRow & { distanceKm?: number };
+/** What a row needs to know of the search that found it. */
+export type SearchContext = {
   /** The categories being searched for, which the row names first. */
   sought?: Category[];
+  /** Where the work is, which is not always where distances are measured from. */
+  home?: Located;
+  isOriginExact?: boolean;
+};
+
+type InstallerCardProps = SearchContext & {
+  installer: InstallerRow & { distanceKm?: number };
   children?: ReactNode;
 };
 
-export function InstallerCard({ installer, sought = [], children }: InstallerCardProps): ReactElement {
-  const { userId, name, phone, city, distanceKm } = installer;
+export function InstallerCard({
+  installer,
+  sought = [],
+  home,
+  isOriginExact = false,
+  children,
+}: InstallerCardProps): ReactElement {
+  const { userId, name, phone, city, categories, isAtCentre, distanceKm: km } = installer;
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const isAway = isInactiveOn(installer, wallClock(useNow()).day);
   const isCramped = useIsCramped();
+
+  const distance = km !== undefined && format.distanceTo({ distanceKm: km, isAtCentre }, isOriginExact);
+  const trades = new Set([...sought.filter((category) => categories.includes(category)), ...categories]);
+  const notes = [
+    home && distanceKm(home, installer) <= installer.radiusKm && t('availability.coversYou'),
+    [...trades].map((category) => t(`find.trades.${category}`)).join(', '),
+  ];
   const callButton = !isAway && phone !== '' && (
     <Button
       iconOnly={!isCramped}
-      variant="accent"
       icon="phone"
       label={t('call.action')}
       spokenLabel={t('call.named', { name })}
+      style={!isCramped && styles.call}
       onPress={() => dial(phone)}
     />
   );
 
   return (
-    <Card gap="sm" testID="installer-card">
-      <Row top>
-        <Touchable
-          style={styles.summary}
-          onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}
-        >
-          <Row gap="md" top>
-            <Ornament>
-              <Avatar name={name} photoKey={installer.photoKey} />
-            </Ornament>
-            <Column gap="none" style={styles.words}>
+    <Card gap="sm" testID="installer-card" style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}>
+        <Row gap="md" top>
+          <Ornament>
+            <Avatar name={name} photoKey={installer.photoKey} size={TOUCH_TARGET} />
+          </Ornament>
+          <Column grow gap="none">
+            <Column gap="none" style={!isCramped && styles.besideCall}>
               <Text variant="section">{name}</Text>
-              <RatingLine rating={installer} />
-              <IconLine
-                accent
-                icon="map-pin"
-                text={distanceKm === undefined ? city : `${format.distance(distanceKm)} · ${city}`}
-              />
-              {distanceKm !== undefined && distanceKm <= installer.radiusKm && (
-                <IconLine icon="check" text={t('availability.coversYou')} />
-              )}
+              <Row wrap gap="none" style={styles.facts}>
+                <RatingLine brief rating={installer} />
+                <Text variant="metaBold" color="accent">
+                  {[distance, city !== home?.city && city].filter(Boolean).join(' · ')}
+                </Text>
+              </Row>
             </Column>
-          </Row>
-        </Touchable>
-        {!isCramped && callButton}
-      </Row>
-      <Row wrap gap="xs">
-        <AvailabilityPills installer={installer} />
-        <CategoryPills
-          categories={installer.categories}
-          sought={sought}
-          room={installer.takesEmergencies ? 1 : 2}
-        />
-      </Row>
-      {isCramped && callButton}
+            <Text variant="meta" numberOfLines={isCramped ? undefined : 1} style={styles.notes}>
+              {notes.filter(Boolean).join(' · ')}
+            </Text>
+            <Row wrap gap="xs">
+              <AvailabilityPills installer={installer} />
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
+      {callButton}
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1 }, words: { flex: 1, gap: 2 } });
+const CARD_INSET = 10;
+
+// Call lies over the row's corner, so that the lines under it have the card's whole width.
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACE.md, paddingVertical: CARD_INSET },
+  call: { position: 'absolute', top: SPACE.sm, right: CARD_INSET, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  besideCall: { marginRight: TOUCH_TARGET + SPACE.xs },
+  facts: { columnGap: SPACE.sm },
+  notes: { marginTop: 2, marginBottom: SPACE.xs },
+});

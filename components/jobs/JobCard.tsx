@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { CardFoot } from '@/components/ui/CardFoot';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
@@ -39,9 +38,7 @@ export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
           <IconLine icon="image" text={t('jobs.card.photos', { count: job.photoKeys.length })} />
         )}
       </Column>
-      <CardFoot label={t('jobs.card.open')}>
-        <JobActivity request={job} />
-      </CardFoot>
+      <JobActivity request={job} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
+import { frameAround, spreadShared } from '@/domain/jobs/mapLayout';
 import { useIsOnline } from '@/lib/server/connection';
 import type { ListedJob } from '@/types/job';
 import type { Paged } from '@/types/loadable';
@@ -18,15 +19,17 @@ export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const pins = useMemo(
     () =>
-      jobs.data?.map(({ id, lat, lng, title, urgent }) => ({
+      spreadShared(jobs.data ?? []).map(({ id, lat, lng, title, urgent }) => ({
         id,
         lat,
         lng,
         urgent,
         label: urgent ? `${t('jobs.card.urgent')}: ${title}` : title,
-      })) ?? [],
+      })),
     [jobs.data, t],
   );
+  // The jobs are framed, not the radius: they may all be in one town, and one that asks for this installer anywhere.
+  const frame = frameAround(pins.length > 1 ? pins : [...pins, base]);
   const chosen = jobs.data?.filter(({ id }) => chosenIds.includes(id)) ?? [];
   const close = (): void => setChosenIds([]);
 
@@ -35,6 +38,8 @@ export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
       <PinMap
         drawsRadius
         centre={base}
+        centreLabel={t('jobs.map.base')}
+        frame={frame}
         radiusKm={radiusKm}
         pins={pins}
         selectedId={chosen[0]?.id}
@@ -51,7 +56,6 @@ export function JobsMap({ jobs, base, radiusKm }: JobsMapProps): ReactElement {
           onPress={jobs.fetchNextPage}
         />
       )}
-      {/* Rounded points often coincide, so one pin can stand for several jobs. */}
       {chosen.length > 0 && (
         <Sheet title={t('jobs.map.here', { count: chosen.length })} onClose={close}>
           {chosen.map((job) => (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import type { Point } from '@/types/place';
-import { reachOf, type MapCanvasProps } from './mapGeometry';
+import { CENTRE_SIDE, reachOf, type MapCanvasProps } from './mapGeometry';
 import { useSpots, type DrawnSpot } from './useSpots';
 
 function coordinateOf({ lat, lng }: Point): LatLng {
@@ -22,6 +22,8 @@ export function MapCanvas({
   centre: { lat, lng },
   radiusKm,
   drawsRadius,
+  centreLabel,
+  frame = { lat, lng, radiusKm },
   still,
   pins,
   selectedId,
@@ -33,10 +35,13 @@ export function MapCanvas({
   const { width } = useWindowDimensions();
   const map = useRef<MapView>(null);
   const jumps = useReducedMotion();
-  const framed = useMemo(() => regionAround({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
+  const framed = useMemo(
+    () => regionAround({ lat: frame.lat, lng: frame.lng }, frame.radiusKm),
+    [frame.lat, frame.lng, frame.radiusKm],
+  );
   const [shown, setShown] = useState(framed);
   // At zoom 0 the world's 360° are 256 points wide.
-  const zoom = Math.floor(Math.log2((360 * width) / (256 * Math.abs(shown.longitudeDelta))) + 0.1);
+  const zoom = Math.log2((360 * width) / (256 * Math.abs(shown.longitudeDelta)));
   const spots = useSpots(pins, zoom, selectedId);
 
   useEffect(() => {
@@ -73,17 +78,33 @@ export function MapCanvas({
     >
       {drawsRadius && (
         <Circle
-          center={framed}
+          center={coordinateOf({ lat, lng })}
           radius={radiusKm * 1000}
           strokeColor={colors.accent}
           fillColor={`${colors.accent}14`}
         />
+      )}
+      {centreLabel !== undefined && (
+        <Marker
+          key={scheme}
+          testID="map-centre"
+          accessibilityLabel={centreLabel}
+          coordinate={coordinateOf({ lat, lng })}
+          anchor={{ x: 0.5, y: 0.5 }}
+          zIndex={-1}
+          tracksViewChanges={false}
+        >
+          <View collapsable={false} style={styles.halo}>
+            <View style={styles.centre} />
+          </View>
+        </Marker>
       )}
       {spots.map((spot) => (
         // A marker that does not track changes is drawn once, so a new look needs a new key.
         <Marker
           key={`${spot.key}${spot.fill}${spot.sign}${scheme}`}
           accessibilityLabel={spot.label}
+          accessibilityHint={spot.note}
           coordinate={coordinateOf(spot)}
           anchor={{ x: 0.5, y: 0.5 }}
           tracksViewChanges={false}
@@ -117,6 +138,15 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.primary,
+  },
+  halo: { padding: CENTRE_SIDE, borderRadius: RADIUS.round, backgroundColor: `${colors.here}40` },
+  centre: {
+    width: CENTRE_SIDE,
+    height: CENTRE_SIDE,
+    borderRadius: RADIUS.round,
+    borderWidth: 3,
+    borderColor: colors.card,
+    backgroundColor: colors.here,
   },
   dot: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: colors.onPrimary },
 }));

@@ -16,9 +16,12 @@ import { Column } from '@/components/ui/Layout';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { Point } from '@/types/place';
-import { countiesLayer, placeNamesLayer, scaleBarCss, spotMarker } from './browserLayers';
+import { centreMarker, countiesLayer, placeNamesLayer, scaleBarCss, spotMarker } from './browserLayers';
 import { MAX_ZOOM, type MapCanvasProps } from './mapGeometry';
 import { useSpots, type DrawnSpot } from './useSpots';
+
+/** Pins that fill a frame move this far left, clear of the zoom buttons. */
+const FRAME_SHIFT = 22;
 
 function show(map: LeafletMap | null, makeLayer: (map: LeafletMap) => Layer): () => void {
   const layer = map && makeLayer(map).addTo(map);
@@ -30,6 +33,8 @@ export function MapCanvas({
   centre: { lat, lng },
   radiusKm,
   drawsRadius,
+  centreLabel,
+  frame,
   still,
   pins,
   selectedId,
@@ -69,13 +74,22 @@ export function MapCanvas({
     spot.zoomToPart ? map?.setView(spot, spot.zoomToPart) : onSelect?.(spot.ids),
   );
 
+  const framed = frame ?? { lat, lng, radiusKm };
+  const shift = frame ? FRAME_SHIFT : 0;
+  useEffect(() => {
+    const bounds = latLng(framed.lat, framed.lng).toBounds(framed.radiusKm * 2000);
+    map?.fitBounds(bounds, { animate: false }).panBy([shift, 0], { animate: false });
+  }, [map, framed.lat, framed.lng, framed.radiusKm, shift]);
   useEffect(
-    () => void map?.fitBounds(latLng(lat, lng).toBounds(radiusKm * 2000), { animate: false }),
-    [map, lat, lng, radiusKm],
+    () => (centreLabel ? show(map, () => centreMarker({ lat, lng }, centreLabel, colors)) : undefined),
+    [map, lat, lng, centreLabel, colors],
   );
   useEffect(() => void map?.on('click', (event) => pressMap(event.latlng)), [map]);
   useEffect(() => show(map, () => countiesLayer(colors)), [map, colors]);
-  useEffect(() => show(map, (shown) => placeNamesLayer(shown, spots, colors)), [map, view, spots, colors]);
+  useEffect(() => {
+    const marks = centreLabel ? [...spots, { lat, lng }] : spots;
+    return show(map, (shown) => placeNamesLayer(shown, marks, colors));
+  }, [map, view, spots, lat, lng, centreLabel, colors]);
   useEffect(() => {
     const look = {
       radius: radiusKm * 1000,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
@@ -11,6 +11,8 @@ import type { MapCanvasProps } from './mapGeometry';
 type PinMapProps = MapCanvasProps & {
   /** Without one, the map fills the room that it is given. */
   height?: number;
+  /** Drawn over the map. */
+  children?: ReactNode;
 };
 
 /** Google's map view crashes in a build that has no key. */
@@ -18,7 +20,7 @@ export function canShowMap(): boolean {
   return Platform.OS === 'web' || Boolean(Platform.select(settings.mapKeys));
 }
 
-export function PinMap({ height, ...canvas }: PinMapProps): ReactElement {
+export function PinMap({ height, children, ...canvas }: PinMapProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!canShowMap()) return <Notice tone="neutral" icon="map" message={t('places.mapUnavailable')} />;
@@ -30,6 +32,7 @@ export function PinMap({ height, ...canvas }: PinMapProps): ReactElement {
       style={[styles.frame, height ? { height } : styles.fill]}
     >
       <MapCanvas still={!canvas.onSelect && !canvas.onPressMap} {...canvas} />
+      {children}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
 import outlines from '@/assets/places/county-outlines.json';
 import { FONTS, SHADOW, TOUCH_TARGET, type Palette } from '@/constants/theme';
 import type { Point } from '@/types/place';
+import { CENTRE_SIDE } from './mapGeometry';
 import { layOutNames, NAME_HEIGHT, PIN_SIDE, widthOf } from './nameLayout';
 import type { DrawnSpot } from './useSpots';
 
@@ -77,5 +78,25 @@ export function spotMarker(spot: DrawnSpot, colors: Palette): Marker {
   return marker(spot, {
     title: spot.label,
     icon: divIcon({ html, className: '', iconSize: [TOUCH_TARGET, TOUCH_TARGET] }),
+  }).on('add', ({ target }: { target: Marker }) => {
+    if (spot.note) target.getElement()?.setAttribute('aria-description', spot.note);
+  });
+}
+
+/** Under the pins, with a halo wide enough to show around one. */
+export function centreMarker(centre: Point, label: string, colors: Palette): Marker {
+  const html = element('', {
+    height: '100%',
+    background: colors.here,
+    border: `3px solid ${colors.card}`,
+    borderRadius: '50%',
+    boxShadow: `0 0 0 ${CENTRE_SIDE}px ${colors.here}40`,
+  });
+  Object.assign(html, { ariaHidden: null, role: 'img', ariaLabel: label });
+  return marker(centre, {
+    icon: divIcon({ html, className: '', iconSize: [CENTRE_SIDE, CENTRE_SIDE] }),
+    pane: 'shadowPane',
+    interactive: false,
+    keyboard: false,
   });
 }

@@ -1,14 +1,21 @@
 import Supercluster from 'supercluster';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import type { Point } from '@/types/place';
 
-export type Pin = Point & { id: string; label: string; urgent?: boolean };
+export type Pin = Point & { id: string; label: string; urgent?: boolean; working?: boolean };
+
+type Circle = Point & { radiusKm: number };
 
 export type MapCanvasProps = {
   /** The map frames this circle, and again whenever it changes. */
   centre: Point;
   radiusKm: number;
   drawsRadius?: boolean;
+  /** Marks the centre, as where the person is. */
+  centreLabel?: string;
+  /** Another circle to frame in its place. */
+  frame?: Circle;
   /** A picture that ignores touches, so that the page around it still scrolls. */
   still?: boolean;
   pins: Pin[];
@@ -23,6 +30,9 @@ export type Spot = Point & { key: string; pins: Pin[]; zoomToPart?: number };
 
 export const MAX_ZOOM = 17;
 
+/** Of the dot that marks where the person is. */
+export const CENTRE_SIDE = 18;
+
 /** Degrees from a circle's centre to its edge. */
 export function reachOf(centre: Point, radiusKm: number): Point {
   const lat = radiusKm / EARTH_RADIUS_KM / RADIANS;
@@ -30,7 +40,9 @@ export function reachOf(centre: Point, radiusKm: number): Point {
 }
 
 export function clusterPins(pins: Pin[], zoom: number): Spot[] {
-  const index = new Supercluster<{ pin: Pin }>({ radius: 52, extent: 256, maxZoom: MAX_ZOOM }).load(
+  // The index knows whole zoom levels only.
+  const radius = TOUCH_TARGET / 2 ** (zoom % 1);
+  const index = new Supercluster<{ pin: Pin }>({ radius, extent: 256, maxZoom: MAX_ZOOM }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: { pin },
@@ -55,7 +67,7 @@ export function clusterPins(pins: Pin[], zoom: number): Spot[] {
         lat,
         lng,
         pins: members,
-        zoomToPart: partsAt <= MAX_ZOOM ? partsAt : undefined,
+        zoomToPart: partsAt <= MAX_ZOOM ? Math.min(partsAt + (zoom % 1), MAX_ZOOM) : undefined,
       };
     });
 }

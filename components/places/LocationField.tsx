@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps } from '../ui/forms/Field';
 import { FieldButton } from '../ui/forms/FieldButton';
 import { Sheet } from '../ui/overlays/Sheet';
-import { locate } from '@/domain/places';
+import { localityName } from '@/domain/places/address';
+import { LikelyTowns } from './LikelyTowns';
 import type { ChosenLocation } from '@/types/place';
 import { LocationPicker } from './LocationPicker';
 
 type LocationFieldProps = FieldProps & {
   value: ChosenLocation | null;
+  /** For a place that is stored by its bundled locality alone, with no village's name. */
+  bundledOnly?: boolean;
   onChange(location: ChosenLocation): void;
 };
 
-export function LocationField({ value, onChange, ...field }: LocationFieldProps): ReactElement {
+export function LocationField({ value, onChange, bundledOnly, ...field }: LocationFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const place = value ? locate(value).city : undefined;
+  const place = value ? localityName(value) : undefined;
 
   const choose = (location: ChosenLocation): void => {
     setIsOpen(false);
@@ -32,9 +35,10 @@ export function LocationField({ value, onChange, ...field }: LocationFieldProps)
         invalid={Boolean(field.error)}
         onPress={() => setIsOpen(true)}
       />
+      {!isOpen && value?.source === 'device' && <LikelyTowns value={value} onChange={onChange} />}
       {isOpen && (
         <Sheet title={field.label} onClose={() => setIsOpen(false)}>
-          <LocationPicker offersPin initial={value} onChoose={choose} />
+          <LocationPicker offersPin bundledOnly={bundledOnly} initial={value} onChoose={choose} />
         </Sheet>
       )}
     </Field>

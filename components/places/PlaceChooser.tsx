@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '../ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
-import { nearestPlace, placeById } from '@/domain/places';
+import { likeliestPlace, placeById } from '@/domain/places';
 import { locateDevice, type LocationFailure } from '@/lib/device/location';
-import type { Area, ChosenLocation, Place } from '@/types/place';
+import type { Area, ChosenLocation, PlaceMatch, Point } from '@/types/place';
 import { AreaSelects } from './AreaSelects';
 import { PlaceSearch } from './PlaceSearch';
 
@@ -15,10 +15,11 @@ type PlaceChooserProps = {
   onChoose(location: ChosenLocation): void;
   /** Why the device's position was no use, when that is known already. */
   failure?: LocationFailure;
+  near: Point | null;
 };
 
 /** The three ways to a locality: the device, its name, or county and city. */
-export function PlaceChooser({ onChoose, failure: knownFailure }: PlaceChooserProps): ReactElement {
+export function PlaceChooser({ onChoose, failure: knownFailure, near }: PlaceChooserProps): ReactElement {
   const { t } = useTranslation();
   const [county, setCounty] = useState<string | null>(null);
   const device = useMutation({ mutationFn: locateDevice });
@@ -28,13 +29,14 @@ export function PlaceChooser({ onChoose, failure: knownFailure }: PlaceChooserPr
   const locate = (): void =>
     device.mutate(undefined, {
       onSuccess: ({ point }) =>
-        point && onChoose({ ...point, placeId: nearestPlace(point).id, source: 'device' }),
+        point && onChoose({ ...point, placeId: likeliestPlace(point).id, source: 'device' }),
     });
-  const pick = ({ id, lat, lng }: Place): void => onChoose({ placeId: id, lat, lng, source: 'centre' });
+  const pick = ({ place: { id, lat, lng }, village }: PlaceMatch): void =>
+    onChoose({ placeId: id, lat, lng, source: 'centre', ...(village && { village }) });
   const changeArea = (area: Area): void => {
     setCounty(area.county);
     const place = area.placeId && placeById(area.placeId);
-    if (place) pick(place);
+    if (place) pick({ place });
   };
 
   return (
@@ -51,7 +53,7 @@ export function PlaceChooser({ onChoose, failure: knownFailure }: PlaceChooserPr
         busy={device.isPending}
         onPress={locate}
       />
-      <PlaceSearch county={county} onPick={pick} />
+      <PlaceSearch county={county} near={near} onPick={pick} />
       <SectionLabel title={t('places.orChoose')} />
       <AreaSelects value={{ county, placeId: null }} onChange={changeArea} />
     </>

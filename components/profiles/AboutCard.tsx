@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { slotOn } from '@/domain/profiles/availability';
+import { scheduleDay, slotOn } from '@/domain/profiles/availability';
 import { useHoursText } from '@/hooks/profiles/useHoursText';
 import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
@@ -15,7 +15,7 @@ import { Pill } from '../ui/Pill';
 export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
   const hoursText = useHoursText();
-  const { weekday } = wallClock(useNow());
+  const { day, weekday } = wallClock(useNow());
   const { description, city, radiusKm, cui } = profile;
   return (
     <Card title={t('profile.about')}>
@@ -28,8 +28,16 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
       <Facts
         facts={[
           { label: t('profile.area'), value: t('profile.areaValue', { city, radiusKm }) },
-          { label: t('time.today'), value: hoursText(slotOn(profile.schedule, weekday)) },
-          { label: t('profile.completedJobs'), value: String(profile.completedJobs) },
+          {
+            label: t('time.today'),
+            value: hoursText(
+              slotOn(profile.schedule, scheduleDay({ day, weekday }, profile.worksOnHolidays)),
+            ),
+          },
+          {
+            label: t('profile.completedJobs'),
+            value: profile.completedJobs > 0 ? String(profile.completedJobs) : null,
+          },
           { label: t('profile.declaredCui'), value: cui },
           { label: t('profile.contactPerson'), value: profile.isCompany ? profile.displayName : null },
         ]}

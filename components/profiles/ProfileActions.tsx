@@ -30,6 +30,7 @@ export function ProfileActions({ profile }: { profile: InstallerProfile }): Reac
       </Row>
       {!isAway && (
         <Button
+          variant="tinted"
           label={t('profile.request')}
           onPress={() => navigation.navigate('NewRequest', { installerId: profile.userId })}
         />

@@ -27,15 +27,17 @@ function Counter({ value, label }: { value: string | number; label: string }): R
   );
 }
 
-export function ProfileCounters({ profile }: { profile: InstallerProfile }): ReactElement {
+/** Only those that have something to count. */
+export function ProfileCounters({ profile }: { profile: InstallerProfile }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { completedJobs, ratingAvg, ratingCount } = profile;
+  if (ratingCount === 0 && completedJobs === 0) return null;
   return (
     <Row wrap testID="profile-counters">
-      <Counter value={ratingCount > 0 ? format.decimal(ratingAvg) : '–'} label={t('profile.own.rating')} />
-      <Counter value={completedJobs} label={t('profile.completedJobs')} />
-      <Counter value={ratingCount} label={t('reviews.title')} />
+      {ratingCount > 0 && <Counter value={format.decimal(ratingAvg)} label={t('profile.own.rating')} />}
+      {completedJobs > 0 && <Counter value={completedJobs} label={t('profile.completedJobs')} />}
+      {ratingCount > 0 && <Counter value={ratingCount} label={t('reviews.title')} />}
     </Row>
   );
 }

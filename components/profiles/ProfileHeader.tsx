@@ -11,15 +11,19 @@ import { RADIUS, SHADOW } from '@/constants/theme';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import type { InstallerProfile } from '@/types/installer';
+import type { Origin } from '@/types/search';
+import { distanceKm } from '@/domain/places/distance';
+import { isLocalityCentre } from '@/domain/places/address';
 import { installerName } from '@/domain/accounts/names';
 
-type ProfileHeaderProps = { profile: InstallerProfile; distanceKm?: number; children: ReactNode };
+type ProfileHeaderProps = { profile: InstallerProfile; origin?: Origin | null; children: ReactNode };
 
 /** Who the installer is and whether they can come, above the screen's main actions. */
-export function ProfileHeader({ profile, distanceKm, children }: ProfileHeaderProps): ReactElement {
+export function ProfileHeader({ profile, origin, children }: ProfileHeaderProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const name = installerName(profile);
+  const found = origin && { distanceKm: distanceKm(origin, profile), isAtCentre: isLocalityCentre(profile) };
   return (
     <Card gap="sm" testID="profile-header">
       <View style={styles.band} />
@@ -32,10 +36,12 @@ export function ProfileHeader({ profile, distanceKm, children }: ProfileHeaderPr
         </Text>
         <Row wrap centred>
           <RatingLine rating={profile} />
-          {distanceKm !== undefined && <IconLine accent icon="map-pin" text={format.distance(distanceKm)} />}
+          {found && (
+            <IconLine accent icon="map-pin" text={format.distanceTo(found, origin.source !== 'centre')} />
+          )}
         </Row>
         <Row wrap centred gap="xs">
-          <AvailabilityPills installer={profile} distanceKm={distanceKm} />
+          <AvailabilityPills installer={profile} distanceKm={found?.distanceKm} />
         </Row>
       </Column>
       {children}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { distanceKm } from '@/domain/places/distance';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useKnownOrigin } from '@/hooks/places/useKnownOrigin';
 import type { InstallerProfile } from '@/types/installer';
@@ -26,7 +25,7 @@ export function PublicProfile({ profile }: { profile: InstallerProfile }): React
       ) : (
         isPreview && <Notice tone="info" icon="eye" message={t('profile.previewNote')} />
       )}
-      <ProfileHeader profile={profile} distanceKm={origin ? distanceKm(origin, profile) : undefined}>
+      <ProfileHeader profile={profile} origin={origin}>
         <ProfileActions profile={profile} />
       </ProfileHeader>
       <AboutCard profile={profile} />

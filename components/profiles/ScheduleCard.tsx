@@ -5,7 +5,8 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { plannedInactivity, slotOn, WEEKDAYS } from '@/domain/profiles/availability';
+import { plannedInactivity, scheduleDay, slotOn, WEEKDAYS } from '@/domain/profiles/availability';
+import { isHoliday } from '@/domain/profiles/holidays';
 import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useHoursText } from '@/hooks/profiles/useHoursText';
@@ -22,7 +23,7 @@ export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactE
   const renderDay = (weekday: number): ReactElement => {
     const hours = slotOn(profile.schedule, weekday);
     const look =
-      weekday === clock.weekday
+      weekday === scheduleDay(clock, profile.worksOnHolidays)
         ? ({ variant: 'label', color: 'accent' } as const)
         : ({ color: hours ? 'body' : 'muted' } as const);
     return (
@@ -38,6 +39,12 @@ export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactE
   return (
     <Card title={t('profile.schedule.title')} gap="sm">
       {profile.schedule.length > 0 ? WEEKDAYS.map(renderDay) : <Text>{t('profile.schedule.none')}</Text>}
+      {profile.schedule.length > 0 && (
+        <Text variant="meta">
+          {isHoliday(clock.day) && `${t('profile.schedule.holidays.today')} `}
+          {t(`profile.schedule.holidays.${profile.worksOnHolidays ? 'asUsual' : 'asSunday'}`)}
+        </Text>
+      )}
       {away && (
         <Notice
           tone="warning"

@@ -52,7 +52,7 @@ export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElemen
         placeholder={t('requests.form.descriptionExample')}
         limit={TEXT_LENGTH.requestDescription.max}
       />
-      {texts.some(speaksOfDanger) && <SafetyLink />}
+      {texts.some(speaksOfDanger) && <SafetyLink prompted />}
       {texts.some(holdsContacts) && (
         <Notice announced tone="warning" icon="eye-off" message={t('requests.form.masking')} />
       )}

@@ -1,40 +1,45 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { LocationField } from '@/components/places/LocationField';
-import { IconLine } from '@/components/ui/IconLine';
-import { FieldButton } from '../ui/forms/FieldButton';
-import { Row } from '@/components/ui/Layout';
-import { TextField } from '../ui/forms/TextField';
-import { composeAddress, withLocality } from '@/domain/places/address';
 import { locate } from '@/domain/places';
-import type { RequestDraft } from '@/domain/requests/draft';
-import { useFontScale } from '@/hooks/ui/useFontScale';
+import { composeAddress, namesBuilding, withLocality } from '@/domain/places/address';
+import type { Home, RequestDraft } from '@/domain/requests/draft';
+import { withAddress, withLocation, type HomeChange } from '@/domain/requests/home';
 import type { Form } from '@/hooks/forms/useForm';
-import type { AddressParts } from '@/types/request';
+import { LocationField } from '../places/LocationField';
+import { Button } from '../ui/Button';
+import { FieldButton } from '../ui/forms/FieldButton';
+import { IconLine } from '../ui/IconLine';
+import { Notice } from '../ui/Notice';
+import { AddressFields } from './AddressFields';
 
-type PartProps = { label: string; value: string; onChange(value: string): void };
-
-const SHORT_PARTS = ['number', 'block', 'stair', 'floor', 'flat'] as const;
-const SHORT_PART_WIDTH = 80;
-const NEXT_KEY = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+type Dropped = { what: NonNullable<HomeChange['dropped']>; was: Partial<Home> };
 
 /** An address that is known already takes one line, until it is tapped. */
 export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
-  const fontScale = useFontScale();
-  const shortInputs = useRef<(TextInput | null)[]>([]);
   const { address, location } = form.values;
-  const written = composeAddress(address);
-  const [isOpen, setIsOpen] = useState(written === '' && location?.source !== 'pin');
+  const home = { address, location };
+  // Null once the household has said that the two halves still belong together.
+  const [known, setKnown] = useState<Home | null>(home);
+  const [dropped, setDropped] = useState<Dropped | null>(null);
+  const written = composeAddress(address, location);
+  const [isOpen, setIsOpen] = useState(!namesBuilding(written) && location?.source !== 'pin');
   const [placeError, addressError] = [form.errorOf('placeId'), form.errorOf('address')];
   if (!isOpen && (placeError ?? addressError)) setIsOpen(true);
 
-  const part = (name: keyof AddressParts): PartProps => ({
-    label: t(`requests.form.addressParts.${name}`),
-    value: address[name],
-    onChange: (value) => form.change({ address: { ...address, [name]: value } }),
-  });
+  const apply = ({ home: changed, dropped: what }: HomeChange, replaced: Dropped['what']): void => {
+    form.change(changed);
+    if (what) setDropped({ what, was: what === 'pin' ? { location } : { address } });
+    else if (dropped?.what === replaced) {
+      setKnown(null);
+      setDropped(null);
+    }
+  };
+  const restore = ({ was }: Dropped): void => {
+    form.change(was);
+    setKnown(null);
+    setDropped(null);
+  };
 
   if (!isOpen && location) {
     return (
@@ -50,41 +55,28 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
   return (
     <>
       <LocationField
-        {...form.field('location')}
         required
         label={t('requests.form.locality')}
+        value={location}
+        onChange={(chosen) => apply(withLocation(home, chosen, known), 'pin')}
         error={placeError}
       />
-      <TextField
-        {...part('street')}
-        {...NEXT_KEY}
-        placeholder={t('requests.form.streetExample')}
+      <AddressFields
+        home={home}
         error={addressError}
-        autoComplete="address-line1"
-        autoCapitalize="words"
-        autoCorrect={false}
-        onSubmitEditing={() => shortInputs.current[0]?.focus()}
+        onChange={(typed) => apply(withAddress(home, typed, known), 'address')}
       />
-      <Row wrap style={styles.parts}>
-        {SHORT_PARTS.map((name, index) => (
-          <View key={name} style={[styles.part, { minWidth: SHORT_PART_WIDTH * fontScale }]}>
-            <TextField
-              {...part(name)}
-              {...(name !== 'flat' && NEXT_KEY)}
-              ref={(input) => void (shortInputs.current[index] = input)}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              onSubmitEditing={() => shortInputs.current[index + 1]?.focus()}
-            />
-          </View>
-        ))}
-      </Row>
+      {dropped && (
+        <Notice announced tone="info" message={t(`requests.form.dropped.${dropped.what}.message`)}>
+          <Button
+            small
+            variant="outline"
+            label={t(`requests.form.dropped.${dropped.what}.keep`)}
+            onPress={() => restore(dropped)}
+          />
+        </Notice>
+      )}
       <IconLine icon="lock" text={t('requests.form.addressPrivacy')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  parts: { alignItems: 'flex-end' },
-  part: { flexGrow: 1, flexBasis: '30%' },
-});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { CardFoot } from '@/components/ui/CardFoot';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Booking } from '@/types/application';
@@ -22,21 +21,20 @@ export function RequestCard({ request, booking }: RequestCardProps): ReactElemen
   const open = (): void => navigation.navigate('RequestDetail', { requestId: request.id });
 
   return (
-    <Card testID="request-card" onPress={open}>
+    <Card gap="sm" testID="request-card" onPress={open}>
       <RequestHeading
+        underStatus
         request={request}
         when={booking && <VisitLine booking={booking} name={booking.installer.name} />}
       />
-      <CardFoot label={t('requests.list.view')}>
-        <Text variant="meta">
-          {count > 0 ? (
-            <Text variant="metaBold">{t('requests.applications.count', { count })}</Text>
-          ) : (
-            t('requests.applications.none')
-          )}
-          {` · ${format.age(request.createdAt)}`}
-        </Text>
-      </CardFoot>
+      <Text variant="meta">
+        {count > 0 ? (
+          <Text variant="metaBold">{t('requests.applications.count', { count })}</Text>
+        ) : (
+          t('requests.applications.none')
+        )}
+        {` · ${format.age(request.createdAt)}`}
+      </Text>
     </Card>
   );
 }

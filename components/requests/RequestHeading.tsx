@@ -14,18 +14,26 @@ type RequestHeadingProps = {
   request: ServiceRequest;
   address?: string;
   large?: boolean;
+  /** A heading above it says its status already. */
+  underStatus?: boolean;
   /** In place of the window. */
   when?: ReactNode;
 };
 
 /** What, where and when, as both the list and the detail screen begin. */
-export function RequestHeading({ request, address = '', large, when }: RequestHeadingProps): ReactElement {
+export function RequestHeading({
+  request,
+  address = '',
+  large,
+  underStatus,
+  when,
+}: RequestHeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Column gap="sm">
       <Row wrap gap="xs">
-        <RequestStatusPill request={request} />
+        {!underStatus && <RequestStatusPill request={request} />}
         {request.urgent && <UrgentPill />}
         <Pill label={t(`categories.${request.category}.short`)} />
       </Row>

@@ -17,6 +17,8 @@ import { IconLine } from '../ui/IconLine';
 import { List } from '../ui/lists/List';
 import { LoadState } from '../ui/lists/LoadState';
 import { LongText } from '../ui/LongText';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { Notice } from '../ui/Notice';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
 import { ReplacementLink } from './ReplacementLink';
@@ -79,8 +81,21 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
     </>
   );
 
+  // In words alone, so that the numbers to call below stay in view.
+  const none = applications.data ? (
+    <Column gap="none" aria-live="polite">
+      <Text variant="section">
+        {t(isWaiting ? 'requests.applications.noneYet' : 'requests.applications.none')}
+      </Text>
+      {isWaiting && <Text variant="meta">{t('requests.detail.waiting')}</Text>}
+    </Column>
+  ) : (
+    <LoadState source={applications} />
+  );
+
   const footer = (
     <>
+      {!hasVisit && shown.length === 0 && none}
       {pending.some(({ estimate }) => estimate?.kind === 'amount') && (
         <IconLine icon="info" text={t('requests.applications.notBinding')} />
       )}
@@ -89,11 +104,6 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
     </>
   );
 
-  const none = {
-    icon: 'inbox' as const,
-    title: t(isWaiting ? 'requests.applications.noneYet' : 'requests.applications.none'),
-    message: isWaiting ? t('requests.detail.waiting') : undefined,
-  };
   return (
     <List
       source={applications}
@@ -101,7 +111,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       renderRow={(application) => <ApplicationCard request={request} application={application} />}
       header={header}
       footer={footer}
-      empty={hasVisit ? null : none}
+      empty={null}
     />
   );
 }

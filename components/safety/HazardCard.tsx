@@ -15,8 +15,8 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
   const styles = useStyles();
   const { title, signs, steps } = t(`safety.hazards.${hazard}`, { returnObjects: true });
   return (
-    <Card>
-      <Row gap="md">
+    <Card gap="sm" testID={`hazard-${hazard}`}>
+      <Row>
         <View style={styles.badge}>
           <Icon name={ICONS[hazard]} tone="danger" />
         </View>
@@ -27,7 +27,7 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
       <Text variant="meta">{signs}</Text>
       <Column role="list" gap="sm">
         {steps.map((step, index) => (
-          <Row key={step} role="listitem" accessible top gap="md">
+          <Row key={step} role="listitem" accessible top>
             <View style={styles.number}>
               <Text variant="pill" color="onQuiet" centred>
                 {index + 1}
@@ -42,6 +42,6 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  badge: { padding: SPACE.sm, borderRadius: RADIUS.button, backgroundColor: tones.danger.fill },
+  badge: { padding: SPACE.xs, borderRadius: RADIUS.button, backgroundColor: tones.danger.fill },
   number: { minWidth: 22, padding: 3, borderRadius: RADIUS.round, backgroundColor: colors.quiet },
 }));

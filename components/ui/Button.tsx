@@ -25,6 +25,7 @@ const SHORT_LABEL = 12;
 type ButtonProps = {
   label: string;
   onPress(): unknown;
+  /** A screen's main action is `accent`; `primary` is for a second strong one beside it. */
   variant?: keyof typeof INK;
   icon?: IconName;
   /** Round, with the label left to screen readers. */
@@ -43,7 +44,7 @@ export function Button(props: ButtonProps): ReactElement {
   const {
     label,
     onPress,
-    variant = 'primary',
+    variant = 'accent',
     icon,
     iconOnly,
     spokenLabel,

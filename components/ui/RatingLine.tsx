@@ -7,7 +7,8 @@ import { Row } from './Layout';
 import { Star } from './Star';
 import { Text } from './Text';
 
-export function RatingLine({ rating }: { rating: Rating }): ReactElement {
+/** `brief` gives the count of reviews in brackets, for a row that has more to say on the line. */
+export function RatingLine({ rating, brief }: { rating: Rating; brief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const average = useFormat().decimal(rating.ratingAvg);
   if (rating.ratingCount === 0) return <Text variant="meta">{t('rating.none')}</Text>;
@@ -19,7 +20,8 @@ export function RatingLine({ rating }: { rating: Rating }): ReactElement {
         <Star />
       </OnFirstLine>
       <Text variant="meta">
-        <Text variant="metaBold">{average}</Text> · {reviews}
+        <Text variant="metaBold">{average}</Text>
+        {brief ? ` (${rating.ratingCount})` : ` · ${reviews}`}
       </Text>
     </Row>
   );

@@ -1,4 +1,4 @@
-import { nearestPlace } from '@/domain/places';
+import { knownPlace } from '@/domain/places';
 import { rebuildDirectory } from '@/functions/src/directory/rebuild';
 import { firestore } from '@/functions/src/platform/firebase';
 import { Random } from '../random';
@@ -23,7 +23,7 @@ export async function seedDemo(): Promise<void> {
   const country = new Country(random, writer);
   const households = Array.from({ length: HOUSEHOLDS }, () => country.addPerson('household'));
   households.forEach((household, index) =>
-    country.addRequest(household, index < JOBS_NEAR_LOGINS ? nearestPlace(CLUJ) : random.place()),
+    country.addRequest(household, index < JOBS_NEAR_LOGINS ? knownPlace(CLUJ.placeId) : random.place()),
   );
   for (let count = 0; count < INSTALLERS; count += 1) {
     // Most have a few reviews, and a few have many.

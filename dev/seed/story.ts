@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nearestPlace } from '@/domain/places';
+import { knownPlace } from '@/domain/places';
 import { createAccount } from '@/functions/src/accounts/createAccount';
 import { table } from '@/functions/src/platform/collections';
 import type { Estimate } from '@/types/application';
@@ -43,7 +43,7 @@ export async function addCast(country: Country, reviewers: User[]): Promise<Cast
   });
   await Promise.all([maria, ioan, ana].map(createAccount));
 
-  const cluj = nearestPlace(CLUJ);
+  const cluj = knownPlace(CLUJ.placeId);
   const [company, rival] = [country.addPerson('installer'), country.addPerson('installer')];
   [ioan, company, rival].forEach((user, index) =>
     country.addInstaller(user, cluj, reviewers.slice(0, [19, 86, 7][index]), {

@@ -11,7 +11,7 @@ const byDistance: Comparison = (a, b) => a.distanceKm - b.distanceKm;
 const byRating: Comparison = (a, b) => b.ratingAvg - a.ratingAvg || b.ratingCount - a.ratingCount;
 const byId: Comparison = (a, b) => (a.userId < b.userId ? -1 : 1);
 
-export const ORDERS: Record<Order, Comparison> = {
+const ORDERS: Record<Order, Comparison> = {
   nearest: (a, b) => byDistance(a, b) || byRating(a, b) || byId(a, b),
   topRated: (a, b) => byRating(a, b) || byDistance(a, b) || byId(a, b),
 };

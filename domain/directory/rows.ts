@@ -5,6 +5,7 @@ import type { InstallerProfile, WeeklySlot } from '@/types/installer';
 import type { InstallerRow, Tile } from '@/types/search';
 import { installerName } from '../accounts/names';
 import { locate } from '../places';
+import { isLocalityCentre } from '../places/address';
 
 type PackedRow = [
   name: string,
@@ -23,6 +24,7 @@ type PackedRow = [
   inactiveUntil: string | 0,
   phone: number,
   revision: number,
+  worksOnHolidays?: 1,
 ];
 
 /** Stored in every row, so a category keeps its bit for good. An app ignores the bits that it does not know. */
@@ -84,13 +86,13 @@ export function encodeRow(profile: InstallerProfile): string {
     Number(profile.phone),
     profile.revision ?? 0,
   ];
-  return JSON.stringify(packed);
+  return JSON.stringify(profile.worksOnHolidays ? [...packed, 1] : packed);
 }
 
 export function decodeRow(userId: string, text: string): InstallerRow {
   const [name, lat, lng, placeId, categories, takesEmergencies, ...rest] = JSON.parse(text) as PackedRow;
-  const [radiusKm, ratingAvg, ratingCount, schedule, photoKey, inactiveFrom, inactiveUntil, phone, revision] =
-    rest;
+  const [radiusKm, ratingAvg, ratingCount, schedule, photoKey, inactiveFrom, inactiveUntil, ...last] = rest;
+  const [phone, revision, worksOnHolidays] = last;
   return {
     userId,
     name,
@@ -106,6 +108,8 @@ export function decodeRow(userId: string, text: string): InstallerRow {
     phone: `+${phone}`,
     revision,
     ...locate({ placeId, lat, lng }),
+    ...(worksOnHolidays && { worksOnHolidays: true }),
+    ...(isLocalityCentre({ placeId, lat, lng }) && { isAtCentre: true }),
   };
 }
 
@@ -125,6 +129,8 @@ export function rowOf(profile: InstallerProfile): InstallerRow {
     ...pick(profile, ['placeId', 'lat', 'lng', 'county', 'city']),
     name: installerName(profile),
     revision: profile.revision ?? 0,
+    ...(profile.worksOnHolidays && { worksOnHolidays: true }),
+    ...(isLocalityCentre(profile) && { isAtCentre: true }),
   };
 }
 

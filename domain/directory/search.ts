@@ -14,8 +14,7 @@ export type DirectoryReader = {
   listings?: ReadListings;
 };
 
-const FIRST_BATCH = 4;
-const BATCH_GROWTH = 3;
+const BATCHES = { quick: { first: 4, growth: 3 }, patient: { first: 1, growth: 1.2 } };
 const MAX_RESTARTS = 5;
 
 /** Top rated must see the whole circle; past this many tiles, asking by rank moves far fewer bytes. */
@@ -42,7 +41,8 @@ async function searchTree(
     .sort((a, b) => a.km - b.km);
   let best: FoundInstaller[] | null = null;
 
-  for (let size = order === 'nearest' ? FIRST_BATCH : Infinity; ; size *= BATCH_GROWTH) {
+  const { first, growth } = search.isPatient ? BATCHES.patient : BATCHES.quick;
+  for (let size = order === 'nearest' ? first : Infinity; ; size *= growth) {
     const reachKm: number = (order === 'nearest' ? best?.[count - 1]?.distanceKm : undefined) ?? radiusKm;
     unread = unread.filter(({ km }) => km <= reachKm + MARGIN_KM);
     if (unread.length === 0) return best ?? [];
@@ -51,7 +51,7 @@ async function searchTree(
     const listed = reader.listings && (await searchListings(reader.listings, search, pages));
     if (listed) return listed;
 
-    const ids = unread.splice(0, size).map(({ id }) => id);
+    const ids = unread.splice(0, Math.floor(size)).map(({ id }) => id);
     const tiles = await reader.tiles(ids);
     if (tiles.size < ids.length) return null;
     best = answerAmong([best ?? [], ...tiles.values()].flat(), search);

@@ -1,4 +1,5 @@
-import { TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import { foldText } from '@/utils/text';
+import { TOP_RATED_MIN_REVIEWS, WORK_RADIUS_KM } from '@/constants/limits';
 import type { Area, ChosenLocation, Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow, Origin, Search } from '@/types/search';
 import { ANYWHERE, isInArea } from '../places/areas';
@@ -20,26 +21,62 @@ export const NO_FILTERS: Omit<Filters, 'radiusKm'> = {
 
 const COUNTY_RADIUS_KM = 100;
 const MAX_SAVED_ROWS = 150;
+const SHORTEST_FRAGMENT = 4;
+
+/** Those who come from further away are counted up to here, as an exact count would read a circle of 100 km. */
+export const FURTHER_PAGE_SIZE = 20;
+
+/** Each typed word must begin a word of the name, in any order. Written together, they may be anywhere in it. */
+function nameMatcher(typed: string): (name: string) => boolean {
+  const words = foldText(typed).split(' ');
+  const joined = words.join('');
+  if (joined === '') return () => true;
+  return (name) => {
+    const folded = ` ${foldText(name)}`;
+    return (
+      words.every((word) => folded.includes(` ${word}`)) ||
+      (joined.length >= SHORTEST_FRAGMENT && folded.replaceAll(' ', '').includes(joined))
+    );
+  };
+}
 
 export function findSearch(filters: Filters, count: number, { origin, blocked, now }: Asker): Search {
-  const { workingNow, emergencies, ...scope } = filters;
+  const { workingNow, emergencies, name = '', fromFurther, ...scope } = filters;
   const clock = wallClock(now);
+  const isNamed = nameMatcher(name);
+  // Both switches ask who can come now, so together they mean either.
+  const canCome = ({ schedule, takesEmergencies, worksOnHolidays }: InstallerRow): boolean =>
+    (!workingNow && !emergencies) ||
+    (emergencies && takesEmergencies) ||
+    (workingNow && isWorkingAt(schedule, clock, worksOnHolidays));
+  const comesFromFurther = ({ distanceKm, radiusKm }: FoundInstaller): boolean =>
+    distanceKm > filters.radiusKm && distanceKm <= radiusKm;
   return {
     ...scope,
+    ...(fromFurther && { radiusKm: WORK_RADIUS_KM.max, order: 'nearest', isPatient: true }),
     origin,
     count,
     accepts: (installer) =>
       !blocked.has(installer.userId) &&
       !isInactiveOn(installer, clock.day) &&
       (filters.order !== 'topRated' || installer.ratingCount >= TOP_RATED_MIN_REVIEWS) &&
-      (!emergencies || installer.takesEmergencies) &&
-      (!workingNow || isWorkingAt(installer.schedule, clock)),
+      (!fromFurther || comesFromFurther(installer)) &&
+      canCome(installer) &&
+      isNamed(installer.name),
   };
 }
 
+/** The same filters for those who come from further away. Null for a search that is not about reaching the home. */
+export function furtherFilters(filters: Filters): Filters | null {
+  const applies = !filters.area.county && !filters.name && filters.radiusKm < WORK_RADIUS_KM.max;
+  return applies ? { ...filters, fromFurther: true } : null;
+}
+
 /** Whether anything but the radius leaves installers out. */
-export function isNarrowed({ order, categories, area, workingNow, emergencies }: Filters): boolean {
-  return order === 'topRated' || categories.length > 0 || area.county !== null || workingNow || emergencies;
+export function isNarrowed({ order, categories, area, workingNow, emergencies, name }: Filters): boolean {
+  return [order === 'topRated', categories.length > 0, area.county, workingNow, emergencies, name].some(
+    Boolean,
+  );
 }
 
 function isWholeCounty({ county, placeId }: Area): boolean {

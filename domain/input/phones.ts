@@ -36,7 +36,9 @@ export function parsePhone(typed: string): ParsedPhone {
   const number = parsePhoneNumberFromString(digits, 'RO', PLAN);
   const type = number?.getType();
   if (number && type === 'MOBILE') return { e164: number.number, kind: 'mobile' };
-  if (number && type === 'FIXED_LINE') return { e164: number.number, kind: 'landline' };
+  // The plan files 037x, the landlines of no county that companies use, with service numbers.
+  const isLandline = type === 'FIXED_LINE' || (type === 'UAN' && number?.nationalNumber.startsWith('37'));
+  if (number && isLandline) return { e164: number.number, kind: 'landline' };
   return { e164: null, kind: (type && SERVICE_KINDS[type]) ?? 'invalid' };
 }
 

@@ -39,10 +39,16 @@ export function withProfile(known: Known, profile: InstallerProfile | null): Kno
 
 export function withRow(known: Known, row: InstallerRow): KnownInstaller {
   if (known && (known.row ? row.revision < known.revision : row.revision <= known.revision)) return known;
-  const { name, ...facts } = row;
+  const { name, worksOnHolidays = false, ...facts } = row;
   const old = known?.profile;
   const profile = old
-    ? { ...old, ...facts, hidden: false, [old.isCompany ? 'companyName' : 'displayName']: name }
+    ? {
+        ...old,
+        ...facts,
+        worksOnHolidays,
+        hidden: false,
+        [old.isCompany ? 'companyName' : 'displayName']: name,
+      }
     : undefined;
   return { row, profile, revision: row.revision };
 }

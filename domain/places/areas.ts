@@ -3,7 +3,7 @@ import { BUCHAREST, countyByCode } from './counties';
 
 export const ANYWHERE: Area = { county: null, placeId: null };
 
-const CAPITAL_ID = countyByCode(BUCHAREST)?.seatId;
+export const CAPITAL_ID = countyByCode(BUCHAREST)?.seatId;
 
 /** The one locality that an area is confined to. București is not one: it includes its sectors. */
 export function localityOf({ placeId }: Area): number | null {

@@ -16,6 +16,11 @@ export function distanceKm(from: Point, to: Point): number {
   return Math.round(exactKm(from, to) * 10) / 10;
 }
 
+/** For a distance that is only good to a kilometre or so. */
+export function wholeKm(km: number): number {
+  return Math.max(1, Math.round(km));
+}
+
 /** A home as installers see it until one is accepted: within about a kilometre. */
 export function approximatePoint({ lat, lng }: Point): Point {
   return { lat: Math.round(lat * 100) / 100, lng: Math.round(lng * 100) / 100 };

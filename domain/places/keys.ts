@@ -4,11 +4,17 @@ import { foldText } from '@/utils/text';
  * Every spelling that finds a place, folded and fenced: `|own|own|~other~other~`. The fences let
  * search tell a whole name from a beginning with `includes` alone, which is quick without a JIT.
  */
-export function searchKeysOf(name: string, otherNames: string[]): string {
+export function searchKeysOf(names: string[], otherNames: string[] = []): string {
   // Until 1993 â was written î, and the data and the people use both.
-  const own = [...new Set([name, name.replace(/â/g, 'î'), name.replace(/î/g, 'â')].map(foldText))];
+  const spellings = names.flatMap((name) => [name, name.replace(/â/g, 'î'), name.replace(/î/g, 'â')]);
+  const own = [...new Set(spellings.map(foldText))];
   const others = otherNames.filter((other) => !own.includes(other));
   return `|${own.join('|')}|${others.length > 0 ? `~${others.join('~')}~` : ''}`;
+}
+
+/** Whether folded text is a whole name among the keys, and not only the beginning of one. */
+export function namesWhole(text: string, keys: string): boolean {
+  return keys.includes(`|${text}|`) || keys.includes(`~${text}~`);
 }
 
 /** Rates search keys against folded text: 0 for no match, more for a closer one. */

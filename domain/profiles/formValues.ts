@@ -3,14 +3,14 @@ import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { User } from '@/types/user';
 import { ACTIVE, plannedInactivity, USUAL_HOURS, WEEKDAYS } from './availability';
-import { distanceKm } from '../places/distance';
 import { formatPhone } from '../input/phones';
-import { placeById } from '../places';
+import { isLocalityCentre } from '../places/address';
 
 /** A profile as the editor holds it. */
 export type ProfileValues = InactiveRange &
   Pick<InstallerProfile, 'isCompany' | 'categories' | 'authorisations' | 'schedule' | 'takesEmergencies'> &
   Record<'displayName' | 'companyName' | 'cui' | 'phone' | 'description' | 'radiusKm', string> & {
+    worksOnHolidays: boolean;
     portrait: DraftPhoto[];
     workPhotos: DraftPhoto[];
     location: ChosenLocation | null;
@@ -33,12 +33,13 @@ export function firstValues({ displayName, phone }: User): ProfileValues {
     radiusKm: '25',
     schedule: WEEKDAYS.slice(0, 5).map((weekday) => ({ weekday, ...USUAL_HOURS })),
     takesEmergencies: false,
+    worksOnHolidays: false,
   };
 }
 
 function locationOf({ placeId, lat, lng }: InstallerProfile): ChosenLocation {
-  const centre = placeById(placeId);
-  return { placeId, lat, lng, source: centre && distanceKm(centre, { lat, lng }) === 0 ? 'centre' : 'pin' };
+  const point = { placeId, lat, lng };
+  return { ...point, source: isLocalityCentre(point) ? 'centre' : 'pin' };
 }
 
 export function valuesOf(profile: InstallerProfile, today: string): ProfileValues {
@@ -58,6 +59,7 @@ export function valuesOf(profile: InstallerProfile, today: string): ProfileValue
     radiusKm: String(profile.radiusKm),
     schedule: profile.schedule,
     takesEmergencies: profile.takesEmergencies,
+    worksOnHolidays: profile.worksOnHolidays ?? false,
   };
 }
 

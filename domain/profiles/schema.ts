@@ -101,4 +101,5 @@ export const profileSchema = inactiveRangeSchema.shape({
     .required()
     .test('one a day', (slots) => new Set(slots.map((slot) => slot?.weekday)).size === slots.length),
   takesEmergencies: boolean().default(false),
+  worksOnHolidays: boolean(),
 });

@@ -3,7 +3,7 @@ import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
-import { composeAddress, isLocalityCentre, splitAddress } from '../places/address';
+import { composeAddress, isLocalityCentre, splitAddress, villageIn } from '../places/address';
 import type { Fault } from './symptoms';
 import { endsTooSoon, morningOf, presetWindow, windowToTryAgain, type WindowPreset } from './window';
 
@@ -53,9 +53,10 @@ export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
 
 function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
   const point = { placeId, lat, lng };
+  const village = villageIn(address);
   return {
     address: splitAddress(address),
-    location: { ...point, source: isLocalityCentre(point) ? 'centre' : 'pin' },
+    location: { ...point, source: isLocalityCentre(point) ? 'centre' : 'pin', ...(village && { village }) },
   };
 }
 
@@ -108,7 +109,7 @@ export function inputOf(draft: RequestDraft): object {
     ...draft,
     ...draft.location,
     urgent: draft.preset ? draft.preset === 'urgent' : undefined,
-    address: composeAddress(draft.address),
+    address: composeAddress(draft.address, draft.location),
     photoKeys: draft.photos.map((photo) => photo.key),
     windowStart: draft.windowStart.toISOString(),
     windowEnd: draft.windowEnd.toISOString(),

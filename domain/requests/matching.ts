@@ -7,7 +7,7 @@ import type { RequestContent } from '@/types/request';
 import type { Search } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { ANYWHERE } from '../places/areas';
-import { distanceKm } from '../places/distance';
+import { distanceKm, wholeKm } from '../places/distance';
 import { isInactiveOn, isWorkingAt } from '../profiles/availability';
 
 /** A pin corrected by less than this still calls for the same installers. */
@@ -25,7 +25,7 @@ export function isRedirect(before: RequestContent, after: RequestContent): boole
 
 /** The distance that an installer is shown. A request's public point is only good to a kilometre, so tenths would mislead. */
 export function roughKm(base: Point, request: Point): number {
-  return Math.max(1, Math.round(distanceKm(base, request)));
+  return wholeKm(distanceKm(base, request));
 }
 
 export function takesRequests(profile: InstallerProfile, now: Date): boolean {
@@ -72,6 +72,7 @@ export function onCallSearch(...[request, excluded, now]: Parameters<typeof matc
     ...matching,
     count: INSTALLERS_TO_CALL.count,
     accepts: (installer) =>
-      matching.accepts(installer) && (installer.takesEmergencies || isWorkingAt(installer.schedule, clock)),
+      matching.accepts(installer) &&
+      (installer.takesEmergencies || isWorkingAt(installer.schedule, clock, installer.worksOnHolidays)),
   };
 }

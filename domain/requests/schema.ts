@@ -15,7 +15,7 @@ import {
   photoKeysField,
 } from '../input/fields';
 import { problem } from '../input/problems';
-import { isLocalityCentre } from '../places/address';
+import { isLocalityCentre, namesBuilding } from '../places/address';
 import { endsTooSoon, startedTooLongAgo } from './window';
 
 function isPinned({ source = 'pin', ...point }: RequestInput): boolean {
@@ -50,7 +50,7 @@ export const requestSchema = object({
   address: lineField(TEXT_LENGTH.address).test(
     'findable',
     problem('requests.problems.addressOrPin'),
-    (address, { parent }) => address !== '' || isPinned(parent as RequestInput),
+    (address, { parent }) => namesBuilding(address) || isPinned(parent as RequestInput),
   ),
   windowStart,
   windowEnd,

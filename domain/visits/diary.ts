@@ -10,6 +10,7 @@ import { ACTIVE, isInactiveOn, isWorkingAt } from '../profiles/availability';
 /** All that claims an installer's time: their hours, their pause, their visits and their pending applications. */
 export type Diary = InactiveRange & {
   schedule: WeeklySlot[];
+  worksOnHolidays?: boolean;
   takesEmergencies?: boolean;
   applications: Application[];
 };
@@ -45,6 +46,6 @@ export function clashAt(diary: Diary, time: Date, now: Date): Clash | null {
   });
   if (isInactiveOn(diary, clock.day)) return { kind: 'pause' };
   // An empty schedule says nothing of their hours.
-  const isOff = diary.schedule.length > 0 && !isWorkingAt(diary.schedule, clock);
+  const isOff = diary.schedule.length > 0 && !isWorkingAt(diary.schedule, clock, diary.worksOnHolidays);
   return near.find(({ kind }) => kind === 'visit') ?? near[0] ?? (isOff ? { kind: 'hours' } : null);
 }

@@ -5,10 +5,12 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ro } from 'date-fns/locale/ro';
 import { parseISO } from 'date-fns/parseISO';
 import { BUCHAREST, countyByCode } from '../places/counties';
+import { wholeKm } from '../places/distance';
 import { daysBetween, wallClock } from '@/utils/romanianTime';
 import { translatorFor } from '@/locales';
 import type { Place } from '@/types/place';
 import type { TimeWindow } from '@/types/request';
+import type { FoundInstaller } from '@/types/search';
 import type { Language } from '@/types/user';
 
 /** Numbers and Romanian times in one language's words. */
@@ -17,6 +19,10 @@ export type Formatter = {
   decimal(value: number): string;
   /** `2,5 km`. */
   distance(km: number): string;
+  /** `cca. 3 km`: from or to a locality's centre or a rounded point, where tenths would mislead. */
+  roughDistance(km: number): string;
+  /** With tenths only when both ends are exact points. */
+  distanceTo(installer: Pick<FoundInstaller, 'distanceKm' | 'isAtCentre'>, isOriginExact: boolean): string;
   /** From `YYYY-MM-DD`: `17 ianuarie 2027`. */
   date(day: string): string;
   /** With Monday as 1: `Luni`. */
@@ -51,6 +57,9 @@ export function formatterFor(language: Language, now: Date): Formatter {
   const formatter: Formatter = {
     decimal: (value) => value.toFixed(1).replace('.', language === 'ro' ? ',' : '.'),
     distance: (km) => `${Number.isInteger(km) ? km : formatter.decimal(km)}\u00a0km`,
+    roughDistance: (km) => t('places.about', { distance: formatter.distance(wholeKm(km)) }),
+    distanceTo: ({ distanceKm, isAtCentre }, isOriginExact) =>
+      isOriginExact && !isAtCentre ? formatter.distance(distanceKm) : formatter.roughDistance(distanceKm),
     date: (day) => write(day, 'd MMMM yyyy'),
     // 2024 began on a Monday.
     weekday: (weekday) => write(`2024-01-0${weekday}`, 'EEEE'),

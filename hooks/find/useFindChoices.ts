@@ -1,34 +1,59 @@
 import { useMemo, useState } from 'react';
 import { DEFAULT_RADIUS_KM } from '@/constants/limits';
-import { ANYWHERE, isInArea } from '@/domain/places/areas';
 import { NO_FILTERS, originFor } from '@/domain/find/search';
 import { locate } from '@/domain/places';
-import type { Filters } from '@/types/search';
+import { ANYWHERE, isInArea } from '@/domain/places/areas';
+import type { Category } from '@/types/category';
+import type { Filters, Origin } from '@/types/search';
 import { useOrigin, type OriginState } from '../places/useOrigin';
 import { useRemembered } from '../storage/useRemembered';
 
-export type FindChoices = OriginState & { filters: Filters; setFilters(filters: Filters): void };
+export type FindChoices = OriginState & {
+  /** Where the household is. It is the origin too, unless a chosen area lies elsewhere. */
+  home: Origin | null | undefined;
+  filters: Filters;
+  ownRadiusKm: number;
+  setFilters(filters: Filters): void;
+};
 
-/** Find's origin and filters, which never contradict each other. The origin and the radius are remembered. */
+/**
+ * Find's origin and filters, which never contradict each other. The place, the radius and the trades are
+ * remembered. An area moves the origin and changes the radius only for as long as it is chosen.
+ */
 export function useFindChoices(): FindChoices {
-  const { origin, failure, moveTo } = useOrigin();
+  const { origin: home, failure, moveTo } = useOrigin();
   const [radiusKm, rememberRadius] = useRemembered<number>('findRadius');
-  const [others, setOthers] = useState(NO_FILTERS);
-  const filters = useMemo(() => ({ ...others, radiusKm: radiusKm ?? DEFAULT_RADIUS_KM }), [others, radiusKm]);
+  const [trades, rememberTrades] = useRemembered<Category[]>('findTrades');
+  const [passing, setPassing] = useState<Filters>({ ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM });
+  const ownRadiusKm = radiusKm ?? DEFAULT_RADIUS_KM;
+
+  const filters = useMemo(
+    () => ({
+      ...passing,
+      categories: trades ?? NO_FILTERS.categories,
+      radiusKm: passing.area.county ? passing.radiusKm : ownRadiusKm,
+    }),
+    [passing, trades, ownRadiusKm],
+  );
+  const origin = useMemo(() => {
+    const centre = home && originFor(passing.area, home);
+    return centre ? { ...centre, ...locate(centre) } : home;
+  }, [passing.area, home]);
 
   return {
-    origin: radiusKm === undefined ? undefined : origin,
+    origin: radiusKm === undefined || trades === undefined ? undefined : origin,
+    home,
     failure,
     filters,
+    ownRadiusKm,
     moveTo: (location) => {
       moveTo(location);
-      if (!isInArea(locate(location), filters.area)) setOthers({ ...others, area: ANYWHERE });
+      if (!isInArea(locate(location), filters.area)) setPassing({ ...passing, area: ANYWHERE });
     },
     setFilters: (next) => {
-      const centre = next.area === filters.area ? null : originFor(next.area, origin ?? null);
-      if (centre) moveTo(centre);
-      if (next.radiusKm !== filters.radiusKm) rememberRadius(next.radiusKm);
-      setOthers(next);
+      if (!next.area.county && next.radiusKm !== ownRadiusKm) rememberRadius(next.radiusKm);
+      if (next.categories !== filters.categories) rememberTrades(next.categories);
+      setPassing(next);
     },
   };
 }

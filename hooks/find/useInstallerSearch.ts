@@ -67,7 +67,7 @@ export function useInstallerSearch(
   filters: Filters,
   pageSize: number,
   name = 'find',
-): Paged<FoundInstaller> {
+): Paged<FoundInstaller> & { isWhole: boolean } {
   const directory = directoryOf(useAccount().id);
   const queryClient = useQueryClient();
   const blocked = useBlockedIds();
@@ -123,6 +123,7 @@ export function useInstallerSearch(
   return {
     data: foundIds ? rows : standIn.length > 0 ? standIn : undefined,
     error,
+    isWhole: foundIds !== undefined && !hasNextPage,
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,
@@ -140,6 +141,8 @@ export function useWiderRadius(origin: Point, filters: Filters): UseQueryResult<
   return useQuery({
     queryKey: ['widerRadius', origin.lat, origin.lng, filters, [...blocked]],
     queryFn: async () => {
+      // Proving that nobody has a name would read the widest circle, so that waits to be asked for.
+      if (filters.name) return RADII_KM.find((km) => km > filters.radiusKm) ?? null;
       const search = findSearch(filters, 1, { origin, blocked, now: serverNow() });
       const widest = { ...search, order: 'nearest', radiusKm: Math.max(...RADII_KM) } as const;
       const [nearest] = await searchDirectory(directory, widest);

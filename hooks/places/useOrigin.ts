@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { distanceKm } from '@/domain/places/distance';
-import { locate, nearestPlace } from '@/domain/places';
+import { locate, likeliestPlace } from '@/domain/places';
 import { locateDeviceQuietly, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
@@ -20,7 +20,7 @@ const DEVICE_POSITION = ['devicePosition'];
 const POSITION_FRESH_MS = 5 * millisecondsInMinute;
 
 function originAt(location: ChosenLocation): Origin {
-  return { ...locate(location), source: location.source };
+  return { ...location, ...locate(location) };
 }
 
 /** Where Find measures from: the device, until the household chooses a place. */
@@ -40,7 +40,7 @@ export function useOrigin(): OriginState {
   useEffect(() => {
     // A fix wanders by a few metres, which should not restart the search.
     if (point && !(origin && distanceKm(origin, point) === 0))
-      remember(originAt({ ...point, placeId: nearestPlace(point).id, source: 'device' }));
+      remember(originAt({ ...point, placeId: likeliestPlace(point).id, source: 'device' }));
   }, [point, origin, remember]);
 
   return {
@@ -48,7 +48,9 @@ export function useOrigin(): OriginState {
     failure,
     moveTo: (location) => {
       if (location.source === 'device')
-        queryClient.setQueryData<DeviceLocation>(DEVICE_POSITION, { point: location });
+        queryClient.setQueryData<DeviceLocation>(DEVICE_POSITION, {
+          point: { lat: location.lat, lng: location.lng },
+        });
       remember(originAt(location));
     },
   };

@@ -88,6 +88,7 @@ export const common = {
     workingNow: 'Working now',
     opens: '{{day}} from {{time}}',
     emergencies: 'Takes emergencies',
+    emergenciesShort: 'Emergencies',
     coversYou: 'Covers your area',
     inactive: 'Unavailable until {{date}}',
   },

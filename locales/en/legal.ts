@@ -171,7 +171,7 @@ export const legal = {
       {
         heading: 'Localities',
         paragraphs: [
-          'GeoNames (geonames.org) and the SimpleMaps World Cities Database (simplemaps.com/data/world-cities), both under CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+          'GeoNames (geonames.org) and the SimpleMaps World Cities Database (simplemaps.com/data/world-cities), both under CC BY 4.0 (creativecommons.org/licenses/by/4.0). Legal holidays: the date-holidays project, under CC BY-SA 4.0.',
         ],
       },
       {

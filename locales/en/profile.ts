@@ -32,6 +32,13 @@ export const profile = {
     startOf: '{{day}}: start time',
     endOf: '{{day}}: end time',
     endsNextDay: 'Ends the next day.',
+    holidays: {
+      label: 'I work as usual on legal holidays',
+      hint: 'Otherwise your Sunday hours apply on them.',
+      today: 'Today is a legal holiday.',
+      asSunday: 'Sunday’s hours apply on legal holidays.',
+      asUsual: 'Works as usual on legal holidays.',
+    },
     copyHours: 'Use {{hours}} on every working day',
   },
   setUp: {

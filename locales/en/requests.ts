@@ -18,7 +18,6 @@ export const requests = {
     },
     emptyTitle: 'You have no requests yet',
     emptyMessage: 'Say what is broken and we will tell the nearest installers.',
-    view: 'View request',
   },
   form: {
     newTitle: 'New Request',
@@ -45,6 +44,19 @@ export const requests = {
       stair: 'Staircase',
       floor: 'Floor',
       flat: 'Flat',
+      landmark: 'Landmark',
+    },
+    dwellings: { house: 'House', flat: 'Block of flats' },
+    landmarkExample: 'e.g. green gate, past the church',
+    dropped: {
+      pin: {
+        message: 'We removed the pin of the old address. Tap the locality to mark the new spot.',
+        keep: 'Keep the old pin',
+      },
+      address: {
+        message: 'The place has changed, so we cleared the old address.',
+        keep: 'Keep the old address',
+      },
     },
     streetExample: 'e.g. Str. Teilor',
     windows: {

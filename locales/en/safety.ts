@@ -1,10 +1,7 @@
 export const safety = {
   title: 'In an emergency',
-  link: { short: 'Gas or smoke?', title: 'Smell gas or smoke?', message: 'See what to do now.' },
-  first: {
-    title: 'Get out first, then call.',
-    message: 'If you smell gas, stop using this phone until you are outside.',
-  },
+  link: { short: 'Gas, smoke', title: 'Smell gas or smoke?', message: 'See what to do now.' },
+  first: 'Get out first, then call.',
   call: 'Call 112',
   followDispatcher:
     'Calling 112 is free. Say what happened and where you are, then do as the dispatcher tells you.',
@@ -16,7 +13,7 @@ export const safety = {
         'Do not smoke or light a flame. Do not touch switches, sockets or doorbells, and do not use a phone indoors.',
         'Open the windows wide and close the gas valve, if you can do so straight away.',
         'Get everyone out of the building by the stairs. Warn the neighbours by knocking.',
-        'From outside, call 112, then the gas distributor.',
+        'From outside, call 112, then the gas distributor. Its emergency number is on its website and on your gas bill.',
         'Stay out until the emergency crews let you back in. Never turn the gas back on yourself.',
       ],
     },

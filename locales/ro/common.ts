@@ -96,6 +96,7 @@ export const common = {
     workingNow: 'Lucrează acum',
     opens: '{{day}} de la {{time}}',
     emergencies: 'Preia urgențe',
+    emergenciesShort: 'Urgențe',
     coversYou: 'Acoperă zona dvs.',
     inactive: 'Indisponibil până pe {{date}}',
   },

@@ -172,7 +172,7 @@ export const legal = {
       {
         heading: 'Localități',
         paragraphs: [
-          'GeoNames (geonames.org) și SimpleMaps World Cities Database (simplemaps.com/data/world-cities), ambele sub licența CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+          'GeoNames (geonames.org) și SimpleMaps World Cities Database (simplemaps.com/data/world-cities), ambele sub licența CC BY 4.0 (creativecommons.org/licenses/by/4.0). Sărbătorile legale: proiectul date-holidays, sub licența CC BY-SA 4.0.',
         ],
       },
       {

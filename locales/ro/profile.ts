@@ -32,6 +32,13 @@ export const profile = {
     startOf: '{{day}}: ora de început',
     endOf: '{{day}}: ora de sfârșit',
     endsNextDay: 'Se încheie a doua zi.',
+    holidays: {
+      label: 'Lucrez normal de sărbătorile legale',
+      hint: 'Altfel, în acele zile se aplică programul de duminică.',
+      today: 'Azi este sărbătoare legală.',
+      asSunday: 'De sărbători se aplică programul de duminică.',
+      asUsual: 'De sărbători lucrează după programul obișnuit.',
+    },
     copyHours: 'Pune {{hours}} în toate zilele de lucru',
   },
   setUp: {

@@ -18,7 +18,6 @@ export const requests = {
     },
     emptyTitle: 'Nu aveți încă nicio cerere',
     emptyMessage: 'Spuneți-ne ce s-a stricat și anunțăm cei mai apropiați meșteri.',
-    view: 'Vezi cererea',
   },
   form: {
     newTitle: 'Cerere nouă',
@@ -45,6 +44,20 @@ export const requests = {
       stair: 'Scară',
       floor: 'Etaj',
       flat: 'Apartament',
+      landmark: 'Reper',
+    },
+    dwellings: { house: 'La casă', flat: 'La bloc' },
+    landmarkExample: 'ex. poarta verde, după biserică',
+    dropped: {
+      pin: {
+        message:
+          'Am șters de pe hartă locul vechii adrese. Atingeți localitatea ca să îl marcați pe cel nou.',
+        keep: 'Păstrează locul vechi',
+      },
+      address: {
+        message: 'Locul s-a schimbat, așa că am șters vechea adresă.',
+        keep: 'Păstrează adresa veche',
+      },
     },
     streetExample: 'ex. Str. Teilor',
     windows: {

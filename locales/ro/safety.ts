@@ -1,10 +1,7 @@
 export const safety = {
   title: 'În caz de pericol',
-  link: { short: 'Gaz sau fum?', title: 'Miroase a gaz sau a fum?', message: 'Aflați ce aveți de făcut.' },
-  first: {
-    title: 'Întâi ieșiți, apoi sunați.',
-    message: 'Dacă miroase a gaz, nu mai folosiți telefonul până nu ajungeți afară.',
-  },
+  link: { short: 'Gaz, fum', title: 'Miroase a gaz sau a fum?', message: 'Aflați ce aveți de făcut.' },
+  first: 'Întâi ieșiți, apoi sunați.',
   call: 'Sună la 112',
   followDispatcher:
     'Apelul la 112 este gratuit. Spuneți ce s-a întâmplat și unde sunteți, apoi urmați indicațiile dispecerului.',
@@ -16,7 +13,7 @@ export const safety = {
         'Nu aprindeți nicio flacără și nu fumați. Nu atingeți întrerupătoare, prize sau sonerii și nu folosiți telefonul înăuntru.',
         'Deschideți larg ferestrele și închideți robinetul de gaz, dacă o puteți face imediat.',
         'Ieșiți cu toții din clădire, pe scări. Anunțați vecinii bătând la ușă.',
-        'De afară, sunați la 112, apoi la distribuitorul de gaze.',
+        'De afară, sunați la 112, apoi la distribuitorul de gaze. Numărul lui e pe internet și pe factura de gaz.',
         'Rămâneți afară până când echipele de intervenție vă permit să intrați. Nu redeschideți singuri gazul.',
       ],
     },

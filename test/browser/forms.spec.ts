@@ -69,11 +69,13 @@ test('a sheet asks before it drops a moved pin or a typed address', async ({ ope
   await expect(input(page, 'E-mail')).toHaveValue('maria@exam');
 });
 
-test('the search key chooses a locality only when it has no namesake', async ({ openApp }) => {
+test('the search key chooses a locality only when no namesake can be meant', async ({ openApp }) => {
   const page = await openApp(await addUser(), { at: null });
   const search = input(page, 'Search for the locality');
-  for (const name of ['Poiana', 'Mociu']) {
-    await search.fill(name);
+  // With no position, even Mociu may be another county's village that is not bundled.
+  for (const typed of ['Poiana', 'Mociu', 'Mociu, Cluj']) {
+    const [name] = typed.split(',');
+    await search.fill(typed);
     await expect(button(page, new RegExp(`^${name}`)).first()).toBeVisible();
     await search.press('Enter');
   }

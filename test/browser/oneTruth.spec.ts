@@ -101,7 +101,7 @@ test('fault: after a lost reply, a review takes the new stars, and row, header a
   await expect(inView(page, 'review-card')).toContainText('On second thoughts.');
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await expect(inView(page, 'installer-card').first()).toContainText('3.0 · 1 review');
+  await expect(inView(page, 'installer-card').first()).toContainText('3.0 (1)');
 });
 
 test('fault: a slow search shows a spinner and then a retry, never the saved part of its answer', async ({
@@ -116,7 +116,7 @@ test('fault: a slow search shows a spinner and then a retry, never the saved par
   await page.clock.fastForward(DIRECTORY_FRESH_MS);
   const release = await stallFirestore(page);
 
-  await radio(page, 'Map').click();
+  await button(page, 'Map').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(inView(page, 'map')).toHaveCount(0);
   await page.clock.fastForward(TIMEOUT_MS);

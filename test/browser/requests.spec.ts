@@ -113,12 +113,14 @@ test('Requests groups by status, keeps old live ones ahead of closed ones, and o
   await Promise.all(Array.from({ length: 25 }, () => addRequest(household, { status: 'cancelled' })));
   const page = await openApp(household, { path: '/requests' });
   const cards = page.getByTestId('request-card');
-  await expect(cards).toContainText([
-    /Open.*Still open/,
-    /Assigned.*Under way/,
-    /Expired.*Lapsed/,
+  await expect(cards).toContainText([/Still open/, /Under way/, /Lapsed/]);
+  await expect(page.getByRole('button', { name: /^(Open|Assigned|Expired|Cancelled)/ })).toHaveText([
+    /Open/,
+    /Assigned/,
+    /Expired/,
     /Cancelled/,
   ]);
+  await expect(cards.first()).not.toContainText(/Open|View request/);
 
   await test.step('an action on a request that has just changed says what happened', async () => {
     await cards.nth(1).click();

@@ -38,7 +38,7 @@ test('format 1 on the server: both roles sign in and find all that they had', as
   const page = await signIn(openApp, 'maria@format-1.example', '/');
 
   await expect(page.getByTestId('installer-card')).toHaveText([
-    /Termo Ardeal SRL.*4\.3 · 3 reviews.*2\skm.*Takes emergencies/,
+    /Termo Ardeal SRL.*4\.3 \(3\).*2\skm.*Emergencies/,
   ]);
   await button(page, /Termo Ardeal SRL.*km/).click();
   for (const text of ['18547290', '22:00–06:00', 'Boiler serviced: bine.', 'Vă mulțumesc!'])

@@ -47,7 +47,7 @@ test("Sunday's night shift runs into Monday, and ends on the minute", () => {
   ]);
 });
 
-test('"working now" agrees with counting minutes round the week', () => {
+test('"working now" agrees with counting minutes round the week, holidays aside', () => {
   fc.assert(
     fc.property(anySchedule, anyMoment, (schedule, now) => {
       const clock = wallClock(now);
@@ -57,7 +57,7 @@ test('"working now" agrees with counting minutes round the week', () => {
           (minuteOfWeek(clock.weekday, clock.time) - minuteOfWeek(weekday, start) + WEEK) % WEEK < length
         );
       });
-      expect(isWorkingAt(schedule, clock)).toBe(isInASlot);
+      expect(isWorkingAt(schedule, clock, true)).toBe(isInASlot);
     }),
     { numRuns: 1000 },
   );

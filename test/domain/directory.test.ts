@@ -36,6 +36,7 @@ test('a row keeps all that a list needs to draw and call an installer', () => {
     displayName: fc.oneof(fc.string({ unit: 'binary', minLength: 2 }), fc.constant('Pop",null]')),
     categories: fc.subarray([...CATEGORIES], { minLength: 1 }),
     takesEmergencies: fc.boolean(),
+    worksOnHolidays: fc.boolean(),
     photoKey: fc.option(fc.uuid()),
     inactiveFrom: fc.option(fc.constant('2027-01-10')),
     inactiveUntil: fc.option(fc.constant('2027-01-17')),

@@ -1,6 +1,6 @@
 import { Random } from '@/dev/random';
 import { searchDirectory } from '@/domain/directory/search';
-import { NO_FILTERS } from '@/domain/find/search';
+import { FURTHER_PAGE_SIZE, furtherFilters, NO_FILTERS } from '@/domain/find/search';
 import { matchingSearch } from '@/domain/requests/matching';
 import { searchPlaces } from '@/domain/places';
 import { DIRECTORY_FRESH_MS, cachedReader } from '@/lib/directory/cachedReader';
@@ -45,6 +45,28 @@ describe('among 10,000 installers', () => {
     expect(reads.median).toBeLessThanOrEqual(4);
     expect(reads.p95).toBeLessThanOrEqual(8);
     expect(roundTrips.p95).toBeLessThanOrEqual(2);
+  });
+
+  test('Find stays within those reads when it also counts who comes from further away', async () => {
+    const { reads } = await usualCost(async (random) => {
+      const [reader, first] = [cachedReader(directory.reader), findQuestion(random, 'nearest')];
+      await costOf(searchOf(first), reader);
+      const hasRunOut = (await searchDirectory(reader, searchOf(first))).length < first.count;
+      const filters = hasRunOut && furtherFilters(first.filters);
+      if (filters) await searchDirectory(reader, searchOf({ ...first, filters, count: FURTHER_PAGE_SIZE }));
+      return { ...directory.cost };
+    });
+    expect(reads.median).toBeLessThanOrEqual(4);
+    expect(reads.p95).toBeLessThanOrEqual(8);
+  });
+
+  test('a name that nobody has, within the usual 10 km, reads at most 12 at p95', async () => {
+    const filters = { ...NO_FILTERS, radiusKm: 10, name: 'xyzw' };
+    const { reads } = await usualCost((random) =>
+      costOf(searchOf({ ...findQuestion(random, 'nearest'), filters })),
+    );
+    expect(reads.median).toBeLessThanOrEqual(4);
+    expect(reads.p95).toBeLessThanOrEqual(12);
   });
 
   test.each([

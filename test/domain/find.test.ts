@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { distanceKm } from '@/domain/places/distance';
 import { CLUJ, sampleProfile, sampleUser } from '@/dev/sampleDocuments';
 import { ANYWHERE, isInArea } from '@/domain/places/areas';
 import { decodeRow, encodeRow } from '@/domain/directory/rows';
@@ -30,6 +32,7 @@ test.each([
   [{ order: 'topRated' }, ['far and best', 'four reviews', 'three reviews']],
   [{ workingNow: true }, ['nights']],
   [{ emergencies: true }, ['emergencies']],
+  [{ workingNow: true, emergencies: true }, ['emergencies', 'nights']],
 ])('Find with %j', (filters, expected) => {
   const rows = [
     row('far and best', { lat: CLUJ.lat + 0.08, radiusKm: 5, starCounts: [0, 0, 0, 0, 3] }),
@@ -76,4 +79,34 @@ test('saved rows lose distance and order, drop who is gone, and keep who was not
     near,
     ...earlier.slice(1),
   ]);
+});
+
+test.each([
+  ['muresan', ['Ioan Mureșan']],
+  [' MUREȘ  io', ['Ioan Mureșan']],
+  ['termoinstal', ['Termo-Instal SRL']],
+  ['instal', ['EcoInstal', 'Termo-Instal SRL']],
+  ['an', []],
+])('the name "%s" finds %j', (name, expected) => {
+  const rows = ['Ioan Mureșan', 'Termo-Instal SRL', 'EcoInstal'].map((id) => row(id, { displayName: id }));
+  expect(idsOf(answerAmong(rows, searchFor({ name })))).toEqual(expected);
+});
+
+test('whoever covers the origin is either in the list or comes from further away, never both', () => {
+  const installer = fc.record({
+    north: fc.integer({ min: 0, max: 1000 }),
+    radiusKm: fc.integer({ min: 5, max: 100 }),
+  });
+  fc.assert(
+    fc.property(fc.array(installer, { maxLength: 20 }), fc.constantFrom(5, 10, 50), (some, radiusKm) => {
+      const rows = some.map(({ north, ...own }, index) =>
+        row(`i${index}`, { ...own, lat: CLUJ.lat + north / 1000 }),
+      );
+      const found = [false, true].flatMap((fromFurther) =>
+        answerAmong(rows, searchFor({ radiusKm, fromFurther })),
+      );
+      const reached = rows.filter((one) => distanceKm(CLUJ, one) <= Math.max(radiusKm, one.radiusKm));
+      expect(idsOf(found).sort()).toEqual(idsOf(reached).sort());
+    }),
+  );
 });

@@ -34,3 +34,9 @@ test('a number is shown in groups, and 112 as it is', () => {
 test("the bundled numbering plan is the installed library's (npm run generate:phone-plan)", () => {
   expect(plan.countries.RO).toEqual(world.countries.RO);
 });
+
+test("fault: a company's 037x number is a landline, and the service numbers filed with it are not", () => {
+  expect(parsePhone('0372 123 456')).toEqual({ e164: '+40372123456', kind: 'landline' });
+  expect(parsePhone('+40 374 123 456').kind).toBe('landline');
+  expect(parsePhone('0805 123 456').e164).toBeNull();
+});

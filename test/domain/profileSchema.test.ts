@@ -68,6 +68,7 @@ test('a profile passes through the editor unchanged, less any time away that has
     workPhotoKeys: ['one', 'two'],
     authorisations: ['iscir'],
     takesEmergencies: true,
+    worksOnHolidays: true,
     schedule: [monday('00:00', '24:00')],
     inactiveFrom: '2027-01-02',
     inactiveUntil: TODAY,

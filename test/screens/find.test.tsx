@@ -43,8 +43,12 @@ test('fault: an installer in both chosen categories is one row and one pin', asy
 
   await screen.findByText('Both Trades');
   expect(screen.getAllByTestId('installer-card')).toHaveLength(1);
-  await press('radio', 'Map');
+  await press('button', 'Map');
   expect(await screen.findByTestId('native-marker')).toHaveAccessibleName('Both Trades');
+  expect(screen.getByTestId('map-centre')).toHaveProp('coordinate', {
+    latitude: CLUJ.lat,
+    longitude: CLUJ.lng,
+  });
   fireEvent.press(screen.getByTestId('native-marker'));
   await screen.findByRole('button', { name: 'Request this installer' });
 });
@@ -57,7 +61,7 @@ test('nobody has to wait for a slow location: the wheels choose a county and cit
   await press('button', 'Choose the locality');
   await pickOption('County', 'RO-CJ');
   await pickOption(en.places.city, String(CLUJ.placeId));
-  await screen.findByText('2 km · Cluj-Napoca');
+  await screen.findByText(/\b2\skm$/);
 });
 
 test('saved rows are drawn before location or network answer, and do not give away the position', async () => {
@@ -71,7 +75,7 @@ test('saved rows are drawn before location or network answer, and do not give aw
   hangLocationOnce();
   await disableNetwork(firestore);
   render(<App />);
-  await screen.findByText('2 km · Cluj-Napoca');
+  await screen.findByText(/\b2\skm$/);
   screen.unmount();
   await enableNetwork(firestore);
 });

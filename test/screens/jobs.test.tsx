@@ -32,6 +32,9 @@ test('the pin is rounded until acceptance; the address then lives in the secure 
   fireEvent.press(await screen.findByRole('button', { name: 'Call Maria P.' }));
   expect(phone.openedUrls).toEqual([`tel:${household.phone}`]);
   expect(pinned()).toEqual({ latitude: contact.lat, longitude: contact.lng });
+  fireEvent.press(screen.getByRole('button', { name: 'Open in the map app' }));
+  expect(phone.openedUrls[1]).toMatch(/^(geo:|maps:\/\/\?ll=)46\.77200,23\.60300/);
+  expect(screen.getByTestId('native-map')).toHaveProp('zoomEnabled', true);
   await waitFor(() => expect(keychainText()).toContain(contact.address));
   await waitFor(async () => expect(await plainText()).toContain('\\"status\\":\\"accepted\\"'));
   expect(await plainText()).not.toMatch(/Teilor|722000111/);

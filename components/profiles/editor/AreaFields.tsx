@@ -17,6 +17,7 @@ export function AreaFields({ form }: { form: ProfileForm }): ReactElement {
     <>
       <LocationField
         required
+        bundledOnly
         label={t('profile.editor.base')}
         hint={t('profile.editor.baseHint')}
         {...form.field('location')}

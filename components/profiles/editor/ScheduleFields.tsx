@@ -61,6 +61,11 @@ export function ScheduleFields({ form }: { form: ProfileForm }): ReactElement {
         />
       )}
       <SwitchRow
+        label={t('profile.schedule.holidays.label')}
+        hint={t('profile.schedule.holidays.hint')}
+        {...form.field('worksOnHolidays')}
+      />
+      <SwitchRow
         label={t('profile.editor.emergencies')}
         hint={t('profile.editor.emergenciesHint')}
         {...form.field('takesEmergencies')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useFieldStyles } from './Field';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
@@ -14,6 +14,8 @@ type FieldButtonProps = {
   value: string | undefined;
   placeholder: string;
   icon?: IconName;
+  /** For a toolbar. */
+  small?: boolean;
   invalid?: boolean;
   disabled?: boolean;
   onPress(): void;
@@ -25,6 +27,7 @@ export function FieldButton({
   value,
   placeholder,
   icon,
+  small,
   invalid,
   disabled,
   onPress,
@@ -35,11 +38,11 @@ export function FieldButton({
       aria-label={`${label}: ${value ?? placeholder}`}
       disabled={disabled}
       onPress={onPress}
-      style={[field.box, styles.row, invalid && field.invalid]}
+      style={[field.box, styles.row, small && styles.small, invalid && field.invalid]}
     >
       <Ornament>{icon && <Icon name={icon} size={16} color="accent" />}</Ornament>
       <Column grow>
-        <Text variant="input" color={value ? 'heading' : 'muted'}>
+        <Text variant={small ? 'body' : 'input'} color={value ? 'heading' : 'muted'}>
           {value ?? placeholder}
         </Text>
       </Column>
@@ -50,4 +53,5 @@ export function FieldButton({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  small: { minHeight: TOUCH_TARGET, gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: 0 },
 });

@@ -10,6 +10,7 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
 
 const useStyles = themedStyles(({ colors }) => ({
   footer: {
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderTopWidth: 1,

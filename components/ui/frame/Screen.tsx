@@ -3,16 +3,16 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
 import { Scroller } from './Scroller';
-import { TitleRow } from './TitleRow';
+import { ScreenHeader } from './AppHeader';
 
 type ScreenProps = { title: string; action?: ReactNode; children: ReactNode };
 
-/** A pushed screen: the title strip, then a `ScrollBody` or a `List`, clear of the keyboard and the home bar. */
+/** A pushed screen: its header, then a `ScrollBody` or a `List`, clear of the keyboard and the home bar. */
 export function Screen({ title, action, children }: ScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { paddingBottom: bottom }]}>
-      <TitleRow title={title} action={action} />
+      <ScreenHeader title={title} action={action} />
       <AboveKeyboard>{children}</AboveKeyboard>
     </View>
   );

@@ -14,9 +14,9 @@ export const finding: Tour = {
     dialog('number', ({ press, t, words }) => press(t('call.named', { name: words.company }))),
     {
       name: 'find-map',
-      act: ({ press, t }) => press(t('common.map'), 'radio'),
+      act: ({ press, t }) => press(t('common.map')),
       shows: ({ page }) => page.getByTestId('map'),
-      leave: ({ press, t }) => press(t('common.list'), 'radio'),
+      leave: ({ press, t }) => press(t('common.list')),
     },
     {
       name: 'favourites',

@@ -1,0 +1,40 @@
+import { chunks } from '@/utils/chunks';
+import { allPlaces, placesInCounty, sizeOf, type SearchablePlace } from './bundle';
+
+/** Places with their keys joined, so that one look rules them all out. */
+type Block = { places: SearchablePlace[]; keys: string };
+
+const BLOCK_SIZE = 64;
+
+/** More than the commonest name has bearers. */
+const MAX_RESULTS = 30;
+
+const blocksByCounty = new Map<string | undefined, Block[]>();
+
+function blocksOf(county: string | undefined): Block[] {
+  const blocks =
+    blocksByCounty.get(county) ??
+    chunks(county ? placesInCounty(county) : allPlaces(), BLOCK_SIZE).map((places) => ({
+      places,
+      keys: places.map(({ keys }) => keys).join(''),
+    }));
+  blocksByCounty.set(county, blocks);
+  return blocks;
+}
+
+/** The places whose keys weigh anything, the closest match and largest place first. */
+export function rank(weigh: (keys: string) => number, county: string | undefined): SearchablePlace[] {
+  let best: { place: SearchablePlace; score: number }[] = [];
+  let scoreToBeat = 0;
+  for (const { places, keys } of blocksOf(county)) {
+    if (weigh(keys) === 0) continue;
+    places.forEach((place) => {
+      const weight = weigh(place.keys);
+      const score = weight && weight * sizeOf(place);
+      if (score > scoreToBeat) best.push({ place, score });
+    });
+    best = best.sort((a, b) => b.score - a.score).slice(0, MAX_RESULTS);
+    scoreToBeat = best[MAX_RESULTS - 1]?.score ?? 0;
+  }
+  return best.map(({ place }) => place);
+}

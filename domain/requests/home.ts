@@ -1,0 +1,59 @@
+import type { ChosenLocation } from '@/types/place';
+import type { AddressParts } from '@/types/request';
+import { foldText } from '@/utils/text';
+import { knownPlace } from '../places';
+import { composeAddress } from '../places/address';
+import { distanceKm } from '../places/distance';
+import { unaddressedHome, type Home } from './draft';
+
+// An address and its pin describe one home. When one half of a known home is replaced, the other half goes,
+// or an installer would be sent to the new street by the old pin.
+
+export type Dwelling = 'house' | 'flat';
+
+export type HomeChange = { home: Home; dropped?: 'pin' | 'address' };
+
+/** The parts that only one kind of home has. */
+export const PARTS_OF: Record<Dwelling, (keyof AddressParts)[]> = {
+  house: ['landmark'],
+  flat: ['block', 'stair', 'floor', 'flat'],
+};
+
+const BUILDING_PARTS = ['street', 'number'] as const;
+
+/** A pin that moves less than this is being corrected. */
+const SAME_HOME_KM = 0.5;
+
+/** The kind that the address says, then the one chosen, or else the usual one in such a place. */
+export function dwellingOf({ address, location }: Home, chosen?: Dwelling): Dwelling {
+  if (PARTS_OF.flat.some((part) => address[part])) return 'flat';
+  if (address.landmark) return 'house';
+  const isInTown = !location || (!location.village && knownPlace(location.placeId).isUrban);
+  return chosen ?? (isInTown ? 'flat' : 'house');
+}
+
+/** `known` is the home that the form began with. */
+export function withAddress({ location }: Home, address: AddressParts, known: Home | null): HomeChange {
+  const isOldPin =
+    location && known?.location && location.source !== 'centre' && distanceKm(known.location, location) === 0;
+  const isElsewhere = BUILDING_PARTS.some(
+    (part) => known?.address[part] && foldText(address[part]) !== foldText(known.address[part]),
+  );
+  if (!isOldPin || !isElsewhere) return { home: { address, location } };
+  const { lat, lng } = knownPlace(location.placeId);
+  return { home: { address, location: { ...location, lat, lng, source: 'centre' } }, dropped: 'pin' };
+}
+
+function hasMoved(from: ChosenLocation, to: ChosenLocation): boolean {
+  if (from.source === 'centre' || to.source === 'centre')
+    return from.placeId !== to.placeId || foldText(from.village ?? '') !== foldText(to.village ?? '');
+  return distanceKm(from, to) > SAME_HOME_KM;
+}
+
+export function withLocation({ address }: Home, location: ChosenLocation, known: Home | null): HomeChange {
+  const isOldAddress =
+    known && composeAddress(address) !== '' && composeAddress(address) === composeAddress(known.address);
+  return isOldAddress && known.location && hasMoved(known.location, location)
+    ? { home: unaddressedHome(location), dropped: 'address' }
+    : { home: { address, location } };
+}
