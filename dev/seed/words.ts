@@ -50,7 +50,7 @@ export const TRADES: Record<Category, Trade> = {
   },
   electrical: {
     brands: ['Electro', 'Volt'],
-    authorisation: 'anre',
+    authorisation: 'anre_electrical',
     about: 'Tablouri electrice, prize, iluminat și depistarea defectelor.',
     jobs: [
       ['Sare siguranța la bucătărie', 'Sare de fiecare dată când pornesc cuptorul electric.'],
@@ -59,7 +59,7 @@ export const TRADES: Record<Category, Trade> = {
   },
   renewable: {
     brands: ['Solar', 'Eco'],
-    authorisation: 'anre',
+    authorisation: 'anre_electrical',
     about: 'Sisteme fotovoltaice, panouri solare și pompe de căldură.',
     jobs: [['Invertorul dă eroare', 'Sistem de 5 kW. Se oprește la prânz și repornește singur.']],
   },

@@ -23,7 +23,7 @@ export type ListSource<Name extends Kind> = {
   readOne(id: string): Promise<Documents[Name] | null>;
 };
 
-export type ListStatus = { isCurrent: boolean; isReadingMore: boolean; error: unknown };
+type ListStatus = { isCurrent: boolean; isReadingMore: boolean; error: unknown };
 
 export type Follower = {
   status: StoreApi<ListStatus>;

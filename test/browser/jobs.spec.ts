@@ -152,7 +152,7 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   const savedLists = () => savedFor(page, installer);
   const keptContacts = () => savedFor(page, installer, 'jobContacts');
   await expect.poll(keptContacts).toContain('Teilor');
-  for (const name of ['["openVisits"]', '["jobs",']) await expect.poll(savedLists).toContain(name);
+  for (const name of ['"openVisits"', '"jobs']) await expect.poll(savedLists).toContain(name);
   expect(await savedLists()).not.toMatch(/Teilor|722000111/);
 
   await restartOffline(page);
