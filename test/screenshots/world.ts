@@ -70,8 +70,8 @@ async function addRequests({ maria, company, ioan, rival }: People, words: Words
       windowEnd: daysFromNow(2, '20:00'),
     }),
     hire({ status: 'assigned', title: 'Curge sub chiuvetă', description: 'Picură de la sifon.' }),
-    hire({ status: 'completed', category: 'thermal' }),
-    post(9000, { status: 'cancelled', cancelReason: 'by_household' }),
+    hire({ status: 'completed', category: 'thermal', title: 'Revizia centralei' }),
+    post(9000, { status: 'cancelled', cancelReason: 'by_household', title: 'Montaj de termostat' }),
   ]);
   await Promise.all([
     addApplication(company, open, { message, estimate: { kind: 'amount', minLei: 150, maxLei: 250 } }),

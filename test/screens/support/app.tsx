@@ -39,6 +39,6 @@ export async function signIn({ id }: { id: string }) {
 export async function openApp(user: { id: string } | null) {
   if (user) await signIn(user);
   render(<App />);
-  await screen.findAllByText('Vine Meșterul');
+  await screen.findAllByText('Vine Meșterul', { includeHiddenElements: true });
   if (user) await screen.findByLabelText('Account', { includeHiddenElements: true });
 }

@@ -133,13 +133,13 @@ export const asking: Tour = {
     ),
     requestDetail(
       'request-completed',
-      ({ t }) => t('requests.status.completed'),
+      ({ requests }) => requests.completed.title,
       ({ page, t }) => page.getByText(t('reviews.invitation.title')),
     ),
     dialog('review', ({ press, t }) => press(t('reviews.invitation.action'))),
     requestDetail(
       'request-cancelled',
-      ({ t }) => t('requests.status.cancelled'),
+      ({ requests }) => requests.cancelled.title,
       ({ page, t }) => page.getByText(t('requests.applications.none')),
     ),
   ],
