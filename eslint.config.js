@@ -19,6 +19,7 @@ const SERVER_FOLDERS = [
   'moderation',
   'profiles',
   'reviews',
+  'conversations',
   'visits',
   'applications',
   'requests',

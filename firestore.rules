@@ -120,13 +120,33 @@ service cloud.firestore {
       }
     }
 
+    function isAParty() {
+      return owns(resource.data.installerId) || owns(resource.data.householdId);
+    }
+
     match /applications/{id} {
-      function isAParty() {
-        return owns(resource.data.installerId) || owns(resource.data.householdId);
+      allow get: if isAParty();
+      allow list: if asksForAPage() && isAParty();
+    }
+
+    match /conversations/{id} {
+      // From the id, so that both sides can listen before the first message.
+      function isASide() {
+        return owns(id.split('_')[1])
+          || owns(get(/databases/$(database)/documents/requests/$(id.split('_')[0])).data.householdId);
       }
 
       allow get: if isAParty();
       allow list: if asksForAPage() && isAParty();
+
+      match /messages/{message} {
+        allow get: if isASide();
+        allow list: if asksForAPage() && isASide();
+      }
+    }
+
+    match /usualPrices/{id} {
+      allow get: if isMember();
     }
 
     match /reviews/{id} {

@@ -21,6 +21,7 @@ import { forgetLink, pathOf, screenAt, takeOpeningPath, watchLinks } from './ope
 import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
+import { ConversationScreen } from './stack/conversation';
 import { HelpScreen } from './stack/help';
 import { InboxScreen } from './stack/inbox';
 import { InstallerProfileScreen } from './stack/installer-profile';
@@ -115,6 +116,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
               <Stack.Screen name="InstallerProfile" component={InstallerProfileScreen} />
               <Stack.Screen name="Inbox" component={InboxScreen} />
               <Stack.Screen name="Blocked" component={BlockedScreen} />
+              <Stack.Screen name="Conversation" component={ConversationScreen} />
               <Stack.Screen name="ModerationNotice" component={ModerationNoticeScreen} />
             </>
           )}

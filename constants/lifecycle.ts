@@ -20,6 +20,8 @@ export const CANCEL_REASONS = [
 export const HISTORY_EVENTS = [
   'posted',
   'edited',
+  'amended',
+  'readdressed',
   'applied',
   'revised',
   'withdrawn',

@@ -11,6 +11,7 @@ export const TEXT_LENGTH = {
   profileDescription: { min: 0, max: 1500 },
   requestTitle: { min: 5, max: 80 },
   requestDescription: { min: 20, max: 1000 },
+  requestNote: { min: 0, max: 300 },
   address: { min: 0, max: 200 },
   applicationMessage: { min: 0, max: 500 },
   review: { min: 0, max: 1000 },

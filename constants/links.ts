@@ -21,6 +21,7 @@ export const SCREEN_PATHS = {
   Inbox: 'inbox',
   Blocked: 'blocked',
   Moderation: 'moderation',
+  Conversation: 'conversations/:conversationId',
   ModerationNotice: 'notices/:noticeId',
   Safety: 'safety',
   Help: 'help',

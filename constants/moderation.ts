@@ -1,6 +1,6 @@
 import { MAX_LIST_SIZE } from './limits';
 
-export const CONTENT_KINDS = ['profile', 'review', 'reply', 'request', 'application'] as const;
+export const CONTENT_KINDS = ['profile', 'review', 'reply', 'request', 'application', 'message'] as const;
 export const TARGET_KINDS = [...CONTENT_KINDS, 'document', 'account'] as const;
 
 export const REPORT_GROUNDS = ['abuse', 'fraud', 'personal_data', 'spam', 'other'] as const;

@@ -25,3 +25,6 @@ export const URGENT_WINDOW = { hours: 6, night: { from: '23:00', until: '12:00' 
 
 /** When an urgent request has no application, how many installers its household is sent to call. */
 export const INSTALLERS_TO_CALL = { afterMinutes: 20, count: 3 };
+
+/** How often a household can add a note or photos to one request. */
+export const MAX_NOTES = 5;

@@ -63,6 +63,7 @@ export function sampleProfile(
     photoUrl: null,
     workPhotoKeys: [],
     categories: ['thermal'],
+    services: [],
     authorisations: [],
     description: 'Reparații și revizii de centrale și calorifere.',
     radiusKm: 25,

@@ -1,18 +1,31 @@
 import type { APPLICATION_STATUSES, REJECTION_REASONS } from '@/constants/lifecycle';
+import type { PRICED_KINDS, UNPRICED_KINDS } from '@/constants/prices';
 import type { HistoryEntry } from './history';
 import type { InactiveRange, InstallerProfile, Rating } from './installer';
 import type { Point } from './place';
 import type { ServiceRequest, TimeWindow } from './request';
+import type { Payment } from './service';
 import type { OrUnknown } from './unknown';
 import type { Visit } from './visit';
 
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
-/** Never binding. */
-export type Estimate = { kind: 'amount'; minLei: number; maxLei: number } | { kind: 'after_inspection' };
+/** An `amount` is fixed or a range. */
+export type Priced = { kind: (typeof PRICED_KINDS)[number]; minLei: number; maxLei: number; plusVat?: true };
 
-export type Terms = { message: string; proposedAt: Date; estimate: Estimate | { kind: 'unknown' } | null };
+/** Never binding. */
+export type Estimate = Priced | { kind: (typeof UNPRICED_KINDS)[number] };
+
+/** What else a price says. Each is left out unless the installer has said it; a call-out of 0 is free. */
+export type Conditions = { withMaterials?: boolean; callOutLei?: number; warrantyMonths?: number };
+
+export type Terms = {
+  message: string;
+  proposedAt: Date;
+  estimate: Estimate | { kind: 'unknown' } | null;
+  conditions?: Conditions;
+};
 
 /** Who applied. The name is empty once they have left, and the number null while they are not listed. */
 export type ApplicantIdentity = Pick<InstallerProfile, 'photoKey' | 'authorisations'> & {
@@ -35,6 +48,7 @@ export type Application = Terms & {
   /** Since it was offered, `proposedAt` has gone to another of the installer's visits. */
   timeTaken: boolean;
   visit: Visit | null;
+  paid?: Payment;
   /** A copy, like `request`, so that a list needs no read for each row. */
   installer: ApplicantIdentity & ApplicantStanding;
   request: Point & TimeWindow & Pick<ServiceRequest, 'title' | 'category' | 'city' | 'householdName'>;
@@ -50,6 +64,7 @@ export type ApplicationInput = {
   message: string;
   proposedAt: string;
   estimate?: Estimate | null;
+  conditions?: Conditions;
   /** Refuses a time that overlaps one of the installer's visits. The app sets it unless it has shown that clash. */
   onlyIfFree?: boolean;
 };
@@ -59,5 +74,6 @@ export type ApplicationCalls = {
   editApplication(input: ApplicationInput): { applicationId: string };
   withdrawApplication(input: { applicationId: string }): void;
   acceptApplication(input: { applicationId: string; termsSeen?: string }): void;
+  recordPayment(input: { requestId: string; lei: number }): void;
   reportCannotCome(input: { applicationId: string }): void;
 };

@@ -1,5 +1,6 @@
 import type { AlertCalls } from './alert';
 import type { ApplicationCalls } from './application';
+import type { ConversationCalls } from './conversation';
 import type { InstallerCalls } from './installer';
 import type { JobCalls } from './job';
 import type { ModerationCalls } from './moderation';
@@ -12,6 +13,7 @@ import type { VisitCalls } from './visit';
 type Calls = AccountCalls &
   AlertCalls &
   ApplicationCalls &
+  ConversationCalls &
   InstallerCalls &
   JobCalls &
   ModerationCalls &

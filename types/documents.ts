@@ -1,11 +1,13 @@
 import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
+import type { Conversation, Message } from './conversation';
 import type { Favourite } from './favourite';
 import type { AuthorisationDocument, InstallerProfile } from './installer';
 import type { Block, Case, Decision, ModerationNotice } from './moderation';
 import type { ServiceRequest } from './request';
 import type { Review } from './review';
 import type { RankedRow, StoredTree, Tile } from './search';
+import type { UsualPrice } from './service';
 import type { User } from './user';
 
 /** What the server tells every app, signed in or not. */
@@ -18,6 +20,10 @@ export type Documents = {
   authorisations: AuthorisationDocument;
   requests: ServiceRequest;
   applications: Application;
+  conversations: Conversation;
+  /** Under their conversation. */
+  messages: Message;
+  usualPrices: UsualPrice;
   reviews: Review;
   favourites: Favourite;
   notifications: Alert;

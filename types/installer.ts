@@ -1,3 +1,4 @@
+import type { Service } from '@/constants/services';
 import type { Authorisation, Category } from './category';
 import type { Located, Point } from './place';
 
@@ -27,6 +28,8 @@ export type InstallerProfile = Located &
     photoUrl: string | null;
     workPhotoKeys: string[];
     categories: Category[];
+    /** Those that they have chosen to list, all within their categories. */
+    services?: Service[];
     /** As the installer declares them. */
     authorisations: Authorisation[];
     /** The last valid day of each one whose document a moderator has seen. */
@@ -57,6 +60,7 @@ export type ProfileInput = Point &
         InstallerProfile,
         | 'companyName'
         | 'cui'
+        | 'services'
         | 'photoKey'
         | 'workPhotoKeys'
         | 'authorisations'

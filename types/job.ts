@@ -10,7 +10,10 @@ export type JobFilters = { category: Category | null; radiusKm: number | null };
 /** An open request as one installer's list holds it. */
 export type ListedJob = ServiceRequest & { hasApplied: boolean };
 
-export type JobContact = Pick<RequestContact, 'address' | 'phone' | 'lat' | 'lng' | 'original'>;
+export type JobContact = Pick<
+  RequestContact,
+  'address' | 'phone' | 'lat' | 'lng' | 'original' | 'originalNotes'
+>;
 
 export type JobCalls = {
   /** A page of Jobs, for an installer who may not list requests. `json` holds them with their dates. */

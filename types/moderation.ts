@@ -6,6 +6,7 @@ import type {
   TARGET_KINDS,
 } from '@/constants/moderation';
 import type { Terms } from './application';
+import type { Message } from './conversation';
 import type { AuthorisationDocument, DocumentInput } from './installer';
 import type { Review } from './review';
 import type { OrUnknown } from './unknown';
@@ -31,9 +32,11 @@ export type Content = {
   phone?: string;
   city?: string;
   /** An application's terms. The time is an ISO string. */
-  terms?: Pick<Terms, 'estimate'> & { proposedAt: string };
+  terms?: Pick<Terms, 'estimate' | 'conditions'> & { proposedAt: string };
   /** Whom a review rates. */
   installerName?: string;
+  /** The messages on either side of a reported one. */
+  around?: Record<'before' | 'after', Pick<Message, 'by' | 'text'>[]>;
   /** What a reply answers. */
   review?: Pick<Review, 'stars' | 'text'>;
   authorisation?: Pick<DocumentInput, 'kind' | 'expiresOn'>;

@@ -24,6 +24,7 @@ export type StackRoutes = {
   Inbox: undefined;
   Blocked: undefined;
   Moderation: undefined;
+  Conversation: { conversationId: string };
   ModerationNotice: { noticeId: string };
   Safety: undefined;
   Help: undefined;

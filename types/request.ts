@@ -3,14 +3,19 @@ import type { REQUEST_STATUSES } from '@/constants/requests';
 import type { Category } from './category';
 import type { HistoryEntry } from './history';
 import type { ChosenLocation, Located, Point } from './place';
+import type { ServiceChoice } from './service';
 import type { OrUnknown } from './unknown';
 
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 export type TimeWindow = { windowStart: Date; windowEnd: Date };
 
+/** One that came only with photos has no text. */
+type Note = { id: string; text: string; at: Date };
+
 /** Readable by installers, so its point is rounded to 0.01° and it holds no address or phone. */
 export type ServiceRequest = Located &
+  ServiceChoice &
   TimeWindow & {
     id: string;
     /** Null once the household has deleted its account. */
@@ -20,6 +25,8 @@ export type ServiceRequest = Located &
     category: OrUnknown<Category>;
     title: string;
     description: string;
+    /** Added for everyone once it could no longer be edited. Masked like the description. */
+    notes?: Note[];
     photoKeys: string[];
     targetInstallerId: string | null;
     urgent: boolean;
@@ -49,6 +56,7 @@ export type ServiceRequest = Located &
 
 /** What every installer may read of the form. */
 export type RequestContent = Located &
+  ServiceChoice &
   TimeWindow &
   Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId' | 'urgent'>;
 
@@ -58,12 +66,14 @@ export type RequestContact = Point & {
   householdId: string;
   /** What the household typed, where the request shows it masked. */
   original?: Pick<ServiceRequest, 'title' | 'description' | 'householdName'> | null;
+  originalNotes?: string[];
   /** The one installer who may read this document, until `sharedUntil`. The rules read this copy of the visit's. */
   sharedWith: string | null;
   sharedUntil: Date | null;
 };
 
 export type RequestInput = Point &
+  ServiceChoice &
   Pick<ServiceRequest, 'id' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
     category: Category;
     address: string;
@@ -87,6 +97,10 @@ export type RequestCalls = {
   /** With `alreadyPostedId`, nothing was posted: that request replaces the same one. */
   postRequest(input: RequestInput): { notified: number; alreadyPostedId?: string };
   editRequest(input: RequestInput): { notified: number };
+  addToRequest(input: { requestId: string; id: string; note?: string; photoKeys?: string[] }): void;
+  correctAddress(
+    input: { requestId: string } & Pick<RequestInput, 'address' | 'placeId' | 'lat' | 'lng' | 'source'>,
+  ): void;
   lookAtRequest(input: { requestId: string }): void;
   cancelRequest(input: { requestId: string }): void;
   /** `cameAfterAll` takes back a reported no-show. */

@@ -1,4 +1,5 @@
-import type { Category } from './category';
+import type { Service } from '@/constants/services';
+import type { Authorisation, Category } from './category';
 import type { InactiveRange, InstallerProfile, Rating } from './installer';
 import type { Area, ChosenLocation, Located, Point } from './place';
 
@@ -19,6 +20,8 @@ export type InstallerRow = Located &
   > & {
     name: string;
     revision: number;
+    services?: Service[];
+    authorisations?: Authorisation[];
     /** They gave only their locality, so the point is its centre. */
     isAtCentre?: boolean;
   };
@@ -45,7 +48,9 @@ export type Search = {
 export type Filters = Pick<Search, 'radiusKm' | 'order' | 'categories' | 'area'> & {
   workingNow: boolean;
   emergencies: boolean;
-  /** Words that begin words of the installer's name. */
+  service?: Service;
+  authorisation?: Authorisation;
+  /** Words that begin words of the installer's name, or that name their trade or an authorisation. */
   name?: string;
   /** Asks instead for those past the radius whose own radius covers the origin. */
   fromFurther?: boolean;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EarlierQuestionButton } from '@/components/conversations/MessageButton';
 import { JobApplication } from '@/components/jobs/JobApplication';
 import { JobLocationCard } from '@/components/jobs/JobLocation';
 import { JobSummary } from '@/components/jobs/JobSummary';
@@ -64,6 +65,7 @@ function JobDetail({ requestId, profile }: JobDetailProps): ReactElement {
         ) : (
           <LoadState source={source} />
         )}
+        {source.data === null && application.data === null && <EarlierQuestionButton requestId={requestId} />}
         {request && !booking && (
           <>
             <JobApplication request={request} profile={profile} application={application} />

@@ -2,28 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { hasCurrentRating } from '@/domain/lifecycle/view';
-import { useFormat } from '@/hooks/ui/useFormat';
-import { useNow } from '@/hooks/ui/useNow';
 import type { Application } from '@/types/application';
 import { ReportButton } from '../moderation/ReportButton';
 import { Avatar } from '../photos/Avatar';
-import { IconLine } from '../ui/IconLine';
 import { Column, Row } from '../ui/Layout';
 import { Ornament } from '../ui/Ornament';
-import { RatingLine } from '../ui/RatingLine';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-type ApplicantRowProps = { application: Application; detail?: string };
+type ApplicantRowProps = { application: Application; detail: string };
 
 /** Who applied, as a way to their profile, with the flag that reports or blocks them. */
 export function ApplicantRow({ application, detail }: ApplicantRowProps): ReactElement {
   const { id, installer, installerId } = application;
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
-  const isRated = hasCurrentRating(application, useNow());
   const isDeleted = installer.name === '';
   const name = isDeleted ? t('requests.applications.deletedAccount') : installer.name;
   return (
@@ -40,16 +33,7 @@ export function ApplicantRow({ application, detail }: ApplicantRowProps): ReactE
           </Ornament>
           <Column gap="none" style={styles.words}>
             <Text variant="section">{name}</Text>
-            {detail !== undefined ? (
-              <Text variant="meta">{detail}</Text>
-            ) : (
-              isRated && (
-                <Row wrap>
-                  <RatingLine rating={installer} />
-                  <IconLine accent icon="map-pin" text={format.roughDistance(installer.distanceKm)} />
-                </Row>
-              )
-            )}
+            <Text variant="meta">{detail}</Text>
           </Column>
         </Row>
       </Touchable>

@@ -1,23 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { conditionWords } from '@/domain/applications/priceWords';
 import { timeProblemOf } from '@/domain/lifecycle/applicationRules';
 import { isPending } from '@/domain/lifecycle/state';
 import { endingOf } from '@/domain/lifecycle/view';
 import { useWithdraw } from '@/hooks/applications/useApplicationActions';
+import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
+import { useLanguage } from '@/lib/accounts/language';
 import type { Application } from '@/types/application';
+import { MessageButton } from '../conversations/MessageButton';
 import { Button } from '../ui/Button';
+import { Facts } from '../ui/Facts';
 import { IconLine } from '../ui/IconLine';
 import { Row } from '../ui/Layout';
 import { LongText } from '../ui/LongText';
 import { Notice } from '../ui/Notice';
+import { PillRow } from '../ui/PillRow';
 import { ApplySheet } from './ApplySheet';
-import { TimeAndEstimate } from './TimeAndEstimate';
 
 /** What an installer offered, and what they can still do about it or how it ended. It goes in a card. */
 export function ApplicationTerms({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const language = useLanguage();
+  const format = useFormat();
+  const estimateText = useEstimateText();
   const withdraw = useWithdraw(application);
   const [isEditing, setIsEditing] = useState(false);
   const canChange = isPending(application, now);
@@ -26,7 +35,13 @@ export function ApplicationTerms({ application }: { application: Application }):
 
   return (
     <>
-      <TimeAndEstimate application={application} />
+      <Facts
+        facts={[
+          { label: t('jobs.application.time'), value: format.moment(application.proposedAt) },
+          { label: t('jobs.estimate.label'), value: estimateText(application.estimate) },
+        ]}
+      />
+      <PillRow pills={conditionWords(application.conditions, language)} />
       {problem && (
         <Notice
           tone="warning"
@@ -37,26 +52,31 @@ export function ApplicationTerms({ application }: { application: Application }):
       )}
       <LongText text={application.message} />
       {ending && <IconLine icon="info" text={t(`jobs.application.reasons.${ending}`)} />}
-      {canChange && (
-        <Row wrap>
-          <Button
-            grow
-            small
-            variant={problem ? 'accent' : 'tinted'}
-            icon="edit-2"
-            label={t('common.edit')}
-            onPress={() => setIsEditing(true)}
-          />
-          <Button
-            grow
-            small
-            variant="dangerTinted"
-            icon="corner-up-left"
-            label={t('jobs.withdraw.action')}
-            {...withdraw}
-          />
-        </Row>
-      )}
+      <Row wrap>
+        {application.householdId !== null && (
+          <MessageButton grow small requestId={application.requestId} installerId={application.installerId} />
+        )}
+        {canChange && (
+          <>
+            <Button
+              grow
+              small
+              variant={problem ? 'accent' : 'tinted'}
+              icon="edit-2"
+              label={t('common.edit')}
+              onPress={() => setIsEditing(true)}
+            />
+            <Button
+              grow
+              small
+              variant="dangerTinted"
+              icon="corner-up-left"
+              label={t('jobs.withdraw.action')}
+              {...withdraw}
+            />
+          </>
+        )}
+      </Row>
       {isEditing && (
         <ApplySheet
           requestId={application.requestId}

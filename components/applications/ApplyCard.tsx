@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
-import { useAction } from '@/hooks/forms/useAction';
+import { useAccount } from '@/hooks/accounts/useAccount';
 import { useApplying } from '@/hooks/applications/useApplicationActions';
-import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { usePriceLine } from '@/hooks/applications/useEstimateText';
+import { useAction } from '@/hooks/forms/useAction';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useDiary } from '@/hooks/visits/useDiary';
@@ -15,7 +16,10 @@ import { isOnline, useIsOnline } from '@/lib/server/connection';
 import { showToast } from '@/lib/ui/toast';
 import type { Terms } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
+import { MessageButton } from '../conversations/MessageButton';
+import { Row } from '../ui/Layout';
 import { ClashWarning } from './ClashWarning';
+import { GreetingSheet } from './GreetingSheet';
 
 type ApplyCardProps = { request: ServiceRequest; earlier?: Terms; onApply(): void };
 
@@ -23,17 +27,18 @@ type ApplyCardProps = { request: ServiceRequest; earlier?: Terms; onApply(): voi
 export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const estimateText = useEstimateText();
+  const priceLine = usePriceLine();
+  const [isGreeting, setIsGreeting] = useState(false);
   const diary = useDiary(request.id);
-  const { lastMessage, send } = useApplying();
+  const { greeting, usualConditions, send } = useApplying();
   const [time = request.windowEnd] = suggestedTimes(request, diary ?? EMPTY_DIARY, useNow());
-  const message = earlier?.message ?? lastMessage;
+  const message = earlier?.message ?? greeting;
+  const conditions = earlier ? earlier.conditions : usualConditions;
   const estimate = earlier?.estimate?.kind === 'unknown' ? null : earlier?.estimate;
   const quickApply = useAction(() =>
-    send({ requestId: request.id, message, estimate, proposedAt: time.toISOString() }),
+    send({ requestId: request.id, message, estimate, conditions, proposedAt: time.toISOString() }),
   );
-  const terms = [estimateText(estimate ?? null), message].filter(Boolean).join(' · ');
-  const usualHint = message ? t('jobs.apply.quickHintWithMessage', { message }) : t('jobs.apply.quickHint');
+  const terms = [priceLine({ estimate: estimate ?? null, conditions }), message].filter(Boolean).join(' · ');
   const isWaitingForDiary = useIsOnline() && !diary;
 
   return (
@@ -54,9 +59,19 @@ export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactE
         onPress={quickApply.run}
       />
       <Text variant="meta" centred>
-        {earlier ? t('jobs.apply.quickHintAgain', { terms }) : usualHint}
+        {t(earlier ? 'jobs.apply.quickHintAgain' : 'jobs.apply.quickHint', { terms })}
       </Text>
       <ClashWarning requestId={request.id} time={time} />
+      <Row wrap centred>
+        <MessageButton asks variant="link" requestId={request.id} installerId={useAccount().id} />
+        <Button
+          variant="link"
+          icon="edit-2"
+          label={t('prices.greeting.title')}
+          onPress={() => setIsGreeting(true)}
+        />
+      </Row>
+      {isGreeting && <GreetingSheet onClose={() => setIsGreeting(false)} />}
     </Card>
   );
 }

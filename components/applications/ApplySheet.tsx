@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '../ui/overlays/Sheet';
-import { SwitchRow } from '../ui/forms/SwitchRow';
-import { TextField } from '../ui/forms/TextField';
 import { TEXT_LENGTH } from '@/constants/limits';
-import { formatAmounts } from '@/domain/applications/amounts';
+import { WARRANTY_MONTHS } from '@/constants/prices';
+import { isPriced } from '@/domain/applications/estimates';
+import { leiWords, priceWords } from '@/domain/applications/priceWords';
 import { applicationSchemaFor } from '@/domain/applications/schema';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
 import { useApplying } from '@/hooks/applications/useApplicationActions';
 import { useForm } from '@/hooks/forms/useForm';
+import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
-import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { useDiary } from '@/hooks/visits/useDiary';
 import { useLanguage } from '@/lib/accounts/language';
 import type { Application, Terms } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
+import { ChipChoice } from '../ui/forms/ChipChoice';
+import { SectionLabel } from '../ui/forms/Field';
+import { SwitchRow } from '../ui/forms/SwitchRow';
+import { TextField } from '../ui/forms/TextField';
+import { Sheet } from '../ui/overlays/Sheet';
 import { ClashWarning } from './ClashWarning';
 import { VisitTimeField } from './VisitTimeField';
 
@@ -32,9 +35,6 @@ type ApplySheetProps = {
   onClose(): void;
 };
 
-// A range needs a hyphen, which the number pads of iOS lack.
-const AMOUNT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
 export function ApplySheet({ requestId, window, editing, earlier, onClose }: ApplySheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -42,17 +42,25 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
   const now = useNow();
   const times = suggestedTimes(window, useDiary(requestId) ?? EMPTY_DIARY, now);
   const terms = editing ?? earlier;
-  const { lastMessage, send, edit } = useApplying();
+  const { greeting, usualConditions, send, edit } = useApplying();
+  const { withMaterials, callOutLei, warrantyMonths } = terms ? (terms.conditions ?? {}) : usualConditions;
   const initialValues = {
     proposedAt: editing?.proposedAt ?? times[0] ?? window.windowEnd,
-    estimate: terms?.estimate?.kind === 'amount' ? formatAmounts(terms.estimate, language) : '',
+    estimate:
+      (isPriced(terms?.estimate) || terms?.estimate?.kind === 'free'
+        ? priceWords(terms.estimate, language)
+        : null) ?? '',
     afterInspection: terms?.estimate?.kind === 'after_inspection',
-    message: terms?.message ?? lastMessage,
+    message: terms?.message ?? greeting,
+    withMaterials,
+    callOutLei: callOutLei === undefined ? '' : leiWords([callOutLei], language),
+    warrantyMonths,
   };
   const form = useForm({
     schema: applicationSchemaFor(window),
     initialValues,
-    toInput: ({ proposedAt, estimate, afterInspection, message }) => ({
+    toInput: ({ proposedAt, estimate, afterInspection, message, ...conditions }) => ({
+      conditions,
       requestId,
       message,
       proposedAt: proposedAt.toISOString(),
@@ -91,7 +99,7 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
           label={t('jobs.estimate.field')}
           placeholder={t('jobs.estimate.placeholder')}
           hint={t('jobs.estimate.hint')}
-          keyboardType={AMOUNT_KEYBOARD}
+          autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
           {...form.field('estimate')}
@@ -108,6 +116,30 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
         placeholder={t('jobs.apply.messagePlaceholder')}
         limit={TEXT_LENGTH.applicationMessage.max}
         {...form.field('message')}
+      />
+      <SectionLabel title={t('prices.form.conditions')} />
+      <ChipChoice
+        label={t('prices.form.materials')}
+        options={[
+          { value: true, label: t('prices.withMaterials') },
+          { value: false, label: t('prices.withoutMaterials') },
+        ]}
+        {...form.field('withMaterials')}
+      />
+      <TextField
+        label={t('prices.form.callOut')}
+        hint={t('prices.form.callOutHint')}
+        keyboardType="decimal-pad"
+        {...form.field('callOutLei')}
+        error={form.errorOf('conditions.callOutLei')}
+      />
+      <ChipChoice
+        label={t('prices.form.warranty')}
+        options={WARRANTY_MONTHS.offered.map((count) => ({
+          value: count,
+          label: t('prices.months', { count }),
+        }))}
+        {...form.field('warrantyMonths')}
       />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { useEstimateText } from '@/hooks/applications/useEstimateText';
 import { useNow } from '@/hooks/ui/useNow';
 import type { Application, Booking } from '@/types/application';
 import type { JobContact } from '@/types/job';
+import { UnreadPill } from '../conversations/MessageButton';
 import { HouseholdContact } from '../jobs/HouseholdContact';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -45,6 +46,7 @@ export function OwnApplicationCard({ application, contact, agenda }: OwnApplicat
           <Column grow gap="sm">
             <Row wrap gap="xs">
               <Pill label={t(`categories.${request.category}.short`)} />
+              <UnreadPill requestId={requestId} />
             </Row>
             <Text variant="cardTitle">{request.title || t(`categories.${request.category}.name`)}</Text>
             <Column gap="xs">

@@ -14,6 +14,8 @@ export function ActiveFilters({ filters, ownRadiusKm, onChange }: FilterProps): 
   const { county, placeId } = filters.area;
   const labels = {
     area: placeId ? placeById(placeId)?.name : county && format.whereabouts({ county, commune: null }),
+    service: filters.service && t(`services.names.${filters.service}.label`),
+    authorisation: filters.authorisation && t(`authorisations.${filters.authorisation}.declared`),
     workingNow: filters.workingNow && t('availability.workingNow'),
     emergencies: filters.emergencies && t('availability.emergencies'),
     order: filters.order === 'topRated' && t('find.topRated'),
@@ -25,7 +27,9 @@ export function ActiveFilters({ filters, ownRadiusKm, onChange }: FilterProps): 
         : { ...filters, [name]: NO_FILTERS[name] },
     );
 
-  const buttons = (['area', 'workingNow', 'emergencies', 'order'] as const).flatMap((name) =>
+  const buttons = (
+    ['area', 'service', 'authorisation', 'workingNow', 'emergencies', 'order'] as const
+  ).flatMap((name) =>
     labels[name] ? (
       <Button
         key={name}

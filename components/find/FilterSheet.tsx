@@ -4,19 +4,25 @@ import { AreaSelects } from '@/components/places/AreaSelects';
 import { PlaceSearch } from '@/components/places/PlaceSearch';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { SectionLabel } from '../ui/forms/Field';
 import { Row } from '@/components/ui/Layout';
-import { Sheet } from '../ui/overlays/Sheet';
-import { SwitchRow } from '../ui/forms/SwitchRow';
+import { SPECIFIC_AUTHORISATIONS } from '@/constants/categories';
 import { DEFAULT_RADIUS_KM, RADII_KM, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
-import { NO_FILTERS, withArea } from '@/domain/find/search';
+import { SERVICE_NAMES } from '@/constants/services';
+import { NO_FILTERS, withArea, withCategories } from '@/domain/find/search';
+import { servicesIn } from '@/domain/services/choice';
 import { useFormat } from '@/hooks/ui/useFormat';
+import type { Authorisation } from '@/types/category';
 import type { Area } from '@/types/place';
 import type { Filters } from '@/types/search';
-import { TradeGrid } from './TradeGrid';
-import { RankingHelp } from './RankingHelp';
+import { ChipChoice } from '../ui/forms/ChipChoice';
+import { SectionLabel } from '../ui/forms/Field';
+import { Select } from '../ui/forms/Select';
+import { SwitchRow } from '../ui/forms/SwitchRow';
+import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '../ui/Text';
 import type { FilterProps } from './filterProps';
+import { RankingHelp } from './RankingHelp';
+import { TradeGrid } from './TradeGrid';
 
 export function FilterSheet({
   filters,
@@ -40,6 +46,8 @@ export function FilterSheet({
     onChange(draft);
   };
 
+  const offered = draft.categories.length > 0 ? servicesIn(draft.categories) : SERVICE_NAMES;
+
   const actions = (
     <>
       <Button grow variant="quiet" label={t('find.filters.reset')} onPress={reset} />
@@ -62,7 +70,17 @@ export function FilterSheet({
       </Row>
 
       <SectionLabel title={t('find.filters.categories')} />
-      <TradeGrid value={draft.categories} onChange={(categories) => change({ categories })} />
+      <TradeGrid
+        value={draft.categories}
+        onChange={(categories) => setDraft(withCategories(draft, categories))}
+      />
+      <Select
+        label={t('services.label')}
+        placeholder={t('services.any')}
+        options={offered.map((value) => ({ value, label: t(`services.names.${value}.label`) }))}
+        value={draft.service ?? ''}
+        onChange={(chosen) => change({ service: offered.find((service) => service === chosen) })}
+      />
 
       <SectionLabel title={t('find.filters.installers')} />
       <SwitchRow
@@ -85,6 +103,15 @@ export function FilterSheet({
         })}
         value={draft.order === 'topRated'}
         onChange={(isOn) => change({ order: isOn ? 'topRated' : 'nearest' })}
+      />
+      <ChipChoice<Authorisation>
+        label={t('services.authorisation')}
+        options={SPECIFIC_AUTHORISATIONS.map((value) => ({
+          value,
+          label: t(`authorisations.${value}.name`),
+        }))}
+        value={draft.authorisation}
+        onChange={(authorisation) => change({ authorisation })}
       />
 
       <SectionLabel title={t('find.filters.area')} />

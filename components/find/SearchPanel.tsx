@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SERVICES, type Service } from '@/constants/services';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { withCategories } from '@/domain/find/search';
+import { searchWork } from '@/domain/services/search';
 import type { FindChoices } from '@/hooks/find/useFindChoices';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -12,6 +15,7 @@ import { useViewChoice, type ResultsView } from '../map/ViewToggle';
 import { LikelyTowns } from '../places/LikelyTowns';
 import { LocationPicker } from '../places/LocationPicker';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { FieldButton } from '../ui/forms/FieldButton';
 import type { IconName } from '../ui/Icon';
 import { IconLine } from '../ui/IconLine';
@@ -29,6 +33,7 @@ type SearchPanelProps = FindChoices & {
 };
 
 const ORIGIN_WIDTH = 160;
+const SERVICES_SUGGESTED = 4;
 
 export function SearchPanel(props: SearchPanelProps): ReactElement {
   const { origin, failure, moveTo, filters, ownRadiusKm, setFilters, view } = props;
@@ -55,6 +60,12 @@ export function SearchPanel(props: SearchPanelProps): ReactElement {
     setIsNaming(!isNaming);
     searchName('');
   };
+  const services = filters.name ? searchWork(filters.name).services.slice(0, SERVICES_SUGGESTED) : [];
+  const chooseService = (service: Service): void => {
+    const { name: _, ...others } = filters;
+    setIsNaming(false);
+    setFilters({ ...others, service, categories: [SERVICES[service].category] });
+  };
   const tool = (icon: IconName, label: string, onPress: () => void): ReactElement => (
     <Button iconOnly variant="outline" icon={icon} label={label} style={styles.tool} onPress={onPress} />
   );
@@ -80,10 +91,24 @@ export function SearchPanel(props: SearchPanelProps): ReactElement {
       </Row>
       {failure && <IconLine icon="alert-circle" text={t('find.origin.lastKnown')} />}
       {isNaming && <NameSearch value={filters.name ?? ''} onChange={searchName} />}
+      {services.length > 0 && (
+        <Row wrap>
+          {services.map((service) => (
+            <Chip
+              key={service}
+              role="button"
+              icon="filter"
+              label={t(`services.names.${service}.label`)}
+              selected={false}
+              onPress={() => chooseService(service)}
+            />
+          ))}
+        </Row>
+      )}
       <TradeGrid
         withSafety
         value={filters.categories}
-        onChange={(categories) => setFilters({ ...filters, categories })}
+        onChange={(categories) => setFilters(withCategories(filters, categories))}
       />
       <ActiveFilters {...filterProps} />
 

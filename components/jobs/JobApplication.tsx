@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasFailed, isCounted } from '@/domain/lifecycle/state';
 import { obstacleToApplying } from '@/domain/lifecycle/view';
+import { useEarlierApplications } from '@/hooks/applications/useSeries';
 import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useNow } from '@/hooks/ui/useNow';
-import { useEarlierApplications } from '@/hooks/applications/useSeries';
 import { useIsOnline } from '@/lib/server/connection';
 import type { Application, Terms } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
@@ -15,6 +15,7 @@ import { ApplicationStatusPill } from '../applications/ApplicationStatusPill';
 import { ApplicationTerms } from '../applications/ApplicationTerms';
 import { ApplyCard } from '../applications/ApplyCard';
 import { ApplySheet } from '../applications/ApplySheet';
+import { EarlierQuestionButton } from '../conversations/MessageButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
@@ -73,15 +74,21 @@ function Standing(props: JobApplicationProps & { earlier?: Terms; onApply(): voi
   }
   if (application.data === undefined && isOnline) return <LoadState source={application} />;
   if (refusal === null) return <ApplyCard request={request} earlier={earlier} onApply={onApply} />;
-  if (refusal === 'applicant_inactive') return <InactiveNotice range={profile} />;
   return (
-    <Notice tone="neutral" message={t(`refusals.${refusal}`)}>
-      <Button
-        small
-        variant="outline"
-        label={t('jobs.detail.otherJobs')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Jobs' }, { pop: true })}
-      />
-    </Notice>
+    <>
+      {refusal === 'applicant_inactive' ? (
+        <InactiveNotice range={profile} />
+      ) : (
+        <Notice tone="neutral" message={t(`refusals.${refusal}`)}>
+          <Button
+            small
+            variant="outline"
+            label={t('jobs.detail.otherJobs')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Jobs' }, { pop: true })}
+          />
+        </Notice>
+      )}
+      <EarlierQuestionButton requestId={request.id} />
+    </>
   );
 }

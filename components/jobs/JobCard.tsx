@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { ListedJob } from '@/types/job';
 import type { Point } from '@/types/place';
+import { UnreadPill } from '../conversations/MessageButton';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 
 type JobCardProps = { job: ListedJob; base: Point; onOpen?(): void };
@@ -28,6 +29,7 @@ export function JobCard({ job, base, onOpen }: JobCardProps): ReactElement {
       <Row wrap gap="xs">
         {job.hasApplied && <Pill tone="success" label={t('jobs.card.applied')} />}
         <JobPills request={job} />
+        <UnreadPill requestId={job.id} />
       </Row>
       <Text variant="cardTitle">{job.title}</Text>
       <Text numberOfLines={2}>{job.description}</Text>

@@ -10,6 +10,7 @@ import { isOpen, isShared, type Job } from '@/domain/lifecycle/state';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import type { Point } from '@/types/place';
+import { RequestAdditions } from '../requests/RequestAdditions';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 
 type JobSummaryProps = Job & { base: Point };
@@ -36,6 +37,7 @@ export function JobSummary({ request, application, base }: JobSummaryProps): Rea
         {householdName !== '' && <IconLine icon="user" text={householdName} />}
       </Column>
       {description !== '' && <Text selectable>{description}</Text>}
+      <RequestAdditions request={request} />
       {seesPhotos && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
       <JobActivity request={request} />
     </Card>

@@ -7,7 +7,7 @@ import { LongText } from '@/components/ui/LongText';
 import { Star } from '@/components/ui/Star';
 import { Text } from '@/components/ui/Text';
 import { formatPhone } from '@/domain/input/phones';
-import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Content } from '@/types/moderation';
 import { ReviewBody } from '../reviews/ReviewBody';
@@ -21,7 +21,7 @@ type ContentViewProps = {
 export function ContentView({ content, brief }: ContentViewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const estimateText = useEstimateText();
+  const priceLine = usePriceLine();
   const { authorName, title, text, stars, photoKeys, review } = content;
   const { installerName, city, phone, terms, authorisation } = content;
   const facts = compact([
@@ -31,7 +31,7 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
         name: t(`authorisations.${authorisation.kind}.name`),
         date: format.date(authorisation.expiresOn),
       }),
-    terms && estimateText(terms.estimate),
+    terms && priceLine(terms),
     terms && format.moment(new Date(terms.proposedAt)),
     city,
     phone && formatPhone(phone),
@@ -56,6 +56,21 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
           <ReviewBody review={review} />
         </>
       )}
+      {!brief &&
+        (['before', 'after'] as const).map((side) => {
+          const lines =
+            content.around?.[side].map(
+              (one) => `${t(`conversations.sides.${one.by}`)}: ${one.text || '…'}`,
+            ) ?? [];
+          return (
+            lines.length > 0 && (
+              <Column key={side} gap="none">
+                <Text variant="metaBold">{t(`conversations.around.${side}`)}</Text>
+                <LongText text={lines.join('\n')} />
+              </Column>
+            )
+          );
+        })}
       {!brief && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
     </Column>
   );

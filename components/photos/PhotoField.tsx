@@ -20,19 +20,12 @@ type PhotoFieldProps = PhotoList & { error?: string };
 export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | null {
   const { label, max, value } = list;
   const { t } = useTranslation();
-  const uploads = useUploads();
   const { setback, checkRoom, pick, remove } = usePhotoPicking(list);
   const [isChoosing, setIsChoosing] = useState(false);
-  const [shownKey, setShownKey] = useState<string | null>(null);
   if (!arePhotosAvailable) return null;
 
   const addition = max > 1 ? 'several' : value.length > 0 ? 'replacement' : 'one';
   const count = { number: value.length, total: max };
-
-  const pickFrom = async (origin: PhotoOrigin): Promise<void> => {
-    setIsChoosing(false);
-    await pick(origin);
-  };
 
   const askToRemove = async (photo: DraftPhoto): Promise<void> => {
     const isSure = await askToConfirm({
@@ -47,19 +40,7 @@ export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | 
   return (
     <Field label={label} error={setback.error ? describeError(setback.error) : error}>
       <Row wrap top role="group" aria-label={label}>
-        {value.map((photo, index) => {
-          const stage = uploads[photo.key]?.stage;
-          return (
-            <PhotoTile
-              key={photo.key}
-              photoKey={photo.key}
-              number={index + 1}
-              stage={stage}
-              onPress={() => (stage === 'failed' ? startUploads([photo]) : setShownKey(photo.key))}
-              onRemove={() => askToRemove(photo)}
-            />
-          );
-        })}
+        <PhotoTiles photos={value} onRemove={askToRemove} />
         <AddPhotoTile
           label={t(`photos.add.${addition}.label`, count)}
           caption={t(`photos.add.${addition}.caption`, count)}
@@ -68,13 +49,53 @@ export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | 
       </Row>
       <UploadStatus photos={value} />
       {setback.denied && <PermissionNotice message={t(`photos.denied.${setback.denied}`)} />}
-      {isChoosing && (
-        <Sheet title={label} onClose={() => setIsChoosing(false)}>
-          <MenuRow icon="camera" label={t('photos.camera')} onPress={() => pickFrom('camera')} />
-          <MenuRow icon="image" label={t('photos.gallery')} onPress={() => pickFrom('gallery')} />
-        </Sheet>
-      )}
-      <PhotoViewer photoKeys={value.map(({ key }) => key)} shownKey={shownKey} onShow={setShownKey} />
+      {isChoosing && <PhotoSourceSheet title={label} onPick={pick} onClose={() => setIsChoosing(false)} />}
     </Field>
+  );
+}
+
+/** They go in a wrapping row. */
+export function PhotoTiles({
+  photos,
+  onRemove,
+}: {
+  photos: DraftPhoto[];
+  onRemove(photo: DraftPhoto): void;
+}): ReactElement {
+  const uploads = useUploads();
+  const [shownKey, setShownKey] = useState<string | null>(null);
+  return (
+    <>
+      {photos.map((photo, index) => {
+        const stage = uploads[photo.key]?.stage;
+        return (
+          <PhotoTile
+            key={photo.key}
+            photoKey={photo.key}
+            number={index + 1}
+            stage={stage}
+            onPress={() => (stage === 'failed' ? startUploads([photo]) : setShownKey(photo.key))}
+            onRemove={() => onRemove(photo)}
+          />
+        );
+      })}
+      <PhotoViewer photoKeys={photos.map(({ key }) => key)} shownKey={shownKey} onShow={setShownKey} />
+    </>
+  );
+}
+
+type PhotoSourceSheetProps = { title: string; onPick(origin: PhotoOrigin): Promise<void>; onClose(): void };
+
+export function PhotoSourceSheet({ title, onPick, onClose }: PhotoSourceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const pickFrom = (origin: PhotoOrigin): Promise<void> => {
+    onClose();
+    return onPick(origin);
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <MenuRow icon="camera" label={t('photos.camera')} onPress={() => pickFrom('camera')} />
+      <MenuRow icon="image" label={t('photos.gallery')} onPress={() => pickFrom('gallery')} />
+    </Sheet>
   );
 }

@@ -7,14 +7,19 @@ import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
 
 /** Whatever of a request is masked for everyone but its accepted installer. */
-export function OriginalWords({ words }: { words: JobContact['original'] }): ReactElement | null {
+export function OriginalWords({ contact }: { contact: JobContact | null | undefined }): ReactElement | null {
   const { t } = useTranslation();
-  if (!words) return null;
+  const { original, originalNotes = [] } = contact ?? {};
+  const words = [
+    ...(original ? [original.householdName, original.title, original.description] : []),
+    ...originalNotes,
+  ];
+  if (words.length === 0) return null;
   return (
     <Card gap="sm" testID="original-words">
       <IconLine icon="lock" text={t('privacy.original')} />
       <Text selectable color="heading">
-        {[words.householdName, words.title, words.description].filter(holdsContacts).join('\n')}
+        {words.filter(holdsContacts).join('\n')}
       </Text>
     </Card>
   );

@@ -11,6 +11,7 @@ import { Facts } from '../ui/Facts';
 import { Row } from '../ui/Layout';
 import { LongText } from '../ui/LongText';
 import { Pill } from '../ui/Pill';
+import { PillRow } from '../ui/PillRow';
 
 export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +26,12 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
           <Pill key={category} label={t(`categories.${category}.name`)} />
         ))}
       </Row>
+      <PillRow
+        pills={(profile.services ?? []).map((service) => ({
+          tone: 'success',
+          label: t(`services.names.${service}.label`),
+        }))}
+      />
       <Facts
         facts={[
           { label: t('profile.area'), value: t('profile.areaValue', { city, radiusKm }) },

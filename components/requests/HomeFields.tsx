@@ -15,7 +15,13 @@ import { AddressFields } from './AddressFields';
 type Dropped = { what: NonNullable<HomeChange['dropped']>; was: Partial<Home> };
 
 /** An address that is known already takes one line, until it is tapped. */
-export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement {
+export function HomeFields({
+  form,
+  unfolded,
+}: {
+  form: Form<RequestDraft>;
+  unfolded?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { address, location } = form.values;
   const home = { address, location };
@@ -23,7 +29,7 @@ export function HomeFields({ form }: { form: Form<RequestDraft> }): ReactElement
   const [known, setKnown] = useState<Home | null>(home);
   const [dropped, setDropped] = useState<Dropped | null>(null);
   const written = composeAddress(address, location);
-  const [isOpen, setIsOpen] = useState(!namesBuilding(written) && location?.source !== 'pin');
+  const [isOpen, setIsOpen] = useState(unfolded ?? (!namesBuilding(written) && location?.source !== 'pin'));
   const [placeError, addressError] = [form.errorOf('placeId'), form.errorOf('address')];
   if (!isOpen && (placeError ?? addressError)) setIsOpen(true);
 

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { withLocality } from '@/domain/places/address';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { ServiceRequest } from '@/types/request';
+import { UnreadPill } from '../conversations/MessageButton';
 import { RequestStatusPill } from './RequestStatusPill';
 import { UrgentPill } from './UrgentPill';
 
@@ -36,6 +37,7 @@ export function RequestHeading({
         {!underStatus && <RequestStatusPill request={request} />}
         {request.urgent && <UrgentPill />}
         <Pill label={t(`categories.${request.category}.short`)} />
+        {underStatus && <UnreadPill requestId={request.id} />}
       </Row>
       <Text variant={large ? 'detailTitle' : 'cardTitle'} heading={large ? 2 : undefined}>
         {request.title || t('requests.detail.removedTitle')}

@@ -1,36 +1,44 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
+import { isPriced } from '@/domain/applications/estimates';
 import type { ApplicationOrder } from '@/domain/applications/order';
 import { isOpen, isPending } from '@/domain/lifecycle/state';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
-import { ApplicationCard } from '../applications/ApplicationCard';
-import { ApplicationsHeading } from '../applications/ApplicationsHeading';
+import { ApplicationList, FEW_APPLICATIONS } from '../applications/ApplicationList';
+import { OtherConversations } from '../conversations/OtherConversations';
 import { NearestToCall } from '../find/NearestToCall';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { Card } from '../ui/Card';
+import { ScrollBody } from '../ui/frame/Screen';
+import { Icon } from '../ui/Icon';
 import { IconLine } from '../ui/IconLine';
-import { List } from '../ui/lists/List';
-import { LoadState } from '../ui/lists/LoadState';
+import { Column, Row } from '../ui/Layout';
+import { LoadState, RefreshFailure } from '../ui/lists/LoadState';
 import { LongText } from '../ui/LongText';
-import { Column } from '../ui/Layout';
-import { Text } from '../ui/Text';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
+import { AmendMenu } from './AmendMenu';
 import { ReplacementLink } from './ReplacementLink';
 import { RequestActions } from './RequestActions';
+import { RequestAdditions } from './RequestAdditions';
 import { RequestHeading } from './RequestHeading';
 import { RequestNotice } from './RequestNotice';
+import { RequestStatusPill } from './RequestStatusPill';
+import { UrgentPill } from './UrgentPill';
 
 /** A household's request: its visit once it has one, what was asked for, then the applications. */
 export function RequestOverview({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const [order, setOrder] = useState<ApplicationOrder>('time');
+  const [isUnfolded, setIsUnfolded] = useState(false);
   const { booking, others: applications } = useApplications(request, order);
   const contact = useWholeRequest(request).data?.contact;
   useSeenAlertsAbout(request.id);
@@ -42,44 +50,6 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const pending = shown.filter((application) => isPending(application, now));
   // While there is something to accept, cancelling steps back behind the applications.
   const isChoosing = pending.length > 0;
-
-  const header = (
-    <>
-      {replacedById !== null && <ReplacementLink requestId={replacedById} />}
-      {booking.data ? (
-        <HouseholdVisit request={request} booking={booking.data} />
-      ) : (
-        hasVisit && <LoadState source={booking} />
-      )}
-      <Card testID="request-summary">
-        <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
-        <LongText text={request.description} />
-        <PhotoGallery photoKeys={request.photoKeys} />
-        {request.erasedAt && (
-          <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />
-        )}
-        <RequestNotice request={request} />
-        {cancelReason && cancelReason !== 'replaced' && (
-          <Notice tone="neutral" message={t(`requests.detail.cancelled.${cancelReason}`)} />
-        )}
-        {!hasVisit && !isChoosing && replacedById === null && <RequestActions request={request} />}
-      </Card>
-      {shown.length > 0 && (
-        <ApplicationsHeading
-          title={
-            hasVisit
-              ? t('requests.applications.others')
-              : t('requests.applications.count', {
-                  count: shown.length,
-                })
-          }
-          isSortable={pending.length > 1}
-          order={order}
-          onSort={setOrder}
-        />
-      )}
-    </>
-  );
 
   // In words alone, so that the numbers to call below stay in view.
   const none = applications.data ? (
@@ -93,25 +63,90 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
     <LoadState source={applications} />
   );
 
-  const footer = (
-    <>
-      {!hasVisit && shown.length === 0 && none}
-      {pending.some(({ estimate }) => estimate?.kind === 'amount') && (
+  return (
+    <ScrollBody>
+      <RefreshFailure source={applications} />
+      {replacedById !== null && <ReplacementLink requestId={replacedById} />}
+      {booking.data ? (
+        <HouseholdVisit request={request} booking={booking.data} />
+      ) : (
+        hasVisit && <LoadState source={booking} />
+      )}
+      {pending.length > FEW_APPLICATIONS && !isUnfolded ? (
+        <FoldedRequest request={request} onPress={() => setIsUnfolded(true)} />
+      ) : (
+        <Card testID="request-summary">
+          <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
+          <LongText text={request.description} />
+          <RequestAdditions request={request} />
+          <PhotoGallery photoKeys={request.photoKeys} />
+          {request.erasedAt && (
+            <IconLine icon="lock" text={t('requests.detail.erased', { months: PRIVATE_DATA_MONTHS })} />
+          )}
+          <RequestNotice request={request} />
+          {cancelReason && cancelReason !== 'replaced' && (
+            <Notice tone="neutral" message={t(`requests.detail.cancelled.${cancelReason}`)} />
+          )}
+          {!hasVisit && !isChoosing && replacedById === null && <RequestActions request={request} />}
+        </Card>
+      )}
+      {shown.length > 0 && (
+        <ApplicationList
+          title={
+            hasVisit
+              ? t('requests.applications.others')
+              : t('requests.applications.count', { count: shown.length })
+          }
+          request={request}
+          applications={shown}
+          order={pending.length > 1 ? order : null}
+          onSort={setOrder}
+        />
+      )}
+      {pending.some(({ estimate }) => isPriced(estimate)) && (
         <IconLine icon="info" text={t('requests.applications.notBinding')} />
+      )}
+      {applications.data && (
+        <OtherConversations
+          request={request}
+          shownInstallerIds={[
+            ...shown.map(({ installerId }) => installerId),
+            request.acceptedInstallerId ?? '',
+          ]}
+        />
+      )}
+      {!hasVisit && shown.length === 0 && none}
+      {booking.data !== undefined && (
+        <AmendMenu job={{ request, application: booking.data }} contact={contact} />
       )}
       {isChoosing && <RequestActions request={request} />}
       {isWaiting && applications.data && !isChoosing && <NearestToCall request={request} />}
-    </>
+    </ScrollBody>
   );
+}
 
+/** Leaves the screen to the applications. */
+function FoldedRequest({ request, onPress }: { request: ServiceRequest; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = request.photoKeys.length;
   return (
-    <List
-      source={applications}
-      keyOf={({ id }) => id}
-      renderRow={(application) => <ApplicationCard request={request} application={application} />}
-      header={header}
-      footer={footer}
-      empty={null}
-    />
+    <Card testID="request-summary" onPress={onPress}>
+      <Row>
+        <Column grow gap="xs">
+          <Row wrap gap="xs">
+            <RequestStatusPill request={request} />
+            {request.urgent && <UrgentPill />}
+          </Row>
+          <Text variant="cardTitle">{request.title}</Text>
+          <Text variant="meta">
+            {[format.window(request), count > 0 && t('jobs.card.photos', { count })]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Column>
+        <Icon name="chevron-down" color="muted" />
+      </Row>
+    </Card>
   );
 }

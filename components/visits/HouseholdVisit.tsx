@@ -5,16 +5,17 @@ import { hasFailed } from '@/domain/lifecycle/state';
 import { may, numberToCall, visitPhase } from '@/domain/lifecycle/view';
 import { windowToTryAgain } from '@/domain/requests/window';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
-import { useEstimateText } from '@/hooks/applications/useEstimateText';
-import { useFormat } from '@/hooks/ui/useFormat';
+import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useInstaller } from '@/hooks/installers/useInstaller';
-import { useNow } from '@/hooks/ui/useNow';
 import { useCancelRequest, useCompleteRequest } from '@/hooks/requests/useRequestActions';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { useFindAnother } from '@/hooks/visits/useFindAnother';
 import { useVisitDecision } from '@/hooks/visits/useVisitDecision';
 import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { ApplicantRow } from '../applications/ApplicantRow';
+import { PaymentCard } from '../applications/PaymentCard';
 import { RequestReview } from '../reviews/RequestReview';
 import { ProposalSheet } from './ProposalSheet';
 import type { StepControl } from './StepMenu';
@@ -39,7 +40,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const estimateText = useEstimateText();
+  const priceLine = usePriceLine();
   const now = useNow();
   const job = { request, application: booking };
   const [isProposing, setIsProposing] = useState(false);
@@ -66,7 +67,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
       <VisitLayout
         request={request}
         booking={booking}
-        person={<ApplicantRow application={booking} detail={estimateText(booking.estimate)} />}
+        person={<ApplicantRow application={booking} detail={priceLine(booking)} />}
         call={{ name: booking.installer.name, phone: numberToCall(booking, now) }}
         controls={{
           replace: hasFailed(booking) && isWhole ? inOneTap : throughTheForm,
@@ -95,6 +96,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
         }}
       >
         <RequestReview request={request} booking={booking} />
+        {may('pay', job, 'household', now) && <PaymentCard booking={booking} />}
       </VisitLayout>
       {(isProposing || may('propose', job, 'household', now)) && (
         <HouseholdProposal isOpen={isProposing} booking={booking} onClose={() => setIsProposing(false)} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
-import { useEstimateText } from '@/hooks/applications/useEstimateText';
+import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useJobContact } from '@/hooks/jobs/useJobContacts';
 import { useDiary } from '@/hooks/visits/useDiary';
 import { useVisitDecision } from '@/hooks/visits/useVisitDecision';
@@ -22,7 +22,7 @@ type InstallerVisitProps = { request: ServiceRequest | null | undefined; booking
 export function InstallerVisit({ request, booking }: InstallerVisitProps): ReactElement {
   const { requestId, visit } = booking;
   const { t } = useTranslation();
-  const estimateText = useEstimateText();
+  const priceLine = usePriceLine();
   const contact = useJobContact(booking);
   const diary = useDiary(requestId) ?? EMPTY_DIARY;
   const [sheet, setSheet] = useState<'propose' | 'on_my_way' | null>(null);
@@ -38,9 +38,7 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
       </Ornament>
       <Column grow gap="none">
         <Text variant="section">{name}</Text>
-        <Text variant="meta">
-          {[booking.request.title, estimateText(booking.estimate)].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="meta">{[booking.request.title, priceLine(booking)].filter(Boolean).join(' · ')}</Text>
       </Column>
     </Row>
   );
@@ -73,7 +71,7 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
         }}
       >
         <JobContactCard contact={contact} city={booking.request.city} />
-        <OriginalWords words={contact.data?.original} />
+        <OriginalWords contact={contact.data} />
       </VisitLayout>
       {sheet === 'propose' && <ProposalSheet booking={booking} diary={diary} onClose={close} />}
       {sheet === 'on_my_way' && <OnMyWaySheet requestId={requestId} onClose={close} />}

@@ -11,6 +11,7 @@ import { useVisitWords } from '@/hooks/visits/useVisitWords';
 import { dial } from '@/lib/device/dialler';
 import type { Booking } from '@/types/application';
 import { wallClock } from '@/utils/romanianTime';
+import { MessageButton } from '../conversations/MessageButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
@@ -56,7 +57,7 @@ export function VisitCard({ booking, person, call: { name, phone }, lead }: Visi
       {person}
       {isPlanned(booking) && <LongText text={booking.message} />}
       {proposal && <ProposalNotice booking={booking} proposal={proposal} />}
-      {(Boolean(phone) || lead) && (
+      {booking.householdId !== null && (
         <Row wrap>
           {phone ? (
             <Button
@@ -68,6 +69,9 @@ export function VisitCard({ booking, person, call: { name, phone }, lead }: Visi
               onPress={() => dial(phone)}
             />
           ) : null}
+          {booking.installer.name !== '' && (
+            <MessageButton grow requestId={booking.requestId} installerId={booking.installerId} />
+          )}
           {lead && <Button grow variant="accent" {...lead} />}
         </Row>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useHistoryWords } from '@/hooks/visits/useHistoryWords';
 import type { HistoryEntry, HistoryEvent } from '@/types/history';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -11,11 +12,9 @@ import { Text } from '../ui/Text';
 /** What came before the choice belongs to the applications, not to the visit. */
 const UNSHOWN = ['edited', 'applied', 'revised', 'withdrawn', 'unlisted', 'rejected', 'expired'] as const;
 
-type ShownEntry = HistoryEntry & { event: Exclude<HistoryEvent, (typeof UNSHOWN)[number]> };
-
 const SETBACKS: HistoryEvent[] = ['declined', 'no_show', 'called_off', 'cancelled'];
 
-function isShown(entry: HistoryEntry): entry is ShownEntry {
+function isShown(entry: HistoryEntry): boolean {
   return !UNSHOWN.some((event) => event === entry.event);
 }
 
@@ -28,6 +27,7 @@ export function VisitHistory({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const wordsOf = useHistoryWords();
   return (
     <Card testID="visit-history">
       <Column role="list" aria-label={t('visits.history.title')}>
@@ -42,13 +42,7 @@ export function VisitHistory({
             </OnFirstLine>
             <Column grow gap="none">
               <Row spread wrap gap="xs">
-                <Text color="heading">
-                  {t(
-                    event === 'proposed' && by
-                      ? `visits.history.proposedBy.${by}`
-                      : `visits.history.${event}`,
-                  )}
-                </Text>
+                <Text color="heading">{wordsOf({ event, by })}</Text>
                 <Text variant="meta">{format.moment(at)}</Text>
               </Row>
               {time && (

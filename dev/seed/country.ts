@@ -2,14 +2,15 @@ import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { BulkWriter } from 'firebase-admin/firestore';
 import { CATEGORIES } from '@/constants/categories';
-import { shiftDay, wallClock } from '@/utils/romanianTime';
+import { shortName } from '@/domain/accounts/names';
+import { servicesIn } from '@/domain/services/choice';
 import { contactRef, table } from '@/functions/src/platform/collections';
 import type { Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
 import type { Place } from '@/types/place';
 import type { ServiceRequest } from '@/types/request';
 import type { Role, User } from '@/types/user';
-import { shortName } from '@/domain/accounts/names';
+import { shiftDay, wallClock } from '@/utils/romanianTime';
 import type { Random } from '../random';
 import {
   daysFromNow,
@@ -82,6 +83,7 @@ export class Country {
         ? `${random.pick(random.pick(trades).brands)} ${random.pick(SURNAMES)} SRL`
         : null,
       categories,
+      services: servicesIn(categories).filter(() => random.chance(0.6)),
       authorisations: [
         ...new Set(
           trades.flatMap(({ authorisation }) => (authorisation && random.chance(0.5) ? [authorisation] : [])),

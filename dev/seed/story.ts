@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { knownPlace } from '@/domain/places';
 import { createAccount } from '@/functions/src/accounts/createAccount';
 import { table } from '@/functions/src/platform/collections';
-import type { Estimate } from '@/types/application';
+import type { Conditions, Estimate } from '@/types/application';
 import type { RequestInput } from '@/types/request';
 import type { User } from '@/types/user';
 import { builtFunctions } from '../builtFunctions';
@@ -48,6 +48,7 @@ export async function addCast(country: Country, reviewers: User[]): Promise<Cast
   [ioan, company, rival].forEach((user, index) =>
     country.addInstaller(user, cluj, reviewers.slice(0, [19, 86, 7][index]), {
       categories: ['thermal', 'sanitary'],
+      services: ['boiler', 'radiators', 'boilerCheck', 'leak', 'fixtures'],
       isCompany: user === company,
       companyName: user === company ? 'Termo Ardeal SRL' : null,
       authorisations: user === rival ? [] : ['iscir'],
@@ -108,13 +109,26 @@ async function apply(
   time: string,
   message: string,
   estimate?: Estimate,
+  conditions?: Conditions,
 ): Promise<{ applicationId: string }> {
   return call(installer, 'applyToRequest', {
     requestId: job.id,
     proposedAt: daysFromNow(job.days, time),
     message,
     estimate,
+    conditions,
   });
+}
+
+/** The two sides take turns, the installer first. Each has read all but the last line. */
+async function talk(installer: User, job: Job, lines: string[]): Promise<void> {
+  const key = { requestId: job.id, installerId: installer.id };
+  for (const [index, text] of lines.entries()) {
+    const [writer, reader] = index % 2 === 0 ? [installer, job.household] : [job.household, installer];
+    const id = randomUUID();
+    await call(writer, 'sendMessage', { ...key, id, text });
+    if (index < lines.length - 1) await call(reader, 'readConversation', { ...key, lastId: id });
+  }
 }
 
 async function hire(installer: User, job: Job): Promise<void> {
@@ -186,20 +200,44 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
   await call(ioan, 'changeVisit', { ...afternoon, action: 'propose' });
   await call(maria, 'changeVisit', { ...afternoon, action: 'confirm' });
 
+  await talk(ioan, moved, [
+    'Sifonul este simplu sau dublu? Ca să vin cu piesa potrivită.',
+    'Dublu, chiuveta are două cuve.',
+  ]);
+
   const photoKeys = await upload(maria, ['boiler', 'gauge']);
   const open = await post(
     maria,
     3,
     'Centrala nu pornește',
     'Afișează eroarea E10 de aseară și nu mai avem apă caldă.',
-    { photoKeys },
+    { photoKeys, service: 'boiler', answers: { boilerFault: 'errorCode', age: 'under10' } },
   );
-  await apply(company, open, '09:30', 'Pare senzorul de presiune. Am piesa în mașină.', {
-    kind: 'amount',
-    minLei: 150,
-    maxLei: 250,
-  });
-  await apply(ioan, open, '11:00', 'Pot trece înainte de prânz.', { kind: 'after_inspection' });
+  await apply(
+    company,
+    open,
+    '09:30',
+    'Pare senzorul de presiune. Am piesa în mașină.',
+    {
+      kind: 'amount',
+      minLei: 150,
+      maxLei: 250,
+    },
+    { withMaterials: true, warrantyMonths: 12 },
+  );
+  await talk(company, open, [
+    'Bună ziua! Cât arată manometrul?',
+    'Sub 0,5 bari. Am completat apa, dar scade iar.',
+    'Atunci verific și vasul de expansiune. Prețul rămâne același.',
+  ]);
+  await apply(
+    ioan,
+    open,
+    '11:00',
+    'Pot trece înainte de prânz.',
+    { kind: 'after_inspection' },
+    { callOutLei: 50 },
+  );
   await apply(rival, open, '10:00', 'Prețul include deplasarea.', {
     kind: 'amount',
     minLei: 120,

@@ -10,7 +10,7 @@ type KindRule = {
   /** For a finer kind, the broad one that it is stored and opened as. */
   type?: AlertKind;
   /** What a tap opens. A request, unless given. */
-  target?: 'review' | 'notice' | 'inbox';
+  target?: 'review' | 'notice' | 'conversation' | 'inbox';
   tone: Tone;
   /** Outside these states of its job, an alert that has not gone out yet stays in the inbox. */
   trueWhile?: readonly JobState[];
@@ -22,6 +22,8 @@ type KindRule = {
   priority?: 'visit' | 'as_request';
   /** How it may go out. Every way, unless given. */
   channels?: readonly Channel[];
+  /** Its e-mail waits this long for it to be read in the app. It is texted only to someone who gets no e-mail. */
+  waitsMinutes?: number;
   /** How many of its kind one person gets in a day by SMS, and by e-mail. */
   perDay?: number;
   /** A later one about the same application takes its row, and is not delivered again. */
@@ -57,6 +59,17 @@ const ROWS: Record<AlertKind, KindRule> = {
   new_application: { ...OFFER, trueWhile: ['open', 'applied'], perDay: 10 },
   application_changed: { ...OFFER, trueWhile: ['applied'] },
   application_withdrawn: { tone: 'neutral', whileOpen: true, facts: WHO, channels: ['push'] },
+  // It is not stored under its request, so it could not lose a title along with it.
+  new_message: {
+    target: 'conversation',
+    tone: 'info',
+    facts: ['installer'],
+    priority: 'as_request',
+    waitsMinutes: 5,
+    perDay: 10,
+  },
+  request_amended: { ...NOT_TEXTED, tone: 'info', trueWhile: ['applied', ...VISIT_LIVE] },
+  address_corrected: { ...VISIT, tone: 'warning', trueWhile: VISIT_LIVE, perDay: 6 },
   new_time_needed: { tone: 'warning', trueWhile: ['applied', ...VISIT_LIVE] },
   application_accepted: { ...VISIT, tone: 'success', trueWhile: VISIT_LIVE },
   accepted_without_time: { ...VISIT, type: 'application_accepted', tone: 'success', trueWhile: VISIT_LIVE },

@@ -62,7 +62,7 @@ export function turnOf(
   now: Date,
 ): Date | null {
   const { alert } = news;
-  const { channels, perDay } = ALERT_KINDS[alert.kind];
+  const { channels, perDay, waitsMinutes = 0 } = ALERT_KINDS[alert.kind];
   if (!channels.includes(channel)) return null;
   const awake = (!passesQuietHours(alert) && quietUntil(preferences, now)) || now;
   if (channel === 'push') return awake;
@@ -78,6 +78,7 @@ export function turnOf(
   const fillsTheHour = channel === 'email' && !isOfImminentVisit(alert) && earlier.at(-PACE.emailsPerHour);
   return max([
     awake,
+    waitsMinutes > 0 ? addMinutes(alert.createdAt, waitsMinutes) : now,
     isJobText ? addMinutes(alert.createdAt, alert.about?.lead?.textAfterMinutes ?? 0) : now,
     lastOrdinary ? addHours(lastOrdinary.at, PACE.summaryHours) : now,
     fillsTheHour ? addHours(fillsTheHour.at, 1) : now,

@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { mapValues, orderBy } from 'es-toolkit';
 import { BUDGET_SHARES, MAX_UNANSWERED } from '@/constants/alerts';
 import type { Alert, Channel } from '@/types/alert';
+import { ALERT_KINDS } from './kinds';
 import { jobClassOf, turnOf, type News, type Recipient, type SentMessage } from './pace';
 import { priorityOf, retryAfter } from './timing';
 
@@ -79,7 +80,11 @@ export function planDelivery<R extends Route>(
     const { name, channel } = route;
     const progress = news.progress[name] ?? { ...UNTRIED, dueAt: now };
     if (!progress.dueAt || (progress.isSending && progress.dueAt > now)) return progress;
-    if (due.some((other) => isOvertaken(alert, other))) return { ...progress, dueAt: null };
+    const isMailed =
+      channel === 'sms' &&
+      ALERT_KINDS[alert.kind].waitsMinutes &&
+      routes.some((one) => one.channel === 'email');
+    if (isMailed || due.some((other) => isOvertaken(alert, other))) return { ...progress, dueAt: null };
 
     const jobClass = jobClassOf(alert);
     const summary = jobClass === 'ordinary' ? summaries.get(route) : undefined;

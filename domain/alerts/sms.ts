@@ -6,7 +6,7 @@ import type { Language } from '@/types/user';
 import { daysBetween, wallClock } from '@/utils/romanianTime';
 import { withoutDiacritics } from '@/utils/text';
 import { formatterFor } from '../wording/format';
-import { priceWords } from './wording';
+import { priceWords } from '../applications/priceWords';
 
 type Worded = Pick<Alert, 'kind' | 'about'>;
 

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { translatorFor } from '@/locales';
 import type { Alert, AlertFacts, NamedInstaller, PushAlert } from '@/types/alert';
 import type { Language } from '@/types/user';
-import { formatAmounts } from '../applications/amounts';
+import { priceWords } from '../applications/priceWords';
 import { formatPhone } from '../input/phones';
 import { formatterFor } from '../wording/format';
 import { passesQuietHours } from './timing';
@@ -18,14 +18,6 @@ type AlertWords = {
   details: string[];
   advice: string;
 };
-
-export function priceWords(estimate: AlertFacts['estimate'], language: Language): string | null {
-  const t = translatorFor(language);
-  if (estimate?.kind === 'after_inspection') return t('jobs.estimate.afterInspection');
-  return estimate?.kind === 'amount'
-    ? t('jobs.estimate.lei', { amount: formatAmounts(estimate, language) })
-    : null;
-}
 
 function line(...parts: (string | null | undefined | false)[]): string {
   return compact(parts).join(' · ');

@@ -1,10 +1,12 @@
-import { boolean, object, string } from 'yup';
+import { dropRightWhile, isUndefined } from 'es-toolkit';
+import { boolean, number, object, string } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
+import { WARRANTY_MONTHS } from '@/constants/prices';
 import type { Terms } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
 import { idField, nowOf, paragraphsField } from '../input/fields';
 import { problem } from '../input/problems';
-import { estimateField } from './estimates';
+import { estimateField, isPriced, leiField } from './estimates';
 
 /** What can be checked before the request is known. */
 export const applicationSchema = object({
@@ -12,6 +14,11 @@ export const applicationSchema = object({
   message: paragraphsField(TEXT_LENGTH.applicationMessage),
   proposedAt: string().required(problem('validation.required')).datetime({ allowOffset: true }),
   estimate: estimateField(),
+  conditions: object({
+    withMaterials: boolean(),
+    callOutLei: leiField(),
+    warrantyMonths: number().integer().min(1).max(WARRANTY_MONTHS.max),
+  }),
   onlyIfFree: boolean(),
 });
 
@@ -28,8 +35,24 @@ export function applicationSchemaFor({ windowStart, windowEnd }: TimeWindow): ty
 
 export const applicationIdSchema = object({ applicationId: idField() });
 
+export const paymentSchema = object({
+  requestId: idField(),
+  lei: leiField()
+    .required(problem('validation.required'))
+    .notOneOf([0], problem('jobs.estimate.faults.notPositive')),
+});
+
+export const greetingSchema = object({ greeting: paragraphsField(TEXT_LENGTH.applicationMessage) });
+
 /** What a household agrees to, as text that differs whenever the installer has changed it. */
-export function termsOf({ proposedAt, estimate, message }: Terms): string {
+export function termsOf({ proposedAt, estimate, message, conditions = {} }: Terms): string {
   const price = estimate?.kind === 'amount' ? [estimate.minLei, estimate.maxLei] : estimate?.kind;
-  return JSON.stringify([proposedAt, price, message]);
+  const finePrint = [
+    ...(isPriced(estimate) && estimate.kind !== 'amount' ? [estimate.minLei, estimate.maxLei] : []),
+    isPriced(estimate) ? estimate.plusVat : undefined,
+    conditions.withMaterials,
+    conditions.callOutLei,
+    conditions.warrantyMonths,
+  ];
+  return JSON.stringify([proposedAt, price, message, ...dropRightWhile(finePrint, isUndefined)]);
 }

@@ -1,6 +1,7 @@
-import { pick } from 'es-toolkit';
-import { CATEGORIES } from '@/constants/categories';
-import type { Category } from '@/types/category';
+import { dropRightWhile, pick } from 'es-toolkit';
+import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
+import { SERVICE_NAMES, SERVICES, type Service } from '@/constants/services';
+import type { Authorisation, Category } from '@/types/category';
 import type { InstallerProfile, WeeklySlot } from '@/types/installer';
 import type { InstallerRow, Tile } from '@/types/search';
 import { installerName } from '../accounts/names';
@@ -24,7 +25,10 @@ type PackedRow = [
   inactiveUntil: string | 0,
   phone: number,
   revision: number,
-  worksOnHolidays?: 1,
+  // Those at the end that say nothing are left out.
+  worksOnHolidays?: number,
+  authorisations?: number,
+  services?: string,
 ];
 
 /** Stored in every row, so a category keeps its bit for good. An app ignores the bits that it does not know. */
@@ -37,6 +41,22 @@ const CATEGORY_BITS: Record<Category, number> = {
   renewable: 32,
   post_install_repair: 64,
 };
+
+const AUTHORISATION_BITS: Record<Authorisation, number> = {
+  anre: 1,
+  anre_gas: 2,
+  anre_electrical: 4,
+  iscir: 8,
+  fgas: 16,
+};
+
+/** An empty list is left out, so that the rows saved on a phone stay small. */
+function listsOf(
+  authorisations: Authorisation[],
+  services: Service[],
+): Pick<InstallerRow, 'authorisations' | 'services'> {
+  return { ...(authorisations.length > 0 && { authorisations }), ...(services.length > 0 && { services }) };
+}
 
 function packCategories(categories: Category[]): number {
   return categories.reduce((bits, category) => bits | CATEGORY_BITS[category], 0);
@@ -86,13 +106,18 @@ export function encodeRow(profile: InstallerProfile): string {
     Number(profile.phone),
     profile.revision ?? 0,
   ];
-  return JSON.stringify(profile.worksOnHolidays ? [...packed, 1] : packed);
+  const extras = [
+    Number(profile.worksOnHolidays ?? false),
+    profile.authorisations.reduce((bits, kind) => bits | AUTHORISATION_BITS[kind], 0),
+    (profile.services ?? []).map((service) => SERVICES[service].code).join(''),
+  ];
+  return JSON.stringify([...packed, ...dropRightWhile(extras, (extra) => !extra)]);
 }
 
 export function decodeRow(userId: string, text: string): InstallerRow {
   const [name, lat, lng, placeId, categories, takesEmergencies, ...rest] = JSON.parse(text) as PackedRow;
   const [radiusKm, ratingAvg, ratingCount, schedule, photoKey, inactiveFrom, inactiveUntil, ...last] = rest;
-  const [phone, revision, worksOnHolidays] = last;
+  const [phone, revision, worksOnHolidays, authorisations = 0, services = ''] = last;
   return {
     userId,
     name,
@@ -108,7 +133,11 @@ export function decodeRow(userId: string, text: string): InstallerRow {
     phone: `+${phone}`,
     revision,
     ...locate({ placeId, lat, lng }),
-    ...(worksOnHolidays && { worksOnHolidays: true }),
+    ...(worksOnHolidays === 1 && { worksOnHolidays: true }),
+    ...listsOf(
+      AUTHORISATIONS.filter((kind) => authorisations & AUTHORISATION_BITS[kind]),
+      services ? SERVICE_NAMES.filter((service) => services.includes(SERVICES[service].code)) : [],
+    ),
     ...(isLocalityCentre({ placeId, lat, lng }) && { isAtCentre: true }),
   };
 }
@@ -129,6 +158,7 @@ export function rowOf(profile: InstallerProfile): InstallerRow {
     ...pick(profile, ['placeId', 'lat', 'lng', 'county', 'city']),
     name: installerName(profile),
     revision: profile.revision ?? 0,
+    ...listsOf(profile.authorisations, profile.services ?? []),
     ...(profile.worksOnHolidays && { worksOnHolidays: true }),
     ...(isLocalityCentre(profile) && { isAtCentre: true }),
   };

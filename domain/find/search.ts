@@ -1,13 +1,16 @@
-import { foldText } from '@/utils/text';
 import { TOP_RATED_MIN_REVIEWS, WORK_RADIUS_KM } from '@/constants/limits';
+import type { Category } from '@/types/category';
 import type { Area, ChosenLocation, Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow, Origin, Search } from '@/types/search';
-import { ANYWHERE, isInArea } from '../places/areas';
-import { isInactiveOn, isWorkingAt } from '../profiles/availability';
-import { countyByCode } from '../places/counties';
-import { placeById } from '../places';
-import { answerAmong } from '../directory/ranking';
 import { wallClock } from '@/utils/romanianTime';
+import { foldText } from '@/utils/text';
+import { answerAmong } from '../directory/ranking';
+import { placeById } from '../places';
+import { ANYWHERE, isInArea } from '../places/areas';
+import { countyByCode } from '../places/counties';
+import { isInactiveOn, isWorkingAt } from '../profiles/availability';
+import { servicesIn } from '../services/choice';
+import { searchWork } from '../services/search';
 
 type Asker = { origin: Point; blocked: ReadonlySet<string>; now: Date };
 
@@ -17,6 +20,8 @@ export const NO_FILTERS: Omit<Filters, 'radiusKm'> = {
   area: ANYWHERE,
   workingNow: false,
   emergencies: false,
+  service: undefined,
+  authorisation: undefined,
 };
 
 const COUNTY_RADIUS_KM = 100;
@@ -41,9 +46,14 @@ function nameMatcher(typed: string): (name: string) => boolean {
 }
 
 export function findSearch(filters: Filters, count: number, { origin, blocked, now }: Asker): Search {
-  const { workingNow, emergencies, name = '', fromFurther, ...scope } = filters;
+  const { workingNow, emergencies, name = '', service, authorisation, fromFurther, ...scope } = filters;
   const clock = wallClock(now);
   const isNamed = nameMatcher(name);
+  const work = name ? searchWork(name) : null;
+  const isSought = (installer: InstallerRow): boolean =>
+    isNamed(installer.name) ||
+    Boolean(work?.categories.some((category) => installer.categories.includes(category))) ||
+    Boolean(work?.authorisations.some((kind) => installer.authorisations?.includes(kind)));
   // Both switches ask who can come now, so together they mean either.
   const canCome = ({ schedule, takesEmergencies, worksOnHolidays }: InstallerRow): boolean =>
     (!workingNow && !emergencies) ||
@@ -62,7 +72,9 @@ export function findSearch(filters: Filters, count: number, { origin, blocked, n
       (filters.order !== 'topRated' || installer.ratingCount >= TOP_RATED_MIN_REVIEWS) &&
       (!fromFurther || comesFromFurther(installer)) &&
       canCome(installer) &&
-      isNamed(installer.name),
+      (!service || Boolean(installer.services?.includes(service))) &&
+      (!authorisation || Boolean(installer.authorisations?.includes(authorisation))) &&
+      isSought(installer),
   };
 }
 
@@ -73,10 +85,31 @@ export function furtherFilters(filters: Filters): Filters | null {
 }
 
 /** Whether anything but the radius leaves installers out. */
-export function isNarrowed({ order, categories, area, workingNow, emergencies, name }: Filters): boolean {
-  return [order === 'topRated', categories.length > 0, area.county, workingNow, emergencies, name].some(
-    Boolean,
-  );
+export function isNarrowed({
+  order,
+  categories,
+  area,
+  workingNow,
+  emergencies,
+  name,
+  service,
+  authorisation,
+}: Filters): boolean {
+  return [
+    order === 'topRated',
+    categories.length > 0,
+    area.county,
+    workingNow,
+    emergencies,
+    name,
+    service,
+    authorisation,
+  ].some(Boolean);
+}
+
+/** A service of another trade would leave nobody. */
+export function withCategories(filters: Filters, categories: Category[]): Filters {
+  return { ...filters, categories, service: servicesIn(categories).find((one) => one === filters.service) };
 }
 
 function isWholeCounty({ county, placeId }: Area): boolean {

@@ -44,6 +44,8 @@ export function withRow(known: Known, row: InstallerRow): KnownInstaller {
   const profile = old
     ? {
         ...old,
+        // A row leaves out its empty lists.
+        ...(row.revision > known.revision && { authorisations: [], services: [] }),
         ...facts,
         worksOnHolidays,
         hidden: false,

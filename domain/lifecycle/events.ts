@@ -3,6 +3,7 @@ import type { AlertKind } from '@/types/alert';
 import type { Application, Terms } from '@/types/application';
 import type { HistoryEvent } from '@/types/history';
 import type { InstallerProfile } from '@/types/installer';
+import type { Point } from '@/types/place';
 import type { RequestContent, ServiceRequest } from '@/types/request';
 import type { Role } from '@/types/user';
 import type { TimedEvent, Visit, VisitAction } from '@/types/visit';
@@ -27,6 +28,10 @@ export type Applicant = { profile: InstallerProfile | undefined; isBlocked: bool
 
 type Payloads = {
   edit: { content: RequestContent; notifiedCount: number };
+  amend: { id: string; text: string; photoKeys: string[] };
+  /** `point` is the rounded one. */
+  readdress: { point: Point };
+  pay: { lei: number };
   complete: { cameAfterAll?: boolean };
   replace: { byId: string };
   review: { reviewId: string };

@@ -35,7 +35,7 @@ function reviewedIn(reviewId: string): Change {
 /** Where every job begins. */
 export function postedRequest(
   fields: RequestContent &
-    Pick<ServiceRequest, 'id' | 'seriesId' | 'householdId' | 'householdName' | 'notifiedCount'>,
+    Pick<ServiceRequest, 'id' | 'seriesId' | 'householdId' | 'householdName' | 'notifiedCount' | 'notes'>,
   now: Date,
 ): ServiceRequest {
   return {

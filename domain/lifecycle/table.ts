@@ -6,6 +6,7 @@ import type { AlertKind } from '@/types/alert';
 import type { Application } from '@/types/application';
 import type { HistoryEntry, HistoryEvent } from '@/types/history';
 import type { Role } from '@/types/user';
+import { ADDITION_RULES } from './additionRules';
 import { APPLICATION_RULES } from './applicationRules';
 import { sideOf } from './changes';
 import { CLOCK_RULES } from './clockRules';
@@ -18,6 +19,7 @@ import { VISIT_RULES } from './visitRules';
 /** The life cycle of a job: every event, who may send it in which states, and what it does. */
 export const LIFE_CYCLE: Rules = {
   ...REQUEST_RULES,
+  ...ADDITION_RULES,
   ...APPLICATION_RULES,
   ...VISIT_RULES,
   ...CLOCK_RULES,
@@ -29,6 +31,8 @@ export type Outcome = { job: Job; alerts: { to: Role; kind: AlertKind; time: Dat
 
 const REPEATABLE: HistoryEvent[] = [
   'edited',
+  'amended',
+  'readdressed',
   'revised',
   'proposed',
   'declined',

@@ -46,17 +46,20 @@ export function requestContent({
   description,
   photoKeys,
   city,
+  notes = [],
 }: ServiceRequest): Content {
-  return contentBy(householdName || null, { title, text: description, photoKeys, city });
+  const text = [description, ...notes.map((note) => note.text)].join('\n').trim();
+  return contentBy(householdName || null, { title, text, photoKeys, city });
 }
 
 export function applicationContent({
   installer: { name, phone },
   message,
   estimate,
+  conditions,
   proposedAt,
 }: Application): Content {
-  const terms = { estimate, proposedAt: proposedAt.toISOString() };
+  const terms = { estimate, ...(conditions && { conditions }), proposedAt: proposedAt.toISOString() };
   return contentBy(name || null, { text: message, terms, ...(phone && { phone }) });
 }
 

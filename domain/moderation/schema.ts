@@ -10,11 +10,12 @@ import {
   TARGET_KINDS,
 } from '@/constants/moderation';
 import type { Case, ModerationTarget } from '@/types/moderation';
+import { joinedIdField } from '../conversations/schema';
 import { idField, paragraphsField } from '../input/fields';
 import { problem } from '../input/problems';
 
 export const reportSchema = object({
-  target: object({ kind: string().required().oneOf(CONTENT_KINDS), id: idField() }),
+  target: object({ kind: string().required().oneOf(CONTENT_KINDS), id: joinedIdField() }),
   reason: string().required(problem('moderation.report.chooseReason')).oneOf(REPORT_GROUNDS),
   details: paragraphsField(REPORT_DETAILS_LENGTH).test(
     'explained',
@@ -26,7 +27,7 @@ export const reportSchema = object({
 export const targetSchema = object({
   target: object({
     kind: string().required().oneOf(TARGET_KINDS),
-    id: idField(),
+    id: joinedIdField(),
   }),
 });
 

@@ -1,16 +1,18 @@
+import type { Service } from '@/constants/services';
 import type { InactiveRange, InstallerProfile, ProfileInput } from '@/types/installer';
 import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation } from '@/types/place';
 import type { User } from '@/types/user';
-import { ACTIVE, plannedInactivity, USUAL_HOURS, WEEKDAYS } from './availability';
 import { formatPhone } from '../input/phones';
 import { isLocalityCentre } from '../places/address';
+import { ACTIVE, plannedInactivity, USUAL_HOURS, WEEKDAYS } from './availability';
 
 /** A profile as the editor holds it. */
 export type ProfileValues = InactiveRange &
   Pick<InstallerProfile, 'isCompany' | 'categories' | 'authorisations' | 'schedule' | 'takesEmergencies'> &
   Record<'displayName' | 'companyName' | 'cui' | 'phone' | 'description' | 'radiusKm', string> & {
     worksOnHolidays: boolean;
+    services: Service[];
     portrait: DraftPhoto[];
     workPhotos: DraftPhoto[];
     location: ChosenLocation | null;
@@ -27,6 +29,7 @@ export function firstValues({ displayName, phone }: User): ProfileValues {
     portrait: [],
     workPhotos: [],
     categories: [],
+    services: [],
     authorisations: [],
     description: '',
     location: null,
@@ -53,6 +56,7 @@ export function valuesOf(profile: InstallerProfile, today: string): ProfileValue
     portrait: profile.photoKey ? [{ key: profile.photoKey }] : [],
     workPhotos: profile.workPhotoKeys.map((key) => ({ key })),
     categories: profile.categories,
+    services: profile.services ?? [],
     authorisations: profile.authorisations,
     description: profile.description,
     location: locationOf(profile),

@@ -1,9 +1,10 @@
 import { array, boolean, number, object, string, type TestContext, type ValidationError } from 'yup';
 import { AUTHORISATIONS } from '@/constants/categories';
 import { TEXT_LENGTH, WORK_RADIUS_KM } from '@/constants/limits';
+import { SERVICE_NAMES } from '@/constants/services';
 import type { InactiveRange, ProfileInput } from '@/types/installer';
-import { WEEKDAYS } from './availability';
-import { parseCui } from './cui';
+import { isCalendarDay, wallClock } from '@/utils/romanianTime';
+import { cleanLine } from '@/utils/text';
 import {
   categoryField,
   idField,
@@ -15,8 +16,9 @@ import {
   photoKeysField,
 } from '../input/fields';
 import { problem } from '../input/problems';
-import { cleanLine } from '@/utils/text';
-import { isCalendarDay, wallClock } from '@/utils/romanianTime';
+import { servicesIn } from '../services/choice';
+import { WEEKDAYS } from './availability';
+import { parseCui } from './cui';
 
 const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 const HOURS_MISSING = problem('profile.problems.hoursMissing');
@@ -89,6 +91,17 @@ export const profileSchema = inactiveRangeSchema.shape({
   categories: array(categoryField())
     .required(problem('profile.problems.noCategory'))
     .min(1, problem('profile.problems.noCategory')),
+  services: array(string().required().oneOf(SERVICE_NAMES))
+    .defined()
+    .default([])
+    // A service goes with its category.
+    .when('categories', ([categories], services) =>
+      services.transform((chosen: unknown) =>
+        Array.isArray(chosen) && Array.isArray(categories)
+          ? servicesIn(categories).filter((one) => chosen.includes(one))
+          : chosen,
+      ),
+    ),
   authorisations: array(string().required().oneOf(AUTHORISATIONS)).defined().default([]),
   description: paragraphsField(TEXT_LENGTH.profileDescription),
   radiusKm: number()

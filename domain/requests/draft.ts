@@ -4,7 +4,7 @@ import type { ChosenLocation } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
 import { composeAddress, isLocalityCentre, splitAddress, villageIn } from '../places/address';
-import type { Fault } from './symptoms';
+import { knownChoice, type Need } from '../services/choice';
 import { endsTooSoon, morningOf, presetWindow, windowToTryAgain, type WindowPreset } from './window';
 
 export type Home = { address: AddressParts; location: ChosenLocation | null };
@@ -15,7 +15,7 @@ const NIGHT_ENDS = '06:00';
 type Timing = TimeWindow & { preset: WindowPreset | null };
 
 /** The values of the request form. The id is made once, so that a retry finds the first try. */
-export type RequestDraft = Fault &
+export type RequestDraft = Need &
   Home &
   Timing & { id: string; photos: DraftPhoto[]; targetInstallerId: string | null; replacesId: string | null };
 
@@ -41,7 +41,6 @@ export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
     ...home,
     ...comingMorning(now),
     id,
-    symptom: null,
     category: null,
     title: '',
     description: '',
@@ -67,7 +66,7 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
     category: request.category === 'unknown' ? null : request.category,
     ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
     photos: request.photoKeys.map((key) => ({ key })),
-    symptom: null,
+    ...knownChoice(request),
     preset: null,
     replacesId: null,
   };

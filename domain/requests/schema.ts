@@ -1,6 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import { boolean, object, string, type InferType } from 'yup';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { WINDOW_LIMITS } from '@/constants/requests';
+import { QUESTIONS, SERVICE_NAMES } from '@/constants/services';
 import type { RequestInput } from '@/types/request';
 import { isMoreDaysAfter } from '@/utils/romanianTime';
 import {
@@ -16,6 +18,7 @@ import {
 } from '../input/fields';
 import { problem } from '../input/problems';
 import { isLocalityCentre, namesBuilding } from '../places/address';
+import { servicesIn } from '../services/choice';
 import { endsTooSoon, startedTooLongAgo } from './window';
 
 function isPinned({ source = 'pin', ...point }: RequestInput): boolean {
@@ -44,6 +47,15 @@ export const requestSchema = object({
   source: string().oneOf(['device', 'pin', 'centre'] as const),
   id: idField().uuid(),
   category: categoryField(),
+  service: string()
+    .oneOf(SERVICE_NAMES)
+    .nullable()
+    .default(null)
+    .test(
+      'in its category',
+      (service, { parent }) => !service || servicesIn([(parent as RequestInput).category]).includes(service),
+    ),
+  answers: object(mapValues(QUESTIONS, (answers) => string().oneOf<string>(answers))),
   title: lineField(TEXT_LENGTH.requestTitle),
   description: paragraphsField(TEXT_LENGTH.requestDescription),
   photoKeys: photoKeysField(),
@@ -83,3 +95,17 @@ export function requestSchemaKeeping(storedStart: Date | null): typeof requestSc
 export type CheckedRequest = InferType<typeof requestSchema>;
 
 export const requestIdSchema = object({ requestId: idField() });
+
+export const additionSchema = requestIdSchema.shape({
+  id: idField().uuid(),
+  photoKeys: photoKeysField(),
+  note: paragraphsField(TEXT_LENGTH.requestNote).test(
+    'says something',
+    problem('conversations.empty'),
+    (note, { parent }) => note !== '' || Boolean((parent as RequestInput).photoKeys?.length),
+  ),
+});
+
+export const addressCorrectionSchema = requestSchema
+  .pick(['placeId', 'lat', 'lng', 'source', 'address'])
+  .concat(requestIdSchema);

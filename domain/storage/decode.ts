@@ -8,7 +8,9 @@ import {
   REJECTION_REASONS,
 } from '@/constants/lifecycle';
 import { CASE_GROUNDS, MODERATION_ACTIONS, TARGET_KINDS } from '@/constants/moderation';
+import { PRICED_KINDS, UNPRICED_KINDS } from '@/constants/prices';
 import { REQUEST_STATUSES } from '@/constants/requests';
+import { SERVICE_NAMES } from '@/constants/services';
 import { VISIT_STAGES } from '@/constants/visits';
 import type { AlertFacts } from '@/types/alert';
 import type { Terms } from '@/types/application';
@@ -16,6 +18,7 @@ import type { Documents } from '@/types/documents';
 import type { HistoryEntry } from '@/types/history';
 import type { ServiceRequest } from '@/types/request';
 import { knownKind } from '../alerts/kinds';
+import { knownChoice } from '../services/choice';
 
 // A later server may store values that this app does not know. Here each becomes a harmless one.
 
@@ -40,7 +43,7 @@ function withCategory<T extends Pick<ServiceRequest, 'category'>>(stored: T): T 
 }
 
 function decodeEstimate(estimate: Terms['estimate']): Terms['estimate'] {
-  return !estimate || estimate.kind === 'amount' || estimate.kind === 'after_inspection'
+  return !estimate || known(estimate.kind, [...PRICED_KINDS, ...UNPRICED_KINDS], null)
     ? estimate
     : { kind: 'unknown' };
 }
@@ -54,6 +57,7 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
   installers: (profile) => ({
     ...profile,
     categories: knownAmong(profile.categories, CATEGORIES),
+    ...(profile.services && { services: knownAmong(profile.services, SERVICE_NAMES) }),
     authorisations: knownAmong(profile.authorisations, AUTHORISATIONS),
   }),
   favourites: ({ installer, ...favourite }) => ({
@@ -62,6 +66,7 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
   }),
   requests: (request) => ({
     ...withCategory(request),
+    ...(request.service && knownChoice(request)),
     status: known(request.status, REQUEST_STATUSES, 'unknown'),
     cancelReason: known(request.cancelReason, CANCEL_REASONS, null),
     history: decodeHistory(request.history),

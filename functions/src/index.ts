@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './alerts';
 export * from './applications';
+export * from './conversations';
 export * from './copies';
 export * from './directory';
 export * from './lifecycle';

@@ -2,34 +2,40 @@ import { useTranslation } from 'react-i18next';
 import { haptics } from '@/lib/device/haptics';
 import { callServer } from '@/lib/server/callServer';
 import { showToast } from '@/lib/ui/toast';
-import type { Application, ApplicationInput } from '@/types/application';
+import type { Application, ApplicationInput, Conditions } from '@/types/application';
 import { useDecision, type Decision } from '../forms/useDecision';
 import { useRemembered } from '../storage/useRemembered';
 import { useSeemsFree } from '../visits/useDiary';
 
 type Applying = {
-  lastMessage: string;
+  /** Written to be sent to anyone. No other message is ever reused, as it may name a household. */
+  greeting: string;
+  saveGreeting(greeting: string): void;
+  usualConditions: Conditions;
   send(input: ApplicationInput): Promise<void>;
   edit(input: ApplicationInput): Promise<void>;
 };
 
 export function useApplying(): Applying {
   const { t } = useTranslation();
-  const [lastMessage, rememberMessage] = useRemembered<string>('lastApplicationMessage');
+  const [greeting, saveGreeting] = useRemembered<string>('greeting');
+  const [usualConditions, rememberConditions] = useRemembered<Conditions>('priceConditions');
 
   const seemsFree = useSeemsFree();
   const guarded = (input: ApplicationInput): ApplicationInput => ({
     ...input,
     onlyIfFree: seemsFree(input.requestId, input.proposedAt),
   });
-  const finish = ({ message }: ApplicationInput, outcome: 'sent' | 'saved'): void => {
-    rememberMessage(message);
+  const finish = ({ conditions = {} }: ApplicationInput, outcome: 'sent' | 'saved'): void => {
+    rememberConditions(conditions);
     haptics.success();
     showToast(t(`jobs.apply.${outcome}`));
   };
 
   return {
-    lastMessage: lastMessage ?? '',
+    greeting: greeting ?? '',
+    saveGreeting,
+    usualConditions: usualConditions ?? {},
     send: (input) => callServer('applyToRequest', guarded(input)).then(() => finish(input, 'sent')),
     edit: (input) => callServer('editApplication', guarded(input)).then(() => finish(input, 'saved')),
   };

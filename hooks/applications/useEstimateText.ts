@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatAmounts } from '@/domain/applications/amounts';
+import { conditionWords, priceWords } from '@/domain/applications/priceWords';
 import { useLanguage } from '@/lib/accounts/language';
 import type { Terms } from '@/types/application';
 
@@ -7,10 +7,13 @@ import type { Terms } from '@/types/application';
 export function useEstimateText(): (estimate: Terms['estimate']) => string {
   const { t } = useTranslation();
   const language = useLanguage();
-  return (estimate) => {
-    if (!estimate) return t('jobs.estimate.none');
-    if (estimate.kind === 'unknown') return t('update.toSee');
-    if (estimate.kind === 'after_inspection') return t('jobs.estimate.afterInspection');
-    return t('jobs.estimate.lei', { amount: formatAmounts(estimate, language) });
-  };
+  return (estimate) => priceWords(estimate, language) ?? t(estimate ? 'update.toSee' : 'jobs.estimate.none');
+}
+
+/** The estimate with its conditions, in one line. */
+export function usePriceLine(): (terms: Pick<Terms, 'estimate' | 'conditions'>) => string {
+  const language = useLanguage();
+  const estimateText = useEstimateText();
+  return ({ estimate, conditions }) =>
+    [estimateText(estimate), ...conditionWords(conditions, language).map(({ label }) => label)].join(' · ');
 }

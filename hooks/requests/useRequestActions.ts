@@ -4,8 +4,8 @@ import { timeProblemOf } from '@/domain/lifecycle/applicationRules';
 import { hasFailed, type Job } from '@/domain/lifecycle/state';
 import { callServer } from '@/lib/server/callServer';
 import type { Application } from '@/types/application';
+import { usePriceLine } from '../applications/useEstimateText';
 import { useDecision, type Decision } from '../forms/useDecision';
-import { useEstimateText } from '../applications/useEstimateText';
 import { useFormat } from '../ui/useFormat';
 import { useNow } from '../ui/useNow';
 
@@ -46,7 +46,7 @@ export function useCompleteRequest({ request: { id }, application }: Job, cameAf
 export function useAcceptApplication(application: Application): Decision {
   const { t } = useTranslation();
   const format = useFormat();
-  const estimateText = useEstimateText();
+  const priceLine = usePriceLine();
   const problem = timeProblemOf(application, useNow());
   return useDecision(
     {
@@ -54,7 +54,7 @@ export function useAcceptApplication(application: Application): Decision {
       message: [
         problem
           ? t(`requests.applications.timeProblems.${problem}`)
-          : `${format.moment(application.proposedAt)} · ${estimateText(application.estimate)}`,
+          : `${format.moment(application.proposedAt)} · ${priceLine(application)}`,
         t('requests.applications.acceptMessage', { name: application.installer.name }),
       ].join('\n\n'),
       confirmLabel: t('requests.applications.acceptConfirm'),

@@ -11,7 +11,8 @@ export type JobContacts = Record<string, JobContact | null>;
 export function watchContact(requestId: string): Watch<JobContact | null> {
   return (onData, onError) =>
     watchDocument(contactRef(requestId))(
-      (found) => onData(found && pick(found, ['address', 'phone', 'lat', 'lng', 'original'])),
+      (found) =>
+        onData(found && pick(found, ['address', 'phone', 'lat', 'lng', 'original', 'originalNotes'])),
       (error) => (isDenied(error) ? onData(null) : onError(error)),
     );
 }

@@ -5,8 +5,13 @@ import type { RequestContact } from '@/types/request';
 import { dateConverter } from '@/utils/storedDates';
 import { firestore } from './firebase';
 
-export function table<Name extends keyof Documents>(name: Name): CollectionReference<Documents[Name]> {
-  return collection(firestore, name).withConverter<Documents[Name]>(dateConverter(decoderOf(name)));
+export function table<Name extends keyof Documents>(
+  name: Name,
+  parentPath = '',
+): CollectionReference<Documents[Name]> {
+  return collection(firestore, [parentPath, name].join('/')).withConverter<Documents[Name]>(
+    dateConverter(decoderOf(name)),
+  );
 }
 
 export function contactRef(requestId: string): DocumentReference<RequestContact> {

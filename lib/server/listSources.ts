@@ -23,9 +23,13 @@ function foundIn<Name extends Kind>(snapshots: Snapshots<Name>): Found<Name>[] {
 }
 
 /** The rules deny a document that is gone and one that is not ours alike. */
-function sourceOf<Name extends Kind>(kind: Name, watchHead: Watch<Page<Name>>): ListSource<Name> {
+function sourceOf<Name extends Kind>(
+  kind: Name,
+  watchHead: Watch<Page<Name>>,
+  parentPath?: string,
+): ListSource<Name> {
   const readOne = (id: string): Promise<Documents[Name] | null> =>
-    readDocument(doc(table(kind), id)).catch((error: unknown) =>
+    readDocument(doc(table(kind, parentPath), id)).catch((error: unknown) =>
       isDenied(error) ? null : Promise.reject(error),
     );
   return { kind, watchHead, readOne };
@@ -36,8 +40,9 @@ export function inPages<Name extends Kind>(
   kind: Name,
   constraints: QueryConstraint[],
   size = PAGE_SIZE,
+  parentPath?: string,
 ): ListSource<Name> {
-  const rows = query(table(kind), ...constraints, limit(size));
+  const rows = query(table(kind, parentPath), ...constraints, limit(size));
   const pageOf = (snapshots: Snapshots<Name>): Page<Name> => {
     const last = snapshots[size - 1];
     return {
@@ -45,7 +50,11 @@ export function inPages<Name extends Kind>(
       readNext: last ? () => readSnapshots(query(rows, startAfter(last))).then(pageOf) : null,
     };
   };
-  return sourceOf(kind, (onData, onError) => watchSnapshots(rows)((found) => onData(pageOf(found)), onError));
+  return sourceOf(
+    kind,
+    (onData, onError) => watchSnapshots(rows)((found) => onData(pageOf(found)), onError),
+    parentPath,
+  );
 }
 
 /** One query may ask for only so many rows, so a longer list is a chain, each link starting where the last ends. */

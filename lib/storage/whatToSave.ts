@@ -1,5 +1,7 @@
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { isEqual, partition, sortBy } from 'es-toolkit';
+import { isEqual, memoize, partition, sortBy } from 'es-toolkit';
+import { maskContacts } from '@/domain/input/masking';
+import type { Message } from '@/types/conversation';
 import { toJson } from '@/utils/storedDates';
 import { LIST_KEY, type IdList } from './followList';
 import { RECORDS_KEY, type Kind, type Records } from './records';
@@ -28,6 +30,19 @@ function recordsOf({ kind, ids }: IdList, records: Records): [Kind, string][] {
   ];
 }
 
+const maskedMessage = memoize(
+  (message: Message): Message => ({ ...message, text: maskContacts(message.text) }),
+  {
+    cache: new WeakMap() as Map<Message, Message>,
+  },
+);
+
+/** A household's contacts are kept only in the secure store, which drops them when sharing ends. */
+function savedRecord(records: Records, kind: Kind, id: string): unknown {
+  const message = kind === 'messages' && records.messages?.[id];
+  return message && message.by === 'household' ? maskedMessage(message) : records[kind]?.[id];
+}
+
 function withData(query: SavedQuery, data: unknown): SavedQuery {
   // A list whose refresh has just failed still holds its last rows.
   return {
@@ -54,7 +69,7 @@ export function whatToSave(queries: SavedQuery[]): SavedQuery[] {
     const size = toJson([query, added.map(([kind, id]) => [id, records[kind]?.[id]])]).length;
     if (size > room && !isPinned(query)) return false;
     room -= size;
-    for (const [kind, id] of added) (kept[kind] ??= {})[id] = records[kind]?.[id];
+    for (const [kind, id] of added) (kept[kind] ??= {})[id] = savedRecord(records, kind, id);
     return true;
   });
   return [

@@ -86,6 +86,12 @@ export const alerts = {
       title: 'A request closed by itself',
       advice: 'The address and phone number are no longer shared.',
     },
+    new_message: { title: 'New message', advice: 'Read it and answer in the app.' },
+    request_amended: { title: 'The household added details', advice: 'See the new note or photos.' },
+    address_corrected: {
+      title: 'The address was corrected',
+      advice: 'Check it in the app before you set off.',
+    },
     review_answered: { title: 'The installer replied to your review', advice: 'The reply is public.' },
     installer_found: {
       title: 'An installer now covers your area',

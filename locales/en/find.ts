@@ -19,10 +19,10 @@ export const find = {
     post_install_repair: 'Repairs',
   },
   name: {
-    open: 'Search by name',
+    open: 'Search by name or service',
     close: 'Stop searching by name',
-    label: 'Installer or company',
-    example: 'Part of the name',
+    label: 'Name or service',
+    example: 'An installer, or “air conditioning”',
   },
   origin: {
     label: 'Search near',

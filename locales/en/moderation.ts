@@ -10,6 +10,7 @@ export const moderation = {
     reply: 'Reply',
     request: 'Request',
     application: 'Application',
+    message: 'Message',
     account: 'Account',
   },
   states: {
@@ -67,6 +68,7 @@ export const moderation = {
       reply: 'Report this reply',
       request: 'Report this request',
       application: 'Report this application',
+      message: 'Report this message',
     },
     intro: 'A moderator will look at it. We do not tell its author who reported it.',
     chooseReason: 'Choose a reason.',
@@ -243,6 +245,7 @@ export const moderation = {
         title: 'Your request was removed',
         effect: 'It is closed, and its text and photos are no longer shown.',
       },
+      message: { title: 'Your message was removed', effect: 'Its text and photos are no longer shown.' },
       application: {
         title: 'Your application was removed',
         effect: 'It cannot be accepted, and its message is no longer shown.',

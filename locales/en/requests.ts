@@ -22,7 +22,7 @@ export const requests = {
   form: {
     newTitle: 'New Request',
     editTitle: 'Edit request',
-    what: 'What is broken',
+    what: 'What you need',
     where: 'Where',
     when: 'When',
     category: 'Category',
@@ -82,52 +82,13 @@ export const requests = {
     post: 'Post the request',
     saved: 'The request was updated',
   },
-  symptoms: {
-    boiler: {
-      label: 'Boiler',
-      title: 'The boiler will not start',
-      description: 'The boiler will not start, and we have no heating or hot water.',
-    },
-    leak: {
-      label: 'Water leak',
-      title: 'Water is leaking',
-      description: 'Water is leaking from a pipe or a tap, and it needs repairing.',
-    },
-    power: {
-      label: 'Power',
-      title: 'The power keeps cutting out',
-      description: 'The breakers trip, or part of the home has no power.',
-    },
-    airConditioning: {
-      label: 'Air conditioning',
-      title: 'The air conditioner is not working',
-      description: 'The air conditioner no longer cools or heats as it should.',
-    },
-    drain: {
-      label: 'Blocked drain',
-      title: 'A drain is blocked',
-      description: 'The water drains very slowly or not at all.',
-    },
-    radiators: {
-      label: 'Cold radiators',
-      title: 'The radiators stay cold',
-      description: 'The heating is on, but one or more radiators stay cold.',
-    },
-    pump: {
-      label: 'Water pump',
-      title: 'The water pump is not working',
-      description: 'The pump will not start or does not hold the water pressure.',
-    },
-    solar: {
-      label: 'Solar panels',
-      title: 'The solar panels are not producing',
-      description: 'The solar system shows an error or produces far less than usual.',
-    },
-    walls: {
-      label: 'Wall repairs',
-      title: 'Repairs after installation work',
-      description: 'The walls need plastering and painting after installation work.',
-    },
+  add: {
+    title: 'Add a note or photos',
+    note: 'Note',
+    hint: 'Every installer who can see the request reads this.',
+    send: 'Send to everyone',
+    added: 'Added {{age}}',
+    address: 'Correct the address',
   },
   problems: {
     moment: 'Choose a day and a time.',
@@ -188,7 +149,9 @@ export const requests = {
     none: 'No applications',
     noneYet: 'No applications yet',
     orders: { time: 'Soonest', estimate: 'Cheapest', rating: 'Best rated', distance: 'Nearest' },
-    comes: 'Can come',
+    sort: 'Sort',
+    totalsFirst: 'With VAT and the call-out. Prices that are not totals come last.',
+    opens: 'Opens the application',
     others: 'Other applications',
     timeProblems: {
       passed: 'The proposed time has passed. If you accept, you will agree another.',
@@ -211,6 +174,12 @@ export const requests = {
 export const requestsRefusals = {
   request_of_another: 'This request belongs to another account.',
   request_has_applications: 'An installer has applied, so the request can no longer be edited.',
+  request_past_adding: 'This job is over, so the request can no longer be changed.',
+  request_has_enough_notes: 'You have added to this request five times. Write to the installer instead.',
+  request_has_enough_photos: 'A request holds at most 6 photos. Send further ones in a message.',
+  address_in_another_locality:
+    'Installers applied for this locality. For another, cancel the request and post a new one.',
+  payment_not_asked: 'You can say what you paid once a job for a named service is completed.',
   request_past_editing: 'The request is no longer open, so it cannot be edited.',
   request_already_posted:
     'Your first try was posted and can no longer be changed. It is in Requests. Post again only if you want a second request.',

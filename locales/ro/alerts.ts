@@ -84,6 +84,12 @@ export const alerts = {
       title: 'O cerere s-a închis automat',
       advice: 'Adresa și telefonul nu mai sunt vizibile meșterului.',
     },
+    new_message: { title: 'Mesaj nou', advice: 'Îl citiți și răspundeți în aplicație.' },
+    request_amended: { title: 'Clientul a adăugat detalii', advice: 'Vedeți nota sau fotografiile noi.' },
+    address_corrected: {
+      title: 'Adresa a fost corectată',
+      advice: 'Verificați-o în aplicație înainte să porniți.',
+    },
     review_answered: { title: 'Meșterul a răspuns la recenzia dvs.', advice: 'Răspunsul este public.' },
     installer_found: {
       title: 'Un meșter acoperă acum zona dvs.',

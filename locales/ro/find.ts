@@ -22,10 +22,10 @@ export const find = {
     post_install_repair: 'Reparații',
   },
   name: {
-    open: 'Caută după nume',
+    open: 'Caută după nume sau serviciu',
     close: 'Închide căutarea după nume',
-    label: 'Meșter sau firmă',
-    example: 'O parte din nume',
+    label: 'Nume sau serviciu',
+    example: 'Un meșter sau „aer condiționat”',
   },
   origin: {
     label: 'Locul căutării',

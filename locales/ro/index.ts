@@ -2,6 +2,7 @@ import { account, accountRefusals } from './account';
 import { alerts } from './alerts';
 import { common, commonRefusals } from './common';
 import { documents } from './documents';
+import { conversations, conversationsRefusals } from './conversations';
 import { favourites } from './favourites';
 import { find } from './find';
 import { jobs, jobsRefusals } from './jobs';
@@ -10,10 +11,12 @@ import { moderation, moderationRefusals } from './moderation';
 import { photos, photosRefusals } from './photos';
 import { places } from './places';
 import { privacy } from './privacy';
+import { prices } from './prices';
 import { profile } from './profile';
 import { requests, requestsRefusals } from './requests';
 import { reviews, reviewsRefusals } from './reviews';
 import { safety } from './safety';
+import { services } from './services';
 import { visits, visitsRefusals } from './visits';
 
 export const ro = {
@@ -21,6 +24,7 @@ export const ro = {
   account,
   alerts,
   documents,
+  conversations,
   favourites,
   find,
   jobs,
@@ -29,14 +33,17 @@ export const ro = {
   photos,
   places,
   privacy,
+  prices,
   profile,
   requests,
   reviews,
   safety,
+  services,
   visits,
   refusals: {
     ...commonRefusals,
     ...accountRefusals,
+    ...conversationsRefusals,
     ...jobsRefusals,
     ...moderationRefusals,
     ...photosRefusals,

@@ -10,6 +10,7 @@ export const moderation = {
     reply: 'Răspuns',
     request: 'Cerere',
     application: 'Ofertă',
+    message: 'Mesaj',
     account: 'Cont',
   },
   states: {
@@ -71,6 +72,7 @@ export const moderation = {
       reply: 'Raportează răspunsul',
       request: 'Raportează cererea',
       application: 'Raportează oferta',
+      message: 'Raportează mesajul',
     },
     intro: 'Un moderator va verifica. Nu îi spunem autorului cine a raportat.',
     chooseReason: 'Alegeți un motiv.',
@@ -257,6 +259,10 @@ export const moderation = {
       request: {
         title: 'Cererea dvs. a fost eliminată',
         effect: 'Este închisă, iar textul și fotografiile ei nu mai apar.',
+      },
+      message: {
+        title: 'Mesajul dvs. a fost eliminat',
+        effect: 'Textul și fotografiile lui nu mai sunt afișate.',
       },
       application: {
         title: 'Oferta dvs. a fost eliminată',

@@ -22,7 +22,7 @@ export const requests = {
   form: {
     newTitle: 'Cerere nouă',
     editTitle: 'Modifică cererea',
-    what: 'Ce s-a stricat',
+    what: 'De ce aveți nevoie',
     where: 'Unde',
     when: 'Când',
     category: 'Categorie',
@@ -83,52 +83,13 @@ export const requests = {
     post: 'Publică cererea',
     saved: 'Cererea a fost modificată',
   },
-  symptoms: {
-    boiler: {
-      label: 'Centrala',
-      title: 'Centrala nu pornește',
-      description: 'Centrala nu pornește și nu avem căldură sau apă caldă.',
-    },
-    leak: {
-      label: 'Curge apă',
-      title: 'Curge apă din instalație',
-      description: 'Curge apă de la o țeavă sau de la un robinet și este nevoie de o reparație.',
-    },
-    power: {
-      label: 'Curentul',
-      title: 'Se întrerupe curentul',
-      description: 'Sar siguranțele sau nu avem curent într-o parte a locuinței.',
-    },
-    airConditioning: {
-      label: 'Aerul condiționat',
-      title: 'Aerul condiționat nu funcționează',
-      description: 'Aparatul de aer condiționat nu mai răcește sau nu mai încălzește cum trebuie.',
-    },
-    drain: {
-      label: 'Scurgere înfundată',
-      title: 'S-a înfundat o scurgere',
-      description: 'Apa se scurge foarte greu sau nu se mai scurge deloc.',
-    },
-    radiators: {
-      label: 'Calorifere reci',
-      title: 'Caloriferele rămân reci',
-      description: 'Încălzirea este pornită, dar unul sau mai multe calorifere rămân reci.',
-    },
-    pump: {
-      label: 'Hidroforul',
-      title: 'Hidroforul nu funcționează',
-      description: 'Hidroforul nu pornește sau nu menține presiunea apei.',
-    },
-    solar: {
-      label: 'Panourile solare',
-      title: 'Panourile solare nu produc',
-      description: 'Sistemul solar afișează o eroare sau produce mult mai puțin decât de obicei.',
-    },
-    walls: {
-      label: 'Pereți de reparat',
-      title: 'Reparații după lucrări la instalații',
-      description: 'Pereții trebuie tencuiți și zugrăviți după lucrările la instalații.',
-    },
+  add: {
+    title: 'Adaugă o notă sau fotografii',
+    note: 'Notă',
+    hint: 'O citesc toți meșterii care văd cererea.',
+    send: 'Trimite tuturor',
+    added: 'Adăugat {{age}}',
+    address: 'Corectează adresa',
   },
   problems: {
     moment: 'Alegeți ziua și ora.',
@@ -192,7 +153,9 @@ export const requests = {
     none: 'Nicio ofertă',
     noneYet: 'Încă nicio ofertă',
     orders: { time: 'Mai devreme', estimate: 'Mai ieftin', rating: 'Notă mai bună', distance: 'Mai aproape' },
-    comes: 'Vine',
+    sort: 'Ordonează',
+    totalsFirst: 'Cu TVA și deplasare. Prețurile care nu sunt totale vin la urmă.',
+    opens: 'Deschide oferta',
     others: 'Celelalte oferte',
     timeProblems: {
       passed: 'Ora propusă a trecut. Dacă acceptați, veți stabili alta.',
@@ -215,6 +178,12 @@ export const requests = {
 export const requestsRefusals = {
   request_of_another: 'Această cerere aparține altui cont.',
   request_has_applications: 'Ați primit o ofertă, așa că cererea nu mai poate fi modificată.',
+  request_past_adding: 'Lucrarea s-a încheiat, deci cererea nu se mai poate schimba.',
+  request_has_enough_notes: 'Ați completat cererea de cinci ori. Scrieți-i direct meșterului.',
+  request_has_enough_photos: 'O cerere are cel mult 6 fotografii. Pe celelalte trimiteți-le într-un mesaj.',
+  address_in_another_locality:
+    'Meșterii au făcut oferte pentru această localitate. Pentru alta, anulați cererea și publicați una nouă.',
+  payment_not_asked: 'Puteți spune cât ați plătit după finalizarea unei lucrări cu un serviciu ales.',
   request_past_editing: 'Cererea nu mai este deschisă, așa că nu poate fi modificată.',
   request_already_posted:
     'Prima încercare a fost publicată și nu mai poate fi modificată. O găsiți în Cereri. Publicați din nou doar dacă vreți încă o cerere.',

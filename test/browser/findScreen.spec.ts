@@ -77,10 +77,10 @@ test('installers are found by name, and the trade is remembered', async ({ openA
   await addInstaller({ displayName: 'Ioan Mureșan', ...kmNorth(2) });
   const page = await openApp(await addUser());
 
-  await button(page, 'Search by name').click();
-  await input(page, 'Installer or company').pressSequentially('muresan i');
+  await button(page, 'Search by name or service').click();
+  await input(page, 'Name or service').pressSequentially('muresan i');
   await expect(rows(page)).toHaveText([/Ioan Mureșan/]);
-  await expect(input(page, 'Installer or company')).toBeFocused();
+  await expect(input(page, 'Name or service')).toBeFocused();
   await button(page, 'Stop searching by name').click();
   await expect(rows(page)).toHaveCount(2);
 

@@ -191,6 +191,7 @@ test('fault: of 250 applications sorted by price, the cheapest of all comes firs
     });
   await storeAll(times(250, (index) => entry('applications', offer(index))));
   const page = await openApp(household, { path: `/requests/${request.id}` });
+  await button(page, /^Sort/).click();
   await radio(page, 'Cheapest').click();
   await expect(inView(page, 'application-card').first()).toContainText('651');
 });

@@ -36,8 +36,8 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
   await apply(ana, '11:00', { kind: 'amount', minLei: 150, maxLei: 250 });
   const { applicationId } = await apply(ioan, '09:30', { kind: 'after_inspection' });
   await expect(offers).toHaveText([
-    /Ioan.*09:30.*After inspection/,
-    /Ana.*5\.0.*ISCIR \(declared\).*11:00.*150–250\slei/,
+    /Ioan.*After inspection.*09:30.*I have the part/,
+    /Ana.*150–250\slei.*5\.0.*11:00.*ISCIR \(declared\)/,
   ]);
   await expect(button(page, 'Edit')).toBeHidden();
   for (const [order, first] of [
@@ -45,6 +45,7 @@ test('acceptance 9: accepting one application rejects the other and shows the wi
     ['Nearest', 'Ioan'],
     ['Best rated', 'Ana'],
   ]) {
+    await button(page, /^Sort/).click();
     await page.getByRole('radio', { name: order }).click();
     await expect(offers.first()).toContainText(first);
   }

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { PRICED_KINDS } from '@/constants/prices';
+import { sampleApplication, sampleProfile, sampleRequest, sampleUser } from '@/dev/sampleDocuments';
 import { readEstimate } from '@/domain/applications/estimates';
-import { formatAmounts } from '@/domain/applications/amounts';
+import { sortApplications } from '@/domain/applications/order';
+import { leiWords, priceWords } from '@/domain/applications/priceWords';
 
 test.each([
   ['200', 200, 200],
@@ -23,12 +26,34 @@ test.each([
 });
 
 test.each([
+  ['de la 150 lei', { kind: 'from', minLei: 150 }],
+  ['Începând de la 1.500', { kind: 'from', minLei: 1500 }],
+  ['100 lei/ora', { kind: 'hourly', minLei: 100 }],
+  ['80-100 de lei pe oră', { kind: 'hourly', minLei: 80, maxLei: 100 }],
+  ['100 lei la oră', { kind: 'hourly', minLei: 100 }],
+  ['100 lei ora', { kind: 'hourly', minLei: 100 }],
+  ['100/h', { kind: 'hourly', minLei: 100 }],
+  ['max 300', { kind: 'up_to', maxLei: 300 }],
+  ['până la 300 lei', { kind: 'up_to', maxLei: 300 }],
+  ['450 lei bucata', { kind: 'each', minLei: 450 }],
+  ['200 lei + TVA', { kind: 'amount', minLei: 200, plusVat: true }],
+  ['200 (fără TVA)', { kind: 'amount', minLei: 200, plusVat: true }],
+  ['200 lei, TVA inclus', { kind: 'amount', minLei: 200 }],
+  [' GRATUIT', { kind: 'free' }],
+  ['după constatare', { kind: 'after_inspection' }],
+])('"%s" is %j', (typed, estimate) => {
+  expect({ plusVat: false, ...readEstimate(typed) }).toMatchObject({ plusVat: false, ...estimate });
+});
+
+test.each([
   ['două sute', 'unreadable'],
   ['lei', 'unreadable'],
   ['150-', 'unreadable'],
   ['100-200-300', 'unreadable'],
   ['2 lei 500', 'unreadable'],
-  ['100 lei/oră', 'unreadable'],
+  ['2-3 h', 'unreadable'],
+  ['2 buc', 'unreadable'],
+  ['100 lei/zi', 'unreadable'],
   ['1e3', 'unreadable'],
   ['50 euro', 'currency'],
   ['50€', 'currency'],
@@ -42,7 +67,7 @@ test.each([
   [{ kind: 'amount', minLei: 300, maxLei: 200 }, 'reversed'],
   [{ kind: 'amount', minLei: 0.001, maxLei: 200 }, 'separators'],
   [{ kind: 'amount', minLei: '1', maxLei: 2 }, 'unreadable'],
-  [{ kind: 'free' }, 'unreadable'],
+  [{ kind: 'barter' }, 'unreadable'],
 ])('%j is refused as %s', (given, fault) => {
   expect(readEstimate(given)).toBe(fault);
 });
@@ -52,14 +77,43 @@ test('an estimate is optional, and carries no other field', () => {
   expect(readEstimate({ kind: 'after_inspection', featured: true })).toEqual({ kind: 'after_inspection' });
 });
 
-test('whatever is shown reads back as the same amounts, in both languages', () => {
-  const lei = fc.integer({ min: 1, max: 100_000_000 }).map((bani) => bani / 100);
+const lei = fc.integer({ min: 1, max: 100_000_000 }).map((bani) => bani / 100);
+const anyPrice = fc
+  .tuple(fc.constantFrom(...PRICED_KINDS), lei, lei, fc.boolean())
+  .map(([kind, one, other, plusVat]) => {
+    const amounts = kind === 'from' || kind === 'up_to' ? [one] : [one, other];
+    return { kind, minLei: Math.min(...amounts), maxLei: Math.max(...amounts), ...(plusVat && { plusVat }) };
+  });
+
+test('whatever is shown reads back as the same price, in both languages', () => {
+  const anyEstimate = fc.oneof(anyPrice, fc.constantFrom({ kind: 'free' }, { kind: 'after_inspection' }));
   fc.assert(
-    fc.property(lei, lei, fc.constantFrom('ro', 'en'), (one, other, language) => {
-      const estimate = { kind: 'amount', minLei: Math.min(one, other), maxLei: Math.max(one, other) };
-      expect(readEstimate(`${formatAmounts(estimate, language)} lei`)).toEqual(estimate);
+    fc.property(anyEstimate, fc.constantFrom('ro', 'en'), (estimate, language) => {
+      expect(readEstimate(priceWords(estimate, language))).toEqual(estimate);
     }),
     { numRuns: 1000 },
   );
-  expect(formatAmounts({ minLei: 150.5, maxLei: 1200 }, 'ro')).toBe('150,50–1.200');
+  expect(leiWords([150.5, 1200], 'ro')).toBe('150,50–1.200\u00a0lei');
+});
+
+test('sorting by price puts every total before any price that is not one, and counts VAT and the call-out', () => {
+  const sample = sampleApplication(sampleProfile(sampleUser()), sampleRequest(sampleUser()));
+  const sorted = (terms) =>
+    sortApplications(
+      terms.map((one) => ({ ...sample, ...one })),
+      'estimate',
+      new Date(),
+    );
+  fc.assert(
+    fc.property(fc.array(anyPrice), (prices) => {
+      const ranks = sorted(prices.map((estimate) => ({ estimate }))).map(({ estimate }) =>
+        ['amount', 'up_to'].includes(estimate.kind) ? 0 : 1,
+      );
+      expect(ranks).toEqual([...ranks].sort());
+    }),
+  );
+  const offers = [['10 lei/ora'], ['200 + TVA'], ['190', 50], ['220'], ['gratuit']].map(
+    ([id, callOutLei]) => ({ id, estimate: readEstimate(id), conditions: { callOutLei } }),
+  );
+  expect(sorted(offers).map(({ id }) => id)).toEqual(['gratuit', '220', '190', '200 + TVA', '10 lei/ora']);
 });

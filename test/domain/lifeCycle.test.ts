@@ -28,6 +28,7 @@ const inHours = (hours: number, from = START) => addHours(from, hours);
 const profile = sampleProfile(sampleUser());
 const applicant = { profile, isBlocked: false };
 const posted = sampleRequest(sampleUser(), {
+  service: 'boiler',
   createdAt: START,
   windowStart: inHours(48),
   windowEnd: inHours(56),
@@ -39,6 +40,9 @@ function inputsAt({ job, now }: Point) {
   const terms = { message: '', estimate: null, proposedAt: inHours(49) };
   return {
     edit: [{ content: { ...posted, title: 'Edited' }, notifiedCount: 1 }],
+    amend: [{ id: 'note', text: 'No lift.', photoKeys: [] }],
+    readdress: [{ point: { lat: 46.78, lng: 23.6 } }],
+    pay: [{ lei: 200 }],
     replace: [{ byId: 'next' }],
     review: [{ reviewId: 'review' }],
     apply: [{ ...applicant, id: 'application', terms }],
@@ -113,22 +117,23 @@ const failing = <T extends { name?: string; path: string[] }>(all: T[], holds: (
     .slice(0, 5);
 
 // Written by hand from the product's rules. A `?` marks what also depends on more than the state.
+const ADDING = 'amend readdress';
 const MOVING = 'confirm? decline? propose';
 const ALLOWED: Record<string, [household: string, installer: string]> = {
-  open: ['cancel edit', 'apply'],
+  open: [`cancel edit ${ADDING}`, 'apply'],
   applied: ['accept', 'revise withdraw'],
   withdrawn: ['', ''],
   rejected: ['', ''],
   taken: ['', ''],
-  unscheduled: [`cancel complete ${MOVING}`, `cannot_come done on_my_way ${MOVING}`],
-  scheduled: [`cancel complete ${MOVING}`, `cannot_come done on_my_way ${MOVING}`],
-  due: [`cancel complete no_show? ${MOVING}`, `cannot_come done on_my_way ${MOVING}`],
-  overdue: [`cancel complete no_show ${MOVING}`, `cannot_come done on_my_way ${MOVING}`],
+  unscheduled: [`cancel complete ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
+  scheduled: [`cancel complete ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
+  due: [`cancel complete no_show? ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
+  overdue: [`cancel complete no_show ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
   done: [`cancel complete no_show ${MOVING}`, MOVING],
   out_of_touch: ['cancel complete no_show', ''],
   called_off: ['cancel complete replace no_show?', ''],
   no_show: ['cancel complete replace review', ''],
-  completed: ['replace? review?', ''],
+  completed: ['pay? replace? review?', ''],
   cancelled: ['replace?', ''],
   expired: ['replace?', ''],
 };
@@ -161,7 +166,8 @@ test('every event leads where its row says, and a repeat changes nothing', () =>
     return (to ?? (byTheClock.includes(before) ? byTheClock : [before])).includes(after);
   };
   expect(failing(done, leadsRight)).toEqual([]);
-  const repeated = done.filter(({ event }) => event.type !== 'edit');
+  // These two bear on the address, which the table never sees, so their calls notice a repeat.
+  const repeated = done.filter(({ event }) => !['edit', 'readdress'].includes(event.type));
   expect(
     failing(repeated, ({ now, event, answer }) =>
       isEqual(decide(answer.job, event, now).job ?? answer.job, answer.job),

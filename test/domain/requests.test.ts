@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { LANGUAGES } from '@/constants/app';
+import { SERVICE_NAMES } from '@/constants/services';
 import {
   CLUJ,
   sampleApplication,
@@ -9,21 +10,21 @@ import {
   sampleRequest,
   sampleUser,
 } from '@/dev/sampleDocuments';
-import { composeAddress, splitAddress } from '@/domain/places/address';
-import { checkInput } from '@/domain/input/fields';
 import { sortApplications } from '@/domain/applications/order';
-import { placeById } from '@/domain/places';
+import { checkInput } from '@/domain/input/fields';
 import { describeProblem, problemsOf } from '@/domain/input/problems';
+import { placeById } from '@/domain/places';
+import { composeAddress, splitAddress } from '@/domain/places/address';
 import { blankDraft, draftToRepost, inputOf, presetTiming, resumedDraft } from '@/domain/requests/draft';
 import { requestSchema } from '@/domain/requests/schema';
 import { WINDOW_PRESETS } from '@/domain/requests/window';
-import { SYMPTOMS, withSymptom } from '@/domain/requests/symptoms';
+import { withService } from '@/domain/services/choice';
 import { translatorFor } from '@/locales';
 
 const NOW = new Date('2027-01-07T10:00Z');
 const home = { address: splitAddress('nr. 14'), location: { ...CLUJ, source: 'pin' } };
 const blank = blankDraft(randomUUID(), home, NOW);
-const filled = { ...blank, ...withSymptom(blank, SYMPTOMS[0], 'ro') };
+const filled = { ...blank, ...withService(blank, 'boiler', 'ro') };
 
 function problems(input: object, now = NOW) {
   try {
@@ -50,21 +51,22 @@ test.each([
   expect(problems({ windowStart, windowEnd })).toEqual(expected);
 });
 
-test('any symptom with any preset can be posted, at any hour of any day, even a while later', () => {
+test('any service with any preset can be posted, at any hour of any day, even a while later', () => {
   const instant = fc.date({ min: new Date('2027-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
-  const choices = [SYMPTOMS, WINDOW_PRESETS, LANGUAGES].map((options) => fc.constantFrom(...options));
+  const choices = [SERVICE_NAMES, WINDOW_PRESETS, LANGUAGES].map((options) => fc.constantFrom(...options));
   fc.assert(
-    fc.property(instant, ...choices, (now, symptom, preset, language) => {
-      const draft = { ...blank, ...withSymptom(blank, symptom, language), ...presetTiming(preset, now) };
+    fc.property(instant, ...choices, (now, service, preset, language) => {
+      const draft = { ...blank, ...withService(blank, service, language), ...presetTiming(preset, now) };
       expect(problems(inputOf(draft), new Date(now.getTime() + 3_600_000))).toEqual({});
     }),
     { numRuns: 300 },
   );
 });
 
-test('a symptom replaces the words of another, but never those that were typed', () => {
-  expect(withSymptom({ ...filled, description: 'Eroare E10' }, SYMPTOMS[2], 'en')).toEqual({
-    symptom: 'power',
+test('a service replaces the words of another, but never those that were typed', () => {
+  expect(withService({ ...filled, description: 'Eroare E10' }, 'power', 'en')).toEqual({
+    service: 'power',
+    answers: {},
     category: 'electrical',
     title: 'The power keeps cutting out',
     description: 'Eroare E10',

@@ -1,4 +1,5 @@
 import { account } from './tours/account';
+import { householdTalk, installerTalk } from './tours/conversations';
 import { newInstaller, village, visitor } from './tours/firstRun';
 import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
@@ -17,6 +18,8 @@ export const TOURS = [
   installer,
   householdVisits,
   installerVisits,
+  householdTalk,
+  installerTalk,
   moderator,
   moderated,
   unansweredFind,

@@ -1,5 +1,8 @@
+import { isInTouch } from '@/domain/conversations/access';
+import { keyOfConversation } from '@/domain/conversations/schema';
 import { isOpen, isShared } from '@/domain/lifecycle/state';
 import { isBlockedBetween } from '@/functions/src/blocks/lookUp';
+import { findInstallerJob, readApplicant } from '@/functions/src/lifecycle/readJob';
 import { table } from '@/functions/src/platform/collections';
 import { Work } from '@/functions/src/platform/work';
 import type { PhotoSize } from '@/types/photo';
@@ -25,9 +28,20 @@ async function maySeeRequest(viewer: User, requestId: string): Promise<boolean> 
   return isOpen(request, new Date()) && isListed(viewer.id);
 }
 
+function maySeeConversation(viewer: User, conversationId: string): Promise<boolean> {
+  const { requestId, installerId } = keyOfConversation(conversationId);
+  return Work.look(async (work) => {
+    const job = await findInstallerJob(work, installerId, requestId);
+    if (!job || viewer.id !== installerId) return viewer.id === job?.request.householdId;
+    const { profile, isBlocked } = await readApplicant(work, installerId, job);
+    return isInTouch(job, work.now) && !isBlocked && profile?.hidden === false;
+  });
+}
+
 async function maySeeThrough(viewer: User, path: string): Promise<boolean> {
   const [collection, id = ''] = path.split('/');
   if (collection === 'requests') return maySeeRequest(viewer, id);
+  if (collection === 'conversations') return maySeeConversation(viewer, id);
   if (collection === 'installers') return viewer.moderator || isListed(id);
   return (collection === 'authorisations' || isReport(path)) && viewer.moderator;
 }

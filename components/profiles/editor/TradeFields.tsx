@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { AUTHORISATIONS, CATEGORIES, CATEGORY_ICONS, SPECIFIC_AUTHORISATIONS } from '@/constants/categories';
 import { MAX_PHOTOS, TEXT_LENGTH } from '@/constants/limits';
 import { declaredAuthorisations } from '@/domain/profiles/authorisations';
+import { servicesIn } from '@/domain/services/choice';
 import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 import { DocumentRows } from '../../authorisations/DocumentRows';
 import { PhotoField } from '../../photos/PhotoField';
+import { ServiceChips } from '../../services/ServiceChips';
 import { Chip } from '../../ui/Chip';
 import { ChoiceCard } from '../../ui/forms/ChoiceCard';
 import { Field } from '../../ui/forms/Field';
 import { TextField } from '../../ui/forms/TextField';
-import { Row } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
 
 function toggled<T>(chosen: T[], item: T): T[] {
   return chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item];
@@ -19,7 +22,7 @@ function toggled<T>(chosen: T[], item: T): T[] {
 
 export function TradeFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
-  const { categories, authorisations } = form.values;
+  const { categories, services, authorisations } = form.values;
   const isAnreUnspecified = authorisations.includes('anre');
   return (
     <>
@@ -36,6 +39,20 @@ export function TradeFields({ form }: { form: ProfileForm }): ReactElement {
           />
         ))}
       </Field>
+      {categories.length > 0 && (
+        <>
+          <Column gap="none">
+            <Text variant="section">{t('services.own')}</Text>
+            <Text variant="meta">{t('services.ownHint')}</Text>
+          </Column>
+          <ServiceChips
+            role="checkbox"
+            services={servicesIn(categories)}
+            chosen={services}
+            onPress={(service) => form.change({ services: toggled(services, service) })}
+          />
+        </>
+      )}
       <TextField
         multiline
         label={t('profile.editor.description')}

@@ -31,7 +31,7 @@ async function gather(work: Work, { id, role }: User): Promise<CallResult<'expor
       if (!exported) return {};
       const { as, single, view = identity, photos } = exported;
       const documents = await work.list(found);
-      if (photos) photoKeys.push(...documents.flatMap(photos));
+      if (photos) photoKeys.push(...(await Promise.all(documents.map((one) => photos(one, work)))).flat());
       // A view leaves out a document of which there is nothing to say.
       const viewed = compact(await Promise.all(documents.map((one) => view(one, work))));
       const rows = await Promise.all((viewed as object[]).map(withNames));

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import type { News } from '@/domain/alerts/pace';
 import { isNews } from '@/domain/alerts/timing';
+import { otherSide } from '@/domain/lifecycle/changes';
 import { isIn, isOpen } from '@/domain/lifecycle/state';
 import { takesRequests } from '@/domain/requests/matching';
 import type { Alert } from '@/types/alert';
@@ -22,6 +23,14 @@ async function isShutOut(work: Work, installerId: string, householdId: string, n
   return isBlocked || !profile || !takesRequests(profile, now);
 }
 
+async function areParted(work: Work, reader: User, conversationId: string): Promise<boolean> {
+  const writerId = (await work.read(table('conversations').doc(conversationId)))?.[
+    `${otherSide(reader.role)}Id`
+  ];
+  const writer = writerId && (await work.read(table('users').doc(writerId)));
+  return !writer || writer.suspension !== null || isBlockedBetween(work, reader.id, writer.id);
+}
+
 /** The history names the time of each step, so a later step with another time has outdated this news. */
 function hasOldTime({ about, createdAt }: Alert, application: Application | null): boolean {
   const { at, proposal, arrivesAt } = application?.visit ?? {};
@@ -34,8 +43,9 @@ function hasOldTime({ about, createdAt }: Alert, application: Application | null
 
 /** Null once an alert is no longer worth sending: one that was held back may outlive what it tells of. */
 export async function stillNews(work: Work, user: User, alert: Alert, now: Date): Promise<News | null> {
-  const { trueWhile, whileOpen, reachesSuspended } = ALERT_KINDS[alert.kind];
+  const { target, trueWhile, whileOpen, reachesSuspended } = ALERT_KINDS[alert.kind];
   if (!isNews(alert, now) || (user.suspension && !reachesSuspended)) return null;
+  if (target === 'conversation' && (await areParted(work, user, alert.targetId))) return null;
   if (!trueWhile && !whileOpen) return { alert, from: null, applicationCount: 0 };
 
   const isLead = alert.type === 'new_request';

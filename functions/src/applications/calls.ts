@@ -9,6 +9,8 @@ import { cleanInput } from '../platform/input';
 import type { Work } from '../platform/work';
 import { countLook } from '../requests/looks';
 
+import { isUndefined, omitBy } from 'es-toolkit';
+
 async function offerTerms(
   type: 'apply' | 'revise',
   work: Work,
@@ -20,7 +22,12 @@ async function offerTerms(
   const job = await (type === 'apply'
     ? ownJob(work, caller, requestId)
     : ownJobByApplication(work, caller, id));
-  const terms = { message, estimate, proposedAt: new Date(input.proposedAt) };
+  const terms = {
+    message,
+    estimate,
+    conditions: omitBy(input.conditions, isUndefined),
+    proposedAt: new Date(input.proposedAt),
+  };
   const applicant = await readApplicant(work, caller.id, job);
   // A retry succeeds even once its time has passed. Otherwise a bad time undoes the event.
   if (await sendEvent(work, job, { type, by: 'installer', id, terms, ...applicant })) {

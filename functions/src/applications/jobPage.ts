@@ -1,8 +1,9 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { compact, pick } from 'es-toolkit';
 import { TEXT_LENGTH } from '@/constants/limits';
-import { priceWords } from '@/domain/alerts/wording';
+import { priceWords } from '@/domain/applications/priceWords';
 import { roughKm } from '@/domain/requests/matching';
+import { answerLines } from '@/domain/services/choice';
 import { clashAt, type Diary } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
 import { formatterFor } from '@/domain/wording/format';
@@ -40,7 +41,11 @@ export function jobContent(
       t('jobs.card.whereabouts', { distance: format.distance(roughKm(profile, request)), city }),
       `${format.window(request)} · ${applicants}`,
     ],
-    paragraphs: [description],
+    paragraphs: compact([
+      description,
+      answerLines(request, language).join('\n'),
+      ...(request.notes ?? []).map(({ text }) => text),
+    ]),
     photos: (mediaKeeper.photoFor ? request.photoKeys : []).map((_, index) => ({
       label: t('alerts.page.photo', { number: index + 1 }),
       url: `${token}/full/${index}`,

@@ -3,6 +3,7 @@ import { FORMAT_VERSION } from '@/constants/app';
 import { REPEAT_LIMIT } from '@/constants/moderation';
 import { happeningTo } from '@/domain/alerts/facts';
 import { requestCopyOf } from '@/domain/applications/copies';
+import { conversationIdOf } from '@/domain/conversations/schema';
 import { otherSide } from '@/domain/lifecycle/changes';
 import type { JobEvent } from '@/domain/lifecycle/events';
 import { postedRequest } from '@/domain/lifecycle/requestRules';
@@ -17,6 +18,7 @@ import { applicantRef, contactRef, table } from '../platform/collections';
 import { applicationIdOf } from '../platform/ids';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { showContactsInMessages } from './contactsInMessages';
 import { recentJobs } from './dealings';
 import { jobOfApplication } from './readJob';
 
@@ -51,9 +53,20 @@ function store(work: Work, before: Job, { request, application }: Job): void {
   work.set(table('applications').doc(application.id), application);
   const { installerId } = application;
   if (!before.application) work.set(applicantRef(request.id, installerId), { installerId });
-  const sharedUntil = application.visit?.sharedUntil ?? null;
-  if (!isEqual(sharedUntil, before.application?.visit?.sharedUntil ?? null))
-    work.update(contactRef(request.id), { sharedWith: sharedUntil && installerId, sharedUntil });
+}
+
+async function updateSharing(
+  work: Work,
+  before: Application | null,
+  application: Application | null,
+): Promise<void> {
+  const sharedUntil = application?.visit?.sharedUntil ?? null;
+  if (!application || isEqual(sharedUntil, before?.visit?.sharedUntil ?? null)) return;
+  work.update(contactRef(application.requestId), {
+    sharedWith: sharedUntil && application.installerId,
+    sharedUntil,
+  });
+  await showContactsInMessages(work, conversationIdOf(application), sharedUntil);
 }
 
 /** What a change to the request means for its other applications. */
@@ -160,7 +173,7 @@ async function countCompletedJob(
 }
 
 async function eraseCopiedText(work: Work, { id, erasedAt }: ServiceRequest): Promise<void> {
-  if (!erasedAt) work.update(contactRef(id), { original: null });
+  if (!erasedAt) work.update(contactRef(id), { original: null, originalNotes: [] });
   await eraseTitleFromAlerts(work, id);
 }
 
@@ -193,6 +206,7 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
     );
   });
   await Promise.all([
+    updateSharing(work, before.application, application),
     ...alerts,
     before.request.title !== '' && request.title === '' && eraseCopiedText(work, request),
     updateRivals(work, before.request, request),

@@ -51,6 +51,9 @@ export async function readCaseFile(work: Work, moderator: User, target: Moderati
     work.read(table('cases').doc(caseIdOf(target))),
     work.list(table('decisions').where('target.id', '==', target.id)),
   ]);
+  // A message is private unless it has been reported.
+  if (target.kind === 'message' && !openCase && withSameId.length === 0)
+    throw refusal('not-found', 'not_found');
   const partyIds = subject ? partiesTo(subject) : (openCase?.partyIds ?? []);
   const reports = openCase ? await reportsIn(work, openCase) : [];
   refuseIfInvolved(moderator, partyIds, reports);

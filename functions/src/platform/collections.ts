@@ -2,6 +2,7 @@ import type { CollectionReference, DocumentReference } from 'firebase-admin/fire
 import type { CodeHistory } from '@/domain/accounts/oneTimeCodes';
 import type { SentMessage } from '@/domain/alerts/pace';
 import type { Owed } from '@/domain/alerts/plan';
+import type { MaskedMessages, Message } from '@/types/conversation';
 import type { Documents } from '@/types/documents';
 import type { Case, Content, Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
@@ -36,7 +37,9 @@ export type KeptRecord = Expiring & {
 };
 
 /** Every collection. One that is added here needs its row in `PERSONAL_DATA`. */
-export type Collections = Documents & {
+export type Collections = Omit<Documents, 'messages'> & {
+  /** By conversation. */
+  maskedMessages: MaskedMessages;
   reports: Report;
   /** By decision id: what it rested on. Kept out of the log, which even a moderator whom it concerns can list. */
   evidence: Expiring & Pick<Case, 'authorId' | 'partyIds'> & { content: Content | null; reportIds: string[] };
@@ -68,7 +71,7 @@ export type Collections = Documents & {
   keptSuspensions: Expiring & Pick<User, 'suspension'>;
 };
 
-export type Subcollections = { private: RequestContact };
+export type Subcollections = { private: RequestContact; messages: Message };
 
 export function table<Name extends keyof Collections>(name: Name): CollectionReference<Collections[Name]> {
   return firestore.collection(name).withConverter<Collections[Name]>(dateConverter<Collections[Name]>());
@@ -79,6 +82,10 @@ function tableUnder<Name extends keyof Subcollections>(
   name: Name,
 ): CollectionReference<Subcollections[Name]> {
   return parent.collection(name).withConverter<Subcollections[Name]>(dateConverter<Subcollections[Name]>());
+}
+
+export function messagesOf(conversationId: string): CollectionReference<Message> {
+  return tableUnder(table('conversations').doc(conversationId), 'messages');
 }
 
 export function contactRef(requestId: string): DocumentReference<RequestContact> {

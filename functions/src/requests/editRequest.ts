@@ -5,6 +5,7 @@ import type { Job } from '@/domain/lifecycle/state';
 import { obstacleTo } from '@/domain/lifecycle/table';
 import { isRedirect } from '@/domain/requests/matching';
 import { requestSchema, requestSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
+import { knownChoice } from '@/domain/services/choice';
 import type { RefusalReason } from '@/locales';
 import type { User } from '@/types/user';
 import { ownJob } from '../lifecycle/readJob';
@@ -41,7 +42,7 @@ export async function reviseRequest(
   const content = publicContent(input);
   const contact = { ...privateContent(input), original: originalWords(input, displayName) };
   const storedContact = { original: null, ...(await work.read(contactRef(id))) };
-  if (alreadyHolds(stored, content) && alreadyHolds(storedContact, contact))
+  if (alreadyHolds({ ...stored, ...knownChoice(stored) }, content) && alreadyHolds(storedContact, contact))
     return { notified: stored.notifiedCount };
 
   const obstacle = obstacleTo('edit', job, 'household', work.now);

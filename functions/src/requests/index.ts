@@ -1,3 +1,4 @@
+export { addToRequest, correctAddress } from './amendRequest';
 export { cancelRequest, completeRequest } from './closeRequest';
 export { editRequest } from './editRequest';
 export { postRequest } from './postRequest';

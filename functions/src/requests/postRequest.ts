@@ -9,7 +9,7 @@ import { requestSchema, requestSchemaKeeping } from '@/domain/requests/schema';
 import { findHouseholdJob, ownJob } from '../lifecycle/readJob';
 import { openJob, sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
-import { table } from '../platform/collections';
+import { contactRef, table } from '../platform/collections';
 import { cleanInput } from '../platform/input';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -66,6 +66,8 @@ export const postRequest = transactionCall(
     await mediaKeeper.changePhotos(work, { ownerId: householdId, usedBy, before: [], after: photoKeys });
     if (replaced) await sendEvent(work, replaced, { type: 'replace', by: 'household', byId: id });
     await alertAudience(work, input, audience);
+    const notes = replaced?.request.notes;
+    const originalNotes = notes && (await work.read(contactRef(replaced.request.id)))?.originalNotes;
     openJob(
       work,
       {
@@ -75,10 +77,12 @@ export const postRequest = transactionCall(
         householdId,
         householdName: shortName(caller.displayName),
         notifiedCount: audience.size,
+        ...(notes && { notes }),
       },
       {
         ...privateContent(input),
         original: originalWords(input, caller.displayName),
+        ...(originalNotes && { originalNotes }),
         phone: caller.phone,
         householdId,
       },

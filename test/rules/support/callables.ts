@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { daysFromNow, sampleProfile } from '@/dev/sampleDocuments';
+import { CLUJ, daysFromNow, sampleProfile } from '@/dev/sampleDocuments';
 import { table } from '@/functions/src/platform/collections';
 import type { User } from '@/types/user';
 import { addRequest, requestInput } from '../../support/data';
@@ -34,6 +34,7 @@ async function photo() {
 const offer = ({ requests }: World) => ({
   requestId: requests.open.id,
   message: 'I can come at ten.',
+  conditions: { callOutLei: 50 },
   proposedAt: daysFromNow(1, '10:00'),
 });
 const pending = ({ requests }: World) => ({ applicationId: requests.open.applicationId });
@@ -41,6 +42,10 @@ const assigned = ({ requests }: World) => ({ requestId: requests.assigned.id });
 const review = ({ reviewId }: World) => ({ target: { kind: 'review', id: reviewId } });
 const someoneElse = ({ people }: World, caller: User) => ({
   userId: (caller === people.owner ? people.applicant : people.owner).id,
+});
+const talk = ({ requests, people }: World) => ({
+  requestId: requests.open.id,
+  installerId: people.applicant.id,
 });
 const nothing = () => ({});
 
@@ -96,6 +101,20 @@ export const CALLABLES: Record<string, Callable> = {
     by: ['owner', 'acceptedInstaller'],
     input: (world) => ({ ...assigned(world), action: 'propose', at: daysFromNow(2, '10:00') }),
   },
+  sendMessage: {
+    by: ['owner', 'applicant'],
+    input: (world) => ({ ...talk(world), id: randomUUID(), text: 'Hello' }),
+  },
+  readConversation: { by: ['owner', 'applicant'], input: (world) => ({ ...talk(world), lastId: 'first' }) },
+  addToRequest: {
+    by: ['owner'],
+    input: (world) => ({ ...assigned(world), id: randomUUID(), note: 'No lift.' }),
+  },
+  correctAddress: {
+    by: ['owner'],
+    input: (world) => ({ ...assigned(world), ...CLUJ, address: 'Str. Teilor nr. 41' }),
+  },
+  recordPayment: { by: ['owner'], input: ({ requests }) => ({ requestId: requests.completed.id, lei: 200 }) },
   createReview: { by: ['owner'], input: ({ requests }) => ({ requestId: requests.completed.id, stars: 4 }) },
   editReview: {
     by: ['owner'],

@@ -35,6 +35,7 @@ const SERVER_ONLY = [
   'keptRecords',
   'keptSuspensions',
   'looks',
+  'maskedMessages',
   'media',
   'mediaFiles',
   'reports',
@@ -55,6 +56,7 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
   const own = { householdId: people.owner.id };
   const rated = { installerId: people.acceptedInstaller.id };
   const application = { path: `applications/${open.applicationId}`, get: ['owner', 'applicant'] } as const;
+  const conversation = { ...application, path: `conversations/${open.id}_${people.applicant.id}` };
   const hiddenReview = { path: `reviews/${hiddenReviewId}`, get: ['owner', 'moderator'] } as const;
   const sides = ['owner', 'acceptedInstaller'] as const;
   return {
@@ -115,6 +117,19 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
       where: { installerId: people.applicant.id },
       list: ['applicant'],
     },
+    'a conversation among its installer’s': {
+      ...conversation,
+      where: { installerId: people.applicant.id },
+      list: ['applicant'],
+    },
+    'a conversation among its household’s': { ...conversation, where: own, list: ['owner'] },
+    'a message': {
+      path: `${conversation.path}/messages/first`,
+      get: conversation.get,
+      list: conversation.get,
+      change: { text: 'Changed' },
+    },
+    'a usual price': { path: 'usualPrices/boiler', document: {}, get: MEMBERS },
     'a visit': {
       path: `applications/${assigned.applicationId}`,
       get: ['owner', 'acceptedInstaller'],

@@ -46,7 +46,12 @@ export function worldOf(name: string) {
   INSTALLERS.forEach((member) => (documents[`installers/${people[member].id}`] = profileOf(member)));
 
   const addRequest = (label: string, status: ServiceRequest['status'], installer: Member, contact = {}) => {
-    const request = sampleRequest(people.owner, { id: `${name}-${label}`, status, applicationCount: 1 });
+    const request = sampleRequest(people.owner, {
+      id: `${name}-${label}`,
+      status,
+      applicationCount: 1,
+      service: 'boiler',
+    });
     const application = sampleApplication(profileOf(installer), request);
     if (status !== 'open') {
       application.status = status === 'cancelled' ? 'rejected' : 'accepted';
@@ -85,6 +90,20 @@ export function worldOf(name: string) {
   Object.assign(documents[requests.erased.path], { erasedAt: new Date() });
   for (const { id } of [requests.open, requests.lapsed, requests.cancelled])
     documents[`applicants/${id}_${people.applicant.id}`] = { installerId: people.applicant.id };
+
+  const talk = `${requests.open.id}_${people.applicant.id}`;
+  const side = { sent: 1, unread: 1, readUntil: null, alertId: null };
+  const first = { id: 'first', by: 'installer', text: 'Which floor?', photoKeys: [], createdAt: new Date() };
+  documents[`conversations/${talk}/messages/first`] = first;
+  documents[`conversations/${talk}`] = {
+    id: talk,
+    requestId: requests.open.id,
+    householdId: people.owner.id,
+    installerId: people.applicant.id,
+    household: side,
+    installer: side,
+    lastMessageAt: first.createdAt,
+  };
 
   // Beside the members: an installer whom the owner has blocked, and someone who has signed out elsewhere.
   const blocked = sampleUser({ id: `${name}-blocked`, role: 'installer', isShutOut: true });

@@ -54,7 +54,7 @@ function requestDetail(name: string, wordsOf: (stage: Stage) => string, shows: S
 }
 
 async function fillRequest({ page, press, t }: Stage) {
-  await press(t('requests.symptoms.boiler.label'), 'radio');
+  await press(t('services.names.boiler.label'), 'radio');
   await press(t('photos.add.several.label', { number: 0, total: MAX_PHOTOS }));
   const chooser = page.waitForEvent('filechooser');
   await press(t('photos.gallery'));

@@ -24,6 +24,7 @@ const endRequest: Link<ServiceRequest>['erased'] = async (work, request, ref) =>
     householdName: '',
     title: '',
     description: '',
+    notes: [],
     photoKeys: [],
     reviewId: null,
   });

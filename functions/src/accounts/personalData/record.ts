@@ -16,6 +16,7 @@ import { codesRef } from '../codes';
 import { identifierRef } from '../identifiers';
 import { keepRecord } from '../keptRecords';
 import { keepSuspension } from '../keptSuspensions';
+import { CONVERSATION_DATA } from './conversationRow';
 import { APPLICATION_DATA, REQUEST_DATA, REVIEW_DATA } from './jobRows';
 import { CASE_DATA, EVIDENCE_DATA } from './moderationRows';
 import type { Link, PersonalData } from './row';
@@ -111,6 +112,11 @@ export const PERSONAL_DATA: Rows = {
   // The contact document is exported, erased and swept with its request.
   private: { links: [], kept: 'while in use' },
   applications: APPLICATION_DATA,
+  conversations: CONVERSATION_DATA,
+  // Both are exported, erased and swept with their conversation.
+  messages: { links: [], kept: 'while in use' },
+  maskedMessages: { links: [], kept: 'while in use' },
+  usualPrices: NAMES_NOBODY,
   applicants: {
     links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }],
     kept: 'while in use',

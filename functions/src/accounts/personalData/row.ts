@@ -17,7 +17,7 @@ export type Link<T> = {
     single?: true;
     view?(document: T, work: Work): unknown;
     /** The person's own photos that it shows. */
-    photos?(document: T): string[];
+    photos?(document: T, work: Work): string[] | Promise<string[]>;
   };
   /** What deleting the account does to each. `closing` means that `close` has seen to it. */
   erased: 'deleted' | 'closing' | 'kept' | Edit<T, [deletion: Deletion]>;

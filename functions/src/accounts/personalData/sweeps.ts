@@ -13,6 +13,8 @@ async function sweep(name: keyof Collections, now: Date): Promise<number> {
 export const eraseOldReports = scheduled('eraseOldReports', 'every day 04:10', (now) =>
   sweep('reports', now),
 );
-export const eraseClosedRequests = scheduled('eraseClosedRequests', 'every day 04:30', (now) =>
-  sweep('requests', now),
+export const eraseClosedRequests = scheduled(
+  'eraseClosedRequests',
+  'every day 04:30',
+  async (now) => (await sweep('requests', now)) + (await sweep('conversations', now)),
 );

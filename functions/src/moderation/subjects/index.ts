@@ -1,6 +1,7 @@
 import type { ModerationTarget } from '@/types/moderation';
 import type { Work } from '../../platform/work';
 import { documentSubject } from './documents';
+import { messageSubject } from './message';
 import { accountSubject, profileSubject } from './people';
 import { applicationSubject, requestSubject } from './requests';
 import { replySubject, reviewSubject } from './reviews';
@@ -13,6 +14,7 @@ const READERS = {
   reply: replySubject,
   request: requestSubject,
   application: applicationSubject,
+  message: messageSubject,
   document: documentSubject,
 };
 

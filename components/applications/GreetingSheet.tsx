@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TEXT_LENGTH } from '@/constants/limits';
+import { greetingSchema } from '@/domain/applications/schema';
+import { useApplying } from '@/hooks/applications/useApplicationActions';
+import { useForm } from '@/hooks/forms/useForm';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/forms/TextField';
+import { Sheet } from '../ui/overlays/Sheet';
+
+export function GreetingSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { greeting, saveGreeting } = useApplying();
+  const form = useForm({
+    schema: greetingSchema,
+    initialValues: { greeting },
+    onSubmit: async (clean) => {
+      saveGreeting(clean.greeting);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('prices.greeting.title')}
+      hasUnsavedWork={form.isDirty}
+      onClose={onClose}
+      actions={<Button grow variant="accent" label={t('common.save')} onPress={form.submit} />}
+    >
+      <TextField
+        multiline
+        label={t('prices.greeting.label')}
+        hint={t('prices.greeting.hint')}
+        placeholder={t('prices.greeting.example')}
+        limit={TEXT_LENGTH.applicationMessage.max}
+        {...form.field('greeting')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { readConversation } from './readConversation';
+export { remaskMessages } from './remaskMessages';
+export { sendMessage } from './sendMessage';

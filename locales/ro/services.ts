@@ -1,0 +1,205 @@
+export const services = {
+  all: 'Toate serviciile',
+  none: 'Niciunul dintre acestea',
+  search: 'Caută un serviciu',
+  nothingFound: 'Niciun serviciu nu se numește așa, deci le vedeți pe toate.',
+  label: 'Serviciu',
+  any: 'Orice serviciu',
+  own: 'Servicii',
+  ownHint: 'Opțional. Clienții pot căuta după ele.',
+  authorisation: 'Autorizație',
+  // Only searched, never shown.
+  trades: {
+    thermal: 'instalator centralist',
+    sanitary: 'instalator',
+    ventilation: 'frigotehnist climatizare',
+    water: 'instalator fântânar',
+    electrical: 'electrician',
+    renewable: 'fotovoltaic',
+    post_install_repair: 'zugrav faianțar',
+  },
+  names: {
+    boiler: {
+      label: 'Centrala',
+      title: 'Centrala nu pornește',
+      description: 'Centrala nu pornește și nu avem căldură sau apă caldă.',
+    },
+    leak: {
+      label: 'Curge apă',
+      title: 'Curge apă din instalație',
+      description: 'Curge apă de la o țeavă sau de la un robinet și este nevoie de o reparație.',
+    },
+    power: {
+      label: 'Curentul',
+      title: 'Se întrerupe curentul',
+      description: 'Sar siguranțele sau nu avem curent într-o parte a locuinței.',
+    },
+    airConditioning: {
+      label: 'Aerul condiționat',
+      title: 'Aerul condiționat nu funcționează',
+      description: 'Aparatul de aer condiționat nu mai răcește sau nu mai încălzește cum trebuie.',
+    },
+    drain: {
+      label: 'Scurgere înfundată',
+      title: 'S-a înfundat o scurgere',
+      description: 'Apa se scurge foarte greu sau nu se mai scurge deloc.',
+    },
+    radiators: {
+      label: 'Calorifere reci',
+      title: 'Caloriferele rămân reci',
+      description: 'Încălzirea este pornită, dar unul sau mai multe calorifere rămân reci.',
+    },
+    pump: {
+      label: 'Hidroforul',
+      title: 'Hidroforul nu funcționează',
+      description: 'Hidroforul nu pornește sau nu menține presiunea apei.',
+    },
+    solar: {
+      label: 'Panourile solare',
+      title: 'Panourile solare nu produc',
+      description: 'Sistemul solar afișează o eroare sau produce mult mai puțin decât de obicei.',
+    },
+    walls: {
+      label: 'Pereți de reparat',
+      title: 'Reparații după lucrări la instalații',
+      description: 'Pereții trebuie tencuiți și zugrăviți după lucrările la instalații.',
+    },
+    boilerCheck: {
+      label: 'VTP centrală',
+      title: 'Verificare tehnică și revizie centrală (VTP)',
+      description: 'Centrala trebuie să treacă verificarea tehnică periodică (VTP).',
+    },
+    gasCheck: {
+      label: 'Verificare gaze',
+      title: 'Verificarea sau revizia instalației de gaze',
+      description: 'Instalația de gaze trebuie să treacă verificarea sau revizia periodică.',
+    },
+    boilerFitting: {
+      label: 'Montaj centrală',
+      title: 'Montaj centrală termică',
+      description: 'Avem nevoie de montajul și punerea în funcțiune a unei centrale.',
+    },
+    woodBoiler: {
+      label: 'Centrală pe lemne',
+      title: 'Centrală sau cazan pe lemne ori peleți',
+      description: 'Avem nevoie de o lucrare la o centrală pe lemne sau pe peleți.',
+    },
+    underfloor: {
+      label: 'Încălzire în pardoseală',
+      title: 'Lucrare la încălzirea în pardoseală',
+      description: 'Avem nevoie de o lucrare la încălzirea în pardoseală.',
+    },
+    fixtures: {
+      label: 'Baterii, WC, duș',
+      title: 'Lucrare la baterie, chiuvetă, WC sau duș',
+      description: 'Trebuie montată sau reparată o baterie, o chiuvetă, un WC sau un duș.',
+    },
+    waterHeater: {
+      label: 'Boiler',
+      title: 'Montaj sau reparație boiler',
+      description: 'Avem nevoie de montajul sau repararea unui boiler.',
+    },
+    repiping: {
+      label: 'Țevi noi',
+      title: 'Înlocuirea țevilor de apă',
+      description: 'Țevile de apă și de scurgere trebuie înlocuite.',
+    },
+    airConditionerFitting: {
+      label: 'Montaj aer condiționat',
+      title: 'Montaj aparat de aer condiționat',
+      description: 'Avem nevoie de montaj și punere în funcțiune pentru aer condiționat.',
+    },
+    airConditionerCleaning: {
+      label: 'Igienizare și freon',
+      title: 'Igienizare și freon pentru aer condiționat',
+      description: 'Aparatul de aer condiționat trebuie igienizat, iar freonul verificat.',
+    },
+    coldRoom: {
+      label: 'Cameră frigorifică',
+      title: 'Cameră sau vitrină frigorifică',
+      description: 'Avem nevoie de o lucrare la o cameră sau la o vitrină frigorifică.',
+    },
+    heatRecovery: {
+      label: 'Ventilație',
+      title: 'Ventilație, hotă sau recuperator de căldură',
+      description: 'Avem nevoie de o lucrare la ventilație, la hotă sau la recuperator.',
+    },
+    waterFilter: {
+      label: 'Filtru sau dedurizator',
+      title: 'Montaj filtru de apă sau dedurizator',
+      description: 'Avem nevoie de montajul unui filtru de apă sau al unui dedurizator.',
+    },
+    mains: {
+      label: 'Branșament',
+      title: 'Branșament la apă sau la canalizare',
+      description: 'Avem nevoie de o lucrare la branșamentul de apă sau de canalizare.',
+    },
+    sockets: {
+      label: 'Prize și lumini',
+      title: 'Montaj prize, întrerupătoare sau lustre',
+      description: 'Trebuie montate sau înlocuite prize, întrerupătoare sau corpuri de iluminat.',
+    },
+    fuseBoard: {
+      label: 'Tablou electric',
+      title: 'Înlocuirea tabloului electric',
+      description: 'Tabloul electric trebuie înlocuit sau extins.',
+    },
+    rewiring: {
+      label: 'Instalație nouă',
+      title: 'Instalație electrică nouă sau refăcută',
+      description: 'Instalația electrică trebuie făcută de la zero sau refăcută.',
+    },
+    earthing: {
+      label: 'Verificare PRAM',
+      title: 'Verificarea împământării (PRAM)',
+      description: 'Priza de pământ trebuie măsurată, cu buletin de verificare PRAM.',
+    },
+    carCharger: {
+      label: 'Stație de încărcare auto',
+      title: 'Montaj încărcător pentru mașină electrică',
+      description: 'Avem nevoie de montajul unei stații de încărcare pentru mașină.',
+    },
+    solarFitting: {
+      label: 'Montaj panouri',
+      title: 'Montaj panouri solare sau fotovoltaice',
+      description: 'Dorim montajul și racordarea unor panouri solare sau fotovoltaice.',
+    },
+    heatPump: {
+      label: 'Pompă de căldură',
+      title: 'Montaj sau reparație pompă de căldură',
+      description: 'Avem nevoie de montajul sau repararea unei pompe de căldură.',
+    },
+    tiles: {
+      label: 'Gresie și faianță',
+      title: 'Refacere gresie și faianță',
+      description: 'Gresia sau faianța trebuie refăcută după lucrările la instalații.',
+    },
+  },
+  questions: {
+    home: { label: 'Locul', answers: { flat: 'Apartament', house: 'Casă', business: 'Firmă' } },
+    boilerFault: {
+      label: 'Problema',
+      answers: { noHeat: 'Fără căldură', noHotWater: 'Fără apă caldă', errorCode: 'Cod de eroare' },
+    },
+    age: { label: 'Vechimea', answers: { under5: 'Sub 5 ani', under10: '5–10 ani', older: 'Peste 10 ani' } },
+    units: { label: 'Câte bucăți', answers: { one: '1', two: '2', more: '3 sau mai multe' } },
+    floor: { label: 'Etajul', answers: { ground: 'Parter', low: '1–4', high: '5 sau mai sus' } },
+    wall: { label: 'Peretele', answers: { concrete: 'Beton', brick: 'Cărămidă sau BCA', other: 'Altul' } },
+    bought: { label: 'Deja cumpărat', answers: { yes: 'Da', no: 'Nu' } },
+    replaces: { label: 'Înlocuiește una veche', answers: { yes: 'Da', no: 'Nu' } },
+    waterOff: { label: 'Apa este oprită', answers: { yes: 'Da', no: 'Nu' } },
+    room: {
+      label: 'Încăperea',
+      answers: { kitchen: 'Bucătărie', bathroom: 'Baie', outside: 'În altă parte' },
+    },
+    extent: {
+      label: 'Întinderea',
+      answers: { one: 'O cameră', several: 'Mai multe', all: 'Toată locuința' },
+    },
+    area: { label: 'Suprafața', answers: { small: 'Sub 60 m²', medium: '60–150 m²', large: 'Peste 150 m²' } },
+    phases: { label: 'Alimentarea', answers: { single: 'Monofazată', three: 'Trifazată' } },
+    source: { label: 'Sursa de apă', answers: { well: 'Fântână', borehole: 'Puț forat', mains: 'Rețea' } },
+    roof: { label: 'Acoperișul', answers: { tiles: 'Țiglă', metal: 'Tablă', flat: 'Terasă' } },
+    work: { label: 'Lucrarea', answers: { repair: 'Reparație', fitting: 'Montaj nou' } },
+  },
+};
