@@ -33,7 +33,7 @@ export type User = {
   sessions?: { epoch: number; keptDevice: string | null };
   pendingChange?: PendingChange | null;
   /** The last identifier that was added with no proof of an older one. */
-  added?: { identifier: string; at: Date };
+  added?: Pick<PendingChange, 'identifier' | 'stopHash'> & { at: Date };
   formatVersion: number;
   createdAt: Date;
 };
@@ -59,12 +59,12 @@ export type AccountCalls = {
   addIdentifier(input: Proof): void;
   changeIdentifier(input: Proof & { alsoPublic?: boolean }): void;
   /** Ends the wait, with a code to an identifier that the account has now. */
-  confirmIdentifierChange(input: Proof): void;
+  confirmIdentifierChange(input: Proof & { changingTo: string }): void;
   cancelIdentifierChange(input: Record<string, never>): void;
   /** A custom token that tells this device from the account's others. */
   renewSession(input: Record<string, never>): { token: string };
-  /** Keeps only the device that asks, and only if its token came from `renewSession`. */
-  signOutElsewhere(input: Record<string, never>): void;
+  /** Keeps only the device that asks, and only if its token came from `renewSession`. `removeAdded` takes back an identifier added in the last 3 days. */
+  signOutElsewhere(input: { removeAdded?: boolean }): void;
   exportMyData(input: Record<string, never>): { json: string; photoKeys: string[] };
   readClock(input: Record<string, never>): { now: number };
   deleteAccount(input: { alsoReviews?: boolean }): void;

@@ -26,6 +26,8 @@ export function ConfirmChangeSheet({ onClose }: { onClose(): void }): ReactEleme
     setAsked({ identifier, changingTo: account.pendingChange.identifier });
   });
 
+  const changingTo = asked?.changingTo ?? account.pendingChange?.identifier;
+
   // The account's listener tells of success even when the call's own answer is lost.
   const changedTo = identifiersOf(account).find((identifier) => identifier === asked?.changingTo);
   const finish = useEffectEvent((identifier: string) => {
@@ -38,10 +40,15 @@ export function ConfirmChangeSheet({ onClose }: { onClose(): void }): ReactEleme
 
   return (
     <Sheet title={t('account.change.vouchTitle')} onClose={onClose}>
+      {changingTo && (
+        <Text variant="section">
+          {t('account.change.waiting', { identifier: formatIdentifier(changingTo) })}
+        </Text>
+      )}
       {asked ? (
         <CodeForm
           identifier={asked.identifier}
-          onCode={(code) => callServer('confirmIdentifierChange', { identifier: asked.identifier, code })}
+          onCode={(code) => callServer('confirmIdentifierChange', { ...asked, code })}
           onBack={() => setAsked(null)}
         />
       ) : (

@@ -16,14 +16,15 @@ export function DocumentRows({ declared }: { declared: Authorisation[] }): React
   const { t } = useTranslation();
   const format = useFormat();
   const today = wallClock(useNow()).day;
-  const hasProfile = Boolean(useOwnProfile().data);
+  const profile = useOwnProfile().data;
   const documents = useDocuments().data;
   const [sending, setSending] = useState<Authorisation | null>(null);
-  if (!hasProfile || !arePhotosAvailable) return null;
+  if (!profile || !arePhotosAvailable) return null;
 
   const stateOf = (kind: Authorisation): string => {
     const sent = documents?.find((one) => one.kind === kind);
-    if (!sent) return t('documents.states.none');
+    // A new name or CUI takes the mark away.
+    if (!sent || (sent.state === 'seen' && !profile.seenUntil?.[kind])) return t('documents.states.none');
     return t(`documents.states.${sent.expiresOn < today ? 'expired' : sent.state}`, {
       date: format.date(sent.expiresOn),
     });

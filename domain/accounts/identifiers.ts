@@ -62,9 +62,22 @@ export function identifierField(only?: IdentifierKind): StringSchema<string> {
     });
 }
 
-/** Those whose code ends a change's wait. Whoever borrows a signed-in phone can add their own, so a new one cannot. */
-export function vouchingIdentifiers(user: User, now: Date): string[] {
+/** Whoever borrows a signed-in phone can add an identifier of their own, so a new one is on trial. */
+export function recentlyAdded(user: User, now: Date): string | undefined {
   const { added } = user;
-  const tooNew = added && now < addDays(added.at, CHANGE_WAIT_DAYS) ? added.identifier : null;
-  return identifiersOf(user).filter((identifier) => identifier !== tooNew);
+  return identifiersOf(user).find(
+    (one) => one === added?.identifier && now < addDays(added.at, CHANGE_WAIT_DAYS),
+  );
+}
+
+/** Those whose code ends a change's wait. */
+export function vouchingIdentifiers(user: User, now: Date): string[] {
+  return identifiersOf(user).filter((identifier) => identifier !== recentlyAdded(user, now));
+}
+
+/** Every spelling that reaches the same inbox, as one: without a +tag, and at Gmail without dots. */
+export function mailboxOf(identifier: string): string {
+  const [name = '', host] = identifier.replace(/(?<=.)\+[^@]*(?=@)/, '').split('@');
+  if (!host) return identifier;
+  return /^(gmail|googlemail)\.com$/.test(host) ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${host}`;
 }

@@ -30,6 +30,8 @@ const COUNTRY_CODE = `(?:\\+ ?|00 ?)?4${GAP}0${GAP}(?:0${GAP})?`;
 
 const PHONE = anyOf(
   `(?:${COUNTRY_CODE}|0${GAP}|\\bo)[237]${NEXT_DIGIT}{8}`,
+  // Commas also part decimals and lists, so they count only between a number's usual groups.
+  '0[237]\\d\\d(?:(?:, ?\\d{3}){2}|(?:, ?\\d\\d){3})',
   // A mobile without its zero, and a foreign number.
   '(?<![a-z]|\\d[ .-])7[2-9]\\d(?:[ .-]?\\d{3}){2}(?! ?(?:lei|ron)\\b)',
   `(?:\\+ ?|00)[1-9](?:${GAP}\\d){9,12}`,

@@ -19,7 +19,7 @@ const UNIT = words(
 const NOT_A_NAME = `(?!${words('am are au avem cam care cu dar de din dupa e este fara in la mea noastra nu pana pe si spre sunt toata')})`;
 
 const GAP = '[ ,]{1,3}';
-const FIGURE = '\\d{1,4}(?:[A-Za-z]| ?bis)?\\b';
+const FIGURE = '\\d{1,4}(?:[A-Ha-h]| ?bis)?\\b';
 const BARE_NUMBER = `${FIGURE}(?![.,:/]\\d|%| ${UNIT})`;
 const NAMED_NUMBER = keyword('nr no', 'numar numarul') + FIGURE;
 const NUMBER = anyOf(NAMED_NUMBER, BARE_NUMBER);
@@ -40,27 +40,39 @@ const STREET = anyOf(
 const WAY = `${words('calea piata drumul prelungirea')} `;
 const ENTRANCE = `${words('intrarea')} `;
 
+const LIVING = words('stau stam locuiesc locuim');
+const NOT_A_YEAR = '(?!(?:19|20)\\d\\d)';
+
 const FLAT_PART = anyOf(
-  keyword('bl', 'bloc blocul') + anyOf(NUMBER, '[A-Za-z]{1,3}-?\\d{1,3}[A-Za-z]?\\b', '[A-Z]\\b'),
+  keyword('bl', 'bloc blocul') +
+    NOT_A_YEAR +
+    anyOf(NUMBER, '[A-Za-z]{1,3}-?\\d{1,3}[A-Za-z]?\\b', '[A-Z]\\b'),
   keyword('sc', 'scara') + anyOf(NUMBER, '[A-Hb-d]\\b', '(?<=sc\\.? ?)a\\b'),
   keyword('ap apt', 'apartament apartamentul flat interfon') + NUMBER,
 );
 // A floor alone finds nobody, and bears on the work.
 const FLOOR = keyword('et', 'etaj etajul') + NUMBER;
 
+// "Scara 3" alone may be a ladder, so one part counts only when shortened with a stop.
+const FLAT = anyOf(`(?=${words('bl sc ap apt')}\\.)${FLAT_PART}`, FLAT_PART + GAP + anyOf(FLAT_PART, FLOOR));
+
 const START = anyOf(
-  `${anyOf(STREET, WAY)}${NAME}${GAP}(?:la )?${NUMBER}`,
+  `${anyOf(STREET + NAME, WAY + anyOf(PROPER_NAME, GENITIVE))}${GAP}(?:la )?${NUMBER}`,
   `${anyOf(ENTRANCE, `${words('sat satul sos')} `)}${NAME}${GAP}(?:la )?${NAMED_NUMBER}`,
   STREET + anyOf(PROPER_NAME, GENITIVE),
   `\\b[Ss]tr\\. ?${PLAIN_WORD}`,
   `${anyOf(WAY, ENTRANCE)}(?=[A-Z][a-z])${PROPER_NAME}(?:${GAP}${NUMBER})?`,
   `\\b[A-Z]${GENITIVE}${GAP}${NAMED_NUMBER}`,
-  `(?<=${words('pe adresa')}:? )[A-Z]${GENITIVE}${GAP}${NUMBER}`,
-  `\\b${PROPER_NAME}${GAP}${NUMBER}(?=${GAP}${FLAT_PART})`,
+  `(?<=${words('pe')} )[A-Z]${GENITIVE}${GAP}${NUMBER}`,
+  `\\b[A-Z][a-z]{2,20}(?: cel)? [A-Z][a-z]{2,20}${GAP}${NAMED_NUMBER}`,
+  `(?<=${words('adresa')}(?::| e| este)? |${LIVING} pe )${NAME}${GAP}${NUMBER}`,
+  `\\b${PROPER_NAME}${GAP}${NUMBER}(?=${GAP}${FLAT})`,
+  `\\b[A-Z][a-z]{1,20}lor ${NUMBER}`,
+  `\\b[A-Z]${GENITIVE} ${NUMBER}(?=, [A-Z])`,
   `${words('casa')} ${NAMED_NUMBER}`,
-  `(?<=${words('stau stam locuiesc locuim')} la )${NAMED_NUMBER}`,
+  `(?<=${LIVING} la )${NAMED_NUMBER}`,
   `\\b${FIGURE} ${PROPER_NAME} ${words('street road avenue boulevard')}`,
-  FLAT_PART,
+  FLAT,
 );
 
 export const STREET_ADDRESS = new RegExp(`${START}(?:${GAP}${anyOf(FLAT_PART, FLOOR, NAMED_NUMBER)})*`, 'g');

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { useTranslation } from 'react-i18next';
 import { TIMEOUT_MS } from '@/constants/limits';
-import { formatIdentifier } from '@/domain/accounts/identifiers';
+import { formatIdentifier, recentlyAdded } from '@/domain/accounts/identifiers';
 import type { Decision } from '@/hooks/forms/useDecision';
 import { archiveOf } from '@/lib/accounts/archive';
 import { signedInUid } from '@/lib/accounts/session';
@@ -46,7 +46,8 @@ export async function askToSignOut(): Promise<void> {
 
 export function useSignOutElsewhere(): Decision {
   const { t } = useTranslation();
-  const { id, pendingChange } = useAccount();
+  const account = useAccount();
+  const { id, pendingChange } = account;
   const alsoCancels =
     pendingChange &&
     t('account.elsewhere.cancelsChange', { identifier: formatIdentifier(pendingChange.identifier) });
@@ -57,11 +58,21 @@ export function useSignOutElsewhere(): Decision {
       confirmLabel: t('account.elsewhere.confirm'),
     },
     async () => {
+      const added = recentlyAdded(account, serverNow());
+      const removeAdded =
+        added !== undefined &&
+        (await askToConfirm({
+          title: t('account.elsewhere.added.title', { identifier: formatIdentifier(added) }),
+          message: t('account.elsewhere.added.message'),
+          confirmLabel: t('account.elsewhere.added.remove'),
+          cancelLabel: t('account.elsewhere.added.keep'),
+          destructive: true,
+        }));
       // First this device gets a token of its own, so that a lost reply cannot sign it out too.
       const { token } = await callServer('renewSession', {});
       if (signedInUid() !== id) throw new Refusal('signed_out');
       await withinTime(signInWithCustomToken(auth, token), TIMEOUT_MS);
-      await callServer('signOutElsewhere', {});
+      await callServer('signOutElsewhere', { removeAdded });
       // Every push token has gone, this phone's too.
       registerDevice(id);
     },

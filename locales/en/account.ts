@@ -87,6 +87,10 @@ export const account = {
     done: 'Done. You now sign in with {{identifier}}.',
     message: {
       heading: 'A change to how you sign in',
+      added: {
+        provedPhone: 'A phone number was added to your account, and can now sign in to it.',
+        email: 'An e-mail address was added to your account, and can now sign in to it.',
+      },
       warning: {
         provedPhone: 'Your account moves to another phone number within {{days}} days.',
         email: 'Your account moves to another e-mail address within {{days}} days.',
@@ -99,7 +103,7 @@ export const account = {
       stop: 'Stop it and sign out everywhere',
       ask: {
         title: 'Stop this change?',
-        text: 'Someone who is signed in to your account asked to change its phone number or e-mail. If it was not you, stop it. Every device will be signed out, and any number or address added in the last 3 days removed.',
+        text: 'Someone who is signed in to your account asked to add or change a phone number or e-mail. If it was not you, stop it. Every device will be signed out, and any number or address added in the last 3 days removed.',
       },
       stopped: {
         title: 'The change is stopped',
@@ -116,7 +120,13 @@ export const account = {
     detail: 'For a lost or borrowed phone',
     title: 'Sign out everywhere else?',
     message:
-      'Your other devices lose access at once, and the links in messages that we have already sent stop working. If your SIM was lost too, have it blocked or change your number here.',
+      'Your other devices lose access at once, and the links to jobs that we have already sent stop working. If your SIM was lost too, have it blocked or change your number here.',
+    added: {
+      title: 'Remove {{identifier}} too?',
+      message: 'It was added to your account recently. Whoever has it can sign in again.',
+      remove: 'Remove it',
+      keep: 'It is mine',
+    },
     cancelsChange: 'The change to {{identifier}} is cancelled too.',
     confirm: 'Sign them out',
     done: 'You are now signed in only here.',

@@ -5,7 +5,7 @@ export const documents = {
     'ANRE issues separate authorisations for gas and for electrical work. Choose the one that you hold.',
   title: '{{name}}: document',
   intro:
-    'Only moderators see the photo. Once one has looked, your profile says “document seen” until the expiry date. You may cover your CNP.',
+    'Only moderators see the photo. Once one has looked, your profile says “document seen” until it expires, or you change your name or CUI. You may cover your CNP.',
   photo: 'Photo of the document',
   expiresOn: 'Valid until',
   send: 'Send the document',

@@ -166,7 +166,7 @@ export const moderation = {
     },
     refuse: {
       name: 'Do not accept',
-      hint: 'The profile shows the authorisation only as declared.',
+      hint: 'This photo does not count. A mark from an earlier one stays, until you refuse again.',
       done: 'Document not accepted',
     },
     unknown: { done: 'Other decision' },
@@ -227,8 +227,7 @@ export const moderation = {
     taken: {
       document: {
         title: 'Your document was not accepted',
-        effect:
-          'Your profile shows this authorisation as declared. You can send another photo from Edit profile.',
+        effect: 'This photo does not count as a document seen. You can send another photo from Edit profile.',
       },
       unknown: { title: 'A moderator made a decision', effect: 'Update the app to see what it changes.' },
       profile: {

@@ -87,6 +87,10 @@ export const account = {
     done: 'Gata. De acum intrați în cont cu {{identifier}}.',
     message: {
       heading: 'Se schimbă modul în care intrați în cont',
+      added: {
+        provedPhone: 'În contul dvs. a fost adăugat un număr de telefon, cu care se poate intra în el.',
+        email: 'În contul dvs. a fost adăugată o adresă de e-mail, cu care se poate intra în el.',
+      },
       warning: {
         provedPhone: 'Contul dvs. trece pe alt număr de telefon în cel mult {{days}} zile.',
         email: 'Contul dvs. trece pe altă adresă de e-mail în cel mult {{days}} zile.',
@@ -99,7 +103,7 @@ export const account = {
       stop: 'Oprește și deconectează tot',
       ask: {
         title: 'Opriți schimbarea?',
-        text: 'Cineva conectat la contul dvs. a cerut schimbarea telefonului sau a e-mailului. Dacă nu ați fost dvs., opriți-o. Toate dispozitivele vor fi deconectate, iar un număr sau o adresă adăugată în ultimele 3 zile se șterge.',
+        text: 'Cineva conectat la contul dvs. a cerut adăugarea sau schimbarea unui telefon sau e-mail. Dacă nu ați fost dvs., opriți-o. Toate dispozitivele vor fi deconectate, iar un număr sau o adresă adăugată în ultimele 3 zile se șterge.',
       },
       stopped: {
         title: 'Schimbarea a fost oprită',
@@ -116,7 +120,13 @@ export const account = {
     detail: 'Pentru un telefon pierdut sau împrumutat',
     title: 'Deconectați celelalte dispozitive?',
     message:
-      'Ele pierd accesul imediat, iar linkurile din mesajele trimise până acum nu mai funcționează. Dacă ați pierdut și cartela SIM, blocați-o la operator sau schimbați numărul aici.',
+      'Ele pierd accesul imediat, iar linkurile către lucrări trimise până acum nu mai funcționează. Dacă ați pierdut și cartela SIM, blocați-o la operator sau schimbați numărul aici.',
+    added: {
+      title: 'Ștergeți și {{identifier}}?',
+      message: 'A apărut de curând în contul dvs. Cine primește coduri acolo poate intra din nou.',
+      remove: 'Șterge',
+      keep: 'Îmi aparține',
+    },
     cancelsChange: 'Se anulează și trecerea la {{identifier}}.',
     confirm: 'Deconectează',
     done: 'Contul mai este deschis doar aici.',

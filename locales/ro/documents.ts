@@ -5,7 +5,7 @@ export const documents = {
     'ANRE emite autorizații separate pentru gaze și pentru instalații electrice. Alegeți-o pe cea pe care o aveți.',
   title: '{{name}}: document',
   intro:
-    'Doar moderatorii văd fotografia. După verificare, în profil apare „document văzut” până la data expirării. Puteți acoperi CNP-ul.',
+    'Doar moderatorii văd fotografia. După verificare, în profil apare „document văzut” până expiră sau până schimbați numele ori CUI-ul. Puteți acoperi CNP-ul.',
   photo: 'Fotografia documentului',
   expiresOn: 'Valabil până la',
   send: 'Trimite documentul',

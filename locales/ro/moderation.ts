@@ -174,7 +174,7 @@ export const moderation = {
     },
     refuse: {
       name: 'Nu accepta',
-      hint: 'În profil, autorizația apare doar ca declarată.',
+      hint: 'Fotografia nu contează. Marcajul de la una anterioară rămâne până refuzați din nou.',
       done: 'Document neacceptat',
     },
     unknown: { done: 'Altă decizie' },
@@ -240,7 +240,7 @@ export const moderation = {
       document: {
         title: 'Documentul dvs. nu a fost acceptat',
         effect:
-          'În profil, autorizația apare ca declarată. Puteți trimite altă fotografie când modificați profilul.',
+          'Această fotografie nu contează ca document văzut. Puteți trimite altă fotografie când modificați profilul.',
       },
       unknown: {
         title: 'Un moderator a luat o decizie',

@@ -1,4 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { photoUrl } from '@/adapters/media/protocol';
 import { media } from '@/adapters/media/server/documents';
 import { readFile } from 'node:fs/promises';
 import { formatPhone } from '@/domain/input/phones';
@@ -75,15 +76,28 @@ test('fault: masked words open to the accepted installer, and the photos leave w
 test('fault: someone who lost a phone signs it out, moves to a new number, and downloads an archive with their photos', async ({
   openApp,
 }) => {
-  const user = await addAccount({ provedPhone: newMobile() });
+  const provedPhone = newMobile();
+  const user = await addAccount({
+    provedPhone,
+    added: { identifier: provedPhone, at: new Date(), stopHash: '' },
+  });
   const [key, next] = [await addPhotoTo(await addRequest(user), user), newMobile()];
   const [lost, page] = [await openApp(user, { path: '/account' }), await openApp(user, { path: '/account' })];
   await shows(lost, user.email);
+  const [token] = (await lost.evaluate(() => JSON.stringify(localStorage))).match(
+    /(?<=accessToken\W+)[\w.-]+/,
+  );
+  const photoStatus = async () =>
+    (await fetch(photoUrl(process.env.FUNCTIONS_URL, key), { headers: { authorization: `Bearer ${token}` } }))
+      .status;
+  expect(await photoStatus()).toBe(200);
 
   await button(page, /^Sign out everywhere else/).click();
   await button(page, 'Sign them out').click();
+  await button(page, 'It is mine').click();
   await shows(page, 'You are now signed in only here.');
   await expect(button(lost, 'Send the code')).toBeVisible();
+  expect(await photoStatus()).toBe(401);
 
   await button(page, /^Change \+40/).click();
   await askForCode(page, next, 'Mobile number');

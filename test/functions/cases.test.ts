@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { photoFor } from '@/adapters/media/server/access';
 import { clearData } from '@/dev/stack/clearData';
 import { documentSeenUntil } from '@/domain/profiles/authorisations';
+import { refreshCopies } from '@/functions/src/copies/copiedFacts';
 import { table } from '@/functions/src/platform/collections';
 import { alertKindsOf } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
@@ -136,6 +137,11 @@ test('fault: a household is found by name, number or e-mail, and none of them is
     expect(JSON.stringify(found)).not.toMatch(/Popescu|722000111|@/);
   }
   expect(await call(moderator, 'findAccounts', { text: 'Maria Rus' })).toEqual([]);
+
+  // As when the phone writes the name itself.
+  await table('users').doc(household.id).update({ displayName: 'Maria Rus' });
+  await refreshCopies('users', household.id);
+  expect(await call(moderator, 'findAccounts', { text: 'Maria Rus' })).toHaveLength(1);
 });
 
 test('fault: a moderator cannot decide their own report, and the queue does not show who reported', async () => {
@@ -167,6 +173,11 @@ test('only moderators see an authorisation’s photo, and their mark lasts until
   await call(installer, 'sendAuthorisation', { kind: 'anre_gas', photoKey, expiresOn: dayFromToday(900) });
   expect(await decideOn(opened, 'approve', sent)).toBe('case_changed');
   await decide(moderator, 'refuse', sent);
+  expect(await seenOn(0)).toBe(expiresOn);
+  await decide(moderator, 'refuse', sent);
+  expect(await seenOn(0)).toBeNull();
+  await decide(moderator, 'approve', sent);
+  await call(installer, 'saveProfile', { ...installer.profile, displayName: 'Alt Nume' });
   expect(await seenOn(0)).toBeNull();
 
   await call(installer, 'sendAuthorisation', { kind: 'iscir', photoKey, expiresOn });

@@ -55,11 +55,15 @@ test.each([true, false])(
 
     await call(user, 'changeIdentifier', { ...(await proofOf(next)), alsoPublic });
     expect([await signsInAs(old), await signsInAs(next)]).toEqual([user.id, null]);
-    expect(await refusalOf(call(user, 'confirmIdentifierChange', await proofOf(next)))).toBe(
-      'identifier_cannot_vouch',
-    );
+    expect(
+      await refusalOf(call(user, 'confirmIdentifierChange', { ...(await proofOf(next)), changingTo: next })),
+    ).toBe('identifier_cannot_vouch');
 
-    await call(user, 'confirmIdentifierChange', await proofOf(old));
+    const proof = await proofOf(old);
+    expect(
+      await refusalOf(call(user, 'confirmIdentifierChange', { ...proof, changingTo: newMobile() })),
+    ).toBe('no_change_waiting');
+    await call(user, 'confirmIdentifierChange', { ...proof, changingTo: next });
     expect([await signsInAs(old), await signsInAs(next)]).toEqual([null, user.id]);
     expect(await stored(user)).toMatchObject({ provedPhone: next, phone: next, pendingChange: null });
     expect(await directoryRowsOf(user)).toMatchObject([{ phone: alsoPublic ? next : old }]);
@@ -95,10 +99,11 @@ test('a change is dropped if its identifier has meanwhile gone to another accoun
 test('whoever borrows a phone cannot vouch with a number just added, and the owner’s link stops them', async () => {
   const [user, thief] = [await addAccount(), newMobile()];
   await call(user, 'addIdentifier', await proofOf(thief));
-  await call(user, 'changeIdentifier', await proofOf(newEmail()));
-  expect(await refusalOf(call(user, 'confirmIdentifierChange', await proofOf(thief)))).toBe(
-    'identifier_cannot_vouch',
-  );
+  const changingTo = newEmail();
+  await call(user, 'changeIdentifier', await proofOf(changingTo));
+  expect(
+    await refusalOf(call(user, 'confirmIdentifierChange', { ...(await proofOf(thief)), changingTo })),
+  ).toBe('identifier_cannot_vouch');
 
   const link = await stopLinkSentTo(user.email);
   expect((await visit(link)).html).toContain('Stop this change?');
@@ -175,4 +180,14 @@ test('fault: 1,000 requests are exported within the app’s timeout', async () =
   expect([requests.filter(({ contact }) => contact.address).length, applicationsReceived.length]).toEqual([
     1000, 1000,
   ]);
+});
+
+test.each([
+  ['the link in the warning', async (user) => visit(await stopLinkSentTo(user.provedPhone), {})],
+  ['signing out elsewhere', (user) => call(user, 'signOutElsewhere', { removeAdded: true })],
+])('an address that a thief has added is taken back by %s', async (_, takeBack) => {
+  const [user, thief] = [await signUpAs('household', newMobile()), newEmail()];
+  await call(user, 'addIdentifier', await proofOf(thief));
+  await takeBack(user);
+  expect([await signsInAs(user.provedPhone), await signsInAs(thief)]).toEqual([user.id, null]);
 });

@@ -1,15 +1,16 @@
 import { subMonths } from 'date-fns/subMonths';
 import { clearData } from '@/dev/stack/clearData';
+import { mailboxOf } from '@/domain/accounts/identifiers';
 import { wordingOf } from '@/domain/reviews/schema';
 import { blockRef } from '@/functions/src/blocks/lookUp';
 import { refreshCopies } from '@/functions/src/copies/copiedFacts';
 import { table } from '@/functions/src/platform/collections';
-import { alertKindsOf } from '../support/applications';
+import { addAcceptedJob, alertKindsOf, contactReader } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addInstaller, addUser, requestInput } from '../support/data';
 import { addModerator, decide } from '../support/moderation';
 import { profileOf } from '../support/profiles';
-import { addAccount, newEmail, newMobile, proofOf, signUpAs } from '../support/signIn';
+import { addAccount, newEmail, proofOf, signUpAs } from '../support/signIn';
 import { collectionsHolding } from '../support/storedText';
 
 let household, installer, moderator;
@@ -117,9 +118,11 @@ test('a blocked installer who rejoins, or adds the old address to a new account,
   expect(second.isShutOut).toBe(true);
 
   await call(second, 'deleteAccount');
-  const third = await signUpAs('installer', newMobile());
+  const third = await addInstaller();
+  const { request } = await addAcceptedJob(household, third);
   await call(third, 'addIdentifier', await proofOf(first.email));
   expect((await blockRef(household.id, third.id).get()).exists).toBe(true);
+  expect(await contactReader(request)).toBeNull();
 });
 
 test('fault: a reply that names its reviewer goes with their account, and cannot be written again', async () => {
@@ -145,5 +148,23 @@ test('fault: a reply to a review that has just been edited is refused', async ()
   expect([await reply(seen), await reply(await reviewOf(reviewId))]).toEqual([
     'review_changed',
     'not refused',
+  ]);
+});
+
+test('another spelling of the same mailbox escapes neither a block nor a suspension', async () => {
+  const first = await signUpAs('household', newEmail());
+  await call(installer, 'blockPerson', { userId: first.id });
+  await decide(moderator, 'suspend', { kind: 'account', id: first.id });
+  await call(first, 'deleteAccount');
+
+  const second = await signUpAs('household', first.email.replace('@', '+1@'));
+  expect([Boolean(second.suspension), (await blockRef(installer.id, second.id).get()).exists]).toEqual([
+    true,
+    true,
+  ]);
+  expect(['a.na+x@googlemail.com', 'a.na@yahoo.com', '+40722000111'].map(mailboxOf)).toEqual([
+    'ana@gmail.com',
+    'a.na@yahoo.com',
+    '+40722000111',
   ]);
 });

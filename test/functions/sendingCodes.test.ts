@@ -51,7 +51,7 @@ test.each([
     'the last proxy’s entry',
     ['198.51.100.7', '192.0.2.5, 198.51.100.7', '192.0.2.6,198.51.100.7', '198.51.100.8'],
   ],
-  ['an IPv6 network', ['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:DB8::2', '2001:db8:0:1::1']],
+  ['an IPv6 network', ['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:DB8:0:ff::2', '2001:db8:1::1']],
 ])('a caller is capped by %s', async (_, headers) => {
   await startCounting();
   jest.replaceProperty(settings(), 'CODES_PER_CALLER_HOUR', 2);
@@ -144,4 +144,12 @@ test('fault: a few callers use up the day’s texts, and existing accounts have 
     'sms_paused',
     'sms_paused',
   ]);
+});
+
+test('a caller’s share of the reserve runs out on unknown numbers too, so counting it tells nothing', async () => {
+  await startCounting();
+  jest.replaceProperty(settings(), 'SMS_CODES_PER_DAY', 2);
+  const outcomes = [];
+  while (outcomes.length < 12) outcomes.push(await ask(newMobile()));
+  expect(outcomes).toEqual([...Array(11).fill(SENT), 'sms_paused']);
 });

@@ -32,8 +32,8 @@ function lastMatch(text: string, pattern: RegExp) {
 export function mutantsOf(commented: string): Mutant[] {
   const rules = commented.replace(/^\s*\/\/.*$/gm, '');
   return [...rules.matchAll(/(?:allow ([a-z, ]+): if|return) ([^;]+);/dg)].flatMap((statement) => {
-    // A function that returns a document holds no condition.
-    if (statement[2].endsWith(').data')) return [];
+    // A function that returns a document or a count holds no condition.
+    if (/\)\.(data|size\(\))$/.test(statement[2])) return [];
     const [start, end] = statement.indices![2];
     const before = rules.slice(0, start);
     const collection = lastMatch(before, /match \/(?!databases)(\w+)/g);

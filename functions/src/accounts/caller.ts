@@ -2,13 +2,13 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { settings } from '../platform/settings';
 
-/** One subscriber holds a whole /64 of IPv6 addresses. */
+/** One subscriber can hold a whole /48 of IPv6 addresses. */
 function subscriberOf(address: string): string {
   if (!isIPv6(address) || address.includes('.')) return address;
   const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
   const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
   return groups
-    .slice(0, 4)
+    .slice(0, 3)
     .map((group) => parseInt(group, 16))
     .join(':');
 }

@@ -29,7 +29,10 @@ async function tell(
 /** Tells each identifier that could vouch for a change how to stop it. Resolves to whether any could be told. */
 export async function warnOfChange(user: User, identifier: string, url: string): Promise<boolean> {
   const t = translatorFor(user.language);
-  const text = t(`account.change.message.warning.${identifierKind(identifier)}`, { days: CHANGE_WAIT_DAYS });
+  const kind = identifierKind(identifier);
+  const text = t(`account.change.message.${user[kind] ? 'warning' : 'added'}.${kind}`, {
+    days: CHANGE_WAIT_DAYS,
+  });
   const action = { label: t('account.change.message.stop'), url };
   return (
     await Promise.all(vouchingIdentifiers(user, new Date()).map((to) => tell(user, to, text, action)))

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { boolean, object } from 'yup';
 import { CHANGE_WAIT_DAYS } from '@/constants/signIn';
 import {
+  identifierField,
   identifierKind,
   identifiersOf,
   needsContactPhone,
@@ -38,6 +39,10 @@ async function refuseIfTaken(work: Work, identifier: string): Promise<void> {
   if (await isTaken(work, identifier)) throw refusal('already-exists', 'identifier_taken');
 }
 
+function newStopToken(): string {
+  return randomBytes(12).toString('hex');
+}
+
 function storePending(work: Work, { id }: User, pendingChange: PendingChange | null): void {
   work.update(table('users').doc(id), { pendingChange });
 }
@@ -65,13 +70,20 @@ export const addIdentifier = longCall(
     const { identifier } = proof;
     const kind = identifierKind(identifier);
     if (caller[kind] === identifier) return;
-    await redeemCode(proof, callerOf(rawRequest), async (work) => {
+    const token = newStopToken();
+    const before = await redeemCode(proof, callerOf(rawRequest), async (work) => {
       const user = await currentUser(work, caller);
       if (user[kind]) throw refusal('failed-precondition', 'identifier_already_set');
       await refuseIfTaken(work, identifier);
-      storeAccount(work, { ...user, [kind]: identifier, added: { identifier, at: work.now } });
+      storeAccount(work, {
+        ...user,
+        [kind]: identifier,
+        added: { identifier, at: work.now, stopHash: stopHashOf(token) },
+      });
       await inheritRecord(work, user, identifier);
+      return user;
     });
+    await warnOfChange(before, identifier, stopChangeUrl(token, before.language));
   },
 );
 
@@ -85,7 +97,7 @@ export const changeIdentifier = longCall(
   async (caller, { alsoPublic, ...proof }, { rawRequest }) => {
     const { identifier } = proof;
     if (caller.pendingChange?.identifier === identifier) return;
-    const token = randomBytes(12).toString('hex');
+    const token = newStopToken();
     const user = await redeemCode(proof, callerOf(rawRequest), async (work) => {
       const current = await currentUser(work, caller);
       if (identifiersOf(current).includes(identifier))
@@ -103,11 +115,17 @@ export const changeIdentifier = longCall(
 );
 
 export const confirmIdentifierChange = longCall(
-  { name: 'confirmIdentifierChange', ...MEMBERS, schema: proofSchema },
-  async (caller, proof, { rawRequest }) => {
+  {
+    name: 'confirmIdentifierChange',
+    ...MEMBERS,
+    schema: proofSchema.shape({ changingTo: identifierField() }),
+  },
+  async (caller, { changingTo, ...proof }, { rawRequest }) => {
     await redeemCode(proof, callerOf(rawRequest), async (work) => {
       const user = await currentUser(work, caller);
-      if (!user.pendingChange) throw refusal('failed-precondition', 'no_change_waiting');
+      // Another device may have put a change of its own in place of the one that the owner saw.
+      if (user.pendingChange?.identifier !== changingTo)
+        throw refusal('failed-precondition', 'no_change_waiting');
       if (!vouchingIdentifiers(user, work.now).includes(proof.identifier))
         throw refusal('permission-denied', 'identifier_cannot_vouch');
       await refuseIfTaken(work, user.pendingChange.identifier);

@@ -17,7 +17,5 @@ export async function ownerOf(work: Work, identifier: string): Promise<User | un
 
 /** Whether an existing account may not take it. */
 export async function isTaken(work: Work, identifier: string): Promise<boolean> {
-  return Boolean(
-    (await ownerOf(work, identifier)) ?? (await keptSuspension(work, identifierHash(identifier))),
-  );
+  return Boolean((await ownerOf(work, identifier)) ?? (await keptSuspension(work, identifier)));
 }

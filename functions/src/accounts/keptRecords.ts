@@ -3,9 +3,10 @@ import { keptUntil } from '@/domain/moderation/schema';
 import type { User } from '@/types/user';
 import { storeBlock } from '../blocks/storeBlock';
 import { readKeptRecord, recentJobs, recentReviews } from '../lifecycle/dealings';
+import { separate } from '../moderation/blockPerson';
 import { publicName } from '../moderation/publicName';
 import { table } from '../platform/collections';
-import { identifierHash, keyedHash } from '../platform/keyedHash';
+import { keyedHash, mailboxHash } from '../platform/keyedHash';
 import type { Work } from '../platform/work';
 
 const keptRecords = table('keptRecords');
@@ -32,7 +33,7 @@ export async function keepRecord(work: Work, user: User, identifiers: string[]):
     jobs,
     expireAt: keptUntil(work.now),
   };
-  for (const identifier of identifiers) work.set(keptRecords.doc(identifierHash(identifier)), record);
+  for (const identifier of identifiers) work.set(keptRecords.doc(mailboxHash(identifier)), record);
 }
 
 /** An account leaves the same counts under its number and its address, so taking both must not double them. */
@@ -42,7 +43,7 @@ function larger(one: Record<string, number>, other: Record<string, number> = {})
 
 /** Moves what an identifier carries onto the account that takes it. Call it after storing that account. */
 export async function inheritRecord(work: Work, user: User, identifier: string): Promise<void> {
-  const hash = identifierHash(identifier);
+  const hash = mailboxHash(identifier);
   const [kept, own] = await Promise.all([readKeptRecord(work, hash), readKeptRecord(work, user.id)]);
   if (!kept) return;
   work.delete(keptRecords.doc(hash));
@@ -58,6 +59,9 @@ export async function inheritRecord(work: Work, user: User, identifier: string):
   });
   const name = await publicName(work, user);
   const blockers = await Promise.all(kept.blockerIds.map((id) => work.read(table('users').doc(id))));
-  for (const blocker of blockers)
-    if (blocker && blocker.id !== user.id) storeBlock(work, blocker, user, name);
+  for (const blocker of blockers) {
+    if (!blocker || blocker.id === user.id) continue;
+    storeBlock(work, blocker, user, name);
+    await separate(work, blocker, user.id);
+  }
 }

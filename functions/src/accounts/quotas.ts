@@ -61,10 +61,10 @@ export async function spendSmsQuota(
     daily('sms reserve', cap - forAnyone),
   ];
   const paused = refusal('resource-exhausted', 'sms_paused');
-  if (!(await hasRoom(own)) || !(await hasRoom(shared))) throw paused;
-  if (!(await hasAccount())) return { refund: null, isReserve: true };
   const refundOwn = await spend(own);
-  const refundShared = refundOwn && (await spend(shared));
+  if (!refundOwn || !(await hasRoom(shared))) throw paused;
+  if (!(await hasAccount())) return { refund: null, isReserve: true };
+  const refundShared = await spend(shared);
   if (!refundShared) throw paused;
   return { refund: () => Promise.all([refundOwn(), refundShared()]), isReserve: true };
 }

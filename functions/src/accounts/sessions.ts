@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { object } from 'yup';
-import { identifiersOf } from '@/domain/accounts/identifiers';
+import { boolean, object } from 'yup';
+import { identifierKind, identifiersOf, recentlyAdded } from '@/domain/accounts/identifiers';
 import type { User } from '@/types/user';
 import { deviceRef, devicesOf } from '../alerts/devices';
 import { longCall } from '../platform/calls';
@@ -11,6 +11,8 @@ import { refusal } from '../platform/refusal';
 import { isSessionOf, type Claims } from '../platform/session';
 import { Work } from '../platform/work';
 import { endRetries } from './codes';
+import { identifierRef } from './identifiers';
+import { keepRecord } from './keptRecords';
 
 /** Claims inside a custom token stay through every refresh, and so mark one sign-in for as long as it lasts. */
 export function sessionClaims({ sessions }: User): Claims {
@@ -23,6 +25,14 @@ export async function endSessions(work: Work, user: User, keptDevice: string | n
   work.update(table('users').doc(user.id), { sessions: { epoch, keptDevice }, pendingChange: null });
   for (const { token } of await work.list(devicesOf(user.id))) work.delete(deviceRef(token));
   await Promise.all(identifiersOf(user).map((identifier) => endRetries(work, identifier)));
+}
+
+export async function removeRecentlyAdded(work: Work, user: User): Promise<void> {
+  const added = recentlyAdded(user, work.now);
+  if (!added) return;
+  work.delete(identifierRef(added));
+  work.update(table('users').doc(user.id), { [identifierKind(added)]: null });
+  await keepRecord(work, user, [added]);
 }
 
 /** The links in messages already sent would let their holder read jobs and apply. */
@@ -41,12 +51,13 @@ export const renewSession = longCall(
 );
 
 export const signOutElsewhere = longCall(
-  { name: 'signOutElsewhere', ...ACCESS, schema: object() },
-  async ({ id }, _, request) => {
+  { name: 'signOutElsewhere', ...ACCESS, schema: object({ removeAdded: boolean() }) },
+  async ({ id }, { removeAdded }, request) => {
     const claims: Claims = request.auth?.token ?? {};
     await Work.run(async (work) => {
       const user = await work.read(table('users').doc(id));
       if (!user || !isSessionOf(user, claims)) throw refusal('unauthenticated', 'signed_out');
+      if (removeAdded) await removeRecentlyAdded(work, user);
       await endSessions(work, user, typeof claims.device === 'string' ? claims.device : null);
     });
     await endLinks(id);

@@ -7,7 +7,6 @@ import { requestCodeSchema, verifyCodeSchema } from '@/domain/accounts/schema';
 import type { User } from '@/types/user';
 import { publicCall } from '../platform/calls';
 import { auth } from '../platform/firebase';
-import { identifierHash } from '../platform/keyedHash';
 import type { Work } from '../platform/work';
 import { ensureAuthUser } from './authUser';
 import { callerOf } from './caller';
@@ -34,7 +33,7 @@ async function register(
     language,
     alerts: DEFAULT_ALERTS,
     moderator: false,
-    suspension: await inheritedSuspension(work, identifierHash(identifier)),
+    suspension: await inheritedSuspension(work, identifier),
     formatVersion: FORMAT_VERSION,
     createdAt: work.now,
   };

@@ -1,13 +1,10 @@
-import { difference } from 'es-toolkit';
-import { identifierKind, identifiersOf, vouchingIdentifiers } from '@/domain/accounts/identifiers';
+import { recentlyAdded } from '@/domain/accounts/identifiers';
 import type { Language, User } from '@/types/user';
 import { pageApp, pageFunction, pageUrl, show, type PageContext } from '../pages/pageApp';
 import { table } from '../platform/collections';
 import { keyedHash } from '../platform/keyedHash';
 import { Work } from '../platform/work';
-import { identifierRef } from './identifiers';
-import { keepRecord } from './keptRecords';
-import { endLinks, endSessions } from './sessions';
+import { endLinks, endSessions, removeRecentlyAdded } from './sessions';
 
 export function stopHashOf(token: string): string {
   return keyedHash('stop change', token);
@@ -19,7 +16,13 @@ export function stopChangeUrl(token: string, language: Language): string {
 
 async function changingUser(work: Work, c: PageContext): Promise<User | undefined> {
   const hash = stopHashOf(c.req.query('token') ?? '');
-  return (await work.list(table('users').where('pendingChange.stopHash', '==', hash).limit(1)))[0];
+  const holderOf = async (field: string): Promise<User | undefined> =>
+    (await work.list(table('users').where(field, '==', hash).limit(1)))[0];
+  const [changing, adding] = await Promise.all([
+    holderOf('pendingChange.stopHash'),
+    holderOf('added.stopHash'),
+  ]);
+  return changing ?? (adding && recentlyAdded(adding, work.now) ? adding : undefined);
 }
 
 function say(c: PageContext, what: 'ask' | 'stopped' | 'over'): Promise<Response> {
@@ -34,11 +37,7 @@ function say(c: PageContext, what: 'ask' | 'stopped' | 'over'): Promise<Response
 
 /** Whoever began an unwanted change is signed in, and may have just added an identifier of their own. */
 async function takeBack(work: Work, user: User): Promise<void> {
-  for (const added of difference(identifiersOf(user), vouchingIdentifiers(user, work.now))) {
-    work.delete(identifierRef(added));
-    work.update(table('users').doc(user.id), { [identifierKind(added)]: null });
-    await keepRecord(work, user, [added]);
-  }
+  await removeRecentlyAdded(work, user);
   await endSessions(work, user, null);
 }
 

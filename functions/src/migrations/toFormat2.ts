@@ -116,18 +116,14 @@ async function upgradeDelivery(
   work.set(ref, { userId: alert.userId, progress, dueAt, expireAt: stored.expireAt });
 }
 
-/** A review that was published stays so. */
+/** A review that was published stays so, word for word. */
 async function upgradeReviews(): Promise<void> {
   const pairOf = ({ householdId, installerId }: Review): string => `${householdId} ${installerId}`;
   const all = await table('reviews').select('householdId', 'installerId').get();
   const counts = countBy(all.docs, (found) => pairOf(found.data() as Review));
   const upgraded = (review: Review): Review => ({
     ...review,
-    text: maskContacts(review.text),
-    reply:
-      review.reply && review.authorName !== null
-        ? { ...review.reply, text: maskContacts(review.reply.text) }
-        : null,
+    reply: review.authorName === null ? null : review.reply,
     replyHidden: review.replyHidden && review.authorName !== null,
     ...(review.householdId && (counts[pairOf(review)] ?? 0) > 1 && { isRepeat: true }),
   });

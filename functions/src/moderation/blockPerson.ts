@@ -12,7 +12,7 @@ import { publicName } from './publicName';
 
 const ACCESS = { schema: object({ userId: idField() }), who: 'member', perHour: 240 } as const;
 
-async function separate(work: Work, blocker: User, blockedId: string): Promise<void> {
+export async function separate(work: Work, blocker: User, blockedId: string): Promise<void> {
   const isInstaller = blocker.role === 'installer';
   const [installerId, householdId] = isInstaller ? [blocker.id, blockedId] : [blockedId, blocker.id];
   const applications = await work.list(

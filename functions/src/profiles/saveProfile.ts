@@ -29,6 +29,9 @@ const FIRST_STANDING = {
 
 const MATCHED_BY = ['categories', 'lat', 'lng', 'radiusKm', 'inactiveFrom', 'inactiveUntil'] as const;
 
+/** What a moderator compared an authorisation's document with. */
+const IDENTITY = ['displayName', 'companyName', 'cui'] as const;
+
 /** About a metre. More digits would only lengthen the directory's rows. */
 function toFiveDecimals(degrees: number): number {
   return Math.round(degrees * 1e5) / 1e5;
@@ -62,6 +65,7 @@ export const saveProfile = transactionCall(
       categories: CATEGORIES.filter((category) => input.categories.includes(category)),
       authorisations: declaredAuthorisations(input.authorisations),
       schedule: inWeekOrder(input.schedule),
+      ...(before?.seenUntil && !isEqual(pick(before, IDENTITY), pick(input, IDENTITY)) && { seenUntil: {} }),
     };
     await Promise.all([
       mediaKeeper.changePhotos(work, {

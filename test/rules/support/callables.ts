@@ -57,8 +57,15 @@ export const CALLABLES: Record<string, Callable> = {
   changeIdentifier: { by: MEMBERS, input: (_, caller) => addressOf(caller).then(proof) },
   confirmIdentifierChange: {
     by: MEMBERS,
-    input: (_, caller) =>
-      addressOf(caller, { pendingChange: { identifier: newEmail(), alsoPublic: false } }).then(proofOf),
+    input: async (_, caller) => {
+      const changingTo = newEmail();
+      return {
+        ...(await proofOf(
+          await addressOf(caller, { pendingChange: { identifier: changingTo, alsoPublic: false } }),
+        )),
+        changingTo,
+      };
+    },
   },
   cancelIdentifierChange: { by: MEMBERS, input: nothing },
   renewSession: { by: MEMBERS, also: 'suspended', input: nothing },

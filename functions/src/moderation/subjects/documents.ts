@@ -12,10 +12,12 @@ export async function documentSubject(work: Work, id: string): Promise<Subject |
   if (!profile) return null;
 
   const { kind, expiresOn, state } = sent;
-  const mark = (verdict: 'seen' | 'refused'): Promise<void> => {
+  const mark = async (verdict: 'seen' | 'refused'): Promise<void> => {
     const others = omit(profile.seenUntil ?? {}, [kind]);
     work.update(ref, { state: verdict });
-    return storeProfile(work, profile, {
+    // A poor photo of the renewal says nothing against the document already seen.
+    if (verdict === 'refused' && state === 'waiting') return;
+    await storeProfile(work, profile, {
       ...profile,
       seenUntil: verdict === 'seen' ? { ...others, [kind]: expiresOn } : others,
     });
@@ -28,7 +30,9 @@ export async function documentSubject(work: Work, id: string): Promise<Subject |
     isVisibleTo: () => false,
     measures: {
       ...(state !== 'seen' && { approve: () => mark('seen') }),
-      ...(state !== 'refused' && { refuse: () => mark('refused') }),
+      ...((state !== 'refused' || profile.seenUntil?.[kind] !== undefined) && {
+        refuse: () => mark('refused'),
+      }),
     },
   };
 }
