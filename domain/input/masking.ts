@@ -53,6 +53,11 @@ const NUMBER = new RegExp(`(${HARMLESS})|(?:\\((?=[+\\d]{2,5}\\)))?(?<!\\d)${PHO
 
 const SPELLED = new RegExp(`(${HARMLESS})|${SPELLED_NUMBER}`, 'gi');
 
+const MAP_LINK =
+  /(?:https?:\/\/)?(?:www\.|ul\.)?(?:maps\.(?:app\.goo\.gl|google\.|apple)|(?:google\.[a-z.]{2,6}|goo\.gl)\/maps|waze\.com|\bgeo:(?=\d))(?:\S*\w)?/;
+const POINT_IN_ROMANIA = /\b4[3-8][.,]\d{4,15}°? ?N?[,; ]{1,3}2\d[.,]\d{4,15}/;
+const SHARED_PIN = new RegExp(anyOf(MAP_LINK.source, POINT_IN_ROMANIA.source), 'gi');
+
 /** Without diacritics or wide forms, letter for letter, so that a match has the same place in the text. */
 function plainLetters(text: string): string {
   return text.replace(/[\u00c0-\u024f\uff01-\uff5e]/g, (letter) => {
@@ -77,9 +82,9 @@ function spellsPhone(found: string): boolean {
   return /[a-z]/i.test(found) && /0[237]\d{7}|^7\d{8}/.test(digitsSpelledIn(found));
 }
 
-/** Hides phone numbers, e-mails and street addresses. Error codes, model numbers, dates and prices stay. */
+/** Hides phone numbers, e-mails, street addresses and shared pins. Error codes, model numbers, dates and prices stay. */
 export function maskContacts(text: string): string {
-  const withoutPhones = hide(hide(hide(text, EMAIL), NUMBER), SPELLED, spellsPhone);
+  const withoutPhones = hide(hide(hide(hide(text, SHARED_PIN), EMAIL), NUMBER), SPELLED, spellsPhone);
   return hide(withoutPhones, STREET_ADDRESS);
 }
 

@@ -11,7 +11,7 @@ import { deleteBlock } from '../../blocks/storeBlock';
 import { storeProfile } from '../../directory/storeProfile';
 import { eraseReport } from '../../moderation/reportContent';
 import { table, type Collections, type Subcollections } from '../../platform/collections';
-import { identifierHash } from '../../platform/keyedHash';
+import { mailboxHash } from '../../platform/keyedHash';
 import { codesRef } from '../codes';
 import { identifierRef } from '../identifiers';
 import { keepRecord } from '../keptRecords';
@@ -66,7 +66,7 @@ export const PERSONAL_DATA: Rows = {
   },
   keptSuspensions: {
     links: [],
-    close: (work, user) => keepSuspension(work, user, identifiersOf(user).map(identifierHash)),
+    close: (work, user) => keepSuspension(work, user, identifiersOf(user).map(mailboxHash)),
     kept: 'until expireAt',
   },
   keptRecords: {
