@@ -57,7 +57,11 @@ export type Filters = Pick<Search, 'radiusKm' | 'order' | 'categories' | 'area'>
 };
 
 /** Where Find measures from. It carries its locality's name, so drawing it needs no list of places. */
-export type Origin = Located & ChosenLocation;
+export type Origin = Located &
+  ChosenLocation & {
+    /** Whether a person chose its locality. Format 1 does not say. */
+    isConfirmed?: boolean;
+  };
 
 /** One encoded row for each installer's uid. */
 export type Tile = { formatVersion: number; rows: Record<string, string> };

@@ -95,6 +95,8 @@ export function centreMarker(centre: Point, label: string, colors: Palette): Mar
   Object.assign(html, { ariaHidden: null, role: 'img', ariaLabel: label });
   return marker(centre, {
     icon: divIcon({ html, className: '', iconSize: [CENTRE_SIDE, CENTRE_SIDE] }),
+    // Above the names of places, and still under the pins.
+    zIndexOffset: 1000,
     pane: 'shadowPane',
     interactive: false,
     keyboard: false,

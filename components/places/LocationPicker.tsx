@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
-import { useSheetGuard } from '../ui/overlays/Sheet';
 import { knownPlace } from '@/domain/places';
 import { villageName } from '@/domain/places/address';
+import { placeOfPin } from '@/domain/places/around';
 import { townName } from '@/domain/places/towns';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { TextField } from '../ui/forms/TextField';
 import type { LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
+import { TextField } from '../ui/forms/TextField';
+import { useSheetGuard } from '../ui/overlays/Sheet';
 import { PinPlacer } from './PinPlacer';
 import { PlaceChooser } from './PlaceChooser';
 
@@ -37,10 +38,19 @@ export function LocationPicker({
   const format = useFormat();
   const [location, setLocation] = useState(initial);
   const [isUnlisted, setIsUnlisted] = useState(false);
+  // A village's name and pin wait here while its commune is being corrected.
+  const [setAside, putAside] = useState<ChosenLocation | null>(null);
   useSheetGuard(location !== null && location !== initial);
 
   const choosePlace = (chosen: ChosenLocation): void => {
-    if (isUnlisted) setLocation({ village: '', ...chosen });
+    const place = knownPlace(chosen.placeId);
+    if (setAside && chosen.source === 'centre' && !chosen.village && placeOfPin(setAside, place) === place)
+      setLocation({
+        ...(setAside.source === 'centre' ? chosen : setAside),
+        village: setAside.village,
+        placeId: place.id,
+      });
+    else if (isUnlisted) setLocation({ village: '', ...chosen });
     else if (offersPin || chosen.village) setLocation(chosen);
     else onChoose(chosen);
   };
@@ -56,7 +66,10 @@ export function LocationPicker({
           icon="map-pin"
           label={isInVillage ? townName(place) : place.name}
           detail={`${format.whereabouts(isInVillage ? { ...place, commune: null } : place)} · ${t('places.change')}`}
-          onPress={() => setLocation(null)}
+          onPress={() => {
+            putAside(village && location !== initial ? location : null);
+            setLocation(null);
+          }}
         />
         {isInVillage && (
           <TextField

@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canShowMap, PinMap } from '@/components/map/PinMap';
-import { LikelyTowns } from './LikelyTowns';
-import { FieldError } from '../ui/forms/Field';
 import { Text } from '@/components/ui/Text';
+import { placeOfPin } from '@/domain/places/around';
 import { isInRomania } from '@/domain/places/border';
+import { knownPlace } from '@/domain/places/bundle';
 import type { ChosenLocation, Point } from '@/types/place';
+import { FieldError } from '../ui/forms/Field';
+import { LikelyTowns } from './LikelyTowns';
 
 type PinPlacerProps = { value: ChosenLocation; onChange(location: ChosenLocation): void };
 
@@ -21,7 +23,13 @@ export function PinPlacer({ value, onChange }: PinPlacerProps): ReactElement {
   const place = (point: Point): void => {
     const isInside = isInRomania(point);
     setWasAbroad(!isInside);
-    if (isInside) onChange({ ...value, ...point, source: 'pin' });
+    if (isInside)
+      onChange({
+        ...value,
+        ...point,
+        placeId: placeOfPin(point, knownPlace(value.placeId)).id,
+        source: 'pin',
+      });
   };
 
   return (

@@ -7,8 +7,12 @@ import { foldText } from '@/utils/text';
 import { answerAmong } from '../directory/ranking';
 import { placeById } from '../places';
 import { ANYWHERE, isInArea } from '../places/areas';
+import { likeliestPlace } from '../places/around';
+import { locate } from '../places/bundle';
 import { countyByCode } from '../places/counties';
+import { distanceKm } from '../places/distance';
 import { isInactiveOn, isWorkingAt } from '../profiles/availability';
+import { SAME_HOME_KM } from '../requests/home';
 import { servicesIn } from '../services/choice';
 import { searchWork } from '../services/search';
 
@@ -119,6 +123,14 @@ function isWholeCounty({ county, placeId }: Area): boolean {
 /** A county alone widens the radius to cover it; going on to a city, or back to none, undoes that. */
 export function withArea(filters: Filters, area: Area, ownRadiusKm: number): Filters {
   return { ...filters, area, radiusKm: isWholeCounty(area) ? COUNTY_RADIUS_KM : ownRadiusKm };
+}
+
+/** The origin for a fix. It stays as it is if the fix has only wandered, and a town that was chosen outlasts a short walk. */
+export function originAtFix(origin: Origin | null | undefined, fix: Point): Origin {
+  const km = origin ? distanceKm(origin, fix) : Infinity;
+  if (origin?.isConfirmed !== undefined && km === 0) return origin;
+  if (origin?.isConfirmed && km <= SAME_HOME_KM) return { ...origin, ...fix };
+  return { ...locate({ ...fix, placeId: likeliestPlace(fix).id }), source: 'device', isConfirmed: false };
 }
 
 /** Where the origin moves when it lies outside a chosen area: the city's centre, or the county's seat. */

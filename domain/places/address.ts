@@ -84,7 +84,8 @@ export function villageIn(address: string): string | undefined {
 export function namesBuilding(address: string): boolean {
   const { street, number, block, landmark = '' } = splitAddress(address);
   const isIndoors = (piece: string): boolean =>
-    [LABELS.stair, LABELS.floor, LABELS.flat].some(([, typed]) => typed.test(piece));
+    [LABELS.stair, LABELS.floor, LABELS.flat].some(([, typed]) => typed.test(piece)) ||
+    /^(la )?(parter|demisol|subsol|mansarda)$/.test(piece);
   const outdoors = street.split(',').filter((piece) => !isIndoors(foldText(piece)));
   return foldText([...outdoors, number, block, landmark].join('')) !== '';
 }

@@ -13,6 +13,8 @@ const SIZE_POWER = 0.2;
 /** Further than any place reaches, so that the rest need not be measured. */
 const NEAR_DEGREES = 0.5;
 
+const TOWN_REACH_KM = 12;
+
 function byLikelihood(point: Point): Place[] {
   const near = allPlaces().filter(
     ({ lat, lng }) => Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
@@ -33,6 +35,13 @@ export function placesAround(point: Point): Place[] {
     if (towns.size === TOWNS_OFFERED) break;
   }
   return [...towns.values()];
+}
+
+/** The locality of a pin: the one chosen before it, unless the pin cannot be there. */
+export function placeOfPin(pin: Point, chosen: Place): Place {
+  const mayBeThere =
+    exactKm(pin, chosen) <= TOWN_REACH_KM || placesAround(pin).map(townKey).includes(townKey(chosen));
+  return mayBeThere ? chosen : likeliestPlace(pin);
 }
 
 export function likeliestPlace(point: Point): Place {

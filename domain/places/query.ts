@@ -15,7 +15,8 @@ export type Reading = {
 
 type Word = { written: string; folded: string };
 type Kind = 'village' | 'town' | 'county' | 'street';
-type Part = { kind?: Kind; words: Word[] };
+/** `isNumbered`: a house number follows it, so it may be a street as well as a village. */
+type Part = { kind?: Kind; words: Word[]; isNumbered?: boolean };
 
 const MAX_LENGTH = 120;
 const MAX_NAME_WORDS = 6;
@@ -80,8 +81,20 @@ function partsOf(pieces: Word[][]): Part[] {
     parts.push({ words: [] });
     piece.forEach((word, index) => {
       const kind = labelAt(piece, index);
+      const part = parts.at(-1) ?? { words: [] };
+      const [label, number] = [piece[index - 2], piece[index - 1]];
+      const followsDoor = /^(nr|ap) \d/.test(`${label?.folded} ${number?.folded}`) && word.folded.length > 3;
+      if (word.folded === 'nr') part.isNumbered = true;
       if (kind) parts.push({ kind, words: [] });
-      else parts.at(-1)?.words.push(word);
+      else if (
+        followsDoor &&
+        piece === pieces.at(-1) &&
+        parts.every((one) => one.words.length === 0 || isStreet(one))
+      )
+        parts.push({ words: [word] });
+      else if (part.kind === 'village' && part.words.length > 0 && /^\d/.test(word.folded))
+        parts.push({ kind: 'street', words: [word] });
+      else part.words.push(word);
     });
   }
   return parts.filter((part) => part.words.length > 0 && !isStreet(part));
@@ -131,8 +144,18 @@ function divisionsOf({ parts: [only, ...others], county }: Scoped): Reading[] {
   return words.slice(1).map((_, index) => reading(words.slice(0, index + 1), words.slice(index + 1), county));
 }
 
-/** The ways to read what was typed, the most literal first, and the guesses to try when none finds anything. */
-export function readingsOf(typed: string): { readings: Reading[]; guesses: Reading[] } {
+type Readings = {
+  /** The most literal first. */
+  readings: Reading[];
+  /** To try when no reading finds anything. */
+  guesses: Reading[];
+  /** The city, if what stands before the house number is one of its streets. */
+  city?: Reading;
+  /** It names a county that does not exist. */
+  isDoubtful?: boolean;
+};
+
+export function readingsOf(typed: string): Readings {
   const pieces = cleanLine(typed.slice(0, MAX_LENGTH))
     .split(/[,;()/]/)
     .map(wordsOf);
@@ -141,8 +164,15 @@ export function readingsOf(typed: string): { readings: Reading[]; guesses: Readi
   const sector = /\bsector [1-6]\b/.exec(whole.name)?.[0];
   if (sector) return { readings: [{ ...whole, name: sector, county: BUCHAREST }], guesses: [] };
 
-  const scopes = withoutCounty(partsOf(pieces));
+  const parts = partsOf(pieces);
+  const scopes = withoutCounty(parts);
+  const [first, second] = parts;
   return {
+    city:
+      first?.isNumbered && !first.kind && second && !second.kind
+        ? reading([], second.words, undefined)
+        : undefined,
+    isDoubtful: parts.some(({ kind, words }) => kind === 'county' && !COUNTY_CODES.has(foldedText(words))),
     readings: [whole, ...scopes.flatMap(readParts)],
     guesses: [...scopes].reverse().flatMap(divisionsOf),
   };

@@ -109,14 +109,20 @@ export function matchPlaces(
 ): { matches: PlaceMatch[]; sure?: PlaceMatch } {
   const typed = readingsOf(text);
   const anywhere = findTyped(typed);
+  const cities = typed.city ? find(typed.city, wholeMatcher).filter(({ place }) => place.isUrban) : [];
   const matches = uniqBy(
-    [...(county ? findTyped(typed, county) : []), ...(near ? namesakesByDistance(anywhere, near) : anywhere)],
+    [
+      ...cities,
+      ...(county ? findTyped(typed, county) : []),
+      ...(near ? namesakesByDistance(anywhere, near) : anywhere),
+    ],
     ({ place, village }) => `${place.id} ${village}`,
   );
   const [only, rival] = matches.filter(({ isWhole }) => isWhole);
-  if (!only || rival) return { matches };
+  if (!only || rival || typed.isDoubtful) return { matches };
   const { place, isPlaced } = only;
-  const isTown = place.isUrban && place.commune === null;
+  const isTown =
+    place.isUrban && place.commune === null && !typed.readings.some(({ isVillage }) => isVillage);
   return {
     matches,
     sure: isPlaced || isTown || (near && exactKm(near, place) <= NEIGHBOURHOOD_KM) ? only : undefined,

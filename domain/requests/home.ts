@@ -22,7 +22,7 @@ export const PARTS_OF: Record<Dwelling, (keyof AddressParts)[]> = {
 const BUILDING_PARTS = ['street', 'number'] as const;
 
 /** A pin that moves less than this is being corrected. */
-const SAME_HOME_KM = 0.5;
+export const SAME_HOME_KM = 0.5;
 
 /** The kind that the address says, then the one chosen, or else the usual one in such a place. */
 export function dwellingOf({ address, location }: Home, chosen?: Dwelling): Dwelling {
@@ -32,13 +32,21 @@ export function dwellingOf({ address, location }: Home, chosen?: Dwelling): Dwel
   return chosen ?? (isInTown ? 'flat' : 'house');
 }
 
+function differs(part: keyof AddressParts, address: AddressParts, known: Home): boolean {
+  return foldText(address[part] ?? '') !== foldText(known.address[part] ?? '');
+}
+
 /** `known` is the home that the form began with. */
 export function withAddress({ location }: Home, address: AddressParts, known: Home | null): HomeChange {
   const isOldPin =
     location && known?.location && location.source !== 'centre' && distanceKm(known.location, location) === 0;
-  const isElsewhere = BUILDING_PARTS.some(
-    (part) => known?.address[part] && foldText(address[part]) !== foldText(known.address[part]),
-  );
+  // The device's position, with no address yet, is no home that a street could contradict.
+  const isHome = known && (known.location?.source === 'pin' || composeAddress(known.address) !== '');
+  const isElsewhere =
+    isHome &&
+    BUILDING_PARTS.some(
+      (part) => differs(part, address, known) && (part === 'street' || known.address[part]),
+    );
   if (!isOldPin || !isElsewhere) return { home: { address, location } };
   const { lat, lng } = knownPlace(location.placeId);
   return { home: { address, location: { ...location, lat, lng, source: 'centre' } }, dropped: 'pin' };
@@ -52,7 +60,10 @@ function hasMoved(from: ChosenLocation, to: ChosenLocation): boolean {
 
 export function withLocation({ address }: Home, location: ChosenLocation, known: Home | null): HomeChange {
   const isOldAddress =
-    known && composeAddress(address) !== '' && composeAddress(address) === composeAddress(known.address);
+    known &&
+    composeAddress(known.address) !== '' &&
+    composeAddress(address) !== '' &&
+    !BUILDING_PARTS.some((part) => differs(part, address, known));
   return isOldAddress && known.location && hasMoved(known.location, location)
     ? { home: unaddressedHome(location), dropped: 'address' }
     : { home: { address, location } };

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
-import { distanceKm } from '@/domain/places/distance';
-import { locate, likeliestPlace } from '@/domain/places';
+import { originAtFix } from '@/domain/find/search';
+import { locate } from '@/domain/places';
 import { locateDeviceQuietly, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
@@ -19,10 +19,6 @@ export type OriginState = {
 const DEVICE_POSITION = ['devicePosition'];
 const POSITION_FRESH_MS = 5 * millisecondsInMinute;
 
-function originAt(location: ChosenLocation): Origin {
-  return { ...location, ...locate(location) };
-}
-
 /** Where Find measures from: the device, until the household chooses a place. */
 export function useOrigin(): OriginState {
   const queryClient = useQueryClient();
@@ -38,9 +34,8 @@ export function useOrigin(): OriginState {
   const { point, failure } = (followsDevice && device) || {};
 
   useEffect(() => {
-    // A fix wanders by a few metres, which should not restart the search.
-    if (point && !(origin && distanceKm(origin, point) === 0))
-      remember(originAt({ ...point, placeId: likeliestPlace(point).id, source: 'device' }));
+    const next = point && originAtFix(origin, point);
+    if (next && next !== origin) remember(next);
   }, [point, origin, remember]);
 
   return {
@@ -51,7 +46,7 @@ export function useOrigin(): OriginState {
         queryClient.setQueryData<DeviceLocation>(DEVICE_POSITION, {
           point: { lat: location.lat, lng: location.lng },
         });
-      remember(originAt(location));
+      remember({ ...location, ...locate(location), isConfirmed: true });
     },
   };
 }

@@ -172,7 +172,8 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   await page.getByTestId('job-card').click();
   await button(page, 'Apply').click();
   await expect(radio(page, '11:00')).toBeChecked();
-  await radio(page, '09:30').click();
+  await radio(page, 'Another time').click();
+  await page.getByLabel('Proposed time: time').selectOption('09:30');
   await expect(page.getByRole('dialog').getByText(/09:00 · Boiler will not start/)).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Discard changes').click();

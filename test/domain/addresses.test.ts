@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { CLUJ } from '@/dev/sampleDocuments';
+import { originAtFix } from '@/domain/find/search';
 import { searchPlaces } from '@/domain/places';
 import {
   composeAddress,
@@ -8,6 +9,7 @@ import {
   villageIn,
   withLocality,
 } from '@/domain/places/address';
+import { placeOfPin } from '@/domain/places/around';
 import { dwellingOf, withAddress, withLocation } from '@/domain/requests/home';
 import { formatterFor } from '@/domain/wording/format';
 
@@ -44,7 +46,7 @@ test('the village and the landmark come back out of a stored address', () => {
 });
 
 test('fault: a floor, a flat or a village alone leads to no building', () => {
-  const lost = ['', 'et. 2', 'sc. B, et. 2, ap. 5', 'Etajul 2', '-', 'sat Vișan, com. Bârnova'];
+  const lost = ['', 'et. 2', 'sc. B, et. 2, ap. 5', 'Etajul 2', 'Parter', '-', 'sat Vișan, com. Bârnova'];
   const found = ['nr. 14', 'bl. M3, et. 2', 'Eternității', 'Apei 3', 'Școlii', '(reper: la moară)'];
   expect([...lost, ...found].filter(namesBuilding)).toEqual(found);
 });
@@ -88,10 +90,40 @@ describe('fault: a remembered home', () => {
     ]);
   });
 
+  test('loses its street even after a detail was changed, and a pin that had no street to a new one', () => {
+    expect(withLocation(typing({ flat: '3' }).home, centreOf('Turda'), known).dropped).toBe('address');
+    const dropped = (['pin', 'device'] as const).map((source) => {
+      const home = { address: BLANK, location: { ...pin, source } };
+      return withAddress(home, { ...BLANK, street: 'Str. Nouă' }, home).dropped;
+    });
+    expect(dropped).toEqual(['pin', undefined]);
+  });
+
   test('keeps a street that was typed for the new place', () => {
     const { home } = typing({ street: 'Str. Morii' });
     expect(withLocation(home, centreOf('Turda'), known).home.address.street).toBe('Str. Morii');
   });
+});
+
+test('a pin far from the chosen town takes its own, and a position keeps only a town that someone chose', () => {
+  const [[iasi], [pascani], [miroslava]] = ['Iași', 'Pașcani', 'Miroslava'].map((name) => searchPlaces(name));
+  expect([placeOfPin(pascani, iasi).name, placeOfPin(miroslava, iasi).name]).toEqual(['Pașcani', 'Iași']);
+
+  const fix = { lat: 47.17, lng: 27.545 };
+  const stored = {
+    ...fix,
+    placeId: miroslava.id,
+    county: 'RO-IS',
+    city: 'Miroslava',
+    source: 'device' as const,
+  };
+  const chosen = { ...stored, isConfirmed: true };
+  const origins = [
+    originAtFix(stored, fix),
+    originAtFix(chosen, { ...fix, lat: 47.171 }),
+    originAtFix(chosen, iasi),
+  ];
+  expect(origins.map(({ city }) => city)).toEqual(['Iași', 'Miroslava', 'Iași']);
 });
 
 test('a distance has tenths only between two exact points', () => {

@@ -139,6 +139,22 @@ describe('a typed address', () => {
     expect(taken).toEqual([undefined, undefined, undefined, 'Miroslava', 'Sibiu', 'Vișani']);
   });
 
+  test.each([
+    ['sat Brad', undefined],
+    ['sat Brad, jud. Bacua', undefined],
+    ['Tudor Vladimirescu nr. 5, Galati', undefined],
+    ['Domnească nr. 5, Galati', 'Galați'],
+    ['Str. Florilor nr 3 Iasi', 'Iași'],
+    ['sat Visan 14, com Barnova', 'Visan'],
+  ])('near Iași, the search key takes "%s" for %s', (typed, name) => {
+    const { sure } = matchPlaces(typed, { near: searchPlaces('Iași')[0] });
+    expect(sure?.village ?? sure?.place.name).toBe(name);
+  });
+
+  test('a street that shares its name with a village offers its city first', () => {
+    expect(matchPlaces('Nicolae Balcescu nr 5, Bacau').matches[0].place.name).toBe('Bacău');
+  });
+
   test('offers every namesake, the nearest first', () => {
     const namesakes = allPlaces().filter(({ name }) => name === 'Poiana');
     fc.assert(

@@ -38,6 +38,7 @@ test('an application is stored once and alerts once, however often it is sent', 
   const expected = sampleApplication(installer.profile, request, { message: 'I have the part.', estimate });
   expect(replies).toEqual(Array(3).fill({ applicationId: expected.id }));
   expect(await storedApplication(expected)).toEqual({
+    conditions: {},
     ...expected,
     createdAt: expect.any(Date),
     history: [{ ...expected.history[0], at: expect.any(Date) }],
