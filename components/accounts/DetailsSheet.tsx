@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/overlays/Sheet';
 import { accountDetailsSchema } from '@/domain/accounts/schema';
 import { formatPhone } from '@/domain/input/phones';
 import { useAccount } from '@/hooks/accounts/useAccount';
@@ -9,6 +7,7 @@ import { useForm } from '@/hooks/forms/useForm';
 import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { callServer } from '@/lib/server/callServer';
 import { showToast } from '@/lib/ui/toast';
+import { FormSheet } from '../ui/overlays/FormSheet';
 import { ContactPhoneField, NameField } from './DetailFields';
 
 export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -25,13 +24,15 @@ export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
     },
   });
   useStoredValues(form, stored);
-  const save = (
-    <Button grow variant="accent" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
-  );
   return (
-    <Sheet title={t('account.details.title')} hasUnsavedWork={form.isDirty} onClose={onClose} actions={save}>
+    <FormSheet
+      title={t('account.details.title')}
+      form={form}
+      onClose={onClose}
+      submitLabel={t('common.save')}
+    >
       <NameField {...form.field('displayName')} of={role} />
       <ContactPhoneField {...form.field('phone')} of={role} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -52,31 +52,29 @@ export function ApplicationTerms({ application }: { application: Application }):
       )}
       <LongText text={application.message} />
       {ending && <IconLine icon="info" text={t(`jobs.application.reasons.${ending}`)} />}
-      <Row wrap>
-        {application.householdId !== null && (
-          <MessageButton grow small requestId={application.requestId} installerId={application.installerId} />
-        )}
-        {canChange && (
-          <>
-            <Button
-              grow
-              small
-              variant={problem ? 'accent' : 'tinted'}
-              icon="edit-2"
-              label={t('common.edit')}
-              onPress={() => setIsEditing(true)}
-            />
-            <Button
-              grow
-              small
-              variant="dangerTinted"
-              icon="corner-up-left"
-              label={t('jobs.withdraw.action')}
-              {...withdraw}
-            />
-          </>
-        )}
-      </Row>
+      {application.householdId !== null && (
+        <MessageButton small requestId={application.requestId} installerId={application.installerId} />
+      )}
+      {canChange && (
+        <Row wrap>
+          <Button
+            grow
+            small
+            variant={problem ? 'accent' : 'tinted'}
+            icon="edit-2"
+            label={t('common.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+          <Button
+            grow
+            small
+            variant="dangerTinted"
+            icon="corner-up-left"
+            label={t('jobs.withdraw.action')}
+            {...withdraw}
+          />
+        </Row>
+      )}
       {isEditing && (
         <ApplySheet
           requestId={application.requestId}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { WARRANTY_MONTHS } from '@/constants/prices';
 import { isPriced } from '@/domain/applications/estimates';
@@ -22,7 +21,7 @@ import { ChipChoice } from '../ui/forms/ChipChoice';
 import { SectionLabel } from '../ui/forms/Field';
 import { SwitchRow } from '../ui/forms/SwitchRow';
 import { TextField } from '../ui/forms/TextField';
-import { Sheet } from '../ui/overlays/Sheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 import { ClashWarning } from './ClashWarning';
 import { VisitTimeField } from './VisitTimeField';
 
@@ -70,21 +69,12 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
   });
   useStoredValues(form, editing ? initialValues : null, ['estimate', 'afterInspection']);
 
-  const submit = (
-    <Button
-      grow
-      variant="accent"
-      label={t(editing ? 'common.save' : 'jobs.apply.send')}
-      busy={form.isSubmitting}
-      onPress={form.submit}
-    />
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('jobs.application.title')}
-      hasUnsavedWork={form.isDirty}
+      form={form}
       onClose={onClose}
-      actions={submit}
+      submitLabel={t(editing ? 'common.save' : 'jobs.apply.send')}
     >
       <VisitTimeField
         suggested={times}
@@ -141,6 +131,6 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
         }))}
         {...form.field('warrantyMonths')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,8 @@ import { TEXT_LENGTH } from '@/constants/limits';
 import { greetingSchema } from '@/domain/applications/schema';
 import { useApplying } from '@/hooks/applications/useApplicationActions';
 import { useForm } from '@/hooks/forms/useForm';
-import { Button } from '../ui/Button';
 import { TextField } from '../ui/forms/TextField';
-import { Sheet } from '../ui/overlays/Sheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 
 export function GreetingSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -20,11 +19,11 @@ export function GreetingSheet({ onClose }: { onClose(): void }): ReactElement {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('prices.greeting.title')}
-      hasUnsavedWork={form.isDirty}
+      form={form}
       onClose={onClose}
-      actions={<Button grow variant="accent" label={t('common.save')} onPress={form.submit} />}
+      submitLabel={t('common.save')}
     >
       <TextField
         multiline
@@ -34,6 +33,6 @@ export function GreetingSheet({ onClose }: { onClose(): void }): ReactElement {
         limit={TEXT_LENGTH.applicationMessage.max}
         {...form.field('greeting')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

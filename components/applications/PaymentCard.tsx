@@ -6,11 +6,10 @@ import { useForm } from '@/hooks/forms/useForm';
 import { useLanguage } from '@/lib/accounts/language';
 import { callServer } from '@/lib/server/callServer';
 import type { Booking } from '@/types/application';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { TextField } from '../ui/forms/TextField';
 import { MenuRow } from '../ui/MenuRow';
-import { Sheet } from '../ui/overlays/Sheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 
 /** Asks what a finished job cost, so that the next household knows what is usual. */
 export function PaymentCard({ booking }: { booking: Booking }): ReactElement {
@@ -46,20 +45,7 @@ function PaymentSheet({ initialValues, onClose }: PaymentSheetProps): ReactEleme
     onSubmit: (input) => callServer('recordPayment', input).then(onClose),
   });
   return (
-    <Sheet
-      title={t('prices.paid.title')}
-      hasUnsavedWork={form.isDirty}
-      onClose={onClose}
-      actions={
-        <Button
-          grow
-          variant="accent"
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormSheet title={t('prices.paid.title')} form={form} onClose={onClose} submitLabel={t('common.save')}>
       <TextField
         required
         label={t('prices.paid.label')}
@@ -67,6 +53,6 @@ function PaymentSheet({ initialValues, onClose }: PaymentSheetProps): ReactEleme
         keyboardType="decimal-pad"
         {...form.field('lei')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

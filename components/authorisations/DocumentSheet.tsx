@@ -8,11 +8,10 @@ import { showToast } from '@/lib/ui/toast';
 import type { Authorisation } from '@/types/category';
 import type { DraftPhoto } from '@/types/photo';
 import { PhotoField } from '../photos/PhotoField';
-import { Button } from '../ui/Button';
 import { ClockInput } from '../ui/forms/ClockInput';
 import { Field } from '../ui/forms/Field';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/overlays/Sheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 
 type DocumentSheetProps = { kind: Authorisation; onClose(): void };
 
@@ -34,19 +33,11 @@ export function DocumentSheet({ kind, onClose }: DocumentSheetProps): ReactEleme
   const { error, ...expiry } = form.field('expiresOn');
 
   return (
-    <Sheet
+    <FormSheet
       title={t('documents.title', { name: t(`authorisations.${kind}.name`) })}
-      hasUnsavedWork={form.isDirty}
+      form={form}
       onClose={onClose}
-      actions={
-        <Button
-          grow
-          variant="accent"
-          label={t('documents.send')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('documents.send')}
     >
       <Notice tone="info" icon="lock" message={t('documents.intro')} />
       <PhotoField
@@ -58,6 +49,6 @@ export function DocumentSheet({ kind, onClose }: DocumentSheetProps): ReactEleme
       <Field required label={t('documents.expiresOn')} error={error}>
         <ClockInput mode="date" label={t('documents.expiresOn')} invalid={Boolean(error)} {...expiry} />
       </Field>
-    </Sheet>
+    </FormSheet>
   );
 }

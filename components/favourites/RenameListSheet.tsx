@@ -4,9 +4,8 @@ import { LIST_NAME_LENGTH, listNameSchema, listNamesOf, matchListName } from '@/
 import { moveFavourites } from '@/hooks/favourites/useFavourites';
 import { useForm } from '@/hooks/forms/useForm';
 import type { KeptFavourite } from '@/types/favourite';
-import { Button } from '../ui/Button';
 import { TextField } from '../ui/forms/TextField';
-import { Sheet } from '../ui/overlays/Sheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 
 type RenameListSheetProps = { name: string; favourites: KeptFavourite[]; onClose(): void };
 
@@ -20,19 +19,11 @@ export function RenameListSheet({ name, favourites, onClose }: RenameListSheetPr
     onSubmit: ({ list }) => moveFavourites(members, matchListName(list, otherNames)).then(onClose),
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('favourites.lists.rename')}
-      hasUnsavedWork={form.isDirty}
+      form={form}
       onClose={onClose}
-      actions={
-        <Button
-          grow
-          variant="accent"
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('common.save')}
     >
       <TextField
         label={t('favourites.lists.name')}
@@ -42,6 +33,6 @@ export function RenameListSheet({ name, favourites, onClose }: RenameListSheetPr
         onSubmitEditing={form.submit}
         {...form.field('list')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

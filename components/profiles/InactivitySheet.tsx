@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/overlays/Sheet';
 import { plannedInactivity, weekAwayFrom } from '@/domain/profiles/availability';
 import { inactiveRangeSchema } from '@/domain/profiles/schema';
-import { wallClock } from '@/utils/romanianTime';
 import { useForm } from '@/hooks/forms/useForm';
-import { useNow } from '@/hooks/ui/useNow';
 import { useSaveInactivity } from '@/hooks/profiles/useSaveProfile';
+import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
+import { wallClock } from '@/utils/romanianTime';
+import { FormSheet } from '../ui/overlays/FormSheet';
 import { InactiveRangeFields } from './InactiveRangeFields';
 
 type InactivitySheetProps = { profile: InstallerProfile; onClose(): void };
@@ -23,21 +22,13 @@ export function InactivitySheet({ profile, onClose }: InactivitySheetProps): Rea
     onSubmit: (range) => save(range).then(onClose),
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('profile.inactivity.start')}
-      hasUnsavedWork={form.isDirty}
+      form={form}
       onClose={onClose}
-      actions={
-        <Button
-          grow
-          variant="accent"
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('common.save')}
     >
       <InactiveRangeFields from={form.field('inactiveFrom')} until={form.field('inactiveUntil')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -20,6 +20,7 @@ import { Card } from '../ui/Card';
 import { TextField } from '../ui/forms/TextField';
 import { MenuRow } from '../ui/MenuRow';
 import { Notice } from '../ui/Notice';
+import { FormSheet } from '../ui/overlays/FormSheet';
 import { Sheet } from '../ui/overlays/Sheet';
 import { HomeFields } from './HomeFields';
 
@@ -104,13 +105,8 @@ function AddressSheet({ onClose, ...whole }: SheetProps): ReactElement {
     },
   });
   return (
-    <Sheet
-      title={t('requests.add.address')}
-      hasUnsavedWork={form.isDirty}
-      onClose={onClose}
-      actions={<Button grow label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />}
-    >
+    <FormSheet title={t('requests.add.address')} form={form} onClose={onClose} submitLabel={t('common.save')}>
       <HomeFields unfolded form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }
