@@ -7,7 +7,7 @@ import { DISPLAYS } from './display';
 
 export const SCREENSHOTS = path.join(ROOT, '.run/screenshots');
 
-const README_SCENES = ['find', 'profile', 'new-request-filled', 'offers', 'jobs'];
+const README_SCENES = ['find', 'offers', 'conversation-household', 'visit-household-scheduled', 'jobs'];
 const SHEET = { width: 2500, height: 1750 };
 const GAP = 20;
 
