@@ -120,7 +120,7 @@ test('a visit is moved, the installer sets off and finishes, and the household c
   const cast = await addCast();
   const [household, installer] = await openBoth(openApp, cast, await jobIn('scheduled', cast));
   await expect(household.getByTestId('visit')).toHaveText(
-    /Time agreedTomorrow, 10:00.*Ioan Mureșan.*180\slei.*CallMessage$/,
+    /Time agreedTomorrow, 10:00.*Ioan Mureșan.*180\slei.*Call.Message$/,
   );
 
   await button(household, 'Propose another time').click();
