@@ -7,33 +7,22 @@ import { conversationIdOf } from '@/domain/conversations/schema';
 import { otherSide } from '@/domain/lifecycle/changes';
 import type { JobEvent } from '@/domain/lifecycle/events';
 import { postedRequest } from '@/domain/lifecycle/requestRules';
-import { bookedTime, isCounted, isPending, stopsBeingOpen, type Job } from '@/domain/lifecycle/state';
+import { isCounted, stopsBeingOpen, type Job } from '@/domain/lifecycle/state';
 import { decide } from '@/domain/lifecycle/table';
-import { overlapAround, overlaps } from '@/domain/visits/diary';
 import type { Application } from '@/types/application';
 import type { RequestContact, ServiceRequest } from '@/types/request';
 import { eraseTitleFromAlerts, notify } from '../alerts/notify';
 import { storeProfile } from '../directory/storeProfile';
 import { applicantRef, contactRef, table } from '../platform/collections';
-import { applicationIdOf } from '../platform/ids';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { clashesAfter } from './clashes';
 import { showContactsInMessages } from './contactsInMessages';
 import { recentJobs } from './dealings';
 import { jobOfApplication } from './readJob';
+import { writtenIn } from './written';
 
 // The one writer of a job's life cycle: statuses, the visit, the history and who may read the address.
-
-type Written = { requests: Map<string, ServiceRequest>; applications: Map<string, Application> };
-
-// One event can lead to others, and a transaction's reads never see its own writes.
-const writtenByWork = new WeakMap<Work, Written>();
-
-function writtenIn(work: Work): Written {
-  const written = writtenByWork.get(work) ?? { requests: new Map(), applications: new Map() };
-  writtenByWork.set(work, written);
-  return written;
-}
 
 function latest(work: Work, { request, application }: Job): Job {
   const { requests, applications } = writtenIn(work);
@@ -90,68 +79,16 @@ async function updateRivals(work: Work, before: ServiceRequest, request: Service
   );
 }
 
-/** This installer's other applications that name a time near this one, as they now stand. */
-async function othersNear(
-  work: Work,
-  { id, installerId }: Pick<Application, 'id' | 'installerId'>,
-  field: string,
-  time: Date,
-): Promise<Application[]> {
-  const { after, before } = overlapAround(time);
-  const own = table('applications').where('installerId', '==', installerId);
-  const found = await work.list(own.where(field, '>', after).where(field, '<', before));
-  return found
-    .filter((other) => other.id !== id)
-    .map((other) => writtenIn(work).applications.get(other.id) ?? other);
-}
-
-/** An installer may choose a time that overlaps a visit, but not from a screen that knew nothing of that visit. */
-export async function refuseUnseenClash(
-  work: Work,
-  installerId: string,
-  { request }: Job,
-  time: Date,
-): Promise<void> {
-  const others = await othersNear(
-    work,
-    { id: applicationIdOf(request.id, installerId), installerId },
-    'visit.at',
-    time,
-  );
-  if (others.some((other) => bookedTime(other))) throw refusal('failed-precondition', 'time_just_taken');
-}
-
-/** A time that has been agreed is no longer on offer to anyone else. */
-export async function claimTime(work: Work, booked: Application, time: Date): Promise<void> {
-  const [offered, proposed] = await Promise.all([
-    othersNear(work, booked, 'proposedAt', time),
-    othersNear(work, booked, 'visit.proposal.at', time),
-  ]);
-  const losers = [...offered.filter((other) => isPending(other, work.now)), ...proposed];
-  await sendToEach(work, losers, { type: 'lose_time', by: 'other_job' });
-}
-
-async function freeTime(work: Work, unbooked: Application, time: Date): Promise<void> {
-  const waiting = (await othersNear(work, unbooked, 'proposedAt', time)).filter(({ timeTaken }) => timeTaken);
-  for (const application of waiting) {
-    const { proposedAt } = application;
-    const visits = [unbooked, ...(await othersNear(work, unbooked, 'visit.at', proposedAt))];
-    if (!visits.some((visit) => overlaps(bookedTime(visit), proposedAt)))
-      await sendToEach(work, [application], { type: 'regain_time', by: 'other_job' });
-  }
-}
-
 /** What a change to the agreed time means for the installer's other jobs. */
 async function updateDiary(
   work: Work,
   before: Application | null,
   application: Application | null,
 ): Promise<void> {
-  const [freed, claimed] = [bookedTime(before), bookedTime(application)];
-  if (!application || isEqual(freed, claimed)) return;
+  const { losing, regaining } = await clashesAfter(work, before, application);
   await Promise.all([
-    freed && overlapAround(freed).before > work.now && freeTime(work, application, freed),
-    claimed && claimTime(work, application, claimed),
+    sendToEach(work, regaining, { type: 'regain_time', by: 'other_job' }),
+    sendToEach(work, losing, { type: 'lose_time', by: 'other_job' }),
   ]);
 }
 

@@ -24,7 +24,8 @@ import { refreshCopies, updateIfStale } from '../copies/copiedFacts';
 import { rebuildDirectory } from '../directory/rebuild';
 import { stillLive } from '../lifecycle/liveJobs';
 import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
-import { claimTime, sendEvent } from '../lifecycle/sendEvent';
+import { losersOf } from '../lifecycle/clashes';
+import { sendEvent, sendToEach } from '../lifecycle/sendEvent';
 import { readSubject } from '../moderation/subjects';
 import { changeEach } from '../platform/changeEach';
 import { applicantRef, contactRef, table, type Delivery } from '../platform/collections';
@@ -96,7 +97,8 @@ async function settleJob(work: Work, application: Application): Promise<void> {
   if (profile?.hidden) await sendEvent(work, job, { type: 'installer_leaves', by: 'moderator' });
   else if (isBlocked || hasLostAddress)
     await sendEvent(work, job, { type: 'separate', by: 'block', blocker: 'household' });
-  else if (time && time > work.now) await claimTime(work, application, time);
+  else if (time && time > work.now)
+    await sendToEach(work, await losersOf(work, application, time), { type: 'lose_time', by: 'other_job' });
 }
 
 type Format1Delivery = { sentRoutes: string[]; attempts: number; dueAt: Date | null };

@@ -4,7 +4,8 @@ import { visitChangeSchema } from '@/domain/visits/schema';
 import type { Role } from '@/types/user';
 import type { VisitChange } from '@/types/visit';
 import { ownJob, ownJobByApplication } from '../lifecycle/readJob';
-import { refuseUnseenClash, sendEvent } from '../lifecycle/sendEvent';
+import { refuseUnseenClash } from '../lifecycle/clashes';
+import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 
 // The schema has seen to it that each action has what it needs.
