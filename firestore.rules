@@ -91,6 +91,10 @@ service cloud.firestore {
       allow list: if moderatorAsksForAPage();
     }
 
+    match /agendas/{uid} {
+      allow get: if owns(uid);
+    }
+
     match /authorisations/{id} {
       allow list: if asksForAPage() && owns(resource.data.installerId);
     }

@@ -1,3 +1,4 @@
+import type { AgendaCalls } from './agenda';
 import type { AlertCalls } from './alert';
 import type { ApplicationCalls } from './application';
 import type { ConversationCalls } from './conversation';
@@ -11,6 +12,7 @@ import type { VisitCalls } from './visit';
 
 /** Every server call. The app and the functions are both checked against it. */
 type Calls = AccountCalls &
+  AgendaCalls &
   AlertCalls &
   ApplicationCalls &
   ConversationCalls &

@@ -1,3 +1,4 @@
+import type { Agenda } from './agenda';
 import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
 import type { Conversation, Message } from './conversation';
@@ -17,6 +18,7 @@ export type Release = { oldestAppVersion: string };
 export type Documents = {
   users: User;
   installers: InstallerProfile;
+  agendas: Agenda;
   authorisations: AuthorisationDocument;
   requests: ServiceRequest;
   applications: Application;

@@ -1,10 +1,13 @@
 import { account, accountRefusals } from './account';
+import { agenda, agendaRefusals } from './agenda';
 import { alerts } from './alerts';
 import { common, commonRefusals } from './common';
 import { documents } from './documents';
 import { conversations, conversationsRefusals } from './conversations';
 import { favourites } from './favourites';
+import { figures, figuresRefusals } from './figures';
 import { find } from './find';
+import { homes, homesRefusals } from './homes';
 import { jobs, jobsRefusals } from './jobs';
 import { legal } from './legal';
 import { moderation, moderationRefusals } from './moderation';
@@ -13,6 +16,7 @@ import { places } from './places';
 import { privacy } from './privacy';
 import { prices } from './prices';
 import { profile } from './profile';
+import { publicPage } from './publicPage';
 import { requests, requestsRefusals } from './requests';
 import { reviews, reviewsRefusals } from './reviews';
 import { safety } from './safety';
@@ -22,11 +26,14 @@ import { visits, visitsRefusals } from './visits';
 export const en = {
   ...common,
   account,
+  agenda,
   alerts,
   documents,
   conversations,
   favourites,
+  figures,
   find,
+  homes,
   jobs,
   legal,
   moderation,
@@ -35,6 +42,7 @@ export const en = {
   privacy,
   prices,
   profile,
+  publicPage,
   requests,
   reviews,
   safety,
@@ -43,7 +51,10 @@ export const en = {
   refusals: {
     ...commonRefusals,
     ...accountRefusals,
+    ...agendaRefusals,
     ...conversationsRefusals,
+    ...figuresRefusals,
+    ...homesRefusals,
     ...jobsRefusals,
     ...moderationRefusals,
     ...photosRefusals,

@@ -104,6 +104,7 @@ export const CALLABLES: Record<string, Callable> = {
     by: ['acceptedInstaller'],
     input: ({ requests }) => ({ applicationId: requests.assigned.applicationId }),
   },
+  changeAgenda: { by: INSTALLERS, input: () => ({ action: 'remove_entry', id: randomUUID() }) },
   changeVisit: {
     by: ['owner', 'acceptedInstaller'],
     input: (world) => ({ ...assigned(world), action: 'propose', at: daysFromNow(2, '10:00') }),

@@ -166,6 +166,12 @@ function ownRows({
       change: { displayName: 'Ana Pop' },
       update: mine,
     },
+    'an agenda': {
+      path: `agendas/${applicant.id}`,
+      document: { installerId: applicant.id },
+      where: { installerId: applicant.id },
+      get: ['applicant'],
+    },
     'a favourite': {
       path: saved.path,
       document: { ...saved.document, createdAt: new Date(), installer: { phone: applicant.phone } },

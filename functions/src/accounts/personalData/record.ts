@@ -95,6 +95,12 @@ export const PERSONAL_DATA: Rows = {
       storeProfile(work, await work.read(table('installers').doc(id)), undefined),
     kept: 'while in use',
   },
+  agendas: {
+    links: [
+      { field: 'installerId', role: 'installer', exported: { as: 'agenda', single: true }, erased: 'deleted' },
+    ],
+    kept: 'while in use',
+  },
   authorisations: {
     links: [
       {

@@ -1,0 +1,3 @@
+export const agenda = {};
+
+export const agendaRefusals = {};

@@ -1,0 +1,3 @@
+export const homes = {};
+
+export const homesRefusals = {};
