@@ -13,6 +13,7 @@ export const common = {
     list: 'List',
     map: 'Map',
     openSettings: 'Open settings',
+    copiedToShare: 'Copied. Paste it into a message.',
     otherLanguage: 'Română',
   },
   discard: {

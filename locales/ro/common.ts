@@ -13,6 +13,7 @@ export const common = {
     list: 'Listă',
     map: 'Hartă',
     openSettings: 'Deschide setările',
+    copiedToShare: 'Am copiat textul. Lipiți-l într-un mesaj.',
     otherLanguage: 'English',
   },
   discard: {
