@@ -1,6 +1,7 @@
 import type { Service } from '@/constants/services';
 import type { Authorisation, Category } from './category';
 import type { Located, Point } from './place';
+import type { Review } from './review';
 
 /** As `HH:mm`. An end before the start runs past midnight; 00:00–24:00 is all day. */
 export type Hours = { start: string; end: string };
@@ -12,6 +13,9 @@ export type WeeklySlot = Hours & { weekday: number };
 export type InactiveRange = { inactiveFrom: string | null; inactiveUntil: string | null };
 
 export type Rating = { ratingAvg: number; ratingCount: number };
+
+/** Each is null until there is enough to go by. */
+export type TrackRecord = { answerMinutes: number | null; keptPercent: number | null };
 
 export type InstallerProfile = Located &
   InactiveRange &
@@ -43,6 +47,10 @@ export type InstallerProfile = Located &
     /** Visible reviews with one star, two stars and so on. */
     starCounts: number[];
     completedJobs: number;
+    /** Written only by the server. */
+    trackRecord?: TrackRecord;
+    /** Whether anyone with the link may see the profile as a web page. */
+    publicPage?: boolean;
     hidden: boolean;
     hiddenReason: string | null;
     /** Counts the changes to its directory row, so that a phone can tell the newer of two copies. */
@@ -66,8 +74,25 @@ export type ProfileInput = Point &
         | 'authorisations'
         | 'takesEmergencies'
         | 'worksOnHolidays'
+        | 'publicPage'
       >
   >;
+
+/** Sent alone, it leaves the rest of the profile as it is. */
+export type PageSwitch = { publicPage: boolean };
+
+/** A review as the open web sees it. A reply can greet its reviewer by name, so it stays in the app. */
+export type PageReview = Pick<Review, 'stars' | 'text'> & {
+  /** Null once the author has left. */
+  initials: string | null;
+  /** As `YYYY-MM`. */
+  month: string;
+  isRepeat: boolean;
+  hasReply: boolean;
+};
+
+/** An installer's newest visible reviews, kept in one document while their public page is on. */
+export type PageReviews = { installerId: string; newest: PageReview[] };
 
 export type DocumentInput = { kind: Authorisation; photoKey: string; expiresOn: string };
 
