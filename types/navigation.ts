@@ -17,6 +17,7 @@ export type StackRoutes = {
   InstallerProfile: { installerId: string };
   ProfileEditor: undefined;
   MyReviews: undefined;
+  Figures: undefined;
   /** `editId` edits an open request; `copyId` starts from a closed one; `draftId` goes on with an unsent one. */
   NewRequest: { installerId?: string; editId?: string; copyId?: string; draftId?: string } | undefined;
   RequestDetail: { requestId: string };
@@ -24,6 +25,7 @@ export type StackRoutes = {
   Inbox: undefined;
   Blocked: undefined;
   Moderation: undefined;
+  Market: undefined;
   Conversation: { conversationId: string };
   ModerationNotice: { noticeId: string };
   Safety: undefined;
