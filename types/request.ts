@@ -43,6 +43,8 @@ export type ServiceRequest = Located &
     lookedCount: number;
     /** Without those that were withdrawn or removed. */
     applicationCount: number;
+    /** When its first application came, even if that was withdrawn later. */
+    answeredAt?: Date;
     redirectCount: number;
     /** What happened to the request itself. Each application holds its own part. */
     history: HistoryEntry[];

@@ -136,7 +136,7 @@ export const legal = {
       {
         heading: 'Who sees it',
         paragraphs: [
-          'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial.',
+          'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial. If the installer turns on their public page, anyone, search engines included, sees the profile without its pin, and the newest reviews with only their authors’ initials.',
           'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes by itself, or for 30 days after it is completed. Moderators never see them. Phone numbers, e-mails and addresses in a request’s text or a household’s name are hidden from all but that installer. A closed request is shown only to those who applied to it.',
           'Only its two sides read a conversation. If a message is reported, moderators see it and the two before and after it.',
         ],

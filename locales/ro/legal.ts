@@ -137,7 +137,7 @@ export const legal = {
       {
         heading: 'Cine le vede',
         paragraphs: [
-          'Toți utilizatorii cu cont văd profilul unui meșter, inclusiv telefonul și punctul de pe hartă, și recenziile lui, cu prenumele și inițiala fiecărui autor.',
+          'Toți utilizatorii cu cont văd profilul unui meșter, inclusiv telefonul și punctul de pe hartă, și recenziile lui, cu prenumele și inițiala fiecărui autor. Dacă meșterul își pornește pagina publică, oricine, inclusiv motoarele de căutare, vede profilul fără punctul de pe hartă și cele mai noi recenzii, doar cu inițialele autorilor.',
           'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până când vizita se anulează sau cererea se închide automat, ori timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată. Telefoanele, e-mailurile și adresele din textul cererii sau din numele clientului sunt ascunse pentru toți, în afară de acel meșter. O cerere închisă este văzută doar de cei care au trimis oferte.',
           'O conversație este citită doar de cele două părți. Dacă un mesaj este raportat, moderatorii îl văd împreună cu cele două dinainte și cele două de după.',
         ],

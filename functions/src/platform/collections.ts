@@ -4,6 +4,7 @@ import type { SentMessage } from '@/domain/alerts/pace';
 import type { Owed } from '@/domain/alerts/plan';
 import type { MaskedMessages, Message } from '@/types/conversation';
 import type { Documents } from '@/types/documents';
+import type { PageReviews } from '@/types/installer';
 import type { Case, Content, Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
 import type { Review } from '@/types/review';
@@ -51,6 +52,8 @@ export type Collections = Omit<Documents, 'messages'> & {
   keptRecords: KeptRecord;
   /** By review id. Rules cannot hide one field of a public review, so a hidden reply waits here. */
   withheldReplies: Expiring & Pick<Review, 'installerId' | 'reply'>;
+  /** By uid. */
+  pageReviews: PageReviews;
   deliveries: Delivery;
   /** By uid. */
   sentMessages: Expiring & { userId: string; sent: SentMessage[] };

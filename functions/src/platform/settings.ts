@@ -23,6 +23,7 @@ const SERVER_SETTINGS = object({
   APP_LINK_PREFIX: string()
     .default(`${APP_SCHEME}://`)
     .matches(/^[a-z]+:\/\/(\S+\/)?$/, '${path} must be an address that ends with a slash'),
+  APP_STORE_URL: string().url(),
   SMS_ALERTS: boolean().default(true).typeError('${path} must be true or false'),
   SMS_ALERTS_PER_DAY: cap(500),
   SMS_PREFIXES: string()

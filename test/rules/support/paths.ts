@@ -38,6 +38,7 @@ const SERVER_ONLY = [
   'maskedMessages',
   'media',
   'mediaFiles',
+  'pageReviews',
   'reports',
   'sentMessages',
   'signInCodes',

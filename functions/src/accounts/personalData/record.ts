@@ -128,6 +128,11 @@ export const PERSONAL_DATA: Rows = {
     kept: 'while in use',
   },
   reviews: REVIEW_DATA,
+  // A copy of reviews that are exported themselves. `storeReview` keeps it in step when their author leaves.
+  pageReviews: {
+    links: [{ field: 'installerId', role: 'installer', erased: 'deleted' }],
+    kept: 'while in use',
+  },
   favourites: {
     links: [
       {
