@@ -4,5 +4,6 @@ export type UploadInput = { key: string; base64: string };
 
 /** Answers only a request that carries the viewer's ID token. */
 export function photoUrl(functionsUrl: string, key: string, size: PhotoSize = 'full'): string {
-  return `${functionsUrl}/media-photo?key=${key}&size=${size}`;
+  // Phones keep a photo by its address for a year, and the plain address once gave a cropped thumbnail.
+  return `${functionsUrl}/media-photo?key=${key}&size=${size}${size === 'thumbnail' ? '&v=2' : ''}`;
 }

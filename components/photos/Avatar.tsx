@@ -17,7 +17,7 @@ export function Avatar({ name, photoKey, size = 56 }: AvatarProps): ReactElement
   );
   return (
     <View aria-hidden style={[frame, { width: size, height: size, backgroundColor: colors.accentTint }]}>
-      {photoKey ? <Thumbnail photoKey={photoKey} placeholder={letters} /> : letters}
+      {photoKey ? <Thumbnail whole photoKey={photoKey} placeholder={letters} /> : letters}
     </View>
   );
 }

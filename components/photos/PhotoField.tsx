@@ -40,7 +40,7 @@ export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | 
   return (
     <Field label={label} error={setback.error ? describeError(setback.error) : error}>
       <Row wrap top role="group" aria-label={label}>
-        <PhotoTiles photos={value} onRemove={askToRemove} />
+        <PhotoTiles photos={value} whole={max === 1} onRemove={askToRemove} />
         <AddPhotoTile
           label={t(`photos.add.${addition}.label`, count)}
           caption={t(`photos.add.${addition}.caption`, count)}
@@ -57,9 +57,11 @@ export function PhotoField({ error, ...list }: PhotoFieldProps): ReactElement | 
 /** They go in a wrapping row. */
 export function PhotoTiles({
   photos,
+  whole,
   onRemove,
 }: {
   photos: DraftPhoto[];
+  whole?: boolean;
   onRemove(photo: DraftPhoto): void;
 }): ReactElement {
   const uploads = useUploads();
@@ -73,6 +75,7 @@ export function PhotoTiles({
             key={photo.key}
             photoKey={photo.key}
             number={index + 1}
+            whole={whole}
             stage={stage}
             onPress={() => (stage === 'failed' ? startUploads([photo]) : setShownKey(photo.key))}
             onRemove={() => onRemove(photo)}

@@ -7,7 +7,9 @@ import { arePhotosAvailable } from '@/lib/photos/sources';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail, useThumbnailStyles } from './Thumbnail';
 
-export function PhotoGallery({ photoKeys }: { photoKeys: string[] }): ReactElement | null {
+type PhotoGalleryProps = { photoKeys: string[]; whole?: boolean };
+
+export function PhotoGallery({ photoKeys, whole }: PhotoGalleryProps): ReactElement | null {
   const { t } = useTranslation();
   const { frame } = useThumbnailStyles();
   const [shownKey, setShownKey] = useState<string | null>(null);
@@ -21,7 +23,7 @@ export function PhotoGallery({ photoKeys }: { photoKeys: string[] }): ReactEleme
             style={[frame, styles.square]}
             onPress={() => setShownKey(key)}
           >
-            <Thumbnail photoKey={key} />
+            <Thumbnail photoKey={key} whole={whole} />
           </Touchable>
         </View>
       ))}

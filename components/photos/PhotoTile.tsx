@@ -12,6 +12,7 @@ import { Thumbnail, useThumbnailStyles } from './Thumbnail';
 type PhotoTileProps = {
   photoKey: string;
   number: number;
+  whole?: boolean;
   /** Undefined for a photo that was saved earlier. */
   stage: Upload['stage'] | undefined;
   onPress(): void;
@@ -23,7 +24,14 @@ type AddPhotoTileProps = { label: string; caption: string; onPress(): void };
 /** Four fit across a card on a 390-point phone. */
 const TILE_SIDE = 78;
 
-export function PhotoTile({ photoKey, number, stage, onPress, onRemove }: PhotoTileProps): ReactElement {
+export function PhotoTile({
+  photoKey,
+  number,
+  whole,
+  stage,
+  onPress,
+  onRemove,
+}: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const { frame } = useThumbnailStyles();
   const styles = useStyles();
@@ -35,7 +43,7 @@ export function PhotoTile({ photoKey, number, stage, onPress, onRemove }: PhotoT
         style={[frame, styles.tile, stage === 'failed' && styles.failed]}
         onPress={onPress}
       >
-        {stage !== 'preparing' && <Thumbnail photoKey={photoKey} />}
+        {stage !== 'preparing' && <Thumbnail photoKey={photoKey} whole={whole} />}
         {stage && <Progress stage={stage} />}
       </Touchable>
       <Touchable aria-label={t('photos.remove.named', { number })} style={styles.corner} onPress={onRemove}>

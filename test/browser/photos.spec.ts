@@ -63,12 +63,13 @@ test('acceptance 6: a request is open with six photos, a seventh is refused, and
   });
 
   await button(page, 'Post the request').click();
-  await expectImages(galleryTiles(page), Array(6).fill('320×320'));
+  const thumbnails = ['240×320', '320×240', ...Array(4).fill('80×60')];
+  await expectImages(galleryTiles(page), thumbnails);
   await expect(page.getByText('Open', { exact: true }).filter({ visible: true })).toBeVisible();
 
   const job = await openApp(installer);
   await job.getByTestId('job-card').click();
-  await expectImages(galleryTiles(job), Array(6).fill('320×320'));
+  await expectImages(galleryTiles(job), thumbnails);
   await galleryTiles(job).first().click();
   await expectImages(job.getByRole('dialog'), ['1200×1600']);
   await button(job, 'Next photo').click();
@@ -111,24 +112,28 @@ test('fault: photo 4 of 6 fails, and the draft outlives a retry, a restart and a
   expect(await storedKeysOf(household)).toEqual(keys);
 });
 
-test('a profile picture reaches Find, stays there offline, and is wiped at sign-out', async ({ openApp }) => {
+test('fault: a wide logo reaches Find whole, stays there offline, and is wiped at sign-out', async ({
+  openApp,
+}) => {
   const editor = await openApp(await addInstaller());
   await editor.getByRole('tab', { name: 'Profile' }).click();
   await button(editor, 'Edit profile').click();
   await chooseFromGallery(
     editor,
-    [photoFile(await plainPicture().png().toBuffer(), 'image/png')],
+    [photoFile(await plainPicture(1200, 300).png().toBuffer(), 'image/png')],
     'Add a photo',
   );
+  await expect(uploadedTiles(editor).locator('img')).toHaveCSS('object-fit', 'contain');
   await editor.getByRole('button', { name: /^Save/ }).click();
   await expect(button(editor, 'Change the photo')).toBeHidden();
   await expect.poll(async () => (await table('installers').get()).docs[0].get('photoUrl')).toBeTruthy();
 
   const page = await openApp(await addUser());
-  await expectImages(page.getByRole('main'), ['320×320']);
+  await expectImages(page.getByRole('main'), ['320×80']);
+  await expect(page.locator('img[src^="blob:"]')).toHaveCSS('object-fit', 'contain');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Ioan Mureșan');
   await restartOffline(page);
-  await expectImages(page.getByRole('main'), ['320×320']);
+  await expectImages(page.getByRole('main'), ['320×80']);
 
   await page.context().setOffline(false);
   await page.getByRole('tab', { name: 'Account' }).click();

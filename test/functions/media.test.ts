@@ -49,9 +49,19 @@ describe('uploading', () => {
     });
     expect(await factsOf(await photoFor(owner, key, 'thumbnail'))).toEqual({
       ...upright,
-      width: 320,
+      width: 240,
       height: 320,
     });
+  });
+
+  test('fault: the thumbnail of a wide logo is whole, even one that 1.0.0 cut to a square', async () => {
+    const key = await upload(owner, await plainPicture(1200, 300).png().toBuffer());
+    const whole = { width: 320, height: 80 };
+    expect(await factsOf(await photoFor(owner, key, 'thumbnail'))).toMatchObject(whole);
+
+    await fileRef(key, 'thumbnail').set({ jpeg: await plainPicture(320, 320).jpeg().toBuffer() });
+    expect(await factsOf(await photoFor(owner, key, 'thumbnail'))).toMatchObject(whole);
+    expect(await factsOf((await fileRef(key, 'thumbnail').get()).data().jpeg)).toMatchObject(whole);
   });
 
   test('fault: an 800×600 JPEG with GPS tags keeps its size and loses the tags', async () => {

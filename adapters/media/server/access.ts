@@ -7,7 +7,8 @@ import { table } from '@/functions/src/platform/collections';
 import { Work } from '@/functions/src/platform/work';
 import type { PhotoSize } from '@/types/photo';
 import type { User } from '@/types/user';
-import { fileRef, isReport, media, type Media } from './documents';
+import { isReport, media, type Media } from './documents';
+import { readPhoto } from './readPhoto';
 
 async function isListed(installerId: string): Promise<boolean> {
   return (await table('installers').doc(installerId).get()).data()?.hidden === false;
@@ -60,5 +61,5 @@ async function maySee(viewer: User, { ownerId, usedBy }: Media): Promise<boolean
 export async function photoFor(viewer: User, key: string, size: PhotoSize): Promise<Buffer | undefined> {
   const stored = (await media.doc(key).get()).data();
   if (!stored || !(await maySee(viewer, stored))) return undefined;
-  return (await fileRef(key, size).get()).data()?.jpeg;
+  return readPhoto(key, size);
 }

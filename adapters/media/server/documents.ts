@@ -18,7 +18,8 @@ export const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
 
 export const media = firestore.collection('media').withConverter<Media>(dateConverter<Media>());
 
-type MediaFile = { jpeg: Buffer };
+/** Version 1.0.0 cut its thumbnails to a square, and its files lack `isWhole`. */
+type MediaFile = { jpeg: Buffer; isWhole?: true };
 
 const files = firestore.collection('mediaFiles').withConverter<MediaFile>(dateConverter<MediaFile>());
 

@@ -32,12 +32,12 @@ export async function encodePhoto(file: Buffer): Promise<Record<PhotoSize, Buffe
 
   // Loaded here, so that no other function's cold start pays for it.
   const { default: sharp } = await import('sharp');
-  const upright = (): Sharp =>
-    sharp(file, { autoOrient: true, limitInputPixels: MAX_PIXELS }).flatten({ background: 'white' });
-  return {
-    full: await storableJpeg(
-      upright().resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true }),
-    ),
-    thumbnail: await storableJpeg(upright().resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE)),
-  };
+  // Nothing is cropped here: only the place where a picture is drawn knows whether it is a logo.
+  const within = (edge: number): Promise<Buffer> =>
+    storableJpeg(
+      sharp(file, { autoOrient: true, limitInputPixels: MAX_PIXELS })
+        .flatten({ background: 'white' })
+        .resize(edge, edge, { fit: 'inside', withoutEnlargement: true }),
+    );
+  return { full: await within(PHOTO_LONG_EDGE), thumbnail: await within(THUMBNAIL_EDGE) };
 }

@@ -7,6 +7,7 @@ import { Work } from '@/functions/src/platform/work';
 import { photoUrl } from '../protocol';
 import { photoFor } from './access';
 import { erase, isReport, media } from './documents';
+import { readPhoto } from './readPhoto';
 
 // One transaction can change a photo's uses twice, and its reads never see its own writes.
 // So uses change by array operations, and only the sweep decides that none is left.
@@ -47,4 +48,5 @@ export const mediaKeeper: MediaKeeper = {
   },
   urlOf: (key) => photoUrl(settings().FUNCTIONS_URL, key),
   photoFor,
+  publicPhoto: readPhoto,
 };

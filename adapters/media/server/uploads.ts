@@ -29,7 +29,7 @@ export async function storePhoto(ownerId: string, key: string, file: Buffer): Pr
 
     await refuseIfHoarding(ownerId);
     work.set(ref, { ownerId, usedBy: [], sweepAt, createdAt: work.now });
-    PHOTO_SIZES.forEach((size) => work.set(fileRef(key, size), { jpeg: jpegs[size] }));
+    PHOTO_SIZES.forEach((size) => work.set(fileRef(key, size), { jpeg: jpegs[size], isWhole: true }));
   });
 }
 

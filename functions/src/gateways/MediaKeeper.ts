@@ -23,4 +23,6 @@ export interface MediaKeeper {
   urlOf(key: string): string | null;
   /** The JPEG, if this person may see it. Without this, the page behind a job's link shows no photos. */
   photoFor?(viewer: User, key: string, size: PhotoSize): Promise<Buffer | undefined>;
+  /** The JPEG of a key that the caller has found on a public page. Without this, those pages show no photos. */
+  publicPhoto?(key: string, size: PhotoSize): Promise<Buffer | undefined>;
 }
