@@ -106,5 +106,6 @@ export type AuthorisationDocument = DocumentInput & {
 
 export type InstallerCalls = {
   sendAuthorisation(input: DocumentInput): void;
-  saveProfile(input: ProfileInput): void;
+  /** With `publicPage` left out, the page stays as it is. */
+  saveProfile(input: ProfileInput | PageSwitch): void;
 };

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/Pill';
-import { isInactiveOn, isWorkingAt, nextOpening } from '@/domain/profiles/availability';
+import { isInactiveOn } from '@/domain/profiles/availability';
+import { availabilityBadges, type Availability } from '@/domain/profiles/words';
 import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
-import type { InactiveRange, InstallerProfile } from '@/types/installer';
+import type { InstallerProfile } from '@/types/installer';
 
 type AvailabilityPillsProps = {
-  installer: InactiveRange &
-    Pick<InstallerProfile, 'schedule' | 'takesEmergencies' | 'worksOnHolidays' | 'radiusKm'>;
+  installer: Availability & Pick<InstallerProfile, 'radiusKm'>;
   distanceKm?: number;
 };
 
@@ -18,31 +18,13 @@ export function AvailabilityPills({ installer, distanceKm }: AvailabilityPillsPr
   const { t } = useTranslation();
   const format = useFormat();
   const clock = wallClock(useNow());
-  if (installer.inactiveUntil && isInactiveOn(installer, clock.day)) {
-    return (
-      <Pill
-        tone="warning"
-        label={t('availability.inactive', { date: format.date(installer.inactiveUntil) })}
-      />
-    );
-  }
-
-  const opening = nextOpening(installer.schedule, clock, installer.worksOnHolidays);
-  const opens = opening && wallClock(opening);
+  const isInReach = distanceKm !== undefined && distanceKm <= installer.radiusKm;
   return (
     <>
-      {isWorkingAt(installer.schedule, clock, installer.worksOnHolidays) ? (
-        <Pill tone="success" label={t('availability.workingNow')} />
-      ) : (
-        opens && (
-          <Pill
-            tone="warning"
-            label={t('availability.opens', { day: format.day(opens.day), time: opens.time })}
-          />
-        )
-      )}
-      {installer.takesEmergencies && <Pill tone="late" label={t('availability.emergenciesShort')} />}
-      {distanceKm !== undefined && distanceKm <= installer.radiusKm && (
+      {availabilityBadges(installer, clock, t, format).map((badge) => (
+        <Pill key={badge.tone} {...badge} />
+      ))}
+      {isInReach && !isInactiveOn(installer, clock.day) && (
         <Pill tone="info" label={t('availability.coversYou')} />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scheduleDay, slotOn } from '@/domain/profiles/availability';
-import { useHoursText } from '@/hooks/profiles/useHoursText';
+import { hoursText } from '@/domain/profiles/words';
 import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
@@ -15,7 +15,6 @@ import { PillRow } from '../ui/PillRow';
 
 export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
-  const hoursText = useHoursText();
   const { day, weekday } = wallClock(useNow());
   const { description, city, radiusKm, cui } = profile;
   return (
@@ -39,6 +38,7 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
             label: t('time.today'),
             value: hoursText(
               slotOn(profile.schedule, scheduleDay({ day, weekday }, profile.worksOnHolidays)),
+              t,
             ),
           },
           {

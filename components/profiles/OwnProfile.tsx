@@ -14,6 +14,7 @@ import { InactivitySheet } from './InactivitySheet';
 import { ProfileChecklist } from './ProfileChecklist';
 import { ProfileCounters } from './ProfileCounters';
 import { ProfileHeader } from './ProfileHeader';
+import { ShareCard } from './ShareCard';
 
 export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactEle
           />
         )}
       </Card>
+      <ShareCard profile={profile} />
       <ProfileChecklist profile={profile} />
       {isChoosingDays && <InactivitySheet profile={profile} onClose={() => setIsChoosingDays(false)} />}
     </>

@@ -5,6 +5,7 @@ import { isInactiveOn } from '@/domain/profiles/availability';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useNow } from '@/hooks/ui/useNow';
 import { dial } from '@/lib/device/dialler';
+import { sharePage } from '@/lib/profiles/publicPage';
 import type { InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
 import { HeartButton } from '../favourites/HeartButton';
@@ -27,6 +28,15 @@ export function ProfileActions({ profile }: { profile: InstallerProfile }): Reac
       <Row>
         <Column grow>{call ?? <FindInstallerButton label={t('profile.gone.findAnother')} />}</Column>
         <HeartButton installerId={profile.userId} />
+        {profile.publicPage && !profile.hidden && (
+          <Button
+            iconOnly
+            variant="outline"
+            icon="share-2"
+            label={t('publicPage.recommend')}
+            onPress={() => sharePage(profile, 'recommendation')}
+          />
+        )}
       </Row>
       {!isAway && (
         <Button

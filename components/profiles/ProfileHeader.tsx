@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AvailabilityPills } from '../installers/AvailabilityPills';
 import { Avatar } from '../photos/Avatar';
@@ -14,15 +15,18 @@ import type { InstallerProfile } from '@/types/installer';
 import type { Origin } from '@/types/search';
 import { distanceKm } from '@/domain/places/distance';
 import { isLocalityCentre } from '@/domain/places/address';
+import { trackRecordText } from '@/domain/profiles/words';
 import { installerName } from '@/domain/accounts/names';
 
 type ProfileHeaderProps = { profile: InstallerProfile; origin?: Origin | null; children: ReactNode };
 
 /** Who the installer is and whether they can come, above the screen's main actions. */
 export function ProfileHeader({ profile, origin, children }: ProfileHeaderProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const name = installerName(profile);
+  const { answers, kept } = trackRecordText(profile, t);
   const found = origin && { distanceKm: distanceKm(origin, profile), isAtCentre: isLocalityCentre(profile) };
   return (
     <Card gap="sm" testID="profile-header">
@@ -43,6 +47,8 @@ export function ProfileHeader({ profile, origin, children }: ProfileHeaderProps)
         <Row wrap centred gap="xs">
           <AvailabilityPills installer={profile} distanceKm={found?.distanceKm} />
         </Row>
+        {answers && <IconLine icon="message-circle" text={answers} />}
+        {kept && <IconLine icon="check-circle" text={kept} />}
       </Column>
       {children}
     </Card>

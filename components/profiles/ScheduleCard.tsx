@@ -7,16 +7,15 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { plannedInactivity, scheduleDay, slotOn, WEEKDAYS } from '@/domain/profiles/availability';
 import { isHoliday } from '@/domain/profiles/holidays';
+import { hoursText } from '@/domain/profiles/words';
 import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { useHoursText } from '@/hooks/profiles/useHoursText';
 import { useNow } from '@/hooks/ui/useNow';
 import type { InstallerProfile } from '@/types/installer';
 
 export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const hoursText = useHoursText();
   const clock = wallClock(useNow());
   const away = plannedInactivity(profile, clock.day);
 
@@ -30,7 +29,7 @@ export function ScheduleCard({ profile }: { profile: InstallerProfile }): ReactE
       <Row key={weekday} accessible wrap gap="xs" testID="schedule-day">
         <Text {...look}>{format.weekday(weekday)}</Text>
         <Text {...look} style={styles.hours}>
-          {hoursText(hours)}
+          {hoursText(hours, t)}
         </Text>
       </Row>
     );

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { canShowMap, PinMap } from '../map/PinMap';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { areaText } from '@/domain/profiles/words';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { InstallerProfile } from '@/types/installer';
 
 export function ServiceAreaCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { userId, lat, lng, city, county, radiusKm } = profile;
+  const { userId, lat, lng, city, radiusKm } = profile;
   const pins = useMemo(() => [{ id: userId, lat, lng, label: city }], [userId, lat, lng, city]);
-  // București is its own county.
-  const place = [...new Set([city, format.whereabouts({ county, commune: null })])].join(', ');
   return (
     <Card title={t('profile.area')}>
-      <Text>{t('profile.areaDetail', { place, radiusKm })}</Text>
+      <Text>{areaText(profile, t, format)}</Text>
       {canShowMap() && (
         <PinMap
           height={200}

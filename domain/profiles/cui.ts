@@ -1,7 +1,7 @@
 import { cleanLine } from '@/utils/text';
 
 export type ParsedCui =
-  { digits: string } | { digits: null; fault: 'characters' | 'personalNumber' | 'length' | 'checkDigit' };
+  { code: string } | { code: null; fault: 'characters' | 'personalNumber' | 'length' | 'checkDigit' };
 
 const WEIGHTS = [7, 5, 3, 2, 1, 7, 5, 3, 2];
 const CNP_LENGTH = 13;
@@ -12,15 +12,20 @@ function checkDigitOf(body: string): string {
   return String(((sum * 10) % 11) % 10);
 }
 
-/** A business's tax code as it is typed, or pasted from an invoice: `C.U.I.: RO 18 547 290`. */
+/** What names the business. An RO before it says only that it pays VAT. */
+export function cuiDigits(code: string): string {
+  return code.replace(/^RO/, '');
+}
+
+/** A business's tax code as it is typed, or pasted from an invoice: `C.U.I.: RO 18 547 290` is `RO18547290`. */
 export function parseCui(typed: string): ParsedCui {
-  const digits = cleanLine(typed.normalize('NFKC'))
+  const code = cleanLine(typed.normalize('NFKC'))
+    .toUpperCase()
     .replace(/[\s.:-]/g, '')
-    .replace(/^(CUI|CIF)?(RO)?/i, '');
-  if (/\D/.test(digits)) return { digits: null, fault: 'characters' };
-  if (digits.length === CNP_LENGTH) return { digits: null, fault: 'personalNumber' };
-  if (!/^[1-9]\d{1,9}$/.test(digits)) return { digits: null, fault: 'length' };
-  return digits.endsWith(checkDigitOf(digits.slice(0, -1)))
-    ? { digits }
-    : { digits: null, fault: 'checkDigit' };
+    .replace(/^(CUI|CIF|CODFISCAL|CODTVA)/, '');
+  const digits = cuiDigits(code);
+  if (/\D/.test(digits)) return { code: null, fault: 'characters' };
+  if (digits.length === CNP_LENGTH) return { code: null, fault: 'personalNumber' };
+  if (!/^[1-9]\d{1,9}$/.test(digits)) return { code: null, fault: 'length' };
+  return digits.endsWith(checkDigitOf(digits.slice(0, -1))) ? { code } : { code: null, fault: 'checkDigit' };
 }

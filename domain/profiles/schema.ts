@@ -1,8 +1,19 @@
-import { array, boolean, number, object, string, type TestContext, type ValidationError } from 'yup';
+import {
+  array,
+  boolean,
+  mixed,
+  number,
+  object,
+  string,
+  type InferType,
+  type Schema,
+  type TestContext,
+  type ValidationError,
+} from 'yup';
 import { AUTHORISATIONS } from '@/constants/categories';
 import { TEXT_LENGTH, WORK_RADIUS_KM } from '@/constants/limits';
 import { SERVICE_NAMES } from '@/constants/services';
-import type { InactiveRange, ProfileInput } from '@/types/installer';
+import type { InactiveRange, PageSwitch, ProfileInput } from '@/types/installer';
 import { isCalendarDay, wallClock } from '@/utils/romanianTime';
 import { cleanLine } from '@/utils/text';
 import {
@@ -40,13 +51,11 @@ const optionalText = string()
   .default(null);
 
 const cui = optionalText
-  .transform((typed: unknown) => (typeof typed === 'string' ? (parseCui(typed).digits ?? typed) : typed))
+  .transform((typed: unknown) => (typeof typed === 'string' ? (parseCui(typed).code ?? typed) : typed))
   .test('cui', (typed, { createError }) => {
     if (typed === null) return true;
     const parsed = parseCui(typed);
-    return (
-      parsed.digits !== null || createError({ message: problem(`profile.problems.cui.${parsed.fault}`) })
-    );
+    return parsed.code !== null || createError({ message: problem(`profile.problems.cui.${parsed.fault}`) });
   });
 
 /** Both days of the range, or neither. */
@@ -115,4 +124,14 @@ export const profileSchema = inactiveRangeSchema.shape({
     .test('one a day', (slots) => new Set(slots.map((slot) => slot?.weekday)).size === slots.length),
   takesEmergencies: boolean().default(false),
   worksOnHolidays: boolean(),
+  publicPage: boolean(),
 });
+
+const pageSwitchSchema = object({ publicPage: boolean().required() });
+
+type ProfileOrSwitch = InferType<typeof profileSchema> | PageSwitch;
+
+/** The switch may come alone, so that it neither sends back a stale profile nor fails over one of its fields. */
+export const saveProfileSchema: Schema<ProfileOrSwitch> = mixed<ProfileOrSwitch>()
+  .defined()
+  .when(([input]) => (Object.keys(input ?? {}).join() === 'publicPage' ? pageSwitchSchema : profileSchema));

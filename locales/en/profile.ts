@@ -12,6 +12,14 @@ export const profile = {
   declaredNote: 'Declared by the installer and not checked by us. Ask to see the papers before work begins.',
   previewNote: 'This is how households see your profile.',
   hiddenNote: 'This profile is hidden, so households cannot see it.',
+  record: {
+    minutes: 'Usually answers within {{minutes}} min',
+    hours_one: 'Usually answers within an hour',
+    hours_other: 'Usually answers within {{count}} hours',
+    days_one: 'Usually answers within a day',
+    days_other: 'Usually answers within {{count}} days',
+    kept: 'Kept {{percent}}% of visits',
+  },
   gone: {
     title: 'This installer is no longer available',
     message: 'The profile has been removed from the app.',
@@ -59,7 +67,8 @@ export const profile = {
     isCompany: 'I work as a company',
     companyName: 'Company name',
     cui: 'CUI',
-    cuiHint: 'The tax code of your company or PFA, if you have one.',
+    cuiHint:
+      'The tax code of your company or PFA, if you have one. Start with RO if you are registered for VAT.',
     phone: 'Phone',
     phoneHint: 'This number is public: households call you on it.',
     photo: 'Photo or logo',

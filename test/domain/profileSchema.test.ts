@@ -63,7 +63,7 @@ test('a profile passes through the editor unchanged, less any time away that has
   const full = sampleProfile(user, {
     isCompany: true,
     companyName: 'Termo Ardeal SRL',
-    cui: '18547290',
+    cui: 'RO18547290',
     photoKey: 'logo',
     workPhotoKeys: ['one', 'two'],
     authorisations: ['iscir'],

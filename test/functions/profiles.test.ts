@@ -41,7 +41,7 @@ test('a first save lists the installer with cleaned fields, and a retry changes 
     ...ACTIVE,
     companyName: 'Termo Ardeal SRL',
     nameWords: expect.arrayContaining(['muresan', 'termo']),
-    cui: '18547290',
+    cui: 'RO18547290',
     phone: '+40744000222',
     categories: ['thermal', 'water'],
     lat: 46.77123,
@@ -59,13 +59,20 @@ test('a first save lists the installer with cleaned fields, and a retry changes 
 });
 
 test('saving never touches ratings, counters or the hidden flag', async () => {
-  const standing = { starCounts: [2, 0, 0, 0, 0], completedJobs: 3, hidden: true, hiddenReason: 'Spam' };
+  const standing = {
+    starCounts: [2, 0, 0, 0, 0],
+    completedJobs: 3,
+    trackRecord: { answerMinutes: 90, keptPercent: null },
+    hidden: true,
+    hiddenReason: 'Spam',
+  };
   const installer = await addInstaller(standing);
   const forged = {
     hidden: false,
     ratingAvg: 5,
     starCounts: [0, 0, 0, 0, 9],
     completedJobs: 99,
+    trackRecord: { answerMinutes: 1, keptPercent: 100 },
     featured: true,
   };
   await call(installer, 'saveProfile', { ...INPUT, ...forged, radiusKm: 50, companyName: 'Unused SRL' });
@@ -74,6 +81,15 @@ test('saving never touches ratings, counters or the hidden flag', async () => {
   expect(saved).toMatchObject({ ...standing, ratingAvg: 1, radiusKm: 50, companyName: null });
   expect(saved).not.toHaveProperty('featured');
   expect(await directoryRowsOf(installer)).toEqual([]);
+});
+
+test('a seen document outlasts an RO put before the CUI, but not another CUI', async () => {
+  const seenUntil = { iscir: dayFromToday(300) };
+  const installer = await addInstaller({ cui: '18547290', seenUntil });
+  await call(installer, 'saveProfile', { ...INPUT, cui: 'RO18547290' });
+  expect(await profileOf(installer)).toMatchObject({ cui: 'RO18547290', seenUntil });
+  await call(installer, 'saveProfile', { ...INPUT, cui: 'RO19' });
+  expect((await profileOf(installer)).seenUntil).toEqual({});
 });
 
 test('a profile that moves has one row, at its new place', async () => {

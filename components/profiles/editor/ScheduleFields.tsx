@@ -6,7 +6,7 @@ import { SwitchRow } from '../../ui/forms/SwitchRow';
 import { Text } from '../../ui/Text';
 import { inWeekOrder, USUAL_HOURS, WEEKDAYS } from '@/domain/profiles/availability';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { useHoursText } from '@/hooks/profiles/useHoursText';
+import { hoursText } from '@/domain/profiles/words';
 import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
 import type { Hours } from '@/types/installer';
 import { HoursInput } from './HoursInput';
@@ -14,7 +14,6 @@ import { HoursInput } from './HoursInput';
 export function ScheduleFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const hoursText = useHoursText();
   const { value: schedule, onChange } = form.field('schedule');
   const [first] = schedule;
   const isUneven = schedule.some(({ start, end }) => start !== first?.start || end !== first.end);
@@ -56,7 +55,7 @@ export function ScheduleFields({ form }: { form: ProfileForm }): ReactElement {
           small
           variant="tinted"
           icon="copy"
-          label={t('profile.schedule.copyHours', { hours: hoursText(first) })}
+          label={t('profile.schedule.copyHours', { hours: hoursText(first, t) })}
           onPress={() => onChange(schedule.map(({ weekday }) => ({ ...first, weekday })))}
         />
       )}

@@ -13,6 +13,7 @@ import { stillLive } from '../lifecycle/liveJobs';
 import { changeEach } from '../platform/changeEach';
 import { contactRef, table, type Collections } from '../platform/collections';
 import type { Work } from '../platform/work';
+import { storeReview } from '../reviews/storeReview';
 
 type Copy<Source, Holder> = {
   /** What is copied. A change to anything else refreshes nothing. */
@@ -57,9 +58,9 @@ function householdName({ displayName }: User): string {
 }
 
 /**
- * Each fact that is copied so that a list needs no read for each row, by its source. Three more copies change
+ * Each fact that is copied so that a list needs no read for each row, by its source. Four more copies change
  * in the commit that changes their source: a profile's directory row, a request's summary on its applications and alerts,
- * and a visit's `sharedUntil` on the contact document.
+ * a visit's `sharedUntil` on the contact document, and the reviews on a public page.
  */
 export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unknown>[] } = {
   installers: [
@@ -119,8 +120,10 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
     copy({
       facts: householdName,
       heldBy: (id) => [table('reviews').where('householdId', '==', id)],
-      write: (work, user, review, ref) =>
-        updateIfStale(work, ref, review, { authorName: householdName(user) }),
+      write: (work, user, before) =>
+        before.householdId === user.id &&
+        before.authorName !== householdName(user) &&
+        storeReview(work, { before, after: { ...before, authorName: householdName(user) } }),
     }),
     copy({
       facts: (user: User) => user.displayName,

@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/constants/app';
 import { describeProblem, type FieldProblems, type MessageValues } from '@/domain/input/problems';
 import { translatorFor, type RefusalReason } from '@/locales';
 import type { Language } from '@/types/user';
+import type { Link } from '../email/frame';
 import { refuseUnusable } from '../platform/input';
 import { logFailure } from '../platform/log';
 import { RUNTIME } from '../platform/runtime';
@@ -45,11 +46,16 @@ export function speak(c: PageContext, otherwise: Language): void {
   c.set('t', translatorFor(language));
 }
 
-export async function show(c: PageContext, { links = [], ...content }: Content): Promise<Response> {
+/** The same page in the other language. */
+export function otherLanguage(c: PageContext, query = c.req.query()): Link {
   const { language, t } = c.var;
-  const query = new URLSearchParams({ ...c.req.query(), lang: language === 'ro' ? 'en' : 'ro' });
-  const otherLanguage = { label: t('common.otherLanguage'), url: `?${query}` };
-  return c.html(await pageHtml({ ...content, links: [...links, otherLanguage] }, language), content.status);
+  const search = new URLSearchParams({ ...query, lang: language === 'ro' ? 'en' : 'ro' });
+  return { label: t('common.otherLanguage'), url: `?${search}` };
+}
+
+export async function show(c: PageContext, { links = [], ...content }: Content): Promise<Response> {
+  const page = pageHtml({ ...content, links: [...links, otherLanguage(c)] }, c.var.language);
+  return c.html(await page, content.status);
 }
 
 /** A posted form's fields, without any file. An oversized form is refused here, so no page can echo it. */

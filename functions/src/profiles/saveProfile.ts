@@ -6,7 +6,8 @@ import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
 import { declaredAuthorisations } from '@/domain/profiles/authorisations';
 import { inWeekOrder, isInactiveOn } from '@/domain/profiles/availability';
-import { profileSchema } from '@/domain/profiles/schema';
+import { cuiDigits } from '@/domain/profiles/cui';
+import { saveProfileSchema } from '@/domain/profiles/schema';
 import { ratingFrom, STARS } from '@/domain/reviews/ratings';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
@@ -15,8 +16,10 @@ import { liveApplicationsOf } from '../lifecycle/liveJobs';
 import { sendToEach } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { table } from '../platform/collections';
+import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { takeFreePlaces } from '../requests/freePlaces';
+import { copyToPage } from '../reviews/copyToPage';
 
 /** What only the server writes, as a new profile has it. */
 const FIRST_STANDING = {
@@ -29,8 +32,14 @@ const FIRST_STANDING = {
 
 const MATCHED_BY = ['categories', 'lat', 'lng', 'radiusKm', 'inactiveFrom', 'inactiveUntil'] as const;
 
-/** What a moderator compared an authorisation's document with. */
-const IDENTITY = ['displayName', 'companyName', 'cui'] as const;
+/** What a moderator compared an authorisation's document with. A business that starts paying VAT is the same one. */
+function identityOf({
+  displayName,
+  companyName,
+  cui,
+}: Pick<InstallerProfile, 'displayName' | 'companyName' | 'cui'>): (string | null)[] {
+  return [displayName, companyName, cui && cuiDigits(cui)];
+}
 
 /** About a metre. More digits would only lengthen the directory's rows. */
 function toFiveDecimals(degrees: number): number {
@@ -50,11 +59,33 @@ async function pauseOfferedTimes(work: Work, before: InactiveRange, after: Insta
   await sendToEach(work, paused, { type: 'lose_time', by: 'pause' });
 }
 
+/** The page's copy of the reviews exists only while the page is on. */
+async function followPageSwitch(
+  work: Work,
+  before: InstallerProfile | undefined,
+  { userId, publicPage }: InstallerProfile,
+): Promise<void> {
+  if (publicPage && !before?.publicPage) await copyToPage(work, userId);
+  if (!publicPage && before?.publicPage) work.delete(table('pageReviews').doc(userId));
+}
+
+async function switchPage(
+  work: Work,
+  before: InstallerProfile | undefined,
+  publicPage: boolean,
+): Promise<void> {
+  if (!before) throw refusal('not-found', 'not_found');
+  const after = { ...before, publicPage };
+  await Promise.all([storeProfile(work, before, after), followPageSwitch(work, before, after)]);
+}
+
 export const saveProfile = transactionCall(
-  { name: 'saveProfile', who: 'installer', perHour: 60, schema: profileSchema },
+  { name: 'saveProfile', who: 'installer', perHour: 60, schema: saveProfileSchema },
   async (work, caller, input) => {
     const ref = table('installers').doc(caller.id);
     const before = await work.read(ref);
+    if (!('displayName' in input)) return switchPage(work, before, input.publicPage);
+
     const after: InstallerProfile = {
       ...(before ?? FIRST_STANDING),
       ...input,
@@ -65,7 +96,7 @@ export const saveProfile = transactionCall(
       categories: CATEGORIES.filter((category) => input.categories.includes(category)),
       authorisations: declaredAuthorisations(input.authorisations),
       schedule: inWeekOrder(input.schedule),
-      ...(before?.seenUntil && !isEqual(pick(before, IDENTITY), pick(input, IDENTITY)) && { seenUntil: {} }),
+      ...(before?.seenUntil && !isEqual(identityOf(before), identityOf(input)) && { seenUntil: {} }),
     };
     await Promise.all([
       mediaKeeper.changePhotos(work, {
@@ -75,6 +106,7 @@ export const saveProfile = transactionCall(
         after: profileContent(after).photoKeys,
       }),
       storeProfile(work, before, after),
+      followPageSwitch(work, before, after),
       before && pauseOfferedTimes(work, before, after),
       !isEqual(before && pick(before, MATCHED_BY), pick(after, MATCHED_BY)) && takeFreePlaces(work, after),
     ]);

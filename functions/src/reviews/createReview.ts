@@ -63,8 +63,9 @@ export const createReview = transactionCall(
     const others = await reviewsBy(work, caller.id, installer.id);
     const recent = (await recentReviews(work, caller.id, others))[installer.id] ?? 0;
     const isHeld = recent >= REPEAT_LIMIT.count;
-    for (const other of others.filter(({ isRepeat }) => !isRepeat))
-      await storeReview(work, { before: other, after: { ...other, isRepeat: true } });
+    const marked = others
+      .filter(({ isRepeat }) => !isRepeat)
+      .map((other) => ({ before: other, after: { ...other, isRepeat: true } }));
 
     const review: Review = {
       id: ref.id,
@@ -82,7 +83,7 @@ export const createReview = transactionCall(
       replyHidden: false,
       createdAt: work.now,
     };
-    await storeReview(work, { after: review });
+    await storeReview(work, { after: review }, ...marked);
     await (isHeld ? holdForModerator(work, review) : announceReview(work, review));
     return { reviewId: ref.id };
   },

@@ -1,26 +1,35 @@
+import { isEqual, sumBy } from 'es-toolkit';
 import { ratingFrom } from '@/domain/reviews/ratings';
 import type { Review } from '@/types/review';
 import { storeProfile } from '../directory/storeProfile';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
+import { copyToPage, type ReviewChange } from './copyToPage';
 
-type ReviewChange = { before?: Review; after: Review } | { before: Review; after?: undefined };
-
-function countedStars(review: Review | undefined): number | undefined {
-  return review?.hidden ? undefined : review?.stars;
+function countsAs(review: Review | undefined, stars: number): number {
+  return Number(review?.stars === stars && !review.hidden);
 }
 
-/** The one way to write or delete a review, so that a rating always equals the visible reviews. */
-export async function storeReview(work: Work, change: ReviewChange): Promise<void> {
-  const { id, installerId } = change.after ?? change.before;
-  if (change.after) work.set(table('reviews').doc(id), change.after);
-  else work.delete(table('reviews').doc(id));
+/**
+ * The one way to write or delete a review, so that a rating and a public page always equal the visible reviews.
+ * One work's changes to one installer's reviews must come in one call.
+ */
+export async function storeReview(work: Work, ...changes: [ReviewChange, ...ReviewChange[]]): Promise<void> {
+  for (const change of changes) {
+    if (change.after) work.set(table('reviews').doc(change.after.id), change.after);
+    else work.delete(table('reviews').doc(change.before.id));
+  }
 
-  const [removed, added] = [countedStars(change.before), countedStars(change.after)];
-  const profile = removed !== added && (await work.read(table('installers').doc(installerId)));
+  const [first] = changes;
+  const { installerId } = first.after ?? first.before;
+  const profile = await work.read(table('installers').doc(installerId));
   if (!profile) return;
+  if (profile.publicPage) await copyToPage(work, installerId, changes);
+
   const starCounts = profile.starCounts.map(
-    (count, index) => count + Number(added === index + 1) - Number(removed === index + 1),
+    (count, index) =>
+      count + sumBy(changes, ({ before, after }) => countsAs(after, index + 1) - countsAs(before, index + 1)),
   );
-  await storeProfile(work, profile, { ...profile, starCounts, ...ratingFrom(starCounts) });
+  if (!isEqual(starCounts, profile.starCounts))
+    await storeProfile(work, profile, { ...profile, starCounts, ...ratingFrom(starCounts) });
 }
