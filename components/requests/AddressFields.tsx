@@ -3,30 +3,34 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { splitAddress } from '@/domain/places/address';
-import type { Home } from '@/domain/requests/draft';
-import { dwellingOf, PARTS_OF, type Dwelling } from '@/domain/requests/home';
+import type { Doorstep } from '@/domain/requests/draft';
+import { dwellingOf, PARTS_OF, type Dwelling } from '@/domain/requests/doorstep';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { AddressParts } from '@/types/request';
 import { TextField } from '../ui/forms/TextField';
 import { Row } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
 
-type AddressFieldsProps = { home: Home; error: string | undefined; onChange(address: AddressParts): void };
+type AddressFieldsProps = {
+  doorstep: Doorstep;
+  error: string | undefined;
+  onChange(address: AddressParts): void;
+};
 type PartProps = { label: string; value: string; onChange(value: string): void };
 
 const SHORT_PART_WIDTH = 80;
 const NEXT_KEY = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
 /** A flat has its block, stair, floor and number; a house has a landmark in their place. */
-export function AddressFields({ home, error, onChange }: AddressFieldsProps): ReactElement {
-  const { address } = home;
+export function AddressFields({ doorstep, error, onChange }: AddressFieldsProps): ReactElement {
+  const { address } = doorstep;
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const laterInputs = useRef<(TextInput | null)[]>([]);
   const [chosen, setChosen] = useState<Dwelling>();
   // What folds away is not sent, but comes back with its fields.
   const [setAside, putAside] = useState<Partial<AddressParts>>({});
-  const dwelling = dwellingOf(home, chosen);
+  const dwelling = dwellingOf(doorstep, chosen);
   const shortParts = ['number' as const, ...(dwelling === 'flat' ? PARTS_OF.flat : [])];
   const isLandmarkAtFault = (address.landmark ?? '').trim().length > address.street.length;
 

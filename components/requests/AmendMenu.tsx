@@ -22,7 +22,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { Notice } from '../ui/Notice';
 import { FormSheet } from '../ui/overlays/FormSheet';
 import { Sheet } from '../ui/overlays/Sheet';
-import { HomeFields } from './HomeFields';
+import { DoorstepFields } from './DoorstepFields';
 
 type SheetProps = WholeRequest & { onClose(): void };
 
@@ -106,7 +106,7 @@ function AddressSheet({ onClose, ...whole }: SheetProps): ReactElement {
   });
   return (
     <FormSheet title={t('requests.add.address')} form={form} onClose={onClose} submitLabel={t('common.save')}>
-      <HomeFields unfolded form={form} />
+      <DoorstepFields unfolded form={form} />
     </FormSheet>
   );
 }

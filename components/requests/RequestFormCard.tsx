@@ -8,7 +8,7 @@ import { Lockable } from '../ui/forms/Lockable';
 import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/forms/useForm';
 import { FaultFields } from './FaultFields';
-import { HomeFields } from './HomeFields';
+import { DoorstepFields } from './DoorstepFields';
 import { TargetNotice } from './TargetNotice';
 import { WindowFields } from './WindowFields';
 
@@ -16,7 +16,7 @@ type RequestFormCardProps = { form: Form<RequestDraft>; submitLabel: string; onS
 
 const SECTIONS = [
   { title: 'requests.form.what', Fields: FaultFields },
-  { title: 'requests.form.where', Fields: HomeFields },
+  { title: 'requests.form.where', Fields: DoorstepFields },
   { title: 'requests.form.when', Fields: WindowFields },
 ] as const;
 

@@ -12,7 +12,7 @@ import { locate } from '../places/bundle';
 import { countyByCode } from '../places/counties';
 import { distanceKm } from '../places/distance';
 import { isInactiveOn, isWorkingAt } from '../profiles/availability';
-import { SAME_HOME_KM } from '../requests/home';
+import { SAME_HOME_KM } from '../requests/doorstep';
 import { servicesIn } from '../services/choice';
 import { searchWork } from '../services/search';
 

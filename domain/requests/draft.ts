@@ -7,7 +7,7 @@ import { composeAddress, isLocalityCentre, splitAddress, villageIn } from '../pl
 import { knownChoice, type Need } from '../services/choice';
 import { endsTooSoon, morningOf, presetWindow, windowToTryAgain, type WindowPreset } from './window';
 
-export type Home = { address: AddressParts; location: ChosenLocation | null };
+export type Doorstep = { address: AddressParts; location: ChosenLocation | null };
 
 const NIGHT_ENDS = '06:00';
 
@@ -16,13 +16,13 @@ type Timing = TimeWindow & { preset: WindowPreset | null };
 
 /** The values of the request form. The id is made once, so that a retry finds the first try. */
 export type RequestDraft = Need &
-  Home &
+  Doorstep &
   Timing & { id: string; photos: DraftPhoto[]; targetInstallerId: string | null; replacesId: string | null };
 
 /** A stored request with its contact document, which is null once erased. */
 export type WholeRequest = { request: ServiceRequest; contact: RequestContact | null };
 
-export function unaddressedHome(location: ChosenLocation | null): Home {
+export function unaddressed(location: ChosenLocation | null): Doorstep {
   return { address: splitAddress(''), location };
 }
 
@@ -36,9 +36,9 @@ function comingMorning(now: Date): Timing {
   return time < NIGHT_ENDS ? { ...morningOf(day), preset: null } : presetTiming('tomorrowMorning', now);
 }
 
-export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
+export function blankDraft(id: string, doorstep: Doorstep, now: Date): RequestDraft {
   return {
-    ...home,
+    ...doorstep,
     ...comingMorning(now),
     id,
     category: null,
@@ -50,7 +50,7 @@ export function blankDraft(id: string, home: Home, now: Date): RequestDraft {
   };
 }
 
-function homeOf(placeId: number, { address, lat, lng }: RequestContact): Home {
+function doorstepOf(placeId: number, { address, lat, lng }: RequestContact): Doorstep {
   const point = { placeId, lat, lng };
   const village = villageIn(address);
   return {
@@ -64,7 +64,7 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
     ...pick(request, ['id', 'title', 'description', 'windowStart', 'windowEnd', 'targetInstallerId']),
     ...(contact?.original && pick(contact.original, ['title', 'description'])),
     category: request.category === 'unknown' ? null : request.category,
-    ...(contact ? homeOf(request.placeId, contact) : unaddressedHome(null)),
+    ...(contact ? doorstepOf(request.placeId, contact) : unaddressed(null)),
     photos: request.photoKeys.map((key) => ({ key })),
     ...knownChoice(request),
     preset: null,

@@ -4,8 +4,8 @@ import {
   draftToEdit,
   draftToRepost,
   resumedDraft,
-  unaddressedHome,
-  type Home,
+  unaddressed,
+  type Doorstep,
   type RequestDraft,
   type WholeRequest,
 } from '@/domain/requests/draft';
@@ -33,7 +33,7 @@ export function useDraftOpener({
   draftId,
 }: DraftOrigin): (() => OpenedDraft) | undefined {
   const { outbox, drafts } = useOutbox();
-  const [lastHome] = useLastHome();
+  const [lastHome] = useLastDoorstep();
   const [searchedNear] = useRememberedOrigin();
   if (!drafts || lastHome === undefined || searchedNear === undefined) return undefined;
 
@@ -46,7 +46,7 @@ export function useDraftOpener({
   };
   const fresh = (now: Date): RequestDraft => {
     if (original && call === 'editRequest') return draftToEdit(original);
-    const blank = blankDraft(randomUUID(), lastHome ?? unaddressedHome(searchedNear), now);
+    const blank = blankDraft(randomUUID(), lastHome ?? unaddressed(searchedNear), now);
     return original ? draftToRepost(original, blank, now) : blank;
   };
 
@@ -63,6 +63,6 @@ export function useDraftOpener({
   };
 }
 
-export function useLastHome(): ReturnType<typeof useRemembered<Home>> {
-  return useRemembered<Home>('lastHome', { secure: true });
+export function useLastDoorstep(): ReturnType<typeof useRemembered<Doorstep>> {
+  return useRemembered<Doorstep>('lastHome', { secure: true });
 }

@@ -11,7 +11,7 @@ import { showError, showToast } from '@/lib/ui/toast';
 import { useAutosave } from '../forms/useAutosave';
 import { useForm, type Form } from '../forms/useForm';
 import { useOutbox } from './useOutbox';
-import { useLastHome } from './useRequestDraft';
+import { useLastDoorstep } from './useRequestDraft';
 type DraftForm = Form<RequestDraft> & { drop(way: 'discard' | 'forget'): Promise<void> };
 
 /** A view of one draft in the outbox. Its sending goes on if the form is left, and shows again if it is reopened. */
@@ -22,7 +22,7 @@ export function useRequestForm(
 ): DraftForm {
   const { t } = useTranslation();
   const { outbox, sendingIds } = useOutbox();
-  const [, rememberHome] = useLastHome();
+  const [, rememberDoorstep] = useLastDoorstep();
 
   const form: Form<RequestDraft> = useForm({
     initialValues: draft,
@@ -34,7 +34,7 @@ export function useRequestForm(
       const requestId = await outbox.send({ call, draft: values }, input);
       if (!requestId) return;
       haptics.success();
-      if (call === 'postRequest') rememberHome(pick(values, ['address', 'location']));
+      if (call === 'postRequest') rememberDoorstep(pick(values, ['address', 'location']));
       if (requestId !== values.id) showToast(t('refusals.request_already_replaced'));
       onSent(requestId);
     },

@@ -10,7 +10,7 @@ import {
   withLocality,
 } from '@/domain/places/address';
 import { placeOfPin } from '@/domain/places/around';
-import { dwellingOf, withAddress, withLocation } from '@/domain/requests/home';
+import { dwellingOf, withAddress, withLocation } from '@/domain/requests/doorstep';
 import { formatterFor } from '@/domain/wording/format';
 
 function centreOf(name: string) {
@@ -58,7 +58,7 @@ test('the form starts as a flat in a town and a house in a village, unless the a
     { address: BLANK, location: { ...centreOf('Flămânzi'), village: 'Poiana' } },
     { address: { ...BLANK, flat: '3' }, location: VISAN },
   ];
-  expect(homes.map((home) => dwellingOf(home))).toEqual(['flat', 'house', 'house', 'flat']);
+  expect(homes.map((doorstep) => dwellingOf(doorstep))).toEqual(['flat', 'house', 'house', 'flat']);
 });
 
 describe('fault: a remembered home', () => {
@@ -69,10 +69,10 @@ describe('fault: a remembered home', () => {
   test('loses its pin to another street or number, and not to a detail', () => {
     expect(typing({ street: 'Str. Morii' })).toMatchObject({
       dropped: 'pin',
-      home: { location: centreOf('Cluj') },
+      doorstep: { location: centreOf('Cluj') },
     });
     expect(typing({ number: '140' }).dropped).toBe('pin');
-    expect(typing({ street: 'str teilor', flat: '3' }).home.location).toBe(pin);
+    expect(typing({ street: 'str teilor', flat: '3' }).doorstep.location).toBe(pin);
   });
 
   test('loses its street to another place, and not to a corrected pin or name', () => {
@@ -82,7 +82,7 @@ describe('fault: a remembered home', () => {
       { ...pin, lat: 46.781 },
       { ...pin, placeId: centreOf('Baciu').placeId },
     ];
-    expect(moves.map((to) => withLocation(known, to, known).home.address.street)).toEqual([
+    expect(moves.map((to) => withLocation(known, to, known).doorstep.address.street)).toEqual([
       '',
       '',
       'Str. Teilor',
@@ -91,17 +91,17 @@ describe('fault: a remembered home', () => {
   });
 
   test('loses its street even after a detail was changed, and a pin that had no street to a new one', () => {
-    expect(withLocation(typing({ flat: '3' }).home, centreOf('Turda'), known).dropped).toBe('address');
+    expect(withLocation(typing({ flat: '3' }).doorstep, centreOf('Turda'), known).dropped).toBe('address');
     const dropped = (['pin', 'device'] as const).map((source) => {
-      const home = { address: BLANK, location: { ...pin, source } };
-      return withAddress(home, { ...BLANK, street: 'Str. Nouă' }, home).dropped;
+      const doorstep = { address: BLANK, location: { ...pin, source } };
+      return withAddress(doorstep, { ...BLANK, street: 'Str. Nouă' }, doorstep).dropped;
     });
     expect(dropped).toEqual(['pin', undefined]);
   });
 
   test('keeps a street that was typed for the new place', () => {
-    const { home } = typing({ street: 'Str. Morii' });
-    expect(withLocation(home, centreOf('Turda'), known).home.address.street).toBe('Str. Morii');
+    const { doorstep } = typing({ street: 'Str. Morii' });
+    expect(withLocation(doorstep, centreOf('Turda'), known).doorstep.address.street).toBe('Str. Morii');
   });
 });
 

@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { blankDraft, unaddressedHome } from '@/domain/requests/draft';
+import { blankDraft, unaddressed } from '@/domain/requests/draft';
 import { createOutbox } from '@/lib/requests/outbox';
 import { fromJson, toJson } from '@/utils/storedDates';
 
 const settle = () => new Promise(setImmediate);
-const blank = blankDraft('draft', unaddressedHome(null), new Date());
+const blank = blankDraft('draft', unaddressed(null), new Date());
 
 /** A phone and a server on which every step waits its turn, so that the app can be killed between any two. */
 function world() {

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { locate } from '@/domain/places';
 import { composeAddress, namesBuilding, withLocality } from '@/domain/places/address';
-import type { Home, RequestDraft } from '@/domain/requests/draft';
-import { withAddress, withLocation, type HomeChange } from '@/domain/requests/home';
+import type { Doorstep, RequestDraft } from '@/domain/requests/draft';
+import { withAddress, withLocation, type DoorstepChange } from '@/domain/requests/doorstep';
 import type { Form } from '@/hooks/forms/useForm';
 import { LocationField } from '../places/LocationField';
 import { Button } from '../ui/Button';
@@ -12,10 +12,10 @@ import { IconLine } from '../ui/IconLine';
 import { Notice } from '../ui/Notice';
 import { AddressFields } from './AddressFields';
 
-type Dropped = { what: NonNullable<HomeChange['dropped']>; was: Partial<Home> };
+type Dropped = { what: NonNullable<DoorstepChange['dropped']>; was: Partial<Doorstep> };
 
 /** An address that is known already takes one line, until it is tapped. */
-export function HomeFields({
+export function DoorstepFields({
   form,
   unfolded,
 }: {
@@ -24,16 +24,16 @@ export function HomeFields({
 }): ReactElement {
   const { t } = useTranslation();
   const { address, location } = form.values;
-  const home = { address, location };
+  const doorstep = { address, location };
   // Null once the household has said that the two halves still belong together.
-  const [known, setKnown] = useState<Home | null>(home);
+  const [known, setKnown] = useState<Doorstep | null>(doorstep);
   const [dropped, setDropped] = useState<Dropped | null>(null);
   const written = composeAddress(address, location);
   const [isOpen, setIsOpen] = useState(unfolded ?? (!namesBuilding(written) && location?.source !== 'pin'));
   const [placeError, addressError] = [form.errorOf('placeId'), form.errorOf('address')];
   if (!isOpen && (placeError ?? addressError)) setIsOpen(true);
 
-  const apply = ({ home: changed, dropped: what }: HomeChange, replaced: Dropped['what']): void => {
+  const apply = ({ doorstep: changed, dropped: what }: DoorstepChange, replaced: Dropped['what']): void => {
     form.change(changed);
     if (what) setDropped({ what, was: what === 'pin' ? { location } : { address } });
     else if (dropped?.what === replaced) {
@@ -64,13 +64,13 @@ export function HomeFields({
         required
         label={t('requests.form.locality')}
         value={location}
-        onChange={(chosen) => apply(withLocation(home, chosen, known), 'pin')}
+        onChange={(chosen) => apply(withLocation(doorstep, chosen, known), 'pin')}
         error={placeError}
       />
       <AddressFields
-        home={home}
+        doorstep={doorstep}
         error={addressError}
-        onChange={(typed) => apply(withAddress(home, typed, known), 'address')}
+        onChange={(typed) => apply(withAddress(doorstep, typed, known), 'address')}
       />
       {dropped && (
         <Notice announced tone="info" message={t(`requests.form.dropped.${dropped.what}.message`)}>

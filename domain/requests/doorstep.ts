@@ -4,14 +4,14 @@ import { foldText } from '@/utils/text';
 import { knownPlace } from '../places';
 import { composeAddress } from '../places/address';
 import { distanceKm } from '../places/distance';
-import { unaddressedHome, type Home } from './draft';
+import { unaddressed, type Doorstep } from './draft';
 
 // An address and its pin describe one home. When one half of a known home is replaced, the other half goes,
 // or an installer would be sent to the new street by the old pin.
 
 export type Dwelling = 'house' | 'flat';
 
-export type HomeChange = { home: Home; dropped?: 'pin' | 'address' };
+export type DoorstepChange = { doorstep: Doorstep; dropped?: 'pin' | 'address' };
 
 /** The parts that only one kind of home has. */
 export const PARTS_OF: Record<Dwelling, (keyof AddressParts)[]> = {
@@ -25,19 +25,23 @@ const BUILDING_PARTS = ['street', 'number'] as const;
 export const SAME_HOME_KM = 0.5;
 
 /** The kind that the address says, then the one chosen, or else the usual one in such a place. */
-export function dwellingOf({ address, location }: Home, chosen?: Dwelling): Dwelling {
+export function dwellingOf({ address, location }: Doorstep, chosen?: Dwelling): Dwelling {
   if (PARTS_OF.flat.some((part) => address[part])) return 'flat';
   if (address.landmark) return 'house';
   const isInTown = !location || (!location.village && knownPlace(location.placeId).isUrban);
   return chosen ?? (isInTown ? 'flat' : 'house');
 }
 
-function differs(part: keyof AddressParts, address: AddressParts, known: Home): boolean {
+function differs(part: keyof AddressParts, address: AddressParts, known: Doorstep): boolean {
   return foldText(address[part] ?? '') !== foldText(known.address[part] ?? '');
 }
 
 /** `known` is the home that the form began with. */
-export function withAddress({ location }: Home, address: AddressParts, known: Home | null): HomeChange {
+export function withAddress(
+  { location }: Doorstep,
+  address: AddressParts,
+  known: Doorstep | null,
+): DoorstepChange {
   const isOldPin =
     location && known?.location && location.source !== 'centre' && distanceKm(known.location, location) === 0;
   // The device's position, with no address yet, is no home that a street could contradict.
@@ -47,9 +51,9 @@ export function withAddress({ location }: Home, address: AddressParts, known: Ho
     BUILDING_PARTS.some(
       (part) => differs(part, address, known) && (part === 'street' || known.address[part]),
     );
-  if (!isOldPin || !isElsewhere) return { home: { address, location } };
+  if (!isOldPin || !isElsewhere) return { doorstep: { address, location } };
   const { lat, lng } = knownPlace(location.placeId);
-  return { home: { address, location: { ...location, lat, lng, source: 'centre' } }, dropped: 'pin' };
+  return { doorstep: { address, location: { ...location, lat, lng, source: 'centre' } }, dropped: 'pin' };
 }
 
 function hasMoved(from: ChosenLocation, to: ChosenLocation): boolean {
@@ -58,13 +62,17 @@ function hasMoved(from: ChosenLocation, to: ChosenLocation): boolean {
   return distanceKm(from, to) > SAME_HOME_KM;
 }
 
-export function withLocation({ address }: Home, location: ChosenLocation, known: Home | null): HomeChange {
+export function withLocation(
+  { address }: Doorstep,
+  location: ChosenLocation,
+  known: Doorstep | null,
+): DoorstepChange {
   const isOldAddress =
     known &&
     composeAddress(known.address) !== '' &&
     composeAddress(address) !== '' &&
     !BUILDING_PARTS.some((part) => differs(part, address, known));
   return isOldAddress && known.location && hasMoved(known.location, location)
-    ? { home: unaddressedHome(location), dropped: 'address' }
-    : { home: { address, location } };
+    ? { doorstep: unaddressed(location), dropped: 'address' }
+    : { doorstep: { address, location } };
 }
