@@ -23,6 +23,9 @@ import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
 import { ConversationScreen } from './stack/conversation';
 import { HelpScreen } from './stack/help';
+import { HomeScreen } from './stack/home';
+import { HomeEditorScreen } from './stack/home-editor';
+import { HomesScreen } from './stack/homes';
 import { InboxScreen } from './stack/inbox';
 import { InstallerProfileScreen } from './stack/installer-profile';
 import { JobDetailScreen } from './stack/job-detail';
@@ -45,6 +48,10 @@ const WITH_WORDMARK = { headerShown: true, header: (): ReactElement => <AppHeade
 /** The screens that only one role has, below. */
 const ROLE_OF_SCREEN: Partial<Record<string, Role>> = {
   NewRequest: 'household',
+  BookCheck: 'household',
+  Homes: 'household',
+  Home: 'household',
+  HomeEditor: 'household',
   RequestDetail: 'household',
   JobDetail: 'installer',
   ProfileEditor: 'installer',
@@ -123,6 +130,10 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
           {member?.role === 'household' && (
             <>
               <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+              <Stack.Screen name="BookCheck" component={NewRequestScreen} />
+              <Stack.Screen name="Homes" component={HomesScreen} />
+              <Stack.Screen name="Home" component={HomeScreen} />
+              <Stack.Screen name="HomeEditor" component={HomeEditorScreen} />
               <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
             </>
           )}

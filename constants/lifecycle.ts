@@ -22,6 +22,7 @@ export const HISTORY_EVENTS = [
   'edited',
   'amended',
   'readdressed',
+  'turned_down',
   'applied',
   'revised',
   'withdrawn',

@@ -12,6 +12,8 @@ export const TEXT_LENGTH = {
   requestTitle: { min: 5, max: 80 },
   requestDescription: { min: 20, max: 1000 },
   requestNote: { min: 0, max: 300 },
+  homeLabel: { min: 1, max: 40 },
+  applianceName: { min: 0, max: 40 },
   address: { min: 0, max: 200 },
   applicationMessage: { min: 0, max: 500 },
   review: { min: 0, max: 1000 },

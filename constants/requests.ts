@@ -26,5 +26,12 @@ export const URGENT_WINDOW = { hours: 6, night: { from: '23:00', until: '12:00' 
 /** When an urgent request has no application, how many installers its household is sent to call. */
 export const INSTALLERS_TO_CALL = { afterMinutes: 20, count: 3 };
 
+/** How long a household waits for the one installer whom it asked, before it is offered others. */
+export const SILENCE_HOURS = 24;
+
+export const AGREEMENTS = ['call', 'link'] as const;
+/** How long after an agreed visit's time, or after its posting if that is later, the installer can confirm it. */
+export const HOURS_TO_CONFIRM = 48;
+
 /** How often a household can add a note or photos to one request. */
 export const MAX_NOTES = 5;

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { subHours } from 'date-fns/subHours';
+import { cloneDeepWith } from 'es-toolkit';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
 import { shortName } from '@/domain/accounts/names';
@@ -24,6 +26,11 @@ export const CLUJ = { placeId: 681290, lat: 46.7667, lng: 23.6 };
 /** A Romanian clock time, some days from today. */
 export function daysFromNow(days: number, time: string): Date {
   return instantAt(shiftDay(wallClock(new Date()).day, days), time);
+}
+
+/** The same, with every time in it moved back. */
+export function earlierBy<T>(hours: number, document: T): T {
+  return cloneDeepWith(document, (value) => (value instanceof Date ? subHours(value, hours) : undefined));
 }
 
 export function sampleUser(fields: Partial<User> = {}): User {
@@ -94,6 +101,7 @@ export function sampleRequest(household: User, fields: Partial<ServiceRequest> =
     windowStart: daysFromNow(1, '09:00'),
     windowEnd: daysFromNow(1, '12:00'),
     targetInstallerId: null,
+    onlyTarget: false,
     urgent: false,
     notifiedCount: 0,
   };

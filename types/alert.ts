@@ -1,3 +1,4 @@
+import type { Check } from '@/constants/homes';
 import type { ro } from '@/locales/ro';
 import type { Terms } from './application';
 import type { ServiceRequest, TimeWindow } from './request';
@@ -29,6 +30,7 @@ export type AlertFacts = Pick<ServiceRequest, 'category' | 'city'> & {
   estimate?: Terms['estimate'];
   /** When the visit that it bears on is, or was to be. */
   visitAt?: Date;
+  due?: { check: Check; on: string };
   installers?: NamedInstaller[];
   /** Their ids again, as a query cannot look inside the list above. */
   installerIds?: string[];

@@ -2,6 +2,7 @@ import type { AgendaCalls } from './agenda';
 import type { AlertCalls } from './alert';
 import type { ApplicationCalls } from './application';
 import type { ConversationCalls } from './conversation';
+import type { HomeCalls } from './home';
 import type { InstallerCalls } from './installer';
 import type { JobCalls } from './job';
 import type { ModerationCalls } from './moderation';
@@ -16,6 +17,7 @@ type Calls = AccountCalls &
   AlertCalls &
   ApplicationCalls &
   ConversationCalls &
+  HomeCalls &
   InstallerCalls &
   JobCalls &
   ModerationCalls &

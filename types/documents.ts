@@ -3,6 +3,7 @@ import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
 import type { Conversation, Message } from './conversation';
 import type { Favourite } from './favourite';
+import type { BookEntry, Home } from './home';
 import type { AuthorisationDocument, InstallerProfile } from './installer';
 import type { Block, Case, Decision, ModerationNotice } from './moderation';
 import type { ServiceRequest } from './request';
@@ -20,6 +21,8 @@ export type Documents = {
   installers: InstallerProfile;
   agendas: Agenda;
   authorisations: AuthorisationDocument;
+  homes: Home;
+  bookEntries: BookEntry;
   requests: ServiceRequest;
   applications: Application;
   conversations: Conversation;

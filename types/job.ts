@@ -12,7 +12,7 @@ export type ListedJob = ServiceRequest & { hasApplied: boolean };
 
 export type JobContact = Pick<
   RequestContact,
-  'address' | 'phone' | 'lat' | 'lng' | 'original' | 'originalNotes'
+  'address' | 'phone' | 'openerName' | 'lat' | 'lng' | 'original' | 'originalNotes'
 >;
 
 export type JobCalls = {

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Agreement } from './request';
 
 export type TabRoutes = {
   Find: undefined;
@@ -18,8 +19,30 @@ export type StackRoutes = {
   ProfileEditor: undefined;
   MyReviews: undefined;
   Figures: undefined;
-  /** `editId` edits an open request; `copyId` starts from a closed one; `draftId` goes on with an unsent one. */
-  NewRequest: { installerId?: string; editId?: string; copyId?: string; draftId?: string } | undefined;
+  NewRequest:
+    | {
+        installerId?: string;
+        /** Asks that installer alone, as `agreed` does. `sought` is the trade to start from. */
+        only?: boolean;
+        agreed?: Agreement;
+        sought?: string;
+        /** An open request to edit. */
+        editId?: string;
+        /** A closed one to post again. */
+        copyId?: string;
+        /** An unsent one to go on with. */
+        draftId?: string;
+        /** A past job whose installer is hired again. */
+        againId?: string;
+        /** A past job whose warranty is claimed. */
+        warrantyId?: string;
+      }
+    | undefined;
+  BookCheck: { checkId: string };
+  Homes: undefined;
+  Home: { homeId: string };
+  /** A new home starts from `requestId`'s address, or with `fromLast` from the one that the phone remembers. */
+  HomeEditor: { homeId?: string; requestId?: string; fromLast?: boolean } | undefined;
   RequestDetail: { requestId: string };
   JobDetail: { requestId: string };
   Inbox: undefined;

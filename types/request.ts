@@ -1,14 +1,20 @@
+import type { Check } from '@/constants/homes';
 import type { CANCEL_REASONS } from '@/constants/lifecycle';
-import type { REQUEST_STATUSES } from '@/constants/requests';
+import type { AGREEMENTS, REQUEST_STATUSES } from '@/constants/requests';
 import type { Category } from './category';
 import type { HistoryEntry } from './history';
+import type { ApplianceFacts, HomeChoice, Opener } from './home';
 import type { ChosenLocation, Located, Point } from './place';
 import type { ServiceChoice } from './service';
 import type { OrUnknown } from './unknown';
 
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 export type CancelReason = (typeof CANCEL_REASONS)[number];
-export type TimeWindow = { windowStart: Date; windowEnd: Date };
+/** How a visit that was settled outside the app came into it: after a call, or by the installer's link. */
+export type Agreement = (typeof AGREEMENTS)[number];
+
+/** An agreed visit is at its window's start. The rest of that window is the installer's time to confirm it. */
+export type TimeWindow = { windowStart: Date; windowEnd: Date; agreed?: Agreement | null };
 
 /** One that came only with photos has no text. */
 type Note = { id: string; text: string; at: Date };
@@ -29,6 +35,17 @@ export type ServiceRequest = Located &
     notes?: Note[];
     photoKeys: string[];
     targetInstallerId: string | null;
+    /** Nobody else is told of it, or can read it. */
+    onlyTarget: boolean;
+    /** When the one installer who was asked said no. */
+    declinedAt?: Date | null;
+    /** When their silence is long enough to suggest asking others. Null once it has been suggested. */
+    nudgeAt?: Date | null;
+    /** It may name a home that has been deleted since. */
+    homeId?: string | null;
+    appliance?: ApplianceFacts | null;
+    /** The due date that completing it moves. */
+    check?: Check | null;
     urgent: boolean;
     status: OrUnknown<RequestStatus>;
     cancelReason: CancelReason | null;
@@ -60,11 +77,26 @@ export type ServiceRequest = Located &
 export type RequestContent = Located &
   ServiceChoice &
   TimeWindow &
-  Pick<ServiceRequest, 'category' | 'title' | 'description' | 'photoKeys' | 'targetInstallerId' | 'urgent'>;
+  Pick<
+    ServiceRequest,
+    | 'category'
+    | 'title'
+    | 'description'
+    | 'photoKeys'
+    | 'targetInstallerId'
+    | 'onlyTarget'
+    | 'homeId'
+    | 'appliance'
+    | 'check'
+    | 'urgent'
+  >;
 
 export type RequestContact = Point & {
   address: string;
+  /** Of whoever opens the door. */
   phone: string;
+  /** Their name, when that is not the household. */
+  openerName?: string | null;
   householdId: string;
   /** What the household typed, where the request shows it masked. */
   original?: Pick<ServiceRequest, 'title' | 'description' | 'householdName'> | null;
@@ -75,6 +107,7 @@ export type RequestContact = Point & {
 };
 
 export type RequestInput = Point &
+  HomeChoice &
   ServiceChoice &
   Pick<ServiceRequest, 'id' | 'title' | 'description' | 'photoKeys' | 'placeId'> & {
     category: Category;
@@ -84,6 +117,11 @@ export type RequestInput = Point &
     windowStart: string;
     windowEnd: string;
     targetInstallerId?: string | null;
+    /** Left out of an edit, it stays as it is, like `agreed`, `opener` and the home. */
+    onlyTarget?: boolean;
+    agreed?: Agreement | null;
+    /** The home's, unless given. */
+    opener?: Opener | null;
     /** Left out, it stays as the edited or replaced request has it. */
     urgent?: boolean;
     /** The closed or called-off request that this one is posted in place of. */
@@ -103,6 +141,8 @@ export type RequestCalls = {
   correctAddress(
     input: { requestId: string } & Pick<RequestInput, 'address' | 'placeId' | 'lat' | 'lng' | 'source'>,
   ): void;
+  /** From the one installer who was asked. `confirm` takes the agreed time that they were shown. */
+  answerRequest(input: { requestId: string; answer: 'decline' | 'confirm'; at?: string }): void;
   lookAtRequest(input: { requestId: string }): void;
   cancelRequest(input: { requestId: string }): void;
   /** `cameAfterAll` takes back a reported no-show. */

@@ -14,6 +14,8 @@ export type Review = {
   replyHidden: boolean;
   /** Its household has reviewed this installer more than once. */
   isRepeat?: boolean;
+  /** Its job was settled outside the app, and then entered by both sides. */
+  wasAgreed?: boolean;
   /** Hidden only until a moderator has looked. */
   isHeld?: boolean;
   createdAt: Date;

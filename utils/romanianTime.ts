@@ -36,6 +36,14 @@ export function shiftDay(day: string, days: number): string {
   return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+/** A day that the later month lacks becomes its last: a year after 29 February is 28 February. */
+export function shiftMonths(day: string, months: number): string {
+  const date = new Date(day);
+  const on = (monthsLater: number, dayOfMonth: number): number =>
+    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthsLater, dayOfMonth);
+  return new Date(Math.min(on(months, date.getUTCDate()), on(months + 1, 0))).toISOString().slice(0, 10);
+}
+
 /** By Romanian clocks, so that a change of the hour in between does not count. */
 export function isMoreDaysAfter(later: Date, days: number, earlier: Date): boolean {
   const [end, start] = [wallClock(later), wallClock(earlier)];

@@ -1,14 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AgainForm, CheckForm, VisitForm, WarrantyForm } from '@/components/requests/FilledForms';
 import { FormFromRequest } from '@/components/requests/FormFromRequest';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
-import type { ScreenProps } from '@/types/navigation';
+import { AGREEMENTS } from '@/constants/requests';
+import type { ScreenProps, StackRoutes } from '@/types/navigation';
 
-export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>): ReactElement {
-  const { t } = useTranslation();
-  const { installerId, editId, copyId, draftId } = route.params ?? {};
+type Params = NonNullable<StackRoutes['NewRequest']> & Partial<StackRoutes['BookCheck']>;
+
+function FormFor({ params, onSaved }: { params: Params; onSaved(requestId: string): void }): ReactElement {
+  const { installerId, editId, copyId, draftId, checkId, againId, warrantyId, only, sought } = params;
   const originalId = editId ?? copyId;
+  const agreed = AGREEMENTS.find((one) => one === params.agreed);
+
+  if (originalId)
+    return (
+      <FormFromRequest
+        requestId={originalId}
+        call={editId ? 'editRequest' : 'postRequest'}
+        onSaved={onSaved}
+      />
+    );
+  if (checkId) return <CheckForm checkId={checkId} onSaved={onSaved} />;
+  if (againId) return <AgainForm requestId={againId} onSaved={onSaved} />;
+  if (warrantyId) return <WarrantyForm entryId={warrantyId} onSaved={onSaved} />;
+  if (installerId && (only || agreed)) return <VisitForm {...{ installerId, sought, agreed, onSaved }} />;
+  return <RequestForm call="postRequest" draftId={draftId} installerId={installerId} onSaved={onSaved} />;
+}
+
+export function NewRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewRequest' | 'BookCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const params: Params = route.params ?? {};
 
   const showRequest = (requestId: string): void => {
     // On a weak signal the person may have moved on before the answer came.
@@ -16,17 +42,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   };
 
   return (
-    <Screen title={t(editId ? 'requests.form.editTitle' : 'requests.form.newTitle')}>
+    <Screen title={t(params.editId ? 'requests.form.editTitle' : 'requests.form.newTitle')}>
       <ScrollBody>
-        {originalId ? (
-          <FormFromRequest
-            requestId={originalId}
-            call={editId ? 'editRequest' : 'postRequest'}
-            onSaved={showRequest}
-          />
-        ) : (
-          <RequestForm call="postRequest" draftId={draftId} installerId={installerId} onSaved={showRequest} />
-        )}
+        {/* A reminder or a link that is opened over the form starts its own request. */}
+        <FormFor key={JSON.stringify(params)} params={params} onSaved={showRequest} />
       </ScrollBody>
     </Screen>
   );

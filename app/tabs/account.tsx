@@ -6,6 +6,7 @@ import { DetailsCard } from '@/components/accounts/DetailsCard';
 import { LanguageCard } from '@/components/accounts/LanguageCard';
 import { SignInMethods } from '@/components/accounts/SignInMethods';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { HomesLink } from '@/components/homes/HomesLink';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/frame/Screen';
@@ -15,7 +16,7 @@ import { useAccount } from '@/hooks/accounts/useAccount';
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { moderator } = useAccount();
+  const { role, moderator } = useAccount();
   return (
     <ScrollBody>
       <TabTitle title={t('tabs.Account')} />
@@ -24,6 +25,7 @@ export function AccountScreen(): ReactElement {
       <AlertSettings />
       <LanguageCard />
       <Card gap="xs">
+        {role === 'household' && <HomesLink />}
         {moderator && (
           <MenuRow
             icon="shield"

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HomesLink } from '@/components/homes/HomesLink';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { REQUEST_TONES } from '@/components/requests/RequestStatusPill';
 import { UnsentRequests } from '@/components/requests/UnsentRequests';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
 import { REQUEST_STATUSES } from '@/constants/requests';
+import { SPACE } from '@/constants/theme';
 import { requestStatusAt } from '@/domain/lifecycle/state';
 import { useOwnRequests } from '@/hooks/requests/useOwnRequests';
 import { useNow } from '@/hooks/ui/useNow';
@@ -49,6 +53,9 @@ export function RequestsScreen(): ReactElement {
       header={
         <>
           <TabTitle title={t('tabs.Requests')} action={!isEmpty && newRequest} />
+          <Card style={styles.homes}>
+            <HomesLink />
+          </Card>
           <UnsentRequests />
         </>
       }
@@ -61,3 +68,5 @@ export function RequestsScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ homes: { paddingVertical: SPACE.xs } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accountDetailsSchema } from '@/domain/accounts/schema';
+import { ACCOUNT_DETAILS_SCHEMAS } from '@/domain/accounts/schema';
 import { formatPhone } from '@/domain/input/phones';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useForm } from '@/hooks/forms/useForm';
@@ -16,7 +16,7 @@ export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
   const stored = { displayName, phone: formatPhone(phone) };
   const form = useForm({
     initialValues: stored,
-    schema: accountDetailsSchema,
+    schema: ACCOUNT_DETAILS_SCHEMAS[role],
     onSubmit: async (details) => {
       await callServer('updateAccount', details);
       onClose();

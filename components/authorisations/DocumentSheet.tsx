@@ -1,15 +1,15 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { documentSchema } from '@/domain/profiles/authorisations';
 import { useForm } from '@/hooks/forms/useForm';
-import { finishUploads, releaseLocalCopies } from '@/lib/photos/uploads';
+import { useReleasedOnClose } from '@/hooks/photos/useReleasedOnClose';
+import { finishUploads } from '@/lib/photos/uploads';
 import { callServer } from '@/lib/server/callServer';
 import { showToast } from '@/lib/ui/toast';
 import type { Authorisation } from '@/types/category';
 import type { DraftPhoto } from '@/types/photo';
 import { PhotoField } from '../photos/PhotoField';
-import { ClockInput } from '../ui/forms/ClockInput';
-import { Field } from '../ui/forms/Field';
+import { DayField } from '../ui/forms/DayField';
 import { Notice } from '../ui/Notice';
 import { FormSheet } from '../ui/overlays/FormSheet';
 
@@ -28,9 +28,7 @@ export function DocumentSheet({ kind, onClose }: DocumentSheetProps): ReactEleme
       showToast(t('documents.sent'));
     },
   });
-  const releasePhotos = useEffectEvent(() => releaseLocalCopies(form.values.photos));
-  useEffect(() => () => void releasePhotos(), []);
-  const { error, ...expiry } = form.field('expiresOn');
+  useReleasedOnClose(form.values.photos);
 
   return (
     <FormSheet
@@ -46,9 +44,7 @@ export function DocumentSheet({ kind, onClose }: DocumentSheetProps): ReactEleme
         {...form.field('photos')}
         error={form.errorOf('photoKey')}
       />
-      <Field required label={t('documents.expiresOn')} error={error}>
-        <ClockInput mode="date" label={t('documents.expiresOn')} invalid={Boolean(error)} {...expiry} />
-      </Field>
+      <DayField required label={t('documents.expiresOn')} {...form.field('expiresOn')} />
     </FormSheet>
   );
 }

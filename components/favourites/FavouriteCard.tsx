@@ -6,7 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { isInactiveOn } from '@/domain/profiles/availability';
+import { useNow } from '@/hooks/ui/useNow';
 import type { FavouriteInstaller } from '@/types/favourite';
+import { wallClock } from '@/utils/romanianTime';
 import { HeartButton } from './HeartButton';
 
 type FavouriteCardProps = { favourite: FavouriteInstaller; isBlocked: boolean; onChooseList(): void };
@@ -15,6 +18,7 @@ export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteC
   const { installerId, installer, former } = favourite;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = wallClock(useNow()).day;
   const heart = <HeartButton installerId={installerId} />;
 
   // The row stays, since a hidden profile can be restored and a block lifted.
@@ -45,12 +49,22 @@ export function FavouriteCard({ favourite, isBlocked, onChooseList }: FavouriteC
   const { name } = installer;
   return (
     <InstallerCard installer={installer}>
+      {!isInactiveOn(installer, today) && (
+        <Button
+          small
+          variant="tinted"
+          icon="repeat"
+          label={t('homes.again.favourite')}
+          spokenLabel={t('homes.again.favouriteNamed', { name })}
+          onPress={() => navigation.navigate('NewRequest', { installerId, only: true })}
+        />
+      )}
       <Row>
         <Row grow wrap>
           <Button
             grow
             small
-            variant="tinted"
+            variant="quiet"
             icon="user"
             label={t('favourites.profile')}
             spokenLabel={t('favourites.profileOf', { name })}

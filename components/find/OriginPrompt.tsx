@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
+import { SearchNearHome } from '../homes/HomeChips';
 
 type OriginPromptProps = { failure: LocationFailure | undefined; onChoose(location: ChosenLocation): void };
 
@@ -23,6 +24,7 @@ export function OriginPrompt({ failure, onChoose }: OriginPromptProps): ReactEle
         {t('find.origin.question')}
       </Text>
       <Text>{t('find.origin.reason')}</Text>
+      <SearchNearHome onChoose={onChoose} />
       {failure || choosesByHand ? (
         <LocationPicker failure={failure} onChoose={onChoose} />
       ) : (

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
+import { SearchNearHome } from '../homes/HomeChips';
 import { useViewChoice, type ResultsView } from '../map/ViewToggle';
 import { LikelyTowns } from '../places/LikelyTowns';
 import { LocationPicker } from '../places/LocationPicker';
@@ -114,6 +115,7 @@ export function SearchPanel(props: SearchPanelProps): ReactElement {
 
       {sheet === 'origin' && (
         <Sheet title={t('find.origin.label')} onClose={close}>
+          <SearchNearHome onChoose={chooseOrigin} />
           {origin.source === 'device' && <LikelyTowns value={origin} onChange={chooseOrigin} />}
           <LocationPicker onChoose={chooseOrigin} />
         </Sheet>

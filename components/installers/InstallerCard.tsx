@@ -11,10 +11,10 @@ import { RatingLine } from '@/components/ui/RatingLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isInactiveOn } from '@/domain/profiles/availability';
+import { useCallInstaller } from '@/hooks/requests/useRecentCalls';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useNow } from '@/hooks/ui/useNow';
-import { dial } from '@/lib/device/dialler';
 import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
@@ -50,6 +50,7 @@ export function InstallerCard({
   const navigation = useNavigation();
   const isAway = isInactiveOn(installer, wallClock(useNow()).day);
   const isCramped = useIsCramped();
+  const call = useCallInstaller();
 
   const distance = km !== undefined && format.distanceTo({ distanceKm: km, isAtCentre }, isOriginExact);
   const trades = new Set([...sought.filter((category) => categories.includes(category)), ...categories]);
@@ -64,7 +65,7 @@ export function InstallerCard({
       label={t('call.action')}
       spokenLabel={t('call.named', { name })}
       style={!isCramped && styles.call}
-      onPress={() => dial(phone)}
+      onPress={() => call(installer, [...trades][0])}
     />
   );
 

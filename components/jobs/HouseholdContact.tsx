@@ -12,7 +12,7 @@ import type { JobContact } from '@/types/job';
 type HouseholdContactProps = { contact: JobContact; city: string; withCall?: boolean };
 
 export function HouseholdContact({
-  contact: { address, phone },
+  contact: { address, phone, openerName },
   city,
   withCall,
 }: HouseholdContactProps): ReactElement {
@@ -23,6 +23,7 @@ export function HouseholdContact({
         <Text selectable variant="label" color="heading">
           {address ? withLocality(address, city) : t('jobs.detail.pinOnly')}
         </Text>
+        {Boolean(openerName) && <Text>{t('homes.opener.line', { name: openerName })}</Text>}
         <Text selectable>{formatPhone(phone)}</Text>
       </Column>
       {withCall && (

@@ -22,6 +22,7 @@ import { Row } from '../ui/Layout';
 import { LoadState } from '../ui/lists/LoadState';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { ConfirmCard, DeclineButton } from './AnswerCards';
 import { InactiveNotice } from './InactiveNotice';
 
 type JobApplicationProps = {
@@ -73,7 +74,18 @@ function Standing(props: JobApplicationProps & { earlier?: Terms; onApply(): voi
     );
   }
   if (application.data === undefined && isOnline) return <LoadState source={application} />;
-  if (refusal === null) return <ApplyCard request={request} earlier={earlier} onApply={onApply} />;
+  if (refusal === null) {
+    return (
+      <>
+        {request.agreed ? (
+          <ConfirmCard request={request} onApply={onApply} />
+        ) : (
+          <ApplyCard request={request} earlier={earlier} onApply={onApply} />
+        )}
+        {request.onlyTarget && <DeclineButton requestId={request.id} />}
+      </>
+    );
+  }
   return (
     <>
       {refusal === 'applicant_inactive' ? (

@@ -19,7 +19,18 @@ export function JobPills({ request }: JobFactProps): ReactElement {
   return (
     <>
       {request.urgent && <UrgentPill />}
-      {isAskedFor && <Pill tone="chosen" label={t('jobs.card.askedForYou')} />}
+      {isAskedFor && (
+        <Pill
+          tone="chosen"
+          label={t(
+            request.agreed
+              ? 'homes.agreed.pill'
+              : request.onlyTarget
+                ? 'homes.only.forYou'
+                : 'jobs.card.askedForYou',
+          )}
+        />
+      )}
       <Pill label={t(`categories.${request.category}.short`)} />
     </>
   );

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { installerName } from '@/domain/accounts/names';
 import { isInactiveOn } from '@/domain/profiles/availability';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { useCallInstaller } from '@/hooks/requests/useRecentCalls';
 import { useNow } from '@/hooks/ui/useNow';
-import { dial } from '@/lib/device/dialler';
 import { sharePage } from '@/lib/profiles/publicPage';
 import type { InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
@@ -17,9 +18,15 @@ export function ProfileActions({ profile }: { profile: InstallerProfile }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useAccount();
+  const callInstaller = useCallInstaller();
   const isAway = isInactiveOn(profile, wallClock(useNow()).day);
   const call = isAway ? null : (
-    <Button variant="accent" icon="phone" label={t('call.action')} onPress={() => dial(profile.phone)} />
+    <Button
+      variant="accent"
+      icon="phone"
+      label={t('call.action')}
+      onPress={() => callInstaller({ ...profile, name: installerName(profile) })}
+    />
   );
   if (role !== 'household') return call;
 

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { locate } from '@/domain/places';
 import { composeAddress, namesBuilding, withLocality } from '@/domain/places/address';
-import type { Doorstep, RequestDraft } from '@/domain/requests/draft';
+import type { Doorstep } from '@/domain/requests/draft';
 import { withAddress, withLocation, type DoorstepChange } from '@/domain/requests/doorstep';
 import type { Form } from '@/hooks/forms/useForm';
 import { LocationField } from '../places/LocationField';
@@ -14,14 +14,15 @@ import { AddressFields } from './AddressFields';
 
 type Dropped = { what: NonNullable<DoorstepChange['dropped']>; was: Partial<Doorstep> };
 
-/** An address that is known already takes one line, until it is tapped. */
-export function DoorstepFields({
-  form,
-  unfolded,
-}: {
-  form: Form<RequestDraft>;
+type DoorstepFieldsProps = {
+  form: Pick<Form<Doorstep>, 'values' | 'errorOf' | 'change'>;
   unfolded?: boolean;
-}): ReactElement {
+  /** Further fields that fold away with it. */
+  children?: ReactNode;
+};
+
+/** An address that is known already takes one line, until it is tapped. */
+export function DoorstepFields({ form, unfolded, children }: DoorstepFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { address, location } = form.values;
   const doorstep = { address, location };
@@ -82,6 +83,7 @@ export function DoorstepFields({
           />
         </Notice>
       )}
+      {children}
       <IconLine icon="lock" text={t('requests.form.addressPrivacy')} />
     </>
   );

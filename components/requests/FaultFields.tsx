@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { SafetyLink } from '@/components/safety/SafetyLink';
@@ -10,12 +10,34 @@ import { speaksOfDanger } from '@/domain/safety/dangerWords';
 import { knownChoice } from '@/domain/services/choice';
 import type { Form } from '@/hooks/forms/useForm';
 import { ServiceField, ServiceQuestions } from '../services/ServiceField';
+import { FieldButton } from '../ui/forms/FieldButton';
 import { TextField } from '../ui/forms/TextField';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { CategoryField } from './CategoryField';
 
 export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElement {
   const { t } = useTranslation();
-  const texts = [form.values.title, form.values.description];
+  const { title, description, category, purpose } = form.values;
+  const texts = [title, description];
+  // What the app has filled in takes a few lines, until it is tapped.
+  const [isOpen, setIsOpen] = useState(!purpose);
+  if (!isOpen && ['category', 'title', 'description', 'photoKeys'].some(form.errorOf)) setIsOpen(true);
+
+  if (!isOpen && category) {
+    return (
+      <Column gap="xs">
+        <FieldButton
+          icon="tool"
+          label={t('requests.form.what')}
+          value={title}
+          placeholder={t('requests.form.titleExample')}
+          onPress={() => setIsOpen(true)}
+        />
+        <Text variant="meta">{`${t(`categories.${category}.short`)} · ${description}`}</Text>
+      </Column>
+    );
+  }
   return (
     <>
       <ServiceField need={form.values} onChange={form.change} />

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { applianceWords } from '@/domain/homes/words';
 import { answerLines } from '@/domain/services/choice';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useLanguage } from '@/lib/accounts/language';
 import type { ServiceRequest } from '@/types/request';
+import { IconLine } from '../ui/IconLine';
 import { Column } from '../ui/Layout';
 import { PillRow } from '../ui/PillRow';
 import { Text } from '../ui/Text';
@@ -12,9 +14,11 @@ import { Text } from '../ui/Text';
 export function RequestAdditions({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   return (
     <>
-      <PillRow pills={answerLines(request, useLanguage()).map((label) => ({ label }))} />
+      {request.appliance && <IconLine icon="tool" text={applianceWords(request.appliance, language)} />}
+      <PillRow pills={answerLines(request, language).map((label) => ({ label }))} />
       {request.notes?.map(
         ({ id, text, at }) =>
           text !== '' && (

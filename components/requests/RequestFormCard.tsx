@@ -8,15 +8,15 @@ import { Lockable } from '../ui/forms/Lockable';
 import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/forms/useForm';
 import { FaultFields } from './FaultFields';
-import { DoorstepFields } from './DoorstepFields';
 import { TargetNotice } from './TargetNotice';
+import { WhereFields } from './WhereFields';
 import { WindowFields } from './WindowFields';
 
 type RequestFormCardProps = { form: Form<RequestDraft>; submitLabel: string; onSubmit(): void };
 
 const SECTIONS = [
   { title: 'requests.form.what', Fields: FaultFields },
-  { title: 'requests.form.where', Fields: DoorstepFields },
+  { title: 'requests.form.where', Fields: WhereFields },
   { title: 'requests.form.when', Fields: WindowFields },
 ] as const;
 
@@ -26,12 +26,7 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
 
   return (
     <Card>
-      {targetInstallerId !== null && (
-        <TargetNotice
-          installerId={targetInstallerId}
-          onRemove={() => form.change({ targetInstallerId: null })}
-        />
-      )}
+      {targetInstallerId !== null && <TargetNotice installerId={targetInstallerId} form={form} />}
       <Lockable isLocked={form.isSubmitting}>
         {SECTIONS.map(({ title, Fields }) => (
           <Fragment key={title}>

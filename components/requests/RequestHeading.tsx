@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
@@ -5,6 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { withLocality } from '@/domain/places/address';
+import { useKnownHome } from '@/hooks/homes/useHomes';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { ServiceRequest } from '@/types/request';
 import { UnreadPill } from '../conversations/MessageButton';
@@ -31,6 +33,7 @@ export function RequestHeading({
 }: RequestHeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const home = useKnownHome(request.homeId);
   return (
     <Column gap="sm">
       <Row wrap gap="xs">
@@ -43,7 +46,11 @@ export function RequestHeading({
         {request.title || t('requests.detail.removedTitle')}
       </Text>
       <Column gap="xs">
-        <IconLine accent icon="map-pin" text={withLocality(address, request.city)} />
+        <IconLine
+          accent
+          icon={home ? 'home' : 'map-pin'}
+          text={compact([home?.label, withLocality(address, request.city)]).join(' · ')}
+        />
         {when ?? <IconLine icon="clock" text={format.window(request)} />}
       </Column>
     </Column>

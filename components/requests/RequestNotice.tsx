@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stateOf, type JobState } from '@/domain/lifecycle/state';
+import { answerTo } from '@/domain/lifecycle/view';
 import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 import { UnreachableNotice } from '../alerts/UnreachableNotice';
 import { Notice } from '../ui/Notice';
+import { AskedAlone } from './AskedAlone';
 
 /** Where a request with no visit stands, in words. */
 export function RequestNotice({ request }: { request: ServiceRequest }): ReactElement | null {
   const { t } = useTranslation();
+  const now = useNow();
+  const answer = answerTo(request, now);
+  if (answer) return <AskedAlone request={request} answer={answer} />;
+
   const { notifiedCount, lookedCount, applicationCount } = request;
   const looked =
     lookedCount > 0 ? t('requests.detail.looked', { count: lookedCount }) : t('requests.detail.nobodyLooked');
@@ -36,5 +42,5 @@ export function RequestNotice({ request }: { request: ServiceRequest }): ReactEl
     expired: <Notice tone="late" icon="clock" message={t('requests.detail.expired')} />,
     unknown: <Notice tone="neutral" message={t('update.toSee')} />,
   };
-  return notices[stateOf({ request, application: null }, useNow())] ?? null;
+  return notices[stateOf({ request, application: null }, now)] ?? null;
 }

@@ -4,8 +4,10 @@ import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import { isPriced } from '@/domain/applications/estimates';
 import type { ApplicationOrder } from '@/domain/applications/order';
 import { isOpen, isPending } from '@/domain/lifecycle/state';
+import { answerTo } from '@/domain/lifecycle/view';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
 import { useApplications } from '@/hooks/applications/useApplications';
+import { useKnownHome } from '@/hooks/homes/useHomes';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
@@ -13,6 +15,7 @@ import type { ServiceRequest } from '@/types/request';
 import { ApplicationList, FEW_APPLICATIONS } from '../applications/ApplicationList';
 import { OtherConversations } from '../conversations/OtherConversations';
 import { NearestToCall } from '../find/NearestToCall';
+import { SaveHomeOffer } from '../homes/SaveHomeOffer';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { Card } from '../ui/Card';
 import { ScrollBody } from '../ui/frame/Screen';
@@ -25,6 +28,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
 import { AmendMenu } from './AmendMenu';
+import { AskedFor } from './AskedAlone';
 import { ReplacementLink } from './ReplacementLink';
 import { RequestActions } from './RequestActions';
 import { RequestAdditions } from './RequestAdditions';
@@ -40,7 +44,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   const [order, setOrder] = useState<ApplicationOrder>('time');
   const [isUnfolded, setIsUnfolded] = useState(false);
   const { booking, others: applications } = useApplications(request, order);
-  const contact = useWholeRequest(request).data?.contact;
+  const contact = useWholeRequest(request.id).data?.contact;
   useSeenAlertsAbout(request.id);
 
   const { cancelReason, replacedById } = request;
@@ -77,6 +81,9 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       ) : (
         <Card testID="request-summary">
           <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
+          {request.targetInstallerId !== null && answerTo(request, now) === null && !hasVisit && (
+            <AskedFor installerId={request.targetInstallerId} />
+          )}
           <LongText text={request.description} />
           <RequestAdditions request={request} />
           <PhotoGallery photoKeys={request.photoKeys} />
@@ -115,12 +122,15 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
           ]}
         />
       )}
-      {!hasVisit && shown.length === 0 && none}
+      {!hasVisit && shown.length === 0 && answerTo(request, now) === null && none}
       {booking.data !== undefined && (
         <AmendMenu job={{ request, application: booking.data }} contact={contact} />
       )}
       {isChoosing && <RequestActions request={request} />}
-      {isWaiting && applications.data && !isChoosing && <NearestToCall request={request} />}
+      {isWaiting && applications.data && !isChoosing && answerTo(request, now) !== 'awaited' && (
+        <NearestToCall request={request} />
+      )}
+      <SaveHomeOffer request={request} contact={contact ?? null} />
     </ScrollBody>
   );
 }
@@ -129,6 +139,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
 function FoldedRequest({ request, onPress }: { request: ServiceRequest; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const home = useKnownHome(request.homeId);
   const count = request.photoKeys.length;
   return (
     <Card testID="request-summary" onPress={onPress}>
@@ -140,7 +151,7 @@ function FoldedRequest({ request, onPress }: { request: ServiceRequest; onPress(
           </Row>
           <Text variant="cardTitle">{request.title}</Text>
           <Text variant="meta">
-            {[format.window(request), count > 0 && t('jobs.card.photos', { count })]
+            {[home?.label, format.window(request), count > 0 && t('jobs.card.photos', { count })]
               .filter(Boolean)
               .join(' · ')}
           </Text>

@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Layout';
 import { presetTiming, type RequestDraft } from '@/domain/requests/draft';
-import { WINDOW_PRESETS, withStart } from '@/domain/requests/window';
+import { agreedWindow, WINDOW_PRESETS, withStart } from '@/domain/requests/window';
 import type { Form } from '@/hooks/forms/useForm';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { serverNow } from '@/lib/server/clock';
@@ -15,6 +15,17 @@ export function WindowFields({ form }: { form: Form<RequestDraft> }): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const isCustom = form.values.preset === null;
+
+  if (form.values.agreed) {
+    return (
+      <MomentField
+        {...form.field('windowStart')}
+        label={t('homes.agreed.time')}
+        hint={t('requests.form.romanianTime')}
+        onChange={(at) => form.change(agreedWindow(at, serverNow()))}
+      />
+    );
+  }
   return (
     <>
       <Row wrap role="radiogroup" aria-label={t('requests.form.when')}>

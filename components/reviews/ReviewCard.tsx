@@ -34,6 +34,7 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
           </Text>
           <Row wrap>
             <Text variant="meta">{format.age(review.createdAt)}</Text>
+            {review.wasAgreed && <Pill label={t('homes.agreed.pill')} />}
             {review.isRepeat && <Pill label={t('reviews.repeat')} />}
           </Row>
         </Column>

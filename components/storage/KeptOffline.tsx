@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useOwnApplications } from '@/hooks/applications/useOwnApplications';
 import { useFavourites } from '@/hooks/favourites/useFavourites';
+import { useKeepHomes } from '@/hooks/homes/useHomes';
 import { useOwnProfile } from '@/hooks/installers/useInstaller';
 import { useKeepContacts } from '@/hooks/jobs/useJobContacts';
 import { useBlocks } from '@/hooks/moderation/useBlocks';
@@ -13,6 +14,7 @@ import { useAgenda, useOpenVisits } from '@/hooks/visits/useOpenVisits';
 function HouseholdEssentials(): null {
   useOutbox();
   useFavourites();
+  useKeepHomes();
   useRequestsUnderWay();
   useOpenVisits();
   return null;

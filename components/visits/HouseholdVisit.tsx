@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasFailed } from '@/domain/lifecycle/state';
-import { may, numberToCall, visitPhase } from '@/domain/lifecycle/view';
+import { hasFailed, wasDone } from '@/domain/lifecycle/state';
+import { isVisitAhead, may, numberToCall, visitPhase } from '@/domain/lifecycle/view';
 import { windowToTryAgain } from '@/domain/requests/window';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
 import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useInstaller } from '@/hooks/installers/useInstaller';
+import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useCancelRequest, useCompleteRequest } from '@/hooks/requests/useRequestActions';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
@@ -16,6 +17,7 @@ import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { ApplicantRow } from '../applications/ApplicantRow';
 import { PaymentCard } from '../applications/PaymentCard';
+import { TellOpener } from '../homes/TellOpener';
 import { RequestReview } from '../reviews/RequestReview';
 import { ProposalSheet } from './ProposalSheet';
 import type { StepControl } from './StepMenu';
@@ -59,6 +61,12 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
     label: t('requests.detail.postAgain'),
     onPress: () => navigation.navigate('NewRequest', { copyId: request.id }),
   };
+  const hireAgain: StepControl = {
+    icon: 'repeat',
+    label: t('homes.again.named', { name: booking.installer.name }),
+    onPress: () => navigation.navigate('NewRequest', { againId: request.id }),
+  };
+  const isInTouch = !useBlockedIds().has(booking.installerId) && booking.installer.phone !== null;
   const isNoShow = visitPhase(booking, now) === 'no_show';
   const isWhole = request.title !== '' && !request.erasedAt;
 
@@ -70,7 +78,8 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
         person={<ApplicantRow application={booking} detail={priceLine(booking)} />}
         call={{ name: booking.installer.name, phone: numberToCall(booking, now) }}
         controls={{
-          replace: hasFailed(booking) && isWhole ? inOneTap : throughTheForm,
+          replace:
+            hasFailed(booking) && isWhole ? inOneTap : wasDone(job) && isInTouch ? hireAgain : throughTheForm,
           propose: {
             icon: 'calendar',
             label: t(booking.visit.at ? 'visits.steps.propose' : 'visits.steps.proposeFirst'),
@@ -95,6 +104,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
           },
         }}
       >
+        {isVisitAhead(booking, now) && <TellOpener booking={booking} />}
         <RequestReview request={request} booking={booking} />
         {may('pay', job, 'household', now) && <PaymentCard booking={booking} />}
       </VisitLayout>

@@ -49,7 +49,7 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
         request={request}
         booking={booking}
         person={person}
-        call={{ name, phone: contact.data?.phone }}
+        call={{ name: contact.data?.openerName ?? name, phone: contact.data?.phone }}
         controls={{
           on_my_way: {
             icon: 'truck',

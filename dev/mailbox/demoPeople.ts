@@ -9,7 +9,7 @@ import type { ServiceRequest } from '@/types/request';
 import type { Role } from '@/types/user';
 import type { Call } from '../callHandler';
 import { LOGINS } from '../logins';
-import { applicationTo, MOVES, type Move } from './moves';
+import { ANSWERS, applicationTo, MOVES, type Move } from './moves';
 
 export type Step = {
   id: string;
@@ -89,6 +89,24 @@ async function applyingSteps(
   }));
 }
 
+/** For a request that asks one installer alone. */
+function answeringSteps(request: ServiceRequest, now: Date): Step[] {
+  const { id: requestId, targetInstallerId: id, windowStart: at } = request;
+  return ANSWERS.flatMap(({ event, answer, words }): Step[] =>
+    id && may(event, { request, application: null }, 'installer', now)
+      ? [
+          {
+            id: event,
+            group: 'The installer who was asked',
+            label: words,
+            actor: { id, role: 'installer' },
+            move: ['answerRequest', { requestId, answer, at }],
+          },
+        ]
+      : [],
+  );
+}
+
 function jobSteps(request: ServiceRequest, application: Application, now: Date): Step[] {
   const job = { request, application };
   const sides = [
@@ -121,6 +139,7 @@ async function stepsOn(requestId: string): Promise<Step[]> {
   const isOurs = ({ actor }: Step): boolean => !visitors.includes(actor.id);
   return [
     ...(await applyingSteps(request, applications, now)).filter(isOurs).slice(0, 1),
+    ...answeringSteps(request, now).filter(isOurs),
     ...applications.flatMap((application) => jobSteps(request, application, now)).filter(isOurs),
   ];
 }

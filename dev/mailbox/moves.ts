@@ -32,6 +32,11 @@ export function applicationTo(request: ServiceRequest, earlier: number, now: Dat
   ];
 }
 
+export const ANSWERS = [
+  { event: 'take', answer: 'confirm', words: 'Confirms the agreed visit' },
+  { event: 'turn_down', answer: 'decline', words: 'Declines' },
+] as const;
+
 /** What a demo person can do once there is an application. The life cycle says who may, and when. */
 export const MOVES: { event: EventType; words: string; move(job: Offered, now: Date): Move }[] = [
   {

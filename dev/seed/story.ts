@@ -10,6 +10,7 @@ import { handlerCaller } from '../callHandler';
 import { LOGINS } from '../logins';
 import { CLUJ, daysFromNow, sampleUser } from '../sampleDocuments';
 import type { Country } from './country';
+import { addHome } from './home';
 import { drawPicture, type Picture } from './pictures';
 
 // What the test logins find in their accounts. It is played through the real calls, so that every
@@ -143,6 +144,17 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
   const sanitary = { category: 'sanitary' } as const;
   const nextDoor = { lat: 46.7581, lng: 23.5613, address: 'Str. Izlazului nr. 7, ap. 3' };
 
+  const check = await post(
+    maria,
+    1,
+    'Verificarea centralei (VTP)',
+    'Centrala trebuie să treacă verificarea tehnică.',
+    { service: 'boilerCheck' },
+  );
+  await hire(company, check);
+  await call(maria, 'completeRequest', { requestId: check.id });
+  await call(maria, 'recordPayment', { requestId: check.id, lei: 250 });
+
   const cancelled = await post(
     maria,
     6,
@@ -251,6 +263,8 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
     'Ați montat centrala acum doi ani și aș vrea o verificare.',
     { ...nextDoor, targetInstallerId: ioan.id },
   );
+
+  await addHome(maria, HOME, check.id);
 
   for (const installer of [ioan, company]) {
     const profile = (await table('installers').doc(installer.id).get()).data();

@@ -3,7 +3,7 @@ import { string, type StringSchema } from 'yup';
 import { CHANGE_WAIT_DAYS } from '@/constants/signIn';
 import type { IdentifierKind, User } from '@/types/user';
 import { cleanLine } from '@/utils/text';
-import { dialledDigits, formatPhone, parsePhone } from '../input/phones';
+import { dialledDigits, formatPhone, isForeignNumber, parsePhone } from '../input/phones';
 import { problem } from '../input/problems';
 
 // Yup follows the HTML standard, which allows stray dots and a domain with no ending.
@@ -11,7 +11,6 @@ const EMAIL = string()
   .max(254)
   .email()
   .matches(/^[^.@]+(\.[^.@]+)*@.+\.[a-z][a-z0-9-]+$/);
-const FOREIGN_NUMBER = /^\+(?!40)[1-9]\d{7,14}$/;
 
 export function identifierKind(identifier: string): IdentifierKind {
   return identifier.includes('@') ? 'email' : 'provedPhone';
@@ -43,7 +42,7 @@ function problemWith(identifier: string, only?: IdentifierKind): string | null {
 
   const { kind } = parsePhone(identifier);
   // Which countries get an SMS is a setting of the server.
-  if (kind === 'mobile' || FOREIGN_NUMBER.test(identifier)) return null;
+  if (kind === 'mobile' || isForeignNumber(identifier)) return null;
   if (kind === 'landline') return problem('account.problems.landline');
   if (kind === 'foreign') return problem('account.problems.noSmsThere');
   return problem(

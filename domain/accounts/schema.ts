@@ -1,4 +1,4 @@
-import { boolean, object, string } from 'yup';
+import { boolean, object, string, type StringSchema } from 'yup';
 import { LANGUAGES } from '@/constants/app';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { CODE, ROLES } from '@/constants/signIn';
@@ -33,10 +33,28 @@ const code = string()
 
 const chooseRole = problem('account.problems.role');
 const acceptTerms = problem('account.problems.terms');
+/** A household may live abroad. */
+function phoneOf(role: unknown): StringSchema<string> {
+  return phoneField({ orForeign: role === 'household' });
+}
+
+/** Left empty, it is the proved number, if there is one. */
+function contactPhone(proved?: string): StringSchema<string> {
+  return string()
+    .defined()
+    .when('role', ([role]: unknown[]) =>
+      proved
+        ? phoneOf(role)
+            .transform((typed: unknown) => typed || undefined)
+            .default(proved)
+        : phoneOf(role),
+    );
+}
+
 const signUp = object({
   role: string().required(chooseRole).oneOf(ROLES, chooseRole),
   displayName,
-  phone: phoneField(),
+  phone: contactPhone(),
   acceptsTerms: boolean().required(acceptTerms).isTrue(acceptTerms),
 });
 
@@ -52,13 +70,12 @@ export const verifyCodeSchema = proofSchema.shape({
     .when('identifier', ([proved]: unknown[], schema) =>
       typeof proved !== 'string' || needsContactPhone(proved)
         ? schema
-        : schema.shape({
-            phone: phoneField()
-              .transform((typed: unknown) => typed || undefined)
-              .default(proved),
-          }),
+        : schema.shape({ phone: contactPhone(proved) }),
     ),
 });
 
-export const accountDetailsSchema = object({ displayName, phone: phoneField() });
+export const ACCOUNT_DETAILS_SCHEMAS = {
+  household: object({ displayName, phone: phoneOf('household') }),
+  installer: object({ displayName, phone: phoneOf('installer') }),
+};
 export const deleteAccountSchema = object({ alsoReviews: boolean().default(false) });

@@ -11,7 +11,9 @@ import { roughKm } from '../requests/matching';
 import { ALERT_KINDS } from './kinds';
 
 /** All that an alert could say. */
-export type Happening = Partial<Pick<AlertFacts, 'time' | 'lead' | 'estimate' | 'visitAt' | 'installers'>> & {
+export type Happening = Partial<
+  Pick<AlertFacts, 'time' | 'lead' | 'estimate' | 'visitAt' | 'due' | 'installers'>
+> & {
   request: Pick<RequestContent, 'category' | 'city' | 'title' | 'urgent'>;
   /** News of a visit names its agreed time, unless it has a time of its own. */
   agreedAt?: Date | null;
@@ -37,7 +39,7 @@ export function naming(installers: NamedInstaller[]): Pick<AlertFacts, 'installe
 
 /** What an alert of this kind keeps of it. */
 export function factsOf(kind: AlertKind, happening: Happening): AlertFacts {
-  const { request, time, agreedAt = null, lead, estimate, visitAt, installers } = happening;
+  const { request, time, agreedAt = null, lead, estimate, visitAt, due, installers } = happening;
   const { facts, priority } = ALERT_KINDS[kind];
   const named = installers?.map((one) => (facts.includes('number') ? one : { ...one, phone: null }));
   return {
@@ -46,6 +48,7 @@ export function factsOf(kind: AlertKind, happening: Happening): AlertFacts {
     urgent: request.urgent,
     time: time ?? (priority === 'visit' ? agreedAt : null),
     ...(lead && { lead }),
+    ...(due && { due }),
     ...(facts.includes('title') && { title: withoutLinks(request.title) }),
     ...(facts.includes('installer') && named && naming(named)),
     ...(facts.includes('estimate') && estimate && { estimate }),
@@ -90,6 +93,7 @@ export function leadFor(
   return {
     windowStart: request.windowStart,
     windowEnd: request.windowEnd,
+    ...(request.agreed && { agreed: request.agreed }),
     distanceKm: roughKm(installer, request),
     isAskedFor,
     textAfterMinutes: Math.max(0, wait - differenceInMinutes(now, since)),

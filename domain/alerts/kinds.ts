@@ -10,7 +10,7 @@ type KindRule = {
   /** For a finer kind, the broad one that it is stored and opened as. */
   type?: AlertKind;
   /** What a tap opens. A request, unless given. */
-  target?: 'review' | 'notice' | 'conversation' | 'inbox';
+  target?: 'review' | 'notice' | 'conversation' | 'check' | 'inbox';
   tone: Tone;
   /** Outside these states of its job, an alert that has not gone out yet stays in the inbox. */
   trueWhile?: readonly JobState[];
@@ -56,6 +56,10 @@ const ROWS: Record<AlertKind, KindRule> = {
     facts: WHOM_TO_CALL,
     priority: 'as_request',
   },
+  request_declined: { tone: 'warning', whileOpen: true, priority: 'as_request' },
+  request_unanswered: { tone: 'late', whileOpen: true, priority: 'as_request' },
+  check_due: { target: 'check', tone: 'warning', facts: WHO },
+  visit_confirmed: { ...VISIT, tone: 'success', trueWhile: VISIT_LIVE },
   new_application: { ...OFFER, trueWhile: ['open', 'applied'], perDay: 10 },
   application_changed: { ...OFFER, trueWhile: ['applied'] },
   application_withdrawn: { tone: 'neutral', whileOpen: true, facts: WHO, channels: ['push'] },

@@ -35,9 +35,17 @@ function shortMoment(instant: Date, language: Language, now: Date): string {
 }
 
 function partsOf(about: AlertFacts, language: Language, now: Date): Part[] {
-  const { title, category, city, time, urgent, lead, estimate, installers = [] } = about;
+  const { title, category, city, time, urgent, lead, estimate, due, installers = [] } = about;
   const t = translatorFor(language);
   const what = { words: plain(title ?? '') || t(`categories.${category}.short`) };
+  if (due) {
+    const time = due.on.split('-').reverse().join('.');
+    return [
+      { words: t(`homes.checks.${due.check}.title`) },
+      { figure: t('alerts.sms.until', { time }) },
+      { words: title || city },
+    ];
+  }
   if (lead) {
     const begun = urgent
       ? t('alerts.sms.now')
@@ -62,7 +70,7 @@ function headOf([{ kind, about }, ...more]: [Worded, ...Worded[]], language: Lan
   if (more.length > 0) return t('alerts.sms.summary', { count: more.length + 1 });
   const marks = compact([
     about?.lead && about.urgent && t('alerts.sms.urgent'),
-    about?.lead?.isAskedFor && t('jobs.card.askedForYou'),
+    about?.lead?.isAskedFor && t(about.lead.agreed ? 'homes.agreed.alert.title' : 'jobs.card.askedForYou'),
   ]);
   const short: Partial<Record<string, string>> = t('alerts.sms.titles', { returnObjects: true });
   return marks.join(', ') || (short[kind] ?? t(`alerts.kinds.${kind}.title`));

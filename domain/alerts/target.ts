@@ -8,7 +8,7 @@ import { idField } from '../input/fields';
 import { ALERT_KINDS, knownKind } from './kinds';
 
 type TargetScreen =
-  'RequestDetail' | 'JobDetail' | 'MyReviews' | 'ModerationNotice' | 'Conversation' | 'Inbox';
+  'RequestDetail' | 'JobDetail' | 'MyReviews' | 'ModerationNotice' | 'Conversation' | 'BookCheck' | 'Inbox';
 type Target = { [Name in TargetScreen]: { name: Name; params: StackRoutes[Name] } }[TargetScreen];
 
 /** For a link that has been outside the app: in the system's tray, or in an e-mail. */
@@ -25,6 +25,7 @@ export function alertTarget({ type, targetId }: AlertLink, role: Role): Target {
   const { target } = ALERT_KINDS[knownKind(type)];
   if (target === 'inbox') return { name: 'Inbox', params: undefined };
   if (target === 'conversation') return { name: 'Conversation', params: { conversationId: targetId } };
+  if (target === 'check') return { name: 'BookCheck', params: { checkId: targetId } };
   if (target === 'review') return { name: 'MyReviews', params: undefined };
   if (target === 'notice') return { name: 'ModerationNotice', params: { noticeId: targetId } };
   return { name: role === 'household' ? 'RequestDetail' : 'JobDetail', params: { requestId: targetId } };

@@ -28,7 +28,7 @@ function installerLine({ name, phone }: NamedInstaller): string {
 }
 
 function detailsOf(
-  { city, time, lead, estimate, installers = [] }: AlertFacts,
+  { city, time, lead, estimate, due, installers = [] }: AlertFacts,
   language: Language,
   now: Date,
 ): string[] {
@@ -40,6 +40,7 @@ function detailsOf(
       format.window(lead),
     ];
   return compact([
+    due && t('homes.dueBy', { check: t(`homes.checks.${due.check}.title`), date: format.date(due.on) }),
     ...installers.map(installerLine),
     line(time && format.moment(time), priceWords(estimate, language)),
   ]);
@@ -51,7 +52,8 @@ export function alertWords(
   now: Date,
 ): AlertWords {
   const t = translatorFor(language);
-  const title = t(`alerts.kinds.${kind}.title`);
+  const words = about?.lead?.agreed ? 'homes.agreed.alert' : (`alerts.kinds.${kind}` as const);
+  const title = t(`${words}.title`);
   return {
     title,
     headline: line(
@@ -61,7 +63,7 @@ export function alertWords(
     ),
     topic: about && (about.title || `${t(`categories.${about.category}.name`)}, ${about.city}`),
     details: about ? detailsOf(about, language, now) : [],
-    advice: t(`alerts.kinds.${kind}.advice`),
+    advice: t(`${words}.advice`),
   };
 }
 

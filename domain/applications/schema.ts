@@ -4,7 +4,7 @@ import { TEXT_LENGTH } from '@/constants/limits';
 import { WARRANTY_MONTHS } from '@/constants/prices';
 import type { Terms } from '@/types/application';
 import type { TimeWindow } from '@/types/request';
-import { idField, nowOf, paragraphsField } from '../input/fields';
+import { idField, instantField, nowOf, paragraphsField } from '../input/fields';
 import { problem } from '../input/problems';
 import { estimateField, isPriced, leiField } from './estimates';
 
@@ -32,6 +32,14 @@ export function applicationSchemaFor({ windowStart, windowEnd }: TimeWindow): ty
     return context.createError({ path: 'proposedAt', message });
   });
 }
+
+export const answerSchema = object({
+  requestId: idField(),
+  answer: string()
+    .required()
+    .oneOf(['decline', 'confirm'] as const),
+  at: string().when('answer', { is: 'confirm', then: () => instantField() }),
+});
 
 export const applicationIdSchema = object({ applicationId: idField() });
 

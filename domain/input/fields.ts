@@ -18,7 +18,7 @@ import { characterCount, cleanLine, cleanParagraphs, saysNothing } from '@/utils
 import { placeById } from '../places';
 import { isInRomania } from '../places/border';
 import { distanceKm } from '../places/distance';
-import { parsePhone } from './phones';
+import { dialledDigits, isForeignNumber, parsePhone } from './phones';
 import { problem } from './problems';
 
 type Length = { min: number; max: number };
@@ -97,20 +97,20 @@ export function categoryField(): StringSchema<Category> {
   return string().required(message).oneOf(CATEGORIES, message);
 }
 
-/** A Romanian mobile or landline, turned into E.164. */
-export function phoneField(): StringSchema<string> {
+/** A Romanian mobile or landline, turned into E.164. `orForeign` also takes any other country's, with its prefix. */
+export function phoneField({ orForeign = false } = {}): StringSchema<string> {
   return string()
     .transform((typed: unknown) =>
-      typeof typed === 'string' ? (parsePhone(typed).e164 ?? typed.trim()) : typed,
+      typeof typed === 'string' ? (parsePhone(typed).e164 ?? dialledDigits(typed) ?? typed.trim()) : typed,
     )
     .required(problem('validation.required'))
     .test('phone', (value, { createError }) => {
       const phone = parsePhone(value);
-      return (
-        value === '' ||
-        phone.e164 !== null ||
-        createError({ message: problem(`validation.phone.${phone.kind}`) })
-      );
+      if (value === '' || phone.e164 !== null || (orForeign && isForeignNumber(value))) return true;
+      const mayBeForeign = orForeign && (phone.kind === 'invalid' || phone.kind === 'foreign');
+      return createError({
+        message: problem(`validation.phone.${mayBeForeign ? 'anyCountry' : phone.kind}`),
+      });
     });
 }
 

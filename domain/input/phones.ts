@@ -26,6 +26,11 @@ export function dialledDigits(typed: string): string | null {
   return /^(\+[1-9])?\d{1,15}$/.test(digits) ? digits : null;
 }
 
+/** Of a number in E.164. */
+export function isForeignNumber(digits: string): boolean {
+  return /^\+(?!40)[1-9]\d{7,14}$/.test(digits);
+}
+
 /** Accepts Romanian mobiles and landlines, and names the kind of any other number. */
 export function parsePhone(typed: string): ParsedPhone {
   const digits = dialledDigits(typed);

@@ -4,7 +4,10 @@ import type { ServiceRequest } from '@/types/request';
 import { boxAround, type Box } from '../directory/boxes';
 import { distanceKm } from '../places/distance';
 
-type Posted = Pick<ServiceRequest, 'lat' | 'lng' | 'category' | 'targetInstallerId'>;
+type Posted = Pick<
+  ServiceRequest,
+  'lat' | 'lng' | 'category' | 'targetInstallerId' | 'onlyTarget' | 'declinedAt'
+>;
 
 export const NO_JOB_FILTERS: JobFilters = { category: null, radiusKm: null };
 
@@ -17,9 +20,11 @@ function isWithin(radiusKm: number, base: Point, request: Point): boolean {
 
 /** Whether this installer sees the request in Jobs and may apply to it. */
 export function isInReach(area: WorkArea, request: Posted): boolean {
+  if (request.targetInstallerId === area.userId) return !request.declinedAt;
   return (
-    request.targetInstallerId === area.userId ||
-    (area.categories.some((own) => own === request.category) && isWithin(area.radiusKm, area, request))
+    !request.onlyTarget &&
+    area.categories.some((own) => own === request.category) &&
+    isWithin(area.radiusKm, area, request)
   );
 }
 

@@ -46,7 +46,9 @@ export function admittedToApply(
   const profile = admitted(applicant);
   if (typeof profile === 'string') return profile;
   if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
-  return isInReach(profile, request) ? profile : 'job_out_of_reach';
+  if (isInReach(profile, request)) return profile;
+  if (request.targetInstallerId === profile.userId) return 'job_declined';
+  return request.onlyTarget ? 'job_unavailable' : 'job_out_of_reach';
 }
 
 /** Why accepting this application would not agree its time. */
@@ -57,6 +59,56 @@ export function timeProblemOf(
   if (proposedAt < now) return 'passed';
   if (isInactiveOn(installer, wallClock(proposedAt).day)) return 'paused';
   return timeTaken ? 'taken' : null;
+}
+
+export function isDeclined({ request }: Moment): RefusalReason | false {
+  return request.onlyTarget && Boolean(request.declinedAt) && 'job_declined';
+}
+
+export function whyNotApply(moment: Moment): RefusalReason {
+  return (moment.application ? null : requestNotOpen(moment)) ?? 'already_applied';
+}
+
+export function newApplication(
+  { request, now }: Moment,
+  id: string,
+  profile: InstallerProfile,
+  terms: Terms,
+): Application {
+  return {
+    ...terms,
+    id,
+    requestId: request.id,
+    seriesId: request.seriesId,
+    installerId: profile.userId,
+    householdId: request.householdId,
+    status: 'pending',
+    rejectionReason: null,
+    timeTaken: false,
+    visit: null,
+    installer: applicantCopyOf(profile, request),
+    request: requestCopyOf(request),
+    history: [],
+    createdAt: now,
+  };
+}
+
+export function accepted({ request, now }: Moment, chosen: Application, time: Date | null): Change {
+  return {
+    request: {
+      status: 'assigned',
+      acceptedApplicationId: chosen.id,
+      acceptedInstallerId: chosen.installerId,
+    },
+    application: { ...chosen, status: 'accepted', visit: plannedVisit(time, request.windowEnd, now) },
+    record: 'accepted',
+    time,
+  };
+}
+
+/** What an installer's no means for a request that asked nobody else. */
+export function afterNo({ request, now }: Moment): Change['request'] {
+  return request.onlyTarget ? { declinedAt: now, nudgeAt: null } : {};
 }
 
 const PASSED_OVER: Partial<Record<ServiceRequest['status'], Change>> = {
@@ -72,27 +124,12 @@ export const APPLICATION_RULES = {
         by: INSTALLER,
         from: ['open'],
         to: ['applied'],
-        effect: ({ request, now }, { id, terms, ...applicant }) => {
-          const profile = admittedToApply(request, applicant, now);
+        unless: isDeclined,
+        effect: (moment, { id, terms, ...applicant }) => {
+          const profile = admittedToApply(moment.request, applicant, moment.now);
           if (typeof profile === 'string') return profile;
-          const application: Application = {
-            ...terms,
-            id,
-            requestId: request.id,
-            seriesId: request.seriesId,
-            installerId: profile.userId,
-            householdId: request.householdId,
-            status: 'pending',
-            rejectionReason: null,
-            timeTaken: false,
-            visit: null,
-            installer: applicantCopyOf(profile, request),
-            request: requestCopyOf(request),
-            history: [],
-            createdAt: now,
-          };
           return {
-            application,
+            application: newApplication(moment, id, profile, terms),
             record: 'applied',
             time: terms.proposedAt,
             tell: { household: 'new_application' },
@@ -101,7 +138,7 @@ export const APPLICATION_RULES = {
       },
     ],
     isRepeat: (moment, { terms }) => hasTerms(moment, terms),
-    otherwise: (moment) => (moment.application ? null : requestNotOpen(moment)) ?? 'already_applied',
+    otherwise: whyNotApply,
   },
 
   revise: {
@@ -133,7 +170,8 @@ export const APPLICATION_RULES = {
         by: INSTALLER,
         from: ['applied'],
         to: ['withdrawn'],
-        effect: () => ({
+        effect: (moment) => ({
+          request: afterNo(moment),
           application: { status: 'withdrawn' },
           record: 'withdrawn',
           tell: { household: 'application_withdrawn' },
@@ -159,14 +197,7 @@ export const APPLICATION_RULES = {
           if (termsSeen && termsSeen !== termsOf(chosen)) return 'application_changed';
           const time = timeProblemOf(chosen, now) ? null : chosen.proposedAt;
           return {
-            request: {
-              status: 'assigned',
-              acceptedApplicationId: chosen.id,
-              acceptedInstallerId: chosen.installerId,
-            },
-            application: { ...chosen, status: 'accepted', visit: plannedVisit(time, request.windowEnd, now) },
-            record: 'accepted',
-            time,
+            ...accepted(moment, chosen, time),
             tell: { installer: time ? 'application_accepted' : 'accepted_without_time' },
           };
         },

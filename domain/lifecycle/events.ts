@@ -38,6 +38,7 @@ type Payloads = {
   apply: Applicant & { id: string; terms: Terms };
   revise: Applicant & { terms: Terms };
   accept: Applicant & { termsSeen?: string };
+  take: Applicant & { id: string; at: Date };
   propose: { at: Date };
   confirm: { at: Date };
   decline: { at?: Date };
@@ -51,6 +52,8 @@ export type EventType =
   | TimedEvent
   | 'cancel'
   | 'expire'
+  | 'turn_down'
+  | 'nudge'
   | 'withdraw'
   | 'pass_over'
   | 'lose_time'

@@ -1,8 +1,10 @@
+import { min } from 'date-fns/min';
 import { FORMAT_VERSION } from '@/constants/app';
 import { CONTACT_SHARED_DAYS, MAX_REDIRECTS } from '@/constants/requests';
 import type { RefusalReason } from '@/locales';
 import type { RequestContent, ServiceRequest } from '@/types/request';
 import { isRedirect } from '../requests/matching';
+import { silenceEndsAt } from '../requests/window';
 import { both, cancel, complete } from './changes';
 import type { Change, Moment, Rules } from './events';
 import { ASSIGNED, CLOSED, isShared, VISIT_FAILED, VISIT_LIVE } from './state';
@@ -32,6 +34,16 @@ function reviewedIn(reviewId: string): Change {
   return { request: { reviewId }, record: 'reviewed' };
 }
 
+/** The wait for an answer starts afresh when someone else is asked. */
+function waitAfterEdit({ request, now }: Moment, content: RequestContent): Change['request'] {
+  const isSameTarget = request.targetInstallerId === content.targetInstallerId;
+  const declinedAt = (isSameTarget && request.declinedAt) || null;
+  if (!content.onlyTarget || declinedAt) return { declinedAt, nudgeAt: null };
+  const endsAt = silenceEndsAt(content, now);
+  if (!isSameTarget || !request.onlyTarget) return { declinedAt, nudgeAt: endsAt };
+  return request.nudgeAt ? { nudgeAt: min([request.nudgeAt, endsAt]) } : {};
+}
+
 /** Where every job begins. */
 export function postedRequest(
   fields: RequestContent &
@@ -40,6 +52,7 @@ export function postedRequest(
 ): ServiceRequest {
   return {
     ...fields,
+    ...(fields.onlyTarget && { nudgeAt: silenceEndsAt(fields, now) }),
     status: 'open',
     cancelReason: null,
     acceptedApplicationId: null,
@@ -65,11 +78,15 @@ export const REQUEST_RULES = {
         from: ['open'],
         // Installers answer what they read.
         unless: ({ request }) => request.applicationCount > 0 && 'request_has_applications',
-        effect: ({ request }, { content, notifiedCount }) => {
+        effect: (moment, { content, notifiedCount }) => {
+          const { request } = moment;
           const redirectCount = request.redirectCount + Number(isRedirect(request, content));
           // Or one request, moved from town to town, would get round the daily quota.
           if (redirectCount > MAX_REDIRECTS) return 'request_redirected_too_often';
-          return { request: { ...content, notifiedCount, redirectCount }, record: 'edited' };
+          return {
+            request: { ...content, ...waitAfterEdit(moment, content), notifiedCount, redirectCount },
+            record: 'edited',
+          };
         },
       },
     ],

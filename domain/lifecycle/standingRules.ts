@@ -35,7 +35,7 @@ function adding(change: Change): (row: Row) => Row {
 
 const MODERATOR: Actor[] = ['moderator'];
 const WITHOUT_TEXT: Change = {
-  request: { title: '', description: '', notes: [], photoKeys: [], cancelReason: 'removed' },
+  request: { title: '', description: '', notes: [], appliance: null, photoKeys: [], cancelReason: 'removed' },
 };
 const WITHOUT_MESSAGE: Change = { application: { ...rejected('removed'), message: '' } };
 

@@ -49,6 +49,11 @@ export function isOpen(request: Pick<ServiceRequest, 'status' | 'windowEnd'>, no
   return requestStatusAt(request, now) === 'open';
 }
 
+/** Whether an installer in good standing may read it without having applied. */
+export function isOpenTo(request: ServiceRequest, installerId: string, now: Date): boolean {
+  return isOpen(request, now) && (!request.onlyTarget || request.targetInstallerId === installerId);
+}
+
 export function stopsBeingOpen(before: ServiceRequest, after: ServiceRequest): boolean {
   return before.status === 'open' && after.status !== 'open';
 }
@@ -76,6 +81,11 @@ export function isCounted(application: Application | null): boolean {
 
 export function hasFailed({ visit }: Application): boolean {
   return VISIT_FAILED.some((stage) => stage === visit?.stage);
+}
+
+/** Completed on either side's word. A job that merely lapsed may never have been done. */
+export function wasDone({ application }: Job): boolean {
+  return application?.visit?.stage === 'completed';
 }
 
 /** The time that the installer must keep free. */

@@ -8,6 +8,7 @@ import type { HistoryEntry, HistoryEvent } from '@/types/history';
 import type { Role } from '@/types/user';
 import { ADDITION_RULES } from './additionRules';
 import { APPLICATION_RULES } from './applicationRules';
+import { ASKING_RULES } from './askingRules';
 import { sideOf } from './changes';
 import { CLOCK_RULES } from './clockRules';
 import type { Actor, Change, EventType, JobEvent, Moment, Rule, Rules } from './events';
@@ -21,6 +22,7 @@ export const LIFE_CYCLE: Rules = {
   ...REQUEST_RULES,
   ...ADDITION_RULES,
   ...APPLICATION_RULES,
+  ...ASKING_RULES,
   ...VISIT_RULES,
   ...CLOCK_RULES,
   ...STANDING_RULES,

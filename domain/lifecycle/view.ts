@@ -60,6 +60,13 @@ export function obstacleToApplying(
   return typeof answer === 'string' ? answer : null;
 }
 
+/** What has come of asking one installer alone, for as long as they have not applied. */
+export function answerTo(request: ServiceRequest, now: Date): 'awaited' | 'declined' | 'silence' | null {
+  if (!request.onlyTarget || !may('edit', { request, application: null }, 'household', now)) return null;
+  if (request.declinedAt) return 'declined';
+  return request.nudgeAt && now < request.nudgeAt ? 'awaited' : 'silence';
+}
+
 /** Where a visit stands, in the one word that both sides are shown. */
 export function visitPhase(booking: Booking, now: Date): VisitPhase {
   const { stage, arrivesAt, doneAt } = booking.visit;

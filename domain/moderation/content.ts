@@ -5,6 +5,7 @@ import type { Content } from '@/types/moderation';
 import type { ServiceRequest } from '@/types/request';
 import type { Review } from '@/types/review';
 import { installerName } from '../accounts/names';
+import { applianceDetails } from '../homes/words';
 
 export function contentBy(authorName: string | null, parts: Partial<Content> = {}): Content {
   return { authorName, title: '', text: '', stars: null, photoKeys: [], ...parts };
@@ -47,8 +48,11 @@ export function requestContent({
   photoKeys,
   city,
   notes = [],
+  appliance,
 }: ServiceRequest): Content {
-  const text = [description, ...notes.map((note) => note.text)].join('\n').trim();
+  const text = [description, ...notes.map((note) => note.text), appliance && applianceDetails(appliance)]
+    .join('\n')
+    .trim();
   return contentBy(householdName || null, { title, text, photoKeys, city });
 }
 

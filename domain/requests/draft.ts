@@ -1,13 +1,25 @@
 import { pick } from 'es-toolkit';
+import type { Home, HomeChoice, Opener } from '@/types/home';
 import type { DraftPhoto } from '@/types/photo';
-import type { ChosenLocation } from '@/types/place';
+import type { ChosenLocation, Point } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
+import { isSameDoor, openerOf } from '../homes/door';
 import { composeAddress, isLocalityCentre, splitAddress, villageIn } from '../places/address';
 import { knownChoice, type Need } from '../services/choice';
-import { endsTooSoon, morningOf, presetWindow, windowToTryAgain, type WindowPreset } from './window';
+import {
+  agreedWindow,
+  endsTooSoon,
+  morningOf,
+  presetWindow,
+  windowToTryAgain,
+  type WindowPreset,
+} from './window';
 
 export type Doorstep = { address: AddressParts; location: ChosenLocation | null };
+
+/** Where a request is for. Drafts from before there were homes have only the doorstep. */
+export type Whereabouts = Doorstep & { homeId?: string | null; opener?: Opener | null };
 
 const NIGHT_ENDS = '06:00';
 
@@ -16,8 +28,17 @@ type Timing = TimeWindow & { preset: WindowPreset | null };
 
 /** The values of the request form. The id is made once, so that a retry finds the first try. */
 export type RequestDraft = Need &
-  Doorstep &
-  Timing & { id: string; photos: DraftPhoto[]; targetInstallerId: string | null; replacesId: string | null };
+  Whereabouts &
+  HomeChoice &
+  Timing & {
+    id: string;
+    photos: DraftPhoto[];
+    targetInstallerId: string | null;
+    onlyTarget?: boolean;
+    replacesId: string | null;
+    /** What filled it in, so that the same shortcut finds it again. */
+    purpose?: string;
+  };
 
 /** A stored request with its contact document, which is null once erased. */
 export type WholeRequest = { request: ServiceRequest; contact: RequestContact | null };
@@ -36,7 +57,7 @@ function comingMorning(now: Date): Timing {
   return time < NIGHT_ENDS ? { ...morningOf(day), preset: null } : presetTiming('tomorrowMorning', now);
 }
 
-export function blankDraft(id: string, doorstep: Doorstep, now: Date): RequestDraft {
+export function blankDraft(id: string, doorstep: Whereabouts, now: Date): RequestDraft {
   return {
     ...doorstep,
     ...comingMorning(now),
@@ -50,7 +71,10 @@ export function blankDraft(id: string, doorstep: Doorstep, now: Date): RequestDr
   };
 }
 
-function doorstepOf(placeId: number, { address, lat, lng }: RequestContact): Doorstep {
+function doorstepOf(
+  placeId: number,
+  { address, lat, lng }: Point & { address: string },
+): Doorstep & { location: ChosenLocation } {
   const point = { placeId, lat, lng };
   const village = villageIn(address);
   return {
@@ -59,9 +83,24 @@ function doorstepOf(placeId: number, { address, lat, lng }: RequestContact): Doo
   };
 }
 
+export function atHome(home: Home): Required<Whereabouts> & { location: ChosenLocation } {
+  return { ...doorstepOf(home.placeId, home), homeId: home.id, opener: home.opener };
+}
+
+/** The saved home at this doorstep. Of two at one door, the one that was chosen. */
+export function homeAt(homes: Home[], { address, location, homeId }: Whereabouts): Home | undefined {
+  const here = homes.filter(
+    (home) => location && isSameDoor(home, { ...location, address: composeAddress(address, location) }),
+  );
+  return here.find(({ id }) => id === homeId) ?? here[0];
+}
+
 export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
   return {
     ...pick(request, ['id', 'title', 'description', 'windowStart', 'windowEnd', 'targetInstallerId']),
+    ...pick(request, ['onlyTarget', 'agreed', 'homeId', 'check']),
+    applianceId: request.appliance?.id ?? null,
+    opener: contact && openerOf(contact),
     ...(contact?.original && pick(contact.original, ['title', 'description'])),
     category: request.category === 'unknown' ? null : request.category,
     ...(contact ? doorstepOf(request.placeId, contact) : unaddressed(null)),
@@ -72,13 +111,19 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
   };
 }
 
+/** Posted again, it goes to everyone nearby, and no longer asks for someone who has said no. */
+function forEveryone({ declinedAt }: ServiceRequest): Partial<RequestDraft> {
+  return { onlyTarget: false, agreed: null, ...(declinedAt && { targetInstallerId: null }) };
+}
+
 /** For "Post again". The blank draft gives the id, and whatever of the original is no longer of use. */
 export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: Date): RequestDraft {
   const { request, contact } = original;
-  const { id, address, location, preset, windowStart, windowEnd } = blank;
+  const { id, address, location, homeId, opener, preset, windowStart, windowEnd } = blank;
   return {
     ...draftToEdit(original),
-    ...(!contact && { address, location }),
+    ...forEveryone(request),
+    ...(!contact && { address, location, homeId, opener }),
     ...(endsTooSoon(request.windowEnd, now)
       ? { preset, windowStart, windowEnd }
       : windowToTryAgain(request, now)),
@@ -90,12 +135,24 @@ export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: 
 /** For "Find someone else", which posts with no form. */
 export function draftToReplace(original: WholeRequest, id: string, now: Date): RequestDraft {
   const { request } = original;
-  return { ...draftToEdit(original), ...windowToTryAgain(request, now), replacesId: request.id, id };
+  return {
+    ...draftToEdit(original),
+    ...forEveryone(request),
+    ...windowToTryAgain(request, now),
+    replacesId: request.id,
+    id,
+  };
+}
+
+/** For "Ask others nearby", which edits with no form. */
+export function draftToWiden(original: WholeRequest, now: Date): RequestDraft {
+  return { ...draftToEdit(original), ...windowToTryAgain(original.request, now), onlyTarget: false };
 }
 
 /** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */
 export function resumedDraft(draft: RequestDraft, now: Date): RequestDraft {
   const { preset, windowEnd } = draft;
+  if (draft.agreed) return { ...draft, ...agreedWindow(draft.windowStart, now) };
   if (!preset) return draft;
   if (preset.startsWith('tomorrow') && !endsTooSoon(windowEnd, now))
     return wallClock(windowEnd).day === wallClock(now).day ? { ...draft, preset: null } : draft;

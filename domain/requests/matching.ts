@@ -18,6 +18,7 @@ export function isRedirect(before: RequestContent, after: RequestContent): boole
   return (
     before.category !== after.category ||
     before.targetInstallerId !== after.targetInstallerId ||
+    (after.onlyTarget && !before.onlyTarget) ||
     before.placeId !== after.placeId ||
     distanceKm(before, after) > SAME_PLACE_KM
   );

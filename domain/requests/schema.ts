@@ -1,7 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { boolean, object, string, type InferType } from 'yup';
+import { CHECK_NAMES } from '@/constants/homes';
 import { TEXT_LENGTH } from '@/constants/limits';
-import { WINDOW_LIMITS } from '@/constants/requests';
+import { AGREEMENTS, WINDOW_LIMITS } from '@/constants/requests';
 import { QUESTIONS, SERVICE_NAMES } from '@/constants/services';
 import type { RequestInput } from '@/types/request';
 import { isMoreDaysAfter } from '@/utils/romanianTime';
@@ -14,6 +15,7 @@ import {
   locationFields,
   nowOf,
   paragraphsField,
+  phoneField,
   photoKeysField,
 } from '../input/fields';
 import { problem } from '../input/problems';
@@ -67,6 +69,19 @@ export const requestSchema = object({
   windowStart,
   windowEnd,
   targetInstallerId: idField().nullable().default(null),
+  onlyTarget: boolean().test(
+    'names someone',
+    problem('homes.problems.noTarget'),
+    (only, { parent }) => !only || Boolean((parent as RequestInput).targetInstallerId),
+  ),
+  agreed: string().oneOf(AGREEMENTS).nullable(),
+  homeId: idField().nullable().optional(),
+  applianceId: idField().nullable().optional(),
+  check: string().oneOf(CHECK_NAMES).nullable(),
+  opener: object({ name: lineField(TEXT_LENGTH.name), phone: phoneField() })
+    .nullable()
+    .optional()
+    .default(undefined),
   urgent: boolean(),
   replacesId: idField().nullable().default(null),
 });

@@ -1,10 +1,17 @@
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
-import { URGENT_WINDOW, WINDOW_LIMITS } from '@/constants/requests';
-import type { TimeWindow } from '@/types/request';
+import {
+  HOURS_TO_CONFIRM,
+  INSTALLERS_TO_CALL,
+  SILENCE_HOURS,
+  URGENT_WINDOW,
+  WINDOW_LIMITS,
+} from '@/constants/requests';
+import type { RequestContent, TimeWindow } from '@/types/request';
 import { instantAt, shiftDay, wallClock } from '@/utils/romanianTime';
 
 export const WINDOW_PRESETS = ['urgent', 'tomorrowMorning', 'tomorrowEvening', 'withinAWeek'] as const;
@@ -59,6 +66,16 @@ export function windowToTryAgain({ windowStart, windowEnd }: TimeWindow, now: Da
     windowStart: start,
     windowEnd: min([end, instantAt(shiftDay(day, WINDOW_LIMITS.maxDaysLong), time)]),
   };
+}
+
+export function agreedWindow(at: Date, now: Date): TimeWindow {
+  return { windowStart: at, windowEnd: addHours(max([at, now]), HOURS_TO_CONFIRM) };
+}
+
+/** Sooner than a day if the request is urgent, or if by then less than half of its time would be left. */
+export function silenceEndsAt({ urgent, windowEnd }: RequestContent, now: Date): Date {
+  const waited = urgent ? addMinutes(now, INSTALLERS_TO_CALL.afterMinutes) : addHours(now, SILENCE_HOURS);
+  return min([waited, new Date((now.getTime() + windowEnd.getTime()) / 2)]);
 }
 
 /** As in a calendar, the end moves along with the start. */

@@ -1,6 +1,7 @@
 import { identity, uniq } from 'es-toolkit';
 import { LANGUAGES } from '@/constants/app';
 import { AUTHORISATIONS, CATEGORIES } from '@/constants/categories';
+import { APPLIANCE_KINDS, CHECK_NAMES } from '@/constants/homes';
 import {
   APPLICATION_STATUSES,
   CANCEL_REASONS,
@@ -16,6 +17,7 @@ import type { AlertFacts } from '@/types/alert';
 import type { Terms } from '@/types/application';
 import type { Documents } from '@/types/documents';
 import type { HistoryEntry } from '@/types/history';
+import type { ApplianceFacts } from '@/types/home';
 import type { ServiceRequest } from '@/types/request';
 import { knownKind } from '../alerts/kinds';
 import { knownChoice } from '../services/choice';
@@ -48,8 +50,16 @@ function decodeEstimate(estimate: Terms['estimate']): Terms['estimate'] {
     : { kind: 'unknown' };
 }
 
-function decodeFacts(facts: AlertFacts): AlertFacts {
-  return { ...withCategory(facts), ...(facts.estimate && { estimate: decodeEstimate(facts.estimate) }) };
+function decodeFacts({ due, ...facts }: AlertFacts): AlertFacts {
+  return {
+    ...withCategory(facts),
+    ...(facts.estimate && { estimate: decodeEstimate(facts.estimate) }),
+    ...(due && CHECK_NAMES.includes(due.check) && { due }),
+  };
+}
+
+function isKnownAppliance({ kind }: ApplianceFacts): boolean {
+  return APPLIANCE_KINDS.includes(kind);
 }
 
 const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Documents[Name] } = {
@@ -64,9 +74,12 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
     ...favourite,
     installer: installer && { ...installer, categories: knownAmong(installer.categories, CATEGORIES) },
   }),
+  homes: (home) => ({ ...home, appliances: home.appliances.filter(isKnownAppliance) }),
+  bookEntries: (entry) => ({ ...withCategory(entry), estimate: decodeEstimate(entry.estimate) }),
   requests: (request) => ({
     ...withCategory(request),
     ...(request.service && knownChoice(request)),
+    ...(request.appliance && !isKnownAppliance(request.appliance) && { appliance: null }),
     status: known(request.status, REQUEST_STATUSES, 'unknown'),
     cancelReason: known(request.cancelReason, CANCEL_REASONS, null),
     history: decodeHistory(request.history),

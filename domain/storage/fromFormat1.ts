@@ -16,7 +16,14 @@ import { ACTIVE } from '../profiles/availability';
 
 export type Format1Request = Omit<
   ServiceRequest,
-  'seriesId' | 'replacedById' | 'redirectCount' | 'history' | 'formatVersion' | 'urgent' | 'lookedCount'
+  | 'seriesId'
+  | 'replacedById'
+  | 'redirectCount'
+  | 'history'
+  | 'formatVersion'
+  | 'urgent'
+  | 'lookedCount'
+  | 'onlyTarget'
 > & {
   installerCannotCome: boolean;
 };
@@ -46,6 +53,7 @@ export function upgradeRequest({ installerCannotCome: _, ...request }: Format1Re
     replacedById: null,
     redirectCount: 0,
     urgent: false,
+    onlyTarget: false,
     lookedCount: request.applicationCount,
     history,
     formatVersion: 2,

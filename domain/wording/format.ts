@@ -25,6 +25,8 @@ export type Formatter = {
   distanceTo(installer: Pick<FoundInstaller, 'distanceKm' | 'isAtCentre'>, isOriginExact: boolean): string;
   /** From `YYYY-MM-DD`: `17 ianuarie 2027`. */
   date(day: string): string;
+  /** From `YYYY-MM-DD`: `ianuarie 2027`. */
+  month(day: string): string;
   /** With Monday as 1: `Luni`. */
   weekday(weekday: number): string;
   /** From `YYYY-MM-DD`: `Azi`, `Mâine` or `Sâmbătă, 16 ian.` */
@@ -49,8 +51,9 @@ export function formatterFor(language: Language, now: Date): Formatter {
   const t = translatorFor(language);
   const today = wallClock(now).day;
 
+  const locale = language === 'ro' ? ro : enGB;
   const write = (day: string, pattern: string): string => {
-    const text = format(parseISO(day), pattern, { locale: language === 'ro' ? ro : enGB });
+    const text = format(parseISO(day), pattern, { locale });
     return text.charAt(0).toUpperCase() + text.slice(1);
   };
 
@@ -61,6 +64,7 @@ export function formatterFor(language: Language, now: Date): Formatter {
     distanceTo: ({ distanceKm, isAtCentre }, isOriginExact) =>
       isOriginExact && !isAtCentre ? formatter.distance(distanceKm) : formatter.roughDistance(distanceKm),
     date: (day) => write(day, 'd MMMM yyyy'),
+    month: (day) => format(parseISO(day), 'MMMM yyyy', { locale }),
     // 2024 began on a Monday.
     weekday: (weekday) => write(`2024-01-0${weekday}`, 'EEEE'),
     day: (day) => {
@@ -74,7 +78,8 @@ export function formatterFor(language: Language, now: Date): Formatter {
       const { day, time } = wallClock(instant);
       return `${formatter.day(day)}, ${time}`;
     },
-    window: ({ windowStart, windowEnd }) => {
+    window: ({ windowStart, windowEnd, agreed }) => {
+      if (agreed) return formatter.moment(windowStart);
       const end = wallClock(windowEnd);
       const until =
         wallClock(windowStart).day === end.day ? `–${end.time}` : ` – ${formatter.moment(windowEnd)}`;

@@ -4,6 +4,7 @@ export * from './applications';
 export * from './conversations';
 export * from './copies';
 export * from './directory';
+export * from './homes';
 export * from './lifecycle';
 export * from './moderation';
 export * from './pages';

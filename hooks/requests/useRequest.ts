@@ -11,12 +11,14 @@ export function useRequest(requestId: string): Loadable<ServiceRequest | null> {
 }
 
 /** A household's own request with its exact address, which stays in memory only. */
-export function useWholeRequest(request: ServiceRequest): Loadable<WholeRequest> {
-  const isErased = Boolean(request.erasedAt);
+export function useWholeRequest(requestId: string): Loadable<WholeRequest | null> {
+  const source = useRequest(requestId);
+  const request = source.data;
   const { data, ...state } = useLive({
-    queryKey: ['ownContact', request.id],
-    watch: isErased ? null : watchDocument(contactRef(request.id)),
+    queryKey: ['ownContact', requestId],
+    watch: request && !request.erasedAt ? watchDocument(contactRef(requestId)) : null,
   });
-  const contact = isErased ? null : data;
+  if (!request) return { ...source, data: request };
+  const contact = request.erasedAt ? null : data;
   return { ...state, data: contact === undefined ? undefined : { request, contact } };
 }

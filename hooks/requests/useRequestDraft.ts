@@ -1,16 +1,23 @@
 import { randomUUID } from 'expo-crypto';
+import { NO_OPENER_YET } from '@/domain/homes/door';
+import type { Filling } from '@/domain/homes/fillings';
+import { isForeignNumber } from '@/domain/input/phones';
 import {
+  atHome,
   blankDraft,
   draftToEdit,
   draftToRepost,
+  homeAt,
   resumedDraft,
   unaddressed,
-  type Doorstep,
   type RequestDraft,
+  type Whereabouts,
   type WholeRequest,
 } from '@/domain/requests/draft';
 import type { Unsent } from '@/lib/requests/outbox';
 import { serverNow } from '@/lib/server/clock';
+import { useAccount } from '../accounts/useAccount';
+import { useHomesAtHand } from '../homes/useHomes';
 import { useRememberedOrigin } from '../places/useKnownOrigin';
 import { useRemembered } from '../storage/useRemembered';
 import { useOutbox } from './useOutbox';
@@ -21,6 +28,8 @@ export type DraftOrigin = {
   original?: WholeRequest;
   installerId?: string;
   draftId?: string;
+  /** With its `purpose`. */
+  filling?: Filling;
 };
 
 export type OpenedDraft = Unsent & { isResumed: boolean };
@@ -31,23 +40,28 @@ export function useDraftOpener({
   original,
   installerId,
   draftId,
+  filling,
 }: DraftOrigin): (() => OpenedDraft) | undefined {
   const { outbox, drafts } = useOutbox();
-  const [lastHome] = useLastDoorstep();
+  const [last] = useLastDoorstep();
+  const homes = useHomesAtHand();
+  const { phone } = useAccount();
   const [searchedNear] = useRememberedOrigin();
-  if (!drafts || lastHome === undefined || searchedNear === undefined) return undefined;
+  if (!drafts || !homes || last === undefined || searchedNear === undefined) return undefined;
 
   const originalId = original?.request.id ?? null;
   const fits = ({ call: its, draft }: Unsent): boolean => {
     if (its !== call || outbox.inUse.has(draft.id)) return false;
     if (installerId && outbox.sendingOf(draft.id) && draft.targetInstallerId !== installerId) return false;
     if (draftId) return draft.id === draftId;
+    if (draft.purpose !== filling?.purpose) return false;
     return (call === 'editRequest' ? draft.id : draft.replacesId) === originalId;
   };
   const fresh = (now: Date): RequestDraft => {
     if (original && call === 'editRequest') return draftToEdit(original);
-    const blank = blankDraft(randomUUID(), lastHome ?? unaddressed(searchedNear), now);
-    return original ? draftToRepost(original, blank, now) : blank;
+    const home = last ? (homes.find(({ id }) => id === last.homeId) ?? homeAt(homes, last)) : homes[0];
+    const blank = blankDraft(randomUUID(), home ? atHome(home) : (last ?? unaddressed(searchedNear)), now);
+    return original ? draftToRepost(original, blank, now) : { ...blank, ...filling };
   };
 
   return () => {
@@ -57,12 +71,16 @@ export function useDraftOpener({
     return {
       ...waiting,
       call,
-      draft: { ...draft, ...(installerId && { targetInstallerId: installerId }) },
+      draft: {
+        ...draft,
+        ...(isForeignNumber(phone) && { opener: draft.opener ?? NO_OPENER_YET }),
+        ...(installerId && { targetInstallerId: installerId }),
+      },
       isResumed: Boolean(waiting),
     };
   };
 }
 
-export function useLastDoorstep(): ReturnType<typeof useRemembered<Doorstep>> {
-  return useRemembered<Doorstep>('lastHome', { secure: true });
+export function useLastDoorstep(): ReturnType<typeof useRemembered<Whereabouts>> {
+  return useRemembered<Whereabouts>('lastHome', { secure: true });
 }

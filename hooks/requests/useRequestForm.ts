@@ -34,7 +34,7 @@ export function useRequestForm(
       const requestId = await outbox.send({ call, draft: values }, input);
       if (!requestId) return;
       haptics.success();
-      if (call === 'postRequest') rememberDoorstep(pick(values, ['address', 'location']));
+      if (call === 'postRequest') rememberDoorstep(pick(values, ['address', 'location', 'homeId', 'opener']));
       if (requestId !== values.id) showToast(t('refusals.request_already_replaced'));
       onSent(requestId);
     },

@@ -11,6 +11,7 @@ export function nearbyJobs(area: WorkArea, { category, radiusKm }: JobFilters): 
   const { min, max } = jobsBox(area, radiusKm ?? area.radiusKm);
   return [
     OPEN,
+    where('onlyTarget', '==', false),
     where('category', 'in', category ? [category] : area.categories),
     where('lat', '>=', min.lat),
     where('lat', '<=', max.lat),

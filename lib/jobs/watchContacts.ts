@@ -12,7 +12,9 @@ export function watchContact(requestId: string): Watch<JobContact | null> {
   return (onData, onError) =>
     watchDocument(contactRef(requestId))(
       (found) =>
-        onData(found && pick(found, ['address', 'phone', 'lat', 'lng', 'original', 'originalNotes'])),
+        onData(
+          found && pick(found, ['address', 'phone', 'openerName', 'lat', 'lng', 'original', 'originalNotes']),
+        ),
       (error) => (isDenied(error) ? onData(null) : onError(error)),
     );
 }

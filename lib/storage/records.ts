@@ -18,6 +18,7 @@ export type Kind =
   | 'applications'
   | 'conversations'
   | 'messages'
+  | 'bookEntries'
   | 'usualPrices'
   | 'reviews'
   | 'notifications'

@@ -93,6 +93,22 @@ export const alerts = {
       advice: 'Check it in the app before you set off.',
     },
     review_answered: { title: 'The installer replied to your review', advice: 'The reply is public.' },
+    request_declined: {
+      title: 'The installer cannot take the job',
+      advice: 'You can ask others nearby in one tap.',
+    },
+    request_unanswered: {
+      title: 'The installer has not answered yet',
+      advice: 'You can wait, or ask others nearby.',
+    },
+    visit_confirmed: {
+      title: 'The installer confirmed the visit',
+      advice: 'Afterwards, mark it completed and leave a review.',
+    },
+    check_due: {
+      title: 'A check is due soon',
+      advice: 'The request is filled in: you only need to send it.',
+    },
     installer_found: {
       title: 'An installer now covers your area',
       advice: 'We have shown them your request, and will tell you if they apply.',

@@ -76,6 +76,7 @@ export const common = {
     daysAgo_one: 'yesterday',
     daysAgo_other: '{{count}} days ago',
     choose: { date: 'Choose a day', time: 'Choose a time' },
+    clear: 'Clear: {{label}}',
     dayOf: '{{label}}: day',
     timeOf: '{{label}}: time',
   },
@@ -145,6 +146,7 @@ export const common = {
     phone: {
       invalid: 'Enter one 10-digit number that starts with 07, 02 or 03.',
       short: 'That is a short number. Enter a mobile or landline number.',
+      anyCountry: 'Enter a 10-digit Romanian number, or a foreign one with its prefix, such as +39.',
       premium: 'That is a premium-rate number. Enter a mobile or landline number.',
       toll_free: 'That is a toll-free number. Enter a mobile or landline number.',
       shared_cost: 'That is a special-rate number. Enter a mobile or landline number.',

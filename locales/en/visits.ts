@@ -107,6 +107,7 @@ export const visits = {
     edited: 'Request edited',
     amended: 'Note or photos added',
     readdressed: 'Address corrected',
+    turned_down: 'The installer declined',
     applied: 'Application sent',
     revised: 'Application changed',
     withdrawn: 'Application withdrawn',

@@ -91,6 +91,22 @@ export const alerts = {
       advice: 'Verificați-o în aplicație înainte să porniți.',
     },
     review_answered: { title: 'Meșterul a răspuns la recenzia dvs.', advice: 'Răspunsul este public.' },
+    request_declined: {
+      title: 'Meșterul nu poate prelua lucrarea',
+      advice: 'Puteți întreba alți meșteri din zonă dintr-o atingere.',
+    },
+    request_unanswered: {
+      title: 'Meșterul nu a răspuns încă',
+      advice: 'Puteți aștepta sau puteți întreba alți meșteri din zonă.',
+    },
+    visit_confirmed: {
+      title: 'Meșterul a confirmat vizita',
+      advice: 'După lucrare, marcați-o ca finalizată și lăsați o recenzie.',
+    },
+    check_due: {
+      title: 'Se apropie un termen',
+      advice: 'Cererea este completată: trebuie doar să o trimiteți.',
+    },
     installer_found: {
       title: 'Un meșter acoperă acum zona dvs.',
       advice: 'I-am arătat cererea. Vă anunțăm dacă trimite o ofertă.',

@@ -83,6 +83,7 @@ export const common = {
     daysAgo_few: 'acum {{count}} zile',
     daysAgo_other: 'acum {{count}} de zile',
     choose: { date: 'Alegeți ziua', time: 'Alegeți ora' },
+    clear: 'Șterge: {{label}}',
     dayOf: '{{label}}: ziua',
     timeOf: '{{label}}: ora',
   },
@@ -164,6 +165,7 @@ export const common = {
     phone: {
       invalid: 'Scrieți un singur număr, de 10 cifre, care începe cu 07, 02 sau 03.',
       short: 'Acesta este un număr scurt. Scrieți un număr de mobil sau de fix.',
+      anyCountry: 'Scrieți un număr românesc de 10 cifre sau unul străin cu prefixul țării, de exemplu +39.',
       premium: 'Acesta este un număr cu suprataxă. Scrieți un număr de mobil sau de fix.',
       toll_free: 'Acesta este un număr TelVerde. Scrieți un număr de mobil sau de fix.',
       shared_cost: 'Acesta este un număr cu tarif special. Scrieți un număr de mobil sau de fix.',

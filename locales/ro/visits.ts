@@ -107,6 +107,7 @@ export const visits = {
     edited: 'Cerere modificată',
     amended: 'Notă sau fotografii adăugate',
     readdressed: 'Adresă corectată',
+    turned_down: 'Meșterul a refuzat',
     applied: 'Ofertă trimisă',
     revised: 'Ofertă modificată',
     withdrawn: 'Ofertă retrasă',

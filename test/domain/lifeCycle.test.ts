@@ -39,7 +39,7 @@ type Point = { job: Job; now: Date; path: string[] };
 function inputsAt({ job, now }: Point) {
   const terms = { message: '', estimate: null, proposedAt: inHours(49) };
   return {
-    edit: [{ content: { ...posted, title: 'Edited' }, notifiedCount: 1 }],
+    edit: [{ content: { ...posted, title: 'Edited', agreed: null }, notifiedCount: 1 }],
     amend: [{ id: 'note', text: 'No lift.', photoKeys: [] }],
     readdress: [{ point: { lat: 46.78, lng: 23.6 } }],
     pay: [{ lei: 200 }],
@@ -48,6 +48,7 @@ function inputsAt({ job, now }: Point) {
     apply: [{ ...applicant, id: 'application', terms }],
     revise: [{ ...applicant, terms: { ...terms, message: `${job.application?.message}!` } }],
     accept: [applicant],
+    take: [{ ...applicant, id: 'application', at: posted.windowStart }],
     propose: [{ at: inHours(100 + (job.application?.history.length ?? 0), now) }],
     confirm: [{ at: job.application?.visit?.proposal?.at ?? inHours(1, now) }],
     on_my_way: [{ minutes: 5 * (job.application?.history.length ?? 1) }],
@@ -70,6 +71,12 @@ function keyOf({ job, now }: Point) {
     stateOf(job, now),
     [
       request.status,
+      request.status === 'open' && [
+        request.onlyTarget,
+        request.agreed,
+        !request.declinedAt,
+        request.nudgeAt && request.nudgeAt <= now,
+      ],
       !request.reviewId,
       !request.replacedById,
       application?.status,
@@ -92,7 +99,9 @@ function explore() {
   const points = new Map<string, Point>();
   const add = (point: Point) => points.has(keyOf(point)) || points.set(keyOf(point), point);
   const steps = [];
-  for (const request of [posted, taken]) add({ job: { request, application: null }, now: START, path: [] });
+  const alone = { ...posted, targetInstallerId: profile.userId, onlyTarget: true, nudgeAt: inHours(2) };
+  for (const request of [posted, taken, alone, { ...alone, agreed: 'call' as const }])
+    add({ job: { request, application: null }, now: START, path: [] });
   for (const point of points.values()) {
     const { job, now, path } = point;
     for (const event of eventsAt(point)) {
@@ -120,7 +129,7 @@ const failing = <T extends { name?: string; path: string[] }>(all: T[], holds: (
 const ADDING = 'amend readdress';
 const MOVING = 'confirm? decline? propose';
 const ALLOWED: Record<string, [household: string, installer: string]> = {
-  open: [`cancel edit ${ADDING}`, 'apply'],
+  open: [`cancel edit ${ADDING}`, 'apply? take? turn_down?'],
   applied: ['accept', 'revise withdraw'],
   withdrawn: ['', ''],
   rejected: ['', ''],

@@ -37,6 +37,19 @@ async function texted(fields = {}) {
   return { request, link: linkIn(textsTo(installer).at(-1)) };
 }
 
+test('from the text, the one installer who was asked declines, or confirms an agreed visit', async () => {
+  const alone = { targetInstallerId: installer.id, onlyTarget: true };
+  const asked = await texted(alone);
+  expect((await visit(asked.link)).html).toContain('name="decline"');
+  expect((await visit(asked.link, { decline: '' })).html).toContain('You declined this job');
+
+  const { request, link } = await texted({ ...alone, agreed: 'link' });
+  expect(textsTo(installer).at(-1)).toContain('Confirm a visit');
+  const [, agreedAt] = /name="agreedAt" value="([^"]+)"/.exec((await visit(link)).html);
+  await visit(link, { agreedAt });
+  expect((await storedRequest(request)).acceptedInstallerId).toBe(installer.id);
+});
+
 test('with the example’s settings, two people who have only a phone get from a request to a visit', async () => {
   const { request, link } = await texted();
   const before = await storedText();

@@ -20,7 +20,14 @@ const read = (user, path: string) => getDoc(doc(clientOf({ uid: user.id, role: u
 const mayRead = (user, { id }) => isAllowed(read(user, `requests/${id}`));
 const mayList = ({ id: uid, role }) =>
   isAllowed(
-    getDocs(query(collection(clientOf({ uid, role }), 'requests'), where('status', '==', 'open'), limit(20))),
+    getDocs(
+      query(
+        collection(clientOf({ uid, role }), 'requests'),
+        where('status', '==', 'open'),
+        where('onlyTarget', '==', false),
+        limit(20),
+      ),
+    ),
   );
 const listedFor = async (user, input = {}) =>
   JSON.parse((await call(user, 'listJobs', input)).json).map(({ id }) => id);

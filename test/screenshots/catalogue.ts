@@ -1,6 +1,7 @@
 import { account } from './tours/account';
 import { householdTalk, installerTalk } from './tours/conversations';
 import { newInstaller, village, visitor } from './tours/firstRun';
+import { confirming, homes } from './tours/homes';
 import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
@@ -18,6 +19,8 @@ export const TOURS = [
   installer,
   householdVisits,
   installerVisits,
+  homes,
+  confirming,
   householdTalk,
   installerTalk,
   moderator,

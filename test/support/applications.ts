@@ -1,5 +1,4 @@
-import { subHours } from 'date-fns';
-import { isPlainObject, mapValues } from 'es-toolkit';
+import { earlierBy } from '@/dev/sampleDocuments';
 import type { Job } from '@/domain/lifecycle/state';
 import { expireRequests, remindOfVisits, remindToComplete } from '@/functions/src/lifecycle/clock';
 import { jobOfRequest } from '@/functions/src/lifecycle/readJob';
@@ -19,12 +18,6 @@ export const contactReader = async ({ id }: Stored) => (await contactRef(id).get
 export const alertTypesOf = async (user: Stored) => (await inboxOf(user)).map(({ type }) => type).sort();
 
 export const alertKindsOf = async (user: Stored) => (await inboxOf(user)).map(({ kind }) => kind).sort();
-
-function earlierBy(hours: number, value: unknown) {
-  if (value instanceof Date) return subHours(value, hours);
-  if (Array.isArray(value)) return value.map((item) => earlierBy(hours, item));
-  return isPlainObject(value) ? mapValues(value, (field) => earlierBy(hours, field)) : value;
-}
 
 /** Moves every time in a job back, as if that many hours had passed. `hoursFor` may look at the job first. */
 export function ageJob({ id }: Stored, hoursFor: number | ((job: Job) => number)) {

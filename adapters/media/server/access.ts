@@ -1,6 +1,6 @@
 import { isInTouch } from '@/domain/conversations/access';
 import { keyOfConversation } from '@/domain/conversations/schema';
-import { isOpen, isShared } from '@/domain/lifecycle/state';
+import { isOpenTo, isShared } from '@/domain/lifecycle/state';
 import { isBlockedBetween } from '@/functions/src/blocks/lookUp';
 import { findInstallerJob, readApplicant } from '@/functions/src/lifecycle/readJob';
 import { table } from '@/functions/src/platform/collections';
@@ -26,7 +26,7 @@ async function maySeeRequest(viewer: User, requestId: string): Promise<boolean> 
       (await table('applications').doc(acceptedApplicationId).get()).data() ?? null,
       new Date(),
     );
-  return isOpen(request, new Date()) && isListed(viewer.id);
+  return isOpenTo(request, viewer.id, new Date()) && isListed(viewer.id);
 }
 
 function maySeeConversation(viewer: User, conversationId: string): Promise<boolean> {

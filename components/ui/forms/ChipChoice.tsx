@@ -7,17 +7,18 @@ type ChipChoiceProps<T> = {
   label: string;
   options: { value: T; label: string }[];
   value: T | undefined;
+  error?: string;
   onChange(value: T | undefined): void;
 };
 
-/** An optional question with one-tap answers. A second tap takes the answer back. */
-export function ChipChoice<T>({ label, options, value, onChange }: ChipChoiceProps<T>): ReactElement {
+/** A question with one-tap answers. A second tap takes the answer back. */
+export function ChipChoice<T>({ label, options, value, error, onChange }: ChipChoiceProps<T>): ReactElement {
   return (
-    <Field label={label}>
+    <Field label={label} error={error}>
       <Row wrap role="group" aria-label={label}>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Chip
-            key={option.label}
+            key={index}
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value === value ? undefined : option.value)}

@@ -1,7 +1,9 @@
 import { mediaKeeper } from '@gateway/media-keeper';
 import { compact, pick } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { priceWords } from '@/domain/applications/priceWords';
+import { applianceWords } from '@/domain/homes/words';
 import { roughKm } from '@/domain/requests/matching';
 import { answerLines } from '@/domain/services/choice';
 import { clashAt, type Diary } from '@/domain/visits/diary';
@@ -44,6 +46,7 @@ export function jobContent(
     paragraphs: compact([
       description,
       answerLines(request, language).join('\n'),
+      request.appliance && applianceWords(request.appliance, language),
       ...(request.notes ?? []).map(({ text }) => text),
     ]),
     photos: (mediaKeeper.photoFor ? request.photoKeys : []).map((_, index) => ({
@@ -70,6 +73,19 @@ export function summaryContent(
   };
 }
 
+function declining({ onlyTarget }: ServiceRequest, t: TFunction): PageForm['otherwise'] {
+  return onlyTarget ? { name: 'decline', label: t('homes.only.decline') } : undefined;
+}
+
+export function confirmForm(request: ServiceRequest, language: Language, now: Date): PageForm {
+  const t = translatorFor(language);
+  return {
+    submitLabel: t('homes.agreed.confirm', { time: formatterFor(language, now).moment(request.windowStart) }),
+    inputs: [{ type: 'hidden', name: 'agreedAt', value: request.windowStart.toISOString() }],
+    otherwise: declining(request, t),
+  };
+}
+
 /** The first time is chosen already, so that one tap applies. */
 export function applyForm(
   request: ServiceRequest,
@@ -85,6 +101,7 @@ export function applyForm(
   const options = times.map((time) => ({ value: time.toISOString(), label: format.moment(time) }));
   return {
     submitLabel: t('jobs.apply.send'),
+    otherwise: declining(request, t),
     warning: clash ? t(`jobs.apply.clashes.${clash.kind}`) : undefined,
     inputs: [
       {

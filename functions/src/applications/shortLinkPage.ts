@@ -16,8 +16,16 @@ import {
 } from '../pages/pageApp';
 import { refuseOversized } from '../platform/input';
 import { Work } from '../platform/work';
+import { answerAs } from './answerRequest';
 import { applyAs } from './calls';
-import { appliedContent, applyForm, jobContent, summaryContent, type TypedTerms } from './jobPage';
+import {
+  appliedContent,
+  applyForm,
+  confirmForm,
+  jobContent,
+  summaryContent,
+  type TypedTerms,
+} from './jobPage';
 import { diaryOf, readLinkedJob, type LinkedJob } from './linkedJob';
 
 /** Only the link of a new request has a job. Any other leads into the app. */
@@ -69,7 +77,9 @@ async function describe(work: Work, c: PageContext, { typed, failure }: Attempt)
   return {
     ...jobContent(job, path, language, work.now),
     ...failure,
-    form: applyForm(job.request, await diaryOf(work, job.profile), typed, language, work.now),
+    form: job.request.agreed
+      ? confirmForm(job.request, language, work.now)
+      : applyForm(job.request, await diaryOf(work, job.profile), typed, language, work.now),
     isFormApart: true,
     links: [intoApp],
   };
@@ -80,21 +90,24 @@ async function showJob(c: PageContext, attempt: Attempt = { typed: {} }): Promis
   return show(c, await Work.look((work) => describe(work, c, attempt)));
 }
 
+function sendAnswer(
+  { user, alert: { targetId: requestId } }: Followed,
+  typed: Partial<Record<string, string>>,
+): Promise<unknown> {
+  const { proposedAt, estimate, message = '', onlyIfFree, agreedAt } = typed;
+  if ('decline' in typed) return answerAs(user, { requestId, answer: 'decline' });
+  if (agreedAt) return answerAs(user, { requestId, answer: 'confirm', at: agreedAt });
+  return applyAs(user, { requestId, proposedAt, estimate, message, onlyIfFree: onlyIfFree !== 'false' });
+}
+
 /** Whatever comes of it, the page then shows the job as it stands, so a second tap sees the first one's application. */
 async function apply(c: PageContext): Promise<Response> {
   const [all, typed] = await Promise.all([Work.look((work) => follow(work, c)), postedIn(c)]);
   const followed = ownLink(c, all);
   if (typeof followed?.job !== 'object' || followed.job.application) return showJob(c);
-  const { proposedAt, estimate, message = '', onlyIfFree } = typed;
   try {
     refuseOversized(typed);
-    await applyAs(followed.user, {
-      requestId: followed.alert.targetId,
-      proposedAt,
-      estimate,
-      message,
-      onlyIfFree: onlyIfFree !== 'false',
-    });
+    await sendAnswer(followed, typed);
   } catch (error) {
     return showJob(c, { typed, failure: explain(error, c.var.t) });
   }

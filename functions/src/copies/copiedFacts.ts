@@ -4,6 +4,7 @@ import { installerName, shortName } from '@/domain/accounts/names';
 import { naming } from '@/domain/alerts/facts';
 import { applicantCopyOf, applicantIdentityOf } from '@/domain/applications/copies';
 import { installerCopyOf } from '@/domain/favourites/lists';
+import { doorContact, openerOf } from '@/domain/homes/door';
 import { originalWords } from '@/domain/input/originalWords';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
 import type { Application } from '@/types/application';
@@ -94,6 +95,12 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
         updateIfStale(work, ref, alert, { about: { ...alert.about, ...naming(installers) } });
       },
     }),
+    copy({
+      facts: (profile: InstallerProfile) => installerName(profile),
+      heldBy: (id) => [table('bookEntries').where('installerId', '==', id)],
+      write: (work, profile, entry, ref) =>
+        updateIfStale(work, ref, entry, { installerName: installerName(profile) }),
+    }),
     nameOnBlocks<InstallerProfile>(installerName),
   ],
   users: [
@@ -104,7 +111,8 @@ export const COPIED_FACTS: { [Name in SourceName]: Copy<Collections[Name], unkno
         updateIfStale(work, ref, request, { householdName: householdName(user) });
         const contact = await work.read(contactRef(request.id));
         updateIfStale(work, contactRef(request.id), contact && { original: null, ...contact }, {
-          phone: user.phone,
+          // One who moves abroad leaves their requests the last Romanian number.
+          ...(contact && doorContact(openerOf(contact), user.phone)),
           original: originalWords(contact?.original ?? request, user.displayName),
         });
       },

@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import { UNDER_WAY, type Job } from '@/domain/lifecycle/state';
 import type { Application } from '@/types/application';
+import type { ServiceRequest } from '@/types/request';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { jobOfRequest } from './readJob';
@@ -17,8 +18,13 @@ export async function liveApplicationsOf(work: Work, installerId: string): Promi
   return (await Promise.all(queries.map((query) => work.list(query)))).flat();
 }
 
+export function requestsUnderWay(work: Work, householdId: string): Promise<ServiceRequest[]> {
+  return work.list(
+    table('requests').where('householdId', '==', householdId).where('status', 'in', UNDER_WAY),
+  );
+}
+
 export async function liveJobsOfHousehold(work: Work, householdId: string): Promise<Job[]> {
-  const own = table('requests').where('householdId', '==', householdId);
-  const requests = await work.list(own.where('status', 'in', UNDER_WAY));
+  const requests = await requestsUnderWay(work, householdId);
   return Promise.all(requests.map((request) => jobOfRequest(work, request)));
 }

@@ -20,6 +20,7 @@ import { clashesAfter } from './clashes';
 import { showContactsInMessages } from './contactsInMessages';
 import { recentJobs } from './dealings';
 import { jobOfApplication } from './readJob';
+import { updateBook } from './storeHome';
 import { writtenIn } from './written';
 
 // The one writer of a job's life cycle: statuses, the visit, the history and who may read the address.
@@ -148,6 +149,7 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
     before.request.title !== '' && request.title === '' && eraseCopiedText(work, request),
     updateRivals(work, before.request, request),
     updateDiary(work, before.application, application),
+    updateBook(work, before, outcome.job),
     countCompletedJob(work, before.application, application),
   ]);
   return request !== before.request || application !== before.application;

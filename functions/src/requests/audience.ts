@@ -4,7 +4,6 @@ import { factsOf, leadFor } from '@/domain/alerts/facts';
 import { searchDirectory } from '@/domain/directory/search';
 import { isInReach } from '@/domain/jobs/reach';
 import { matchingSearch, takesRequests } from '@/domain/requests/matching';
-import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Alert } from '@/types/alert';
 import type { InstallerProfile } from '@/types/installer';
 import type { Point } from '@/types/place';
@@ -13,8 +12,9 @@ import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
+import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { publicContent } from './content';
+import { publicContent, type SettledRequest } from './content';
 import type { EarlierInstallers } from './series';
 
 type Installer = Point & { userId: string };
@@ -34,19 +34,20 @@ export async function takingRequests(work: Work, installerIds: string[]): Promis
 }
 
 /**
- * The installer asked for, and 20 others. Those in `keeping` hold their places; the rest go to earlier
+ * The installer asked for, and 20 others unless they alone are. Those in `keeping` hold their places; the rest go to earlier
  * applicants, and then to the nearest who match.
  */
 export async function audienceOf(
   work: Work,
-  request: CheckedRequest & { householdId: string },
+  request: SettledRequest,
   { invited, failed }: EarlierInstallers,
   keeping: string[] = [],
 ): Promise<Audience> {
   const target = request.targetInstallerId ? [request.targetInstallerId] : [];
   // Drawn afresh for each request, so that installers on one spot share the work.
   const lotOf = memoize((userId: string) => idOf('lot', request.id, userId));
-  const nearestBut = (blocked: Iterable<string>): Promise<Installer[]> => {
+  const nearestBut = async (blocked: Iterable<string>): Promise<Installer[]> => {
+    if (request.onlyTarget) return [];
     const search = matchingSearch(request, new Set([...target, ...failed, ...blocked]), work.now);
     return searchDirectory(directoryReader, { ...search, lotOf });
   };
@@ -65,12 +66,18 @@ export async function audienceOf(
     ),
     ({ userId }) => target.includes(userId),
   );
+  const places = request.onlyTarget ? 0 : MATCHED_INSTALLERS;
   return new Map(
-    [...asked.entries(), ...rest.slice(0, MATCHED_INSTALLERS).entries()].map(([place, installer]) => [
+    [...asked.entries(), ...rest.slice(0, places).entries()].map(([place, installer]) => [
       installer.userId,
       { installer, place, kind: invited.includes(installer.userId) ? 'invited_again' : 'new_request' },
     ]),
   );
+}
+
+/** Such a request would wait for an answer from nobody. */
+export function refuseIfForNobody({ onlyTarget }: SettledRequest, audience: Audience): void {
+  if (onlyTarget && audience.size === 0) throw refusal('failed-precondition', 'installer_unavailable');
 }
 
 export function alertsOf(work: Work, requestId: string): Promise<Alert[]> {
@@ -82,7 +89,7 @@ export function alertsOf(work: Work, requestId: string): Promise<Alert[]> {
 /** Leaves exactly the audience with an alert for the request. Nobody who holds one already is alerted again. */
 export async function alertAudience(
   work: Work,
-  input: CheckedRequest,
+  input: SettledRequest,
   audience: Audience,
   held: Alert[] = [],
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { isEqual } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import { originalWords } from '@/domain/input/originalWords';
 import type { Job } from '@/domain/lifecycle/state';
 import { obstacleTo } from '@/domain/lifecycle/table';
@@ -15,33 +15,37 @@ import { contactRef, table } from '../platform/collections';
 import { cleanInput } from '../platform/input';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { alertAudience, alertsOf, audienceOf } from './audience';
-import { privateContent, publicContent } from './content';
+import { alertAudience, alertsOf, audienceOf, refuseIfForNobody } from './audience';
+import { privateContent, publicContent, settle } from './content';
 import { installersBefore, withoutFailedTarget } from './series';
 
-function alreadyHolds(document: object | undefined, fields: object): boolean {
-  return isEqual({ ...document }, { ...document, ...fields });
+/** A field that a document lacks counts as null. */
+function alreadyHolds(document: object | null, fields: object): boolean {
+  return isEqual({ ...mapValues(fields, () => null), ...document }, { ...document, ...fields });
 }
 
 /** Makes a stored request say what the input says. If it does already, that succeeds in any status. */
 export async function reviseRequest(
   work: Work,
-  { id: householdId, displayName }: User,
+  household: User,
   job: Job,
   typed: CheckedRequest,
   reasonIfTooLate?: RefusalReason,
 ): Promise<{ notified: number }> {
   const { request: stored } = job;
   const { id } = typed;
-  const earlier = await installersBefore(work, stored);
-  const input = {
-    ...withoutFailedTarget(typed, earlier),
-    householdId,
-    urgent: typed.urgent ?? stored.urgent,
-  };
+  const [earlier, storedContact = null] = await Promise.all([
+    installersBefore(work, stored),
+    work.read(contactRef(id)),
+  ]);
+  const settled = await settle(work, household, typed, { request: stored, contact: storedContact });
+  const input = { ...withoutFailedTarget(settled, earlier), urgent: typed.urgent ?? stored.urgent };
   const content = publicContent(input);
-  const contact = { ...privateContent(input), original: originalWords(input, displayName) };
-  const storedContact = { original: null, ...(await work.read(contactRef(id))) };
+  const contact = {
+    ...privateContent(input),
+    ...input.atTheDoor,
+    original: originalWords(input, household.displayName),
+  };
   if (alreadyHolds({ ...stored, ...knownChoice(stored) }, content) && alreadyHolds(storedContact, contact))
     return { notified: stored.notifiedCount };
 
@@ -49,13 +53,14 @@ export async function reviseRequest(
   if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
   cleanInput(requestSchemaKeeping(stored.windowStart), input, work.now);
 
-  const photos = { ownerId: householdId, usedBy: table('requests').doc(id).path };
+  const photos = { ownerId: household.id, usedBy: table('requests').doc(id).path };
   const [held] = await Promise.all([
     alertsOf(work, id),
     mediaKeeper.changePhotos(work, { ...photos, before: stored.photoKeys, after: input.photoKeys }),
   ]);
   const keeping = isRedirect(stored, content) ? [] : held.map(({ userId }) => userId);
   const audience = await audienceOf(work, input, earlier, keeping);
+  refuseIfForNobody(input, audience);
   await sendEvent(work, job, { type: 'edit', by: 'household', content, notifiedCount: audience.size });
   await alertAudience(work, input, audience, held);
   work.update(contactRef(id), contact);

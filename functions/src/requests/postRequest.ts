@@ -13,8 +13,8 @@ import { contactRef, table } from '../platform/collections';
 import { cleanInput } from '../platform/input';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { alertAudience, audienceOf } from './audience';
-import { privateContent, publicContent } from './content';
+import { alertAudience, audienceOf, refuseIfForNobody } from './audience';
+import { privateContent, publicContent, settle } from './content';
 import { reviseRequest } from './editRequest';
 import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
 
@@ -45,7 +45,7 @@ export const postRequest = transactionCall(
     const urgent =
       typed.urgent ??
       (replaced && replaced.request.windowEnd > work.now ? replaced.request.urgent : undefined);
-    const input = { ...withoutFailedTarget(typed, earlier), householdId, urgent };
+    const input = { ...withoutFailedTarget(await settle(work, caller, typed), earlier), urgent };
     const [stored, overQuota, audience] = await Promise.all([
       findHouseholdJob(work, householdId, id),
       quotaRefusal(work, householdId),
@@ -61,6 +61,7 @@ export const postRequest = transactionCall(
       };
     cleanInput(requestSchemaKeeping(null), input, work.now);
     if (overQuota) throw overQuota;
+    refuseIfForNobody(input, audience);
 
     const usedBy = table('requests').doc(id).path;
     await mediaKeeper.changePhotos(work, { ownerId: householdId, usedBy, before: [], after: photoKeys });
@@ -83,7 +84,7 @@ export const postRequest = transactionCall(
         ...privateContent(input),
         original: originalWords(input, caller.displayName),
         ...(originalNotes && { originalNotes }),
-        phone: caller.phone,
+        ...input.atTheDoor,
         householdId,
       },
     );

@@ -14,12 +14,13 @@ import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import { Work } from '../platform/work';
 
-const openRequests = table('requests').where('status', '==', 'open');
+export const openRequests = table('requests').where('status', '==', 'open');
 
 /** Those in the box around a work area, newest first. */
 export function openRequestsAround(area: WorkArea): Query<ServiceRequest> {
   const { min, max } = jobsBox(area, area.radiusKm);
   return openRequests
+    .where('onlyTarget', '==', false)
     .where('category', 'in', area.categories)
     .where('lat', '>=', min.lat)
     .where('lat', '<=', max.lat)

@@ -1,11 +1,11 @@
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { MATCHED_INSTALLERS } from '@/constants/limits';
 import { hasFailed, isCounted } from '@/domain/lifecycle/state';
-import type { CheckedRequest } from '@/domain/requests/schema';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
+import type { SettledRequest } from './content';
 
 /** Of the installers whom a request's earlier postings met: those to invite again, and those who let it down. */
 export type EarlierInstallers = { invited: string[]; failed: string[] };
@@ -24,9 +24,11 @@ export async function earlierInstallers(work: Work, seriesId: string): Promise<E
   return { invited: invited.slice(0, MATCHED_INSTALLERS), failed };
 }
 
-/** A request that is posted again no longer asks for the installer who let it down. */
-export function withoutFailedTarget(input: CheckedRequest, { failed }: EarlierInstallers): CheckedRequest {
-  return failed.some((id) => id === input.targetInstallerId) ? { ...input, targetInstallerId: null } : input;
+/** A request that is posted again no longer asks for the installer who let it down, unless it asks nobody else. */
+export function withoutFailedTarget(input: SettledRequest, { failed }: EarlierInstallers): SettledRequest {
+  return !input.onlyTarget && failed.some((id) => id === input.targetInstallerId)
+    ? { ...input, targetInstallerId: null }
+    : input;
 }
 
 /** Those whom a stored request's earlier postings met. */

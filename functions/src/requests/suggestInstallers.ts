@@ -9,11 +9,13 @@ import type { ServiceRequest } from '@/types/request';
 import { alertRef, notify } from '../alerts/notify';
 import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
+import { sendEvent } from '../lifecycle/sendEvent';
 import { changeEach } from '../platform/changeEach';
-import { contactRef, table } from '../platform/collections';
+import { contactRef } from '../platform/collections';
 import { scheduled } from '../platform/schedule';
 import type { Work } from '../platform/work';
 import { takingRequests } from './audience';
+import { openRequests } from './readJobs';
 import { installersBefore } from './series';
 
 async function suggest(work: Work, request: ServiceRequest): Promise<void> {
@@ -47,13 +49,22 @@ async function suggest(work: Work, request: ServiceRequest): Promise<void> {
 }
 
 /** While nobody can be called it goes on looking for a day, in which someone's working hours may begin. */
-export const suggestInstallers = scheduled('suggestInstallers', 'every 2 minutes', (now) =>
-  changeEach(
-    table('requests')
-      .where('status', '==', 'open')
-      .where('urgent', '==', true)
-      .where('applicationCount', '==', 0)
-      .where('createdAt', '<=', subMinutes(now, INSTALLERS_TO_CALL.afterMinutes)),
+function suggestToUrgent(now: Date): Promise<number> {
+  const unanswered = openRequests.where('urgent', '==', true).where('applicationCount', '==', 0);
+  return changeEach(
+    unanswered.where('createdAt', '<=', subMinutes(now, INSTALLERS_TO_CALL.afterMinutes)),
     suggest,
-  ),
+  );
+}
+
+function suggestAskingOthers(now: Date): Promise<number> {
+  return changeEach(openRequests.where('nudgeAt', '<=', now), (work, request) =>
+    sendEvent(work, { request, application: null }, { type: 'nudge', by: 'clock' }),
+  );
+}
+
+export const suggestInstallers = scheduled(
+  'suggestInstallers',
+  'every 2 minutes',
+  async (now) => (await suggestToUrgent(now)) + (await suggestAskingOthers(now)),
 );

@@ -77,6 +77,7 @@ export const createReview = transactionCall(
       text,
       reply: null,
       isRepeat: recent + others.length > 0,
+      ...(request.agreed && { wasAgreed: true }),
       isHeld,
       hidden: isHeld,
       hiddenReason: null,

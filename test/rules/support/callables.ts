@@ -93,6 +93,15 @@ export const CALLABLES: Record<string, Callable> = {
     by: ['owner'],
     input: async ({ people }) => requestInput({ id: (await addRequest(people.owner)).id }),
   },
+  answerRequest: {
+    by: ['otherInstaller'],
+    input: ({ requests }) => ({ requestId: requests.forOne.id, answer: 'decline' }),
+  },
+  saveHome: { by: HOUSEHOLDS, input: () => ({ ...requestInput(), label: 'Acasă' }) },
+  changeHome: {
+    by: ['owner'],
+    input: ({ homeId }) => ({ homeId, action: 'save_appliance', id: randomUUID(), kind: 'pump' }),
+  },
   lookAtRequest: { by: INSTALLERS, input: ({ requests }) => ({ requestId: requests.open.id }) },
   cancelRequest: { by: ['owner'], input: assigned },
   completeRequest: { by: ['owner'], input: assigned },

@@ -59,6 +59,7 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
   const application = { path: `applications/${open.applicationId}`, get: ['owner', 'applicant'] } as const;
   const conversation = { ...application, path: `conversations/${open.id}_${people.applicant.id}` };
   const hiddenReview = { path: `reviews/${hiddenReviewId}`, get: ['owner', 'moderator'] } as const;
+  const forOne = { path: requests.forOne.path, get: ['owner', 'otherInstaller'] } as const;
   const sides = ['owner', 'acceptedInstaller'] as const;
   return {
     'a profile': {
@@ -75,9 +76,15 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
     'an open request': {
       path: open.path,
       get: ['owner', ...LISTED],
-      where: { status: 'open' },
+      where: { status: 'open', onlyTarget: false },
       list: LISTED,
     },
+    'a request for one installer among theirs': {
+      ...forOne,
+      where: { status: 'open', targetInstallerId: people.otherInstaller.id },
+      list: ['otherInstaller'],
+    },
+    'a request for one installer among the open ones': { ...forOne, where: { status: 'open' } },
     'an assigned request': { path: assigned.path, get: sides, where: own, list: ['owner'] },
     'a cancelled request': {
       path: cancelled.path,
@@ -153,6 +160,8 @@ function ownRows({
 }: World): Record<string, Row> {
   const mine = ['owner'] as const;
   const owned = { userId: owner.id };
+  const where = { householdId: owner.id };
+  const ofHousehold = { document: { ...where, installerId: applicant.id }, where, get: mine, list: mine };
   const saved = favourite(owner.id, applicant.id);
   const block = {
     path: `blocks/${owner.id}_${otherHousehold.id}`,
@@ -167,6 +176,8 @@ function ownRows({
       change: { displayName: 'Ana Pop' },
       update: mine,
     },
+    'a home': { ...ofHousehold, path: `homes/${owner.id}` },
+    'a job in a service book': { ...ofHousehold, path: `bookEntries/${owner.id}` },
     'an agenda': {
       path: `agendas/${applicant.id}`,
       document: { installerId: applicant.id },

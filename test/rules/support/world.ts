@@ -83,10 +83,18 @@ export function worldOf(name: string) {
     cancelled: addRequest('cancelled', 'cancelled', 'acceptedInstaller'),
     completed: addRequest('completed', 'completed', 'acceptedInstaller', sharedFor(24)),
     longCompleted: addRequest('old', 'completed', 'acceptedInstaller', sharedFor(-1)),
+    forOne: addRequest('one', 'open', 'otherInstaller'),
     lapsed: addRequest('lapsed', 'open', 'applicant'),
     erased: addRequest('erased', 'completed', 'acceptedInstaller'),
   };
   Object.assign(documents[requests.lapsed.path], { windowEnd: new Date(Date.now() - 1000) });
+  Object.assign(documents[requests.forOne.path], {
+    onlyTarget: true,
+    targetInstallerId: people.otherInstaller.id,
+  });
+  documents[`applications/${requests.forOne.applicationId}`] = undefined;
+  const homeId = `${name}-home`;
+  documents[`homes/${homeId}`] = { id: homeId, householdId: people.owner.id, appliances: [] };
   Object.assign(documents[requests.erased.path], { erasedAt: new Date() });
   for (const { id } of [requests.open, requests.lapsed, requests.cancelled])
     documents[`applicants/${id}_${people.applicant.id}`] = { installerId: people.applicant.id };
@@ -126,7 +134,7 @@ export function worldOf(name: string) {
   };
   const reviewId = addReview(requests.longCompleted.id, false);
   const hiddenReviewId = addReview(`${name}-older`, true);
-  return { people, blocked, wary, documents, requests, reviewId, hiddenReviewId };
+  return { people, blocked, wary, documents, requests, homeId, reviewId, hiddenReviewId };
 }
 
 /** The user's document after a lapse. An account with no role has only lost its token's claim. */

@@ -25,6 +25,8 @@ const endRequest: Link<ServiceRequest>['erased'] = async (work, request, ref) =>
     title: '',
     description: '',
     notes: [],
+    homeId: null,
+    appliance: null,
     photoKeys: [],
     reviewId: null,
   });

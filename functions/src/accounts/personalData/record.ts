@@ -17,6 +17,7 @@ import { identifierRef } from '../identifiers';
 import { keepRecord } from '../keptRecords';
 import { keepSuspension } from '../keptSuspensions';
 import { CONVERSATION_DATA } from './conversationRow';
+import { BOOK_DATA, HOME_DATA } from './homeRows';
 import { APPLICATION_DATA, REQUEST_DATA, REVIEW_DATA } from './jobRows';
 import { CASE_DATA, EVIDENCE_DATA } from './moderationRows';
 import type { Link, PersonalData } from './row';
@@ -97,7 +98,12 @@ export const PERSONAL_DATA: Rows = {
   },
   agendas: {
     links: [
-      { field: 'installerId', role: 'installer', exported: { as: 'agenda', single: true }, erased: 'deleted' },
+      {
+        field: 'installerId',
+        role: 'installer',
+        exported: { as: 'agenda', single: true },
+        erased: 'deleted',
+      },
     ],
     kept: 'while in use',
   },
@@ -118,6 +124,8 @@ export const PERSONAL_DATA: Rows = {
   // The contact document is exported, erased and swept with its request.
   private: { links: [], kept: 'while in use' },
   applications: APPLICATION_DATA,
+  homes: HOME_DATA,
+  bookEntries: BOOK_DATA,
   conversations: CONVERSATION_DATA,
   // Both are exported, erased and swept with their conversation.
   messages: { links: [], kept: 'while in use' },

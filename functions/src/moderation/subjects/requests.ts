@@ -1,5 +1,5 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { isOpen } from '@/domain/lifecycle/state';
+import { isOpenTo } from '@/domain/lifecycle/state';
 import { applicationContent, requestContent } from '@/domain/moderation/content';
 import type { ServiceRequest } from '@/types/request';
 import { jobOfRequest } from '../../lifecycle/readJob';
@@ -28,7 +28,7 @@ async function mayRead(work: Work, installerId: string, request: ServiceRequest)
     work.read(table('installers').doc(installerId)),
     work.read(applicantRef(request.id, installerId)),
   ]);
-  return profile?.hidden === false && (isOpen(request, work.now) || applicant !== undefined);
+  return profile?.hidden === false && (isOpenTo(request, installerId, work.now) || applicant !== undefined);
 }
 
 export async function requestSubject(work: Work, id: string): Promise<Subject | null> {

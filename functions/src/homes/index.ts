@@ -1,0 +1,3 @@
+export { changeHome } from './changeHome';
+export { remindOfChecks } from './remindOfChecks';
+export { saveHome } from './saveHome';
