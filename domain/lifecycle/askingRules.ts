@@ -20,7 +20,7 @@ export const ASKING_RULES = {
       {
         by: INSTALLER,
         from: ['open'],
-        unless: ({ request }) => !request.onlyTarget && 'job_open_to_others',
+        unless: (moment) => (moment.request.onlyTarget ? isDeclined(moment) : 'job_open_to_others'),
         effect: (moment) => ({
           request: afterNo(moment),
           record: 'turned_down',

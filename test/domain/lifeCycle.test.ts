@@ -247,7 +247,7 @@ test('reminders come at 18:00 the evening before, on Romanian clocks, and two ho
 });
 
 test('a history keeps its length, and its milestones', () => {
-  let { job } = points.find((point) => stateOf(point.job, point.now) === 'scheduled');
+  let { job } = points.find((point) => point.path.at(-1) === 'household:accept');
   for (let hours = 100; hours < 200; hours += 1)
     ({ job } = decide(job, { type: 'propose', by: 'household', at: inHours(hours) }, START));
   const events = job.application.history.map(({ event }) => event);

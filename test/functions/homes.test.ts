@@ -4,6 +4,7 @@ import { omit, range } from 'es-toolkit';
 import { photoFor } from '@/adapters/media/server/access';
 import { sweep } from '@/adapters/media/server/sweep';
 import { daysFromNow } from '@/dev/sampleDocuments';
+import { clearData } from '@/dev/stack/clearData';
 import { checksOf, withCheck } from '@/domain/homes/checks';
 import { forCheck, onlyFor } from '@/domain/homes/fillings';
 import { answerTo } from '@/domain/lifecycle/view';
@@ -50,6 +51,7 @@ const fieldsRefused = (attempt) =>
 let household, installer, rival;
 
 beforeEach(async () => {
+  await clearData();
   ({ household, installer, rival } = await addCast());
 });
 
