@@ -71,7 +71,7 @@ export function ContentView({ content, brief }: ContentViewProps): ReactElement 
             )
           );
         })}
-      {!brief && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
+      {!brief && photoKeys.length > 0 && <PhotoGallery whole photoKeys={photoKeys} />}
     </Column>
   );
 }

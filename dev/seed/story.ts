@@ -270,7 +270,8 @@ export async function playStory({ maria, ioan, neighbour, company, rival }: Cast
     const profile = (await table('installers').doc(installer.id).get()).data();
     await call(installer, 'saveProfile', {
       ...profile,
-      cui: profile?.isCompany ? '18547290' : null,
+      cui: profile?.isCompany ? 'RO18547290' : null,
+      publicPage: installer === company,
       workPhotoKeys: await upload(installer, ['radiator', 'boiler']),
     });
     const favourite = {

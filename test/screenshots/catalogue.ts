@@ -5,6 +5,7 @@ import { confirming, homes } from './tours/homes';
 import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
+import { sharing } from './tours/sharing';
 import { unansweredFind, unansweredHousehold, unansweredInstaller } from './tours/unanswered';
 import { householdVisits, installerVisits } from './tours/visits';
 
@@ -23,6 +24,7 @@ export const TOURS = [
   confirming,
   householdTalk,
   installerTalk,
+  sharing,
   moderator,
   moderated,
   unansweredFind,
