@@ -1,4 +1,5 @@
 import type { VISIT_ACTIONS, VISIT_STAGES } from '@/constants/visits';
+import type { Technician } from './agenda';
 import type { OrUnknown } from './unknown';
 import type { Role } from './user';
 
@@ -17,6 +18,8 @@ export type Visit = {
   /** The agreed time; null while none is agreed. */
   at: Date | null;
   proposal: Proposal | null;
+  /** Whom a company sends. It follows the company's agenda for as long as the visit is live. */
+  technician?: Technician | null;
   /** From the installer's last "On my way". */
   arrivesAt: Date | null;
   doneAt: Date | null;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clashAt, EMPTY_DIARY, type Clash } from '@/domain/visits/diary';
+import { clashAt, clashWords, EMPTY_DIARY, type Clash } from '@/domain/visits/diary';
+import { useSpanWords } from '@/hooks/agenda/useSpanWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useDiary } from '@/hooks/visits/useDiary';
@@ -17,17 +18,22 @@ export function ClashWarning({ requestId, time, announced }: ClashWarningProps):
 export function ClashNotice({ clash, announced }: { clash: Clash; announced?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const spanWords = useSpanWords();
   const other =
-    'with' in clash
-      ? [format.moment(clash.at), clash.with.request.title, clash.with.request.city]
+    'start' in clash && clash.busy !== 'all'
+      ? [
+          clash.kind === 'time_off' ? spanWords(clash) : format.moment(clash.start),
+          clash.title,
+          clash.address,
+        ]
       : undefined;
   return (
     <Notice
       announced={announced}
       tone="warning"
       icon="calendar"
-      title={t(`jobs.apply.clashes.${clash.kind}`)}
-      message={other?.join(' · ')}
+      title={clashWords(clash, t)}
+      message={other?.filter(Boolean).join(' · ')}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { claimAt, obstacleIn, type Workload } from '@/domain/agenda/workload';
 import { isBooking } from '@/domain/lifecycle/state';
 import { isPlanned } from '@/domain/lifecycle/view';
-import { claimedTime, clashAt, EMPTY_DIARY } from '@/domain/visits/diary';
+import { claimedTime } from '@/domain/visits/diary';
 import { useEstimateText } from '@/hooks/applications/useEstimateText';
 import { useNow } from '@/hooks/ui/useNow';
-import type { Application, Booking } from '@/types/application';
+import type { Application } from '@/types/application';
 import type { JobContact } from '@/types/job';
 import { UnreadPill } from '../conversations/MessageButton';
 import { HouseholdContact } from '../jobs/HouseholdContact';
@@ -24,20 +25,21 @@ import { ClashNotice } from './ClashWarning';
 type OwnApplicationCardProps = {
   application: Application;
   contact: JobContact | null | undefined;
-  agenda: Booking[];
+  workload: Workload;
 };
 
-export function OwnApplicationCard({ application, contact, agenda }: OwnApplicationCardProps): ReactElement {
-  const { id, requestId, request } = application;
+export function OwnApplicationCard({
+  application,
+  contact,
+  workload,
+}: OwnApplicationCardProps): ReactElement {
+  const { requestId, request } = application;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const estimateText = useEstimateText();
   const now = useNow();
   const time = application.visit || !application.timeTaken ? claimedTime(application, now) : null;
-  const clash =
-    time &&
-    time > now &&
-    clashAt({ ...EMPTY_DIARY, applications: agenda.filter((other) => other.id !== id) }, time, now);
+  const clash = time && time > now && obstacleIn(workload, claimAt(application, time));
 
   return (
     <Card testID="own-application-card">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { useKeepAgenda } from '@/hooks/agenda/useAgenda';
 import { useOwnApplications } from '@/hooks/applications/useOwnApplications';
 import { useFavourites } from '@/hooks/favourites/useFavourites';
 import { useKeepHomes } from '@/hooks/homes/useHomes';
@@ -9,7 +10,7 @@ import { useBlocks } from '@/hooks/moderation/useBlocks';
 import { useDropUnsharedPhotos } from '@/hooks/photos/useDropUnsharedPhotos';
 import { useOutbox } from '@/hooks/requests/useOutbox';
 import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
-import { useAgenda, useOpenVisits } from '@/hooks/visits/useOpenVisits';
+import { useOpenVisits, usePlannedVisits } from '@/hooks/visits/useOpenVisits';
 
 function HouseholdEssentials(): null {
   useOutbox();
@@ -23,7 +24,8 @@ function HouseholdEssentials(): null {
 function InstallerEssentials(): null {
   useOwnProfile();
   useDropUnsharedPhotos(useOwnApplications().data);
-  useKeepContacts(useAgenda().data);
+  useKeepContacts(usePlannedVisits().data);
+  useKeepAgenda();
   return null;
 }
 

@@ -13,6 +13,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useFindAnother } from '@/hooks/visits/useFindAnother';
 import { useVisitDecision } from '@/hooks/visits/useVisitDecision';
+import { useVisitWords } from '@/hooks/visits/useVisitWords';
 import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { ApplicantRow } from '../applications/ApplicantRow';
@@ -43,6 +44,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
   const navigation = useNavigation();
   const format = useFormat();
   const priceLine = usePriceLine();
+  const detail = [useVisitWords(booking).technician, priceLine(booking)].filter(Boolean).join(' · ');
   const now = useNow();
   const job = { request, application: booking };
   const [isProposing, setIsProposing] = useState(false);
@@ -75,7 +77,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
       <VisitLayout
         request={request}
         booking={booking}
-        person={<ApplicantRow application={booking} detail={priceLine(booking)} />}
+        person={<ApplicantRow application={booking} detail={detail} />}
         call={{ name: booking.installer.name, phone: numberToCall(booking, now) }}
         controls={{
           replace:

@@ -7,6 +7,7 @@ import { useDiary } from '@/hooks/visits/useDiary';
 import { useVisitDecision } from '@/hooks/visits/useVisitDecision';
 import type { Booking } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
+import { HandOverMenu } from '../agenda/HandOverMenu';
 import { JobContactCard } from '../jobs/JobLocation';
 import { Avatar } from '../photos/Avatar';
 import { OriginalWords } from '../privacy/OriginalWords';
@@ -70,6 +71,7 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
           },
         }}
       >
+        <HandOverMenu booking={booking} contact={contact.data} />
         <JobContactCard contact={contact} city={booking.request.city} />
         <OriginalWords contact={contact.data} />
       </VisitLayout>

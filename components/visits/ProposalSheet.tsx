@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DAYS_TO_VISIT } from '@/constants/visits';
+import { bookedTime } from '@/domain/lifecycle/state';
 import { daysAfter } from '@/domain/lifecycle/timers';
 import type { Diary } from '@/domain/visits/diary';
 import { visitChangeSchema } from '@/domain/visits/schema';
@@ -29,7 +30,7 @@ export function ProposalSheet({ booking, diary, onClose }: ProposalSheetProps): 
   // From the morning of the visit's day, and around the time that does not suit.
   const from = visit.at ? instantAt(wallClock(visit.at).day, '00:00') : booking.request.windowStart;
   const window = { windowStart: from, windowEnd: daysAfter(now, MAX_DAYS_TO_VISIT - 1) };
-  const times = suggestedTimes(window, { ...diary, applications: [...diary.applications, booking] }, now);
+  const times = suggestedTimes({ ...window, awayFrom: bookedTime(booking) }, diary, now);
   const form = useForm({
     schema: visitChangeSchema,
     initialValues: { at: times[0] ?? window.windowEnd },

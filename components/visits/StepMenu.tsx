@@ -16,11 +16,13 @@ export type StepControl = {
   onPress(): unknown;
 };
 
-export function StepMenu({ steps }: { steps: StepControl[] }): ReactElement | null {
+type StepMenuProps = { steps: StepControl[]; testID?: string };
+
+export function StepMenu({ steps, testID = 'visit-steps' }: StepMenuProps): ReactElement | null {
   const styles = useStyles();
   if (steps.length === 0) return null;
   return (
-    <Card testID="visit-steps" style={styles.menu}>
+    <Card testID={testID} style={styles.menu}>
       {steps.map((step, index) => (
         <View key={step.label} style={index > 0 && styles.ruled}>
           <MenuRow busy={false} {...step} />

@@ -16,12 +16,12 @@ type VisitLineProps = { booking: Booking; name: string };
 export function VisitLine({ booking, name }: VisitLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { headline } = useVisitWords(booking);
+  const { headline, technician } = useVisitWords(booking);
   const proposal = openProposal(booking.visit, useNow());
   return (
     <>
       <IconLine accent={isPlanned(booking)} icon="calendar" text={headline} />
-      {name !== '' && <IconLine icon="user" text={name} />}
+      {name !== '' && <IconLine icon="user" text={[name, technician].filter(Boolean).join(' · ')} />}
       {proposal && (
         <Row>
           <Pill

@@ -1,4 +1,5 @@
 import type { RefusalReason } from '@/locales';
+import type { Technician } from '@/types/agenda';
 import type { AlertKind } from '@/types/alert';
 import type { Application, Terms } from '@/types/application';
 import type { HistoryEvent } from '@/types/history';
@@ -43,6 +44,7 @@ type Payloads = {
   confirm: { at: Date };
   decline: { at?: Date };
   on_my_way: { minutes: number };
+  send_technician: { technician: Technician | null };
   separate: { blocker: Role };
 };
 

@@ -75,7 +75,7 @@ export function visitPhase(booking: Booking, now: Date): VisitPhase {
   return arrivesAt && now < addHours(arrivesAt, 1) ? 'on_the_way' : plannedState(booking, now);
 }
 
-function nextStep(booking: Booking, side: Role, now: Date): VisitStep | null {
+export function nextStep(booking: Booking, side: Role, now: Date): VisitStep | null {
   const { at, arrivesAt } = booking.visit;
   const phase = visitPhase(booking, now);
   if (hasFailed(booking)) return 'replace';

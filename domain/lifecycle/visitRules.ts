@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isEqual } from 'es-toolkit';
 import { ROLES } from '@/constants/signIn';
 import { CLOSING_DAYS, VISIT_HOURS } from '@/constants/visits';
 import type { RefusalReason } from '@/locales';
@@ -133,6 +134,13 @@ export const VISIT_RULES = {
         ? Math.abs(differenceInMinutes(addMinutes(now, minutes), promised)) < SAME_ARRIVAL_MINUTES
         : false;
     },
+    otherwise: () => 'visit_not_ahead',
+  },
+
+  send_technician: {
+    rows: [{ by: INSTALLER, from: VISIT_LIVE, effect: (_, { technician }) => ({ visit: { technician } }) }],
+    isRepeat: ({ application }, { technician }) =>
+      isBooking(application) && isEqual(application.visit.technician ?? null, technician),
     otherwise: () => 'visit_not_ahead',
   },
 

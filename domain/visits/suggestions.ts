@@ -3,9 +3,11 @@ import { range } from 'es-toolkit';
 import { WINDOW_LIMITS } from '@/constants/requests';
 import type { TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
-import { clashAt, type Diary } from './diary';
+import { spansOverlap, visitSpan } from '../agenda/workload';
+import { clashFinder, type Diary } from './diary';
 
-type Wanted = TimeWindow & { urgent?: boolean };
+/** `awayFrom` is an agreed time that no longer suits. */
+type Wanted = TimeWindow & { urgent?: boolean; awayFrom?: Date | null };
 
 const HALF_HOUR_MS = millisecondsInHour / 2;
 const MAX_SUGGESTIONS = 6;
@@ -18,7 +20,7 @@ const LONG_WINDOW_MS = 12 * millisecondsInHour;
 const AT_ONCE_MS = 2 * millisecondsInHour;
 
 /** With no free time, the least troublesome are suggested, under a warning. */
-const CLASH_WEIGHTS = { none: 0, hours: 1, application: 2, visit: 3, pause: 4 };
+const CLASH_WEIGHTS = { none: 0, hours: 1, application: 2, visit: 3, appointment: 3, time_off: 4, pause: 5 };
 
 function isDaytime(moment: Date): boolean {
   const { time } = wallClock(moment);
@@ -41,10 +43,12 @@ function halfHoursLeft({ windowStart, windowEnd, urgent }: Wanted, now: Date): D
 /** A few times that the installer can keep, spread over the soonest days that have any. None once the window has ended. */
 export function suggestedTimes(window: Wanted, diary: Diary, now: Date): Date[] {
   const bound = window.urgent && diary.takesEmergencies ? { ...diary, schedule: [] } : diary;
+  const clashAt = clashFinder(bound, now);
   let best = { weight: Infinity, until: Infinity, times: [] as Date[] };
   for (const time of halfHoursLeft(window, now)) {
     if (best.weight === 0 && time.getTime() >= best.until) break;
-    const weight = CLASH_WEIGHTS[clashAt(bound, time, now)?.kind ?? 'none'];
+    if (window.awayFrom && spansOverlap(visitSpan(window.awayFrom), visitSpan(time))) continue;
+    const weight = CLASH_WEIGHTS[clashAt(time)?.kind ?? 'none'];
     if (weight < best.weight) best = { weight, until: time.getTime() + SUGGESTED_SPAN_MS, times: [] };
     if (weight === best.weight && time.getTime() < best.until) best.times.push(time);
   }

@@ -6,7 +6,13 @@ import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '../ui/useFormat';
 import { useNow } from '../ui/useNow';
 
-type VisitWords = { phase: VisitPhase; label: string; tone: Tone; headline: string };
+type VisitWords = {
+  phase: VisitPhase;
+  label: string;
+  tone: Tone;
+  headline: string;
+  technician: string | null;
+};
 
 const TONES: Record<VisitPhase, Tone> = {
   unscheduled: 'warning',
@@ -24,6 +30,17 @@ const TONES: Record<VisitPhase, Tone> = {
   unknown: 'neutral',
 };
 
+/** A visit that is off names nobody. */
+const TECHNICIAN_WORDS: Partial<Record<VisitPhase, 'coming' | 'named'>> = {
+  unscheduled: 'coming',
+  scheduled: 'coming',
+  due: 'coming',
+  on_the_way: 'coming',
+  overdue: 'named',
+  done: 'named',
+  completed: 'named',
+};
+
 /** Where a visit stands. Both sides read these same words. */
 export function useVisitWords(booking: Booking): VisitWords {
   const { t } = useTranslation();
@@ -34,5 +51,7 @@ export function useVisitWords(booking: Booking): VisitWords {
     time: at ? format.moment(at) : t('visits.phases.unscheduled.headline'),
     arrival: arrivesAt && wallClock(arrivesAt).time,
   });
-  return { phase, label: t(`visits.phases.${phase}.label`), tone: TONES[phase], headline };
+  const [name, wording] = [booking.visit.technician?.name, TECHNICIAN_WORDS[phase]];
+  const technician = name && wording ? t(`agenda.technician.${wording}`, { name }) : null;
+  return { phase, label: t(`visits.phases.${phase}.label`), tone: TONES[phase], headline, technician };
 }

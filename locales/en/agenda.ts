@@ -1,3 +1,115 @@
-export const agenda = {};
+export const agenda = {
+  week: {
+    title: 'Days of the week',
+    previous: 'Previous week',
+    next: 'Next week',
+    jobs_one: 'one job',
+    jobs_other: '{{count}} jobs',
+  },
+  loose: {
+    unscheduled: { chip: 'No time yet', title: 'No time agreed' },
+    overdue: { chip: 'Not finished', title: 'Past, not finished' },
+  },
+  empty: {
+    title: 'Nothing planned',
+    message: 'Accepted jobs appear here, day by day. Addresses and phone numbers open with no signal too.',
+  },
+  steps: {
+    answer: 'Answer',
+    propose: 'Propose a time',
+    assign: 'Choose who goes',
+    on_my_way: 'On my way',
+    done: 'Done',
+  },
+  clashes: {
+    short: 'Overlaps',
+    technician: '{{name}} has something else at this time',
+    all: 'All your technicians are busy around this time',
+  },
+  allDay: '{{day}}, all day',
+  keep: 'Keep',
+  appointment: {
+    name: 'Own appointment',
+    add: 'Add an appointment',
+    title: 'Job',
+    example: 'Kitchen tap',
+    hint: 'Only you see it. Suggested times keep clear of it.',
+    who: 'Who goes?',
+    nobody: 'Decide later',
+    removeTitle: 'Delete this appointment?',
+  },
+  time_off: {
+    name: 'Time off',
+    add: 'Add time off',
+    title: 'Reason',
+    example: 'Holiday',
+    hint: 'Only you see it. You still get requests, but suggested times keep clear of it.',
+    who: 'Who is off?',
+    nobody: 'The whole company',
+    removeTitle: 'Delete this time off?',
+    clashTitle: 'You have jobs in this period',
+    clashMessage: 'They stand until you move them.',
+  },
+  entry: {
+    from: 'From',
+    until: 'Until',
+    wholeDays: 'All day',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    address: 'Address',
+    phone: "Customer's phone",
+    saved: 'Saved in your agenda',
+    remove: 'Delete from the agenda',
+    removeMessage: 'Times in this period can then be suggested again.',
+    removeConfirm: 'Yes, delete',
+    removed: 'Deleted from your agenda',
+  },
+  problems: {
+    endsFirst: 'The end must come after the start.',
+    tooOld: 'The agenda keeps only the last {{days}} days.',
+  },
+  technician: { coming: '{{name}} is coming', named: 'Technician: {{name}}' },
+  team: {
+    title: 'Technicians',
+    hint: 'You can have one visit for each of them at the same time. They need no account. If you go to jobs too, add yourself.',
+    name: 'New technician',
+    newName: 'New name for {{name}}',
+    nameHint: 'The household sees this name. A first name is enough.',
+    keepName: 'Leave the name as it is',
+    add: 'Add the technician',
+    rename: 'Rename {{name}}',
+    remove: 'Remove {{name}}',
+    saved: 'The list is saved',
+    removal: {
+      title: 'Remove {{name}} from the list?',
+      message:
+        'Their visits and appointments stay in the agenda, with no technician. Their time off is deleted.',
+      confirm: 'Yes, remove',
+    },
+  },
+  assign: {
+    title: 'Who goes?',
+    hint: 'The household sees the name you choose. The technician hears of the visit only from you.',
+    nobody: 'Decide later',
+    free: 'Free then',
+    busy: 'Has a job at {{time}}',
+    away: 'Off then',
+    given: 'The household can see that {{name}} is coming',
+    takenBack: 'The visit has no technician now',
+  },
+  share: {
+    action: 'Send the details',
+    point: 'On the map: {{point}}',
+    customer: 'Customer: {{name}}, {{phone}}',
+  },
+};
 
-export const agendaRefusals = {};
+export const agendaRefusals = {
+  agenda_full: 'The agenda holds {{entries}} future entries. Delete one to add another.',
+  too_many_technicians: 'You can have at most {{technicians}} technicians.',
+  technicians_need_company: 'Only a company can have technicians. Add your company to your profile.',
+  technician_name_taken: 'You already have a technician of this name. Add an initial to tell them apart.',
+  technician_unknown: 'This technician is no longer on the list. Choose another.',
+  technician_just_taken:
+    'This technician has just been given something else at that time. Check and choose again.',
+};

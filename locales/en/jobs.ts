@@ -61,6 +61,8 @@ export const jobs = {
     clashes: {
       visit: 'You have another job around this time',
       application: 'You have offered this time for another job',
+      appointment: 'You have an appointment of your own around this time',
+      time_off: 'You have time off then',
       pause: 'You are inactive on this day',
       hours: 'This is outside your working hours',
     },
@@ -125,7 +127,6 @@ export const jobs = {
   mine: {
     all: 'All',
     agenda: 'Agenda',
-    overdue: 'Past, not finished',
     groups: {
       called_off: 'Called off',
       unknown: 'Other',
@@ -137,11 +138,6 @@ export const jobs = {
     findJobs: 'See jobs',
     empty: {
       all: { title: 'No applications yet', message: 'Apply to a job, then track your application here.' },
-      agenda: {
-        title: 'Nothing planned',
-        message:
-          'Accepted jobs appear here by day. You can see their addresses and numbers even without a signal.',
-      },
     },
   },
 };

@@ -143,8 +143,7 @@ export const visitsRefusals = {
   visit_not_ahead: 'This visit can no longer be changed.',
   visit_not_due: 'The time of the visit has not come yet.',
   time_already_agreed: 'The visit is already agreed for that time.',
-  time_just_taken:
-    'You have just been chosen for another visit around this time. Check the time and try again.',
+  time_just_taken: 'This time has just been taken in your agenda. Check it and try again.',
   no_proposal: 'No proposed time is waiting for your answer.',
   proposal_changed: 'Another time has just been proposed. Look at it before you answer.',
   calendar_denied: 'Allow access to the calendar in the phone’s settings, then try again.',

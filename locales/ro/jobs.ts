@@ -63,6 +63,8 @@ export const jobs = {
     clashes: {
       visit: 'Aveți altă lucrare în jurul acestei ore',
       application: 'Ați propus această oră și pentru altă lucrare',
+      appointment: 'Aveți o programare proprie în jurul acestei ore',
+      time_off: 'V-ați trecut timp liber la această oră',
       pause: 'În această zi profilul dvs. este inactiv',
       hours: 'Ora este în afara programului dvs.',
     },
@@ -127,7 +129,6 @@ export const jobs = {
   mine: {
     all: 'Toate',
     agenda: 'Agendă',
-    overdue: 'Trecute, nefinalizate',
     groups: {
       called_off: 'Vizite anulate',
       unknown: 'Altele',
@@ -141,10 +142,6 @@ export const jobs = {
       all: {
         title: 'Încă nicio ofertă',
         message: 'Trimiteți o ofertă la o lucrare și urmăriți aici răspunsul.',
-      },
-      agenda: {
-        title: 'Nimic programat',
-        message: 'Lucrările acceptate apar aici, pe zile. Adresa și telefonul se văd și fără semnal.',
       },
     },
   },

@@ -143,7 +143,7 @@ export const visitsRefusals = {
   visit_not_ahead: 'Această vizită nu mai poate fi modificată.',
   visit_not_due: 'Ora vizitei nu a sosit încă.',
   time_already_agreed: 'Vizita este deja stabilită la această oră.',
-  time_just_taken: 'Tocmai ați primit altă vizită în jurul acestei ore. Verificați ora și încercați din nou.',
+  time_just_taken: 'Ora aceasta tocmai s-a ocupat în agenda dvs. Verificați-o și încercați din nou.',
   no_proposal: 'Nicio oră propusă nu așteaptă răspunsul dvs.',
   proposal_changed: 'Tocmai a fost propusă altă oră. Verificați-o înainte să răspundeți.',
   calendar_denied: 'Permiteți accesul la calendar în setările telefonului, apoi încercați din nou.',

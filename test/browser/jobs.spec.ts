@@ -162,9 +162,8 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   await button(page, 'Back').click();
   await openTab(page, 'My Applications');
   await radio(page, 'Agenda').click();
-  await expect(page.getByTestId('own-application-card')).toContainText(
-    /Str\. Teilor nr\. 14.*\+40\s722\s000\s111/,
-  );
+  await expect(page.getByTestId('agenda-card')).toContainText('Str. Teilor nr. 14');
+  await expect(button(page, 'Call Maria P.')).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(page.getByTestId('offline-banner')).toBeHidden();

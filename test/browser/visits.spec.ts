@@ -219,16 +219,23 @@ test('fault: beside 110 unclosed jobs, every visit ahead is in the agenda, offli
   const { id } = await addApplication(cast.installer, request, { proposedAt: daysFromNow(-8, '10:00') });
   await call(cast.household, 'acceptApplication', { applicationId: id });
 
-  const page = await openApp(cast.installer, {
-    path: '/applications',
-    viewport: { width: 390, height: 4500 },
-  });
+  const page = await openApp(cast.installer, { path: '/applications' });
   await expect.poll(() => savedFor(page, cast.installer, 'jobContacts')).toContain('Teilor');
   await expect.poll(() => savedFor(page, cast.installer)).toContain('openVisits');
   await restartOffline(page);
   await radio(page, 'Agenda').click();
 
-  const cards = page.getByTestId('own-application-card');
-  await expect(cards.first()).toHaveText(/Accepted late.*No time is agreed.*Str\. Teilor/);
-  for (const index of range(10)) await expect(cards.nth(index + 1)).toContainText(`Str. Morii nr. ${index}`);
+  const cards = page.getByTestId('agenda-card');
+  await expect(cards).toHaveText([/Accepted late.*Str\. Teilor.*Propose a time/]);
+  await shows(page, 'Not finished (110)');
+  for (const index of range(10)) {
+    const { weekday } = wallClock(daysFromNow(index + 1, '09:00'));
+    if (weekday === 1) await button(page, 'Next week').click();
+    await page
+      .getByRole('radiogroup', { name: 'Days of the week' })
+      .getByRole('radio')
+      .nth(weekday - 1)
+      .click();
+    await expect(cards).toContainText(`Str. Morii nr. ${index}`);
+  }
 });

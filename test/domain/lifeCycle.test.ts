@@ -52,6 +52,7 @@ function inputsAt({ job, now }: Point) {
     propose: [{ at: inHours(100 + (job.application?.history.length ?? 0), now) }],
     confirm: [{ at: job.application?.visit?.proposal?.at ?? inHours(1, now) }],
     on_my_way: [{ minutes: 5 * (job.application?.history.length ?? 1) }],
+    send_technician: [{ technician: { id: 'sorin', name: `${job.application?.visit?.technician?.name}!` } }],
     separate: ROLES.map((blocker) => ({ blocker })),
   };
 }
@@ -128,17 +129,18 @@ const failing = <T extends { name?: string; path: string[] }>(all: T[], holds: (
 // Written by hand from the product's rules. A `?` marks what also depends on more than the state.
 const ADDING = 'amend readdress';
 const MOVING = 'confirm? decline? propose';
+const GOING = `cannot_come done on_my_way send_technician ${MOVING}`;
 const ALLOWED: Record<string, [household: string, installer: string]> = {
   open: [`cancel edit ${ADDING}`, 'apply? take? turn_down?'],
   applied: ['accept', 'revise withdraw'],
   withdrawn: ['', ''],
   rejected: ['', ''],
   taken: ['', ''],
-  unscheduled: [`cancel complete ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
-  scheduled: [`cancel complete ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
-  due: [`cancel complete no_show? ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
-  overdue: [`cancel complete no_show ${MOVING} ${ADDING}`, `cannot_come done on_my_way ${MOVING}`],
-  done: [`cancel complete no_show ${MOVING}`, MOVING],
+  unscheduled: [`cancel complete ${MOVING} ${ADDING}`, GOING],
+  scheduled: [`cancel complete ${MOVING} ${ADDING}`, GOING],
+  due: [`cancel complete no_show? ${MOVING} ${ADDING}`, GOING],
+  overdue: [`cancel complete no_show ${MOVING} ${ADDING}`, GOING],
+  done: [`cancel complete no_show ${MOVING}`, `send_technician ${MOVING}`],
   out_of_touch: ['cancel complete no_show', ''],
   called_off: ['cancel complete replace no_show?', ''],
   no_show: ['cancel complete replace review', ''],

@@ -1,6 +1,7 @@
 import { daysFromNow } from '@/dev/sampleDocuments';
 import { a as shortLinkPage } from '@/functions/src';
 import { table } from '@/functions/src/platform/collections';
+import { agendaOf, COMPANY } from '../support/agenda';
 import { addAcceptedJob, storedRequest } from '../support/applications';
 import { call } from '../support/calls';
 import { addInstaller, addUser, kmNorth, requestInput } from '../support/data';
@@ -81,6 +82,24 @@ test('with the example’s settings, two people who have only a phone get from a
     ['jobs', 'jobs', 'requests'].map((screen) => `${screen}/${request.id}`),
   );
   expect(JSON.stringify([page, answers, pages])).not.toMatch(PRIVATE);
+});
+
+test('the page’s times keep clear of appointments and time off, until a second technician is free', async () => {
+  const agenda = agendaOf(installer);
+  const { link } = await texted();
+  await agenda.save();
+  expect(timesOn((await visit(link)).html)[0]).toBe(daysFromNow(1, '11:00').toISOString());
+
+  await agenda.save({ kind: 'time_off', end: daysFromNow(2, '00:00') });
+  const { html } = await visit(link);
+  expect(html).toMatch(/name="onlyIfFree"\s+value="false".*You have time off then/s);
+  expect(html).not.toContain('Kitchen tap');
+
+  await agenda.change('remove_entry', { id: 'tap' });
+  await call(installer, 'saveProfile', { ...installer.profile, ...COMPANY });
+  await agenda.hire('Sorin', 'Dan');
+  await agenda.book(household, '09:00');
+  expect(timesOn((await visit(link)).html)[0]).toBe(daysFromNow(1, '09:00').toISOString());
 });
 
 test('a summary’s link lists each of its jobs that is still open, and each can be applied to', async () => {

@@ -2,11 +2,12 @@ import { mediaKeeper } from '@gateway/media-keeper';
 import { compact, pick } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TEXT_LENGTH } from '@/constants/limits';
+import { obstacleIn, visitSpan } from '@/domain/agenda/workload';
 import { priceWords } from '@/domain/applications/priceWords';
 import { applianceWords } from '@/domain/homes/words';
 import { roughKm } from '@/domain/requests/matching';
 import { answerLines } from '@/domain/services/choice';
-import { clashAt, type Diary } from '@/domain/visits/diary';
+import { clashAt, clashWords, type Diary } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
 import { formatterFor } from '@/domain/wording/format';
 import { translatorFor } from '@/locales';
@@ -98,11 +99,12 @@ export function applyForm(
   const format = formatterFor(language, now);
   const times = suggestedTimes(request, diary, now);
   const clash = times[0] && clashAt(diary, times[0], now);
+  const seemsFree = !times.some((time) => obstacleIn(diary, visitSpan(time)));
   const options = times.map((time) => ({ value: time.toISOString(), label: format.moment(time) }));
   return {
     submitLabel: t('jobs.apply.send'),
     otherwise: declining(request, t),
-    warning: clash ? t(`jobs.apply.clashes.${clash.kind}`) : undefined,
+    warning: clash ? clashWords(clash, t) : undefined,
     inputs: [
       {
         type: 'choice',
@@ -126,7 +128,7 @@ export function applyForm(
         maxLength: TEXT_LENGTH.applicationMessage.max,
         value: typed.message,
       },
-      { type: 'hidden', name: 'onlyIfFree', value: String(clash?.kind !== 'visit') },
+      { type: 'hidden', name: 'onlyIfFree', value: String(seemsFree) },
     ],
   };
 }

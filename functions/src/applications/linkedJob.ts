@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { isOpen, isPending } from '@/domain/lifecycle/state';
 import { isPlanned, obstacleToApplying } from '@/domain/lifecycle/view';
 import type { Diary } from '@/domain/visits/diary';
@@ -6,6 +7,7 @@ import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
+import { readAgendaInForce } from '../lifecycle/clashes';
 import { liveApplicationsOf } from '../lifecycle/liveJobs';
 import { findInstallerJob, readApplicant } from '../lifecycle/readJob';
 import type { Work } from '../platform/work';
@@ -37,5 +39,9 @@ export async function readLinkedJob(
 }
 
 export async function diaryOf(work: Work, profile: InstallerProfile): Promise<Diary> {
-  return { ...profile, applications: await liveApplicationsOf(work, profile.userId) };
+  const [agenda, live] = await Promise.all([
+    readAgendaInForce(work, profile.userId),
+    liveApplicationsOf(work, profile.userId),
+  ]);
+  return { ...profile, ...agenda, applications: uniqBy(live, ({ id }) => id) };
 }

@@ -1,5 +1,9 @@
+import { AGENDA_TEXT } from '@/constants/agenda';
+import { daysFromNow } from '@/dev/sampleDocuments';
 import { table } from '@/functions/src/platform/collections';
 import type { Role } from '@/types/user';
+import { agendaOf } from '../../support/agenda';
+import { call } from '../../support/calls';
 import { jobIn } from '../../support/jobStates';
 import { dialog, type Scene, type Tour } from '../scene';
 
@@ -48,6 +52,42 @@ export const householdVisits: Tour = {
       act: () => table('service').doc('release').set({ oldestAppVersion: '99.0.0' }),
       shows: ({ page, t }) => page.getByText(t('update.savedNumbers')),
     },
+  ],
+};
+
+export const companyAgenda: Tour = {
+  name: 'agenda',
+  user: ({ company }) => company,
+  prepare: async ({ company, newcomer, words: { title, address, company: longName } }) => {
+    const agenda = agendaOf(company);
+    await agenda.hire('Sorin', 'Dan');
+    await agenda.change('save_technician', {
+      id: 'third',
+      name: longName.slice(0, AGENDA_TEXT.technicianName.max),
+    });
+    const book = (time: string) => agenda.book(newcomer, time, { title, address });
+    const [first, second] = [await book('09:00'), await book('12:30'), await book('17:00')];
+    await agenda.assign(first, 'Sorin');
+    await agenda.assign(second, 'Dan');
+    await call(newcomer, 'changeVisit', {
+      requestId: second.id,
+      action: 'propose',
+      at: daysFromNow(1, '14:00'),
+    });
+    const afternoon = { start: daysFromNow(1, '16:00'), end: daysFromNow(1, '18:00') };
+    await agenda.save({ ...afternoon, title, phone: '0722000333', technicianId: 'Sorin' });
+  },
+  scenes: [
+    {
+      name: 'agenda-day',
+      path: () => '/applications',
+      act: ({ press, t }) => press(t('jobs.mine.agenda'), 'radio'),
+      shows: ({ page, t }) => page.getByRole('button', { name: t('common.map') }),
+    },
+    dialog('agenda-who-goes', ({ press, t }) => press(t('agenda.steps.assign'))),
+    dialog('agenda-appointment', ({ press, t }) => press(t('agenda.appointment.name'))),
+    dialog('agenda-time-off', ({ press, t }) => press(t('agenda.time_off.add'))),
+    dialog('agenda-technicians', ({ press, t }) => press(t('agenda.team.title'))),
   ],
 };
 

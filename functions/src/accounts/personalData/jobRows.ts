@@ -72,6 +72,7 @@ export const APPLICATION_DATA: PersonalData<Application> = {
         work.update(ref, {
           message: '',
           installer: { ...application.installer, ...applicantIdentityOf(undefined) },
+          ...(application.visit?.technician && { 'visit.technician': null }),
         });
       },
     },
