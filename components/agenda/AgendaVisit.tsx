@@ -97,7 +97,7 @@ export function AgendaVisit(props: AgendaVisitProps): ReactElement {
         unread > 0 && { tone: 'info', label: t('conversations.unread', { count: unread }) },
       ] as const)}
       clash={visit.at && isVisitAhead(booking, now) ? obstacleIn(workload, claimAt(booking, visit.at)) : null}
-      call={{ name: request.householdName, phone: contact?.phone }}
+      call={{ name: contact?.openerName ?? request.householdName, phone: contact?.phone }}
       step={isNext ? undefined : control}
       onPress={() => navigation.navigate('JobDetail', { requestId })}
     >

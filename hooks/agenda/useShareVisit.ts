@@ -27,7 +27,10 @@ export function useShareVisit(): (booking: Booking, contact: JobContact) => Prom
         : t('visits.phases.unscheduled.headline'),
       withLocality(contact.address, request.city),
       !isAnyLocalityCentre(contact) && t('agenda.share.point', { point: coordinatesOf(contact) }),
-      t('agenda.share.customer', { name: request.householdName, phone: formatPhone(contact.phone) }),
+      t('agenda.share.contact', {
+        name: contact.openerName ?? request.householdName,
+        phone: formatPhone(contact.phone),
+      }),
       priceLine(booking),
       visit.technician && t('agenda.technician.named', { name: visit.technician.name }),
     ];

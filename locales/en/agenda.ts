@@ -100,7 +100,7 @@ export const agenda = {
   share: {
     action: 'Send the details',
     point: 'On the map: {{point}}',
-    customer: 'Customer: {{name}}, {{phone}}',
+    contact: 'Contact: {{name}}, {{phone}}',
   },
 };
 

@@ -100,7 +100,7 @@ export const agenda = {
   share: {
     action: 'Trimite detaliile',
     point: 'Pe hartă: {{point}}',
-    customer: 'Client: {{name}}, {{phone}}',
+    contact: 'Contact: {{name}}, {{phone}}',
   },
 };
 
