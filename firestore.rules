@@ -95,6 +95,10 @@ service cloud.firestore {
       allow get: if owns(uid);
     }
 
+    match /figures/{id} {
+      allow list: if asksForAPage() && owns(resource.data.installerId);
+    }
+
     match /authorisations/{id} {
       allow list: if asksForAPage() && owns(resource.data.installerId);
     }

@@ -22,6 +22,7 @@ import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
 import { ConversationScreen } from './stack/conversation';
+import { FiguresScreen } from './stack/figures';
 import { HelpScreen } from './stack/help';
 import { HomeScreen } from './stack/home';
 import { HomeEditorScreen } from './stack/home-editor';
@@ -30,6 +31,7 @@ import { InboxScreen } from './stack/inbox';
 import { InstallerProfileScreen } from './stack/installer-profile';
 import { JobDetailScreen } from './stack/job-detail';
 import { LegalScreen } from './stack/legal';
+import { MarketScreen } from './stack/market';
 import { ModerationScreen } from './stack/moderation';
 import { ModerationNoticeScreen } from './stack/moderation-notice';
 import { MyReviewsScreen } from './stack/my-reviews';
@@ -56,6 +58,7 @@ const ROLE_OF_SCREEN: Partial<Record<string, Role>> = {
   JobDetail: 'installer',
   ProfileEditor: 'installer',
   MyReviews: 'installer',
+  Figures: 'installer',
 } satisfies Partial<Record<keyof StackRoutes, Role>>;
 
 /** Whether a link is for the other role, in which case this says so. */
@@ -142,9 +145,11 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
               <Stack.Screen name="JobDetail" component={JobDetailScreen} />
               <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
               <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
+              <Stack.Screen name="Figures" component={FiguresScreen} />
             </>
           )}
           {member?.moderator && <Stack.Screen name="Moderation" component={ModerationScreen} />}
+          {member?.moderator && <Stack.Screen name="Market" component={MarketScreen} />}
           <Stack.Screen name="Safety" component={SafetyScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />

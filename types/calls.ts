@@ -5,6 +5,7 @@ import type { ConversationCalls } from './conversation';
 import type { HomeCalls } from './home';
 import type { InstallerCalls } from './installer';
 import type { JobCalls } from './job';
+import type { MarketCalls } from './market';
 import type { ModerationCalls } from './moderation';
 import type { RequestCalls } from './request';
 import type { ReviewCalls } from './review';
@@ -20,6 +21,7 @@ type Calls = AccountCalls &
   HomeCalls &
   InstallerCalls &
   JobCalls &
+  MarketCalls &
   ModerationCalls &
   RequestCalls &
   ReviewCalls &

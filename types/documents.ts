@@ -3,6 +3,7 @@ import type { Alert, DeviceToken } from './alert';
 import type { Application } from './application';
 import type { Conversation, Message } from './conversation';
 import type { Favourite } from './favourite';
+import type { MonthFigures } from './figures';
 import type { BookEntry, Home } from './home';
 import type { AuthorisationDocument, InstallerProfile } from './installer';
 import type { Block, Case, Decision, ModerationNotice } from './moderation';
@@ -20,6 +21,8 @@ export type Documents = {
   users: User;
   installers: InstallerProfile;
   agendas: Agenda;
+  /** By `{installerId}_{month}`. */
+  figures: MonthFigures;
   authorisations: AuthorisationDocument;
   homes: Home;
   bookEntries: BookEntry;

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { CountTiles } from '@/components/moderation/CountTiles';
 import { DecisionSheet } from '@/components/moderation/DecisionSheet';
 import { DecisionLog } from '@/components/moderation/lists/DecisionLog';
@@ -11,16 +10,18 @@ import { FoundReviews } from '@/components/moderation/lists/FoundReviews';
 import { NoShows } from '@/components/moderation/lists/NoShows';
 import { Queue } from '@/components/moderation/lists/Queue';
 import { SuspendedAccounts } from '@/components/moderation/lists/SuspendedAccounts';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { ViewChips } from '@/components/moderation/ViewChips';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/frame/Screen';
-import { SPACE } from '@/constants/theme';
+import { MenuRow } from '@/components/ui/MenuRow';
 import type { ModerationTarget, Person } from '@/types/moderation';
+import type { ScreenProps } from '@/types/navigation';
 
 const VIEWS = ['queue', 'profiles', 'reviews', 'accounts', 'noShows', 'suspended', 'log'] as const;
 
 type Shown = { view: (typeof VIEWS)[number]; installer?: Person };
 
-export function ModerationScreen(): ReactElement {
+export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
   const { t } = useTranslation();
   const [{ view, installer }, show] = useState<Shown>({ view: 'queue' });
   const [opened, setOpened] = useState<{ target: ModerationTarget; decisionId?: string } | null>(null);
@@ -30,24 +31,32 @@ export function ModerationScreen(): ReactElement {
     show({ view: 'reviews', installer: of });
   };
   const list: EntryListProps = {
-    header: <CountTiles />,
+    header: (
+      <>
+        <CountTiles />
+        {view === 'queue' && (
+          <Card>
+            <MenuRow
+              icon="bar-chart-2"
+              label={t('figures.market.title')}
+              detail={t('figures.market.hint')}
+              onPress={() => navigation.navigate('Market')}
+            />
+          </Card>
+        )}
+      </>
+    ),
     onOpen: (target, decisionId) => setOpened({ target, decisionId }),
   };
   return (
     <Screen title={t('moderation.title')}>
-      <View role="radiogroup" aria-label={t('moderation.title')} style={styles.views}>
-        <ChipStrip>
-          {VIEWS.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`moderation.views.${name}`)}
-              selected={name === view}
-              onPress={() => show({ view: name })}
-            />
-          ))}
-        </ChipStrip>
-      </View>
+      <ViewChips
+        label={t('moderation.title')}
+        views={VIEWS}
+        labelOf={(name) => t(`moderation.views.${name}`)}
+        value={view}
+        onChange={(name) => show({ view: name })}
+      />
       {view === 'queue' && <Queue {...list} />}
       {view === 'profiles' && <FoundProfiles {...list} />}
       {view === 'reviews' && <FoundReviews {...list} installer={installer} onShowAll={() => showReviews()} />}
@@ -59,7 +68,3 @@ export function ModerationScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  views: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-});

@@ -6,6 +6,7 @@ export * from './copies';
 export * from './directory';
 export * from './homes';
 export * from './lifecycle';
+export * from './market';
 export * from './moderation';
 export * from './pages';
 export * from './photos';

@@ -1,3 +1,91 @@
-export const figures = {};
+export const figures = {
+  title: 'My figures',
+  periods: { month: 'This month', quarter: '3 months', year: '12 months' },
+  since: 'Since {{date}}. Applications to jobs that you found in the list count too.',
+  counts: { told: 'Jobs told of', applied: 'Applied to', won: 'Won', completed: 'Completed' },
+  outcomes: {
+    title: 'What became of your applications',
+    none: 'No applications in this period. After your first, you will see here what you won and why you lost the rest.',
+    won: 'Won',
+    waiting: 'Still waiting for an answer',
+    other_chosen: 'The household chose another installer',
+    request_cancelled: 'The request was cancelled',
+    request_expired: 'The household chose nobody',
+    withdrawn: 'Withdrawn',
+    other: 'Another reason',
+  },
+  seeJobs: 'See the jobs',
+  record: {
+    title: 'What households see on your profile',
+    answer: 'You usually answer within',
+    kept: 'Visits kept',
+    answerLater: 'Shown after {{least}} applications',
+    keptLater: 'Shown after {{least}} visits',
+    rules:
+      'The time runs from the alert to your application. A visit is not kept if you did not come, or called it off once its time was agreed. The latest {{latest}} count, with at most {{repeats}} applications and {{repeats}} kept visits for one household.',
+  },
+  wait: {
+    minutes: '{{count}} min',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  market: {
+    title: 'The market',
+    hint: 'Unanswered requests, new installers, charts',
+    parts: {
+      unanswered: 'No application',
+      unreached: 'Reached nobody',
+      weeks: 'By week',
+      balance: 'By county',
+      newcomers: 'New installers',
+    },
+    empty: {
+      unanswered: 'No request is waiting for an application',
+      unreached: 'No open request has gone unheard',
+      weeks: 'No requests in the last weeks',
+      balance: 'No requests or installers here yet',
+      newcomers: 'No installer has joined yet',
+    },
+    waiting: {
+      urgent: 'Urgent',
+      times: 'Posted {{age}} · Expires: {{end}}',
+      reach: 'Installers told: {{told}} · Opened it: {{looked}}',
+      toPhone: 'Installers to phone',
+      outOfReach: 'Must widen their radius of {{radius}}',
+      nobody: 'No installer to phone within {{radius}}.',
+    },
+    newcomer: {
+      joined: 'Joined {{age}}',
+      open: 'See the profile',
+      noProfile: 'No profile yet',
+      hidden: 'Hidden profile',
+    },
+    balance: {
+      county: 'County',
+      everywhere: 'The whole country',
+      explanation:
+        'The requests of the last {{days}} days, and the installers based in the county. Where installers are scarcest comes first.',
+      posted: 'Requests',
+      answered: 'Requests answered',
+      installers: 'Installers',
+      noInstaller: 'No installer',
+    },
+    weeks: {
+      explanation:
+        'Requests are grouped by the week in which they were posted, from Monday. Recent ones are still under way.',
+      spoken: 'Week of {{date}}: {{value}}',
+      nothing: 'no data',
+      posted: { title: 'Requests posted', hint: 'Including those cancelled since.' },
+      answered: { title: 'Requests answered', hint: 'They had at least one application.' },
+      wait: {
+        title: 'Time to the first application',
+        hint: 'Half of the answered requests waited no longer.',
+      },
+      completed: { title: 'Requests completed', hint: 'The household or the installer confirmed the work.' },
+    },
+  },
+};
 
 export const figuresRefusals = {};

@@ -5,6 +5,7 @@ import { factsOf, type Happening } from '@/domain/alerts/facts';
 import { ALERT_KINDS } from '@/domain/alerts/kinds';
 import type { Alert, AlertFacts } from '@/types/alert';
 import { isBlockedBetween } from '../blocks/lookUp';
+import { recountAlert } from '../figures/recount';
 import { table } from '../platform/collections';
 import { idOf } from '../platform/ids';
 import type { Work } from '../platform/work';
@@ -34,7 +35,7 @@ export async function notify(work: Work, news: News): Promise<void> {
   const { type = kind, crossesBlock } = ALERT_KINDS[kind];
   if (fromId && !crossesBlock && (await isBlockedBetween(work, userId, fromId))) return;
   const ref = alertRef(news, work.now);
-  work.set(ref, {
+  const alert: Alert = {
     id: ref.id,
     userId,
     type,
@@ -45,13 +46,23 @@ export async function notify(work: Work, news: News): Promise<void> {
     read: false,
     createdAt: work.now,
     expireAt: addDays(work.now, INBOX_DAYS),
-  });
+  };
+  work.set(ref, alert);
+  recountAlert(work, null, alert);
+}
+
+/** For news that turns out not to concern its reader. */
+export function takeBackAlert(work: Work, alert: Alert): void {
+  work.delete(table('notifications').doc(alert.id));
+  recountAlert(work, alert, null);
 }
 
 /** For news that has grown weightier: it is unread again, and each channel that has not carried it is asked again. */
-export async function alertAfresh(work: Work, { id }: Alert, about: AlertFacts): Promise<void> {
+export async function alertAfresh(work: Work, alert: Alert, about: AlertFacts): Promise<void> {
+  const { id } = alert;
   const delivery = await work.read(table('deliveries').doc(id));
   work.update(table('notifications').doc(id), { about, read: false, createdAt: work.now });
+  recountAlert(work, alert, { ...alert, createdAt: work.now });
   if (!delivery?.progress) return;
   const tried = Object.entries(delivery.progress).filter(([, { attempts }]) => attempts > 0);
   work.update(table('deliveries').doc(id), { progress: Object.fromEntries(tried), dueAt: work.now });

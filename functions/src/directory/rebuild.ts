@@ -1,10 +1,15 @@
+import { countBy, identity } from 'es-toolkit';
 import type { QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { listingOf } from '@/domain/directory/listings';
 import { encodeRow } from '@/domain/directory/rows';
 import { partition } from '@/domain/directory/split';
 import { storedTree, type Tree } from '@/domain/directory/tree';
+import { marksOfProfile } from '@/domain/market/totals';
+import type { Counts } from '@/types/figures';
 import type { InstallerProfile } from '@/types/installer';
 import { chunks } from '@/utils/chunks';
+import { supplyRef } from '../figures/recount';
+import { changeTotals } from '../figures/tally';
 import { table } from '../platform/collections';
 import { firestore } from '../platform/firebase';
 import { Work } from '../platform/work';
@@ -39,12 +44,16 @@ async function writeListings(listed: InstallerProfile[]): Promise<void> {
   await writeAll(listed, (batch, profile) => batch.set(listings.doc(profile.userId), listingOf(profile)));
 }
 
-async function switchTo(tree: Tree, replacedRoot: string | undefined): Promise<void> {
+/** The supply as it was stored and as it should have been, at one moment. Saves made since have counted themselves. */
+type SupplyCheck = Record<'stored' | 'counted', Counts>;
+
+async function switchTo(tree: Tree, replacedRoot: string | undefined, supply: SupplyCheck): Promise<void> {
   await Work.run(async (work) => {
     // Each of two rebuilds would delete the other's tiles.
     if (replacedRoot && (await work.read(treeRef))?.root !== replacedRoot)
       throw new Error('Another rebuild finished first. Run this one again once that has ended.');
     work.set(treeRef, storedTree(tree));
+    changeTotals(work, { ref: supplyRef }, supply.stored, supply.counted);
   });
   const outdated = (await table('tiles').select().get()).docs.filter(({ id }) => !id.startsWith(tree.root));
   await writeAll(outdated, (batch, { ref }) => batch.delete(ref));
@@ -68,10 +77,14 @@ async function refileChangedSince(built: Profiles): Promise<void> {
 /** Builds the directory afresh from the profiles while the service runs, and resolves to how many it listed. */
 export async function rebuildDirectory(): Promise<number> {
   const replacedRoot = (await treeRef.get()).data()?.root;
-  const { docs } = await table('installers').get();
+  const [{ docs }, supply] = await firestore.runTransaction(
+    (moment) => Promise.all([moment.get(table('installers')), moment.get(supplyRef)]),
+    { readOnly: true },
+  );
   const listed = docs.flatMap((profile) => ifListed(profile.data()) ?? []);
   const [tree] = await Promise.all([writeTiles(listed), writeListings(listed)]);
-  await switchTo(tree, replacedRoot);
+  const counted = countBy(listed.flatMap(marksOfProfile), identity);
+  await switchTo(tree, replacedRoot, { stored: supply.data()?.counts ?? {}, counted });
   await refileChangedSince(new Map(docs.map((profile) => [profile.id, profile])));
   return listed.length;
 }

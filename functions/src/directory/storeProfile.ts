@@ -1,4 +1,5 @@
 import { encodeRow } from '@/domain/directory/rows';
+import { recountProfile } from '../figures/recount';
 import { table } from '../platform/collections';
 import type { Work } from '../platform/work';
 import { ifListed, moveRow, type MaybeProfile } from './moveRow';
@@ -9,7 +10,7 @@ function listedRowOf(profile: MaybeProfile): string | undefined {
 }
 
 /**
- * The one way to write or delete a profile, so that the directory always equals the profiles.
+ * The one way to write or delete a profile, so that the directory and the supply always equal the profiles.
  * `before` must have been read in this work, which may store a profile only once.
  */
 export async function storeProfile(work: Work, before: MaybeProfile, changed: MaybeProfile): Promise<void> {
@@ -18,5 +19,6 @@ export async function storeProfile(work: Work, before: MaybeProfile, changed: Ma
     changed && before && hasNewRow ? { ...changed, revision: (before.revision ?? 0) + 1 } : changed;
   if (after) work.set(table('installers').doc(after.userId), after);
   else if (before) work.delete(table('installers').doc(before.userId));
+  recountProfile(work, before, after);
   if (hasNewRow) await moveRow(work, ifListed(before), ifListed(after));
 }

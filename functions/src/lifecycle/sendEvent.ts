@@ -1,6 +1,5 @@
 import { isEqual, uniqBy } from 'es-toolkit';
 import { FORMAT_VERSION } from '@/constants/app';
-import { REPEAT_LIMIT } from '@/constants/moderation';
 import { happeningTo } from '@/domain/alerts/facts';
 import { requestCopyOf } from '@/domain/applications/copies';
 import { conversationIdOf } from '@/domain/conversations/schema';
@@ -12,18 +11,18 @@ import { decide } from '@/domain/lifecycle/table';
 import type { Application } from '@/types/application';
 import type { RequestContact, ServiceRequest } from '@/types/request';
 import { eraseTitleFromAlerts, notify } from '../alerts/notify';
-import { storeProfile } from '../directory/storeProfile';
+import { recountApplication, recountRequest } from '../figures/recount';
 import { applicantRef, contactRef, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { clashesAfter } from './clashes';
 import { showContactsInMessages } from './contactsInMessages';
-import { recentJobs } from './dealings';
 import { jobOfApplication } from './readJob';
 import { updateBook } from './storeHome';
+import { updateTrackRecord } from './trackRecord';
 import { writtenIn } from './written';
 
-// The one writer of a job's life cycle: statuses, the visit, the history and who may read the address.
+// The one writer of a job's life cycle: statuses, the visit, the history, who may read the address, and the figures.
 
 function latest(work: Work, { request, application }: Job): Job {
   const { requests, applications } = writtenIn(work);
@@ -33,14 +32,20 @@ function latest(work: Work, { request, application }: Job): Job {
   };
 }
 
-function store(work: Work, before: Job, { request, application }: Job): void {
+function store(work: Work, before: Job, after: Job): void {
+  const { application } = after;
+  const isFirstAnswer = application && !before.application && !after.request.answeredAt;
+  const request = isFirstAnswer ? { ...after.request, answeredAt: application.createdAt } : after.request;
   if (request !== before.request) {
+    recountRequest(work, before.request, request);
     writtenIn(work).requests.set(request.id, request);
     work.set(table('requests').doc(request.id), request);
   }
   if (!application || application === before.application) return;
   writtenIn(work).applications.set(application.id, application);
   work.set(table('applications').doc(application.id), application);
+  const counted = before.application && { request: before.request, application: before.application };
+  recountApplication(work, counted, { request, application });
   const { installerId } = application;
   if (!before.application) work.set(applicantRef(request.id, installerId), { installerId });
 }
@@ -93,23 +98,6 @@ async function updateDiary(
   ]);
 }
 
-async function countCompletedJob(
-  work: Work,
-  before: Application | null,
-  application: Application | null,
-): Promise<void> {
-  if (application?.visit?.stage !== 'completed' || before?.visit?.stage === 'completed') return;
-  const { installerId, householdId } = application;
-  if (!householdId) return;
-  const [profile, earlier] = await Promise.all([
-    work.read(table('installers').doc(installerId)),
-    recentJobs(work, householdId, installerId),
-  ]);
-  // Or one friend could make a newcomer look like a veteran in an evening.
-  if (profile && (earlier[installerId] ?? 0) < REPEAT_LIMIT.count)
-    await storeProfile(work, profile, { ...profile, completedJobs: profile.completedJobs + 1 });
-}
-
 async function eraseCopiedText(work: Work, { id, erasedAt }: ServiceRequest): Promise<void> {
   if (!erasedAt) work.update(contactRef(id), { original: null, originalNotes: [] });
   await eraseTitleFromAlerts(work, id);
@@ -150,7 +138,7 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
     updateRivals(work, before.request, request),
     updateDiary(work, before.application, application),
     updateBook(work, before, outcome.job),
-    countCompletedJob(work, before.application, application),
+    updateTrackRecord(work, before.application, application),
   ]);
   return request !== before.request || application !== before.application;
 }
@@ -166,6 +154,8 @@ export function openJob(
   fields: Parameters<typeof postedRequest>[0],
   contact: Omit<RequestContact, 'sharedWith' | 'sharedUntil'>,
 ): void {
-  work.set(table('requests').doc(fields.id), postedRequest(fields, work.now));
+  const request = postedRequest(fields, work.now);
+  work.set(table('requests').doc(fields.id), request);
+  recountRequest(work, null, request);
   work.set(contactRef(fields.id), { ...contact, sharedWith: null, sharedUntil: null });
 }

@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import { countBy, groupBy, isEqual } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { shortName } from '@/domain/accounts/names';
@@ -14,6 +15,7 @@ import {
   type Format1Application,
   type Format1Request,
 } from '@/domain/storage/fromFormat1';
+import type { Alert } from '@/types/alert';
 import type { Application } from '@/types/application';
 import type { Block, Case } from '@/types/moderation';
 import type { ServiceRequest } from '@/types/request';
@@ -22,10 +24,12 @@ import { storeName } from '../accounts/createAccount';
 import { shutOut } from '../blocks/storeBlock';
 import { refreshCopies, updateIfStale } from '../copies/copiedFacts';
 import { rebuildDirectory } from '../directory/rebuild';
+import { recountAlert, recountApplication, recountRequest } from '../figures/recount';
 import { stillLive } from '../lifecycle/liveJobs';
 import { jobOfApplication, readApplicant } from '../lifecycle/readJob';
 import { losersOf } from '../lifecycle/clashes';
 import { sendEvent, sendToEach } from '../lifecycle/sendEvent';
+import { updateTrackRecord } from '../lifecycle/trackRecord';
 import { readSubject } from '../moderation/subjects';
 import { changeEach } from '../platform/changeEach';
 import { applicantRef, contactRef, table, type Delivery } from '../platform/collections';
@@ -76,8 +80,17 @@ async function upgradeJob(
     const { id, installerId } = application;
     work.set(table('applications').doc(id), application);
     work.set(applicantRef(request.id, installerId), { installerId });
+    // Counted in the commit that raises the request's format, and so only once. Format 1 counted completed jobs itself.
+    recountApplication(work, null, { request, application });
+    await updateTrackRecord(work, null, application, { countsJob: false });
   }
-  work.set(ref, { ...request, applicationCount: applications.filter(isCounted).length });
+  const upgraded = {
+    ...request,
+    applicationCount: applications.filter(isCounted).length,
+    ...(old.length > 0 && { answeredAt: min(old.map(({ createdAt }) => createdAt)) }),
+  };
+  work.set(ref, upgraded);
+  recountRequest(work, null, upgraded);
   const sharedUntil = applications.find(isBooking)?.visit?.sharedUntil ?? null;
   if (contact)
     work.update(contactRef(request.id), {
@@ -99,6 +112,17 @@ async function settleJob(work: Work, application: Application): Promise<void> {
     await sendEvent(work, job, { type: 'separate', by: 'block', blocker: 'household' });
   else if (time && time > work.now)
     await sendToEach(work, await losersOf(work, application, time), { type: 'lose_time', by: 'other_job' });
+}
+
+async function upgradeInboxRow(work: Work, ref: DocumentReference<Alert>): Promise<void> {
+  const stored = await work.read(ref);
+  if (!stored || stored.kind) return;
+  const alert = upgradeAlert(stored);
+  const { kind, about, targetId, userId } = alert;
+  // One that is still waiting for the morning goes out only if its job stands.
+  const applicationId = kind === 'application_accepted' ? applicationIdOf(targetId, userId) : null;
+  work.update(ref, { kind, about, applicationId });
+  recountAlert(work, null, alert);
 }
 
 type Format1Delivery = { sentRoutes: string[]; attempts: number; dueAt: Date | null };
@@ -153,11 +177,7 @@ async function upgradeCase(work: Work, { target }: Case, ref: DocumentReference<
 
 export async function toFormat2(): Promise<void> {
   await forEachFound(table('notifications'), async (found) => {
-    if (found.data().kind) return;
-    const { kind, about, targetId, userId } = upgradeAlert(found.data());
-    // One that is still waiting for the morning goes out only if its job stands.
-    const applicationId = kind === 'application_accepted' ? applicationIdOf(targetId, userId) : null;
-    await found.ref.update({ kind, about, applicationId });
+    if (!found.data().kind) await Work.run((work) => upgradeInboxRow(work, found.ref));
   });
   // The finished ones are never read again, and expire within two days.
   await changeEach(table('deliveries').where('dueAt', '!=', null), upgradeDelivery);

@@ -4,6 +4,7 @@ import type { SentMessage } from '@/domain/alerts/pace';
 import type { Owed } from '@/domain/alerts/plan';
 import type { MaskedMessages, Message } from '@/types/conversation';
 import type { Documents } from '@/types/documents';
+import type { Counts, TrackSamples } from '@/types/figures';
 import type { PageReviews } from '@/types/installer';
 import type { Case, Content, Report } from '@/types/moderation';
 import type { RequestContact } from '@/types/request';
@@ -63,6 +64,10 @@ export type Collections = Omit<Documents, 'messages'> & {
   alertLinks: Expiring & { userId: string; alertIds: string[] };
   /** That an installer has opened a request, under the id that their application to it would have. */
   looks: Expiring & { installerId: string };
+  /** `supply`, and a few documents for each Romanian day: what became of the requests posted on it. */
+  marketTotals: { counts: Counts };
+  /** By uid. `householdIds` are those of its answers, by which an erasure finds them. */
+  trackSamples: TrackSamples & { installerId: string; householdIds: string[] };
   deletions: Deletion;
   /** By the keyed hash of the identifier and code that deleted an account. */
   deletionReceipts: Expiring;

@@ -148,6 +148,7 @@ export const CALLABLES: Record<string, Callable> = {
   countModeration: { by: ['moderator'], input: nothing },
   listSuspended: { by: ['moderator'], input: nothing },
   listNoShows: { by: ['moderator'], input: nothing },
+  readMarket: { by: ['moderator'], input: () => ({ part: 'unanswered' }) },
   findAccounts: { by: ['moderator'], input: () => ({ text: 'Maria' }) },
   inspectContent: { by: ['moderator'], input: review },
   moderate: {

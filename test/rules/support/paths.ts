@@ -35,6 +35,7 @@ const SERVER_ONLY = [
   'keptRecords',
   'keptSuspensions',
   'looks',
+  'marketTotals',
   'maskedMessages',
   'media',
   'mediaFiles',
@@ -44,6 +45,7 @@ const SERVER_ONLY = [
   'signInCodes',
   'signInQuotas',
   'smsBudgets',
+  'trackSamples',
   'withheldReplies',
 ];
 
@@ -183,6 +185,13 @@ function ownRows({
       document: { installerId: applicant.id },
       where: { installerId: applicant.id },
       get: ['applicant'],
+    },
+    'a month’s figures': {
+      path: `figures/${applicant.id}_2027-01`,
+      document: { installerId: applicant.id, counts: { won: 1 } },
+      where: { installerId: applicant.id },
+      change: { counts: { won: 99 } },
+      list: ['applicant'],
     },
     'a favourite': {
       path: saved.path,

@@ -9,6 +9,7 @@ import { profileContent } from '@/domain/moderation/content';
 import type { Role } from '@/types/user';
 import { deleteBlock } from '../../blocks/storeBlock';
 import { storeProfile } from '../../directory/storeProfile';
+import { changeTrackRecord } from '../../lifecycle/trackRecord';
 import { eraseReport } from '../../moderation/reportContent';
 import { table, type Collections, type Subcollections } from '../../platform/collections';
 import { mailboxHash } from '../../platform/keyedHash';
@@ -126,6 +127,41 @@ export const PERSONAL_DATA: Rows = {
   applications: APPLICATION_DATA,
   homes: HOME_DATA,
   bookEntries: BOOK_DATA,
+  // After the applications, whose ending is still counted.
+  figures: {
+    links: [{ field: 'installerId', role: 'installer', exported: { as: 'figures' }, erased: 'deleted' }],
+    kept: 'until expireAt',
+  },
+  trackSamples: {
+    links: [
+      {
+        field: 'installerId',
+        role: 'installer',
+        exported: {
+          as: 'trackRecord',
+          single: true,
+          view: ({ answers, visits }) => ({
+            answers: answers.map((one) => omit(one, ['householdId'])),
+            visits,
+          }),
+        },
+        erased: 'deleted',
+      },
+      {
+        field: 'householdIds',
+        among: true,
+        role: 'household',
+        // The answers go whole, or a friend could earn the installer more of them by starting again.
+        erased: (work, { installerId }, _, { userId }) =>
+          changeTrackRecord(work, installerId, (samples) => ({
+            ...samples,
+            answers: samples.answers.filter(({ householdId }) => householdId !== userId),
+          })),
+      },
+    ],
+    kept: 'while in use',
+  },
+  marketTotals: NAMES_NOBODY,
   conversations: CONVERSATION_DATA,
   // Both are exported, erased and swept with their conversation.
   messages: { links: [], kept: 'while in use' },
