@@ -33,7 +33,7 @@ export function FiguresScreen(): ReactElement {
         {counts ? (
           <>
             <RefreshFailure source={figures} />
-            <Segments
+            <Segments<typeof period>
               options={PERIODS.map((value) => ({ value, label: t(`figures.periods.${value}`) }))}
               value={period}
               onChange={setPeriod}

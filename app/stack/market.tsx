@@ -14,7 +14,7 @@ export function MarketScreen(): ReactElement {
   const [part, show] = useState<keyof Market>('unanswered');
   return (
     <Screen title={t('figures.market.title')}>
-      <ViewChips
+      <ViewChips<typeof part>
         label={t('figures.market.title')}
         views={MARKET_PARTS}
         labelOf={(name) => t(`figures.market.parts.${name}`)}

@@ -5,6 +5,7 @@ import { Random } from '../random';
 import { CLUJ } from '../sampleDocuments';
 import { clearData } from '../stack/clearData';
 import { Country } from './country';
+import { seedFigures } from './figures';
 import { addCast, playStory } from './story';
 
 const INSTALLERS = 2000;
@@ -36,6 +37,7 @@ export async function seedDemo(): Promise<void> {
   await writer.close();
 
   await rebuildDirectory();
+  await seedFigures(random, households, cast);
   await playStory(cast);
   await marker.set({ at: new Date() });
 }

@@ -6,6 +6,7 @@ import { brokenInvariants } from '../model/invariants';
 import { play, type Action, type Model, type Part } from '../model/model';
 import { observe } from '../model/observe';
 import { expectedOutcome, observedOutcome } from '../model/outcomes';
+import { wrongFigures } from '../model/recount';
 import { DONE, join, send } from '../model/server';
 import { clearData } from '../support/data';
 import { loadRules } from '../support/rules';
@@ -77,6 +78,8 @@ beforeEach(async () => {
   for (const by of ['installer2', 'installer3'])
     expect(await step({ ...FIRST_POST, kind: 'apply', by })).toBe(DONE);
 });
+
+afterEach(async () => expect(await wrongFigures()).toEqual([]));
 
 test.each([FIRST_SEED, FIRST_SEED + 1])(
   'random actions, repeated and raced, leave what the model says (seed %i)',

@@ -1,5 +1,6 @@
 import { account } from './tours/account';
 import { householdTalk, installerTalk } from './tours/conversations';
+import { figures, market } from './tours/figures';
 import { newInstaller, village, visitor } from './tours/firstRun';
 import { confirming, homes } from './tours/homes';
 import { asking, finding } from './tours/household';
@@ -27,6 +28,8 @@ export const TOURS = [
   sharing,
   moderator,
   moderated,
+  figures,
+  market,
   unansweredFind,
 ];
 

@@ -10,6 +10,7 @@ import { chooseAction } from '../model/choices';
 import { brokenInvariants } from '../model/invariants';
 import { play, type Action, type Kind, type Model, type Part, type Person } from '../model/model';
 import { observe } from '../model/observe';
+import { wrongFigures } from '../model/recount';
 import { DONE, join, send } from '../model/server';
 import { loadRules } from '../support/rules';
 import { startServices } from '../support/services';
@@ -106,9 +107,12 @@ runCommand(async () => {
       `${history.length}/${actions} after ${Math.round((Date.now() - started) / 1000)} s: ${held.join(', ')}`,
     );
   }
+  const wrong = await wrongFigures();
+  if (wrong.length > 0) throw new Error(`Figures that differ from the raw documents:\n${wrong.join('\n')}`);
   console.log(
     `\nNo invariant broke in ${actions} actions from ${acting.length} accounts at once (${totals.joined} in all):`,
     `${totals.done} done, ${actions - totals.done} refused, ${totals.retries} tried again.`,
+    'Every figure equals a count from the raw documents.',
   );
   await shutDown(0);
 });

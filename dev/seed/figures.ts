@@ -1,0 +1,158 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { range } from 'es-toolkit';
+import { MARKET_WEEKS } from '@/constants/market';
+import { waitInMinutes } from '@/domain/figures/counts';
+import { withAnswer, withVisit } from '@/domain/figures/trackRecord';
+import { isInReach } from '@/domain/jobs/reach';
+import { wasVisitKept } from '@/domain/lifecycle/outcomes';
+import type { JobEvent } from '@/domain/lifecycle/events';
+import type { Job } from '@/domain/lifecycle/state';
+import { decide } from '@/domain/lifecycle/table';
+import { inMonthOf, recountApplication, recountRequest } from '@/functions/src/figures/recount';
+import { replaceShare } from '@/functions/src/figures/tally';
+import { changeTrackRecord } from '@/functions/src/lifecycle/trackRecord';
+import { applicantRef, contactRef, table } from '@/functions/src/platform/collections';
+import { applicationIdOf } from '@/functions/src/platform/ids';
+import { Work } from '@/functions/src/platform/work';
+import type { Application } from '@/types/application';
+import type { InstallerProfile } from '@/types/installer';
+import type { ServiceRequest } from '@/types/request';
+import type { User } from '@/types/user';
+import { chunks } from '@/utils/chunks';
+import type { Random } from '../random';
+import { daysFromNow, sampleContact, sampleRequest } from '../sampleDocuments';
+import type { Cast } from './story';
+import { TRADES } from './words';
+
+// The weeks before the demo began. The calls cannot be back-dated, so these jobs go through the life cycle's table.
+
+type PastJob = { household: User; request: ServiceRequest; applications: Application[] };
+
+const JOBS = { inTheCountry: 240, ofTheCast: 24, inOneCommit: 40 };
+
+function played(job: Job, event: JobEvent, at: Date): Job {
+  const outcome = decide(job, event, at);
+  if ('refused' in outcome) throw new Error(`The demo's ${event.type} was refused: ${outcome.refused}.`);
+  return outcome.job;
+}
+
+/** A closed job beside the first of these installers. They may all apply. */
+function pastJob(
+  random: Random,
+  household: User,
+  installers: [InstallerProfile, ...InstallerProfile[]],
+): PastJob {
+  const [{ lat, lng, placeId, categories }] = installers;
+  const day = -random.between(4, 7 * MARKET_WEEKS);
+  const category = random.pick(categories);
+  const [title, description] = random.pick(TRADES[category].jobs);
+  const createdAt = daysFromNow(day, '10:00');
+  const window = { windowStart: daysFromNow(day + 1, '09:00'), windowEnd: daysFromNow(day + 1, '16:00') };
+  let request = sampleRequest(household, {
+    lat,
+    lng,
+    placeId,
+    category,
+    title,
+    description,
+    createdAt,
+    ...window,
+  });
+  const send = (application: Application | null, event: JobEvent, at: Date): Application | null => {
+    const job = played({ request, application }, event, at);
+    request = job.request;
+    return job.application;
+  };
+
+  const answeredAt = addMinutes(createdAt, random.between(3, 30 - day));
+  const terms = { message: 'Pot veni dimineață.', proposedAt: window.windowStart, estimate: null };
+  const told = installers.filter((profile) => !profile.hidden && isInReach(profile, request));
+  const sent = (random.chance(0.85) ? told : []).flatMap((profile) => {
+    const id = applicationIdOf(request.id, profile.userId);
+    return (
+      send(null, { type: 'apply', by: 'installer', id, terms, profile, isBlocked: false }, answeredAt) ?? []
+    );
+  });
+  const [evening, after] = [daysFromNow(day, '19:00'), daysFromNow(day + 1, '18:00')];
+  let chosen = sent.length > 0 && random.chance(0.85) ? random.pick(sent) : null;
+  if (chosen) {
+    chosen = send(
+      chosen,
+      { type: 'accept', by: 'household', profile: told[sent.indexOf(chosen)], isBlocked: false },
+      evening,
+    );
+    if (random.chance(0.1)) chosen = send(chosen, { type: 'no_show', by: 'household' }, after);
+    chosen = send(chosen, { type: 'complete', by: 'household' }, after);
+  } else if (random.chance(0.5)) send(null, { type: 'cancel', by: 'household' }, evening);
+  else send(null, { type: 'expire', by: 'clock' }, after);
+  const applications = sent.flatMap(
+    (one) =>
+      (one.id === chosen?.id ? chosen : send(one, { type: 'pass_over', by: 'other_job' }, after)) ?? [],
+  );
+  const reach = { notifiedCount: told.length, ...(sent.length > 0 && { answeredAt }) };
+  return { household, request: { ...request, ...reach }, applications };
+}
+
+function store(work: Work, { household, request, applications }: PastJob): void {
+  const sharedUntil = applications.find(({ visit }) => visit)?.visit?.sharedUntil ?? null;
+  const sharing = { sharedUntil, sharedWith: sharedUntil && request.acceptedInstallerId };
+  work.set(table('requests').doc(request.id), request);
+  work.set(contactRef(request.id), sampleContact(household, request, sharing));
+  recountRequest(work, null, request);
+  for (const application of applications) {
+    const { id, installerId } = application;
+    work.set(table('applications').doc(id), application);
+    work.set(applicantRef(request.id, installerId), { installerId });
+    recountApplication(work, null, { request, application });
+    // They let two alerts pass for each that they answered.
+    replaceShare(work, null, inMonthOf(installerId, request.createdAt, ['told', 'told', 'told']));
+  }
+}
+
+async function storeAll(jobs: PastJob[]): Promise<void> {
+  for (const some of chunks(jobs, JOBS.inOneCommit))
+    await Work.run(async (work) => some.forEach((job) => store(work, job)));
+}
+
+/** One closed job for each of these installers. */
+export function addPastJobs(random: Random, households: User[], profiles: InstallerProfile[]): Promise<void> {
+  return storeAll(profiles.map((profile) => pastJob(random, random.pick(households), [profile])));
+}
+
+function addTrackRecord(work: Work, installerId: string, jobs: PastJob[]): Promise<void> {
+  return changeTrackRecord(work, installerId, (stored) =>
+    jobs.reduce((samples, { household, request, applications }) => {
+      const own = applications.find((one) => one.installerId === installerId);
+      if (!own) return samples;
+      const sample = { applicationId: own.id, at: own.createdAt };
+      const answer = {
+        ...sample,
+        householdId: household.id,
+        minutes: waitInMinutes(request.createdAt, own.createdAt),
+      };
+      return withVisit(withAnswer(samples, answer), sample, wasVisitKept(own));
+    }, stored),
+  );
+}
+
+/** Call it before anything goes through the real calls, which count for themselves. */
+export async function seedFigures(
+  random: Random,
+  households: User[],
+  { ioan, company }: Cast,
+): Promise<void> {
+  const [requests, profiles, own, rival] = await Work.look((work) =>
+    Promise.all([
+      work.list(table('requests')),
+      work.list(table('installers').limit(JOBS.inTheCountry)),
+      work.read(table('installers').doc(ioan.id)),
+      work.read(table('installers').doc(company.id)),
+    ]),
+  );
+  if (!own || !rival) throw new Error('The cast has no profiles yet.');
+  await Work.run(async (work) => requests.forEach((request) => recountRequest(work, null, request)));
+  await addPastJobs(random, households, profiles);
+  const jobs = range(JOBS.ofTheCast).map(() => pastJob(random, random.pick(households), [own, rival]));
+  await storeAll(jobs);
+  for (const { id } of [ioan, company]) await Work.run((work) => addTrackRecord(work, id, jobs));
+}
