@@ -15,7 +15,13 @@ export type InstallerToPhone = Pick<
 export type WaitingRequest = Pick<
   ServiceRequest,
   'id' | 'title' | 'category' | 'city' | 'county' | 'urgent' | 'notifiedCount' | 'lookedCount'
-> & { postedAt: string; endsAt: string; installers: InstallerToPhone[] };
+> & {
+  postedAt: string;
+  endsAt: string;
+  /** For a request that asks one installer alone. */
+  soleInstaller: 'asked' | 'declined' | null;
+  installers: InstallerToPhone[];
+};
 
 export type Newcomer = {
   id: string;

@@ -30,7 +30,7 @@ function WaitingCard({ request }: { request: WaitingRequest }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { city, county, notifiedCount: told, lookedCount: looked, installers } = request;
+  const { city, county, notifiedCount: told, lookedCount: looked, soleInstaller, installers } = request;
   const times = { age: format.age(new Date(request.postedAt)), end: format.moment(new Date(request.endsAt)) };
   return (
     <Card gap="sm" testID="waiting-request">
@@ -38,6 +38,7 @@ function WaitingCard({ request }: { request: WaitingRequest }): ReactElement {
         {request.urgent && <Pill tone="late" label={t('figures.market.waiting.urgent')} />}
         <Pill label={t(`categories.${request.category}.short`)} />
         {told === 0 && <Pill tone="danger" label={t('figures.market.parts.unreached')} />}
+        {soleInstaller && <Pill tone="warning" label={t(`figures.market.waiting.${soleInstaller}`)} />}
       </Row>
       <Text variant="section" heading={2}>
         {request.title}
@@ -57,7 +58,9 @@ function WaitingCard({ request }: { request: WaitingRequest }): ReactElement {
         <Text variant={installers.length > 0 ? 'pill' : 'meta'} color="muted">
           {installers.length > 0
             ? t('figures.market.waiting.toPhone')
-            : t('figures.market.waiting.nobody', { radius: format.distance(WORK_RADIUS_KM.max) })}
+            : t(`figures.market.waiting.${soleInstaller ? 'nobodyElse' : 'nobody'}`, {
+                radius: format.distance(WORK_RADIUS_KM.max),
+              })}
         </Text>
         {installers.map(({ userId, name, phone, distanceKm, radiusKm, isInReach }) => (
           <PhoneRow key={userId} name={name} phone={phone}>

@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { range } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import { MARKET_WEEKS } from '@/constants/market';
 import { waitInMinutes } from '@/domain/figures/counts';
 import { withAnswer, withVisit } from '@/domain/figures/trackRecord';
@@ -139,20 +139,22 @@ function addTrackRecord(work: Work, installerId: string, jobs: PastJob[]): Promi
 export async function seedFigures(
   random: Random,
   households: User[],
-  { ioan, company }: Cast,
+  { ioan, company, rival }: Cast,
 ): Promise<void> {
-  const [requests, profiles, own, rival] = await Work.look((work) =>
+  const cast = [ioan, company, rival];
+  const [requests, profiles, own, ...others] = await Work.look((work) =>
     Promise.all([
       work.list(table('requests')),
       work.list(table('installers').limit(JOBS.inTheCountry)),
-      work.read(table('installers').doc(ioan.id)),
-      work.read(table('installers').doc(company.id)),
+      ...cast.map(({ id }) => work.read(table('installers').doc(id))),
     ]),
   );
-  if (!own || !rival) throw new Error('The cast has no profiles yet.');
+  if (!own) throw new Error('The cast has no profiles yet.');
   await Work.run(async (work) => requests.forEach((request) => recountRequest(work, null, request)));
   await addPastJobs(random, households, profiles);
-  const jobs = range(JOBS.ofTheCast).map(() => pastJob(random, random.pick(households), [own, rival]));
+  const jobs = range(JOBS.ofTheCast).map(() =>
+    pastJob(random, random.pick(households), [own, ...compact(others).filter(() => random.chance(0.6))]),
+  );
   await storeAll(jobs);
-  for (const { id } of [ioan, company]) await Work.run((work) => addTrackRecord(work, id, jobs));
+  for (const { id } of cast) await Work.run((work) => addTrackRecord(work, id, jobs));
 }

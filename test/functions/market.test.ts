@@ -73,6 +73,23 @@ test('requests with no application come with installers to phone, and with nothi
     expect(JSON.stringify(rows.map(({ postedAt: _, ...row }) => row))).not.toContain(secret);
 });
 
+test('a request for one installer names only them until they decline, and an agreed job counts once', async () => {
+  const [asked] = [await addInstaller(kmNorth(9)), await addInstaller()];
+  const alone = { targetInstallerId: asked.id, onlyTarget: true };
+  const { id: requestId } = await post(maria, alone);
+  expect((await read('unanswered')).rows).toMatchObject([
+    { soleInstaller: 'asked', installers: [{ userId: asked.id }] },
+  ]);
+  await call(asked, 'answerRequest', { requestId, answer: 'decline' });
+  expect((await read('unanswered')).rows).toMatchObject([{ soleInstaller: 'declined', installers: [] }]);
+
+  const agreed = await post(maria, { ...alone, agreed: 'call' });
+  for (const _ of ['first', 'again'])
+    await call(asked, 'answerRequest', { requestId: agreed.id, answer: 'confirm', at: agreed.windowStart });
+  expect(await totals()).toEqual([2, 1, 0]);
+  expect(await wrongFigures()).toEqual([]);
+});
+
 test('lists come a page at a time, and new installers newest first, with only a public number', async () => {
   const requests = await Promise.all(range(12).map(() => addRequest(maria)));
   const first = await read('unanswered');

@@ -5,6 +5,8 @@ import { installerName } from '@/domain/accounts/names';
 import { searchDirectory } from '@/domain/directory/search';
 import { isInReach } from '@/domain/jobs/reach';
 import { toPhoneSearch } from '@/domain/market/toPhone';
+import { distanceKm } from '@/domain/places/distance';
+import type { InstallerProfile } from '@/types/installer';
 import type { InstallerToPhone, MarketPage, Newcomer, WaitingRequest } from '@/types/market';
 import type { ServiceRequest } from '@/types/request';
 import { blockedEitherWay } from '../blocks/lookUp';
@@ -12,6 +14,8 @@ import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
 import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { takingRequests } from '../requests/audience';
+import { openRequests } from '../requests/readJobs';
 import { installersBefore } from '../requests/series';
 
 async function pageOf<T extends { id: string }, Row>(
@@ -25,6 +29,21 @@ async function pageOf<T extends { id: string }, Row>(
   return { rows: await Promise.all(found.map(rowOf)), nextAfterId: found[MARKET_PAGE_SIZE - 1]?.id ?? null };
 }
 
+/** Nobody else may see a request that asks one installer alone, so phoning another would be of no use. */
+async function soleInstaller(
+  work: Work,
+  request: ServiceRequest,
+  blocked: Set<string>,
+): Promise<(InstallerProfile & Pick<InstallerToPhone, 'name' | 'distanceKm'>)[]> {
+  const { targetInstallerId: id, declinedAt } = request;
+  if (!id || declinedAt || blocked.has(id)) return [];
+  return (await takingRequests(work, [id])).map((profile) => ({
+    ...profile,
+    name: installerName(profile),
+    distanceKm: distanceKm(profile, request),
+  }));
+}
+
 /** Measured to the rounded point: from the exact one, three distances would locate the house. */
 async function installersToPhone(work: Work, request: ServiceRequest): Promise<InstallerToPhone[]> {
   const { householdId, category } = request;
@@ -34,7 +53,10 @@ async function installersToPhone(work: Work, request: ServiceRequest): Promise<I
     installersBefore(work, request),
   ]);
   const search = toPhoneSearch({ ...request, category }, new Set([...blocked, ...failed]), work.now);
-  return (await searchDirectory(directoryReader, search)).map((installer) => ({
+  const found = request.onlyTarget
+    ? await soleInstaller(work, request, blocked)
+    : await searchDirectory(directoryReader, search);
+  return found.map((installer) => ({
     ...pick(installer, ['userId', 'name', 'phone', 'distanceKm', 'radiusKm']),
     isInReach: isInReach(installer, request),
   }));
@@ -47,7 +69,6 @@ function waitingAmong(
   afterId?: string,
 ): Promise<MarketPage<WaitingRequest>> {
   const query = requests
-    .where('status', '==', 'open')
     .where('applicationCount', '==', 0)
     .where('windowEnd', '>=', work.now)
     .orderBy('windowEnd');
@@ -55,16 +76,17 @@ function waitingAmong(
     ...pick(request, ['id', 'title', 'category', 'city', 'county', 'urgent', 'notifiedCount', 'lookedCount']),
     postedAt: request.createdAt.toISOString(),
     endsAt: request.windowEnd.toISOString(),
+    soleInstaller: request.onlyTarget ? (request.declinedAt ? 'declined' : 'asked') : null,
     installers: await installersToPhone(work, request),
   }));
 }
 
 export function unanswered(work: Work, afterId?: string): Promise<MarketPage<WaitingRequest>> {
-  return waitingAmong(work, table('requests'), afterId);
+  return waitingAmong(work, openRequests, afterId);
 }
 
 export function unreached(work: Work, afterId?: string): Promise<MarketPage<WaitingRequest>> {
-  return waitingAmong(work, table('requests').where('notifiedCount', '==', 0), afterId);
+  return waitingAmong(work, openRequests.where('notifiedCount', '==', 0), afterId);
 }
 
 /** Only a profile's number is public, so one who has saved none comes without any. */

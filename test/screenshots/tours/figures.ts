@@ -46,7 +46,14 @@ export const market: Tour = {
     await addPast(stage);
   },
   scenes: [
-    { ...part('unanswered', 'waiting-request'), path: () => '/moderation/market' },
+    {
+      ...part('unanswered', 'waiting-request'),
+      path: () => '/account',
+      act: async ({ press, t }) => {
+        await press(t('account.links.moderation'));
+        await press(t('figures.market.title'));
+      },
+    },
     part('weeks', 'chart-answered'),
     part('balance', 'balance'),
     part('newcomers', 'newcomer'),
