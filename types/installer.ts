@@ -88,6 +88,7 @@ export type PageReview = Pick<Review, 'stars' | 'text'> & {
   /** As `YYYY-MM`. */
   month: string;
   isRepeat: boolean;
+  wasAgreed: boolean;
   hasReply: boolean;
 };
 

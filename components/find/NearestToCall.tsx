@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '@/constants/categories';
@@ -25,14 +26,17 @@ export function NearestToCall({ request }: { request: ServiceRequest }): ReactEl
     }),
     [category],
   );
-  const failed = useEarlierApplications(request)?.filter(hasFailed);
+  const failed = useEarlierApplications(request)
+    ?.filter(hasFailed)
+    .map(({ installerId }) => installerId);
+  const unwanted = compact([...(failed ?? []), request.declinedAt && request.targetInstallerId]);
   const { data = [] } = useInstallerSearch(
     failed ? request : null,
     filters,
-    SHOWN + (failed?.length ?? 0),
+    SHOWN + unwanted.length,
     'meanwhile',
   );
-  const nearest = data.filter(({ userId }) => !failed?.some(({ installerId }) => installerId === userId));
+  const nearest = data.filter(({ userId }) => !unwanted.includes(userId));
   if (nearest.length === 0) return null;
   return (
     <Column>

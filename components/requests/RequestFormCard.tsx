@@ -8,6 +8,7 @@ import { Lockable } from '../ui/forms/Lockable';
 import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/forms/useForm';
 import { FaultFields } from './FaultFields';
+import { PostNowButton } from './LaterPhotos';
 import { TargetNotice } from './TargetNotice';
 import { WhereFields } from './WhereFields';
 import { WindowFields } from './WindowFields';
@@ -36,6 +37,7 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
         ))}
       </Lockable>
       {form.isSubmitting && <UploadProgress photos={form.values.photos} />}
+      <PostNowButton draftId={form.values.id} />
       <Button label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
     </Card>
   );

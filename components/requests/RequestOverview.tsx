@@ -29,6 +29,7 @@ import { Text } from '../ui/Text';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
 import { AmendMenu } from './AmendMenu';
 import { AskedFor } from './AskedAlone';
+import { FollowingPhotos } from './LaterPhotos';
 import { ReplacementLink } from './ReplacementLink';
 import { RequestActions } from './RequestActions';
 import { RequestAdditions } from './RequestAdditions';
@@ -70,6 +71,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   return (
     <ScrollBody>
       <RefreshFailure source={applications} />
+      <FollowingPhotos requestId={request.id} />
       {replacedById !== null && <ReplacementLink requestId={replacedById} />}
       {booking.data ? (
         <HouseholdVisit request={request} booking={booking.data} />

@@ -40,6 +40,7 @@ export function TargetNotice({ installerId, form }: TargetNoticeProps): ReactEle
         <Row wrap>
           {!isAway && (
             <Chip
+              icon={onlyTarget ? 'check-square' : 'square'}
               label={t('homes.only.choice')}
               selected={onlyTarget}
               onPress={() => form.change({ onlyTarget: !onlyTarget })}

@@ -67,7 +67,7 @@ export function WhereFields({ form }: { form: Form<RequestDraft> }): ReactElemen
         : Boolean(values.opener?.name) && (
             <IconLine icon="key" text={t('homes.opener.line', { name: values.opener?.name })} />
           )}
-      {home && home.appliances.length > 0 && (
+      {home && home.appliances.length > 0 && !(appliance && values.check) && (
         <ChipChoice
           label={t('homes.appliance.which')}
           options={home.appliances.map((one) => ({

@@ -18,12 +18,13 @@ export function pageReviewsOf(reviews: Review[]): PageReview[] {
     .filter(({ hidden }) => !hidden)
     .sort((a, b) => b.createdAt.getTime() - a.createdAt.getTime())
     .slice(0, PAGE_REVIEW_COUNT)
-    .map(({ authorName, stars, text, createdAt, isRepeat = false, reply }) => ({
+    .map(({ authorName, stars, text, createdAt, isRepeat = false, wasAgreed = false, reply }) => ({
       initials: authorName && dottedInitials(authorName),
       stars,
       text,
       month: wallClock(createdAt).day.slice(0, 'YYYY-MM'.length),
       isRepeat,
+      wasAgreed,
       hasReply: reply !== null,
     }));
 }

@@ -1,14 +1,20 @@
+import { partition } from 'es-toolkit';
 import { useStore } from 'zustand';
 import type { Outbox, Unsent } from '@/lib/requests/outbox';
 import { outboxOf } from '@/lib/requests/ownOutbox';
 import { useAccount } from '../accounts/useAccount';
+type OutboxView = {
+  outbox: Outbox;
+  drafts: Unsent[] | undefined;
+  /** Posted, with photos still to follow. */
+  following: Unsent[];
+  sendingIds: string[];
+};
 
-export function useOutbox(): { outbox: Outbox; drafts: Unsent[] | undefined; sendingIds: string[] } {
+export function useOutbox(): OutboxView {
   const outbox = outboxOf(useAccount().id);
   const { drafts, sendingIds } = useStore(outbox.state);
-  return {
-    outbox,
-    drafts: drafts && Object.values(drafts).filter(({ isRecalled }) => !isRecalled),
-    sendingIds,
-  };
+  const shown = Object.values(drafts ?? {}).filter(({ isRecalled }) => !isRecalled);
+  const [following, unposted] = partition(shown, ({ isPosted }) => isPosted === true);
+  return { outbox, drafts: drafts && unposted, following, sendingIds };
 }

@@ -6,7 +6,7 @@ import type { ListableStorage } from '@/types/storage';
 import { fromJson, toJson } from '@/utils/storedDates';
 import { onAccountLeft, signedInUid } from '../accounts/session';
 import { onDevice } from '../photos/onDevice';
-import { finishUploads, releaseLocalCopies } from '../photos/uploads';
+import { finishUploads, releaseLocalCopies, useUploads } from '../photos/uploads';
 import { callServer } from '../server/callServer';
 import { Refusal, refusalOf } from '../server/errors';
 import { accountStorage } from '../storage/accountStorage';
@@ -24,7 +24,7 @@ const NOTHING_TO_CANCEL: (RefusalReason | undefined)[] = [
 const outboxes = new Map<string, Outbox>();
 
 onAccountLeft(() => outboxes.clear());
-onlineManager.subscribe((isBack) => isBack && outboxes.forEach(({ finishRecalls }) => void finishRecalls()));
+onlineManager.subscribe((isBack) => isBack && outboxes.forEach(({ catchUp }) => void catchUp()));
 
 /** Format 1 kept each draft under a name of its own. */
 async function migrateDrafts(storage: ListableStorage): Promise<void> {
@@ -45,6 +45,12 @@ async function migrateDrafts(storage: ListableStorage): Promise<void> {
   await Promise.all(names.map(storage.removeItem));
 }
 
+function unless(harmless: (RefusalReason | undefined)[]): (error: unknown) => void {
+  return (error) => {
+    if (!harmless.includes(refusalOf(error))) throw error;
+  };
+}
+
 function couriersOf(uid: string): Couriers {
   const storage = accountStorage(uid, { secure: true });
   const load = async (): Promise<Unsent[]> => {
@@ -57,14 +63,16 @@ function couriersOf(uid: string): Couriers {
     save: (drafts) => storage.setItem(STORAGE_NAME, toJson(drafts)).catch(showError),
     hasCopy: ({ key }) => onDevice.copyOf(key).then(Boolean, () => false),
     upload: finishUploads,
+    isUploaded: ({ key, isNew }) => !isNew || useUploads.getState()[key]?.stage === 'stored',
+    addPhotos: (requestId, photoKeys) =>
+      callServer('addToRequest', { requestId, id: requestId, photoKeys }).catch(
+        unless(['request_past_adding']),
+      ),
     release: releaseLocalCopies,
     // Uploads can outlast the account, and the request must not go out as the next one's.
     call: (name, input) =>
       signedInUid() === uid ? callServer(name, input) : Promise.reject(new Refusal('signed_out')),
-    cancel: (requestId) =>
-      callServer('cancelRequest', { requestId }).catch((error: unknown) =>
-        NOTHING_TO_CANCEL.includes(refusalOf(error)) ? undefined : Promise.reject(error),
-      ),
+    cancel: (requestId) => callServer('cancelRequest', { requestId }).catch(unless(NOTHING_TO_CANCEL)),
   };
 }
 

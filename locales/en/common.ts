@@ -25,6 +25,10 @@ export const common = {
   catchingUp: { title: 'Updating', banner: 'What you see may be out of date.' },
   outbox: {
     sending: 'Sending…',
+    postNow: 'Post now, photos to follow',
+    following: 'The request is posted. Keep the app open while its photos follow.',
+    giveUp: 'Leave them out',
+    lostLater: 'Not every photo was ready when the app closed. Add the missing ones again.',
     stillSending: 'This request is still being sent. Starting over stops it.',
     unsent: { postRequest: 'Not posted yet', editRequest: 'Changes not saved yet' },
     lostPhotos_one: 'Photo {{numbers}} was lost when the app closed, so we removed it. Add it again.',

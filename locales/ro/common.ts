@@ -25,6 +25,11 @@ export const common = {
   catchingUp: { title: 'Se actualizează', banner: 'Datele afișate pot fi vechi.' },
   outbox: {
     sending: 'Se trimite…',
+    postNow: 'Publică acum, pozele urmează',
+    following: 'Cererea este publicată. Țineți aplicația deschisă până ajung și fotografiile.',
+    giveUp: 'Renunță la ele',
+    lostLater:
+      'Nu toate fotografiile erau pregătite când s-a închis aplicația. Adăugați-le din nou pe cele care lipsesc.',
     stillSending: 'Cererea încă se trimite. Dacă o luați de la capăt, trimiterea se oprește.',
     unsent: { postRequest: 'Încă nepublicată', editRequest: 'Modificări nesalvate' },
     lostPhotos_one:

@@ -1,4 +1,5 @@
 import type { Page, Route } from '@playwright/test';
+import { en } from '@/locales/en';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import { jobIn } from '../support/jobStates';
 import { plainPicture, storedKeysOf } from '../support/pictures';
@@ -44,6 +45,25 @@ test('fault: a post stalled on an upload shows as sending, and starting over sto
   await Promise.all([page.waitForResponse(UPLOAD_URL), (await stalled).continue()]);
   await post(page, 'Second draft');
   expect(await titles()).toEqual(['Second draft']);
+});
+
+test('a post need not wait for its photos, which follow even after a restart', async ({ openApp }) => {
+  const { page } = await openForm(openApp, 'In a hurry');
+  const stalled = new Promise<Route>((resolve) => void page.route(UPLOAD_URL, resolve));
+  await chooseFromGallery(page, await photos(1));
+  await button(page, 'Post the request').click();
+  await button(page, en.outbox.postNow).click();
+  await shows(page, en.outbox.following);
+  expect(await storedRequests()).toMatchObject([{ notifiedCount: 1, photoKeys: [] }]);
+
+  await (await stalled).abort();
+  await expect(button(page, en.outbox.giveUp)).toBeVisible();
+  await page.unroute(UPLOAD_URL);
+  await page.reload();
+  await expect
+    .poll(async () => (await storedRequests()).map(({ photoKeys }) => photoKeys.length))
+    .toEqual([1]);
+  await expect(page.getByText(en.outbox.following)).toBeHidden();
 });
 
 test('fault: photos that were not ready when the app closed are named and removed', async ({ openApp }) => {

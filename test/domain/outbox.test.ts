@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, union } from 'es-toolkit';
 import fc from 'fast-check';
 import { blankDraft, unaddressed } from '@/domain/requests/draft';
 import { createOutbox } from '@/lib/requests/outbox';
@@ -31,8 +31,10 @@ function world() {
       upload: (photos) =>
         later(() => photos.forEach(({ key }) => copies.has(key) && uploaded.add(key)), true),
       release: (photos) => later(() => photos.forEach(({ key }) => copies.delete(key))),
-      call: (_, { id, title, photos }) =>
-        later(() => posted.set(id, { title, photos: photos.map(({ key }) => key) }), true),
+      isUploaded: ({ key }) => uploaded.has(key),
+      call: (_, { id, title, photoKeys }) => later(() => posted.set(id, { title, photos: photoKeys }), true),
+      addPhotos: (id, keys) =>
+        later(() => (posted.get(id).photos = union(posted.get(id).photos, keys)), true),
       cancel: (id) => later(() => Object.assign(posted.get(id) ?? {}, { isCancelled: true }), true),
     });
     await settle();
@@ -54,6 +56,30 @@ function world() {
     disk,
   };
 }
+
+test.each(range(14))(
+  'a hurried post gets all its photos, though step %i loses its reply and the app is killed',
+  async (steps) => {
+    const phone = world();
+    const draft = { ...blank, photos: ['sent', 'late'].map((key) => ({ key, isNew: true })) };
+    draft.photos.forEach(({ key }) => phone.copies.add(key));
+    phone.uploaded.add('sent');
+    let outbox = await phone.start();
+    const send = () => outbox.send({ call: 'postRequest', draft }, draft).catch(() => null);
+    void send();
+    outbox.hurry(draft.id);
+    await settle();
+    for (const step of range(steps)) await phone.advance(step === steps - 1);
+
+    outbox = await phone.start();
+    if (!outbox.state.getState().drafts[draft.id]?.isPosted) void send();
+    await phone.finish();
+    expect([[...phone.posted.values()], phone.disk.json]).toEqual([
+      [{ title: '', photos: ['sent', 'late'] }],
+      '[]',
+    ]);
+  },
+);
 
 const anyStep = fc.constantFrom('type', 'pick', 'send', 'kill', 'loseReply', ...Array(5).fill('advance'));
 

@@ -9,7 +9,7 @@ import { profileInApp } from './links';
 import type { Reader, Shown } from './shown';
 
 function reviewCard(
-  { initials, stars, text, month, isRepeat, hasReply }: PageReview,
+  { initials, stars, text, month, isRepeat, wasAgreed, hasReply }: PageReview,
   { t, language }: Reader,
 ): Html {
   const when = new Date(month).toLocaleDateString(language, {
@@ -23,8 +23,8 @@ function reviewCard(
       <h3>${initials ?? t('reviews.formerUser')}</h3>
       <span class="stars" role="img" aria-label="${t('reviews.stars', { count: stars })}">${drawn}</span>
     </div>
-    ${line(compact([when, isRepeat && t('reviews.repeat')]).join(' · '), 'meta')} ${line(text, 'typed')}
-    ${line(hasReply && t('publicPage.replyInApp'), 'meta')}
+    ${line(compact([when, wasAgreed && t('homes.agreed.pill'), isRepeat && t('reviews.repeat')]).join(' · '), 'meta')}
+    ${line(text, 'typed')} ${line(hasReply && t('publicPage.replyInApp'), 'meta')}
   </article>`;
 }
 
