@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './agenda';
 export * from './alerts';
 export * from './applications';
 export * from './conversations';
