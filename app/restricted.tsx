@@ -6,6 +6,7 @@ import { Explanation } from '@/components/moderation/Explanation';
 import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Column } from '@/components/ui/Layout';
 import { ScrollBody } from '@/components/ui/frame/Screen';
+import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/accounts/useAccount';
 
@@ -26,6 +27,7 @@ export function RestrictedScreen(): ReactElement {
           {t('moderation.notice.outlives')}
         </Text>
       </ScrollBody>
+      <ScreenToast />
     </Column>
   );
 }

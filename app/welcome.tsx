@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Logo } from '@/components/ui/frame/Logo';
 import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';
+import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { Text } from '@/components/ui/Text';
 import { APP_NAME } from '@/constants/app';
 import { SPACE } from '@/constants/theme';
@@ -43,6 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               />
             </Column>
           </ScrollBody>
+          <ScreenToast />
         </AboveKeyboard>
       </SafeAreaView>
     </LinearGradient>

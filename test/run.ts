@@ -11,6 +11,7 @@ const STEPS: Record<string, Step> = {
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
+  spelling: { command: 'cspell --no-progress --config locales/ro/cspell.json "locales/ro/*.ts"' },
   types: { command: 'tsc --noEmit' },
   unused: { command: 'knip && knip --include cycles' },
   domain: { command: 'jest --selectProjects domain' },

@@ -11,6 +11,8 @@ export type CheckRecord = {
   doneOn: string | null;
   /** The next date as a certificate gives it. It overrides the usual interval. */
   certifiedUntil: string | null;
+  /** When the household last gave these dates. */
+  typedOn?: string;
   /** Who did it, if it was a job in the app. */
   installerId: string | null;
   remindedOn: string | null;

@@ -28,6 +28,8 @@ export type StackRoutes = {
         sought?: string;
         /** An open request to edit. */
         editId?: string;
+        /** The edit sends it to everyone nearby. */
+        widen?: boolean;
         /** A closed one to post again. */
         copyId?: string;
         /** An unsent one to go on with. */

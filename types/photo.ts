@@ -3,6 +3,8 @@ export type DraftPhoto = {
   key: string;
   /** Picked for this form, and so nowhere else until it has been uploaded. */
   isNew?: true;
+  /** It came with an appliance, and goes with it. */
+  isPlate?: true;
 };
 
 export type PhotoSize = 'full' | 'thumbnail';

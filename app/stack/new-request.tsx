@@ -5,7 +5,12 @@ import { FormFromRequest } from '@/components/requests/FormFromRequest';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';
 import { AGREEMENTS } from '@/constants/requests';
+import { agreedTiming, onlyFor, type Filling } from '@/domain/homes/fillings';
+import { forEveryone } from '@/domain/requests/draft';
+import { windowToTryAgain } from '@/domain/requests/window';
+import { serverNow } from '@/lib/server/clock';
 import type { ScreenProps, StackRoutes } from '@/types/navigation';
+import type { ServiceRequest } from '@/types/request';
 
 type Params = NonNullable<StackRoutes['NewRequest']> & Partial<StackRoutes['BookCheck']>;
 
@@ -14,10 +19,23 @@ function FormFor({ params, onSaved }: { params: Params; onSaved(requestId: strin
   const originalId = editId ?? copyId;
   const agreed = AGREEMENTS.find((one) => one === params.agreed);
 
+  const change = (request: ServiceRequest): Filling | undefined => {
+    const now = serverNow();
+    if (params.widen) return { ...forEveryone(request), ...windowToTryAgain(request, now), purpose: 'widen' };
+    return (
+      agreed && {
+        ...onlyFor(installerId ?? null),
+        ...agreedTiming(agreed, now),
+        purpose: `${agreed} ${installerId}`,
+      }
+    );
+  };
+
   if (originalId)
     return (
       <FormFromRequest
         requestId={originalId}
+        change={change}
         call={editId ? 'editRequest' : 'postRequest'}
         onSaved={onSaved}
       />

@@ -4,6 +4,7 @@ import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { ListChooser } from '@/components/favourites/ListChooser';
 import { RenameListSheet } from '@/components/favourites/RenameListSheet';
 import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
+import { AfterCall } from '@/components/requests/AfterCall';
 import { Button } from '@/components/ui/Button';
 import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';
@@ -41,7 +42,12 @@ export function FavouritesScreen(): ReactElement {
     <>
       <GroupedList
         source={favourites}
-        header={<TabTitle title={t('tabs.Favourites')} />}
+        header={
+          <>
+            <TabTitle title={t('tabs.Favourites')} />
+            <AfterCall />
+          </>
+        }
         groupsOf={groupsOf}
         keyOf={({ installerId }) => installerId}
         renderRow={(favourite) => (

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { KeptOffline } from '@/components/storage/KeptOffline';
 import { TabBar, TabPane } from '@/components/ui/frame/TabBar';
+import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import type { TabRoutes } from '@/types/navigation';
 import { AccountScreen } from './account';
@@ -20,7 +21,12 @@ export function TabNavigator(): ReactElement {
     <>
       <KeptOffline />
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <>
+            <ScreenToast />
+            <TabBar {...props} />
+          </>
+        )}
         screenOptions={{ headerShown: false }}
         screenLayout={(props) => <TabPane {...props} />}
       >

@@ -44,7 +44,12 @@ export function NearestToCall({ request }: { request: ServiceRequest }): ReactEl
         {t('find.callMeanwhile')}
       </Text>
       {nearest.slice(0, SHOWN).map((installer) => (
-        <InstallerCard key={installer.userId} installer={installer} sought={filters.categories} />
+        <InstallerCard
+          key={installer.userId}
+          installer={installer}
+          sought={filters.categories}
+          requestId={request.id}
+        />
       ))}
     </Column>
   );

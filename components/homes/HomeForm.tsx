@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { useForm } from '@/hooks/forms/useForm';
 import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { useUnsavedGuard } from '@/hooks/forms/useUnsavedGuard';
 import { useHomes, useKnownHome } from '@/hooks/homes/useHomes';
+import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
 import { useLastDoorstep } from '@/hooks/requests/useRequestDraft';
 import { callServer } from '@/lib/server/callServer';
 import type { Home } from '@/types/home';
@@ -18,6 +20,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Lockable } from '../ui/forms/Lockable';
 import { TextField } from '../ui/forms/TextField';
+import { Notice } from '../ui/Notice';
 import { OpenerFields } from './OpenerFields';
 
 type HomeFormProps = { start: Whereabouts; home?: Home };
@@ -54,6 +57,7 @@ export function HomeForm({ start: { address, location, opener = null }, home }: 
     t('homes.removed'),
   );
   const [last, remember] = useLastDoorstep();
+  const underWay = useRequestsUnderWay().data?.find(({ homeId }) => homeId === id);
   const hasArrived = useKnownHome(id) !== undefined;
   const leave = (): void => {
     if (outcome === 'removed') {
@@ -78,6 +82,13 @@ export function HomeForm({ start: { address, location, opener = null }, home }: 
             {...form.field('label')}
           />
           <DoorstepFields form={form} />
+          {underWay && !isEqual([form.values.address, form.values.location], [address, location]) && (
+            <Notice
+              announced
+              tone="warning"
+              message={t('homes.keepsOldAddress', { title: underWay.title })}
+            />
+          )}
           <OpenerFields form={form} />
         </Lockable>
         <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />

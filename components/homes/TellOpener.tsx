@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@/domain/input/phones';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useVisitWords } from '@/hooks/visits/useVisitWords';
 import { shareText } from '@/lib/device/share';
 import { showError } from '@/lib/ui/toast';
 import type { Booking } from '@/types/application';
@@ -17,6 +18,7 @@ export function TellOpener({ booking }: { booking: Booking }): ReactElement | nu
   const { t } = useTranslation();
   const format = useFormat();
   const name = useWholeRequest(booking.requestId).data?.contact?.openerName;
+  const { technician } = useVisitWords(booking);
   if (!name) return null;
 
   // In full, as "tomorrow" would be wrong by the time that the message is read.
@@ -26,6 +28,7 @@ export function TellOpener({ booking }: { booking: Booking }): ReactElement | nu
     clock
       ? `${format.weekday(clock.weekday)}, ${format.date(clock.day)}, ${clock.time}`
       : t('homes.opener.noTime'),
+    technician,
     installer.phone && formatPhone(installer.phone),
   ];
   return (

@@ -34,6 +34,8 @@ export type SearchContext = {
 
 type InstallerCardProps = SearchContext & {
   installer: InstallerRow & { distanceKm?: number };
+  /** The request that it is shown under. */
+  requestId?: string;
   children?: ReactNode;
 };
 
@@ -42,6 +44,7 @@ export function InstallerCard({
   sought = [],
   home,
   isOriginExact = false,
+  requestId,
   children,
 }: InstallerCardProps): ReactElement {
   const { userId, name, phone, city, categories, isAtCentre, distanceKm: km } = installer;
@@ -65,7 +68,7 @@ export function InstallerCard({
       label={t('call.action')}
       spokenLabel={t('call.named', { name })}
       style={!isCramped && styles.call}
-      onPress={() => call(installer, [...trades][0])}
+      onPress={() => call(installer, { sought: [...trades][0], requestId })}
     />
   );
 

@@ -34,7 +34,7 @@ export function ConfirmCard({
 }): ReactElement {
   const { id: requestId, windowStart: at, householdName: name } = request;
   const { t } = useTranslation();
-  const time = useFormat().moment(at);
+  const time = useFormat().moment(at).toLowerCase();
   const confirm = useAction(async () => {
     await callServer('answerRequest', { requestId, answer: 'confirm', at: at.toISOString() });
     haptics.success();

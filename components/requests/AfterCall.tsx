@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { may } from '@/domain/lifecycle/view';
 import { answered, callsToAskAbout, type RecentCall } from '@/domain/requests/recentCalls';
 import { useBlockedIds } from '@/hooks/moderation/useBlocks';
 import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
 import { useRecentCalls } from '@/hooks/requests/useRecentCalls';
 import { useNow } from '@/hooks/ui/useNow';
+import { serverNow } from '@/lib/server/clock';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -25,18 +27,21 @@ function Question({ calls, onAnswer }: { calls: RecentCall[]; onAnswer(): void }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const blocked = useBlockedIds();
-  const engaged = useRequestsUnderWay().data?.map(
-    (request) => request.acceptedInstallerId ?? request.targetInstallerId,
-  );
+  const underWay = useRequestsUnderWay().data;
+  const engaged = underWay?.map((request) => request.acceptedInstallerId ?? request.targetInstallerId);
   const shown = calls
     .filter(({ installerId }) => !blocked.has(installerId) && !engaged?.includes(installerId))
     .slice(0, NAMES_SHOWN);
   if (!shown[0]) return null;
   const isOne = shown.length === 1;
 
-  const enter = ({ installerId, sought }: RecentCall): void => {
+  const enter = ({ installerId, sought, requestId }: RecentCall): void => {
+    const waiting = underWay?.find(
+      (request) =>
+        request.id === requestId && may('edit', { request, application: null }, 'household', serverNow()),
+    );
     onAnswer();
-    navigation.navigate('NewRequest', { installerId, sought, agreed: 'call' });
+    navigation.navigate('NewRequest', { installerId, sought, editId: waiting?.id, agreed: 'call' });
   };
 
   return (

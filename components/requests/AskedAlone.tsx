@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkInput } from '@/domain/input/fields';
-import type { answerTo } from '@/domain/lifecycle/view';
-import { draftToWiden, inputOf } from '@/domain/requests/draft';
-import { requestSchema } from '@/domain/requests/schema';
-import { useAction } from '@/hooks/forms/useAction';
+import { useAskOthers, type useAnswerTo } from '@/hooks/requests/useAskedAlone';
 import { useRecord } from '@/hooks/storage/useList';
-import { haptics } from '@/lib/device/haptics';
-import { callServer } from '@/lib/server/callServer';
-import { serverNow } from '@/lib/server/clock';
-import { contactRef } from '@/lib/server/collections';
-import { readDocument } from '@/lib/server/documents';
 import type { ServiceRequest } from '@/types/request';
 import { Button } from '../ui/Button';
 import { IconLine } from '../ui/IconLine';
@@ -26,21 +17,13 @@ export function AskedFor({ installerId }: { installerId: string }): ReactElement
   return <IconLine icon="user-check" text={t('homes.only.askedFor', { name: useNameOf(installerId) })} />;
 }
 
-type AskedAloneProps = { request: ServiceRequest; answer: NonNullable<ReturnType<typeof answerTo>> };
+type AskedAloneProps = { request: ServiceRequest; answer: NonNullable<ReturnType<typeof useAnswerTo>> };
 
 /** Where a request for one installer stands, and after a no or a silence the way to the others. */
 export function AskedAlone({ request, answer }: AskedAloneProps): ReactElement {
   const { t } = useTranslation();
   const name = useNameOf(request.targetInstallerId);
-  const askOthers = useAction(async () => {
-    const contact = await readDocument(contactRef(request.id));
-    const now = serverNow();
-    await callServer(
-      'editRequest',
-      checkInput(requestSchema, inputOf(draftToWiden({ request, contact }, now)), now),
-    );
-    haptics.success();
-  });
+  const askOthers = useAskOthers(request);
 
   const title = t(`homes.only.${answer}`, { name });
   if (answer === 'awaited')
@@ -54,7 +37,7 @@ export function AskedAlone({ request, answer }: AskedAloneProps): ReactElement {
     );
   return (
     <Notice announced tone="warning" title={title} message={t('homes.only.othersHelp')}>
-      <Button label={t('homes.only.askOthers')} busy={askOthers.isRunning} onPress={askOthers.run} />
+      <Button {...askOthers} />
     </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -21,10 +22,11 @@ export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElemen
   const { title, description, category, purpose } = form.values;
   const texts = [title, description];
   // What the app has filled in takes a few lines, until it is tapped.
-  const [isOpen, setIsOpen] = useState(!purpose);
+  const [isOpen, setIsOpen] = useState(!purpose || title === '');
   if (!isOpen && ['category', 'title', 'description', 'photoKeys'].some(form.errorOf)) setIsOpen(true);
 
   if (!isOpen && category) {
+    const count = form.values.photos.length;
     return (
       <Column gap="xs">
         <FieldButton
@@ -34,7 +36,13 @@ export function FaultFields({ form }: { form: Form<RequestDraft> }): ReactElemen
           placeholder={t('requests.form.titleExample')}
           onPress={() => setIsOpen(true)}
         />
-        <Text variant="meta">{`${t(`categories.${category}.short`)} · ${description}`}</Text>
+        <Text variant="meta">
+          {compact([
+            t(`categories.${category}.short`),
+            count > 0 && t('jobs.card.photos', { count }),
+            description,
+          ]).join(' · ')}
+        </Text>
       </Column>
     );
   }

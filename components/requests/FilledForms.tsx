@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bookingOf, checksOf } from '@/domain/homes/checks';
+import { bookingOf, checksOf, isDue } from '@/domain/homes/checks';
 import {
   forCheck,
   forVisit,
@@ -12,13 +12,17 @@ import {
 import { useHome, useHomesAtHand, useLiveHomes } from '@/hooks/homes/useHomes';
 import { useInstaller } from '@/hooks/installers/useInstaller';
 import { useBlockedIds } from '@/hooks/moderation/useBlocks';
+import { useOutbox } from '@/hooks/requests/useOutbox';
 import { useRequestsUnderWay } from '@/hooks/requests/useOwnRequests';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
 import { useRecord } from '@/hooks/storage/useList';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useNow } from '@/hooks/ui/useNow';
 import { useLanguage } from '@/lib/accounts/language';
 import { serverNow } from '@/lib/server/clock';
 import type { Loadable } from '@/types/loadable';
 import type { Agreement } from '@/types/request';
+import { wallClock } from '@/utils/romanianTime';
 import { LoadState } from '../ui/lists/LoadState';
 import { Notice } from '../ui/Notice';
 import { RequestForm } from './RequestForm';
@@ -49,7 +53,17 @@ export function CheckForm({ checkId, ...posting }: Posting & { checkId: string }
   const underWay = useRequestsUnderWay().data ?? [];
   const check =
     homes.data && (homes.data.flatMap((home) => checksOf(home)).find(({ id }) => id === checkId) ?? null);
-  const [booked] = useState(() => check && bookingOf(check, underWay));
+  const format = useFormat();
+  const today = wallClock(useNow()).day;
+  // This form's own request arrives a moment before the form leaves.
+  const { sendingIds } = useOutbox();
+  const booked =
+    check &&
+    bookingOf(
+      check,
+      underWay.filter(({ id }) => !sendingIds.includes(id)),
+    );
+  const nextOn = check && !isDue(check, today) && check.dueOn;
   const data = check && {
     ...forCheck(check, t, serverNow()),
     ...onlyFor(blocked.has(check.installerId ?? '') ? null : check.installerId),
@@ -64,6 +78,7 @@ export function CheckForm({ checkId, ...posting }: Posting & { checkId: string }
           onPress={() => posting.onSaved(booked.id)}
         />
       )}
+      {nextOn && <Notice tone="success" message={t('homes.notDue', { date: format.date(nextOn) })} />}
       <FilledForm {...posting} purpose={checkId} source={{ ...homes, data }} />
     </>
   );
@@ -71,10 +86,11 @@ export function CheckForm({ checkId, ...posting }: Posting & { checkId: string }
 
 export function AgainForm({ requestId, ...posting }: Posting & { requestId: string }): ReactElement {
   const whole = useWholeRequest(requestId);
+  const { t } = useTranslation();
   const homes = useHomesAtHand();
   const data = whole.data &&
     homes && {
-      ...likePastJob(whole.data, homes, serverNow()),
+      ...likePastJob(whole.data, homes, t, serverNow()),
       ...onlyFor(whole.data.request.acceptedInstallerId),
     };
   return <FilledForm {...posting} purpose={`again ${requestId}`} source={{ ...whole, data }} />;

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventType } from '@/domain/lifecycle/events';
 import { may } from '@/domain/lifecycle/view';
+import { saysNoWork } from '@/domain/requests/draft';
+import { useAskOthers } from '@/hooks/requests/useAskedAlone';
 import { useNow } from '@/hooks/ui/useNow';
 import { useCancelRequest } from '@/hooks/requests/useRequestActions';
 import type { ServiceRequest } from '@/types/request';
@@ -16,6 +18,7 @@ export function RequestActions({ request }: { request: ServiceRequest }): ReactE
   const now = useNow();
   const job = { request, application: null };
   const cancel = useCancelRequest(job);
+  const askOthers = useAskOthers(request);
   const allows = (type: EventType): boolean => may(type, job, 'household', now);
 
   return (
@@ -28,6 +31,9 @@ export function RequestActions({ request }: { request: ServiceRequest }): ReactE
           label={t('requests.detail.postAgain')}
           onPress={() => navigation.navigate('NewRequest', { copyId: request.id })}
         />
+      )}
+      {allows('widen') && !allows('edit') && !saysNoWork(request) && (
+        <Button {...askOthers} small grow variant="tinted" />
       )}
       {allows('edit') && (
         <Button

@@ -75,7 +75,9 @@ function DraftForm({ open, original, onSaved, onDiscarded }: DraftFormProps): Re
       {form.values.replacesId !== null && <Notice tone="info" message={t('requests.form.replaces')} />}
       <RequestFormCard
         form={form}
-        submitLabel={t(edited ? 'common.save' : 'requests.form.post')}
+        submitLabel={t(
+          edited ? 'common.save' : form.values.onlyTarget ? 'homes.only.send' : 'requests.form.post',
+        )}
         onSubmit={form.submit}
       />
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stateOf, type JobState } from '@/domain/lifecycle/state';
-import { answerTo } from '@/domain/lifecycle/view';
+import { useAnswerTo } from '@/hooks/requests/useAskedAlone';
 import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 import { UnreachableNotice } from '../alerts/UnreachableNotice';
@@ -12,7 +12,7 @@ import { AskedAlone } from './AskedAlone';
 export function RequestNotice({ request }: { request: ServiceRequest }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const answer = answerTo(request, now);
+  const answer = useAnswerTo(request);
   if (answer) return <AskedAlone request={request} answer={answer} />;
 
   const { notifiedCount, lookedCount, applicationCount } = request;

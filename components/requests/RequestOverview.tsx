@@ -4,10 +4,10 @@ import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import { isPriced } from '@/domain/applications/estimates';
 import type { ApplicationOrder } from '@/domain/applications/order';
 import { isOpen, isPending } from '@/domain/lifecycle/state';
-import { answerTo } from '@/domain/lifecycle/view';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { useKnownHome } from '@/hooks/homes/useHomes';
+import { useAnswerTo } from '@/hooks/requests/useAskedAlone';
 import { useWholeRequest } from '@/hooks/requests/useRequest';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
@@ -27,6 +27,7 @@ import { LongText } from '../ui/LongText';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
+import { AfterCall } from './AfterCall';
 import { AmendMenu } from './AmendMenu';
 import { AskedFor } from './AskedAlone';
 import { FollowingPhotos } from './LaterPhotos';
@@ -50,6 +51,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
 
   const { cancelReason, replacedById } = request;
   const hasVisit = booking.data !== null;
+  const answer = useAnswerTo(request);
   const isWaiting = isOpen(request, now);
   const shown = applications.data ?? [];
   const pending = shown.filter((application) => isPending(application, now));
@@ -71,6 +73,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   return (
     <ScrollBody>
       <RefreshFailure source={applications} />
+      {isWaiting && <AfterCall />}
       <FollowingPhotos requestId={request.id} />
       {replacedById !== null && <ReplacementLink requestId={replacedById} />}
       {booking.data ? (
@@ -83,7 +86,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       ) : (
         <Card testID="request-summary">
           <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
-          {request.targetInstallerId !== null && answerTo(request, now) === null && !hasVisit && (
+          {request.targetInstallerId !== null && answer === null && !hasVisit && (
             <AskedFor installerId={request.targetInstallerId} />
           )}
           <LongText text={request.description} />
@@ -124,12 +127,12 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
           ]}
         />
       )}
-      {!hasVisit && shown.length === 0 && answerTo(request, now) === null && none}
+      {!hasVisit && shown.length === 0 && answer === null && none}
       {booking.data !== undefined && (
         <AmendMenu job={{ request, application: booking.data }} contact={contact} />
       )}
       {isChoosing && <RequestActions request={request} />}
-      {isWaiting && applications.data && !isChoosing && answerTo(request, now) !== 'awaited' && (
+      {isWaiting && applications.data && !isChoosing && answer !== 'awaited' && (
         <NearestToCall request={request} />
       )}
       <SaveHomeOffer request={request} contact={contact ?? null} />

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasFailed, wasDone } from '@/domain/lifecycle/state';
 import { isVisitAhead, may, numberToCall, visitPhase } from '@/domain/lifecycle/view';
+import { saysNoWork } from '@/domain/requests/draft';
 import { windowToTryAgain } from '@/domain/requests/window';
 import { EMPTY_DIARY } from '@/domain/visits/diary';
 import { usePriceLine } from '@/hooks/applications/useEstimateText';
@@ -70,7 +71,7 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
   };
   const isInTouch = !useBlockedIds().has(booking.installerId) && booking.installer.phone !== null;
   const isNoShow = visitPhase(booking, now) === 'no_show';
-  const isWhole = request.title !== '' && !request.erasedAt;
+  const isWhole = request.title !== '' && !request.erasedAt && !saysNoWork(request);
 
   return (
     <>

@@ -1,17 +1,27 @@
 import { min } from 'date-fns/min';
-import { pick, sortBy } from 'es-toolkit';
-import type { BookEntry, Home, HomeChoice } from '@/types/home';
-import { shiftMonths, wallClock } from '@/utils/romanianTime';
+import { compact, pick, sortBy } from 'es-toolkit';
+import { REMINDER_DAYS, type Check } from '@/constants/homes';
+import type { BookEntry, CheckRecord, Home, HomeChoice } from '@/types/home';
+import { daysBetween, shiftMonths, wallClock } from '@/utils/romanianTime';
 import { isBooking, wasDone, type Job } from '../lifecycle/state';
 import type { Need } from '../services/choice';
-import { applianceServed, withAppliance, withCheck } from './checks';
+import { applianceServed, checksIn, NEVER_DONE, withAppliance, withCheck } from './checks';
+
+function afterCheck(known: CheckRecord, { doneOn, installerId }: BookEntry): CheckRecord {
+  const { certifiedUntil, typedOn = '' } = known;
+  if ((known.doneOn ?? '') > doneOn) return known;
+  // The household may have entered this very check's certificate before closing the request.
+  const isFresh =
+    certifiedUntil && typedOn >= doneOn && daysBetween(doneOn, certifiedUntil) > REMINDER_DAYS[0];
+  return { ...known, doneOn, installerId, certifiedUntil: isFresh ? certifiedUntil : null };
+}
 
 /** What a finished job adds to its home. Null for any other job. */
 export function afterJob(home: Home, job: Job): { home: Home; entry: BookEntry } | null {
   const { request, application } = job;
   if (!wasDone(job) || !isBooking(application) || !request.closedAt) return null;
   const { visit, installerId, conditions } = application;
-  const doneOn = wallClock(min([visit.doneAt ?? visit.at ?? request.closedAt, request.closedAt])).day;
+  const doneOn = wallClock(min(compact([visit.at, visit.doneAt, request.closedAt]))).day;
   const appliance = applianceServed(home, request);
   const entry: BookEntry = {
     ...pick(request, ['id', 'title', 'category']),
@@ -28,11 +38,9 @@ export function afterJob(home: Home, job: Job): { home: Home; entry: BookEntry }
   };
   const { check } = request;
   if (!check || !appliance) return { home, entry };
-  // The household may have entered this very check, with its certificate, before closing the request.
-  const known = appliance.checks[check]?.doneOn ?? '';
-  if (known > doneOn) return { home, entry };
-  const change = { installerId, ...(known < doneOn && { doneOn, certifiedUntil: null }) };
-  return { home: withCheck(withAppliance(home, appliance), appliance.id, check, change), entry };
+  const done = (soFar: Home, one: Check): Home =>
+    withCheck(soFar, appliance.id, one, afterCheck(appliance.checks[one] ?? NEVER_DONE, entry));
+  return { home: checksIn(check).reduce(done, withAppliance(home, appliance)), entry };
 }
 
 export function isUnderWarranty({ warrantyUntil }: BookEntry, today: string): boolean {

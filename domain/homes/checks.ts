@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import {
   APPLIANCES,
   CHECK_NAMES,
@@ -78,6 +79,11 @@ export function withCheck(home: Home, applianceId: string, check: Check, change:
   return withAppliance(home, { ...appliance, checks: { ...appliance.checks, [check]: record } });
 }
 
+/** A gas installation's revision includes its check. */
+export function checksIn(check: Check | null | undefined): Check[] {
+  return check === 'gasRevision' ? [check, 'gasCheck'] : compact([check]);
+}
+
 /** The check that a request asks for: the one that it names, if it still is for that work, or else its service's. */
 export function checkAskedFor({
   check,
@@ -98,7 +104,7 @@ export function applianceServed(
   { id, appliance, check }: ServiceRequest,
 ): Appliance | undefined {
   const kind = check && CHECKS[check].of;
-  if (!kind || appliance?.kind === kind) return appliances.find((one) => one.id === appliance?.id);
+  if (!kind || appliance) return appliances.find((one) => one.id === appliance?.id);
   const candidates = appliances.filter((one) => one.kind === kind);
   if (candidates.length === 0 && appliances.length < MAX_APPLIANCES)
     return { id, kind, make: '', model: '', year: null, photoKey: null, checks: {} };
@@ -113,7 +119,7 @@ export function bookingOf(
   return requests.find(
     (request) =>
       request.homeId === home.id &&
-      request.check === check &&
+      checksIn(request.check).includes(check) &&
       applianceServed(home, request)?.id === appliance.id,
   );
 }

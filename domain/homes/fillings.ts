@@ -8,7 +8,14 @@ import type { DraftPhoto } from '@/types/photo';
 import type { Agreement } from '@/types/request';
 import type { InstallerRow } from '@/types/search';
 import type { Language } from '@/types/user';
-import { atHome, draftToEdit, presetTiming, type RequestDraft, type WholeRequest } from '../requests/draft';
+import {
+  atHome,
+  draftToEdit,
+  presetTiming,
+  saysNoWork,
+  type RequestDraft,
+  type WholeRequest,
+} from '../requests/draft';
 import { agreedWindow, presetWindow } from '../requests/window';
 import { formatterFor } from '../wording/format';
 import type { HomeCheck } from './checks';
@@ -22,21 +29,26 @@ export function onlyFor(installerId: string | null): Filling {
 }
 
 /** A request carries its appliance's plate among its photos, if they have room. */
-export function carrying(
-  appliance: Appliance | undefined,
-  photos: DraftPhoto[] = [],
-  former?: Appliance,
-): Filling {
-  const others = photos.filter(({ key }) => key !== former?.photoKey && key !== appliance?.photoKey);
-  const plate = appliance?.photoKey && others.length < MAX_PHOTOS ? [{ key: appliance.photoKey }] : [];
+export function carrying(appliance: Appliance | undefined, photos: DraftPhoto[] = []): Filling {
+  const others = photos.filter(({ key, isPlate }) => !isPlate && key !== appliance?.photoKey);
+  const plate: DraftPhoto[] =
+    appliance?.photoKey && others.length < MAX_PHOTOS ? [{ key: appliance.photoKey, isPlate: true }] : [];
   return { applianceId: appliance?.id ?? null, photos: [...others, ...plate] };
 }
 
-export function forCheck({ home, appliance, check }: HomeCheck, t: TFunction, now: Date): Filling {
+/** Without a plate that has been deleted since the draft was made. */
+export function photosStillThere(photos: DraftPhoto[], homes: Home[]): DraftPhoto[] {
+  const plates = homes.flatMap(({ appliances }) => appliances.map(({ photoKey }) => photoKey));
+  return photos.filter(({ key, isPlate }) => !isPlate || plates.includes(key));
+}
+
+export function forCheck(check: HomeCheck, t: TFunction, now: Date): Filling {
+  return { ...atHome(check.home), ...workOf(check, t), ...presetTiming('withinAWeek', now) };
+}
+
+export function workOf({ appliance, check }: HomeCheck, t: TFunction, photos?: DraftPhoto[]): Filling {
   return {
-    ...atHome(home),
-    ...carrying(appliance),
-    ...presetTiming('withinAWeek', now),
+    ...carrying(appliance, photos),
     check,
     category: APPLIANCES[appliance.kind],
     service: CHECKS[check].service,
@@ -46,11 +58,12 @@ export function forCheck({ home, appliance, check }: HomeCheck, t: TFunction, no
 }
 
 /** The same work at the same place. Its photos showed the last fault, so they stay behind. */
-export function likePastJob(original: WholeRequest, homes: Home[], now: Date): Filling {
+export function likePastJob(original: WholeRequest, homes: Home[], t: TFunction, now: Date): Filling {
   const past = draftToEdit(original);
   const home = homes.find(({ id }) => id === past.homeId);
   return {
     ...pick(past, ['category', 'service', 'answers', 'check', 'title', 'description']),
+    ...(saysNoWork(past) && { title: t('homes.again.title'), description: t('homes.again.description') }),
     ...(home
       ? atHome(home)
       : original.contact && { ...pick(past, ['address', 'location', 'opener']), homeId: null }),
@@ -73,6 +86,10 @@ export function underWarranty(entry: BookEntry, home: Home, language: Language, 
   };
 }
 
+export function agreedTiming(agreed: Agreement, now: Date): Filling {
+  return { agreed, preset: null, ...agreedWindow(presetWindow('tomorrowMorning', now).windowStart, now) };
+}
+
 /** For an installer whom the household knows, when the app does not know the work. */
 export function forVisit(
   { categories }: Pick<InstallerRow, 'categories'>,
@@ -81,13 +98,10 @@ export function forVisit(
   now: Date,
 ): Filling {
   const words = agreed ? 'homes.agreed' : 'homes.again';
-  const { windowStart } = presetWindow('tomorrowMorning', now);
   return {
     category: categories.find((category) => category === sought) ?? categories[0] ?? null,
     title: t(`${words}.title`),
     description: t(`${words}.description`),
-    ...(agreed
-      ? { agreed, preset: null, ...agreedWindow(windowStart, now) }
-      : presetTiming('withinAWeek', now)),
+    ...(agreed ? agreedTiming(agreed, now) : presetTiming('withinAWeek', now)),
   };
 }

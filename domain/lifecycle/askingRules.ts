@@ -58,6 +58,22 @@ export const ASKING_RULES = {
     otherwise: whyNotApply,
   },
 
+  // Unlike an edit, it changes nothing that an applicant has answered.
+  widen: {
+    rows: [
+      {
+        by: ['household'],
+        from: ['open'],
+        unless: ({ request }) => !request.onlyTarget && 'job_open_to_others',
+        effect: (_, { notifiedCount }) => ({
+          request: { onlyTarget: false, agreed: null, nudgeAt: null, notifiedCount },
+          record: 'edited',
+        }),
+      },
+    ],
+    otherwise: () => 'request_past_editing',
+  },
+
   nudge: {
     rows: [
       {

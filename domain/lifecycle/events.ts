@@ -29,6 +29,7 @@ export type Applicant = { profile: InstallerProfile | undefined; isBlocked: bool
 
 type Payloads = {
   edit: { content: RequestContent; notifiedCount: number };
+  widen: { notifiedCount: number };
   amend: { id: string; text: string; photoKeys: string[] };
   /** `point` is the rounded one. */
   readdress: { point: Point };

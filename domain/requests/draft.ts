@@ -1,4 +1,6 @@
 import { pick } from 'es-toolkit';
+import { LANGUAGES } from '@/constants/app';
+import { translatorFor } from '@/locales';
 import type { Home, HomeChoice, Opener } from '@/types/home';
 import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation, Point } from '@/types/place';
@@ -111,9 +113,28 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
   };
 }
 
-/** Posted again, it goes to everyone nearby, and no longer asks for someone who has said no. */
-function forEveryone({ declinedAt }: ServiceRequest): Partial<RequestDraft> {
-  return { onlyTarget: false, agreed: null, ...(declinedAt && { targetInstallerId: null }) };
+/** Whether it has one of the titles that the app fills in for an installer who knows the household. */
+export function saysNoWork({ title }: { title: string }): boolean {
+  return LANGUAGES.some((language) =>
+    (['again', 'agreed', 'warranty'] as const).some(
+      (kind) => title === translatorFor(language)(`homes.${kind}.title`),
+    ),
+  );
+}
+
+/** For everyone nearby, who need to be told what the work is. */
+export function forEveryone(request: ServiceRequest): Partial<RequestDraft> {
+  return { onlyTarget: false, agreed: null, ...(saysNoWork(request) && { title: '', description: '' }) };
+}
+
+/** It no longer asks for someone who has said no. */
+function postedAgain(request: ServiceRequest, id: string): Partial<RequestDraft> {
+  return {
+    ...forEveryone(request),
+    ...(request.declinedAt && { targetInstallerId: null }),
+    replacesId: request.id,
+    id,
+  };
 }
 
 /** For "Post again". The blank draft gives the id, and whatever of the original is no longer of use. */
@@ -122,13 +143,11 @@ export function draftToRepost(original: WholeRequest, blank: RequestDraft, now: 
   const { id, address, location, homeId, opener, preset, windowStart, windowEnd } = blank;
   return {
     ...draftToEdit(original),
-    ...forEveryone(request),
     ...(!contact && { address, location, homeId, opener }),
     ...(endsTooSoon(request.windowEnd, now)
       ? { preset, windowStart, windowEnd }
       : windowToTryAgain(request, now)),
-    replacesId: request.id,
-    id,
+    ...postedAgain(request, id),
   };
 }
 
@@ -137,16 +156,20 @@ export function draftToReplace(original: WholeRequest, id: string, now: Date): R
   const { request } = original;
   return {
     ...draftToEdit(original),
-    ...forEveryone(request),
     ...windowToTryAgain(request, now),
-    replacesId: request.id,
-    id,
+    ...postedAgain(request, id),
   };
 }
 
 /** For "Ask others nearby", which edits with no form. */
 export function draftToWiden(original: WholeRequest, now: Date): RequestDraft {
-  return { ...draftToEdit(original), ...windowToTryAgain(original.request, now), onlyTarget: false };
+  const { request } = original;
+  // An application names a time inside the window as it is.
+  return {
+    ...draftToEdit(original),
+    ...(request.applicationCount === 0 && windowToTryAgain(request, now)),
+    ...forEveryone(request),
+  };
 }
 
 /** "Tomorrow" in last week's draft still means tomorrow; in last night's it means today. */

@@ -9,6 +9,8 @@ export type RecentCall = {
   installerId: string;
   name: string;
   sought?: Category;
+  /** The open request from whose screen it was made. */
+  requestId?: string;
   at: Date;
   isAnswered?: true;
 };

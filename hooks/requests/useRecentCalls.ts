@@ -1,7 +1,6 @@
 import { withCall, type RecentCall } from '@/domain/requests/recentCalls';
 import { dial } from '@/lib/device/dialler';
 import { serverNow } from '@/lib/server/clock';
-import type { Category } from '@/types/category';
 import type { InstallerRow } from '@/types/search';
 import { useRemembered } from '../storage/useRemembered';
 
@@ -12,11 +11,11 @@ export function useRecentCalls(): ReturnType<typeof useRemembered<RecentCall[]>>
 /** Dials an installer, and notes it on this phone so that it can ask later what came of it. */
 export function useCallInstaller(): (
   installer: Pick<InstallerRow, 'userId' | 'name' | 'phone'>,
-  sought?: Category,
+  about?: Pick<RecentCall, 'sought' | 'requestId'>,
 ) => void {
   const [calls, remember] = useRecentCalls();
-  return ({ userId: installerId, name, phone }, sought) => {
+  return ({ userId: installerId, name, phone }, about) => {
     dial(phone);
-    remember(withCall(calls ?? [], { installerId, name, sought, at: serverNow() }));
+    remember(withCall(calls ?? [], { installerId, name, ...about, at: serverNow() }));
   };
 }

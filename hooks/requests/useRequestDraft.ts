@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { NO_OPENER_YET } from '@/domain/homes/door';
-import type { Filling } from '@/domain/homes/fillings';
+import { photosStillThere, type Filling } from '@/domain/homes/fillings';
 import { isForeignNumber } from '@/domain/input/phones';
 import {
   atHome,
@@ -54,11 +54,11 @@ export function useDraftOpener({
     if (its !== call || outbox.inUse.has(draft.id)) return false;
     if (installerId && outbox.sendingOf(draft.id) && draft.targetInstallerId !== installerId) return false;
     if (draftId) return draft.id === draftId;
-    if (draft.purpose !== filling?.purpose) return false;
+    if (draft.purpose !== filling?.purpose && (filling || call === 'postRequest')) return false;
     return (call === 'editRequest' ? draft.id : draft.replacesId) === originalId;
   };
   const fresh = (now: Date): RequestDraft => {
-    if (original && call === 'editRequest') return draftToEdit(original);
+    if (original && call === 'editRequest') return { ...draftToEdit(original), ...filling };
     const home = last ? (homes.find(({ id }) => id === last.homeId) ?? homeAt(homes, last)) : homes[0];
     const blank = blankDraft(randomUUID(), home ? atHome(home) : (last ?? unaddressed(searchedNear)), now);
     return original ? draftToRepost(original, blank, now) : { ...blank, ...filling };
@@ -73,6 +73,7 @@ export function useDraftOpener({
       call,
       draft: {
         ...draft,
+        photos: photosStillThere(draft.photos, homes),
         ...(isForeignNumber(phone) && { opener: draft.opener ?? NO_OPENER_YET }),
         ...(installerId && { targetInstallerId: installerId }),
       },

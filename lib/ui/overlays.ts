@@ -37,6 +37,11 @@ export const useOverlays = create<Overlays>(() => ({
   isSettling: false,
 }));
 
+/** Of a sheet, or with null of the screen under them all. */
+export function useIsOnTop(sheetId: string | null): boolean {
+  return useOverlays(({ sheets }) => (sheets.at(-1)?.id ?? null) === sheetId);
+}
+
 const settleSoon = debounce(() => useOverlays.setState({ isSettling: false }), DOUBLE_TAP_MS);
 
 export function changeOverlays(change: Partial<Overlays>): void {

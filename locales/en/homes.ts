@@ -100,6 +100,10 @@ export const homes = {
   dueBy: '{{check}}: by {{date}}',
   askAround: 'Ask installers nearby',
   booked: 'You have asked for this already',
+  notDue: 'This check is up to date. The next is due by {{date}}.',
+  isItDue: 'Is it for a check that is due?',
+  keepsOldAddress:
+    '“{{title}}” keeps its old address. Correct it in that request too, so that the installer is told.',
   seeBooking: 'See the request',
   dates: {
     doneOn: 'When was it last done?',
@@ -143,6 +147,8 @@ export const homes = {
     waiting: 'We will alert you when they answer.',
     declined: 'Declined by {{name}}',
     silence: 'No answer yet from {{name}}',
+    unavailable: 'Not available now: {{name}}',
+    send: 'Send the request',
     othersHelp: 'The same request can go to the nearest installers.',
     askOthers: 'Ask others nearby',
     forYou: 'Only for you',

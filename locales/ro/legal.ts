@@ -130,6 +130,7 @@ export const legal = {
         heading: 'Ce folosim și de ce',
         paragraphs: [
           'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, mesajele, sumele pe care spuneți că le-ați plătit, recenziile, favoriții și fotografiile autorizațiilor, pe care le văd doar moderatorii; notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
+          'Dacă salvați o locuință, păstrăm adresa, aparatele, termenele, lucrările și fotografiile lor, precum și numele și numărul celui care deschide ușa; vă rugăm să îl informați. Pentru un meșter păstrăm programările proprii, numele tehnicienilor și cifre despre lucrările sale. Pe cine ați sunat rămâne notat doar în telefonul dvs.',
           'În interesul nostru legitim de a avea un serviciu sigur și funcțional (art. 6 alin. 1 lit. f): raportările, blocările și deciziile moderatorilor; numărul de încercări pentru fiecare cont și adresă IP; jurnale tehnice; rapoarte de eroare, din care eliminăm datele personale.',
           'Cu permisiunea dvs., poziția dispozitivului ordonează rezultatele căutării. Păstrăm o poziție doar când o puneți într-o cerere sau în profil. Din fotografii eliminăm datele de localizare.',
         ],
@@ -139,6 +140,7 @@ export const legal = {
         paragraphs: [
           'Toți utilizatorii cu cont văd profilul unui meșter, inclusiv telefonul și punctul de pe hartă, și recenziile lui, cu prenumele și inițiala fiecărui autor. Dacă meșterul își pornește pagina publică, oricine, inclusiv motoarele de căutare, vede profilul fără punctul de pe hartă și cele mai noi recenzii, doar cu inițialele autorilor.',
           'Meșterii văd textul și fotografiile unei cereri, prenumele și inițiala clientului și un punct rotunjit la circa 1 km. Doar meșterul ales vede adresa exactă și telefonul, până când vizita se anulează sau cererea se închide automat, ori timp de 30 de zile de la finalizare. Moderatorii nu le văd niciodată. Telefoanele, e-mailurile și adresele din textul cererii sau din numele clientului sunt ascunse pentru toți, în afară de acel meșter. O cerere închisă este văzută doar de cei care au trimis oferte.',
+          'Locuințele și istoricul lor le vedeți doar dvs. O cerere arată aparatul ales pentru ea, iar meșterul acceptat vede cine deschide ușa. O cerere trimisă unui singur meșter nu este arătată altora.',
           'O conversație este citită doar de cele două părți. Dacă un mesaj este raportat, moderatorii îl văd împreună cu cele două dinainte și cele două de după.',
         ],
       },
@@ -151,7 +153,7 @@ export const legal = {
       {
         heading: 'Cât timp le păstrăm',
         paragraphs: [
-          'Datele contului: până îl ștergeți. Adresa exactă, telefonul și fotografiile unei cereri: 12 luni de la închiderea ei. O conversație: 12 luni de la ultimul mesaj sau până când una dintre părți își șterge contul. Notificările: 90 de zile. Evidența codurilor de autentificare: circa două zile.',
+          'Datele contului: până îl ștergeți. O locuință și istoricul ei: până ștergeți locuința sau contul. Adresa exactă, telefonul și fotografiile unei cereri: 12 luni de la închiderea ei. O conversație: 12 luni de la ultimul mesaj sau până când una dintre părți își șterge contul. Notificările: 90 de zile. Evidența codurilor de autentificare: circa două zile.',
           'După ștergerea contului, recenziile rămân fără autor, dacă nu alegeți să le ștergeți și pe ele, iar cererile și ofertele vechi rămân fără numele și textele dvs. Păstrăm 12 luni conținutul raportat, cu deciziile luate. Tot 12 luni păstrăm, sub o amprentă criptografică a telefonului și a e-mailului: o eventuală suspendare, blocările contului și numărul de recenzii și de lucrări finalizate cu fiecare meșter, fără a le identifica.',
         ],
       },

@@ -66,7 +66,7 @@ export const services = {
     },
     boilerCheck: {
       label: 'VTP centrală',
-      title: 'Verificare tehnică și revizie centrală (VTP)',
+      title: 'Verificare tehnică periodică a centralei (VTP)',
       description: 'Centrala trebuie să treacă verificarea tehnică periodică (VTP).',
     },
     gasCheck: {

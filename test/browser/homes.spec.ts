@@ -24,7 +24,7 @@ test('taps: from a reminder, two book the same installer alone, and completion m
 
   const page = await openApp(household, { path: '/inbox' });
   await inView(page, 'alert').click();
-  await button(page, 'Post the request').click();
+  await button(page, 'Send the request').click();
   await shows(page, 'Sent only to Ioan Mureșan');
   expect(await inboxOf(rival)).toEqual([]);
 
@@ -97,7 +97,7 @@ test('from abroad: the first request names who opens the door, becomes a home, a
   await fillRequest(page, 'Cold again');
   await page.getByRole('checkbox', { name: 'Gas boiler' }).click();
   await button(page, 'Ask only Ioan Mureșan').click();
-  await button(page, 'Post the request').click();
+  await button(page, 'Send the request').click();
   await shows(page, 'Sent only to Ioan Mureșan');
   const second = (await storedRequests()).at(-1);
   expect(second.photoKeys).toHaveLength(1);
@@ -127,7 +127,7 @@ test('a call becomes a job, which is confirmed in one tap and reviewed', async (
   await expect(question).toBeVisible();
   await button(page, 'Yes').click();
   await expect(page.getByRole('radio', { name: 'Cottage' })).toBeChecked();
-  await button(page, 'Post the request').click();
+  await button(page, 'Send the request').click();
   await shows(page, en.homes.agreed.waiting);
 
   const phone = await openApp(installer, { path: '/inbox' });
@@ -145,6 +145,21 @@ test('a call becomes a job, which is confirmed in one tap and reviewed', async (
   await expect(question).toBeHidden();
   await page.getByText('Ioan Mureșan').click();
   await expect(inView(page, 'review-card')).toContainText('Agreed directly');
+});
+
+test('a declined call goes to others only once it says what the work is', async ({ openApp }) => {
+  const { household, installer, rival } = await addCast();
+  await addHome(household);
+  const page = await openApp(household, { path: `/new-request?installerId=${installer.id}&agreed=link` });
+  await button(page, 'Send the request').click();
+  await shows(page, en.homes.agreed.waiting);
+  await call(installer, 'answerRequest', { requestId: (await storedRequests())[0].id, answer: 'decline' });
+  await button(page, 'Ask others nearby').click();
+  await expect(input(page, 'Title')).toHaveValue('');
+  await fillRequest(page, 'No hot water');
+  await button(page, 'Save').click();
+  await shows(page, 'Asked for: Ioan Mureșan');
+  expect(await inboxOf(rival)).toMatchObject([{ about: { title: 'No hot water' } }]);
 });
 
 test('deleting a home says what becomes of its requests, and leads back to the list', async ({ openApp }) => {

@@ -40,6 +40,7 @@ function inputsAt({ job, now }: Point) {
   const terms = { message: '', estimate: null, proposedAt: inHours(49) };
   return {
     edit: [{ content: { ...posted, title: 'Edited', agreed: null }, notifiedCount: 1 }],
+    widen: [{ notifiedCount: 2 }],
     amend: [{ id: 'note', text: 'No lift.', photoKeys: [] }],
     readdress: [{ point: { lat: 46.78, lng: 23.6 } }],
     pay: [{ lei: 200 }],
@@ -131,7 +132,7 @@ const ADDING = 'amend readdress';
 const MOVING = 'confirm? decline? propose';
 const GOING = `cannot_come done on_my_way send_technician ${MOVING}`;
 const ALLOWED: Record<string, [household: string, installer: string]> = {
-  open: [`cancel edit ${ADDING}`, 'apply? take? turn_down?'],
+  open: [`cancel edit widen? ${ADDING}`, 'apply? take? turn_down?'],
   applied: ['accept', 'revise withdraw'],
   withdrawn: ['', ''],
   rejected: ['', ''],

@@ -169,6 +169,35 @@ describe('a home', () => {
     },
   );
 
+  test('completion keeps a certificate entered that day, replaces an old one, and counts a revision as a check', async () => {
+    const home = await addHome(household);
+    const id = await home.addAppliance({ kind: 'gasInstallation' });
+    await home.change('date_check', { id, check: 'gasCheck', certifiedUntil: shiftDay(today(), 20) });
+    await home.change('date_check', { id, check: 'gasRevision', certifiedUntil: shiftMonths(today(), 60) });
+    await finishJob(household, installer, { homeId: home.id, service: 'gasCheck', check: 'gasRevision' });
+    expect(checksOf(await storedHome(home)).map((check) => check.dueOn)).toEqual(
+      [24, 60].map((months) => shiftMonths(today(), months)),
+    );
+  });
+
+  test('a check of a wood boiler invents no gas boiler, and a removed request leaves the book no title', async () => {
+    const home = await addHome(household);
+    const applianceId = await home.addAppliance({ kind: 'woodBoiler' });
+    const { id } = await finishJob(household, installer, {
+      homeId: home.id,
+      applianceId,
+      service: 'boilerCheck',
+    });
+    await call(await addUser({ moderator: true }), 'moderate', {
+      id: randomUUID(),
+      target: { kind: 'request', id },
+      action: 'remove',
+      reason: 'Insults.',
+    });
+    expect((await storedHome(home)).appliances).toHaveLength(1);
+    expect(await bookOf(home)).toMatchObject([{ applianceId, title: '' }]);
+  });
+
   test('bad input names its field and changes nothing', async () => {
     const home = await addHome(household);
     const id = await home.addAppliance();
@@ -327,6 +356,17 @@ describe('a request for one installer', () => {
     const apply = (by) =>
       refusalOf(call(by, 'applyToRequest', { requestId: request.id, proposedAt: whole.request.windowEnd }));
     expect([await apply(installer), await apply(rival)]).toEqual(['job_declined', 'not refused']);
+  });
+
+  test('can still go to the others once its installer has named a price', async () => {
+    const request = await askAlone();
+    await call(installer, 'applyToRequest', { requestId: request.id, proposedAt: request.windowStart });
+    const whole = { request: await storedRequest(request), contact: await contactOf(request) };
+    const widened = inputOf(draftToWiden(whole, new Date()));
+    expect(await refusalOf(call(household, 'editRequest', { ...widened, title: 'Other work' }))).toBe(
+      'request_has_applications',
+    );
+    expect(await call(household, 'editRequest', widened)).toEqual({ notified: 2 });
   });
 
   test('after a day’s silence its household is told, once', async () => {

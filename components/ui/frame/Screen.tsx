@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
+import { ScreenToast } from '../overlays/Toast';
 import { Scroller } from './Scroller';
 import { ScreenHeader } from './AppHeader';
 
@@ -13,7 +14,10 @@ export function Screen({ title, action, children }: ScreenProps): ReactElement {
   return (
     <View style={[styles.fill, { paddingBottom: bottom }]}>
       <ScreenHeader title={title} action={action} />
-      <AboveKeyboard>{children}</AboveKeyboard>
+      <AboveKeyboard>
+        {children}
+        <ScreenToast />
+      </AboveKeyboard>
     </View>
   );
 }

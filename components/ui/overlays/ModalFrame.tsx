@@ -28,8 +28,9 @@ export function ModalFrame({
   dialog,
   actions,
   children,
+  toast,
   overlays,
-}: ModalFrameProps & { overlays?: ReactNode }): ReactElement {
+}: ModalFrameProps & { toast?: ReactNode; overlays?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -45,6 +46,7 @@ export function ModalFrame({
               onStartShouldSetResponder={() => true}
               onResponderRelease={onClose}
             />
+            {toast}
             <View style={[styles.panel, dialog ? styles.dialog : { paddingBottom: bottom }]}>
               <Row style={styles.heading}>
                 <GestureDetector gesture={flickDown}>

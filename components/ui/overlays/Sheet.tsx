@@ -1,8 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactElement } from 'react';
 import { askToDiscard } from '@/hooks/forms/useUnsavedGuard';
+import { useIsOnTop } from '@/lib/ui/overlays';
 import { useOpenSheet } from '@/lib/ui/sheets';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 import { Overlays } from './Overlays';
+import { Toast } from './Toast';
 
 type SheetProps = ModalFrameProps & {
   /** Asks before closing. */
@@ -23,7 +25,12 @@ export function Sheet({ hasUnsavedWork, onClose, ...frame }: SheetProps): ReactE
 
   return (
     <GuardContext value={setIsGuarded}>
-      <ModalFrame {...frame} onClose={close} overlays={<Overlays sheetId={id} />} />
+      <ModalFrame
+        {...frame}
+        onClose={close}
+        toast={<Toast isOnTop={useIsOnTop(id)} />}
+        overlays={<Overlays sheetId={id} />}
+      />
     </GuardContext>
   );
 }

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
+import { useIsOnTop } from '@/lib/ui/overlays';
 import { hideToast, useToast } from '@/lib/ui/toast';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -12,10 +13,15 @@ const BASE_MS = 2500;
 const MS_PER_CHARACTER = 50;
 const MS_TO_ACT = 4000;
 
-/** At the top of the screen, where neither the keyboard nor a thumb hides it. */
+/** For the foot of a screen, above the keyboard or the tabs. An open sheet shows the toast itself. */
+export function ScreenToast(): ReactElement {
+  const isUncovered = useIsOnTop(null);
+  return <Toast isOnTop={useIsFocused() && isUncovered} />;
+}
+
+/** It takes room of its own, so that it covers no title or button. */
 export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const toast = useToast((state) => isOnTop && state.toast);
 
   useEffect(() => {
@@ -29,10 +35,7 @@ export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
 
   // A browser reads a status out only if it was there before its text.
   return (
-    <View
-      role="status"
-      style={[styles.place, !(toast && toast.action) && styles.untouchable, { top: top + SPACE.sm }]}
-    >
+    <View role="status" style={toast ? styles.place : null}>
       {toast && (
         <Animated.View testID="toast" entering={FadeIn} style={styles.toast}>
           <Text variant="label" color="onToast">
@@ -59,15 +62,13 @@ export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   place: {
-    position: 'absolute',
-    left: SPACE.md,
-    right: SPACE.md,
+    alignSelf: 'stretch',
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
   action: { marginVertical: -SPACE.md },
   actionLabel: { textDecorationLine: 'underline' },
-  untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -78,10 +78,14 @@ function declining({ onlyTarget }: ServiceRequest, t: TFunction): PageForm['othe
   return onlyTarget ? { name: 'decline', label: t('homes.only.decline') } : undefined;
 }
 
-export function confirmForm(request: ServiceRequest, language: Language, now: Date): PageForm {
+export function confirmForm(request: ServiceRequest, diary: Diary, language: Language, now: Date): PageForm {
+  const clash = clashAt(diary, request.windowStart, now);
   const t = translatorFor(language);
   return {
-    submitLabel: t('homes.agreed.confirm', { time: formatterFor(language, now).moment(request.windowStart) }),
+    submitLabel: t('homes.agreed.confirm', {
+      time: formatterFor(language, now).moment(request.windowStart).toLowerCase(),
+    }),
+    warning: clash ? t(`jobs.apply.clashes.${clash.kind}`) : undefined,
     inputs: [{ type: 'hidden', name: 'agreedAt', value: request.windowStart.toISOString() }],
     otherwise: declining(request, t),
   };

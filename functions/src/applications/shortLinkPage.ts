@@ -74,12 +74,13 @@ async function describe(work: Work, c: PageContext, { typed, failure }: Attempt)
       action: intoApp,
     };
   if (job.application) return { ...appliedContent(job.application, language, work.now), action: intoApp };
+  const diary = await diaryOf(work, job.profile);
   return {
     ...jobContent(job, path, language, work.now),
     ...failure,
     form: job.request.agreed
-      ? confirmForm(job.request, language, work.now)
-      : applyForm(job.request, await diaryOf(work, job.profile), typed, language, work.now),
+      ? confirmForm(job.request, diary, language, work.now)
+      : applyForm(job.request, diary, typed, language, work.now),
     isFormApart: true,
     links: [intoApp],
   };

@@ -5,6 +5,7 @@ import { checksOf, withAppliance, withCheck } from '@/domain/homes/checks';
 import { homeChangeSchema } from '@/domain/homes/schema';
 import type { Home, HomeChange } from '@/types/home';
 import type { User } from '@/types/user';
+import { wallClock } from '@/utils/romanianTime';
 import { storePayment } from '../applications/recordPayment';
 import { ownJob } from '../lifecycle/readJob';
 import { findOwnHome, storeHome } from '../lifecycle/storeHome';
@@ -81,7 +82,10 @@ function dateCheck(
   if (!known) throw refusal('not-found', 'not_found');
   // A check on another day was someone else's, for all we know.
   const installerId = doneOn === known.doneOn ? known.installerId : null;
-  storeHome(work, withCheck(home, id, check, { doneOn, certifiedUntil, installerId }));
+  storeHome(
+    work,
+    withCheck(home, id, check, { doneOn, certifiedUntil, installerId, typedOn: wallClock(work.now).day }),
+  );
 }
 
 async function editEntry(work: Work, caller: User, home: Home, input: ChangeOf<'edit_entry'>): Promise<void> {

@@ -57,10 +57,12 @@ export const saveHome = transactionCall(
     );
 
     // An installer who is still to come must call the new tenant, not the one who has left.
-    const atTheDoor = !isEqual(opener, stored?.opener ?? null) && doorContact(opener, caller.phone);
-    if (!atTheDoor) return;
-    for (const { id, homeId } of await requestsUnderWay(work, caller.id))
-      if (homeId === home.id || adopted.some(({ request }) => request.id === id))
-        work.update(contactRef(id), atTheDoor);
+    if (isEqual(opener, stored?.opener ?? null)) return;
+    const atTheDoor = doorContact(opener, caller.phone);
+    for (const { id, homeId } of await requestsUnderWay(work, caller.id)) {
+      if (homeId !== home.id && !adopted.some(({ request }) => request.id === id)) continue;
+      if (!atTheDoor) throw refusal('failed-precondition', 'opener_needed');
+      work.update(contactRef(id), atTheDoor);
+    }
   },
 );

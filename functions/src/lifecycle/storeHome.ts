@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { afterJob } from '@/domain/homes/book';
 import { remindOnOf } from '@/domain/homes/checks';
 import { wasDone, type Job } from '@/domain/lifecycle/state';
@@ -29,12 +30,16 @@ export function enterInBook(work: Work, home: Home, job: Job): Home {
 /** What a change to a job means for its home's service book. */
 export async function updateBook(work: Work, before: Job, job: Job): Promise<void> {
   const { id, homeId } = job.request;
-  const lei = job.application?.paid?.lei;
+  // The title changes only when a moderator removes it.
+  const [was, is] = [before, job].map(({ request, application }) => ({
+    title: request.title,
+    ...(application?.paid && { lei: application.paid.lei }),
+  }));
   if (!homeId) return;
   if (wasDone(job) && !wasDone(before)) {
     const home = await work.read(table('homes').doc(homeId));
     if (home?.householdId === job.request.householdId) storeHome(work, enterInBook(work, home, job));
-  } else if (lei !== before.application?.paid?.lei && (await work.read(table('bookEntries').doc(id)))) {
-    work.update(table('bookEntries').doc(id), { lei });
+  } else if (wasDone(job) && !isEqual(was, is) && (await work.read(table('bookEntries').doc(id)))) {
+    work.update(table('bookEntries').doc(id), { ...is });
   }
 }

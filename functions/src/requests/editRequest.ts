@@ -1,5 +1,5 @@
 import { mediaKeeper } from '@gateway/media-keeper';
-import { isEqual, mapValues } from 'es-toolkit';
+import { isEqual, mapValues, pick } from 'es-toolkit';
 import { originalWords } from '@/domain/input/originalWords';
 import type { Job } from '@/domain/lifecycle/state';
 import { obstacleTo } from '@/domain/lifecycle/table';
@@ -7,6 +7,7 @@ import { isRedirect } from '@/domain/requests/matching';
 import { requestSchema, requestSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
 import { knownChoice } from '@/domain/services/choice';
 import type { RefusalReason } from '@/locales';
+import type { RequestContent } from '@/types/request';
 import type { User } from '@/types/user';
 import { ownJob } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';
@@ -46,10 +47,17 @@ export async function reviseRequest(
     ...input.atTheDoor,
     original: originalWords(input, household.displayName),
   };
-  if (alreadyHolds({ ...stored, ...knownChoice(stored) }, content) && alreadyHolds(storedContact, contact))
-    return { notified: stored.notifiedCount };
+  const changesOnly = (fields: Partial<RequestContent>): boolean =>
+    alreadyHolds({ ...stored, ...knownChoice(stored), ...fields }, content) &&
+    alreadyHolds(storedContact, contact);
+  if (changesOnly({})) return { notified: stored.notifiedCount };
 
-  const obstacle = obstacleTo('edit', job, 'household', work.now);
+  // The home or its appliance may have changed by itself meanwhile.
+  const widens =
+    stored.onlyTarget &&
+    changesOnly({ onlyTarget: false, agreed: null, ...pick(content, ['homeId', 'appliance']) });
+  const type = widens && stored.applicationCount > 0 ? 'widen' : 'edit';
+  const obstacle = obstacleTo(type, job, 'household', work.now);
   if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
   cleanInput(requestSchemaKeeping(stored.windowStart), input, work.now);
 
@@ -61,7 +69,7 @@ export async function reviseRequest(
   const keeping = isRedirect(stored, content) ? [] : held.map(({ userId }) => userId);
   const audience = await audienceOf(work, input, earlier, keeping);
   refuseIfForNobody(input, audience);
-  await sendEvent(work, job, { type: 'edit', by: 'household', content, notifiedCount: audience.size });
+  await sendEvent(work, job, { type, by: 'household', content, notifiedCount: audience.size });
   await alertAudience(work, input, audience, held);
   work.update(contactRef(id), contact);
   return { notified: audience.size };
