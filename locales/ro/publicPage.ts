@@ -12,7 +12,7 @@ export const publicPage = {
     code: 'Cod QR care deschide pagina meșterului',
     scan: 'Scanați cu camera telefonului pentru servicii, program și recenzii.',
     howToPrint:
-      'Alegeți „Printează” din meniul browserului. Pe telefon, îl găsiți la „Trimite” sau „Partajează”.',
+      'Alegeți „Tipărește” din meniul browserului. Pe telefon, îl găsiți la „Trimite” sau „Partajează”.',
   },
   booking: {
     title: 'Ați stabilit o vizită cu meșterul dvs.?',
