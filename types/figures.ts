@@ -3,7 +3,7 @@ import type { LOSSES } from '@/constants/figures';
 /** How often each mark was earned. One that never was is left out. */
 export type Counts<Mark extends string = string> = Partial<Record<Mark, number>>;
 
-export type Loss = (typeof LOSSES)[number];
+type Loss = (typeof LOSSES)[number];
 
 /** Every application has exactly one. */
 export type ApplicationOutcome = 'waiting' | 'won' | Loss;

@@ -66,7 +66,7 @@ export function ColumnChart(chart: ChartProps): ReactElement {
       {chart.bars.map((bar) => (
         <Column key={bar.label} grow gap="xs" {...spokenAs(bar)}>
           <Text variant="pill" centred>
-            {bar.text ?? bar.value}
+            {bar.text?.replace(' ', '\n') ?? bar.value}
           </Text>
           <View style={styles.ground}>
             <View

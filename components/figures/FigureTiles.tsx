@@ -17,17 +17,19 @@ const TILES = [
 
 const NARROWEST_TILE = 140;
 
-export function FigureTiles({ counts }: { counts: Counts<Figure> }): ReactElement {
+export function FigureTiles({ counts }: { counts: Counts<Figure> }): ReactElement | null {
   const { t } = useTranslation();
   const tile = [styles.tile, { flexBasis: NARROWEST_TILE * useFontScale() }];
+  const counted = TILES.filter(({ figure }) => (counts[figure] ?? 0) > 0);
+  if (counted.length === 0) return null;
   return (
     <Row wrap>
-      {TILES.map(({ figure, icon }) => (
+      {counted.map(({ figure, icon }) => (
         <Card key={figure} style={tile} testID={`figure-${figure}`}>
           <Column accessible gap="xs">
             <IconLine icon={icon} text={t(`figures.counts.${figure}`)} />
             <Text variant="screenTitle" color={figure === 'won' ? 'accent' : 'heading'}>
-              {counts[figure] ?? 0}
+              {counts[figure]}
             </Text>
           </Column>
         </Card>

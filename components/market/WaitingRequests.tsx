@@ -31,7 +31,7 @@ function WaitingCard({ request }: { request: WaitingRequest }): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   const { city, county, notifiedCount: told, lookedCount: looked, soleInstaller, installers } = request;
-  const times = { age: format.age(new Date(request.postedAt)), end: format.moment(new Date(request.endsAt)) };
+  const [age, moment] = [format.age(new Date(request.postedAt)), format.moment(new Date(request.endsAt))];
   return (
     <Card gap="sm" testID="waiting-request">
       <Row wrap gap="xs">
@@ -49,7 +49,8 @@ function WaitingCard({ request }: { request: WaitingRequest }): ReactElement {
           icon="map-pin"
           text={[...new Set([city, format.whereabouts({ county, commune: null })])].join(', ')}
         />
-        <IconLine icon="clock" text={t('figures.market.waiting.times', times)} />
+        <IconLine icon="clock" text={t('figures.market.waiting.posted', { age })} />
+        <IconLine icon="calendar" text={t('figures.market.waiting.ends', { moment })} />
         {told + looked > 0 && (
           <IconLine icon="bell" text={t('figures.market.waiting.reach', { told, looked })} />
         )}

@@ -1,7 +1,8 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { percent } from '@/domain/figures/counts';
-import { useWaitText } from '@/hooks/figures/useWaitText';
 import { useMarketTotals } from '@/hooks/market/useMarket';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { MarketWeek } from '@/types/market';
@@ -22,6 +23,14 @@ const MEASURES: Measure[] = [
   { name: 'completed', unit: 'percent', of: ({ completed, posted }) => percent(completed, posted) },
   { name: 'posted', unit: 'requests', of: ({ posted }) => posted },
 ];
+
+function written(value: number, unit: Measure['unit'], t: TFunction): string {
+  if (unit !== 'minutes') return unit === 'percent' ? `${value}%` : String(value);
+  if (value < minutesInHour) return t('figures.wait.minutes', { count: value });
+  return value < minutesInDay
+    ? t('figures.wait.hours', { count: value / minutesInHour })
+    : t('figures.wait.days', { count: value / minutesInDay });
+}
 
 export function WeeklyCharts(): ReactElement {
   const { t } = useTranslation();
@@ -46,12 +55,9 @@ function WeeklyChart({ measure, weeks }: { measure: Measure; weeks: MarketWeek[]
   const { t } = useTranslation();
   const format = useFormat();
   const { name, unit } = measure;
-  const write = { percent: (value: number): string => `${value}%`, minutes: useWaitText(), requests: String }[
-    unit
-  ];
   const bars = weeks.map((week) => {
     const value = measure.of(week);
-    const text = value === null ? null : write(value);
+    const text = value === null ? null : written(value, unit, t);
     return {
       label: `${Number(week.monday.slice(8))}.${week.monday.slice(5, 7)}`,
       value: value ?? 0,

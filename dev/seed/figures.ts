@@ -36,15 +36,16 @@ function played(job: Job, event: JobEvent, at: Date): Job {
   return outcome.job;
 }
 
-/** A closed job beside the first of these installers. They may all apply. */
+/** A closed job beside the first of these installers. They share a trade, and may all apply. */
 function pastJob(
   random: Random,
   household: User,
   installers: [InstallerProfile, ...InstallerProfile[]],
 ): PastJob {
   const [{ lat, lng, placeId, categories }] = installers;
+  const shared = categories.filter((one) => installers.every((other) => other.categories.includes(one)));
   const day = -random.between(4, 7 * MARKET_WEEKS);
-  const category = random.pick(categories);
+  const category = random.pick(shared);
   const [title, description] = random.pick(TRADES[category].jobs);
   const createdAt = daysFromNow(day, '10:00');
   const window = { windowStart: daysFromNow(day + 1, '09:00'), windowEnd: daysFromNow(day + 1, '16:00') };

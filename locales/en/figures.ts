@@ -17,10 +17,8 @@ export const figures = {
   seeJobs: 'See the jobs',
   record: {
     title: 'What households see on your profile',
-    answer: 'You usually answer within',
-    kept: 'Visits kept',
-    answerLater: 'Shown after {{least}} applications',
-    keptLater: 'Shown after {{least}} visits',
+    answerLater: 'Your time to answer shows after {{least}} applications',
+    keptLater: 'Your share of visits kept shows after {{least}} visits',
     rules:
       'The time runs from the alert to your application. A visit is not kept if you did not come, or called it off once its time was agreed. The latest {{latest}} count, with at most {{repeats}} applications and {{repeats}} kept visits for one household.',
   },
@@ -50,7 +48,8 @@ export const figures = {
     },
     waiting: {
       urgent: 'Urgent',
-      times: 'Posted {{age}} · Expires: {{end}}',
+      posted: 'Posted {{age}}',
+      ends: 'Expires: {{moment}}',
       reach: 'Installers told: {{told}} · Opened it: {{looked}}',
       asked: 'For one installer only',
       declined: 'Declined by the installer asked',
@@ -69,7 +68,7 @@ export const figures = {
       county: 'County',
       everywhere: 'The whole country',
       explanation:
-        'The requests of the last {{days}} days, and the installers based in the county. Where installers are scarcest comes first.',
+        'The requests of the last {{days}} days, and the installers based in the county. The list begins where installers are scarcest.',
       posted: 'Requests',
       answered: 'Requests answered',
       installers: 'Installers',

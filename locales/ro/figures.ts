@@ -22,10 +22,8 @@ export const figures = {
   seeJobs: 'Vezi lucrările',
   record: {
     title: 'Ce văd clienții pe profil',
-    answer: 'Răspundeți de obicei în',
-    kept: 'Vizite respectate',
-    answerLater: 'Apare după {{least}} oferte',
-    keptLater: 'Apare după {{least}} vizite',
+    answerLater: 'Timpul de răspuns apare după {{least}} oferte',
+    keptLater: 'Procentul de vizite respectate apare după {{least}} vizite',
     rules:
       'Timpul se măsoară de la notificare până la ofertă. O vizită e nerespectată dacă nu ați venit sau ați anulat-o după ce ora era stabilită. Contează ultimele {{latest}}, cu cel mult {{repeats}} oferte și {{repeats}} vizite respectate la același client.',
   },
@@ -57,7 +55,8 @@ export const figures = {
     },
     waiting: {
       urgent: 'Urgent',
-      times: 'Publicată {{age}} · Expiră: {{end}}',
+      posted: 'Publicată {{age}}',
+      ends: 'Expiră: {{moment}}',
       reach: 'Meșteri anunțați: {{told}} · Au deschis-o: {{looked}}',
       asked: 'Doar pentru un meșter',
       declined: 'Refuzată de meșterul cerut',
@@ -76,7 +75,7 @@ export const figures = {
       county: 'Județ',
       everywhere: 'Toată țara',
       explanation:
-        'Cererile din ultimele {{days}} de zile și meșterii cu sediul în județ. Unde lipsesc cel mai mult meșterii apare primul.',
+        'Cererile din ultimele {{days}} de zile și meșterii cu sediul în județ. Lista începe cu locurile unde lipsa de meșteri e cea mai mare.',
       posted: 'Cereri',
       answered: 'Cereri cu ofertă',
       installers: 'Meșteri',

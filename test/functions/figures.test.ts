@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { pickBy, range } from 'es-toolkit';
+import { pickBy } from 'es-toolkit';
 import { total } from '@/domain/figures/counts';
 import { table } from '@/functions/src/platform/collections';
 import type { User } from '@/types/user';
@@ -47,7 +47,7 @@ test('an installer’s figures count each job once, with why each lost one was l
   const won = await finishJob(maria, ioan);
   await call(maria, 'completeRequest', { requestId: won.id });
   const jobs = [];
-  for (const _ of range(5)) {
+  for (let count = 0; count < 5; count += 1) {
     const job = await post(maria);
     await call(maria, 'postRequest', job);
     await apply(ioan, job);
@@ -78,7 +78,7 @@ test('a request that is edited away from an installer and back was told of once'
 });
 
 test('the usual time to answer needs five answers, of which one household gives two, and goes with its account', async () => {
-  for (const _ of range(5)) await answerAfter(1, maria);
+  for (let count = 0; count < 5; count += 1) await answerAfter(1, maria);
   for (const minutes of [42, 170]) await answerAfter(minutes, await addUser());
   expect(await profile()).not.toHaveProperty('trackRecord');
 
@@ -92,8 +92,8 @@ test('the usual time to answer needs five answers, of which one household gives 
 });
 
 test('the share of visits kept cannot be pumped, and a withdrawn no-show gives the visit back', async () => {
-  for (const _ of range(5)) await finishJob(maria, ioan);
-  for (const _ of range(2)) await finishJob(await addUser(), ioan);
+  for (let count = 0; count < 5; count += 1) await finishJob(maria, ioan);
+  for (let count = 0; count < 2; count += 1) await finishJob(await addUser(), ioan);
   expect(await keptPercent()).toBeNull();
 
   const ana = await addUser();

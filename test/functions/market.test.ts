@@ -84,7 +84,7 @@ test('a request for one installer names only them until they decline, and an agr
   expect((await read('unanswered')).rows).toMatchObject([{ soleInstaller: 'declined', installers: [] }]);
 
   const agreed = await post(maria, { ...alone, agreed: 'call' });
-  for (const _ of ['first', 'again'])
+  for (let run = 0; run < 2; run += 1)
     await call(asked, 'answerRequest', { requestId: agreed.id, answer: 'confirm', at: agreed.windowStart });
   expect(await totals()).toEqual([2, 1, 0]);
   expect(await wrongFigures()).toEqual([]);

@@ -117,7 +117,7 @@ test('the jobs of format 1 are counted, and once however often it runs', async (
     if (stored.createdAt) stored.createdAt = new Date(+stored.createdAt + shift);
   await restoreFormat1(documents);
 
-  for (const _ of ['first', 'again']) {
+  for (let run = 0; run < 2; run += 1) {
     await table('users').doc('rival').update({ formatVersion: 1 });
     expect(await migrate()).toEqual([2]);
     expect(await wrongFigures()).toEqual([]);
