@@ -86,6 +86,21 @@ const trueRatings: Invariant = ({ profiles, reviews, applications }, _, posters)
     );
   });
 
+const trueVisitsKept: Invariant = ({ profiles, applications, trackSamples }) =>
+  profiles.flatMap(({ userId, completedJobs }) => {
+    const { visits = [] } = trackSamples.find(({ installerId }) => installerId === userId) ?? {};
+    const missed = applications.filter(
+      (one) =>
+        one.installerId === userId &&
+        (one.visit?.stage === 'no_show' || (one.visit?.at && happened(one, 'called_off', 'installer'))),
+    );
+    const sampled = [true, false].map((kept) => visits.filter(({ isKept }) => isKept === kept).length);
+    // Only the latest 50 are held.
+    return completedJobs + missed.length > 50
+      ? []
+      : unlessEqual(`visits kept and missed by ${userId}`, sampled, [completedJobs, missed.length]);
+  });
+
 const TOLD_TO_THE_OTHER_SIDE = {
   proposed: 'time_proposed',
   agreed: 'time_confirmed',
@@ -204,6 +219,7 @@ const INVARIANTS = [
   oneAccepted,
   rightReaders,
   trueRatings,
+  trueVisitsKept,
   alertsOnce,
   trueDirectory,
   noUnchosenOverlap,

@@ -37,6 +37,7 @@ export async function observe({ people, jobs }: Model) {
       everything(table('tiles')),
       everything(table('listings')),
     ]);
+  const trackSamples = await everything(table('trackSamples'));
   const strangers = ['household', 'installer', 'moderator'].map(
     (part) => Object.values(people).findLast((person) => person.part === part)!.id,
   );
@@ -79,6 +80,7 @@ export async function observe({ people, jobs }: Model) {
     tree: parseTree(trees[0]),
     tiles,
     listings,
+    trackSamples,
     readers,
   };
 }
