@@ -1,13 +1,19 @@
 import { once } from 'node:events';
+import { memoize, partition } from 'es-toolkit';
 import { runCommand, shutDown, startProcess } from '@/dev/stack/processes';
 import { installChromium } from './support/chromium';
 import { startServices, WEB_BUILD } from './support/services';
 
-type Step = { command: string; needsServices?: boolean; onlyByName?: boolean };
+type Step = {
+  command: string;
+  needsServices?: boolean;
+  /** It drives the app, or prepares that. Such steps empty the same database, so they take turns. */
+  usesApp?: boolean;
+  onlyByName?: boolean;
+};
 
 const STEPS: Record<string, Step> = {
-  // First, as it is the longest of those that need no emulator.
-  web: { command: `expo export --platform web --output-dir ${WEB_BUILD}` },
+  web: { command: `expo export --platform web --output-dir ${WEB_BUILD}`, usesApp: true },
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
@@ -17,9 +23,13 @@ const STEPS: Record<string, Step> = {
   domain: { command: 'jest --selectProjects domain' },
   server: { command: 'jest --selectProjects server', needsServices: true },
   // Firestore's last long poll can outlive the tests.
-  screens: { command: 'jest --selectProjects android ios --runInBand --forceExit', needsServices: true },
-  browser: { command: 'playwright test', needsServices: true },
-  taps: { command: 'playwright test --grep taps:', needsServices: true, onlyByName: true },
+  screens: {
+    command: 'jest --selectProjects android ios --runInBand --forceExit',
+    needsServices: true,
+    usesApp: true,
+  },
+  browser: { command: 'playwright test', needsServices: true, usesApp: true },
+  taps: { command: 'playwright test --grep taps:', needsServices: true, usesApp: true, onlyByName: true },
   indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },
 };
 
@@ -45,14 +55,17 @@ runCommand(async () => {
   if (names.includes('browser')) installChromium();
 
   const failed: string[] = [];
+  const services = memoize(() => startServices());
   const workThrough = async (queue: string[]) => {
-    for (let name; (name = queue.shift());) if (!(await passes(name))) failed.push(name);
+    for (const name of queue) {
+      if (STEPS[name].needsServices) await services();
+      if (!(await passes(name))) failed.push(name);
+    }
   };
-  const alone = names.filter((name) => !STEPS[name].needsServices);
-  const served = names.filter((name) => STEPS[name].needsServices);
-  // Each of these keeps one core busy, so two run at once. The others share a database.
-  await Promise.all([workThrough(alone), workThrough(alone)]);
-  if (served.length > 0) await startServices().then(() => workThrough(served));
+  // The indexes are checked against the queries that all the others ran.
+  const [last, first] = partition(names, (name) => name === 'indexes');
+  await Promise.all(partition(first, (name) => STEPS[name].usesApp === true).map(workThrough));
+  await workThrough(last);
   console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}.` : `\nPassed: ${names.join(', ')}.`);
   await shutDown(failed.length > 0 ? 1 : 0);
 });

@@ -36,7 +36,7 @@ export const account = {
     useOther: { provedPhone: 'Intră cu e-mailul', email: 'Intră cu numărul' },
     role: 'Cum veți folosi aplicația?',
     roleHint: 'Alegerea nu se mai poate schimba. Pentru celălalt rol vă trebuie un cont nou.',
-    acceptsTerms: 'Accept termenii și am citit politica privind datele personale',
+    acceptsTerms: 'Accept termenii și am citit politica de confidențialitate',
     submit: 'Creează contul',
   },
   roles: {

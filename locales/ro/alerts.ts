@@ -186,7 +186,7 @@ export const alerts = {
     unavailable: 'Nu sunt disponibile în această versiune a aplicației.',
   },
   permission: {
-    askable: 'Permiteți notificările ca să aflați imediat ce apare ceva nou.',
+    askable: 'Permiteți notificările ca să aflați imediat când apare ceva nou.',
     allow: 'Permite notificările',
     denied: 'Notificările sunt oprite din setările dispozitivului. Le găsiți la clopoțel.',
   },

@@ -25,7 +25,7 @@ export const common = {
   catchingUp: { title: 'Se actualizează', banner: 'Datele afișate pot fi vechi.' },
   outbox: {
     sending: 'Se trimite…',
-    postNow: 'Publică acum, pozele urmează',
+    postNow: 'Publică acum, fotografiile urmează',
     following: 'Cererea este publicată. Țineți aplicația deschisă până ajung și fotografiile.',
     giveUp: 'Renunță la ele',
     lostLater:

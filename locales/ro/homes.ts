@@ -7,7 +7,7 @@ export const homes = {
   why: 'Pentru o locuință salvată păstrăm lucrările și garanțiile și vă amintim de verificări.',
   offer: { title: 'Salvează adresa ca locuință', last: 'Salvează ultima adresă ca locuință' },
   label: 'Denumire',
-  labelExample: 'de ex. Casa mamei',
+  labelExample: 'ex. Casa mamei',
   firstLabel: 'Acasă',
   remove: 'Șterge locuința',
   removal: {
@@ -21,7 +21,7 @@ export const homes = {
     other: 'Altcineva deschide ușa',
     hint: 'Meșterul ales va suna acea persoană, nu pe dvs.',
     name: 'Cine deschide ușa',
-    nameExample: 'de ex. Elena, mama',
+    nameExample: 'ex. Elena, mama',
     phone: 'Numărul său din România',
     line: 'Deschide ușa: {{name}}',
     tell: 'Anunță cine vine',
