@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { call } from '../support/calls';
 import { addInstaller, addUser } from '../support/data';
 import { addUpload } from '../support/pictures';
+import { showOnProfile } from '../support/profilePhotos';
 import { addReview, profileOf } from '../support/profiles';
 import { button } from './support/controls';
 import { expect, test } from './support/test';
@@ -20,8 +21,7 @@ test('signed out and with scripts off, a shared link shows the profile and dials
   openApp,
 }) => {
   const installer = await addInstaller({ trackRecord: { answerMinutes: 15, keptPercent: null } });
-  const [photoKey, work] = [await addUpload(installer), await addUpload(installer)];
-  await call(installer, 'saveProfile', { ...installer.profile, photoKey, workPhotoKeys: [work] });
+  await showOnProfile(installer, await addUpload(installer), [await addUpload(installer)]);
   await addReview(installer, { text: '<b>Bold</b> "work"</script>' });
 
   const own = await openApp(installer, { path: '/profile' });

@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { storePhoto } from '@/adapters/media/server/uploads';
 import { pageLink, type PageView } from '@/domain/profiles/pageLinks';
 import { servicesIn } from '@/domain/services/choice';
-import { call } from '../../support/calls';
 import { addUpload } from '../../support/pictures';
+import { showOnProfile } from '../../support/profilePhotos';
 import { changeProfile, dayFromToday } from '../../support/profiles';
 import type { Scene, Stage, Tour } from '../scene';
 
@@ -15,14 +15,10 @@ const WIDE_LOGO = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="3
 async function fillProfile({ company }: Stage) {
   const photoKey = randomUUID();
   await storePhoto(company.id, photoKey, await sharp(Buffer.from(WIDE_LOGO)).png().toBuffer());
-  await call(company, 'saveProfile', {
-    ...company.profile,
-    cui: 'RO18547290',
-    photoKey,
-    workPhotoKeys: [await addUpload(company), await addUpload(company)],
-    services: servicesIn(company.profile.categories).slice(0, 4),
-  });
+  await showOnProfile(company, photoKey, [await addUpload(company), await addUpload(company)]);
   await changeProfile(company, {
+    cui: 'RO18547290',
+    services: servicesIn(company.profile.categories).slice(0, 4),
     trackRecord: { answerMinutes: 15, keptPercent: 96 },
     seenUntil: { iscir: dayFromToday(300) },
   });

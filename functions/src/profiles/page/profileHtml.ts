@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { html } from 'hono/html';
 import { initials } from '@/domain/accounts/names';
 import { formatPhone } from '@/domain/input/phones';
@@ -50,7 +49,7 @@ function headerHtml(shown: Shown, reader: Reader): Html {
     ${logoHtml(shown)}
     <h1>${name}</h1>
     <p class="meta">${ratingHtml(shown, reader)} · ${t('profile.areaValue', { city, radiusKm })}</p>
-    ${line(compact([answers, kept]).join(' · '), 'meta')}
+    ${line(answers, 'meta')} ${line(kept, 'meta')}
     ${pillRow([...availabilityBadges(shown, clock, t, format), ...authorisationPills(shown, reader).seen])}
     ${actionsHtml(shown, reader)}
   </header>`;

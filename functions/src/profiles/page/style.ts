@@ -17,6 +17,7 @@ h3 { margin: 0; font-size: inherit }
 p, dl, dd { margin: 0 }
 header { margin-bottom: 12px; text-align: center }
 main > h2, main > p { margin: 16px 2px 8px }
+main > .link { display: block; text-align: center }
 .band { height: 96px; margin: 0 -12px }
 .logo { display: grid; place-items: center; width: 84px; height: 84px; margin: -48px auto 10px; border: 3px solid; border-radius: ${RADIUS.card}px; outline: 1px solid; font-size: 24px; font-weight: 800 }
 .card { padding: ${CARD_PADDING}px; font-size: 0.875rem }
