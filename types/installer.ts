@@ -15,7 +15,7 @@ export type InactiveRange = { inactiveFrom: string | null; inactiveUntil: string
 export type Rating = { ratingAvg: number; ratingCount: number };
 
 /** Each is null until there is enough to go by. */
-export type TrackRecord = { answerMinutes: number | null; keptPercent: number | null };
+type TrackRecord = { answerMinutes: number | null; keptPercent: number | null };
 
 export type InstallerProfile = Located &
   InactiveRange &

@@ -48,6 +48,12 @@ export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactEle
           detail={t('profile.own.reviewsHint')}
           onPress={() => navigation.navigate('MyReviews')}
         />
+        <MenuRow
+          icon="bar-chart-2"
+          label={t('figures.title')}
+          detail={t('profile.own.figuresHint')}
+          onPress={() => navigation.navigate('Figures')}
+        />
         {!timeAway && (
           <MenuRow
             icon="pause-circle"

@@ -69,7 +69,7 @@ describe('what it shows', () => {
     const { status, html, all, texts, preview, data } = await openPage(installer);
     expect(status).toBe(200);
     expect(texts('header')[0]).toMatch(
-      /Clima Expert SRL.*4\.0 · 1 review · Cluj-Napoca, 25\skm.*Usually answers within 15 min · Kept 96% of visits/s,
+      /Clima Expert SRL.*4\.0 · 1 review · Cluj-Napoca, 25\skm.*Usually answers within 15 min\s+Kept 96% of visits/s,
     );
     expect(texts('header .pill')).toEqual(['Working now', 'F-gas: document seen']);
     expect(texts('main')[0]).toMatch(

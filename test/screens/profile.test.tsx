@@ -31,4 +31,8 @@ test('an installer picks days away on the native wheel, shares their page, and p
   expect((await screen.findByTestId('native-marker')).props.coordinate).toEqual({ latitude, longitude });
   await press('Call');
   expect(phone.openedUrls).toEqual([`${link}&print=1&lang=en`, 'tel:+40744000222']);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await press('My figures');
+  expect(await screen.findByText('This month')).toBeOnTheScreen();
 });

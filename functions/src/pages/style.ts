@@ -1,4 +1,4 @@
-import { COLUMN_WIDTH, RADIUS, SHADOW, THEMES, type Theme, type Tone } from '@/constants/theme';
+import { COLUMN_WIDTH, RADIUS, SHADOW, THEMES, type Theme } from '@/constants/theme';
 
 /** Its rules in light colours, and again in dark ones for a screen that asks for them. */
 export function inBothThemes(rules: (theme: Theme) => string): string {
