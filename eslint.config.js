@@ -13,7 +13,7 @@ const LAYERS = [
 ];
 // The same holds for the server's folders.
 const SERVER_FOLDERS = [
-  'migrations',
+  'migrations shared',
   'accounts',
   'copies',
   'market',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applianceWords } from '@/domain/homes/words';
-import { answerLines } from '@/domain/services/choice';
+import { answerLines } from '@/domain/services/words';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useLanguage } from '@/lib/accounts/language';
 import type { ServiceRequest } from '@/types/request';

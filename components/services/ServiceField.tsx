@@ -2,14 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COMMON_SERVICES, QUESTIONS, type Service } from '@/constants/services';
 import { leiWords } from '@/domain/applications/priceWords';
-import {
-  knownChoice,
-  questionsOf,
-  questionWords,
-  servicesIn,
-  withService,
-  type Need,
-} from '@/domain/services/choice';
+import { knownChoice, questionsOf, servicesIn, type Need } from '@/domain/services/choice';
+import { questionWords, withService } from '@/domain/services/words';
 import { useRecord } from '@/hooks/storage/useList';
 import { useLanguage } from '@/lib/accounts/language';
 import { Chip } from '../ui/Chip';

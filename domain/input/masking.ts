@@ -70,11 +70,15 @@ function plainLetters(text: string): string {
 function hide(text: string, pattern: RegExp, isPrivate: (found: string) => boolean = () => true): string {
   let masked = '';
   let from = 0;
-  for (const { 0: found, 1: harmless, index } of plainLetters(text).matchAll(pattern)) {
-    if (harmless || found.length < MASK.length || !isPrivate(found)) continue;
+  // Not `matchAll`, for which a new server instance would compile each of these long patterns twice.
+  plainLetters(text).replace(pattern, (found, ...groupsIndexAndText: unknown[]) => {
+    const isHarmless = typeof groupsIndexAndText[0] === 'string';
+    if (isHarmless || found.length < MASK.length || !isPrivate(found)) return found;
+    const index = groupsIndexAndText.at(-2) as number;
     masked += text.slice(from, index) + MASK;
     from = index + found.length;
-  }
+    return found;
+  });
   return masked + text.slice(from);
 }
 

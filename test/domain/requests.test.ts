@@ -18,7 +18,7 @@ import { composeAddress, splitAddress } from '@/domain/places/address';
 import { blankDraft, draftToRepost, inputOf, presetTiming, resumedDraft } from '@/domain/requests/draft';
 import { requestSchema } from '@/domain/requests/schema';
 import { WINDOW_PRESETS } from '@/domain/requests/window';
-import { withService } from '@/domain/services/choice';
+import { withService } from '@/domain/services/words';
 import { translatorFor } from '@/locales';
 
 const NOW = new Date('2027-01-07T10:00Z');

@@ -5,7 +5,7 @@ import { decodeRow, encodeRow, rowOf } from '@/domain/directory/rows';
 import { findSearch, NO_FILTERS } from '@/domain/find/search';
 import { holdsContacts } from '@/domain/input/masking';
 import { requestSchema } from '@/domain/requests/schema';
-import { withService } from '@/domain/services/choice';
+import { withService } from '@/domain/services/words';
 import { searchWork } from '@/domain/services/search';
 import { usualPriceOf } from '@/domain/services/usualPrice';
 import fc from 'fast-check';

@@ -6,7 +6,7 @@ import { obstacleIn, visitSpan } from '@/domain/agenda/workload';
 import { priceWords } from '@/domain/applications/priceWords';
 import { applianceWords } from '@/domain/homes/words';
 import { roughKm } from '@/domain/requests/matching';
-import { answerLines } from '@/domain/services/choice';
+import { answerLines } from '@/domain/services/words';
 import { clashAt, clashWords, type Diary } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
 import { formatterFor } from '@/domain/wording/format';
