@@ -77,19 +77,16 @@ function pastJob(
   const [evening, after] = [daysFromNow(day, '19:00'), daysFromNow(day + 1, '18:00')];
   let chosen = sent.length > 0 && random.chance(0.85) ? random.pick(sent) : null;
   if (chosen) {
-    chosen = send(
-      chosen,
-      { type: 'accept', by: 'household', profile: told[sent.indexOf(chosen)], isBlocked: false },
-      evening,
-    );
-    if (random.chance(0.1)) chosen = send(chosen, { type: 'no_show', by: 'household' }, after);
-    chosen = send(chosen, { type: 'complete', by: 'household' }, after);
+    const profile = told[sent.indexOf(chosen)];
+    chosen = send(chosen, { type: 'accept', by: 'household', profile, isBlocked: false }, evening);
   } else if (random.chance(0.5)) send(null, { type: 'cancel', by: 'household' }, evening);
   else send(null, { type: 'expire', by: 'clock' }, after);
-  const applications = sent.flatMap(
-    (one) =>
-      (one.id === chosen?.id ? chosen : send(one, { type: 'pass_over', by: 'other_job' }, after)) ?? [],
-  );
+  const passedOver = sent
+    .filter(({ id }) => id !== chosen?.id)
+    .map((one) => send(one, { type: 'pass_over', by: 'other_job' }, request.closedAt ?? evening));
+  if (chosen && random.chance(0.1)) chosen = send(chosen, { type: 'no_show', by: 'household' }, after);
+  if (chosen) chosen = send(chosen, { type: 'complete', by: 'household' }, after);
+  const applications = compact([chosen, ...passedOver]);
   const reach = { notifiedCount: told.length, ...(sent.length > 0 && { answeredAt }) };
   return { household, request: { ...request, ...reach }, applications };
 }
