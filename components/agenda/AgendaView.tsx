@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isVisit, LOOSE_PAGES, openingPage, rowsOn, type Page, type PlanRow } from '@/domain/agenda/days';
 import { isShared } from '@/domain/lifecycle/state';
 import { isVisitAhead } from '@/domain/lifecycle/view';
+import { useAgenda } from '@/hooks/agenda/useAgenda';
 import { useSavedContacts } from '@/hooks/jobs/useJobContacts';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
@@ -39,9 +40,12 @@ export function AgendaView({ title }: { title: ReactNode }): ReactElement {
   const close = (): void => open({});
 
   const plans = { visits: visits.data ?? [], entries: workload.entries };
-  const page = chosen ?? openingPage(plans, now);
+  const page =
+    chosen && ('day' in chosen || rowsOn(chosen, plans, now).length > 0) ? chosen : openingPage(plans, now);
   const day = 'day' in page ? page.day : null;
   const rows = rowsOn(page, plans, now);
+  // Until the appointments have come, nothing says that a day is free.
+  const isKnown = useAgenda() !== undefined || rows.length > 0;
   const next = rows.filter(isVisit).find((booking) => isVisitAhead(booking, now)) ?? rows.find(isVisit);
   const stepping = plans.visits.find(({ id }) => id === sheet.visit?.id);
   const contactOf = (booking: Booking): JobContact | null | undefined =>
@@ -91,7 +95,7 @@ export function AgendaView({ title }: { title: ReactNode }): ReactElement {
   return (
     <>
       <List<PlanRow>
-        source={{ ...visits, data: visits.data && rows }}
+        source={{ ...visits, data: visits.data && isKnown ? rows : undefined }}
         header={header}
         keyOf={({ id }) => id}
         renderRow={renderRow}

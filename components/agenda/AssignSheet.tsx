@@ -5,6 +5,7 @@ import { claimAt, claimsOf, personalObstacle, type Obstacle } from '@/domain/age
 import { bookedTime } from '@/domain/lifecycle/state';
 import { useShareVisit } from '@/hooks/agenda/useShareVisit';
 import { useAction } from '@/hooks/forms/useAction';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkload } from '@/hooks/visits/useDiary';
 import { changeAgenda } from '@/lib/agenda/changeAgenda';
 import type { Technician } from '@/types/agenda';
@@ -25,6 +26,7 @@ type AssignSheetProps = { booking: Booking; contact: JobContact | null | undefin
 export function AssignSheet({ booking, contact, onClose }: AssignSheetProps): ReactElement {
   const { requestId, visit } = booking;
   const { t } = useTranslation();
+  const format = useFormat();
   const workload = useWorkload();
   const share = useShareVisit();
   const [tapped, setTapped] = useState<Technician | null>(null);
@@ -53,7 +55,12 @@ export function AssignSheet({ booking, contact, onClose }: AssignSheetProps): Re
   );
   return (
     <Sheet title={t('agenda.assign.title')} onClose={onClose} actions={send}>
-      <Text>{t('agenda.assign.hint')}</Text>
+      <Column gap="xs">
+        <Text variant="label" color="heading">
+          {[time && format.moment(time), booking.request.title].filter(Boolean).join(' · ')}
+        </Text>
+        <Text>{t('agenda.assign.hint')}</Text>
+      </Column>
       <Column role="radiogroup" aria-label={t('agenda.assign.title')} gap="xs">
         {[...workload.technicians, null].map((technician) => {
           const isChosen = technician?.id === visit.technician?.id;

@@ -104,7 +104,8 @@ function Day({ day, weekday, rows, isChosen, onPress }: DayProps): ReactElement 
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  narrow: { gap: 0, marginHorizontal: -SPACE.sm, maxWidth: WIDTH_WITH_GAPS },
+  // Just enough for seven targets on a screen 320 wide.
+  narrow: { gap: 0, marginHorizontal: -6, maxWidth: WIDTH_WITH_GAPS },
   caption: { marginBottom: -SPACE.sm, marginTop: SPACE.xs },
   title: { flexGrow: 1 },
   arrow: { width: TOUCH_TARGET, height: TOUCH_TARGET },

@@ -1,30 +1,18 @@
-import { boolean, mixed, object, string, type AnyObjectSchema, type Schema } from 'yup';
+import { boolean, lazy, mixed, object, string, type AnyObjectSchema, type Schema } from 'yup';
 import { AGENDA_LIMITS, AGENDA_TEXT, ENTRY_KINDS } from '@/constants/agenda';
 import { TEXT_LENGTH } from '@/constants/limits';
 import type { AgendaChange } from '@/types/agenda';
 import { isMoreDaysAfter } from '@/utils/romanianTime';
-import { idField, instantField, isInstant, lineField, nowOf } from '../input/fields';
-import { dialledDigits, parsePhone } from '../input/phones';
+import { idField, instantField, isInstant, lineField, nowOf, phoneField } from '../input/fields';
 import { problem } from '../input/problems';
 import { isTooOld } from './changes';
 
 const technicianId = idField().nullable().default(null);
 
-/** An installer's own customer may have a foreign number. */
-const customerPhone = string()
-  .transform((typed: unknown) =>
-    typeof typed === 'string'
-      ? (parsePhone(typed).e164 ?? dialledDigits(typed) ?? (typed.trim() || null))
-      : typed,
-  )
+const noPhone = string()
+  .transform(() => null)
   .nullable()
-  .default(null)
-  .test('phone', (value, { createError }) => {
-    if (value === null) return true;
-    const phone = parsePhone(value);
-    if (phone.e164 !== null || phone.kind === 'foreign') return true;
-    return createError({ message: problem(`validation.phone.${phone.kind}`) });
-  });
+  .default(null);
 
 export const entrySchema = object({
   id: idField(),
@@ -46,7 +34,9 @@ export const entrySchema = object({
     return !message || context.createError({ message });
   }),
   address: lineField(TEXT_LENGTH.address),
-  phone: customerPhone,
+  phone: lazy((typed: unknown) =>
+    !typed || (typeof typed === 'string' && !typed.trim()) ? noPhone : phoneField({ orForeign: true }),
+  ),
   technicianId,
 });
 

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { sortBy } from 'es-toolkit';
 import { VISIT_HOURS } from '@/constants/visits';
 import type { Agenda, EntryKind, Span, Technician } from '@/types/agenda';
 import type { Application } from '@/types/application';
@@ -93,7 +94,7 @@ export function obstacleIn(workload: Workload, wanted: Wanted): Obstacle | null 
 /** The visits and appointments that this time off leaves with nobody to go. */
 export function displacedBy(timeOff: Claim, workload: Workload): Claim[] {
   const claims = [timeOff, ...claimsOf(workload).filter(({ id }) => id !== timeOff.id)];
-  return inTheWay(claims, timeOff).filter(
+  return sortBy(inTheWay(claims, timeOff), ['start']).filter(
     (claim) => claim.kind !== 'time_off' && obstacleAmong(claims, claim, workload.technicians),
   );
 }

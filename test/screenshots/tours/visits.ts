@@ -58,7 +58,7 @@ export const householdVisits: Tour = {
 export const companyAgenda: Tour = {
   name: 'agenda',
   user: ({ company }) => company,
-  prepare: async ({ company, newcomer, words: { title, address, company: longName } }) => {
+  prepare: async ({ company, newcomer, words: { title, address, installer: longName } }) => {
     const agenda = agendaOf(company);
     await agenda.hire('Sorin', 'Dan');
     await agenda.change('save_technician', {
