@@ -10,7 +10,7 @@ import { spansOverlap } from './workload';
 
 export const LOOSE_PAGES = ['unscheduled', 'overdue'] as const;
 
-export type LoosePage = (typeof LOOSE_PAGES)[number];
+type LoosePage = (typeof LOOSE_PAGES)[number];
 export type Page = { day: string } | { loose: LoosePage };
 
 /** `visits` are those still to be done. */
