@@ -13,8 +13,8 @@ export type Figure = 'told' | 'applied' | 'completed' | ApplicationOutcome;
 /** One installer's alerts and applications of one Romanian month, `YYYY-MM`, as they now stand. */
 export type MonthFigures = { installerId: string; month: string; counts: Counts<Figure>; expireAt: Date };
 
-type Sample = { applicationId: string; at: Date };
-export type AnswerSample = Sample & { householdId: string; minutes: number };
+type Sample = { applicationId: string; householdId: string; at: Date };
+export type AnswerSample = Sample & { minutes: number };
 export type VisitSample = Sample & { isKept: boolean };
 
 /** What a profile's track record goes by, oldest first. */

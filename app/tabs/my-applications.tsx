@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaView } from '@/components/agenda/AgendaView';
 import { APPLICATION_TONES } from '@/components/applications/ApplicationStatusPill';
@@ -12,6 +12,7 @@ import { isShared } from '@/domain/lifecycle/state';
 import { applicationGroup, type ApplicationGroup } from '@/domain/lifecycle/view';
 import { useOwnApplications } from '@/hooks/applications/useOwnApplications';
 import { useSavedContacts } from '@/hooks/jobs/useJobContacts';
+import { useRemembered } from '@/hooks/storage/useRemembered';
 import { useNow } from '@/hooks/ui/useNow';
 import { useWorkload } from '@/hooks/visits/useDiary';
 import type { Application } from '@/types/application';
@@ -20,7 +21,8 @@ const GROUPS = Object.keys(APPLICATION_TONES) as ApplicationGroup[];
 
 export function MyApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [view, setView] = useState<'all' | 'agenda'>('all');
+  const [lastView, setView] = useRemembered<'all' | 'agenda'>('applicationsView');
+  const view = lastView ?? 'all';
   const views = (
     <Segments<typeof view>
       value={view}

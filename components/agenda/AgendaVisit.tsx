@@ -70,10 +70,11 @@ export function AgendaVisit(props: AgendaVisitProps): ReactElement {
     wallClock(at).day === clock?.day ? wallClock(at).time : format.moment(at);
 
   const { step, isDue } = agendaStep(booking, workload.technicians.length > 0, now);
+  const stepLabel = t(step === 'propose' && visit.at ? 'visits.steps.propose' : `agenda.steps.${step}`);
   const control: ComponentProps<typeof Button> = {
     icon: ICONS[step],
-    label: t(`agenda.steps.${step}`),
-    spokenLabel: `${t(`agenda.steps.${step}`)}: ${title}`,
+    label: stepLabel,
+    spokenLabel: `${stepLabel}: ${title}`,
     ...(step === 'done' ? done : { onPress: (): void => onStep(step) }),
   };
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasFailed, wasDone } from '@/domain/lifecycle/state';
+import { isCompletedJob } from '@/domain/lifecycle/outcomes';
+import { hasFailed } from '@/domain/lifecycle/state';
 import { isVisitAhead, may, numberToCall, visitPhase } from '@/domain/lifecycle/view';
 import { saysNoWork } from '@/domain/requests/draft';
 import { windowToTryAgain } from '@/domain/requests/window';
@@ -82,7 +83,11 @@ export function HouseholdVisit({ request, booking }: HouseholdVisitProps): React
         call={{ name: booking.installer.name, phone: numberToCall(booking, now) }}
         controls={{
           replace:
-            hasFailed(booking) && isWhole ? inOneTap : wasDone(job) && isInTouch ? hireAgain : throughTheForm,
+            hasFailed(booking) && isWhole
+              ? inOneTap
+              : isCompletedJob(job.application) && isInTouch
+                ? hireAgain
+                : throughTheForm,
           propose: {
             icon: 'calendar',
             label: t(booking.visit.at ? 'visits.steps.propose' : 'visits.steps.proposeFirst'),

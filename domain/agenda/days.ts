@@ -71,7 +71,11 @@ export function rowsOn(page: Page, { visits, entries }: Plans, now: Date): PlanR
 /** Today, or if that is empty, the first page that needs the installer. */
 export function openingPage(plans: Plans, now: Date): Page {
   const today = { day: wallClock(now).day };
-  const times = plans.visits.flatMap(({ visit: { at } }) => (at && at > now ? at.getTime() : []));
+  const starts = [
+    ...plans.visits.map(({ visit }) => visit.at),
+    ...plans.entries.filter((entry) => !isTimeOff(entry)).map(({ start }) => start),
+  ];
+  const times = starts.flatMap((at) => (at && at > now ? at.getTime() : []));
   const next = times.length > 0 ? { day: wallClock(new Date(Math.min(...times))).day } : today;
   const pages: Page[] = [today, { loose: 'unscheduled' }, next, { loose: 'overdue' }];
   return pages.find((page) => rowsOn(page, plans, now).length > 0) ?? today;
@@ -88,5 +92,6 @@ export function agendaStep(
   const next = nextStep(booking, 'installer', now);
   if (next === 'propose' || next === 'done') return { step: next, isDue: !proposal };
   if (hasTeam && !booking.visit.technician) return { step: 'assign', isDue: true };
-  return { step: 'on_my_way', isDue: next !== null };
+  const isToday = booking.visit.at && wallClock(booking.visit.at).day === wallClock(now).day;
+  return { step: next || isToday ? 'on_my_way' : 'propose', isDue: next !== null };
 }

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { sortBy } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 import { VISIT_HOURS } from '@/constants/visits';
 import type { Agenda, EntryKind, Span, Technician } from '@/types/agenda';
 import type { Application } from '@/types/application';
@@ -82,8 +82,13 @@ export function personalObstacle(
 /** Why nobody, or not the wanted technician, can go. An installer with no technicians is one person. */
 export function obstacleAmong(claims: Claim[], wanted: Wanted, technicians: Technician[]): Obstacle | null {
   const near = inTheWay(claims, wanted);
-  const personal = personalObstacle(near, wanted, findTechnician(technicians, wanted.technicianId));
-  if (personal || !near[0] || peopleNeeded(near, technicians) < technicians.length) return personal;
+  const technician = findTechnician(technicians, wanted.technicianId);
+  const personal = personalObstacle(near, wanted, technician);
+  // In a team with too much to do, the clash is of whatever has nobody yet.
+  const isSettled =
+    technician && claims.some(({ id, start }) => id === wanted.id && isEqual(start, wanted.start));
+  if (personal || isSettled || !near[0] || peopleNeeded(near, technicians) < technicians.length)
+    return personal;
   return technicians.length > 1 ? { ...near[0], busy: 'all' } : near[0];
 }
 

@@ -22,14 +22,21 @@ export function withAnswer(samples: TrackSamples, answer: AnswerSample): TrackSa
   return { ...samples, answers: latest([...samples.answers, answer]) };
 }
 
-/** In place of whatever this visit counted as before. With a null `isKept` it no longer counts. */
+/**
+ * In place of whatever this visit counted as before; with a null `isKept` it no longer counts.
+ * Only a household's latest few count, kept or not, so that none can make or break the share.
+ */
 export function withVisit(
   samples: TrackSamples,
   visit: Omit<VisitSample, 'isKept'>,
   isKept: boolean | null,
 ): TrackSamples {
   const others = samples.visits.filter(({ applicationId }) => applicationId !== visit.applicationId);
-  return { ...samples, visits: isKept === null ? others : latest([...others, { ...visit, isKept }]) };
+  const all = sortBy(isKept === null ? others : [...others, { ...visit, isKept }], ['at']);
+  const surplus = all
+    .filter(({ householdId }) => householdId === visit.householdId)
+    .slice(0, -REPEAT_LIMIT.count);
+  return { ...samples, visits: latest(all.filter((one) => !surplus.includes(one))) };
 }
 
 /** Undefined while there is too little to go by. */

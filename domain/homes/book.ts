@@ -3,7 +3,8 @@ import { compact, pick, sortBy } from 'es-toolkit';
 import { REMINDER_DAYS, type Check } from '@/constants/homes';
 import type { BookEntry, CheckRecord, Home, HomeChoice } from '@/types/home';
 import { daysBetween, shiftMonths, wallClock } from '@/utils/romanianTime';
-import { isBooking, wasDone, type Job } from '../lifecycle/state';
+import { isCompletedJob } from '../lifecycle/outcomes';
+import { isBooking, type Job } from '../lifecycle/state';
 import type { Need } from '../services/choice';
 import { applianceServed, checksIn, NEVER_DONE, withAppliance, withCheck } from './checks';
 
@@ -19,7 +20,7 @@ function afterCheck(known: CheckRecord, { doneOn, installerId }: BookEntry): Che
 /** What a finished job adds to its home. Null for any other job. */
 export function afterJob(home: Home, job: Job): { home: Home; entry: BookEntry } | null {
   const { request, application } = job;
-  if (!wasDone(job) || !isBooking(application) || !request.closedAt) return null;
+  if (!isCompletedJob(job.application) || !isBooking(application) || !request.closedAt) return null;
   const { visit, installerId, conditions } = application;
   const doneOn = wallClock(min(compact([visit.at, visit.doneAt, request.closedAt]))).day;
   const appliance = applianceServed(home, request);

@@ -14,12 +14,13 @@ export function isCompletedJob(application: Application | null): boolean {
   return application?.visit?.stage === 'completed';
 }
 
-/** Null while it is not known, and for a visit that ended through no doing of the installer's. */
-export function wasVisitKept(application: Application | null): boolean | null {
+/** Null while it is not known, and for a visit that ended through no doing of the installer's. No history says who blocked. */
+export function wasVisitKept(application: Application | null, isOwnBlock: boolean): boolean | null {
   if (!application?.visit) return null;
   const { visit, history } = application;
   if (isCompletedJob(application)) return true;
-  const wasParted = history.some(({ event, by }) => event === 'called_off' && by !== 'installer');
+  const wasParted =
+    !isOwnBlock && history.some(({ event, by }) => event === 'called_off' && by !== 'installer');
   const brokeAgreedTime = visit.stage === 'called_off' && visit.at !== null && !wasParted;
   return visit.stage === 'no_show' || brokeAgreedTime ? false : null;
 }

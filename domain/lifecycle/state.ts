@@ -83,11 +83,6 @@ export function hasFailed({ visit }: Application): boolean {
   return VISIT_FAILED.some((stage) => stage === visit?.stage);
 }
 
-/** Completed on either side's word. A job that merely lapsed may never have been done. */
-export function wasDone({ application }: Job): boolean {
-  return application?.visit?.stage === 'completed';
-}
-
 /** The time that the installer must keep free. */
 export function bookedTime(application: Application | null): Date | null {
   return application?.visit?.stage === 'planned' ? application.visit.at : null;

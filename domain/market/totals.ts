@@ -1,7 +1,6 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
 import { CATEGORIES } from '@/constants/categories';
 import { DEMAND_DAYS, MARKET_WEEKS } from '@/constants/market';
-import type { Application } from '@/types/application';
 import type { Counts } from '@/types/figures';
 import type { InstallerProfile } from '@/types/installer';
 import type { Balance, MarketWeek } from '@/types/market';
@@ -9,20 +8,28 @@ import type { ServiceRequest } from '@/types/request';
 import { shiftDay, wallClock } from '@/utils/romanianTime';
 import { median, waitInMinutes } from '../figures/counts';
 import { isCompletedJob } from '../lifecycle/outcomes';
+import type { Job } from '../lifecycle/state';
 import { COUNTIES } from '../places/counties';
 
 // A mark is a few words, such as `posted RO-CJ thermal`. The market's totals count how often each was earned.
 
-/** What a request adds to the day on which it was posted. */
-export function marksOfRequest({ county, category, createdAt, answeredAt }: ServiceRequest): string[] {
+/** What a request adds to the day on which it was posted. One that was agreed directly says nothing of the market. */
+export function marksOfRequest({
+  county,
+  category,
+  createdAt,
+  answeredAt,
+  agreed,
+}: ServiceRequest): string[] {
+  if (agreed) return [];
   const posted = `posted ${county} ${category}`;
   if (!answeredAt) return [posted];
   return [posted, `answered ${county} ${category}`, `waited ${waitInMinutes(createdAt, answeredAt)}`];
 }
 
 /** What an application adds to the day on which its request was posted. */
-export function marksOfApplication(application: Application): string[] {
-  return isCompletedJob(application) ? ['completed'] : [];
+export function marksOfApplication({ request, application }: Job): string[] {
+  return isCompletedJob(application) && !request.agreed ? ['completed'] : [];
 }
 
 /** What a profile adds to the supply. */

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { CLOSING_DAYS } from '@/constants/visits';
 import { callServer } from '@/lib/server/callServer';
@@ -7,13 +8,16 @@ import { useDecision, type Decision } from '../forms/useDecision';
 /** The steps of a visit that cannot be taken back, and so ask first. */
 export function useVisitDecision(
   step: 'done' | 'no_show' | 'cannot_come',
-  { id, requestId }: Booking,
+  { id, requestId, visit }: Booking,
 ): Decision {
   const { t } = useTranslation();
   return useDecision(
     {
       title: t(`visits.questions.${step}.title`),
-      message: t(`visits.questions.${step}.message`, { days: CLOSING_DAYS.afterDone }),
+      message: compact([
+        t(`visits.questions.${step}.message`, { days: CLOSING_DAYS.afterDone }),
+        step === 'cannot_come' && visit.at && t('visits.countsAsMissed'),
+      ]).join('\n\n'),
       confirmLabel: t(`visits.questions.${step}.confirm`),
       cancelLabel: t(`visits.questions.${step}.keep`),
       destructive: step !== 'done',

@@ -17,10 +17,10 @@ export const figures = {
   seeJobs: 'See the jobs',
   record: {
     title: 'What households see on your profile',
-    answerLater: 'Your time to answer shows after {{least}} applications',
+    answerLater: 'Your time to answer shows after {{least}} applications to jobs that you were alerted to',
     keptLater: 'Your share of visits kept shows after {{least}} visits',
     rules:
-      'The time runs from the alert to your application. A visit is not kept if you did not come, or called it off once its time was agreed. The latest {{latest}} count, with at most {{repeats}} applications and {{repeats}} kept visits for one household.',
+      'The time runs from the alert to your application. A visit is not kept if you did not come, or called it off once its time was agreed. The latest {{latest}} count, with at most {{repeats}} applications and {{repeats}} visits for one household.',
   },
   wait: {
     minutes: '{{count}} min',
@@ -79,7 +79,10 @@ export const figures = {
         'Requests are grouped by the week in which they were posted, from Monday. Recent ones are still under way.',
       spoken: 'Week of {{date}}: {{value}}',
       nothing: 'no data',
-      posted: { title: 'Requests posted', hint: 'Including those cancelled since.' },
+      posted: {
+        title: 'Requests posted',
+        hint: 'With those cancelled since, and without those agreed directly.',
+      },
       answered: { title: 'Requests answered', hint: 'They had at least one application.' },
       wait: {
         title: 'Time to the first application',

@@ -2,6 +2,7 @@ export const publicPage = {
   services: 'Services',
   request: 'Request this installer in the app',
   open: 'See the profile in the app',
+  noApp: 'No app yet?',
   allReviews: 'See all reviews in the app',
   replyInApp: 'The installer’s reply is in the app.',
   gone: {

@@ -67,6 +67,7 @@ export const visits = {
     hint: 'One tap tells the household.',
     minutes: '{{minutes}} min',
   },
+  countsAsMissed: 'It lowers the share of visits kept on your profile.',
   questions: {
     done: {
       title: 'Is the work done?',

@@ -22,10 +22,10 @@ export const figures = {
   seeJobs: 'Vezi lucrările',
   record: {
     title: 'Ce văd clienții pe profil',
-    answerLater: 'Timpul de răspuns apare după {{least}} oferte',
+    answerLater: 'Timpul de răspuns apare după {{least}} oferte la lucrări despre care v-am anunțat',
     keptLater: 'Procentul de vizite respectate apare după {{least}} vizite',
     rules:
-      'Timpul se măsoară de la notificare până la ofertă. O vizită e nerespectată dacă nu ați venit sau ați anulat-o după ce ora era stabilită. Contează ultimele {{latest}}, cu cel mult {{repeats}} oferte și {{repeats}} vizite respectate la același client.',
+      'Timpul se măsoară de la notificare până la ofertă. O vizită e nerespectată dacă nu ați venit sau ați anulat-o după ce ora era stabilită. Contează ultimele {{latest}}, cu cel mult {{repeats}} oferte și {{repeats}} vizite la același client.',
   },
   wait: {
     minutes: '{{count}} min',
@@ -86,7 +86,10 @@ export const figures = {
         'Cererile sunt grupate după săptămâna publicării, care începe luni. Cele recente sunt încă în desfășurare.',
       spoken: 'Săptămâna din {{date}}: {{value}}',
       nothing: 'fără date',
-      posted: { title: 'Cereri publicate', hint: 'Inclusiv cele anulate între timp.' },
+      posted: {
+        title: 'Cereri publicate',
+        hint: 'Inclusiv cele anulate între timp, fără cele stabilite direct.',
+      },
       answered: { title: 'Cereri cu ofertă', hint: 'Au primit cel puțin o ofertă.' },
       wait: {
         title: 'Timp până la prima ofertă',

@@ -2,6 +2,7 @@ export const publicPage = {
   services: 'Servicii',
   request: 'Cere o ofertă în aplicație',
   open: 'Vezi profilul în aplicație',
+  noApp: 'Nu aveți aplicația?',
   allReviews: 'Vezi toate recenziile în aplicație',
   replyInApp: 'Răspunsul meșterului este în aplicație.',
   gone: {

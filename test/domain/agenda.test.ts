@@ -243,6 +243,7 @@ describe('pages', () => {
     ['answer', true, visit(15, { proposal: { at: hour(17), by: 'household' } }), true],
     ['assign', true, visit(15), true],
     ['on_my_way', false, visit(15, { technician: team(1)[0] }), true],
+    ['propose', false, visit(100), false],
     ['on_my_way', true, visit(8), false],
     ['done', true, visit(7, { arrivesAt: hour(7) }), true],
     ['done', true, visit(1), false],

@@ -67,7 +67,11 @@ test('old misses drop out of the latest fifty visits, in whatever order they wer
   const after = (visits: number) =>
     range(visits - 1, -1, -1).reduce(
       (sofar, index) =>
-        withVisit(sofar, { applicationId: `${index}`, at: addMinutes(START, index) }, index >= 5),
+        withVisit(
+          sofar,
+          { applicationId: `${index}`, householdId: `${index}`, at: addMinutes(START, index) },
+          index >= 5,
+        ),
       NO_SAMPLES,
     );
   expect([4, 5, 50, 55].map((visits) => trackRecordOf(after(visits))?.keptPercent)).toEqual([

@@ -143,7 +143,9 @@ describe('technicians', () => {
     const [booked, open] = [await jobIn('scheduled', cast), await jobIn('open', cast)];
     const tries = async () => [await refusalOf(agenda.assign(booked, 'Dan')), await applyUnaware(open)];
 
+    await agenda.assign(booked, 'Sorin');
     await call(installer, 'saveProfile', { ...installer.profile, isCompany: false });
+    expect((await storedApplication(booked.application)).visit.technician).toBeNull();
     expect(await tries()).toEqual(['technician_unknown', 'time_just_taken']);
     await call(installer, 'saveProfile', installer.profile);
     expect(await tries()).toEqual(['not refused', 'not refused']);

@@ -110,6 +110,14 @@ test('the share of visits kept cannot be pumped, and a withdrawn no-show gives t
   await hire(ana, ioan);
   await call(ana, 'blockPerson', { userId: ioan.id });
   expect([await keptPercent(), (await profile()).completedJobs]).toEqual([83, 5]);
+
+  const dan = await addUser();
+  await hire(dan, ioan);
+  await call(ioan, 'blockPerson', { userId: dan.id });
+  expect(await keptPercent()).toBe(71);
+  const foe = await addUser();
+  for (let count = 0; count < 4; count += 1) await failToCome(foe);
+  expect(await keptPercent()).toBe(56);
 });
 
 test('figures are exported, go with the account, and do not come back', async () => {

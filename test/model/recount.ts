@@ -42,12 +42,14 @@ export async function wrongFigures() {
   ]);
   if (dayOf(new Date()) !== dayOf(now)) return wrongFigures();
 
-  const jobs = requests.map(({ id, county, category, createdAt }) => {
-    const own = applications.filter(({ requestId }) => requestId === id);
-    const wait = Math.min(...own.map((one) => one.createdAt - createdAt));
-    const isCompleted = own.some(({ visit }) => visit?.stage === 'completed');
-    return { cell: `${county} ${category}`, createdAt, wait, isAnswered: own.length > 0, isCompleted };
-  });
+  const jobs = requests
+    .filter(({ agreed }) => !agreed)
+    .map(({ id, county, category, createdAt }) => {
+      const own = applications.filter(({ requestId }) => requestId === id);
+      const wait = Math.min(...own.map((one) => one.createdAt - createdAt));
+      const isCompleted = own.some(({ visit }) => visit?.stage === 'completed');
+      return { cell: `${county} ${category}`, createdAt, wait, isAnswered: own.length > 0, isCompleted };
+    });
   const countedWeeks = range(7, -1, -1).map((weeksAgo) => {
     const monday = daysBefore(mondayOf(now), 7 * weeksAgo);
     const posted = jobs.filter(({ createdAt }) => mondayOf(createdAt) === monday);

@@ -85,7 +85,7 @@ export function confirmForm(request: ServiceRequest, diary: Diary, language: Lan
     submitLabel: t('homes.agreed.confirm', {
       time: formatterFor(language, now).moment(request.windowStart).toLowerCase(),
     }),
-    warning: clash ? t(`jobs.apply.clashes.${clash.kind}`) : undefined,
+    warning: clash ? clashWords(clash, t) : undefined,
     inputs: [{ type: 'hidden', name: 'agreedAt', value: request.windowStart.toISOString() }],
     otherwise: declining(request, t),
   };

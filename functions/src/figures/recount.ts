@@ -45,8 +45,7 @@ export function recountRequest(work: Work, before: ServiceRequest | null, after:
 type Applied = { request: ServiceRequest; application: Application };
 
 export function recountApplication(work: Work, before: Applied | null, after: Applied): void {
-  const inMarket = ({ request, application }: Applied): Share =>
-    onDayOf(request, marksOfApplication(application));
+  const inMarket = (job: Applied): Share => onDayOf(job.request, marksOfApplication(job));
   const inFigures = ({ application }: Applied): Share =>
     inMonthOf(application.installerId, application.createdAt, figuresOf(application));
   replaceShare(work, before && inMarket(before), inMarket(after));

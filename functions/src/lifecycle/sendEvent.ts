@@ -138,7 +138,9 @@ export async function sendEvent(work: Work, read: Job, event: JobEvent): Promise
     updateRivals(work, before.request, request),
     updateDiary(work, before.application, application),
     updateBook(work, before, outcome.job),
-    updateTrackRecord(work, before.application, application),
+    updateTrackRecord(work, before.application, application, {
+      isOwnBlock: event.type === 'separate' && event.blocker === 'installer',
+    }),
   ]);
   return request !== before.request || application !== before.application;
 }

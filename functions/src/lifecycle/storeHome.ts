@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { afterJob } from '@/domain/homes/book';
 import { remindOnOf } from '@/domain/homes/checks';
-import { wasDone, type Job } from '@/domain/lifecycle/state';
+import { isCompletedJob } from '@/domain/lifecycle/outcomes';
+import type { Job } from '@/domain/lifecycle/state';
 import type { Home } from '@/types/home';
 import { wallClock } from '@/utils/romanianTime';
 import { table } from '../platform/collections';
@@ -36,10 +37,14 @@ export async function updateBook(work: Work, before: Job, job: Job): Promise<voi
     ...(application?.paid && { lei: application.paid.lei }),
   }));
   if (!homeId) return;
-  if (wasDone(job) && !wasDone(before)) {
+  if (isCompletedJob(job.application) && !isCompletedJob(before.application)) {
     const home = await work.read(table('homes').doc(homeId));
     if (home?.householdId === job.request.householdId) storeHome(work, enterInBook(work, home, job));
-  } else if (wasDone(job) && !isEqual(was, is) && (await work.read(table('bookEntries').doc(id)))) {
+  } else if (
+    isCompletedJob(job.application) &&
+    !isEqual(was, is) &&
+    (await work.read(table('bookEntries').doc(id)))
+  ) {
     work.update(table('bookEntries').doc(id), { ...is });
   }
 }

@@ -1,5 +1,6 @@
 import { isEqual, omit, uniq } from 'es-toolkit';
 import { REPEAT_LIMIT } from '@/constants/moderation';
+import { quietUntil } from '@/domain/alerts/timing';
 import { waitInMinutes } from '@/domain/figures/counts';
 import { NO_SAMPLES, trackRecordOf, withAnswer, withVisit } from '@/domain/figures/trackRecord';
 import { wasVisitKept } from '@/domain/lifecycle/outcomes';
@@ -25,7 +26,7 @@ export async function changeTrackRecord(
   ]);
   if (!profile) return;
   const samples = change(before);
-  const householdIds = uniq(samples.answers.map(({ householdId }) => householdId));
+  const householdIds = uniq([...samples.answers, ...samples.visits].map(({ householdId }) => householdId));
   if (!isEqual(samples, before)) work.set(ref, { ...samples, installerId, householdIds });
   const trackRecord = trackRecordOf(samples);
   const after = {
@@ -36,29 +37,41 @@ export async function changeTrackRecord(
   if (!isEqual(after, profile)) await storeProfile(work, profile, after);
 }
 
+/** From when the alert could reach them. Whoever found the job in the list was not asked, and so has none. */
+async function minutesToAnswer(
+  work: Work,
+  { installerId: userId, requestId, createdAt }: Application,
+): Promise<number | undefined> {
+  const [alert, user] = await Promise.all([
+    work.read(alertRef({ userId, kind: 'new_request', targetId: requestId }, createdAt)),
+    work.read(table('users').doc(userId)),
+  ]);
+  if (!alert || !user || alert.about?.lead?.agreed) return undefined;
+  const heldUntil = quietUntil(user.alerts, alert.createdAt);
+  return waitInMinutes(heldUntil && heldUntil < createdAt ? heldUntil : alert.createdAt, createdAt);
+}
+
 /** What a new application, or the end of its visit, means for its installer's profile. */
 export async function updateTrackRecord(
   work: Work,
   before: Application | null,
   application: Application | null,
-  { countsJob }: { countsJob: boolean } = { countsJob: true },
+  { countsJob = true, isOwnBlock = false } = {},
 ): Promise<void> {
-  const wasKept = wasVisitKept(application);
-  const hasEnded = wasKept !== wasVisitKept(before);
+  const isKept = wasVisitKept(application, isOwnBlock);
+  const hasEnded = isKept !== wasVisitKept(before, isOwnBlock);
   if (!application?.householdId || (before && !hasEnded)) return;
-  const { id: applicationId, requestId, installerId, householdId, createdAt: at } = application;
-  const [alert, earlier] = await Promise.all([
-    // Whoever found the job in the list was not asked, and so was neither quick nor slow to answer.
-    !before && work.read(alertRef({ userId: installerId, kind: 'new_request', targetId: requestId }, at)),
-    wasKept && recentJobs(work, householdId, installerId),
+  const { id: applicationId, installerId, householdId, createdAt: at } = application;
+  const sample = { applicationId, householdId, at };
+  const [minutes, earlier] = await Promise.all([
+    !before && minutesToAnswer(work, application),
+    countsJob && isKept && recentJobs(work, householdId, installerId),
   ]);
-  // Or one friend could make a newcomer look like a veteran in an evening.
-  const isKept = earlier && (earlier[installerId] ?? 0) >= REPEAT_LIMIT.count ? null : wasKept;
   const change = (samples: TrackSamples): TrackSamples => {
-    const answered = alert
-      ? withAnswer(samples, { applicationId, at, householdId, minutes: waitInMinutes(alert.createdAt, at) })
-      : samples;
-    return hasEnded ? withVisit(answered, { applicationId, at }, isKept) : answered;
+    const answered = minutes ? withAnswer(samples, { ...sample, minutes }) : samples;
+    return hasEnded ? withVisit(answered, sample, isKept) : answered;
   };
-  await changeTrackRecord(work, installerId, change, Number(countsJob && isKept === true));
+  // Or one friend could make a newcomer look like a veteran in an evening.
+  const isNewJob = earlier && (earlier[installerId] ?? 0) < REPEAT_LIMIT.count;
+  await changeTrackRecord(work, installerId, change, isNewJob ? 1 : 0);
 }

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { CollectionReference, Query } from 'firebase-admin/firestore';
 import { MARKET_PAGE_SIZE } from '@/constants/market';
 import { installerName } from '@/domain/accounts/names';
@@ -48,11 +48,16 @@ async function soleInstaller(
 async function installersToPhone(work: Work, request: ServiceRequest): Promise<InstallerToPhone[]> {
   const { householdId, category } = request;
   if (!householdId || category === 'unknown') return [];
-  const [blocked, { failed }] = await Promise.all([
+  const [blocked, { failed }, applications] = await Promise.all([
     blockedEitherWay(work, householdId),
     installersBefore(work, request),
+    request.answeredAt ? work.list(table('applications').where('requestId', '==', request.id)) : [],
   ]);
-  const search = toPhoneSearch({ ...request, category }, new Set([...blocked, ...failed]), work.now);
+  const out = compact([
+    ...applications.map(({ installerId }) => installerId),
+    request.declinedAt && request.targetInstallerId,
+  ]);
+  const search = toPhoneSearch({ ...request, category }, new Set([...blocked, ...failed, ...out]), work.now);
   const found = request.onlyTarget
     ? await soleInstaller(work, request, blocked)
     : await searchDirectory(directoryReader, search);

@@ -11,6 +11,7 @@ import { saveProfileSchema } from '@/domain/profiles/schema';
 import { ratingFrom, STARS } from '@/domain/reviews/ratings';
 import type { InactiveRange, InstallerProfile } from '@/types/installer';
 import { wallClock } from '@/utils/romanianTime';
+import { followCompanySwitch } from '../agenda/followAgenda';
 import { storeProfile } from '../directory/storeProfile';
 import { liveApplicationsOf } from '../lifecycle/liveJobs';
 import { sendToEach } from '../lifecycle/sendEvent';
@@ -107,6 +108,7 @@ export const saveProfile = transactionCall(
       }),
       storeProfile(work, before, after),
       followPageSwitch(work, before, after),
+      before && followCompanySwitch(work, before, after),
       before && pauseOfferedTimes(work, before, after),
       !isEqual(before && pick(before, MATCHED_BY), pick(after, MATCHED_BY)) && takeFreePlaces(work, after),
     ]);

@@ -142,7 +142,7 @@ export const PERSONAL_DATA: Rows = {
           single: true,
           view: ({ answers, visits }) => ({
             answers: answers.map((one) => omit(one, ['householdId'])),
-            visits,
+            visits: visits.map((one) => omit(one, ['householdId'])),
           }),
         },
         erased: 'deleted',
@@ -151,10 +151,10 @@ export const PERSONAL_DATA: Rows = {
         field: 'householdIds',
         among: true,
         role: 'household',
-        // The answers go whole, or a friend could earn the installer more of them by starting again.
+        // They go whole, or a friend could earn the installer more of them by starting again.
         erased: (work, { installerId }, _, { userId }) =>
           changeTrackRecord(work, installerId, (samples) => ({
-            ...samples,
+            visits: samples.visits.filter(({ householdId }) => householdId !== userId),
             answers: samples.answers.filter(({ householdId }) => householdId !== userId),
           })),
       },

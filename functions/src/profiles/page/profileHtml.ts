@@ -4,11 +4,11 @@ import { formatPhone } from '@/domain/input/phones';
 import { availabilityBadges, trackRecordText } from '@/domain/profiles/words';
 import type { PageReview } from '@/types/installer';
 import type { Link } from '../../email/frame';
-import { documentHtml, footerHtml, WORDMARK } from '../../pages/document';
+import { documentHtml, footerHtml, linkHtml, WORDMARK } from '../../pages/document';
 import type { Html } from '../../pages/form';
 import { authorisationPills, cardsHtml, line, pillRow } from './cards';
 import { headHtml } from './head';
-import { photoAddress, profileInApp, requestInApp } from './links';
+import { photoAddress, profileInApp, requestInApp, storeLinks } from './links';
 import { reviewsHtml } from './reviews';
 import type { Reader, Shown } from './shown';
 import { PROFILE_STYLE } from './style';
@@ -52,6 +52,7 @@ function headerHtml(shown: Shown, reader: Reader): Html {
     ${line(answers, 'meta')} ${line(kept, 'meta')}
     ${pillRow([...availabilityBadges(shown, clock, t, format), ...authorisationPills(shown, reader).seen])}
     ${actionsHtml(shown, reader)}
+    <p class="meta">${t('publicPage.noApp')} ${storeLinks().map((link) => linkHtml(link, 'link'))}</p>
   </header>`;
 }
 

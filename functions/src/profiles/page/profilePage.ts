@@ -61,7 +61,6 @@ async function showSheet(c: PageContext, shown: Shown, reader: Reader): Promise<
 async function showProfile(c: PageContext, shown: Shown, reader: Reader): Promise<Response> {
   const reviews = (await table('pageReviews').doc(shown.userId).get()).data()?.newest ?? [];
   const links = [
-    ...storeLinks(),
     { label: reader.t('legal.privacy.title'), url: pageUrl('privacyPage', reader.language) },
     // Without whatever a social network has added to the address.
     otherLanguage(c, { id: shown.userId }),
