@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { subHours } from 'date-fns/subHours';
-import { cloneDeepWith } from 'es-toolkit';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
 import { shortName } from '@/domain/accounts/names';
@@ -26,11 +24,6 @@ export const CLUJ = { placeId: 681290, lat: 46.7667, lng: 23.6 };
 /** A Romanian clock time, some days from today. */
 export function daysFromNow(days: number, time: string): Date {
   return instantAt(shiftDay(wallClock(new Date()).day, days), time);
-}
-
-/** The same, with every time in it moved back. */
-export function earlierBy<T>(hours: number, document: T): T {
-  return cloneDeepWith(document, (value) => (value instanceof Date ? subHours(value, hours) : undefined));
 }
 
 export function sampleUser(fields: Partial<User> = {}): User {

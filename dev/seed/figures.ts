@@ -122,13 +122,12 @@ function addTrackRecord(work: Work, installerId: string, jobs: PastJob[]): Promi
     jobs.reduce((samples, { household, request, applications }) => {
       const own = applications.find((one) => one.installerId === installerId);
       if (!own) return samples;
-      const sample = { applicationId: own.id, at: own.createdAt };
+      const sample = { applicationId: own.id, householdId: household.id, at: own.createdAt };
       const answer = {
         ...sample,
-        householdId: household.id,
         minutes: waitInMinutes(request.createdAt, own.createdAt),
       };
-      return withVisit(withAnswer(samples, answer), sample, wasVisitKept(own));
+      return withVisit(withAnswer(samples, answer), sample, wasVisitKept(own, false));
     }, stored),
   );
 }

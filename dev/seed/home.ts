@@ -1,28 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { subMonths } from 'date-fns/subMonths';
+import { takeBackAlert } from '@/functions/src/alerts/notify';
 import { changeEach } from '@/functions/src/platform/changeEach';
 import { table } from '@/functions/src/platform/collections';
 import type { User } from '@/types/user';
 import { shiftMonths, wallClock } from '@/utils/romanianTime';
+import { backdateJob } from '../backdate';
 import { builtFunctions } from '../builtFunctions';
 import { handlerCaller } from '../callHandler';
-import { earlierBy } from '../sampleDocuments';
 
 const call = handlerCaller(builtFunctions);
 
 /** Moves a completed check 23 months back, and saves its address as a home. The next check is then a month away. */
 export async function addHome(household: User, door: object, checkId: string): Promise<void> {
   const hours = differenceInHours(new Date(), subMonths(new Date(), 23));
-  const job = [
-    table('requests').where('id', '==', checkId),
-    table('applications').where('requestId', '==', checkId),
-  ];
-  for (const rows of job)
-    await changeEach<object>(rows, (work, row, ref) => work.set(ref, earlierBy(hours, row)));
-  await changeEach(table('notifications').where('targetId', '==', checkId), (work, _, ref) =>
-    work.delete(ref),
+  await changeEach(table('requests').where('id', '==', checkId), (work, request) =>
+    backdateJob(work, request, hours),
   );
+  await changeEach(table('notifications').where('targetId', '==', checkId), takeBackAlert);
 
   const [homeId, gas] = [randomUUID(), randomUUID()];
   await call(household, 'saveHome', { ...door, id: homeId, label: 'Acasă' });

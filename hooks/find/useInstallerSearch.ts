@@ -13,7 +13,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { answerAmong } from '@/domain/directory/ranking';
 import { searchDirectory } from '@/domain/directory/search';
-import { findSearch, rowsToSave } from '@/domain/find/search';
+import { findSearch, NO_FILTERS, rowsToSave } from '@/domain/find/search';
 import { distanceKm } from '@/domain/places/distance';
 import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
@@ -108,7 +108,8 @@ export function useInstallerSearch(
     origin &&
     distanceKm(last.origin, origin) <= SAME_ORIGIN_KM &&
     last.pageSize >= pageSize &&
-    isEqual(last.filters, filters);
+    // What was kept has lost the filters that are undefined.
+    isEqual({ ...NO_FILTERS, ...last.filters }, { ...NO_FILTERS, ...filters });
   const ids = foundIds ?? (isRepeat || !isOnline ? saved?.ids : undefined);
   const rows = useMemo(
     () =>

@@ -1,4 +1,4 @@
-import { earlierBy } from '@/dev/sampleDocuments';
+import { backdateJob } from '@/dev/backdate';
 import type { Job } from '@/domain/lifecycle/state';
 import { expireRequests, remindOfVisits, remindToComplete } from '@/functions/src/lifecycle/clock';
 import { jobOfRequest } from '@/functions/src/lifecycle/readJob';
@@ -25,12 +25,7 @@ export function ageJob({ id }: Stored, hoursFor: number | ((job: Job) => number)
     const request = await work.read(table('requests').doc(id));
     const hours =
       typeof hoursFor === 'number' ? hoursFor : request && hoursFor(await jobOfRequest(work, request));
-    if (!hours) return;
-    const applications = await work.list(table('applications').where('requestId', '==', id));
-    const contact = await work.read(contactRef(id));
-    work.set(table('requests').doc(id), earlierBy(hours, request));
-    if (contact) work.set(contactRef(id), earlierBy(hours, contact));
-    for (const one of applications) work.set(table('applications').doc(one.id), earlierBy(hours, one));
+    if (hours) await backdateJob(work, request, hours);
   });
 }
 

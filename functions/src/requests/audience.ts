@@ -7,7 +7,7 @@ import { matchingSearch, takesRequests } from '@/domain/requests/matching';
 import type { Alert } from '@/types/alert';
 import type { InstallerProfile } from '@/types/installer';
 import type { Point } from '@/types/place';
-import { alertAfresh, notify } from '../alerts/notify';
+import { alertAfresh, notify, takeBackAlert } from '../alerts/notify';
 import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
 import { table } from '../platform/collections';
@@ -94,7 +94,7 @@ export async function alertAudience(
   held: Alert[] = [],
 ): Promise<void> {
   const request = publicContent(input);
-  for (const { id, userId } of held) if (!audience.has(userId)) work.delete(table('notifications').doc(id));
+  for (const alert of held) if (!audience.has(alert.userId)) takeBackAlert(work, alert);
   for (const [userId, { installer, kind, place }] of audience) {
     const lead = leadFor(installer, request, { place, since: work.now, now: work.now });
     const own = held.find((alert) => alert.userId === userId);
