@@ -2,5 +2,6 @@
 export const LOGINS = {
   household: 'maria@vinemesterul.example',
   installer: 'ioan@vinemesterul.example',
+  company: 'termo@vinemesterul.example',
   moderator: 'ana@vinemesterul.example',
 };

@@ -4,6 +4,7 @@ import { firestore } from '@/functions/src/platform/firebase';
 import { Random } from '../random';
 import { CLUJ } from '../sampleDocuments';
 import { clearData } from '../stack/clearData';
+import { fillAgendas } from './agenda';
 import { Country } from './country';
 import { seedFigures } from './figures';
 import { addCast, playStory } from './story';
@@ -39,5 +40,6 @@ export async function seedDemo(): Promise<void> {
   await rebuildDirectory();
   await seedFigures(random, households, cast);
   await playStory(cast);
+  await fillAgendas(cast);
   await marker.set({ at: new Date() });
 }

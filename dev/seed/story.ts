@@ -42,10 +42,16 @@ export async function addCast(country: Country, reviewers: User[]): Promise<Cast
     phone: '+40700000003',
     moderator: true,
   });
-  await Promise.all([maria, ioan, ana].map(createAccount));
+  const company = sampleUser({
+    role: 'installer',
+    displayName: 'Sorin Crișan',
+    email: LOGINS.company,
+    phone: '+40700000004',
+  });
+  await Promise.all([maria, ioan, ana, company].map(createAccount));
 
   const cluj = knownPlace(CLUJ.placeId);
-  const [company, rival] = [country.addPerson('installer'), country.addPerson('installer')];
+  const rival = country.addPerson('installer');
   [ioan, company, rival].forEach((user, index) =>
     country.addInstaller(user, cluj, reviewers.slice(0, [19, 86, 7][index]), {
       categories: ['thermal', 'sanitary'],

@@ -8,7 +8,7 @@ import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
 import { sharing } from './tours/sharing';
 import { unansweredFind, unansweredHousehold, unansweredInstaller } from './tours/unanswered';
-import { householdVisits, installerVisits } from './tours/visits';
+import { companyAgenda, householdVisits, installerVisits } from './tours/visits';
 
 /** Every screen, sheet and dialog, for the screenshots and the accessibility test alike. */
 export const TOURS = [
@@ -21,6 +21,7 @@ export const TOURS = [
   installer,
   householdVisits,
   installerVisits,
+  companyAgenda,
   homes,
   confirming,
   householdTalk,
