@@ -1,24 +1,68 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { BuildOptions } from 'esbuild';
+import type { BuildOptions, Plugin } from 'esbuild';
 import manifest from '@/functions/package.json';
 import type { Environment } from '@/types/settings';
 import { ROOT, serverGateways } from './gateways';
 
-/** Bundles the functions with the shared rules and the chosen gateways into `<folder>/lib`. */
-export function functionsBuild(
-  env: Environment,
-  folder: string,
-  entryPoint = 'functions/src/index.ts',
-): BuildOptions {
+const SOURCE = path.join(ROOT, 'functions/src');
+const INDEX = path.join(SOURCE, 'index.ts');
+
+/** Bundles all the functions as one, with the shared rules and the chosen gateways, into `<folder>/lib`. */
+export function singleBundle(env: Environment, folder: string, entryPoint = INDEX): BuildOptions {
   return {
     absWorkingDir: ROOT,
-    entryPoints: [entryPoint],
-    outfile: path.join(folder, manifest.main),
+    entryPoints: { index: entryPoint },
+    outdir: path.join(folder, path.dirname(manifest.main)),
     bundle: true,
     platform: 'node',
     target: 'node20',
     sourcemap: true,
+    sourcesContent: false,
     external: Object.keys(manifest.dependencies),
     alias: serverGateways(env),
+    // Data stays in files of its own, which Node reads faster than code, and only when they are needed.
+    loader: { '.json': 'copy' },
+    assetNames: '[name]',
+  };
+}
+
+/** By the name of each export of the index, a module that exports it alone. */
+function moduleOfEach(): Record<string, string> {
+  const statements = readFileSync(INDEX, 'utf8').match(/^export [^;]+/gm) ?? [];
+  return Object.fromEntries(
+    statements.flatMap((statement) => {
+      const [, list, from] = /^export \{(.+)\} (from .+)$/s.exec(statement) ?? [];
+      const exported = list?.match(/\w+( as \w+)?/g);
+      if (!exported) throw new Error(`${INDEX} must name each function: ${statement}`);
+      return exported.map((one) => [one.split(' ').at(-1), `export { ${one} } ${from};`]);
+    }),
+  );
+}
+
+/** What is deployed: `main.ts`, and the bundles that it chooses from, so that an instance loads only its own function. */
+export function functionsBuild(env: Environment, folder: string): BuildOptions {
+  const modules = moduleOfEach();
+  const oneFunction: Plugin = {
+    name: 'one-function',
+    setup(build) {
+      build.onResolve({ filter: /^function:/ }, (entry) => ({
+        path: entry.path.replace('function:', ''),
+        namespace: 'function',
+      }));
+      build.onLoad({ filter: /./, namespace: 'function' }, (entry) => ({
+        contents: modules[entry.path],
+        resolveDir: SOURCE,
+      }));
+    },
+  };
+  return {
+    ...singleBundle(env, folder),
+    entryPoints: {
+      ...Object.fromEntries(Object.keys(modules).map((name) => [name, `function:${name}`])),
+      all: INDEX,
+      index: path.join(SOURCE, 'main.ts'),
+    },
+    plugins: [oneFunction],
   };
 }

@@ -9,6 +9,7 @@ import { useAccount } from '@/hooks/accounts/useAccount';
 import { useApplying } from '@/hooks/applications/useApplicationActions';
 import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useAction } from '@/hooks/forms/useAction';
+import { useWake } from '@/hooks/forms/useWake';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useDiary } from '@/hooks/visits/useDiary';
@@ -31,6 +32,7 @@ export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactE
   const [isGreeting, setIsGreeting] = useState(false);
   const diary = useDiary(request.id);
   const { greeting, usualConditions, send } = useApplying();
+  useWake('applyToRequest');
   const [time = request.windowEnd] = suggestedTimes(request, diary ?? EMPTY_DIARY, useNow());
   const message = earlier?.message ?? greeting;
   const conditions = earlier ? earlier.conditions : usualConditions;

@@ -9,6 +9,7 @@ import { EMPTY_DIARY } from '@/domain/visits/diary';
 import { suggestedTimes } from '@/domain/visits/suggestions';
 import { useApplying } from '@/hooks/applications/useApplicationActions';
 import { useForm } from '@/hooks/forms/useForm';
+import { useWake } from '@/hooks/forms/useWake';
 import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
@@ -42,6 +43,7 @@ export function ApplySheet({ requestId, window, editing, earlier, onClose }: App
   const times = suggestedTimes(window, useDiary(requestId) ?? EMPTY_DIARY, now);
   const terms = editing ?? earlier;
   const { greeting, usualConditions, send, edit } = useApplying();
+  useWake(editing ? 'editApplication' : 'applyToRequest');
   const { withMaterials, callOutLei, warrantyMonths } = terms ? (terms.conditions ?? {}) : usualConditions;
   const initialValues = {
     proposedAt: editing?.proposedAt ?? times[0] ?? window.windowEnd,

@@ -6,7 +6,7 @@ import { once } from 'es-toolkit';
 import { context } from 'esbuild';
 import manifest from '@/functions/package.json';
 import { readServerSettings, SECRET_NAMES } from '@/functions/src/platform/settings';
-import { functionsBuild } from '@/scripts/functionsBuild';
+import { singleBundle } from '@/scripts/functionsBuild';
 import { ROOT } from '@/scripts/gateways';
 import { fail, hasEnded, onShutdown, startProcess } from './processes';
 import { folderOf, LOOPBACK, type Stack } from './stack';
@@ -24,7 +24,7 @@ async function buildFunctions(folder: string, entryPoint?: string): Promise<void
     path.join(folder, '.secret.local'),
     SECRET_NAMES.map((name) => `${name}=${process.env[name]}\n`).join(''),
   );
-  const build = await context(functionsBuild(process.env, folder, entryPoint));
+  const build = await context(singleBundle(process.env, folder, entryPoint));
   onShutdown(() => build.dispose());
   await build.rebuild();
   await build.watch();

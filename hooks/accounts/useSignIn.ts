@@ -11,6 +11,7 @@ import { keepForSignIn, usePendingSignIn } from '@/lib/accounts/pendingSignIn';
 import { signedInUid, useSession } from '@/lib/accounts/session';
 import type { SignUp } from '@/types/user';
 import { withinTime } from '@/utils/timeout';
+import { useWake } from '../forms/useWake';
 
 type Progress = {
   step: 'identifier' | 'code' | 'signUp';
@@ -48,6 +49,7 @@ export function useSignIn(): SignIn {
     code: '',
   };
   const { identifier } = progress;
+  useWake(progress.step === 'identifier' ? 'requestCode' : 'verifyCode');
 
   const verify = async (code: string, signUp = progress.lapsed?.signUp): Promise<void> => {
     try {

@@ -10,6 +10,7 @@ import { refusalOf } from '@/lib/server/errors';
 import { showError, showToast } from '@/lib/ui/toast';
 import { useAutosave } from '../forms/useAutosave';
 import { useForm, type Form } from '../forms/useForm';
+import { useWake } from '../forms/useWake';
 import { useOutbox } from './useOutbox';
 import { useLastDoorstep } from './useRequestDraft';
 type DraftForm = Form<RequestDraft> & { drop(way: 'discard' | 'forget'): Promise<void> };
@@ -23,6 +24,7 @@ export function useRequestForm(
   const { t } = useTranslation();
   const { outbox, sendingIds } = useOutbox();
   const [, rememberDoorstep] = useLastDoorstep();
+  useWake(call);
 
   const form: Form<RequestDraft> = useForm({
     initialValues: draft,

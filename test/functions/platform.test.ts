@@ -1,8 +1,11 @@
 import { object, string } from 'yup';
+import { WAKE_SUFFIX } from '@/constants/calls';
 import { transactionCall } from '@/functions/src/platform/calls';
 import { table } from '@/functions/src/platform/collections';
+import { firestore } from '@/functions/src/platform/firebase';
 import { refusal } from '@/functions/src/platform/refusal';
 import { readServerSettings } from '@/functions/src/platform/settings';
+import { callPath } from '@/utils/callPath';
 import { refusalOf } from '../support/calls';
 import { addUser } from '../support/data';
 
@@ -14,8 +17,18 @@ const rename = transactionCall(
   },
 );
 
-const attempt = (user, data) =>
-  refusalOf(rename.run({ data, auth: { uid: user.id, token: { role: user.role } } }));
+const attempt = (user, data, path = '/') =>
+  refusalOf(rename.run({ data, auth: { uid: user.id, token: { role: user.role } }, rawRequest: { path } }));
+
+async function post(path: string) {
+  const headers = { 'content-type': 'application/json' };
+  const response = await fetch(`${process.env.FUNCTIONS_URL}/${path}`, {
+    method: 'POST',
+    headers,
+    body: '{"data":{}}',
+  });
+  return response.json();
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,6 +41,28 @@ test('a refused call writes nothing, yet counts toward the hourly limit', async 
 
   expect(reasons).toEqual(['not_found', 'invalid_input', 'not_found', 'too_many_calls']);
   expect((await table('users').doc(user.id).get()).data()).toEqual(user);
+});
+
+test('waking a function connects it once, and reads, changes and counts nothing', async () => {
+  const user = await addUser();
+  const [opened, committed] = [jest.spyOn(firestore, 'collection'), jest.spyOn(firestore, 'batch')];
+  for (let wakes = 0; wakes < 5; wakes++)
+    expect(await attempt(user, { to: 'Ana' }, WAKE_SUFFIX)).toBe('not refused');
+
+  expect(opened).not.toHaveBeenCalled();
+  expect(committed).toHaveBeenCalledTimes(1);
+  expect((await table('users').doc(user.id).get()).data()).toEqual(user);
+  expect(await attempt(user, { to: 'Ana' })).toBe('not refused');
+});
+
+test('at its address, a call that shares a function answers, refuses and wakes like any other', async () => {
+  expect(await post(callPath('readClock'))).toEqual({ result: { now: expect.any(Number) } });
+  for (const name of ['listJobs', 'postRequest']) {
+    expect((await post(callPath(name))).error.details.reason).toBe('signed_out');
+    expect(await post(callPath(name) + WAKE_SUFFIX)).toEqual({ result: null });
+  }
+  for (const path of ['calls', 'calls/postRequest', 'calls/constructor'])
+    expect((await post(path)).error.status).toBe('NOT_FOUND');
 });
 
 test.each([

@@ -80,7 +80,7 @@ test('a deployment exports the apps, takes its steps in order, and passes secret
   expect(bundles).toHaveLength(2);
   for (const file of [
     DEPLOYED_SETTINGS,
-    'functions/lib/index.js',
+    'functions/lib/all.js',
     ...bundles.map((bundle) => `.run/release/${bundle}`),
   ]) {
     expect(secrets.filter((name) => readFileSync(file, 'utf8').includes(releaseSettings[name]))).toEqual([]);

@@ -1,5 +1,7 @@
+import { SHARED_FUNCTION } from '@/constants/calls';
 import * as functions from '@/functions/src';
 import { rebuildDirectory } from '@/functions/src/directory/rebuild';
+import * as sharedCalls from '@/functions/src/shared';
 import type { User } from '@/types/user';
 import { call, refusalOf } from '../support/calls';
 import { clearData } from '../support/data';
@@ -16,7 +18,8 @@ function callablesIn(group: object): string[] {
 }
 
 test('every exported callable is in the matrix', () => {
-  expect(Object.keys(CALLABLES).sort()).toEqual(callablesIn(functions).sort());
+  const alone = callablesIn(functions).filter((name) => name !== SHARED_FUNCTION);
+  expect(Object.keys(CALLABLES).sort()).toEqual([...alone, ...callablesIn(sharedCalls)].sort());
 });
 
 test.each(Object.entries(CALLABLES))(

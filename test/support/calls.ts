@@ -14,10 +14,9 @@ export function refusalOf(attempt: Promise<unknown>) {
 
 /** A call from this network address, or with these claims in its token. */
 export function callWith(
-  { from = '127.0.0.1', user, claims }: { from?: string; user?: User; claims?: object },
+  { user, ...origin }: { from?: string; user?: User; claims?: object },
   name: string,
   data = {},
 ) {
-  const auth = user && { uid: user.id, token: { role: user.role, ...claims } };
-  return functions[name].run({ data, auth, rawRequest: { headers: { 'x-forwarded-for': from } } });
+  return call(user ?? null, name, data, origin);
 }

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { APP_NAME } from '@/constants/app';
 import { GATEWAY_TIMEOUT_MS } from '@/constants/limits';
 import { Unanswered } from '../gateways/unanswered';
@@ -8,6 +7,8 @@ import { emailHtml, emailText, type Email } from './frame';
 /** Resolves once the mail server has taken the message. */
 export async function sendBySmtp(to: string, email: Email): Promise<void> {
   const { SMTP_URL, MAIL_FROM, SUPPORT_EMAIL } = settings();
+  // Most instances never send an e-mail.
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: SMTP_URL,
     // A password must never cross an unencrypted connection.

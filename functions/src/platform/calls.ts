@@ -6,10 +6,12 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import type { Schema } from 'yup';
+import { WAKE_SUFFIX } from '@/constants/calls';
 import type { CallName, CallResult } from '@/types/calls';
 import type { Role, User } from '@/types/user';
 import { callRate } from './callRate';
 import { table } from './collections';
+import { connectToFirestore } from './firebase';
 import { cleanInput, refuseUnusable } from './input';
 import { logFailure } from './log';
 import { refusal } from './refusal';
@@ -42,6 +44,7 @@ function guarded(
 ): Callable {
   return onCall({ ...RUNTIME, ...runtime }, async (request) => {
     try {
+      if (request.rawRequest?.path?.endsWith(WAKE_SUFFIX)) return await connectToFirestore();
       refuseUnusable(request.data, maxCharacters);
       return await answer(request);
     } catch (error) {

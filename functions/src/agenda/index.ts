@@ -1,1 +1,0 @@
-export { changeAgenda } from './changeAgenda';

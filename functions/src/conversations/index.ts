@@ -1,3 +1,0 @@
-export { readConversation } from './readConversation';
-export { remaskMessages } from './remaskMessages';
-export { sendMessage } from './sendMessage';

@@ -1,1 +1,0 @@
-export { copyToNewFavourite, refreshHouseholdCopies, refreshInstallerCopies } from './triggers';

@@ -1,1 +1,0 @@
-export { splitTile } from './splitTile';

@@ -1,3 +1,0 @@
-export { changeHome } from './changeHome';
-export { remindOfChecks } from './remindOfChecks';
-export { saveHome } from './saveHome';

@@ -1,1 +1,0 @@
-export { expireRequests, remindOfVisits, remindToComplete } from './clock';

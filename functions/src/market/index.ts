@@ -1,1 +1,0 @@
-export { readMarket } from './readMarket';

@@ -1,1 +1,0 @@
-export { privacyPage } from './privacyPage';

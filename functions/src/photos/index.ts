@@ -1,1 +1,0 @@
-export { mediaFunctions as media } from '@gateway/media-keeper';

@@ -1,3 +1,0 @@
-export { createReview } from './createReview';
-export { editReview } from './editReview';
-export { replyToReview } from './replyToReview';

@@ -1,1 +1,0 @@
-export { changeVisit, reportCannotCome } from './calls';

@@ -1,0 +1,60 @@
+import { execFile } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { build, type Metafile } from 'esbuild';
+import * as functions from '@/functions/src';
+import { functionsBuild } from '@/scripts/functionsBuild';
+import { listFunctions } from '@/scripts/listFunctions';
+
+// The emulator runs one bundle of everything, so only these tests run the bundles that are deployed.
+
+const FOLDER = path.resolve('.run/deployed-functions');
+const names = listFunctions(functions).map(({ name }) => name);
+let outputs: Metafile['outputs'];
+
+const bundleOf = (name: string) => outputs[`.run/deployed-functions/lib/${name}.js`];
+
+/** What an expression about `loaded` comes to in a new process with this environment. */
+async function inInstance(env: Record<string, string>, expression: string) {
+  const script = `const loaded = require('./lib'); Promise.resolve(${expression}).then(JSON.stringify).then(console.log)`;
+  const options = { cwd: FOLDER, env: { ...process.env, ...env } };
+  return JSON.parse((await promisify(execFile)(process.execPath, ['-e', script], options)).stdout);
+}
+
+beforeAll(async () => {
+  rmSync(FOLDER, { recursive: true, force: true });
+  const options = { ...functionsBuild(process.env, FOLDER), sourcemap: false };
+  ({ outputs } = (await build({ ...options, metafile: true })).metafile);
+});
+
+test('at most 60 functions are deployed, each with a bundle of its own', () => {
+  expect(names.length).toBeLessThanOrEqual(60);
+  expect(Object.keys(functions).filter((name) => !bundleOf(name))).toEqual([]);
+});
+
+test('an instance loads only the function that it serves, and that function answers', async () => {
+  expect(await inInstance({ FUNCTION_TARGET: 'a' }, 'Object.keys(loaded)')).toEqual(['a']);
+  expect(await inInstance({ FUNCTION_TARGET: 'media.upload' }, 'typeof loaded.media.upload')).toBe(
+    'function',
+  );
+  expect(
+    await inInstance(
+      { FUNCTION_TARGET: 'calls' },
+      `loaded.calls.run({ rawRequest: { path: '/readClock' } })`,
+    ),
+  ).toEqual({ now: expect.any(Number) });
+});
+
+test.each([
+  ['the CLI', {}],
+  ['an emulator with its inspector on', { FUNCTION_TARGET: 'a', FUNCTION_DEBUG_MODE: 'true' }],
+])('%s finds every function', async (_, env) => {
+  expect(await inInstance(env, 'Object.keys(loaded).sort()')).toEqual(Object.keys(functions).sort());
+});
+
+test.each(['postRequest', 'applyToRequest'])('%s loads no dictionary, page or e-mail', (name) => {
+  const files = Object.keys(bundleOf(name).inputs);
+  expect(files).toContain('functions/src/platform/calls.ts');
+  expect(files.filter((file) => /^locales|i18next|hono|src\/(email|pages)\//.test(file))).toEqual([]);
+});
