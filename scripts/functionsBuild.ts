@@ -19,7 +19,8 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     target: 'node20',
     sourcemap: true,
     sourcesContent: false,
-    external: Object.keys(manifest.dependencies),
+    // Nearly every function needs one of uuid's 16 files.
+    external: Object.keys(manifest.dependencies).filter((name) => name !== 'uuid'),
     alias: serverGateways(env),
     // Data stays in files of its own, which Node reads faster than code, and only when they are needed.
     loader: { '.json': 'copy' },
