@@ -29,6 +29,8 @@ type Definition<Name, Input> = {
   schema: Schema<Input>;
   maxCharacters?: number;
   runtime?: CallableOptions;
+  /** Run when the function is woken, to spare its first call the work. It reads nothing from Firestore. */
+  warmUp?: () => void;
 };
 
 type Access = {
@@ -39,12 +41,15 @@ type Access = {
 };
 
 function guarded(
-  { name, maxCharacters, runtime }: Omit<Definition<string, unknown>, 'schema'>,
+  { name, maxCharacters, runtime, warmUp }: Omit<Definition<string, unknown>, 'schema'>,
   answer: (request: CallableRequest<unknown>) => Promise<unknown>,
 ): Callable {
   return onCall({ ...RUNTIME, ...runtime }, async (request) => {
     try {
-      if (request.rawRequest?.path?.endsWith(WAKE_SUFFIX)) return await connectToFirestore();
+      if (request.rawRequest?.path?.endsWith(WAKE_SUFFIX)) {
+        warmUp?.();
+        return await connectToFirestore();
+      }
       refuseUnusable(request.data, maxCharacters);
       return await answer(request);
     } catch (error) {
