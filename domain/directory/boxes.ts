@@ -17,6 +17,10 @@ export function leastKm(origin: Point, { min, max }: Box): number {
   return exactKm(origin, { lat: clamp(lat, min.lat, max.lat), lng });
 }
 
+export function squareKm({ min, max }: Box): number {
+  return exactKm(min, { ...min, lat: max.lat }) * exactKm(min, { ...min, lng: max.lng });
+}
+
 /** Holds every point whose rounded distance is within the radius. */
 export function boxAround({ lat, lng }: Point, radiusKm: number): Box {
   const angle = (radiusKm + MARGIN_KM) / EARTH_RADIUS_KM;

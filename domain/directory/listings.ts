@@ -14,7 +14,7 @@ export type ReadListings = (page: ListingsPage) => Promise<InstallerRow[]>;
 const ANY = '*';
 
 /** A page asks for more than is needed, as the box's corners are dropped and a tie must be read to its end. */
-const SURPLUS = 1.75;
+const SURPLUS = 1.65;
 
 // An area and a category in one value, so that a single index serves every combination of filters.
 function tagsOf(areas: (string | number)[], categories: string[]): string[] {

@@ -1,3 +1,4 @@
+import { maxBy, range } from 'es-toolkit';
 import { FORMAT_VERSION } from '@/constants/app';
 import type { Point } from '@/types/place';
 import type { Tile } from '@/types/search';
@@ -5,14 +6,14 @@ import { RADIANS } from '../places/distance';
 import { decodeRow } from './rows';
 import { routingPoint, type Axis, type Branch } from './tree';
 
-export const TILE_CAPACITY = 128;
+export const TILE_CAPACITY = 192;
+
+/** Each side of a cut gets at least this share of the rows. */
+const LEAST_SHARE = 0.25;
 
 type FiledRow = Point & { userId: string; text: string };
+type Cut = { axis: Axis; below: number; above: number; room: number };
 type Partition = { splits: Branch; tiles: Map<string, Tile> };
-
-function sortedAlong(rows: FiledRow[], axis: Axis): number[] {
-  return rows.map((row) => row[axis]).sort((a, b) => a - b);
-}
 
 /** The number with the fewest decimals above `low` and not above `high`, which keeps the tree small. */
 function shortestBetween(low: number, high: number): number {
@@ -23,16 +24,28 @@ function shortestBetween(low: number, high: number): number {
   return high;
 }
 
-function medianOfLongerSide(rows: FiledRow[]): [Axis, number] {
-  const [lats, lngs] = [sortedAlong(rows, 'lat'), sortedAlong(rows, 'lng')];
-  const extent = (values: number[]): number => (values.at(-1) ?? 0) - (values[0] ?? 0);
-  const isTall = extent(lats) >= extent(lngs) * Math.cos((lats[0] ?? 0) * RADIANS);
-  const middle = rows.length >> 1;
-  const [below = 0, above = 0] = (isTall ? lats : lngs).slice(middle - 1, middle + 1);
-  return [isTall ? 'lat' : 'lng', shortestBetween(below, above)];
+/** A cut's room is the width of the strip that holds the rows nearest to it. */
+function cutsAlong(rows: FiledRow[], axis: Axis): Cut[] {
+  const sorted = rows.map((row) => row[axis]).sort((a, b) => a - b);
+  const at = (index: number): number => sorted[index] ?? 0;
+  const scale = axis === 'lng' ? Math.cos((rows[0]?.lat ?? 0) * RADIANS) : 1;
+  const [least, near] = [Math.ceil(rows.length * LEAST_SHARE), Math.round(Math.sqrt(rows.length))];
+  return range(least, rows.length - least + 1).map((index) => ({
+    axis,
+    below: at(index - 1),
+    above: at(index),
+    room: (at(index + near - 1) - at(index - near)) * scale,
+  }));
 }
 
-/** Halves a tile until every part fits. */
+/** Between towns rather than through one, as a search near a cut must read both sides. */
+function emptiestCut(rows: FiledRow[]): [Axis, number] {
+  const cuts = [...cutsAlong(rows, 'lat'), ...cutsAlong(rows, 'lng')];
+  const { axis, below, above } = maxBy(cuts, ({ room }) => room) as Cut;
+  return [axis, shortestBetween(below, above)];
+}
+
+/** Cuts a tile in two until every part fits. */
 export function partition(tileId: string, rows: Tile['rows']): Partition {
   const tiles: Partition['tiles'] = new Map();
   const divide = (id: string, filed: FiledRow[]): Branch => {
@@ -41,7 +54,7 @@ export function partition(tileId: string, rows: Tile['rows']): Partition {
       tiles.set(id, { formatVersion: FORMAT_VERSION, rows: own });
       return 0;
     }
-    const [axis, at] = medianOfLongerSide(filed);
+    const [axis, at] = emptiestCut(filed);
     const low = filed.filter((row) => row[axis] < at);
     const high = filed.filter((row) => row[axis] >= at);
     return [axis, at, divide(`${id}0`, low), divide(`${id}1`, high)];

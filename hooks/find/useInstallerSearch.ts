@@ -12,8 +12,8 @@ import { isEqual, omit, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { answerAmong } from '@/domain/directory/ranking';
-import { searchDirectory } from '@/domain/directory/search';
 import { findSearch, NO_FILTERS, rowsToSave } from '@/domain/find/search';
+import { searchDirectory, widestSearch } from '@/domain/directory/search';
 import { distanceKm } from '@/domain/places/distance';
 import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
@@ -145,8 +145,7 @@ export function useWiderRadius(origin: Point, filters: Filters): UseQueryResult<
       // Proving that nobody has a name would read the widest circle, so that waits to be asked for.
       if (filters.name) return RADII_KM.find((km) => km > filters.radiusKm) ?? null;
       const search = findSearch(filters, 1, { origin, blocked, now: serverNow() });
-      const widest = { ...search, order: 'nearest', radiusKm: Math.max(...RADII_KM) } as const;
-      const [nearest] = await searchDirectory(directory, widest);
+      const [nearest] = await searchDirectory(directory, widestSearch(search));
       return RADII_KM.find((km) => nearest && km > filters.radiusKm && km >= nearest.distanceKm) ?? null;
     },
     enabled: useIsFocused(),
