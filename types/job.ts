@@ -17,7 +17,7 @@ export type JobContact = Pick<
 
 export type JobCalls = {
   /** A page of Jobs, for an installer who may not list requests. `json` holds them with their dates. */
-  listJobs(input: Partial<JobFilters> & { askingForMe?: boolean; afterId?: string }): {
+  listJobs(input: Partial<JobFilters> & { afterId?: string }): {
     json: string;
     nextAfterId: string | null;
   };

@@ -4,12 +4,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
-import { JOBS_PAGE_SIZE, jobsAskingFor, nearbyJobs } from '@/lib/jobs/jobQueries';
+import { JOBS_PAGE_SIZE, jobsQuery } from '@/lib/jobs/jobQueries';
 import { jobsSource } from '@/lib/jobs/jobsSource';
 import { listedJobs } from '@/lib/jobs/listedJobs';
 import { callServer } from '@/lib/server/callServer';
+import { table } from '@/lib/server/collections';
 import { useIsOnline } from '@/lib/server/connection';
-import { inPages, whole } from '@/lib/server/listSources';
+import { inPages } from '@/lib/server/listSources';
 import type { CallResult } from '@/types/calls';
 import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { Loadable, Paged } from '@/types/loadable';
@@ -22,31 +23,21 @@ import { useNow } from '../ui/useNow';
 /** For this long, someone back from a job far down the list keeps their place. */
 const KEEP_PLACE_MS = 5 * millisecondsInMinute;
 
-function useNearbyJobs(area: WorkArea, filters: JobFilters, enabled: boolean): Paged<ServiceRequest> {
+function useJobPages(area: WorkArea, filters: JobFilters, enabled: boolean): Paged<ServiceRequest> {
   const key = ['jobs', pick(area, ['lat', 'lng', 'radiusKm', 'categories']), filters];
-  return useList({
-    key,
-    source: jobsSource(inPages('requests', nearbyJobs(area, filters), JOBS_PAGE_SIZE), area.userId, filters),
-    keep: 'saved',
-    enabled,
-  });
+  const pages = inPages('requests', jobsQuery(table('requests'), area, filters), JOBS_PAGE_SIZE);
+  return useList({ key, source: jobsSource(pages, area.userId, filters), keep: 'saved', enabled });
 }
 
 /** The open requests in an installer's work area, live. */
 export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   const blocked = useBlockedIds();
   const now = useNow();
-  const filtered = useNearbyJobs(area, filters, true);
-  const saved = useNearbyJobs(area, NO_JOB_FILTERS, false).data;
-  const asking = useList({
-    key: ['jobsAskingForMe'],
-    source: jobsSource(whole('requests', jobsAskingFor(area)), area.userId, { askingForMe: true }),
-    keep: 'saved',
-  }).data;
+  const filtered = useJobPages(area, filters, true);
+  const saved = useJobPages(area, NO_JOB_FILTERS, false).data;
   const pending = usePendingApplications().data;
   // Offline, a filter narrows the saved list.
-  const nearby = useIsOnline() ? filtered.data : (saved ?? filtered.data);
-  const hasMore = filtered.hasNextPage;
+  const read = useIsOnline() ? filtered.data : (saved ?? filtered.data);
 
   // Only the first page is live, and jobs close fast.
   const readFurtherAt = useRef(Infinity);
@@ -64,14 +55,14 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
 
   const jobs = useMemo(
     () =>
-      nearby &&
-      listedJobs({ nearby, hasMore, asking: asking ?? [] }, area, filters, now)
+      read &&
+      listedJobs(read, area, filters, now)
         .filter((job) => !blocked.has(job.householdId ?? ''))
         .map((job) => ({
           ...job,
           hasApplied: pending?.some(({ requestId }) => requestId === job.id) ?? false,
         })),
-    [nearby, hasMore, asking, pending, area, filters, now, blocked],
+    [read, pending, area, filters, now, blocked],
   );
   return { ...filtered, data: jobs, fetchNextPage };
 }

@@ -38,11 +38,12 @@ function sourceOf<Name extends Kind>(
 /** A live first page, and later ones fetched by cursor. More may follow a full page; reading on to be sure would cost. */
 export function inPages<Name extends Kind>(
   kind: Name,
-  constraints: QueryConstraint[],
+  wanted: QueryConstraint[] | Rows<Name>,
   size = PAGE_SIZE,
   parentPath?: string,
 ): ListSource<Name> {
-  const rows = query(table(kind, parentPath), ...constraints, limit(size));
+  const all = Array.isArray(wanted) ? query(table(kind, parentPath), ...wanted) : wanted;
+  const rows = query(all, limit(size));
   const pageOf = (snapshots: Snapshots<Name>): Page<Name> => {
     const last = snapshots[size - 1];
     return {
