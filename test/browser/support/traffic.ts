@@ -33,14 +33,15 @@ export async function watchTraffic(page: Page) {
   return {
     openListeners: () => open.size,
     /** Waits for every answer, and counts from the call before. A query that finds nothing is billed one read. */
-    async cost({ withRepeats = true } = {}) {
+    async cost() {
       await expect
         .poll(() => [...open.values()].every(({ isAnswered }) => isAnswered), { timeout: 60_000 })
         .toBe(true);
-      const queries = withRepeats ? asked : [...new Map(asked.map((query) => [query.text, query])).values()];
+      const queries = asked;
       asked = [];
       return {
         queries: queries.length,
+        repeated: queries.map(({ text }) => text).filter((text, index, all) => all.indexOf(text) < index),
         reads: queries.reduce((sum, { documents }) => sum + Math.max(1, documents.size), 0),
       };
     },
