@@ -1,13 +1,17 @@
-import { collection, doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore/lite';
+import { deleteApp } from 'firebase/app';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { photoFor } from '@/adapters/media/server/access';
 import { clearData } from '@/dev/stack/clearData';
 import { MASK } from '@/domain/input/masking';
+import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
 import { eraseClosedRequests } from '@/functions/src/accounts/personalData/sweeps';
 import { contactRef } from '@/functions/src/platform/collections';
 import { ageJob } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
 import { addInstaller, addRequest, addUser, inboxOf, requestInput } from '../support/data';
+import { readJobs } from '../support/jobPages';
 import { addModerator, decide } from '../support/moderation';
+import { phoneFirestore } from '../support/phoneFirestore';
 import { addUpload } from '../support/pictures';
 import { addReview } from '../support/profiles';
 import { clientOf, isAllowed, loadRules } from '../support/rules';
@@ -18,17 +22,10 @@ let household, installer, stranger;
 
 const read = (user, path: string) => getDoc(doc(clientOf({ uid: user.id, role: user.role }), path));
 const mayRead = (user, { id }) => isAllowed(read(user, `requests/${id}`));
-const mayList = ({ id: uid, role }) =>
-  isAllowed(
-    getDocs(
-      query(
-        collection(clientOf({ uid, role }), 'requests'),
-        where('status', '==', 'open'),
-        where('onlyTarget', '==', false),
-        limit(20),
-      ),
-    ),
-  );
+function mayList(user) {
+  const phone = phoneFirestore(user);
+  return isAllowed(readJobs(phone, user.profile, NO_JOB_FILTERS, 1)).finally(() => deleteApp(phone.app));
+}
 const listedFor = async (user, input = {}) =>
   JSON.parse((await call(user, 'listJobs', input)).json).map(({ id }) => id);
 
