@@ -25,6 +25,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.run[\\/]/].flat();
 
+// A module runs when one of its named exports is first used. Those that cannot wait are in app/run-at-start.ts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The web build inlines the settings, so a transform cached under other settings would be stale.
 config.cacheVersion = isRelease(process.env) ? 'release' : JSON.stringify({ settings });
 

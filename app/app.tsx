@@ -9,7 +9,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/components/ui/overlays/Overlays';
 import { COLUMN_WIDTH } from '@/constants/theme';
@@ -24,6 +23,7 @@ import { AccountScope } from './account-scope';
 import { CrashedScreen } from './crashed';
 import { Navigator } from './navigator';
 import { forgetLink } from './opening-link';
+import './run-at-start';
 
 void preventAutoHideAsync();
 
@@ -44,7 +44,7 @@ export function App(): ReactElement | null {
 
   if (!isRestored || !(hasFonts || fontError)) return null;
   return (
-    <GestureHandlerRootView style={styles.window} onLayout={() => hide()}>
+    <View style={styles.window} onLayout={() => hide()}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
@@ -61,7 +61,7 @@ export function App(): ReactElement | null {
           <Overlays sheetId={null} />
         </I18nextProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

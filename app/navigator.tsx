@@ -111,48 +111,48 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
       <BellContext value={member && <InboxBell />}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isOutdated ? (
-            <Stack.Screen name={home} component={OutdatedScreen} options={WITH_WORDMARK} />
+            <Stack.Screen name={home} getComponent={() => OutdatedScreen} options={WITH_WORDMARK} />
           ) : account ? (
             <Stack.Screen
               name="Tabs"
-              component={member ? TabNavigator : RestrictedScreen}
+              getComponent={() => member ? TabNavigator : RestrictedScreen}
               options={WITH_WORDMARK}
             />
           ) : (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
           )}
           {member && (
             <>
-              <Stack.Screen name="InstallerProfile" component={InstallerProfileScreen} />
-              <Stack.Screen name="Inbox" component={InboxScreen} />
-              <Stack.Screen name="Blocked" component={BlockedScreen} />
-              <Stack.Screen name="Conversation" component={ConversationScreen} />
-              <Stack.Screen name="ModerationNotice" component={ModerationNoticeScreen} />
+              <Stack.Screen name="InstallerProfile" getComponent={() => InstallerProfileScreen} />
+              <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
+              <Stack.Screen name="Blocked" getComponent={() => BlockedScreen} />
+              <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+              <Stack.Screen name="ModerationNotice" getComponent={() => ModerationNoticeScreen} />
             </>
           )}
           {member?.role === 'household' && (
             <>
-              <Stack.Screen name="NewRequest" component={NewRequestScreen} />
-              <Stack.Screen name="BookCheck" component={NewRequestScreen} />
-              <Stack.Screen name="Homes" component={HomesScreen} />
-              <Stack.Screen name="Home" component={HomeScreen} />
-              <Stack.Screen name="HomeEditor" component={HomeEditorScreen} />
-              <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+              <Stack.Screen name="NewRequest" getComponent={() => NewRequestScreen} />
+              <Stack.Screen name="BookCheck" getComponent={() => NewRequestScreen} />
+              <Stack.Screen name="Homes" getComponent={() => HomesScreen} />
+              <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+              <Stack.Screen name="HomeEditor" getComponent={() => HomeEditorScreen} />
+              <Stack.Screen name="RequestDetail" getComponent={() => RequestDetailScreen} />
             </>
           )}
           {member?.role === 'installer' && (
             <>
-              <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-              <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-              <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
-              <Stack.Screen name="Figures" component={FiguresScreen} />
+              <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
+              <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
+              <Stack.Screen name="MyReviews" getComponent={() => MyReviewsScreen} />
+              <Stack.Screen name="Figures" getComponent={() => FiguresScreen} />
             </>
           )}
-          {member?.moderator && <Stack.Screen name="Moderation" component={ModerationScreen} />}
-          {member?.moderator && <Stack.Screen name="Market" component={MarketScreen} />}
-          <Stack.Screen name="Safety" component={SafetyScreen} />
-          <Stack.Screen name="Help" component={HelpScreen} />
-          <Stack.Screen name="Legal" component={LegalScreen} />
+          {member?.moderator && <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />}
+          {member?.moderator && <Stack.Screen name="Market" getComponent={() => MarketScreen} />}
+          <Stack.Screen name="Safety" getComponent={() => SafetyScreen} />
+          <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+          <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
         </Stack.Navigator>
       </BellContext>
       {member && <DeviceAlerts />}

@@ -32,19 +32,19 @@ export function TabNavigator(): ReactElement {
       >
         {role === 'household' ? (
           <>
-            <Tab.Screen name="Find" component={FindScreen} />
-            <Tab.Screen name="Requests" component={RequestsScreen} />
-            <Tab.Screen name="Favourites" component={FavouritesScreen} />
+            <Tab.Screen name="Find" getComponent={() => FindScreen} />
+            <Tab.Screen name="Requests" getComponent={() => RequestsScreen} />
+            <Tab.Screen name="Favourites" getComponent={() => FavouritesScreen} />
           </>
         ) : (
           <>
-            <Tab.Screen name="Jobs" component={JobsScreen} />
+            <Tab.Screen name="Jobs" getComponent={() => JobsScreen} />
 
-            <Tab.Screen name="MyApplications" component={MyApplicationsScreen} />
-            <Tab.Screen name="Profile" component={OwnProfileScreen} />
+            <Tab.Screen name="MyApplications" getComponent={() => MyApplicationsScreen} />
+            <Tab.Screen name="Profile" getComponent={() => OwnProfileScreen} />
           </>
         )}
-        <Tab.Screen name="Account" component={AccountScreen} />
+        <Tab.Screen name="Account" getComponent={() => AccountScreen} />
       </Tab.Navigator>
     </>
   );
