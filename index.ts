@@ -1,6 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/app';
-import { startCrashReports } from '@/lib/crashReports';
+import { catchEarlyCrashes } from '@/lib/crashReports';
 
-startCrashReports();
-registerRootComponent(App);
+const start = (): void => registerRootComponent(App);
+
+if (process.env.EXPO_OS === 'web') {
+  // Under its developer tools, Chromium parses the whole bundle again for any error caught while that still runs.
+  queueMicrotask(start);
+} else {
+  catchEarlyCrashes();
+  start();
+}

@@ -1,5 +1,6 @@
 require('tsx/cjs');
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { getSentryExpoConfig, withSentryResolver } = require('@sentry/react-native/metro');
+const { getDefaultConfig } = require('expo/metro-config');
 const { appGateways } = require('./scripts/gateways');
 const {
   buildSettings,
@@ -11,7 +12,12 @@ const {
 // Firebase is tested on React Native's own fetch, not on Expo's replacement.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+// Sentry marks a bundle so as to find its source map, which only a release uploads.
+// The mark takes a stack trace, for which a browser would parse the whole preview twice.
+const config = withSentryResolver(
+  (isRelease(process.env) ? getSentryExpoConfig : getDefaultConfig)(__dirname),
+  /* includeWebReplay */ false,
+);
 const gateways = appGateways(process.env);
 const resolveOthers = config.resolver.resolveRequest;
 let settings = buildSettingsIfGiven(process.env);

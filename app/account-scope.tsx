@@ -1,6 +1,7 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { OnceFindIsRemembered } from '@/components/storage/FirstScreen';
 import { AccountContext } from '@/hooks/accounts/useAccount';
 import { createQueryClient } from '@/lib/storage/queryClient';
 import { savedListsOf } from '@/lib/storage/savedLists';
@@ -15,7 +16,9 @@ export function AccountScope({ account, children }: AccountScopeProps): ReactEle
   return (
     <AccountContext value={account}>
       <PersistQueryClientProvider client={queryClient} persistOptions={savedLists}>
-        <OnceRestored>{children}</OnceRestored>
+        <OnceRestored>
+          {account?.role === 'household' ? <OnceFindIsRemembered>{children}</OnceFindIsRemembered> : children}
+        </OnceRestored>
       </PersistQueryClientProvider>
     </AccountContext>
   );

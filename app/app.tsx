@@ -2,9 +2,8 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Feather from '@expo/vector-icons/Feather';
-import { ErrorBoundary } from '@sentry/react-native';
 import { useFonts } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -15,14 +14,15 @@ import { COLUMN_WIDTH } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import { syncAccount } from '@/lib/accounts/accountSync';
 import { useSession } from '@/lib/accounts/session';
+import { startCrashReports } from '@/lib/crashReports';
 import { syncClock } from '@/lib/server/clock';
 import { syncConnection } from '@/lib/server/connection';
 import { syncRelease } from '@/lib/server/release';
+import { afterFirstScreen } from '@/lib/ui/firstScreen';
 import { i18n } from '@/locales';
 import { AccountScope } from './account-scope';
-import { CrashedScreen } from './crashed';
+import { CrashBoundary } from './crash-boundary';
 import { Navigator } from './navigator';
-import { forgetLink } from './opening-link';
 import './run-at-start';
 
 void preventAutoHideAsync();
@@ -40,23 +40,21 @@ export function App(): ReactElement | null {
   useEffect(() => syncConnection(), []);
   useEffect(() => syncRelease(), []);
   useEffect(() => syncClock(), []);
+  useEffect(() => afterFirstScreen(startCrashReports), []);
   useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
 
-  if (!isRestored || !(hasFonts || fontError)) return null;
+  if (!isRestored) return null;
   return (
-    <View style={styles.window} onLayout={() => hide()}>
+    <View style={styles.window}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
           <View role="main" style={styles.column}>
-            <ErrorBoundary
-              onReset={forgetLink}
-              fallback={({ resetError }) => <CrashedScreen onRestart={resetError} />}
-            >
+            <CrashBoundary>
               <AccountScope key={account?.id} account={account}>
-                <Navigator account={account} />
+                {(hasFonts || fontError !== null) && <Navigator account={account} />}
               </AccountScope>
-            </ErrorBoundary>
+            </CrashBoundary>
           </View>
           <Overlays sheetId={null} />
         </I18nextProvider>

@@ -1,10 +1,10 @@
 // Metro runs a module only when it is first used. These must not wait for that.
 
 // They read back what the phone has kept, which takes a moment.
-import '@/lib/accounts/language';
 import '@/lib/accounts/pendingSignIn';
 import '@/lib/server/clock';
 import '@/lib/server/release';
+import '@/lib/accounts/language';
 // The last of them, as the first screen waits for it.
 import '@/lib/accounts/session';
 
@@ -16,4 +16,5 @@ import '@/lib/device/saveFile';
 import '@/lib/directory/ownDirectory';
 import '@/lib/photos/uploads';
 import '@/lib/requests/ownOutbox';
+import '@/lib/ui/firstScreen';
 import '@/lib/ui/overlays';

@@ -1,4 +1,4 @@
-import { init, type ErrorEvent, type Exception } from '@sentry/react-native';
+import { captureException, init, type ErrorEvent, type Exception } from '@sentry/react-native';
 import { settings } from './settings';
 
 // The engine words these from names in the code. Any other message may quote what someone typed.
@@ -36,7 +36,11 @@ function scrub(event: ErrorEvent): ErrorEvent {
   };
 }
 
+let hasStarted = false;
+
 export function startCrashReports(): void {
+  if (hasStarted) return;
+  hasStarted = true;
   init({
     dsn: settings.sentryDsn,
     enabled: settings.sentryDsn !== undefined,
@@ -51,4 +55,21 @@ export function startCrashReports(): void {
     enableWatchdogTerminationTracking: false,
     beforeSend: scrub,
   });
+}
+
+/** Sentry lets the first screen go first. A crash before that starts it at once, and is handed to it. */
+export function catchEarlyCrashes(): void {
+  const endApp = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    if (hasStarted) return endApp(error, isFatal);
+    startCrashReports();
+    // This is now Sentry's handler, which calls ours again when it has stored the report.
+    ErrorUtils.getGlobalHandler()(error, isFatal);
+  });
+}
+
+/** For a failure that the app has outlived. */
+export function reportCrash(error: unknown): void {
+  startCrashReports();
+  captureException(error);
 }

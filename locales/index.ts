@@ -8,7 +8,13 @@ export type RefusalReason = keyof typeof ro.refusals;
 
 export const i18n = createInstance({
   lng: 'ro',
-  resources: { ro: { translation: ro }, en: { translation: en } },
+  resources: {
+    ro: { translation: ro },
+    // A getter, so that an app in Romanian never loads it.
+    get en() {
+      return { translation: en };
+    },
+  },
   initAsync: false,
   // React escapes what it draws; e-mails and pages escape their own HTML.
   interpolation: { escapeValue: false },

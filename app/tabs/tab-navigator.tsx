@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { AfterFirstScreen } from '@/components/storage/FirstScreen';
 import { KeptOffline } from '@/components/storage/KeptOffline';
 import { TabBar, TabPane } from '@/components/ui/frame/TabBar';
 import { ScreenToast } from '@/components/ui/overlays/Toast';
@@ -19,7 +20,9 @@ export function TabNavigator(): ReactElement {
   const { role } = useAccount();
   return (
     <>
-      <KeptOffline />
+      <AfterFirstScreen>
+        <KeptOffline />
+      </AfterFirstScreen>
       <Tab.Navigator
         tabBar={(props) => (
           <>

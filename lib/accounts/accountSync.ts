@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 import { TIMEOUT_MS } from '@/constants/limits';
@@ -23,7 +24,8 @@ function followUser(uid: string): () => void {
       if (snapshot.metadata.fromCache) return;
       const account = snapshot.data();
       if (!account) return leave();
-      useSession.setState({ account });
+      // Nearly every part of the app is drawn again for a new account object.
+      if (!isEqual(account, useSession.getState().account)) useSession.setState({ account });
       setLanguage(account.language);
     },
     (error) => {

@@ -6,11 +6,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { FORMAT_VERSION } from '@/constants/app';
 import { i18n } from '@/locales';
 import type { Language } from '@/types/user';
+import { once } from '@/utils/once';
+import { useSession } from './session';
 
-type Choice = { language: Language };
+type Choice = { language?: Language };
+
+const deviceLanguage = once((): Language => (getLocales()[0]?.languageCode === 'en' ? 'en' : 'ro'));
 
 const useChoice = create<Choice>()(
-  persist((): Choice => ({ language: getLocales()[0]?.languageCode === 'en' ? 'en' : 'ro' }), {
+  persist((): Choice => ({}), {
     name: 'language',
     version: FORMAT_VERSION,
     // No format has changed it yet.
@@ -19,15 +23,23 @@ const useChoice = create<Choice>()(
   }),
 );
 
-function translateTo({ language }: Choice): void {
+function languageFor({ language }: Choice): Language {
+  return language ?? useSession.getState().account?.language ?? deviceLanguage();
+}
+
+function translate(): void {
+  // Nothing is drawn before that.
+  if (!useSession.getState().isRestored) return;
+  const language = languageFor(useChoice.getState());
   if (i18n.language !== language) void i18n.changeLanguage(language);
 }
 
-translateTo(useChoice.getState());
-useChoice.subscribe(translateTo);
+translate();
+useChoice.subscribe(translate);
+useSession.subscribe(translate);
 
 export function useLanguage(): Language {
-  return useChoice((choice) => choice.language);
+  return useChoice(languageFor);
 }
 
 /** For this device. Once signed in, the language on the user's document leads. */

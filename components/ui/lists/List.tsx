@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useIsOnline } from '@/lib/server/connection';
+import { firstScreenServed } from '@/lib/ui/firstScreen';
 import type { Loadable, Paged } from '@/types/loadable';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -19,6 +20,9 @@ export type ListProps<T> = {
   footer?: ReactNode;
 };
 
+/** As many cards as fill a phone. The rest follow a moment later. */
+const ROWS_IN_VIEW = 5;
+
 /** A virtualised list with its loading, empty and error states, pull to refresh and paging. */
 export function List<T>({ source, keyOf, renderRow, empty, header, footer }: ListProps<T>): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +30,11 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasMore = isOnline && source.hasNextPage === true;
   const isOutdated = isOnline && source.data !== undefined && Boolean(source.error);
+
+  const hasAnswer = source.data !== undefined;
+  useEffect(() => {
+    if (hasAnswer) firstScreenServed();
+  }, [hasAnswer]);
 
   const refresh = async (): Promise<void> => {
     setIsRefreshing(true);
@@ -39,6 +48,7 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
   return (
     <FlatList
       data={source.data}
+      initialNumToRender={ROWS_IN_VIEW}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { COLUMN_WIDTH, RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import { useIsOnTop } from '@/lib/ui/overlays';
 import { hideToast, useToast } from '@/lib/ui/toast';
+import { FadingIn } from '../FadingIn';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -37,7 +37,7 @@ export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
   return (
     <View role="status" style={toast ? styles.place : null}>
       {toast && (
-        <Animated.View testID="toast" entering={FadeIn} style={styles.toast}>
+        <FadingIn testID="toast" style={styles.toast}>
           <Text variant="label" color="onToast">
             {toast.message}
           </Text>
@@ -54,7 +54,7 @@ export function Toast({ isOnTop }: { isOnTop: boolean }): ReactElement {
               </Text>
             </Touchable>
           )}
-        </Animated.View>
+        </FadingIn>
       )}
     </View>
   );
