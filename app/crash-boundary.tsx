@@ -8,13 +8,13 @@ type State = { hasCrashed: boolean };
 
 /** Sentry's own boundary reports nothing until Sentry has started, which is after the first screen. */
 export class CrashBoundary extends Component<{ children: ReactNode }, State> {
-  state: State = { hasCrashed: false };
+  override state: State = { hasCrashed: false };
 
   static getDerivedStateFromError(): State {
     return { hasCrashed: true };
   }
 
-  componentDidCatch(error: Error): void {
+  override componentDidCatch(error: Error): void {
     hide();
     reportCrash(error);
   }
@@ -24,7 +24,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
     this.setState({ hasCrashed: false });
   };
 
-  render(): ReactNode {
+  override render(): ReactNode {
     return this.state.hasCrashed ? <CrashedScreen onRestart={this.restart} /> : this.props.children;
   }
 }

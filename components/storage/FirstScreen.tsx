@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { NO_TREE } from '@/domain/directory/tree';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useRememberedOrigin } from '@/hooks/places/useKnownOrigin';
@@ -7,28 +7,31 @@ import { useRemembered } from '@/hooks/storage/useRemembered';
 import { directoryOf } from '@/lib/directory/ownDirectory';
 import { afterFirstScreen } from '@/lib/ui/firstScreen';
 
-/** Reads all that Find remembers at once, so that Find is first drawn with its saved rows, not three times. */
+/** Reads all that Find remembers at once, so that its very first drawing has the saved rows. */
 export function OnceFindIsRemembered({ children }: { children: ReactNode }): ReactNode {
   const { id } = useAccount();
-  const remembered = [
-    useRememberedOrigin(),
+  const [origin] = useRememberedOrigin();
+  const others = [
     useRecentCalls(),
     useRemembered('findRadius'),
     useRemembered('findTrades'),
     useRemembered('lastSearch.find', { secure: true }),
     useRemembered('lastSearch.further', { secure: true }),
   ];
+  const isReady = Boolean(children) && origin !== undefined && others.every(([value]) => value !== undefined);
+  // A new phone has to wait for the server. React draws a deferred value in slices, and replies get in between.
+  const isReadyInSlices = useDeferredValue(isReady);
 
-  // A new phone fetches the tree while it draws and finds its position. The search itself reports a failure.
+  // It also fetches the tree meanwhile. The search itself reports a failure.
   useEffect(() => {
     const directory = directoryOf(id);
     directory
       .tree(false)
-      .then((kept) => kept === NO_TREE && directory.tree(true))
+      .then((kept) => (kept === NO_TREE ? directory.tree(true) : kept))
       .catch(() => undefined);
   }, [id]);
 
-  return remembered.some(([value]) => value === undefined) ? null : children;
+  return isReadyInSlices || (isReady && origin) ? children : null;
 }
 
 export function AfterFirstScreen({ children }: { children: ReactNode }): ReactNode {

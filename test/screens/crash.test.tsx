@@ -1,16 +1,27 @@
 import { nativeOptions, sentReports } from './support/sentryModule';
 import { captureException, close, flush, getClient, setUser, addBreadcrumb } from '@sentry/react-native';
-import { startCrashReports } from '@/lib/crashReports';
+import { catchEarlyCrashes } from '@/lib/crashReports';
 import { settings } from '@/lib/settings';
 
 beforeAll(() => {
   // In development Sentry asks Metro to name stack frames.
   Object.assign(globalThis, { __DEV__: false });
   settings.sentryDsn = 'https://key@crashes.vinemesterul.test/1';
-  startCrashReports();
 });
 
 afterAll(() => close());
+
+test('a crash before Sentry has started is reported, and then ends the app as usual', async () => {
+  const crash = new TypeError('undefined is not a function');
+  const ended = new Promise((resolve) => ErrorUtils.setGlobalHandler((...given) => resolve(given)));
+  catchEarlyCrashes();
+  expect(getClient()).toBeUndefined();
+
+  ErrorUtils.getGlobalHandler()(crash, true);
+
+  expect(await ended).toEqual([crash, true]);
+  expect(sentReports.splice(0)).toEqual([expect.stringMatching(/"fatal".*undefined is not a function/s)]);
+});
 
 test('the native side, which is never given our scrubbing, reports nothing by itself', () => {
   expect(nativeOptions).not.toHaveProperty('beforeSend');
