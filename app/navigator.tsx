@@ -128,7 +128,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
           ) : account ? (
             <Stack.Screen
               name="Tabs"
-              getComponent={() => member ? TabNavigator : RestrictedScreen}
+              getComponent={() => (member ? TabNavigator : RestrictedScreen)}
               options={WITH_WORDMARK}
             />
           ) : (
