@@ -27,7 +27,7 @@ import { BlockedScreen } from './stack/blocked';
 import { ConversationScreen } from './stack/conversation';
 import { FiguresScreen } from './stack/figures';
 import { HelpScreen } from './stack/help';
-import { HomeScreen } from './stack/home';
+import { ServiceBookScreen } from './stack/home';
 import { HomeEditorScreen } from './stack/home-editor';
 import { HomesScreen } from './stack/homes';
 import { InboxScreen } from './stack/inbox';
@@ -148,7 +148,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
               <Stack.Screen name="NewRequest" getComponent={() => NewRequestScreen} />
               <Stack.Screen name="BookCheck" getComponent={() => NewRequestScreen} />
               <Stack.Screen name="Homes" getComponent={() => HomesScreen} />
-              <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+              <Stack.Screen name="Home" getComponent={() => ServiceBookScreen} />
               <Stack.Screen name="HomeEditor" getComponent={() => HomeEditorScreen} />
               <Stack.Screen name="RequestDetail" getComponent={() => RequestDetailScreen} />
             </>

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/lists/LoadState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollBody } from '@/components/ui/frame/Screen';
+import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { formatPhone } from '@/domain/input/phones';
 import { AccountContext } from '@/hooks/accounts/useAccount';
 import { useSavedNumbers } from '@/hooks/storage/useSavedNumbers';
@@ -31,6 +32,7 @@ export function OutdatedScreen(): ReactElement {
         <SafetyLink />
         {use(AccountContext) && <SavedNumbers />}
       </ScrollBody>
+      <ScreenToast />
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 export const APPLICATION_STATUSES = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
 
-export const REJECTION_REASONS = [
+export const REJECTION_CAUSES = [
   'other_chosen',
   'request_cancelled',
   'request_expired',

@@ -1,4 +1,4 @@
-import type { APPLICATION_STATUSES, REJECTION_REASONS } from '@/constants/lifecycle';
+import type { APPLICATION_STATUSES, REJECTION_CAUSES } from '@/constants/lifecycle';
 import type { PRICED_KINDS, UNPRICED_KINDS } from '@/constants/prices';
 import type { HistoryEntry } from './history';
 import type { InactiveRange, InstallerProfile, Rating } from './installer';
@@ -9,7 +9,7 @@ import type { OrUnknown } from './unknown';
 import type { Visit } from './visit';
 
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
-export type RejectionReason = (typeof REJECTION_REASONS)[number];
+export type RejectionCause = (typeof REJECTION_CAUSES)[number];
 
 /** An `amount` is fixed or a range. */
 export type Priced = { kind: (typeof PRICED_KINDS)[number]; minLei: number; maxLei: number; plusVat?: true };
@@ -44,7 +44,7 @@ export type Application = Terms & {
   installerId: string;
   householdId: string | null;
   status: OrUnknown<ApplicationStatus>;
-  rejectionReason: RejectionReason | null;
+  rejectionReason: RejectionCause | null;
   /** Since it was offered, `proposedAt` has gone to another of the installer's visits. */
   timeTaken: boolean;
   visit: Visit | null;

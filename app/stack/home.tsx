@@ -6,7 +6,7 @@ import { LoadState } from '@/components/ui/lists/LoadState';
 import { useHome } from '@/hooks/homes/useHomes';
 import type { ScreenProps } from '@/types/navigation';
 
-export function HomeScreen({ route }: ScreenProps<'Home'>): ReactElement {
+export function ServiceBookScreen({ route }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const source = useHome(route.params.homeId);
   return (

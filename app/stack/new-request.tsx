@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AgainForm, CheckForm, VisitForm, WarrantyForm } from '@/components/requests/FilledForms';
+import { AgainForm, CheckForm, VisitForm, WarrantyForm } from '@/components/hiring/FilledForms';
 import { FormFromRequest } from '@/components/requests/FormFromRequest';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { Screen, ScrollBody } from '@/components/ui/frame/Screen';

@@ -4,7 +4,7 @@ import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { ListChooser } from '@/components/favourites/ListChooser';
 import { RenameListSheet } from '@/components/favourites/RenameListSheet';
 import { FindInstallerButton } from '@/components/profiles/FindInstallerButton';
-import { AfterCall } from '@/components/requests/AfterCall';
+import { AfterCall } from '@/components/hiring/AfterCall';
 import { Button } from '@/components/ui/Button';
 import { TabTitle } from '@/components/ui/frame/TitleRow';
 import { GroupedList, type Group } from '@/components/ui/lists/GroupedList';

@@ -10,7 +10,7 @@ import { SearchPanel } from '@/components/find/SearchPanel';
 import { WidenSearch } from '@/components/find/WidenSearch';
 import { InstallerCard } from '@/components/installers/InstallerCard';
 import type { ResultsView } from '@/components/map/ViewToggle';
-import { AfterCall } from '@/components/requests/AfterCall';
+import { AfterCall } from '@/components/hiring/AfterCall';
 import { SafetyLink } from '@/components/safety/SafetyLink';
 import { Button } from '@/components/ui/Button';
 import { AboveKeyboard, ScrollBody } from '@/components/ui/frame/Screen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HomesLink } from '@/components/homes/HomesLink';
-import { AfterCall } from '@/components/requests/AfterCall';
+import { AfterCall } from '@/components/hiring/AfterCall';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { REQUEST_TONES } from '@/components/requests/RequestStatusPill';
 import { UnsentRequests } from '@/components/requests/UnsentRequests';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -115,6 +115,11 @@ function BookButton({ check }: { check: HomeCheck }): ReactElement {
   const isBlocked = useBlockedIds().has(check.installerId ?? '');
   const name = useRecord('installers', isBlocked ? null : check.installerId).data?.row?.name;
 
+  const [soonest] = sortBy(
+    checksOf(check.home).filter(({ dueOn }) => dueOn),
+    ['dueOn'],
+  );
+
   if (booking)
     return (
       <Button
@@ -125,6 +130,7 @@ function BookButton({ check }: { check: HomeCheck }): ReactElement {
     );
   return (
     <Button
+      variant={soonest?.id === check.id ? 'accent' : 'tinted'}
       label={name ? t('homes.again.named', { name }) : t('homes.askAround')}
       onPress={() => navigate('BookCheck', { checkId: check.id })}
     />

@@ -9,9 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
+import { useIsOnTop } from '@/lib/ui/overlays';
 import { useOpenSheet } from '@/lib/ui/sheets';
 import { Layer } from '../ui/overlays/Layer';
 import { Overlays } from '../ui/overlays/Overlays';
+import { Toast } from '../ui/overlays/Toast';
 import { FullPhoto } from './FullPhoto';
 
 type PhotoViewerProps = {
@@ -56,6 +58,7 @@ function OpenViewer({ photoKeys, shownKey, onShow }: PhotoViewerProps & { shownK
             <Control icon="chevron-right" label={t('photos.next')} onPress={() => step(1)} />
           </Row>
         )}
+        <Toast isOnTop={useIsOnTop(id)} />
         <Overlays sheetId={id} />
       </GestureHandlerRootView>
     </Layer>

@@ -9,7 +9,7 @@ import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/forms/useForm';
 import { FaultFields } from './FaultFields';
 import { PostNowButton } from './LaterPhotos';
-import { TargetNotice } from './TargetNotice';
+import { TargetNotice } from '../hiring/TargetNotice';
 import { WhereFields } from './WhereFields';
 import { WindowFields } from './WindowFields';
 

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import type { ServiceRequest } from '@/types/request';
 import { UnreachableNotice } from '../alerts/UnreachableNotice';
 import { Notice } from '../ui/Notice';
-import { AskedAlone } from './AskedAlone';
+import { AskedAlone } from '../hiring/AskedAlone';
 
 /** Where a request with no visit stands, in words. */
 export function RequestNotice({ request }: { request: ServiceRequest }): ReactElement | null {

@@ -27,9 +27,9 @@ import { LongText } from '../ui/LongText';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { HouseholdVisit } from '../visits/HouseholdVisit';
-import { AfterCall } from './AfterCall';
+import { AfterCall } from '../hiring/AfterCall';
 import { AmendMenu } from './AmendMenu';
-import { AskedFor } from './AskedAlone';
+import { AskedFor } from '../hiring/AskedAlone';
 import { FollowingPhotos } from './LaterPhotos';
 import { ReplacementLink } from './ReplacementLink';
 import { RequestActions } from './RequestActions';
@@ -73,7 +73,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   return (
     <ScrollBody>
       <RefreshFailure source={applications} />
-      {isWaiting && <AfterCall />}
+      {isWaiting && <AfterCall requestId={request.id} />}
       <FollowingPhotos requestId={request.id} />
       {replacedById !== null && <ReplacementLink requestId={replacedById} />}
       {booking.data ? (

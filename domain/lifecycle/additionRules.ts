@@ -15,7 +15,9 @@ export const ADDITION_RULES = {
       {
         by: HOUSEHOLD,
         from: UNFINISHED,
-        unless: ({ request }) => (request.notes?.length ?? 0) >= MAX_NOTES && 'request_has_enough_notes',
+        // Photos that followed the posting come under the request's own id, and use up no note.
+        unless: ({ request: { id, notes = [] } }) =>
+          notes.filter((note) => note.id !== id).length >= MAX_NOTES && 'request_has_enough_notes',
         effect: ({ request, now }, { id, text, photoKeys: added }) => {
           const photoKeys = union(request.photoKeys, added);
           if (photoKeys.length > MAX_PHOTOS) return 'request_has_enough_photos';

@@ -1,5 +1,5 @@
 import { ROLES } from '@/constants/signIn';
-import type { Application, RejectionReason } from '@/types/application';
+import type { Application, RejectionCause } from '@/types/application';
 import type { CancelReason } from '@/types/request';
 import type { Role } from '@/types/user';
 import type { Visit, VisitStage } from '@/types/visit';
@@ -40,7 +40,7 @@ export function both(first: Change, second: Change): Change {
   };
 }
 
-export function rejected(rejectionReason: RejectionReason): Partial<Application> {
+export function rejected(rejectionReason: RejectionCause): Partial<Application> {
   return { status: 'rejected', rejectionReason };
 }
 

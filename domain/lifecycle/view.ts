@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import { sortBy } from 'es-toolkit';
 import type { RefusalReason } from '@/locales';
-import type { Application, Booking, RejectionReason } from '@/types/application';
+import type { Application, Booking, RejectionCause } from '@/types/application';
 import type { HistoryEntry } from '@/types/history';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 import type { Role } from '@/types/user';
@@ -125,7 +125,7 @@ export function applicationGroup(application: Application, now: Date): Applicati
 }
 
 /** Why an application that never became a visit is over, unless its installer ended it. */
-export function endingOf(application: Application, now: Date): RejectionReason | 'unlisted' | null {
+export function endingOf(application: Application, now: Date): RejectionCause | 'unlisted' | null {
   const wasUnlisted = application.history.at(-1)?.event === 'unlisted';
   return wasUnlisted ? 'unlisted' : applicationAt(application, now).rejectionReason;
 }

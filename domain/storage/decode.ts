@@ -6,7 +6,7 @@ import {
   APPLICATION_STATUSES,
   CANCEL_REASONS,
   HISTORY_EVENTS,
-  REJECTION_REASONS,
+  REJECTION_CAUSES,
 } from '@/constants/lifecycle';
 import { CASE_GROUNDS, MODERATION_ACTIONS, TARGET_KINDS } from '@/constants/moderation';
 import { PRICED_KINDS, UNPRICED_KINDS } from '@/constants/prices';
@@ -87,7 +87,7 @@ const DECODERS: { [Name in keyof Documents]?: (stored: Documents[Name]) => Docum
   applications: ({ visit, installer, ...application }) => ({
     ...application,
     status: known(application.status, APPLICATION_STATUSES, 'unknown'),
-    rejectionReason: known(application.rejectionReason, REJECTION_REASONS, null),
+    rejectionReason: known(application.rejectionReason, REJECTION_CAUSES, null),
     estimate: decodeEstimate(application.estimate),
     visit: visit ? { ...visit, stage: known(visit.stage, VISIT_STAGES, 'unknown') } : null,
     installer: { ...installer, authorisations: knownAmong(installer.authorisations, AUTHORISATIONS) },

@@ -57,7 +57,7 @@ export type Outbox = {
   sendingOf(id: string): Promise<string | null> | undefined;
   /** Stops its sending, and cancels the request if that got through. Of a posted one it only gives up the photos. */
   discard(id: string): Promise<void>;
-  /** Drops the draft of a request that is to stay posted. */
+  /** Drops the draft of a request that is to stay posted. Photos that were to follow it still do. */
   forget(id: string): Promise<void>;
   /** Tries again what was asked for and cut short: cancelling what was discarded, and photos that were to follow. */
   catchUp(): Promise<unknown>;
@@ -145,6 +145,17 @@ export function createOutbox(couriers: Couriers): Outbox {
     });
   };
 
+  /** Of a draft that is posted, keeps only the photos that are to follow, if there are any. */
+  const keepLaterPhotos = async (id: string): Promise<void> => {
+    const unsent = drafts()[id];
+    const [photos, sent] = partition(unsent?.draft.photos ?? [], ({ key }) =>
+      Boolean(unsent?.laterKeys?.includes(key)),
+    );
+    if (!unsent || photos.length === 0) return forget(id);
+    await keep({ call: unsent.call, draft: { ...unsent.draft, photos }, isPosted: true });
+    await couriers.release(sent);
+  };
+
   /** Waits for the photos or for `hurry`, and resolves to the keys of those that are to follow. */
   const awaitPhotos = async ({ id, photos }: RequestDraft): Promise<string[]> => {
     const { laterKeys = [] } = drafts()[id] ?? {};
@@ -170,9 +181,7 @@ export function createOutbox(couriers: Couriers): Outbox {
     calls.set(draft.id, answer);
     const { alreadyPostedId } = await answer;
     if (!isWanted()) return null;
-    const [photos, sent] = partition(draft.photos, ({ key }) => laterKeys.includes(key));
-    if (alreadyPostedId || photos.length === 0) await forget(draft.id);
-    else await keep({ call, draft: { ...draft, photos }, isPosted: true }).then(() => couriers.release(sent));
+    await (alreadyPostedId ? forget(draft.id) : keepLaterPhotos(draft.id));
     return alreadyPostedId ?? draft.id;
   };
 
@@ -210,7 +219,7 @@ export function createOutbox(couriers: Couriers): Outbox {
     keep,
     send,
     discard,
-    forget,
+    forget: (id) => keepLaterPhotos(id).then(() => void sendPhotos(id).catch(noop)),
     hurry: (id) => hurries.get(id)?.(),
     sendPhotos,
     catchUp,

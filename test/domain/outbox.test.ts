@@ -72,7 +72,10 @@ test.each(range(14))(
     for (const step of range(steps)) await phone.advance(step === steps - 1);
 
     outbox = await phone.start();
-    if (!outbox.state.getState().drafts[draft.id]?.isPosted) void send();
+    const left = outbox.state.getState().drafts[draft.id];
+    // Told that it is posted already, a household may send it again or start over.
+    if (left && !left.isPosted && phone.posted.size > 0 && steps % 2) void outbox.forget(draft.id);
+    else if (!left?.isPosted) void send();
     await phone.finish();
     expect([[...phone.posted.values()], phone.disk.json]).toEqual([
       [{ title: '', photos: ['sent', 'late'] }],

@@ -17,6 +17,7 @@ import { alertAudience, audienceOf, refuseIfForNobody } from './audience';
 import { privateContent, publicContent, settle } from './content';
 import { reviseRequest } from './editRequest';
 import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
+import { warmUp } from './warmUp';
 
 /** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
 async function quotaRefusal(work: Work, householdId: string): Promise<Error | null> {
@@ -35,7 +36,7 @@ async function quotaRefusal(work: Work, householdId: string): Promise<Error | nu
 }
 
 export const postRequest = transactionCall(
-  { name: 'postRequest', who: 'household', perHour: 60, schema: requestSchema },
+  { name: 'postRequest', who: 'household', perHour: 60, schema: requestSchema, warmUp },
   async (work, caller, typed) => {
     const { id, photoKeys, replacesId } = typed;
     const householdId = caller.id;

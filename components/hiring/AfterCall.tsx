@@ -14,10 +14,13 @@ import { Notice } from '../ui/Notice';
 
 const NAMES_SHOWN = 3;
 
-/** Asks once whether a call led to a visit. */
-export function AfterCall(): ReactElement | null {
+/** Asks once whether a call led to a visit. On a request's screen, that visit is for that request. */
+export function AfterCall({ requestId }: { requestId?: string }): ReactElement | null {
   const [calls, remember] = useRecentCalls();
-  const waiting = callsToAskAbout(calls ?? [], useNow());
+  const waiting = callsToAskAbout(calls ?? [], useNow()).map((call) => ({
+    ...call,
+    requestId: call.requestId ?? requestId,
+  }));
   return calls && waiting.length > 0 ? (
     <Question calls={waiting} onAnswer={() => remember(answered(calls))} />
   ) : null;
@@ -57,6 +60,7 @@ function Question({ calls, onAnswer }: { calls: RecentCall[]; onAnswer(): void }
             key={call.installerId}
             small
             grow
+            variant="primary"
             label={isOne ? t('homes.afterCall.yes') : call.name}
             onPress={() => enter(call)}
           />

@@ -25,7 +25,7 @@ import type { Agreement } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
 import { LoadState } from '../ui/lists/LoadState';
 import { Notice } from '../ui/Notice';
-import { RequestForm } from './RequestForm';
+import { RequestForm } from '../requests/RequestForm';
 
 // Each shortcut to a request that is filled in already.
 
