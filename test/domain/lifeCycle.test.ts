@@ -20,7 +20,7 @@ import {
 } from '@/domain/lifecycle/state';
 import { decide, LIFE_CYCLE } from '@/domain/lifecycle/table';
 import { reminderTimes } from '@/domain/lifecycle/timers';
-import { may, visitPhase, visitSteps } from '@/domain/lifecycle/view';
+import { may, obstacleToApplying, visitPhase, visitSteps } from '@/domain/lifecycle/view';
 import { lifeCycleDiagram } from '@/scripts/lifeCycleDiagram';
 
 const START = new Date('2027-03-25T08:00Z');
@@ -163,9 +163,10 @@ test.each(JOB_STATES)('in %s, each side can do what the rules say and nothing el
 
 test('screens are told that they may do exactly what then happens', () => {
   const bySides = steps.filter(({ event }) => ROLES.includes(event.by));
-  expect(
-    failing(bySides, ({ job, now, event, isDone }) => may(event.type, job, event.by, now) === isDone),
-  ).toEqual([]);
+  // Whether to offer Apply also depends on who asks.
+  const isOffered = ({ job, now, event: { type, by } }) =>
+    may(type, job, by, now) && !(type === 'apply' && obstacleToApplying(job.request, applicant, now));
+  expect(failing(bySides, (step) => isOffered(step) === step.isDone)).toEqual([]);
 });
 
 test('every event leads where its row says, and a repeat changes nothing', () => {
