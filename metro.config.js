@@ -25,7 +25,9 @@ let settings = buildSettingsIfGiven(process.env);
 config.resolver.resolveRequest = (context, name, platform) => {
   // This file loads with no settings, but nothing is bundled without them.
   settings ??= buildSettings(process.env);
-  const resolution = resolveOthers(context, gateways[name] ?? name, platform);
+  // One of Sentry's packages would get the CommonJS build of its core, as a second copy.
+  const isESMImport = context.isESMImport || name === '@sentry/core';
+  const resolution = resolveOthers({ ...context, isESMImport }, gateways[name] ?? name, platform);
   if (isRelease(process.env) && resolution.type === 'sourceFile') refuseDevModule(resolution.filePath);
   return resolution;
 };

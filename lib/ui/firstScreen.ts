@@ -1,7 +1,7 @@
 import { onAccountLeft } from '../accounts/session';
 
 /** Its rows may never come: there may be no position, or no signal. */
-const PATIENCE_MS = 2000;
+const PATIENCE_MS = 5000;
 
 const waiting = new Set<() => void>();
 let isServed = false;
