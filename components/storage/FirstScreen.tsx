@@ -1,21 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { NO_TREE } from '@/domain/directory/tree';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { useRememberedOrigin } from '@/hooks/places/useKnownOrigin';
+import { useOrigin } from '@/hooks/places/useOrigin';
 import { useRecentCalls } from '@/hooks/requests/useRecentCalls';
 import { useRemembered } from '@/hooks/storage/useRemembered';
+import { isLocationAllowed } from '@/lib/device/location';
 import { directoryOf } from '@/lib/directory/ownDirectory';
 import { afterFirstScreen } from '@/lib/ui/firstScreen';
 
 /** Reads all that Find remembers at once, so that its very first drawing has the saved rows. */
 export function OnceFindIsRemembered({ children }: { children: ReactNode }): ReactNode {
   const { id } = useAccount();
-  const [origin] = useRememberedOrigin();
+  const [lastSearch] = useRemembered('lastSearch.find', { secure: true });
+  // Asking for permission is left to Find, where the reason shows.
+  const { data: mayLocate = false } = useQuery({
+    queryKey: ['isLocationAllowed'],
+    queryFn: isLocationAllowed,
+    enabled: lastSearch === null,
+  });
+  const { origin } = useOrigin({ mayLocate });
   const others = [
     useRecentCalls(),
     useRemembered('findRadius'),
     useRemembered('findTrades'),
-    useRemembered('lastSearch.find', { secure: true }),
     useRemembered('lastSearch.further', { secure: true }),
   ];
   const isReady = Boolean(children) && origin !== undefined && others.every(([value]) => value !== undefined);
@@ -31,7 +39,7 @@ export function OnceFindIsRemembered({ children }: { children: ReactNode }): Rea
       .catch(() => undefined);
   }, [id]);
 
-  return isReadyInSlices || (isReady && origin) ? children : null;
+  return isReadyInSlices || (isReady && lastSearch) ? children : null;
 }
 
 export function AfterFirstScreen({ children }: { children: ReactNode }): ReactNode {

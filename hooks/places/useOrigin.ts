@@ -20,14 +20,14 @@ const DEVICE_POSITION = ['devicePosition'];
 const POSITION_FRESH_MS = 5 * millisecondsInMinute;
 
 /** Where Find measures from: the device, until the household chooses a place. */
-export function useOrigin(): OriginState {
+export function useOrigin({ mayLocate = true } = {}): OriginState {
   const queryClient = useQueryClient();
   const [origin, remember] = useRememberedOrigin();
   const followsDevice = origin === null || origin?.source === 'device';
   const { data: device } = useQuery({
     queryKey: DEVICE_POSITION,
     queryFn: locateDeviceQuietly,
-    enabled: followsDevice,
+    enabled: followsDevice && mayLocate,
     networkMode: 'always',
     staleTime: POSITION_FRESH_MS,
   });

@@ -2,6 +2,7 @@ import {
   Accuracy,
   enableNetworkProviderAsync,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
   getProviderStatusAsync,
   requestForegroundPermissionsAsync,
@@ -41,6 +42,10 @@ async function locate({ offersSettings }: { offersSettings: boolean }): Promise<
   } catch {
     return { failure: 'unavailable' };
   }
+}
+
+export async function isLocationAllowed(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).granted;
 }
 
 /** For a tap on "Use my location". Android offers to turn location on, or to make it more accurate. */

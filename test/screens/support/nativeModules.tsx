@@ -73,6 +73,7 @@ jest.mock('expo-location', () => {
   return {
     Accuracy,
     enableNetworkProviderAsync,
+    getForegroundPermissionsAsync: async () => ({ granted: mockPhone.position !== null }),
     requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.position !== null }),
     getProviderStatusAsync: async () => ({ networkAvailable: !mockPhone.hasOnlyGps }),
     getLastKnownPositionAsync: async () => null,
