@@ -5,7 +5,6 @@ import { displacedBy, obstacleIn } from '@/domain/agenda/workload';
 import { formatPhone } from '@/domain/input/phones';
 import { useDecision } from '@/hooks/forms/useDecision';
 import { useForm } from '@/hooks/forms/useForm';
-import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkload } from '@/hooks/visits/useDiary';
 import { changeAgenda } from '@/lib/agenda/changeAgenda';
 import { callServer } from '@/lib/server/callServer';
@@ -14,8 +13,8 @@ import { ClashNotice } from '../applications/ClashWarning';
 import { Button } from '../ui/Button';
 import { ChipChoice } from '../ui/forms/ChipChoice';
 import { TextField } from '../ui/forms/TextField';
-import { Notice } from '../ui/Notice';
 import { FormSheet } from '../ui/overlays/FormSheet';
+import { AffectedPlans } from './AffectedPlans';
 import { DaysFields, HoursFields } from './SpanFields';
 
 /** A new entry comes with its id, so that a retry finds the first attempt. */
@@ -91,21 +90,16 @@ export function EntrySheet({ entry, onClose, onSaved }: EntrySheetProps): ReactE
 
 function EntryClashes({ entry }: { entry: AgendaEntry }): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
   const workload = useWorkload();
   if (entry.kind === 'appointment') {
     const clash = obstacleIn(workload, entry);
     return clash && <ClashNotice announced clash={clash} />;
   }
-  const lines = displacedBy(entry, workload).map(({ start, title }) => `${format.moment(start)} · ${title}`);
-  if (lines.length === 0) return null;
   return (
-    <Notice
-      announced
-      tone="warning"
-      icon="calendar"
+    <AffectedPlans
+      plans={displacedBy(entry, workload)}
       title={t('agenda.time_off.clashTitle')}
-      message={[...lines, t('agenda.time_off.clashMessage')].join('\n')}
+      advice={t('agenda.time_off.clashMessage')}
     />
   );
 }

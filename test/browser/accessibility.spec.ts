@@ -11,8 +11,10 @@ import { expect, test } from './support/test';
 
 async function violations(page: Page, theme: 'light' | 'dark') {
   await showTheme(page, theme);
+  // Loading axe afresh for each look would take longer than the look.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // The app has no frames, so axe needs no second page. A theme changes only colours.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (theme === 'dark' ? axe.withRules('color-contrast') : axe).analyze();
   return violations.map(({ id, nodes }) => `${id}, ${theme}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }

@@ -22,7 +22,7 @@ const LABELS = {
     cancel: 'Cancel request',
     accept: /^Accept: Ioan/,
     complete: /^(Mark as completed|They came after all)$/,
-    replace: /^(Post again|Find someone else)$/,
+    replace: /^(Post again|Find someone else|Hire Ioan Mureșan again)$/,
     review: 'Leave a review',
     no_show: "They didn't come",
   },
