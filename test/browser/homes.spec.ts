@@ -151,6 +151,7 @@ test('a declined call goes to others only once it says what the work is', async 
   const { household, installer, rival } = await addCast();
   await addHome(household);
   const page = await openApp(household, { path: `/new-request?installerId=${installer.id}&agreed=link` });
+  await page.getByRole('radio', { name: 'Home' }).click();
   await button(page, 'Send the request').click();
   await shows(page, en.homes.agreed.waiting);
   await call(installer, 'answerRequest', { requestId: (await storedRequests())[0].id, answer: 'decline' });
