@@ -168,6 +168,7 @@ for (const hours of [24, -3]) {
       return page;
     };
     const household = await open(cast.household, '/');
+    await inView(household, 'installer-card').first().waitFor();
     await button(household, 'New Request').click();
     await fillRequest(household, 'No heating');
     await radio(household, 'Urgent').click();
