@@ -14,6 +14,7 @@ type Step = {
 
 const STEPS: Record<string, Step> = {
   web: { command: `expo export --platform web --output-dir ${WEB_BUILD}`, usesApp: true },
+  server: { command: 'jest --selectProjects server', needsServices: true },
   release: { command: 'jest --selectProjects release --testTimeout 900000' },
   format: { command: 'prettier --check --cache .' },
   lint: { command: 'eslint --max-warnings 0 .' },
@@ -21,7 +22,6 @@ const STEPS: Record<string, Step> = {
   types: { command: 'tsc --noEmit' },
   unused: { command: 'knip && knip --include cycles' },
   domain: { command: 'jest --selectProjects domain' },
-  server: { command: 'jest --selectProjects server', needsServices: true },
   // Firestore's last long poll can outlive the tests.
   screens: {
     command: 'jest --selectProjects android ios --runInBand --forceExit',
@@ -36,8 +36,11 @@ const STEPS: Record<string, Step> = {
 async function passes(name: string) {
   const started = Date.now();
   console.log(`\n▶ ${name}`);
+  const { command, needsServices, usesApp } = STEPS[name];
+  // The other steps wait for nothing, so they can do with whatever CPU these leave.
+  const line = needsServices || usesApp ? command : `nice ${command}`;
   const [exitCode] = await once(
-    startProcess(STEPS[name].command, [], { shell: true, stdio: ['ignore', 'inherit', 'inherit'] }),
+    startProcess(line, [], { shell: true, stdio: ['ignore', 'inherit', 'inherit'] }),
     'exit',
   );
   console.log(`${exitCode === 0 ? '✓' : '✗'} ${name} (${Math.round((Date.now() - started) / 1000)} s)`);

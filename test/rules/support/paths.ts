@@ -91,7 +91,7 @@ function marketRows({ people, requests, reviewId, hiddenReviewId }: World): Reco
     'a cancelled request': {
       path: cancelled.path,
       get: [...sides, 'applicant'],
-      where: { status: 'cancelled' },
+      where: { status: 'cancelled', onlyTarget: false },
     },
     'a request past its window': { path: requests.lapsed.path, get: ['owner', 'applicant'] },
     'an erased request': { path: requests.erased.path, get: ['owner'] },
