@@ -17,6 +17,7 @@ import { useSession } from '@/lib/accounts/session';
 import { startCrashReports } from '@/lib/crashReports';
 import { syncClock } from '@/lib/server/clock';
 import { syncConnection } from '@/lib/server/connection';
+import { allowServer, onceServerAllowed } from '@/lib/server/gate';
 import { syncRelease } from '@/lib/server/release';
 import { afterFirstScreen } from '@/lib/ui/firstScreen';
 import { i18n } from '@/locales';
@@ -38,10 +39,14 @@ export function App(): ReactElement | null {
   const { account, isRestored } = useSession();
 
   useEffect(() => syncConnection(), []);
-  useEffect(() => syncRelease(), []);
-  useEffect(() => syncClock(), []);
+  useEffect(() => (isRestored ? onceServerAllowed(syncAccount) : undefined), [isRestored]);
+  useEffect(() => onceServerAllowed(syncRelease), []);
+  useEffect(() => onceServerAllowed(syncClock), []);
   useEffect(() => afterFirstScreen(startCrashReports), []);
-  useEffect(() => (isRestored ? syncAccount() : undefined), [isRestored]);
+
+  // A household's Find allows it sooner than this, unless the app starts in the background and draws nothing.
+  const isAtOnce = isRestored && account?.role !== 'household';
+  useEffect(() => (isAtOnce ? allowServer() : afterFirstScreen(allowServer)), [isAtOnce]);
 
   if (!isRestored) return null;
   return (

@@ -10,7 +10,9 @@ import { setReminders } from '@/lib/alerts/reminders';
 import { tray } from '@/lib/alerts/tray';
 import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
+import { onceServerAllowed } from '@/lib/server/gate';
 import type { PushAlert } from '@/types/alert';
+import { AfterFirstScreen } from '../storage/FirstScreen';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
 import { VisitReminders } from './VisitReminders';
 
@@ -30,15 +32,20 @@ export function DeviceAlerts(): ReactElement | null {
   });
 
   useEffect(() => tray.onTap((link) => void open(link)), []);
-  useEffect(() => pushGateway?.onReceive((alert) => show(alert)), []);
+  useEffect(() => onceServerAllowed(() => pushGateway?.onReceive((alert) => show(alert))), []);
   // Even with push turned off, so that the token is taken from whoever used this phone before.
   useEffect(() => {
-    if (isAllowed && isOnline) registerDevice(id);
+    return isAllowed && isOnline ? onceServerAllowed(() => void registerDevice(id)) : undefined;
   }, [id, isAllowed, isOnline]);
   useEffect(() => {
     if (!alerts.push) setReminders([]);
   }, [alerts.push]);
 
-  if (isWanted) return <VisitReminders />;
+  if (isWanted)
+    return (
+      <AfterFirstScreen>
+        <VisitReminders />
+      </AfterFirstScreen>
+    );
   return pushGateway && alerts.push && permission === 'askable' ? <TimelyPermissionRequest /> : null;
 }

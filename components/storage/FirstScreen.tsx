@@ -1,13 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { noop } from 'es-toolkit';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { DEFAULT_RADIUS_KM, PAGE_SIZE } from '@/constants/limits';
+import { searchDirectory } from '@/domain/directory/search';
 import { NO_TREE } from '@/domain/directory/tree';
+import { findSearch, NO_FILTERS } from '@/domain/find/search';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useOrigin } from '@/hooks/places/useOrigin';
 import { useRecentCalls } from '@/hooks/requests/useRecentCalls';
 import { useRemembered } from '@/hooks/storage/useRemembered';
 import { isLocationAllowed } from '@/lib/device/location';
 import { directoryOf } from '@/lib/directory/ownDirectory';
-import { afterFirstScreen } from '@/lib/ui/firstScreen';
+import { serverNow } from '@/lib/server/clock';
+import { allowServer } from '@/lib/server/gate';
+import { afterFirstScreen, afterPaint } from '@/lib/ui/firstScreen';
 
 /** Reads all that Find remembers at once, so that its very first drawing has the saved rows. */
 export function OnceFindIsRemembered({ children }: { children: ReactNode }): ReactNode {
@@ -30,14 +36,22 @@ export function OnceFindIsRemembered({ children }: { children: ReactNode }): Rea
   // A new phone has to wait for the server. React draws a deferred value in slices, and replies get in between.
   const isReadyInSlices = useDeferredValue(isReady);
 
-  // It also fetches the tree meanwhile. The search itself reports a failure.
+  const isNewPhone = lastSearch === null;
   useEffect(() => {
+    if (isNewPhone) allowServer();
+    else if (isReady) afterPaint(allowServer);
+  }, [isNewPhone, isReady]);
+
+  // Meanwhile it fetches the tree, and then the tiles that its first search will ask for. That search reports a failure.
+  const tree = useRef<Promise<unknown>>(null);
+  useEffect(() => {
+    if (!isNewPhone) return;
     const directory = directoryOf(id);
-    directory
-      .tree(false)
-      .then((kept) => (kept === NO_TREE ? directory.tree(true) : kept))
-      .catch(() => undefined);
-  }, [id]);
+    const filters = { ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM };
+    const search = origin && findSearch(filters, PAGE_SIZE, { origin, blocked: new Set(), now: serverNow() });
+    tree.current ??= directory.tree(false).then((kept) => (kept === NO_TREE ? directory.tree(true) : kept));
+    tree.current.then(() => search && searchDirectory(directory, search)).catch(noop);
+  }, [id, isNewPhone, origin]);
 
   return isReadyInSlices || (isReady && lastSearch) ? children : null;
 }

@@ -13,6 +13,7 @@ import { isOnline } from '@/lib/server/connection';
 import { readDocument } from '@/lib/server/documents';
 import { isDenied } from '@/lib/server/errors';
 import { inPages } from '@/lib/server/listSources';
+import { builtLater } from '@/lib/storage/followList';
 import { changeRecords } from '@/lib/storage/records';
 import { closeSheets } from '@/lib/ui/sheets';
 import { showToast } from '@/lib/ui/toast';
@@ -33,7 +34,8 @@ export function useInbox(): Paged<Alert> {
 
 /** The newest, up to just past `MAX_BELL_COUNT`. */
 export function useUnread(): Alert[] {
-  const source = inPages('notifications', unreadOf(useAccount().id), UNREAD_WATCHED);
+  const { id } = useAccount();
+  const source = builtLater('notifications', () => inPages('notifications', unreadOf(id), UNREAD_WATCHED));
   return useList({ key: ['unreadAlerts'], source, keep: 'saved' }).data?.filter(({ read }) => !read) ?? [];
 }
 

@@ -19,6 +19,7 @@ import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
 import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
+import { serverAllowed } from '@/lib/server/gate';
 import { LIST_KEY, type IdList } from '@/lib/storage/followList';
 import { keepInstallerRows, recordsIn, type Records } from '@/lib/storage/records';
 import type { Paged } from '@/types/loadable';
@@ -68,7 +69,7 @@ export function useInstallerSearch(
   pageSize: number,
   name = 'find',
 ): Paged<FoundInstaller> & { isWhole: boolean } {
-  const directory = directoryOf(useAccount().id);
+  const { id } = useAccount();
   const queryClient = useQueryClient();
   const blocked = useBlockedIds();
   const isOnline = useIsOnline();
@@ -80,7 +81,8 @@ export function useInstallerSearch(
 
   const findFirst = async (count: number, from: Point): Promise<string[]> => {
     const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });
-    const answer = await searchDirectory(directory, search);
+    await serverAllowed;
+    const answer = await searchDirectory(directoryOf(id), search);
     keepAnswer(queryClient, answer, search);
     rememberLast({ origin: pick(from, ['lat', 'lng']), filters, pageSize });
     return answer.map(({ userId }) => userId);
@@ -129,7 +131,7 @@ export function useInstallerSearch(
     isFetchingNextPage,
     fetchNextPage,
     refetch: () => {
-      directory.forget();
+      directoryOf(id).forget();
       return origin && refetch();
     },
   };

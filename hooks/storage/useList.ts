@@ -10,6 +10,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/lib/server/connection';
 import { isDenied } from '@/lib/server/errors';
+import { onceServerAllowed } from '@/lib/server/gate';
 import { oneDocument } from '@/lib/server/listSources';
 import {
   createFollower,
@@ -56,7 +57,7 @@ export function useList<Name extends Kind>(options: ListOptions<Name>): Paged<Re
   const records = useRecords(source.kind);
   const isFollowed = useIsOnline() && enabled;
 
-  useEffect(() => (isFollowed ? follower.follow() : undefined), [follower, isFollowed]);
+  useEffect(() => (isFollowed ? onceServerAllowed(follower.follow) : undefined), [follower, isFollowed]);
   useEffect(() => showIfDenied(error), [error]);
   useCatchingUp(isFollowed && !isCurrent && !isDenied(error));
 

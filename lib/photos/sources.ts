@@ -3,6 +3,7 @@ import type { ImageSource } from 'expo-image';
 import type { PhotoSize } from '@/types/photo';
 import { Refusal } from '../server/errors';
 import type { MediaStore } from '../gateways/MediaStore';
+import { serverAllowed } from '../server/gate';
 import { onDevice } from './onDevice';
 
 export const arePhotosAvailable = mediaStore !== null;
@@ -16,6 +17,7 @@ export function chosenStore(): MediaStore {
 export async function photoSource(key: string, size: PhotoSize): Promise<ImageSource> {
   const copy = await onDevice.copyOf(key);
   if (copy) return { uri: copy.uri };
+  await serverAllowed;
   const { uri, thumbnailUri, headers } = await chosenStore().get(key);
   return onDevice.cached(size === 'full' ? uri : thumbnailUri, headers);
 }

@@ -13,10 +13,14 @@ function release(): void {
   waiting.forEach((start) => start());
 }
 
+/** The next frame shows what has just been drawn, and the one after it is free again. */
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(work)));
+}
+
 /** The first screen has its rows, or the person has gone to another. */
 export function firstScreenServed(): void {
-  // The next frame shows them, and the one after it is free again.
-  if (!isServed) requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(release)));
+  if (!isServed) afterPaint(release);
 }
 
 /** For work that would take the processor or the signal from the first screen. Returns the way to call it off. */
