@@ -6,6 +6,7 @@ import { searchDirectory } from '@/domain/directory/search';
 import { NO_TREE } from '@/domain/directory/tree';
 import { findSearch, NO_FILTERS } from '@/domain/find/search';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { useBlocks } from '@/hooks/moderation/useBlocks';
 import { useOrigin } from '@/hooks/places/useOrigin';
 import { useRecentCalls } from '@/hooks/requests/useRecentCalls';
 import { useRemembered } from '@/hooks/storage/useRemembered';
@@ -42,7 +43,8 @@ export function OnceFindIsRemembered({ children }: { children: ReactNode }): Rea
     else if (isReady) afterPaint(allowServer);
   }, [isNewPhone, isReady]);
 
-  // Meanwhile it fetches the tree, and then the tiles that its first search will ask for. That search reports a failure.
+  // Meanwhile it fetches what its first search needs: the blocks, the tree, then the tiles. That search reports a failure.
+  useBlocks();
   const tree = useRef<Promise<unknown>>(null);
   useEffect(() => {
     if (!isNewPhone) return;

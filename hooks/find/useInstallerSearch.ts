@@ -27,7 +27,7 @@ import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow, Search } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
-import { useBlockedIds } from '../moderation/useBlocks';
+import { useAreBlocksAwaited, useBlockedIds } from '../moderation/useBlocks';
 import { useCatchingUp } from '../storage/useCatchingUp';
 import { useRecords } from '../storage/useRecords';
 import { useRemembered } from '../storage/useRemembered';
@@ -74,6 +74,7 @@ export function useInstallerSearch(
   const blocked = useBlockedIds();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const areBlocksAwaited = useAreBlocksAwaited();
   const now = useNow();
   const known = useRecords('installers');
   const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });
@@ -96,7 +97,7 @@ export function useInstallerSearch(
     getNextPageParam: (found, _, count) => (found.length < count ? null : count + pageSize),
     maxPages: 1,
     staleTime: DIRECTORY_FRESH_MS,
-    enabled: isFocused,
+    enabled: isFocused && !areBlocksAwaited,
   });
   const foundIds = data?.pages[0];
 

@@ -16,7 +16,7 @@ import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
-import { useBlockedIds } from '../moderation/useBlocks';
+import { useAreBlocksAwaited, useBlockedIds } from '../moderation/useBlocks';
 import { useList } from '../storage/useList';
 import { useNow } from '../ui/useNow';
 
@@ -64,7 +64,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
         })),
     [read, pending, area, filters, now, blocked],
   );
-  return { ...filtered, data: jobs, fetchNextPage };
+  return { ...filtered, data: useAreBlocksAwaited() ? undefined : jobs, fetchNextPage };
 }
 
 /** For a request that this installer may not read. */

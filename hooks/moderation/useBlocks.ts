@@ -1,5 +1,6 @@
 import { orderBy, where } from 'firebase/firestore';
 import { useMemo } from 'react';
+import { useIsOnline } from '@/lib/server/connection';
 import { whole } from '@/lib/server/listSources';
 import { builtLater } from '@/lib/storage/followList';
 import type { Loadable } from '@/types/loadable';
@@ -13,6 +14,12 @@ export function useBlocks(): Loadable<Block[]> {
     whole('blocks', [where('blockerId', '==', id), orderBy('createdAt', 'desc')]),
   );
   return useList({ key: ['blocks'], source, keep: 'pinned' });
+}
+
+/** On a phone that has just signed in, a list of strangers waits for the blocks, or it would show the blocked. */
+export function useAreBlocksAwaited(): boolean {
+  const { data, error } = useBlocks();
+  return useIsOnline() && !data && !error;
 }
 
 /** The people to leave out of this account's lists. */

@@ -134,7 +134,9 @@ test('a long list grows by pages without the blocked, and narrows to who can com
   });
   const page = await openApp(household);
 
-  await expect(rows(page).first()).toContainText('Installer 1.');
+  // Not even for a frame.
+  const firstDrawn = await page.waitForFunction(() => /Installer \d+\./.exec(document.body.innerText)?.[0]);
+  expect(await firstDrawn.jsonValue()).toBe('Installer 1.');
   await expect(async () => {
     await rows(page).last().scrollIntoViewIfNeeded();
     expect(await rows(page).count()).toBe(23);
