@@ -89,13 +89,13 @@ export function useOpenAlert(): (link: AlertLink) => Promise<void> {
   return async (link) => {
     if (!(await closeSheets())) return;
     void bestEffort(tray.dismiss(link.id));
-    if (isOnline()) {
-      void bestEffort(markRead([link]).then(() => showAsRead([link])));
-      // Every other target has a screen of its own, which says when it is gone.
-      if (link.type === 'review_received' && (await isReviewGone(link.targetId)))
-        return showToast(t('alerts.inbox.reviewGone'));
-    }
     const { name, params } = alertTarget(link, role);
     navigation.dispatch(CommonActions.navigate(name, params));
+    if (!isOnline()) return;
+
+    void bestEffort(markRead([link]).then(() => showAsRead([link])));
+    // Every other target has a screen of its own, which says when it is gone.
+    if (link.type === 'review_received' && (await isReviewGone(link.targetId)))
+      showToast(t('alerts.inbox.reviewGone'));
   };
 }

@@ -35,10 +35,11 @@ test('the inbox fills live, and a row opens its target or says that it is gone',
   await button(page, 'Back').click();
   await expect(rows.getByRole('img', { name: 'Unread' })).toHaveCount(2);
 
-  await rows.nth(1).click();
-  await expect(page.getByText('This review is no longer available.')).toBeVisible();
   await rows.nth(2).click();
   await expect(page.getByText('We can no longer find this.')).toBeVisible();
+  await button(page, 'Back').click();
+  await rows.nth(1).click();
+  await expect(page.getByText('This review is no longer available.')).toBeVisible();
   await expect(button(page, 'Notifications')).toBeVisible();
 });
 
