@@ -36,6 +36,13 @@ function scrub(event: ErrorEvent): ErrorEvent {
   };
 }
 
+type Hermes = {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+};
+
 let hasStarted = false;
 
 export function startCrashReports(): void {
@@ -66,6 +73,12 @@ export function catchEarlyCrashes(): void {
     // This is now Sentry's handler, which calls ours again when it has stored the report.
     ErrorUtils.getGlobalHandler()(error, isFatal);
   });
+  // Hermes has one tracker. Sentry's replaces this one, and without Sentry React Native keeps its own.
+  if (settings.sentryDsn)
+    (HermesInternal as Hermes).enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_, error) => reportCrash(error),
+    });
 }
 
 /** For a failure that the app has outlived. */

@@ -3,9 +3,11 @@ import { captureException, close, flush, getClient, setUser, addBreadcrumb } fro
 import { catchEarlyCrashes } from '@/lib/crashReports';
 import { settings } from '@/lib/settings';
 
+const enablePromiseRejectionTracker = jest.fn();
+
 beforeAll(() => {
   // In development Sentry asks Metro to name stack frames.
-  Object.assign(globalThis, { __DEV__: false });
+  Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
   settings.sentryDsn = 'https://key@crashes.vinemesterul.test/1';
 });
 
@@ -21,6 +23,13 @@ test('a crash before Sentry has started is reported, and then ends the app as us
 
   expect(await ended).toEqual([crash, true]);
   expect(sentReports.splice(0)).toEqual([expect.stringMatching(/"fatal".*undefined is not a function/s)]);
+});
+
+test('rejections are tracked from the start too', async () => {
+  enablePromiseRejectionTracker.mock.calls[0][0].onUnhandled(1, new RangeError('Invalid time value'));
+  await flush();
+
+  expect(sentReports.splice(0)).toEqual([expect.stringContaining('Invalid time value')]);
 });
 
 test('the native side, which is never given our scrubbing, reports nothing by itself', () => {
