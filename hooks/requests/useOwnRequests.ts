@@ -2,24 +2,26 @@ import { uniqBy } from 'es-toolkit';
 import { orderBy, where, type QueryConstraint } from 'firebase/firestore';
 import { CLOSED, UNDER_WAY } from '@/domain/lifecycle/state';
 import { inPages, whole } from '@/lib/server/listSources';
+import { builtLater } from '@/lib/storage/followList';
 import type { Paged } from '@/types/loadable';
 import type { RequestStatus, ServiceRequest } from '@/types/request';
 import { useAccount } from '../accounts/useAccount';
 import { useList } from '../storage/useList';
 import { useRecords } from '../storage/useRecords';
 
-function useOwnIn(statuses: readonly RequestStatus[]): QueryConstraint[] {
+function ownIn(householdId: string, statuses: readonly RequestStatus[]): QueryConstraint[] {
   return [
-    where('householdId', '==', useAccount().id),
+    where('householdId', '==', householdId),
     where('status', 'in', statuses),
     orderBy('createdAt', 'desc'),
   ];
 }
 
 export function useRequestsUnderWay(): Paged<ServiceRequest> {
+  const { id } = useAccount();
   return useList({
     key: ['ownRequests', ...UNDER_WAY],
-    source: whole('requests', useOwnIn(UNDER_WAY)),
+    source: builtLater('requests', () => whole('requests', ownIn(id, UNDER_WAY))),
     keep: 'pinned',
   });
 }
@@ -29,7 +31,7 @@ export function useOwnRequests(): Paged<ServiceRequest> {
   const underWay = useRequestsUnderWay();
   const closed = useList({
     key: ['ownRequests', ...CLOSED],
-    source: inPages('requests', useOwnIn(CLOSED)),
+    source: inPages('requests', ownIn(useAccount().id, CLOSED)),
     keep: 'saved',
   });
   const known = underWay.data && uniqBy([...underWay.data, ...(closed.data ?? [])], ({ id }) => id);

@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { firestore } from './firebase';
+import { onceServerAllowed } from './gate';
 import { onNetworkChange } from './network';
 
 type Connection = { hasNetwork: boolean; reachesServer: boolean };
@@ -39,6 +40,6 @@ export function syncConnection(): () => void {
     if (hasNetwork === useConnection.getState().hasNetwork) return;
     useConnection.setState({ hasNetwork });
     // Left to itself, Firestore waits up to a minute before it tries the network again.
-    void (hasNetwork ? enableNetwork : disableNetwork)(firestore);
+    onceServerAllowed(() => void (hasNetwork ? enableNetwork : disableNetwork)(firestore));
   });
 }
