@@ -40,8 +40,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   centredColumn: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   spread: { justifyContent: 'space-between' },
-  top: { alignItems: 'flex-start' },
+  top: { alignItems: 'flex-start', alignContent: 'flex-start' },
   centredRow: { justifyContent: 'center' },
 });
