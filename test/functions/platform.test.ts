@@ -65,6 +65,17 @@ test('at its address, a call that shares a function answers, refuses and wakes l
     expect((await post(path)).error.status).toBe('NOT_FOUND');
 });
 
+test('only a call with a function of its own can be defined with a runtime', () => {
+  const define = (name: string) =>
+    transactionCall(
+      { name, who: 'member', perHour: 1, schema: object(), runtime: { memory: '1GiB' } },
+      async () => {},
+    );
+
+  expect(() => define('listJobs')).toThrow('listJobs sets a runtime');
+  expect(() => define('postRequest')).not.toThrow();
+});
+
 test.each([
   ['long', { to: 'a'.repeat(16_001) }],
   ['wide', { to: 'Ana', extra: Array(301).fill(0) }],

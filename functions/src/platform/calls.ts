@@ -9,6 +9,7 @@ import type { Schema } from 'yup';
 import { WAKE_SUFFIX } from '@/constants/calls';
 import type { CallName, CallResult } from '@/types/calls';
 import type { Role, User } from '@/types/user';
+import { isSharedCall } from '@/utils/callPath';
 import { callRate } from './callRate';
 import { table } from './collections';
 import { connectToFirestore } from './firebase';
@@ -44,6 +45,10 @@ function guarded(
   { name, maxCharacters, runtime, warmUp }: Omit<Definition<string, unknown>, 'schema'>,
   answer: (request: CallableRequest<unknown>) => Promise<unknown>,
 ): Callable {
+  if (runtime && isSharedCall(name))
+    throw new Error(
+      `${name} sets a runtime, so it needs a function of its own. Take it out of SHARED_CALLS.`,
+    );
   return onCall({ ...RUNTIME, ...runtime }, async (request) => {
     try {
       if (request.rawRequest?.path?.endsWith(WAKE_SUFFIX)) {
