@@ -1,10 +1,11 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import type { Environment } from '@/types/settings';
 import { functionsBuild } from '../functionsBuild';
 import { ROOT } from '../gateways';
+import { functionsLock } from './functionsLock';
 import { refuseDevModule } from './settings';
 
 // Every test login is on a reserved `.example` domain, and every emulator project starts with `demo-`.
@@ -31,6 +32,7 @@ export async function buildFunctions(env: Environment, folder: string): Promise<
   const { metafile } = await build({ ...functionsBuild(env, folder), metafile: true });
   Object.keys(metafile.inputs).forEach(refuseDevModule);
   refuseDevTraces(path.join(folder, 'lib'));
+  writeFileSync(path.join(folder, 'package-lock.json'), JSON.stringify(functionsLock(), null, 2));
 }
 
 /** As JavaScript rather than bytecode, so that it can be searched. Metro itself refuses a dev module. */

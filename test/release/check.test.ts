@@ -71,6 +71,7 @@ test('a deployment exports the apps, takes its steps in order, and passes secret
   expect(deployed.join()).not.toContain('FavouriteCopies');
   expect(project.probed).toEqual(expect.arrayContaining(['verifyCode', 'media-photo', 'privacyPage']));
   expect(project.probed).not.toContain('expireRequests');
+  expect(readdirSync('functions')).toContain('package-lock.json');
 
   const secrets = ['CODE_HASH_KEY', 'SMS_HTTP_SECRET', 'SMTP_URL'];
   expect(project.secrets).toEqual(pick(releaseSettings, secrets));
