@@ -22,9 +22,10 @@ export type Happening = Partial<
 /** In a message from us, a stranger's link would pass for ours. A bare domain may be a typed sentence, so it only gains a space. */
 function withoutLinks(text: string): string {
   // An SMS drops accents, so one must not be able to hide a link here.
-  return text
-    .normalize('NFC')
-    .replace(/\p{M}/gu, '')
+  const plain = text.normalize('NFC').replace(/\p{M}/gu, '');
+  // Patterns over all of Unicode's letters are slow to compile, and few titles need them.
+  if (!/[.:]/.test(plain)) return plain.trim();
+  return plain
     .replace(/(?:[\p{L}\d+.-]*:\/\/|\bwww\.)\S*\s?/giu, '')
     .replace(/([\p{L}\d])\.(?=\p{L}{2})/gu, '$1. ')
     .trim();

@@ -1,6 +1,6 @@
 import { anyOf, withoutDiacritics } from '@/utils/text';
-import { digitsSpelledIn, SPELLED_NUMBER } from './spelledNumber';
-import { STREET_ADDRESS } from './streetAddress';
+import { digitsSpelledIn, NUMBER_WORD, SPELLED_NUMBER } from './spelledNumber';
+import { ADDRESS_SIGN, STREET_ADDRESS } from './streetAddress';
 
 /** Nothing shorter is hidden, so masked text still fits its field. */
 export const MASK = '[•••]';
@@ -66,12 +66,21 @@ function plainLetters(text: string): string {
   });
 }
 
-/** What a pattern's first group matches is harmless. */
-function hide(text: string, pattern: RegExp, isPrivate: (found: string) => boolean = () => true): string {
+type ContactKind = {
+  /** Found in every text with such a contact. Most texts lack it, which spares compiling the long pattern. */
+  sign: RegExp;
+  /** What its first group matches is harmless. */
+  pattern: RegExp;
+  isPrivate?: (found: string) => boolean;
+};
+
+function hide(text: string, { sign, pattern, isPrivate = () => true }: ContactKind): string {
+  const plain = plainLetters(text);
+  if (!sign.test(plain)) return text;
   let masked = '';
   let from = 0;
   // Not `matchAll`, for which a new server instance would compile each of these long patterns twice.
-  plainLetters(text).replace(pattern, (found, ...groupsIndexAndText: unknown[]) => {
+  plain.replace(pattern, (found, ...groupsIndexAndText: unknown[]) => {
     const isHarmless = typeof groupsIndexAndText[0] === 'string';
     if (isHarmless || found.length < MASK.length || !isPrivate(found)) return found;
     const index = groupsIndexAndText.at(-2) as number;
@@ -86,10 +95,17 @@ function spellsPhone(found: string): boolean {
   return /[a-z]/i.test(found) && /0[237]\d{7}|^7\d{8}/.test(digitsSpelledIn(found));
 }
 
+export const CONTACT_KINDS: ContactKind[] = [
+  { sign: /maps|waze|geo:|[.,]\d{4}/i, pattern: SHARED_PIN },
+  { sign: new RegExp(anyOf(AT, ' at '), 'i'), pattern: EMAIL },
+  { sign: /\d/, pattern: NUMBER },
+  { sign: new RegExp(NUMBER_WORD, 'i'), pattern: SPELLED, isPrivate: spellsPhone },
+  { sign: ADDRESS_SIGN, pattern: STREET_ADDRESS },
+];
+
 /** Hides phone numbers, e-mails, street addresses and shared pins. Error codes, model numbers, dates and prices stay. */
 export function maskContacts(text: string): string {
-  const withoutPhones = hide(hide(hide(hide(text, SHARED_PIN), EMAIL), NUMBER), SPELLED, spellsPhone);
-  return hide(withoutPhones, STREET_ADDRESS);
+  return CONTACT_KINDS.reduce(hide, text);
 }
 
 export function holdsContacts(text: string): boolean {

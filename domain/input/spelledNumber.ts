@@ -14,13 +14,11 @@ const DIGIT_WORDS = [
   'noua|nine',
 ];
 const DIGIT = anyOf(...DIGIT_WORDS);
-const PIECE = anyOf(
-  `${DIGIT}(?:sprezece|spe| ?zeci(?: ?si)?| ?sute)?`,
-  'o ?suta',
-  'zece',
-  'dublu|double',
-  '\\d',
-);
+const OTHER_WORD = anyOf('o ?suta', 'zece', 'dublu|double');
+const PIECE = anyOf(`${DIGIT}(?:sprezece|spe| ?zeci(?: ?si)?| ?sute)?`, OTHER_WORD, '\\d');
+
+/** How the first word of a spelled number begins. */
+export const NUMBER_WORD = `(?<![a-z])${anyOf(DIGIT, OTHER_WORD)}`;
 
 /** Number words in a row, perhaps with figures among them. */
 export const SPELLED_NUMBER = `\\b${PIECE}(?:[\\s,./-]{0,3}${PIECE}){3,30}\\b`;

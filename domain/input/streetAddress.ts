@@ -39,22 +39,36 @@ const STREET = anyOf(
 // These are everyday words too.
 const WAY = `${words('calea piata drumul prelungirea')} `;
 const ENTRANCE = `${words('intrarea')} `;
+const ENGLISH_STREET = words('street road avenue boulevard');
 
+const ADDRESS = words('adresa');
 const LIVING = words('stau stam locuiesc locuim');
 const NOT_A_YEAR = '(?!(?:19|20)\\d\\d)';
 
+const BLOCK = keyword('bl', 'bloc blocul');
+const STAIR = keyword('sc', 'scara');
+const DOOR = keyword('ap apt', 'apartament apartamentul flat interfon');
 const FLAT_PART = anyOf(
-  keyword('bl', 'bloc blocul') +
-    NOT_A_YEAR +
-    anyOf(NUMBER, '[A-Za-z]{1,3}-?\\d{1,3}[A-Za-z]?\\b', '[A-Z]\\b'),
-  keyword('sc', 'scara') + anyOf(NUMBER, '[A-Hb-d]\\b', '(?<=sc\\.? ?)a\\b'),
-  keyword('ap apt', 'apartament apartamentul flat interfon') + NUMBER,
+  BLOCK + NOT_A_YEAR + anyOf(NUMBER, '[A-Za-z]{1,3}-?\\d{1,3}[A-Za-z]?\\b', '[A-Z]\\b'),
+  STAIR + anyOf(NUMBER, '[A-Hb-d]\\b', '(?<=sc\\.? ?)a\\b'),
+  DOOR + NUMBER,
 );
 // A floor alone finds nobody, and bears on the work.
 const FLOOR = keyword('et', 'etaj etajul') + NUMBER;
 
 // "Scara 3" alone may be a ladder, so one part counts only when shortened with a stop.
 const FLAT = anyOf(`(?=${words('bl sc ap apt')}\\.)${FLAT_PART}`, FLAT_PART + GAP + anyOf(FLAT_PART, FLOOR));
+
+/** Each form in `START` must hold one of these, or it is never looked for. */
+export const ADDRESS_SIGN = new RegExp(
+  anyOf(
+    anyOf(STREET, WAY, ENTRANCE, ENGLISH_STREET),
+    anyOf(BLOCK, STAIR, DOOR),
+    anyOf(ADDRESS, LIVING),
+    NAMED_NUMBER,
+    `[A-Z]${GENITIVE}${GAP}\\d`,
+  ),
+);
 
 const START = anyOf(
   `${anyOf(STREET + NAME, WAY + anyOf(PROPER_NAME, GENITIVE))}${GAP}(?:la )?${NUMBER}`,
@@ -65,13 +79,13 @@ const START = anyOf(
   `\\b[A-Z]${GENITIVE}${GAP}${NAMED_NUMBER}`,
   `(?<=${words('pe')} )[A-Z]${GENITIVE}${GAP}${NUMBER}`,
   `\\b[A-Z][a-z]{2,20}(?: cel)? [A-Z][a-z]{2,20}${GAP}${NAMED_NUMBER}`,
-  `(?<=${words('adresa')}(?::| e| este)? |${LIVING} pe )${NAME}${GAP}${NUMBER}`,
+  `(?<=${ADDRESS}(?::| e| este)? |${LIVING} pe )${NAME}${GAP}${NUMBER}`,
   `\\b${PROPER_NAME}${GAP}${NUMBER}(?=${GAP}${FLAT})`,
   `\\b[A-Z][a-z]{1,20}lor ${NUMBER}`,
   `\\b[A-Z]${GENITIVE} ${NUMBER}(?=, [A-Z])`,
   `${words('casa')} ${NAMED_NUMBER}`,
   `(?<=${LIVING} la )${NAMED_NUMBER}`,
-  `\\b${FIGURE} ${PROPER_NAME} ${words('street road avenue boulevard')}`,
+  `\\b${FIGURE} ${PROPER_NAME} ${ENGLISH_STREET}`,
   FLAT,
 );
 

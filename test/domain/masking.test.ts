@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { shortName } from '@/domain/accounts/names';
-import { holdsContacts, MASK, maskContacts } from '@/domain/input/masking';
+import { CONTACT_KINDS, holdsContacts, MASK, maskContacts } from '@/domain/input/masking';
+import { withoutDiacritics } from '@/utils/text';
 
-test.each([
+const CONTACTS = [
   '0722123456',
   '0722 123 456',
   '0722.123.456',
@@ -68,7 +69,9 @@ test.each([
   'sat Feleacu nr. 312',
   'casa nr. 12',
   '14 Teilor Street',
-])('%s is hidden', (contact) => {
+];
+
+test.each(CONTACTS)('%s is hidden', (contact) => {
   expect(maskContacts(`Mă găsiți la ${contact}, după 18.`)).toBe(`Mă găsiți la ${MASK}, după 18.`);
 });
 
@@ -123,6 +126,24 @@ test.each([
   'Pe 07.01.2027 două trei ore',
 ])('"%s" stays as it is', (text) => {
   expect(maskContacts(text)).toBe(text);
+});
+
+test('no contact is passed over for lack of its sign', () => {
+  const piece = fc
+    .tuple(fc.constantFrom(...CONTACTS, 'Stau pe mihai viteazu 12', 'Adresa: Ion 1'), fc.nat(3), fc.nat(9))
+    .map(([contact, from, more]) => contact.split(' ').slice(from, from + more + 1));
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 3 }), (pieces) => {
+      const text = withoutDiacritics(pieces.flat().join(' '));
+      for (const { sign, pattern, isPrivate = () => true } of CONTACT_KINDS) {
+        const isFound = [...text.matchAll(pattern)].some(
+          ([found, harmless]) => !harmless && isPrivate(found),
+        );
+        if (isFound) expect(text).toMatch(sign);
+      }
+    }),
+    { numRuns: 5000 },
+  );
 });
 
 const typedMobile = fc
