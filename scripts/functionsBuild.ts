@@ -21,7 +21,7 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     sourcesContent: false,
     // Nearly every function needs one of uuid's 16 files.
     external: Object.keys(manifest.dependencies).filter((name) => name !== 'uuid'),
-    alias: serverGateways(env),
+    alias: { ...serverGateways(env), '@/domain/places/byId': path.join(SOURCE, 'platform/placeById.ts') },
     // Data stays in files of its own, which Node reads faster than code, and only when they are needed.
     loader: { '.json': 'copy' },
     assetNames: '[name]',

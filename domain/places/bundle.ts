@@ -1,30 +1,8 @@
-import type { Located, Place, PlaceRow, Point } from '@/types/place';
-import { once } from '@/utils/once';
+import { placeById } from '@/domain/places/byId';
+import type { Located, Place, Point } from '@/types/place';
+import { allPlaces, type SearchablePlace } from './rows';
 
-export type SearchablePlace = Place & { keys: string };
-
-/** Every bundled locality, in alphabetical order. */
-export const allPlaces = once((): SearchablePlace[] => {
-  // Read on first use, not before the first screen.
-  const rows = require('@/assets/places/localities.json') as PlaceRow[];
-  return rows.map(([id, name, county, commune, lat, lng, population, keys, isUrban]) => ({
-    id,
-    name,
-    county,
-    commune,
-    lat,
-    lng,
-    population,
-    keys,
-    isUrban: isUrban === 1,
-  }));
-});
-
-const placesById = once(() => new Map(allPlaces().map((place) => [place.id, place])));
-
-export function placeById(id: number): Place | undefined {
-  return placesById().get(id);
-}
+export { allPlaces, placeById, type SearchablePlace };
 
 /** For an id that has passed `locationFields`, or was chosen from the bundle. */
 export function knownPlace(id: number): Place {

@@ -3,8 +3,9 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { build, type Metafile } from 'esbuild';
+import { allPlaces } from '@/domain/places';
 import * as functions from '@/functions/src';
-import { functionsBuild } from '@/scripts/functionsBuild';
+import { functionsBuild, singleBundle } from '@/scripts/functionsBuild';
 import { listFunctions } from '@/scripts/listFunctions';
 
 // The emulator runs one bundle of everything, so only these tests run the bundles that are deployed.
@@ -57,4 +58,15 @@ test.each(['postRequest', 'applyToRequest'])('%s loads no dictionary, page or e-
   const files = Object.keys(bundleOf(name).inputs);
   expect(files).toContain('functions/src/platform/calls.ts');
   expect(files.filter((file) => /^locales|i18next|hono|src\/(email|pages)\//.test(file))).toEqual([]);
+});
+
+test('built for the server, a look-up finds each locality as the app does', async () => {
+  const folder = `${FOLDER}/places`;
+  await build(singleBundle(process.env, folder, 'domain/places/index.ts'));
+  const { placeById } = jest.requireActual(`${folder}/lib`);
+
+  expect(Object.keys(outputs)).toContain('.run/deployed-functions/lib/localities.json');
+  expect(Object.keys(bundleOf('postRequest').inputs)).toContain('functions/src/platform/placeById.ts');
+  expect(allPlaces().map(({ id }) => placeById(id))).toEqual(allPlaces());
+  expect([0, -1, 68129, 46.7667, NaN].filter(placeById)).toEqual([]);
 });

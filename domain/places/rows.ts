@@ -1,0 +1,16 @@
+import type { Place, PlaceRow } from '@/types/place';
+import { once } from '@/utils/once';
+
+export type SearchablePlace = Place & { keys: string };
+
+export function placeOfRow(row: PlaceRow): SearchablePlace {
+  const [id, name, county, commune, lat, lng, population, keys, isUrban] = row;
+  return { id, name, county, commune, lat, lng, population, keys, isUrban: isUrban === 1 };
+}
+
+/** Every bundled locality, in alphabetical order. */
+export const allPlaces = once((): SearchablePlace[] => {
+  // Read on first use, not before the first screen.
+  const rows = require('@/assets/places/localities.json') as PlaceRow[];
+  return rows.map(placeOfRow);
+});

@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { placeOfRow } from '@/domain/places/rows';
+import type { Place, PlaceRow } from '@/types/place';
+import { once } from '@/utils/once';
+
+// The build copies it beside the bundles.
+const localities = once(() => readFileSync(path.join(__dirname, 'localities.json')));
+
+/** A call needs one locality or two, so it parses their rows and not the thousands of others. */
+export function placeById(id: number): Place | undefined {
+  const file = localities();
+  const start = file.indexOf(`[${id},`);
+  if (start < 0) return undefined;
+  return placeOfRow(JSON.parse(file.toString('utf8', start, file.indexOf(']', start) + 1)) as PlaceRow);
+}
