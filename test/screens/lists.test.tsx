@@ -6,6 +6,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { table } from '@/functions/src/platform/collections';
 import { useReviews } from '@/hooks/reviews/useReviews';
 import { firestore } from '@/lib/server/firebase';
+import { allowServer } from '@/lib/server/gate';
 import { createQueryClient } from '@/lib/storage/queryClient';
 import { addInstaller, addUser } from '../support/data';
 import { addHistory } from '../support/longLists';
@@ -14,6 +15,7 @@ import { openApp, signIn } from './support/app';
 test('a list that has grown keeps its length when another screen starts to follow it', async () => {
   const { household, installer } = await addHistory(PAGE_SIZE + 1);
   await signIn(household);
+  allowServer();
   const client = createQueryClient();
   const wrapper = ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   const follow = () => renderHook(() => useReviews(installer.id), { wrapper });
