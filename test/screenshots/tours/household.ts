@@ -69,7 +69,11 @@ export const asking: Tour = {
     {
       name: 'new-request',
       alsoOffline: true,
-      path: () => '/new-request',
+      act: async ({ page, press, t }) => {
+        // The form starts from Find's position, once there is one.
+        await page.getByTestId('installer-card').first().waitFor();
+        await press(t('find.newRequest'));
+      },
       shows: ({ page }) => page.getByRole('textbox'),
     },
     dialog('categories', ({ press, t }) => press(t('requests.form.chooseCategory'))),
@@ -78,10 +82,7 @@ export const asking: Tour = {
     ),
     {
       name: 'pin',
-      act: async ({ press, t }) => {
-        await press(`${t('requests.form.locality')}:`);
-        await press(t('places.useDevice'));
-      },
+      act: ({ press, t }) => press(`${t('requests.form.locality')}:`),
       shows: ({ page }) => page.getByTestId('map'),
       leave: ({ press, t }) => press(t('common.done')),
     },
