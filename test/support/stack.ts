@@ -14,10 +14,12 @@ const SERVICES = [
   'tasks',
   'inspector',
 ];
-const firstPort = Number(process.env.TEST_FIRST_PORT ?? 18100);
+// Screen and browser tests each empty the database, so `npm test` gives the former a stack of their own.
+const isForScreens = process.env.TEST_STACK === 'screens';
+const firstPort = Number(process.env.TEST_FIRST_PORT ?? 18100) + (isForScreens ? SERVICES.length : 0);
 
 export const testStack: Stack = {
-  projectId: 'demo-vine-mesterul-test',
+  projectId: isForScreens ? 'demo-vine-mesterul-screens' : 'demo-vine-mesterul-test',
   listenOn: LOOPBACK,
   host: LOOPBACK,
   ports: Object.fromEntries(SERVICES.map((name, index) => [name, firstPort + index])) as Stack['ports'],
