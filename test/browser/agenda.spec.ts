@@ -100,8 +100,7 @@ test('an appointment and time off move the suggested time, and open offline', as
   await restartOffline(page);
   await openTab(page, 'My Applications');
   await radio(page, 'Agenda').click();
-  if (wallClock(new Date()).weekday > 5) await button(page, 'Next week').click();
-  await page.getByRole('radio', { name: /one job/ }).click();
+  await expect(page.getByRole('radio', { name: /one job/ })).toBeChecked();
   await button(page, 'Call Kitchen tap').click();
   await shows(page, '+40 722 000 333');
 });
