@@ -8,6 +8,17 @@ import { ROOT, serverGateways } from './gateways';
 const SOURCE = path.join(ROOT, 'functions/src');
 const INDEX = path.join(SOURCE, 'index.ts');
 
+/** No module of ours is imported only for what it does as it loads, so one whose exports go unused is left out. */
+const onlyUsedModules: Plugin = {
+  name: 'only-used-modules',
+  setup(build) {
+    build.onResolve({ filter: /^(\.|@\/)/ }, async ({ path: name, pluginData, ...from }) => {
+      if (pluginData || from.importer.includes('node_modules')) return null;
+      return { ...(await build.resolve(name, { ...from, pluginData: 'asked' })), sideEffects: false };
+    });
+  },
+};
+
 /** Bundles all the functions as one, with the shared rules and the chosen gateways, into `<folder>/lib`. */
 export function singleBundle(env: Environment, folder: string, entryPoint = INDEX): BuildOptions {
   return {
@@ -19,12 +30,16 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     target: 'node20',
     sourcemap: true,
     sourcesContent: false,
+    // Names stay, for the frames in the logs.
+    minifyWhitespace: true,
+    minifySyntax: true,
     // Nearly every function needs one of uuid's 16 files.
     external: Object.keys(manifest.dependencies).filter((name) => name !== 'uuid'),
     alias: { ...serverGateways(env), '@/domain/places/byId': path.join(SOURCE, 'platform/placeById.ts') },
     // Data stays in files of its own, which Node reads faster than code, and only when they are needed.
     loader: { '.json': 'copy' },
     assetNames: '[name]',
+    plugins: [onlyUsedModules],
   };
 }
 
@@ -64,6 +79,6 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
       all: INDEX,
       index: path.join(SOURCE, 'main.ts'),
     },
-    plugins: [oneFunction],
+    plugins: [oneFunction, onlyUsedModules],
   };
 }

@@ -3,7 +3,7 @@ import type { Query } from 'firebase-admin/firestore';
 import { may, obstacleToApplying } from '@/domain/lifecycle/view';
 import { distanceKm } from '@/domain/places/distance';
 import { table } from '@/functions/src/platform/collections';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 import type { Application } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import type { Role } from '@/types/user';

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import { boolean, object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType, type ObjectSchema } from 'yup';
 import { CHECK_NAMES } from '@/constants/homes';
 import { TEXT_LENGTH } from '@/constants/limits';
 import { AGREEMENTS, WINDOW_LIMITS } from '@/constants/requests';
@@ -87,9 +87,11 @@ export const requestSchema = object({
 });
 
 /** A window lasts at most 60 days. It began at most a day ago, unless an edit leaves its start as it was. */
-export function requestSchemaKeeping(storedStart: Date | null): typeof requestSchema {
+export function windowSchemaKeeping(
+  storedStart: Date | null,
+): ObjectSchema<Pick<RequestInput, 'windowStart' | 'windowEnd'>> {
   const days = WINDOW_LIMITS.maxDaysLong;
-  return requestSchema.shape({
+  return object({
     windowEnd: windowEnd.test(
       'short enough',
       problem('requests.problems.tooLong', { days }),

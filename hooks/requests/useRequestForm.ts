@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inputOf, type RequestDraft } from '@/domain/requests/draft';
-import { requestSchemaKeeping } from '@/domain/requests/schema';
+import { requestSchema, windowSchemaKeeping } from '@/domain/requests/schema';
 import { haptics } from '@/lib/device/haptics';
 import type { Unsent } from '@/lib/requests/outbox';
 import { refusalOf } from '@/lib/server/errors';
@@ -28,7 +28,7 @@ export function useRequestForm(
 
   const form: Form<RequestDraft> = useForm({
     initialValues: draft,
-    schema: requestSchemaKeeping(storedStart),
+    schema: requestSchema.concat(windowSchemaKeeping(storedStart)),
     toInput: inputOf,
     onSubmit: async (input) => {
       const { values } = form;

@@ -1,5 +1,5 @@
 import { demoPeople } from '@/dev/mailbox/demoPeople';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 import { storedRequest } from '../support/applications';
 import { call } from '../support/calls';
 import { addInstaller, addUser, clearData, kmNorth, requestInput } from '../support/data';

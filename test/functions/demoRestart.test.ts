@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { restoreSignIns } from '@/dev/stack/savedData';
 import { folderOf } from '@/dev/stack/stack';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 
 const stack = {
   projectId: process.env.GCLOUD_PROJECT,

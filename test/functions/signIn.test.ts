@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { codesRef } from '@/functions/src/accounts/codes';
 import { table } from '@/functions/src/platform/collections';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 import { call, callWith, refusalOf } from '../support/calls';
 import { lastCodeSentTo, messagesTo } from '../support/mailbox';
 import {

@@ -12,7 +12,7 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { MAX_PHOTO_BYTES, UNUSED_UPLOAD_LIFE_MS, UPLOAD_TIMEOUT_MS } from '@/constants/photos';
 import { mediaStore as localMediaStore } from '@/dev/gateways/localMediaStore';
 import { table } from '@/functions/src/platform/collections';
-import { auth as adminAuth } from '@/functions/src/platform/firebase';
+import { auth as adminAuth } from '@/functions/src/platform/auth';
 import { useDropUnsharedPhotos } from '@/hooks/photos/useDropUnsharedPhotos';
 import { accountStorage } from '@/lib/storage/accountStorage';
 import { auth } from '@/lib/server/firebase';

@@ -12,7 +12,7 @@ import { plannedVisit } from '@/domain/lifecycle/timers';
 import { EARTH_RADIUS_KM, RADIANS } from '@/domain/places/distance';
 import { storeProfile } from '@/functions/src/directory/storeProfile';
 import { applicantRef, contactRef, table } from '@/functions/src/platform/collections';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 import { Work } from '@/functions/src/platform/work';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';

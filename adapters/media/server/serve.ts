@@ -3,7 +3,7 @@ import { onRequest } from 'firebase-functions/https';
 import { object, string } from 'yup';
 import { idField } from '@/domain/input/fields';
 import { table } from '@/functions/src/platform/collections';
-import { auth } from '@/functions/src/platform/firebase';
+import { auth } from '@/functions/src/platform/auth';
 import { logFailure } from '@/functions/src/platform/log';
 import { RUNTIME } from '@/functions/src/platform/runtime';
 import { isSessionOf } from '@/functions/src/platform/session';

@@ -1,5 +1,5 @@
 import type { User } from '@/types/user';
-import { auth } from '../platform/firebase';
+import { auth } from '../platform/auth';
 
 function unless(expectedCode: string): (error: { code?: string }) => void {
   return (error) => {

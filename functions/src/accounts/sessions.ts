@@ -5,7 +5,7 @@ import type { User } from '@/types/user';
 import { deviceRef, devicesOf } from '../alerts/devices';
 import { longCall } from '../platform/calls';
 import { table } from '../platform/collections';
-import { auth } from '../platform/firebase';
+import { auth } from '../platform/auth';
 import { forEachFound } from '../platform/forEachFound';
 import { refusal } from '../platform/refusal';
 import { isSessionOf, type Claims } from '../platform/session';

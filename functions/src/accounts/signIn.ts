@@ -6,7 +6,7 @@ import { identifierKind } from '@/domain/accounts/identifiers';
 import { requestCodeSchema, verifyCodeSchema } from '@/domain/accounts/schema';
 import type { User } from '@/types/user';
 import { publicCall } from '../platform/calls';
-import { auth } from '../platform/firebase';
+import { auth } from '../platform/auth';
 import type { Work } from '../platform/work';
 import { ensureAuthUser } from './authUser';
 import { callerOf } from './caller';

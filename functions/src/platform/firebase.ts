@@ -1,12 +1,10 @@
 import { noop } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { once } from '@/utils/once';
 
-const app = initializeApp();
+export const app = initializeApp();
 
-export const auth = getAuth(app);
 export const firestore = getFirestore(app);
 
 /** The client loads and connects on its first request. An empty commit is one that reads and writes nothing. */

@@ -4,7 +4,7 @@ import { originalWords } from '@/domain/input/originalWords';
 import type { Job } from '@/domain/lifecycle/state';
 import { obstacleTo } from '@/domain/lifecycle/table';
 import { isRedirect } from '@/domain/requests/matching';
-import { requestSchema, requestSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
+import { requestSchema, windowSchemaKeeping, type CheckedRequest } from '@/domain/requests/schema';
 import { knownChoice } from '@/domain/services/choice';
 import type { RefusalReason } from '@/locales';
 import type { RequestContent } from '@/types/request';
@@ -59,7 +59,7 @@ export async function reviseRequest(
   const type = widens && stored.applicationCount > 0 ? 'widen' : 'edit';
   const obstacle = obstacleTo(type, job, 'household', work.now);
   if (obstacle) throw refusal('failed-precondition', reasonIfTooLate ?? obstacle);
-  cleanInput(requestSchemaKeeping(stored.windowStart), input, work.now);
+  cleanInput(windowSchemaKeeping(stored.windowStart), input, work.now);
 
   const photos = { ownerId: household.id, usedBy: table('requests').doc(id).path };
   const [held] = await Promise.all([

@@ -5,7 +5,7 @@ import { REQUEST_QUOTA } from '@/constants/requests';
 import { shortName } from '@/domain/accounts/names';
 import { originalWords } from '@/domain/input/originalWords';
 import { isOpen } from '@/domain/lifecycle/state';
-import { requestSchema, requestSchemaKeeping } from '@/domain/requests/schema';
+import { requestSchema, windowSchemaKeeping } from '@/domain/requests/schema';
 import { findHouseholdJob, ownJob } from '../lifecycle/readJob';
 import { openJob, sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
@@ -60,7 +60,7 @@ export const postRequest = transactionCall(
         notified: (await ownJob(work, caller, alreadyPostedId)).request.notifiedCount,
         alreadyPostedId,
       };
-    cleanInput(requestSchemaKeeping(null), input, work.now);
+    cleanInput(windowSchemaKeeping(null), input, work.now);
     if (overQuota) throw overQuota;
     refuseIfForNobody(input, audience);
 

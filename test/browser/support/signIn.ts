@@ -2,7 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { FORMAT_VERSION } from '@/constants/app';
 import { table } from '@/functions/src/platform/collections';
-import { auth as adminAuth } from '@/functions/src/platform/firebase';
+import { auth as adminAuth } from '@/functions/src/platform/auth';
 import { toJson } from '@/utils/storedDates';
 import { appUrl } from '../../support/stack';
 

@@ -1,0 +1,4 @@
+import { getAuth } from 'firebase-admin/auth';
+import { app } from './firebase';
+
+export const auth = getAuth(app);
