@@ -43,10 +43,8 @@ export function App(): ReactElement | null {
   useEffect(() => onceServerAllowed(syncRelease), []);
   useEffect(() => onceServerAllowed(syncClock), []);
   useEffect(() => afterFirstScreen(startCrashReports), []);
-
-  // A household's Find allows it sooner than this, unless the app starts in the background and draws nothing.
-  const isAtOnce = isRestored && account?.role !== 'household';
-  useEffect(() => (isAtOnce ? allowServer() : afterFirstScreen(allowServer)), [isAtOnce]);
+  // The navigator allows it sooner than this, unless the app starts in the background and draws nothing.
+  useEffect(() => afterFirstScreen(allowServer), []);
 
   if (!isRestored) return null;
   return (

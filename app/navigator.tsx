@@ -12,15 +12,15 @@ import { DeviceAlerts } from '@/components/alerts/DeviceAlerts';
 import { InboxBell } from '@/components/alerts/InboxBell';
 import { AppHeader, BellContext } from '@/components/ui/frame/AppHeader';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
-import { SCREEN_PATHS } from '@/constants/links';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { allowServer } from '@/lib/server/gate';
 import { useIsOutdated } from '@/lib/server/release';
-import { firstScreenServed } from '@/lib/ui/firstScreen';
+import { afterPaint, firstScreenServed } from '@/lib/ui/firstScreen';
 import { showToast } from '@/lib/ui/toast';
 import { i18n } from '@/locales';
 import type { StackRoutes } from '@/types/navigation';
 import type { Role, User } from '@/types/user';
-import { forgetLink, pathOf, screenAt, takeOpeningPath, watchLinks } from './opening-link';
+import { forgetLink, LINKS, pathOf, screenAt, takeOpeningPath, watchLinks } from './opening-link';
 import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
@@ -92,7 +92,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
   const linking: LinkingOptions<StackRoutes> = {
     prefixes: [`${APP_SCHEME}://`],
     subscribe: (follow) => watchLinks((url) => turnsAway(account, pathOf(url)) || follow(url)),
-    config: { initialRouteName: home, screens: SCREEN_PATHS },
+    config: LINKS[home],
   };
   const [openingPath] = useState(takeOpeningPath);
   const [initialState] = useState(
@@ -116,6 +116,7 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
         if (account) forgetLink();
         turnsAway(account, openingPath);
         hide();
+        afterPaint(allowServer);
         noteScreen();
       }}
       onStateChange={noteScreen}

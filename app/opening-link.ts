@@ -11,12 +11,18 @@ import type { StackRoutes } from '@/types/navigation';
 let opening: string | null = null;
 let hasStarted = false;
 
+/** By the screen at the foot of the stack. React Navigation compiles the paths of each new object that it is given. */
+export const LINKS = {
+  Tabs: { initialRouteName: 'Tabs', screens: SCREEN_PATHS },
+  Welcome: { initialRouteName: 'Welcome', screens: SCREEN_PATHS },
+} as const;
+
 export function pathOf(url: string): string {
   return url.replace(/^(https?:\/\/[^/]+|[\w+-]+:\/)/, '');
 }
 
 export function screenAt(path: string): string | undefined {
-  return getStateFromPath<StackRoutes>(path, { screens: SCREEN_PATHS })?.routes.at(-1)?.name;
+  return getStateFromPath<StackRoutes>(path, LINKS.Tabs)?.routes.at(-1)?.name;
 }
 
 /** A link outlasts the sign-in that it leads to, and a restart in the middle of that. */

@@ -7,10 +7,11 @@ import { ro } from './ro';
 export type RefusalReason = keyof typeof ro.refusals;
 
 export const i18n = createInstance({
-  lng: 'ro',
+  // Getters, so that an app loads only its own language.
   resources: {
-    ro: { translation: ro },
-    // A getter, so that an app in Romanian never loads it.
+    get ro() {
+      return { translation: ro };
+    },
     get en() {
       return { translation: en };
     },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FurtherAway } from '@/components/find/FurtherAway';
@@ -19,7 +20,7 @@ import type { EmptyStateProps } from '@/components/ui/lists/LoadState';
 import { Text } from '@/components/ui/Text';
 import { PAGE_SIZE } from '@/constants/limits';
 import { SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { useFindChoices, type FindChoices } from '@/hooks/find/useFindChoices';
+import { useFindChoices } from '@/hooks/find/useFindChoices';
 import { useFurtherInstallers } from '@/hooks/find/useFurtherInstallers';
 import { useInstallerSearch } from '@/hooks/find/useInstallerSearch';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
@@ -27,11 +28,29 @@ import type { Origin } from '@/types/search';
 
 const PAGE_SIZES: Record<ResultsView, number> = { list: PAGE_SIZE, map: 100 };
 
+/** Each search makes all its rows afresh, though few of them change. */
+const FoundCard = memo(InstallerCard, isEqual);
+
 export function FindScreen(): ReactElement | null {
+  const { t } = useTranslation();
   const choices = useFindChoices();
+  const [view, setView] = useState<ResultsView>('list');
   const { origin, home } = choices;
   if (origin === undefined) return null;
-  if (origin && home) return <Results {...choices} origin={origin} home={home} />;
+  if (origin && home) {
+    const search = { ...choices, origin, home, view, onChangeView: setView };
+    // Made here, so that it is not drawn again with each step of a search.
+    const header = (
+      <View>
+        {/* The tab bar names the screen for the eye, and this for a screen reader. */}
+        <Text heading={1} style={styles.unseen}>
+          {t('find.title')}
+        </Text>
+        <SearchPanel {...search} />
+      </View>
+    );
+    return <Results {...search} header={header} />;
+  }
   return (
     <AboveKeyboard>
       <ScrollBody>
@@ -43,25 +62,17 @@ export function FindScreen(): ReactElement | null {
   );
 }
 
-function Results(choices: FindChoices & Record<'origin' | 'home', Origin>): ReactElement {
-  const { origin, home, filters, ownRadiusKm, setFilters } = choices;
+type ResultsProps = ComponentProps<typeof SearchPanel> & { home: Origin; header: ReactElement };
+
+function Results(props: ResultsProps): ReactElement {
+  const { origin, home, filters, ownRadiusKm, setFilters, view, onChangeView, header } = props;
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const [view, setView] = useState<ResultsView>('list');
   const [showsFurther, setShowsFurther] = useState(false);
   const results = useInstallerSearch(origin, filters, PAGE_SIZES[view]);
   const further = useFurtherInstallers(origin, filters, results.isWhole);
   const context = { sought: filters.categories, home, isOriginExact: origin.source !== 'centre' };
 
-  const header = (
-    <View>
-      {/* The tab bar names the screen for the eye, and this for a screen reader. */}
-      <Text heading={1} style={styles.unseen}>
-        {t('find.title')}
-      </Text>
-      <SearchPanel {...choices} view={view} onChangeView={setView} />
-    </View>
-  );
   const furtherAway = (
     <FurtherAway
       source={further}
@@ -69,7 +80,7 @@ function Results(choices: FindChoices & Record<'origin' | 'home', Origin>): Reac
       isOpen={showsFurther && view === 'list'}
       onToggle={() => {
         setShowsFurther(view === 'map' || !showsFurther);
-        setView('list');
+        onChangeView('list');
       }}
     />
   );
@@ -98,7 +109,7 @@ function Results(choices: FindChoices & Record<'origin' | 'home', Origin>): Reac
       <List
         source={results}
         keyOf={({ userId }) => userId}
-        renderRow={(installer) => <InstallerCard installer={installer} {...context} />}
+        renderRow={(installer) => <FoundCard installer={installer} {...context} />}
         header={
           <>
             {header}

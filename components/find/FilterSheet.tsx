@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { SPECIFIC_AUTHORISATIONS } from '@/constants/categories';
-import { DEFAULT_RADIUS_KM, RADII_KM, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
+import { RADII_KM, TOP_RATED_MIN_REVIEWS } from '@/constants/limits';
 import { SERVICE_NAMES } from '@/constants/services';
-import { NO_FILTERS, withArea, withCategories } from '@/domain/find/search';
+import { DEFAULT_FILTERS, withArea, withCategories } from '@/domain/find/search';
 import { servicesIn } from '@/domain/services/choice';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Authorisation } from '@/types/category';
@@ -40,7 +40,7 @@ export function FilterSheet({
     setChosenRadiusKm(changed.radiusKm ?? chosenRadiusKm);
   };
   const chooseArea = (area: Area): void => setDraft(withArea(draft, area, chosenRadiusKm));
-  const reset = (): void => change({ ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM });
+  const reset = (): void => change(DEFAULT_FILTERS);
   const apply = (): void => {
     onClose();
     onChange(draft);

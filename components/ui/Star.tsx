@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { Image } from 'react-native';
 import star from '@/assets/images/star.png';
 import { useTheme } from '@/hooks/ui/useTheme';
 
@@ -13,7 +13,8 @@ export function Star({ size = 16, lit = true }: StarProps): ReactElement {
   return (
     <Image
       source={star}
-      accessibilityLabel=""
+      aria-hidden
+      fadeDuration={0}
       tintColor={colors.star}
       style={{ width: size, height: size }}
     />

@@ -1,4 +1,4 @@
-import { TOP_RATED_MIN_REVIEWS, WORK_RADIUS_KM } from '@/constants/limits';
+import { DEFAULT_RADIUS_KM, TOP_RATED_MIN_REVIEWS, WORK_RADIUS_KM } from '@/constants/limits';
 import type { Category } from '@/types/category';
 import type { Area, ChosenLocation, Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow, Origin, Search } from '@/types/search';
@@ -27,6 +27,8 @@ export const NO_FILTERS: Omit<Filters, 'radiusKm'> = {
   service: undefined,
   authorisation: undefined,
 };
+
+export const DEFAULT_FILTERS: Filters = { ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM };
 
 const COUNTY_RADIUS_KM = 100;
 const MAX_SAVED_ROWS = 150;

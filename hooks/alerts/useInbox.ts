@@ -13,7 +13,6 @@ import { isOnline } from '@/lib/server/connection';
 import { readDocument } from '@/lib/server/documents';
 import { isDenied } from '@/lib/server/errors';
 import { inPages } from '@/lib/server/listSources';
-import { builtLater } from '@/lib/storage/followList';
 import { changeRecords } from '@/lib/storage/records';
 import { closeSheets } from '@/lib/ui/sheets';
 import { showToast } from '@/lib/ui/toast';
@@ -25,17 +24,14 @@ import { useList } from '../storage/useList';
 import { useRecords } from '../storage/useRecords';
 
 export function useInbox(): Paged<Alert> {
-  return useList({
-    key: ['inbox'],
-    source: inPages('notifications', inboxOf(useAccount().id)),
-    keep: 'saved',
-  });
+  const { id } = useAccount();
+  return useList({ key: ['inbox'], source: inPages('notifications', () => inboxOf(id)), keep: 'saved' });
 }
 
 /** The newest, up to just past `MAX_BELL_COUNT`. */
 export function useUnread(): Alert[] {
   const { id } = useAccount();
-  const source = builtLater('notifications', () => inPages('notifications', unreadOf(id), UNREAD_WATCHED));
+  const source = inPages('notifications', () => unreadOf(id), UNREAD_WATCHED);
   return useList({ key: ['unreadAlerts'], source, keep: 'saved' }).data?.filter(({ read }) => !read) ?? [];
 }
 

@@ -23,8 +23,9 @@ export function useApplications(
   order: ApplicationOrder,
 ): RequestApplications {
   const now = useNow();
-  const source = whole('applications', [
-    where('householdId', '==', useAccount().id),
+  const householdId = useAccount().id;
+  const source = whole('applications', () => [
+    where('householdId', '==', householdId),
     where('requestId', '==', id),
     orderBy('createdAt'),
   ]);

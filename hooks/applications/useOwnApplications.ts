@@ -8,18 +8,25 @@ import { useList } from '../storage/useList';
 import { useRecords } from '../storage/useRecords';
 import { useOpenVisits } from '../visits/useOpenVisits';
 
-function useOwn(): QueryConstraint {
-  return where('installerId', '==', useAccount().id);
+function useOwn(narrowing: () => QueryConstraint): () => QueryConstraint[] {
+  const { id } = useAccount();
+  return () => [where('installerId', '==', id), narrowing()];
 }
 
 export function usePendingApplications(): Loadable<Application[]> {
-  const source = whole('applications', [useOwn(), where('status', '==', 'pending')]);
+  const source = whole(
+    'applications',
+    useOwn(() => where('status', '==', 'pending')),
+  );
   return useList({ key: ['pendingApplications'], source, keep: 'saved' });
 }
 
 /** The signed-in installer's applications, newest first. Those under way are there whatever their page. */
 export function useOwnApplications(): Paged<Application> {
-  const source = inPages('applications', [useOwn(), orderBy('createdAt', 'desc')]);
+  const source = inPages(
+    'applications',
+    useOwn(() => orderBy('createdAt', 'desc')),
+  );
   const paged = useList({ key: ['ownApplications'], source, keep: 'saved' });
   const known = uniqBy(
     [paged, useOpenVisits(), usePendingApplications()].flatMap(({ data }) => data ?? []),
@@ -31,7 +38,10 @@ export function useOwnApplications(): Paged<Application> {
 /** The signed-in installer's application to one request; null when they have not applied. */
 export function useOwnApplication(requestId: string): Loadable<Application | null> {
   // A query, because the rules deny reading a document that does not exist.
-  const source = whole('applications', [useOwn(), where('requestId', '==', requestId)]);
+  const source = whole(
+    'applications',
+    useOwn(() => where('requestId', '==', requestId)),
+  );
   const list = useList({ key: ['ownApplication', requestId], source, keep: 'saved' });
   const known = Object.values(useRecords('applications')).find(
     (application) => application?.requestId === requestId,

@@ -10,7 +10,7 @@ import { useList } from '../storage/useList';
 export function useEarlierApplications({ id, seriesId }: ServiceRequest): Application[] | undefined {
   const account = useAccount();
   const isFirst = id === seriesId;
-  const source = whole('applications', [
+  const source = whole('applications', () => [
     where(`${account.role}Id`, '==', account.id),
     where('seriesId', '==', seriesId),
   ]);

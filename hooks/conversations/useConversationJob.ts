@@ -27,12 +27,12 @@ export function useConversationApplication({
   installerId,
 }: ConversationKey): Application | null | undefined {
   const { id, role } = useAccount();
-  const ofJob = [where('installerId', '==', installerId), where('requestId', '==', requestId)];
   // A query, because the rules deny reading a document that does not exist.
-  const source = whole(
-    'applications',
-    role === 'household' ? [where('householdId', '==', id), ...ofJob] : ofJob,
-  );
+  const source = whole('applications', () => [
+    ...(role === 'household' ? [where('householdId', '==', id)] : []),
+    where('installerId', '==', installerId),
+    where('requestId', '==', requestId),
+  ]);
   const list = useList({ key: ['applicationOf', requestId, installerId], source, keep: 'saved' });
   const known = Object.values(useRecords('applications')).find(
     (one) => one?.requestId === requestId && one.installerId === installerId,

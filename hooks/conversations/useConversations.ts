@@ -1,14 +1,15 @@
 import { orderBy, where, type QueryConstraint } from 'firebase/firestore';
 import { MESSAGES_PAGE_SIZE } from '@/constants/conversations';
 import { inPages, whole } from '@/lib/server/listSources';
+import type { ListSource } from '@/lib/storage/followList';
 import type { Conversation, Message } from '@/types/conversation';
 import type { Loadable, Paged } from '@/types/loadable';
 import { useAccount } from '../accounts/useAccount';
 import { useList } from '../storage/useList';
 
-function useOwn(): QueryConstraint {
+function useOwn(narrowing: () => QueryConstraint): ListSource<'conversations'> {
   const { id, role } = useAccount();
-  return where(`${role}Id`, '==', id);
+  return whole('conversations', () => [where(`${role}Id`, '==', id), narrowing()]);
 }
 
 /** One listener serves every unread mark. */
@@ -20,7 +21,7 @@ export function useUnreadMessages({
   installerId?: string;
 }): number {
   const { role } = useAccount();
-  const source = whole('conversations', [useOwn(), where(`${role}.unread`, '>', 0)]);
+  const source = useOwn(() => where(`${role}.unread`, '>', 0));
   const { data = [] } = useList({ key: ['unreadConversations'], source, keep: 'saved' });
   return data
     .filter((one) => one.requestId === requestId && (!installerId || one.installerId === installerId))
@@ -29,13 +30,13 @@ export function useUnreadMessages({
 
 /** This account's conversations about a request and its other postings. */
 export function useSeriesConversations(seriesId: string): Loadable<Conversation[]> {
-  const source = whole('conversations', [useOwn(), where('seriesId', '==', seriesId)]);
+  const source = useOwn(() => where('seriesId', '==', seriesId));
   return useList({ key: ['seriesConversations', seriesId], source, keep: 'saved' });
 }
 
 /** Undefined until its first message. A query, because the rules deny reading a document that does not exist. */
 export function useConversation(id: string): Conversation | undefined {
-  const source = whole('conversations', [useOwn(), where('id', '==', id)]);
+  const source = useOwn(() => where('id', '==', id));
   return useList({ key: ['conversation', id], source, keep: 'saved' }).data?.[0];
 }
 
@@ -43,7 +44,7 @@ export function useConversation(id: string): Conversation | undefined {
 export function useMessages(conversationId: string): Paged<Message> {
   const source = inPages(
     'messages',
-    [orderBy('createdAt', 'desc')],
+    () => [orderBy('createdAt', 'desc')],
     MESSAGES_PAGE_SIZE,
     `conversations/${conversationId}`,
   );

@@ -21,10 +21,8 @@ function favouriteRef({
 
 /** All of them, newest first. They stay on the phone with their numbers, so that they can be called offline. */
 export function useFavourites(): Loadable<FavouriteInstaller[]> {
-  const source = whole('favourites', [
-    where('householdId', '==', useAccount().id),
-    orderBy('createdAt', 'desc'),
-  ]);
+  const { id } = useAccount();
+  const source = whole('favourites', () => [where('householdId', '==', id), orderBy('createdAt', 'desc')]);
   const list = useList({ key: ['favourites'], source, keep: 'pinned' });
   const installers = useRecords('installers');
   // One that another device has just saved has no installer until the server has copied it in.

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { DEFAULT_RADIUS_KM } from '@/constants/limits';
-import { NO_FILTERS, originFor } from '@/domain/find/search';
+import { DEFAULT_FILTERS, NO_FILTERS, originFor } from '@/domain/find/search';
 import { locate } from '@/domain/places';
 import { ANYWHERE, isInArea } from '@/domain/places/areas';
 import type { Category } from '@/types/category';
 import type { Filters, Origin } from '@/types/search';
 import { useOrigin, type OriginState } from '../places/useOrigin';
-import { useRemembered } from '../storage/useRemembered';
+import { useRemembered, type Remembered } from '../storage/useRemembered';
 
 export type FindChoices = OriginState & {
   /** Where the household is. It is the origin too, unless a chosen area lies elsewhere. */
@@ -16,15 +16,18 @@ export type FindChoices = OriginState & {
   setFilters(filters: Filters): void;
 };
 
+export const useRememberedRadius = (): Remembered<number> => useRemembered('findRadius');
+export const useRememberedTrades = (): Remembered<Category[]> => useRemembered('findTrades');
+
 /**
  * Find's origin and filters, which never contradict each other. The place, the radius and the trades are
  * remembered. An area moves the origin and changes the radius only for as long as it is chosen.
  */
 export function useFindChoices(): FindChoices {
   const { origin: home, failure, moveTo } = useOrigin();
-  const [radiusKm, rememberRadius] = useRemembered<number>('findRadius');
-  const [trades, rememberTrades] = useRemembered<Category[]>('findTrades');
-  const [passing, setPassing] = useState<Filters>({ ...NO_FILTERS, radiusKm: DEFAULT_RADIUS_KM });
+  const [radiusKm, rememberRadius] = useRememberedRadius();
+  const [trades, rememberTrades] = useRememberedTrades();
+  const [passing, setPassing] = useState<Filters>(DEFAULT_FILTERS);
   const ownRadiusKm = radiusKm ?? DEFAULT_RADIUS_KM;
 
   const filters = useMemo(

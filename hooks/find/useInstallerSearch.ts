@@ -30,7 +30,7 @@ import { useAccount } from '../accounts/useAccount';
 import { useAreBlocksAwaited, useBlockedIds } from '../moderation/useBlocks';
 import { useCatchingUp } from '../storage/useCatchingUp';
 import { useRecords } from '../storage/useRecords';
-import { useRemembered } from '../storage/useRemembered';
+import { useRemembered, type Remembered } from '../storage/useRemembered';
 import { useNow } from '../ui/useNow';
 
 // A search's own key holds its origin, so it is never saved; the rows of recent searches are.
@@ -43,6 +43,12 @@ const SAME_ORIGIN_KM = 1;
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 
 type Asked = { origin: Point; filters: Filters; pageSize: number };
+
+type SearchName = 'find' | 'further' | 'meanwhile';
+
+export function useLastSearch(name: SearchName): Remembered<Asked> {
+  return useRemembered<Asked>(`lastSearch.${name}`, { secure: true });
+}
 
 function rowsOf(ids: string[], known: Records['installers']): InstallerRow[] {
   return ids.flatMap((id) => known?.[id]?.row ?? []);
@@ -67,7 +73,7 @@ export function useInstallerSearch(
   origin: Point | null,
   filters: Filters,
   pageSize: number,
-  name = 'find',
+  name: SearchName = 'find',
 ): Paged<FoundInstaller> & { isWhole: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
@@ -78,7 +84,7 @@ export function useInstallerSearch(
   const now = useNow();
   const known = useRecords('installers');
   const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });
-  const [last, rememberLast] = useRemembered<Asked>(`lastSearch.${name}`, { secure: true });
+  const [last, rememberLast] = useLastSearch(name);
 
   const findFirst = async (count: number, from: Point): Promise<string[]> => {
     const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });

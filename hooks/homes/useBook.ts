@@ -7,16 +7,24 @@ import { useList } from '../storage/useList';
 
 /** A home's finished jobs, the latest first. */
 export function useBook(homeId: string): Paged<BookEntry> {
-  const own = where('householdId', '==', useAccount().id);
+  const { id } = useAccount();
   return useList({
     key: ['book', homeId],
-    source: inPages('bookEntries', [own, where('homeId', '==', homeId), orderBy('doneOn', 'desc')]),
+    source: inPages('bookEntries', () => [
+      where('householdId', '==', id),
+      where('homeId', '==', homeId),
+      orderBy('doneOn', 'desc'),
+    ]),
     keep: 'saved',
   });
 }
 
 /** The jobs whose warranty still runs, in any home. */
 export function useWarranties(today: string): BookEntry[] {
-  const running = [where('householdId', '==', useAccount().id), where('warrantyUntil', '>=', today)];
-  return useList({ key: ['warranties'], source: whole('bookEntries', running), keep: 'saved' }).data ?? [];
+  const { id } = useAccount();
+  const source = whole('bookEntries', () => [
+    where('householdId', '==', id),
+    where('warrantyUntil', '>=', today),
+  ]);
+  return useList({ key: ['warranties'], source, keep: 'saved' }).data ?? [];
 }

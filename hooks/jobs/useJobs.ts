@@ -25,7 +25,7 @@ const KEEP_PLACE_MS = 5 * millisecondsInMinute;
 
 function useJobPages(area: WorkArea, filters: JobFilters, enabled: boolean): Paged<ServiceRequest> {
   const key = ['jobs', pick(area, ['lat', 'lng', 'radiusKm', 'categories']), filters];
-  const pages = inPages('requests', jobsQuery(table('requests'), area, filters), JOBS_PAGE_SIZE);
+  const pages = inPages('requests', () => jobsQuery(table('requests'), area, filters), JOBS_PAGE_SIZE);
   return useList({ key, source: jobsSource(pages, area.userId, filters), keep: 'saved', enabled });
 }
 

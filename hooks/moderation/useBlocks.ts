@@ -2,18 +2,18 @@ import { orderBy, where } from 'firebase/firestore';
 import { useMemo } from 'react';
 import { useIsOnline } from '@/lib/server/connection';
 import { whole } from '@/lib/server/listSources';
-import { builtLater } from '@/lib/storage/followList';
 import type { Loadable } from '@/types/loadable';
 import type { Block } from '@/types/moderation';
 import { useAccount } from '../accounts/useAccount';
-import { useList } from '../storage/useList';
+import { useList, type ListOptions } from '../storage/useList';
+
+export function blocksOf(userId: string): ListOptions<'blocks'> {
+  const source = whole('blocks', () => [where('blockerId', '==', userId), orderBy('createdAt', 'desc')]);
+  return { key: ['blocks'], source, keep: 'pinned' };
+}
 
 export function useBlocks(): Loadable<Block[]> {
-  const { id } = useAccount();
-  const source = builtLater('blocks', () =>
-    whole('blocks', [where('blockerId', '==', id), orderBy('createdAt', 'desc')]),
-  );
-  return useList({ key: ['blocks'], source, keep: 'pinned' });
+  return useList(blocksOf(useAccount().id));
 }
 
 /** On a phone that has just signed in, a list of strangers waits for the blocks, or it would show the blocked. */

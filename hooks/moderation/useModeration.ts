@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
-import { doc, orderBy, where, type QueryConstraint } from 'firebase/firestore';
+import { doc, orderBy, where } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { PAGE_SIZE } from '@/constants/limits';
@@ -48,11 +48,14 @@ function useModeratedList<Name extends Kind>(key: QueryKey, source: ListSource<N
 
 /** An empty `kind` or `reason` lets all through. */
 export function useQueue({ kind, reason }: Record<'kind' | 'reason', string>): Paged<Case> {
-  const filters = compact([
-    kind && where('target.kind', '==', kind),
-    reason && where('reasons', 'array-contains', reason),
-  ]);
-  return useModeratedList(['cases', kind, reason], inPages('cases', [...filters, orderBy('openedAt')]));
+  const source = inPages('cases', () =>
+    compact([
+      kind && where('target.kind', '==', kind),
+      reason && where('reasons', 'array-contains', reason),
+      orderBy('openedAt'),
+    ]),
+  );
+  return useModeratedList(['cases', kind, reason], source);
 }
 
 export function useFoundAccounts(text: string): Loadable<FoundAccount[]> {
@@ -63,7 +66,7 @@ export function useFoundAccounts(text: string): Loadable<FoundAccount[]> {
 }
 
 export function useDecisionLog(): Paged<Decision> {
-  return useList({ key: ['decisions'], source: inPages('decisions', [orderBy('createdAt', 'desc')]) });
+  return useList({ key: ['decisions'], source: inPages('decisions', () => [orderBy('createdAt', 'desc')]) });
 }
 
 /** By phone number or by words of a name. With neither, the hidden profiles. */
@@ -73,7 +76,7 @@ export function useFoundProfiles(text: string): Paged<InstallerProfile> {
   const byName = word ? where('nameWords', 'array-contains', word) : where('hidden', '==', true);
   const found = useModeratedList(
     ['foundProfiles', phone, word],
-    inPages('installers', [phone ? where('phone', '==', phone) : byName]),
+    inPages('installers', () => [phone ? where('phone', '==', phone) : byName]),
   );
   // A query can ask an array for only one word.
   const hasOtherWords = (profile: InstallerProfile): boolean =>
@@ -82,13 +85,14 @@ export function useFoundProfiles(text: string): Paged<InstallerProfile> {
 }
 
 export function useFoundReviews(installerId: string | undefined, hiddenOnly: boolean): Paged<Review> {
-  const filters: QueryConstraint[] = [];
-  if (installerId) filters.push(where('installerId', '==', installerId));
-  if (hiddenOnly) filters.push(where('hidden', '==', true));
-  return useModeratedList(
-    ['foundReviews', installerId, hiddenOnly],
-    inPages('reviews', [...filters, orderBy('createdAt', 'desc')]),
+  const source = inPages('reviews', () =>
+    compact([
+      installerId && where('installerId', '==', installerId),
+      hiddenOnly && where('hidden', '==', true),
+      orderBy('createdAt', 'desc'),
+    ]),
   );
+  return useModeratedList(['foundReviews', installerId, hiddenOnly], source);
 }
 
 export function useSuspendedAccounts(): Paged<SuspendedAccount> {

@@ -1,8 +1,8 @@
 import type { Origin } from '@/types/search';
-import { useRemembered } from '../storage/useRemembered';
+import { useRemembered, type Remembered } from '../storage/useRemembered';
 
 /** In the secure store, as it may be the household's exact position. */
-export function useRememberedOrigin(): ReturnType<typeof useRemembered<Origin>> {
+export function useRememberedOrigin(): Remembered<Origin> {
   return useRemembered<Origin>('findOrigin', { secure: true });
 }
 

@@ -1,9 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { originAtFix } from '@/domain/find/search';
 import { locate } from '@/domain/places';
-import { locateDeviceQuietly, type DeviceLocation, type LocationFailure } from '@/lib/device/location';
+import { locateDeviceQuietly, type LocationFailure } from '@/lib/device/location';
 import type { ChosenLocation } from '@/types/place';
 import type { Origin } from '@/types/search';
 import { useRememberedOrigin } from './useKnownOrigin';
@@ -16,34 +16,32 @@ export type OriginState = {
   moveTo(location: ChosenLocation): void;
 };
 
-const DEVICE_POSITION = ['devicePosition'];
-const POSITION_FRESH_MS = 5 * millisecondsInMinute;
+export const DEVICE_POSITION = queryOptions({
+  queryKey: ['devicePosition'],
+  queryFn: () => locateDeviceQuietly(),
+  networkMode: 'always',
+  staleTime: 5 * millisecondsInMinute,
+});
 
 /** Where Find measures from: the device, until the household chooses a place. */
-export function useOrigin({ mayLocate = true } = {}): OriginState {
+export function useOrigin(): OriginState {
   const queryClient = useQueryClient();
-  const [origin, remember] = useRememberedOrigin();
-  const followsDevice = origin === null || origin?.source === 'device';
-  const { data: device } = useQuery({
-    queryKey: DEVICE_POSITION,
-    queryFn: locateDeviceQuietly,
-    enabled: followsDevice && mayLocate,
-    networkMode: 'always',
-    staleTime: POSITION_FRESH_MS,
-  });
+  const [remembered, remember] = useRememberedOrigin();
+  const followsDevice = remembered === null || remembered?.source === 'device';
+  const { data: device } = useQuery({ ...DEVICE_POSITION, enabled: followsDevice });
   const { point, failure } = (followsDevice && device) || {};
+  const origin = useMemo(() => (point ? originAtFix(remembered, point) : remembered), [point, remembered]);
 
   useEffect(() => {
-    const next = point && originAtFix(origin, point);
-    if (next && next !== origin) remember(next);
-  }, [point, origin, remember]);
+    if (origin && origin !== remembered) remember(origin);
+  }, [origin, remembered, remember]);
 
   return {
     origin: failure && failure !== 'unavailable' ? null : origin,
     failure,
     moveTo: (location) => {
       if (location.source === 'device')
-        queryClient.setQueryData<DeviceLocation>(DEVICE_POSITION, {
+        queryClient.setQueryData(DEVICE_POSITION.queryKey, {
           point: { lat: location.lat, lng: location.lng },
         });
       remember({ ...location, ...locate(location), isConfirmed: true });

@@ -10,7 +10,7 @@ import { useList, useRecord } from '../storage/useList';
 
 /** An installer's visible reviews, newest first. */
 export function useReviews(installerId: string): Paged<Review> {
-  const source = inPages('reviews', [
+  const source = inPages('reviews', () => [
     where('installerId', '==', installerId),
     where('hidden', '==', false),
     orderBy('createdAt', 'desc'),

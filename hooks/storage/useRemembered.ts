@@ -6,7 +6,7 @@ import { fromJson, toJson } from '@/utils/storedDates';
 import { useAccount } from '../accounts/useAccount';
 
 /** Undefined while it is being read, and null when nothing is stored. Remembering null forgets it. */
-type Remembered<T> = [value: T | null | undefined, remember: (value: T | null) => void];
+export type Remembered<T> = [value: T | null | undefined, remember: (value: T | null) => void];
 
 /** A value kept on this phone until the account signs out. */
 export function useRemembered<T>(name: string, { secure = false } = {}): Remembered<T> {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { Appearance, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { THEMES, type Theme } from '@/constants/theme';
@@ -12,11 +13,8 @@ export function useTheme(): Theme {
 
 /** A style sheet for each theme, and the hook that picks between them. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(describe: (theme: Theme) => T): () => T {
-  const sheets = {
-    light: StyleSheet.create(describe(THEMES.light)),
-    dark: StyleSheet.create(describe(THEMES.dark)),
-  };
+  const sheetOf = memoize((theme: Theme) => StyleSheet.create(describe(theme)));
   return function useStyles(): T {
-    return sheets[useTheme().scheme];
+    return sheetOf(useTheme());
   };
 }

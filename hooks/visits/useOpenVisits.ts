@@ -10,7 +10,10 @@ import { useList } from '../storage/useList';
 /** Every visit of this account whose request is still assigned. Those close by themselves, so the list stays short. */
 export function useOpenVisits(): Loadable<Booking[]> {
   const { id, role } = useAccount();
-  const open = whole('applications', [where(`${role}Id`, '==', id), where('visit.closesAt', '!=', null)]);
+  const open = whole('applications', () => [
+    where(`${role}Id`, '==', id),
+    where('visit.closesAt', '!=', null),
+  ]);
   const source = useList({ key: ['openVisits'], source: open, keep: 'pinned' });
   return { ...source, data: source.data?.filter(isBooking) };
 }

@@ -18,6 +18,8 @@ import { isDenied } from './errors';
 type Rows<Name extends Kind> = Query<Documents[Name]>;
 type Snapshots<Name extends Kind> = QueryDocumentSnapshot<Documents[Name]>[];
 
+// A query is built only when its list is followed: building one loads Firestore, and saved rows must not wait for that.
+
 function foundIn<Name extends Kind>(snapshots: Snapshots<Name>): Found<Name>[] {
   return snapshots.map((snapshot) => ({ id: snapshot.id, document: snapshot.data() }));
 }
@@ -38,22 +40,24 @@ function sourceOf<Name extends Kind>(
 /** A live first page, and later ones fetched by cursor. More may follow a full page; reading on to be sure would cost. */
 export function inPages<Name extends Kind>(
   kind: Name,
-  wanted: QueryConstraint[] | Rows<Name>,
+  wanted: () => QueryConstraint[] | Rows<Name>,
   size = PAGE_SIZE,
   parentPath?: string,
 ): ListSource<Name> {
-  const all = Array.isArray(wanted) ? query(table(kind, parentPath), ...wanted) : wanted;
-  const rows = query(all, limit(size));
+  const rows = (...from: QueryConstraint[]): Rows<Name> => {
+    const all = wanted();
+    return query(Array.isArray(all) ? query(table(kind, parentPath), ...all) : all, ...from, limit(size));
+  };
   const pageOf = (snapshots: Snapshots<Name>): Page<Name> => {
     const last = snapshots[size - 1];
     return {
       found: foundIn(snapshots),
-      readNext: last ? () => readSnapshots(query(rows, startAfter(last))).then(pageOf) : null,
+      readNext: last ? () => readSnapshots(rows(startAfter(last))).then(pageOf) : null,
     };
   };
   return sourceOf(
     kind,
-    (onData, onError) => watchSnapshots(rows)((found) => onData(pageOf(found)), onError),
+    (onData, onError) => watchSnapshots(rows())((found) => onData(pageOf(found)), onError),
     parentPath,
   );
 }
@@ -82,10 +86,12 @@ function watchChain<Name extends Kind>(rows: Rows<Name>): Watch<Snapshots<Name>>
 }
 
 /** A list that is all head: for one that is sorted, counted or grouped on the phone. */
-export function whole<Name extends Kind>(kind: Name, constraints: QueryConstraint[]): ListSource<Name> {
-  const watch = watchChain<Name>(query(table(kind), ...constraints));
+export function whole<Name extends Kind>(kind: Name, wanted: () => QueryConstraint[]): ListSource<Name> {
   return sourceOf(kind, (onData, onError) =>
-    watch((all) => onData({ found: foundIn(all), readNext: null }), onError),
+    watchChain<Name>(query(table(kind), ...wanted()))(
+      (all) => onData({ found: foundIn(all), readNext: null }),
+      onError,
+    ),
   );
 }
 

@@ -44,15 +44,6 @@ function joined(head: string[], listed: string[]): string[] | null {
   return last === undefined ? null : uniq([...head, ...listed.slice(listed.indexOf(last))]);
 }
 
-/** For a list of the first screen: building its query would load Firestore. */
-export function builtLater<Name extends Kind>(kind: Name, build: () => ListSource<Name>): ListSource<Name> {
-  return {
-    kind,
-    watchHead: (...listeners) => build().watchHead(...listeners),
-    readOne: (id) => build().readOne(id),
-  };
-}
-
 export function createFollower<Name extends Kind>(
   queryClient: QueryClient,
   queryKey: QueryKey,

@@ -4,6 +4,7 @@ import { FORMAT_VERSION } from '@/constants/app';
 import { fromJson, toJson } from '@/utils/storedDates';
 import { signedInUid } from '../accounts/session';
 import { serverNow } from '../server/clock';
+import { afterFirstScreen } from '../ui/firstScreen';
 import { accountStorage } from './accountStorage';
 import { migrateSavedLists } from './migrateSavedLists';
 import { isSaved, whatToSave } from './whatToSave';
@@ -13,7 +14,8 @@ export const SAVED = { meta: { saved: true }, gcTime: Infinity };
 
 const STORAGE_NAME = 'lists';
 
-function serialize(client: PersistedClient): string {
+async function serialize(client: PersistedClient): Promise<string> {
+  await new Promise<void>(afterFirstScreen);
   const queries = whatToSave(client.clientState.queries);
   return toJson({ ...client, clientState: { mutations: [], queries } });
 }

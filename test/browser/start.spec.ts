@@ -1,6 +1,34 @@
-import { addInstaller, addUser } from '../support/data';
+import { ROLES } from '@/constants/signIn';
+import { addInstaller, addRequest, addUser } from '../support/data';
 import { button, inView } from './support/controls';
 import { expect, savedFor, stallFirestore, test } from './support/test';
+
+/** A text that only its own code holds. */
+const HEAVY_CODE = {
+  Firestore: 'INTERNAL ASSERTION FAILED',
+  Auth: 'identitytoolkit.googleapis.com',
+  Sentry: '__SENTRY__',
+  'the localities': 'Zimnicea',
+  'the map': 'leaflet-container',
+  'the forms': 'must be a valid email',
+};
+
+test('after a restart, saved rows are drawn before any heavy code has run', async ({ openApp }) => {
+  const accounts = { installer: await addInstaller(), household: await addUser() };
+  const rows = { household: accounts.installer, installer: await addRequest(accounts.household) };
+  const heavyIn = (code: string) => Object.keys(HEAVY_CODE).filter((name) => code.includes(HEAVY_CODE[name]));
+
+  for (const role of ROLES) {
+    const page = await openApp(accounts[role]);
+    await expect.poll(() => savedFor(page, accounts[role])).toContain(rows[role].id);
+    await page.addInitScript({ path: `${__dirname}/support/modulesRun.js` });
+    await page.reload();
+
+    const bundle = await page.request.get(await page.locator('script[src]').getAttribute('src'));
+    expect(heavyIn(await bundle.text())).toEqual(Object.keys(HEAVY_CODE));
+    expect.soft(heavyIn(await page.evaluate('codeBeforeFirstRow')), role).toEqual([]);
+  }
+});
 
 test('after a restart, Find has a row to call before the server has answered', async ({ openApp }) => {
   const [installer, household] = await Promise.all([addInstaller(), addUser()]);

@@ -49,6 +49,7 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
     <FlatList
       data={source.data}
       initialNumToRender={ROWS_IN_VIEW}
+      maxToRenderPerBatch={ROWS_IN_VIEW}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -71,7 +71,7 @@ export function EmptyState({
   );
 }
 
-function Skeleton(): ReactElement {
+const Skeleton = memo(function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -91,7 +91,7 @@ function Skeleton(): ReactElement {
       <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   empty: { paddingHorizontal: SPACE.lg, paddingVertical: 32 },
