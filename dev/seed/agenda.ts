@@ -3,7 +3,7 @@ import type { User } from '@/types/user';
 import { builtFunctions } from '../builtFunctions';
 import { handlerCaller } from '../callHandler';
 import { CLUJ, daysFromNow } from '../sampleDocuments';
-import type { Cast } from './story';
+import type { Cast } from './cast';
 
 const call = handlerCaller(builtFunctions);
 

@@ -21,7 +21,7 @@ import type { User } from '@/types/user';
 import { chunks } from '@/utils/chunks';
 import type { Random } from '../random';
 import { daysFromNow, sampleContact, sampleRequest } from '../sampleDocuments';
-import type { Cast } from './story';
+import type { Cast } from './cast';
 import { TRADES } from './words';
 
 // The weeks before the demo began. The calls cannot be back-dated, so these jobs go through the life cycle's table.

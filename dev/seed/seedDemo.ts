@@ -5,9 +5,10 @@ import { Random } from '../random';
 import { CLUJ } from '../sampleDocuments';
 import { clearData } from '../stack/clearData';
 import { fillAgendas } from './agenda';
+import { addCast } from './cast';
 import { Country } from './country';
 import { seedFigures } from './figures';
-import { addCast, playStory } from './story';
+import { playStory } from './story';
 
 const INSTALLERS = 2000;
 const HOUSEHOLDS = 600;

@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { knownPlace } from '@/domain/places';
-import { createAccount } from '@/functions/src/accounts/createAccount';
 import { table } from '@/functions/src/platform/collections';
 import type { Conditions, Estimate } from '@/types/application';
 import type { RequestInput } from '@/types/request';
 import type { User } from '@/types/user';
 import { builtFunctions } from '../builtFunctions';
 import { handlerCaller } from '../callHandler';
-import { LOGINS } from '../logins';
-import { CLUJ, daysFromNow, sampleUser } from '../sampleDocuments';
-import type { Country } from './country';
+import { CLUJ, daysFromNow } from '../sampleDocuments';
+import type { Cast } from './cast';
 import { addHome } from './home';
 import { drawPicture, type Picture } from './pictures';
 
 // What the test logins find in their accounts. It is played through the real calls, so that every
 // counter, alert and private document is what the product itself would have written.
 
-export type Cast = Record<'maria' | 'ioan' | 'neighbour' | 'company' | 'rival', User>;
 type Job = { id: string; household: User; days: number };
 
 const call = handlerCaller(builtFunctions);
@@ -27,56 +23,6 @@ const HOME = {
   lng: 23.6236,
   address: 'Str. Teilor nr. 14, bl. M3, sc. B, et. 4, ap. 52',
 };
-
-export async function addCast(country: Country, reviewers: User[]): Promise<Cast> {
-  const maria = sampleUser({ displayName: 'Maria Popescu', email: LOGINS.household, phone: '+40700000001' });
-  const ioan = sampleUser({
-    role: 'installer',
-    displayName: 'Ioan Mureșan',
-    email: LOGINS.installer,
-    phone: '+40700000002',
-  });
-  const ana = sampleUser({
-    displayName: 'Ana Dumitrescu',
-    email: LOGINS.moderator,
-    phone: '+40700000003',
-    moderator: true,
-  });
-  const company = sampleUser({
-    role: 'installer',
-    displayName: 'Sorin Crișan',
-    email: LOGINS.company,
-    phone: '+40700000004',
-  });
-  await Promise.all([maria, ioan, ana, company].map(createAccount));
-
-  const cluj = knownPlace(CLUJ.placeId);
-  const rival = country.addPerson('installer');
-  [ioan, company, rival].forEach((user, index) =>
-    country.addInstaller(user, cluj, reviewers.slice(0, [19, 86, 7][index]), {
-      categories: ['thermal', 'sanitary'],
-      services: ['boiler', 'radiators', 'boilerCheck', 'leak', 'fixtures'],
-      isCompany: user === company,
-      companyName: user === company ? 'Termo Ardeal SRL' : null,
-      authorisations: user === rival ? [] : ['iscir'],
-      radiusKm: 25,
-      inactiveFrom: null,
-      inactiveUntil: null,
-    }),
-  );
-  const lastWeek = {
-    createdAt: daysFromNow(-8, '18:00'),
-    windowStart: daysFromNow(-7, '09:00'),
-    windowEnd: daysFromNow(-7, '12:00'),
-  };
-  country.addRequest(maria, cluj, {
-    category: 'ventilation',
-    status: 'expired',
-    closedAt: lastWeek.windowEnd,
-    ...lastWeek,
-  });
-  return { maria, ioan, company, rival, neighbour: country.addPerson('household') };
-}
 
 function upload(owner: User, pictures: Picture[]): Promise<string[]> {
   return Promise.all(
