@@ -6,8 +6,7 @@ import { withAnswer, withVisit } from '@/domain/figures/trackRecord';
 import { isInReach } from '@/domain/jobs/reach';
 import { wasVisitKept } from '@/domain/lifecycle/outcomes';
 import type { JobEvent } from '@/domain/lifecycle/events';
-import type { Job } from '@/domain/lifecycle/state';
-import { decide } from '@/domain/lifecycle/table';
+import { isOpen, type Job } from '@/domain/lifecycle/state';
 import { inMonthOf, recountApplication, recountRequest } from '@/functions/src/figures/recount';
 import { replaceShare } from '@/functions/src/figures/tally';
 import { changeTrackRecord } from '@/functions/src/lifecycle/trackRecord';
@@ -22,6 +21,7 @@ import { chunks } from '@/utils/chunks';
 import type { Random } from '../random';
 import { daysFromNow, sampleContact, sampleRequest } from '../sampleDocuments';
 import type { Cast } from './cast';
+import { answeredByNow, played } from './openJobs';
 import { TRADES } from './words';
 
 // The weeks before the demo began. The calls cannot be back-dated, so these jobs go through the life cycle's table.
@@ -29,12 +29,6 @@ import { TRADES } from './words';
 type PastJob = { household: User; request: ServiceRequest; applications: Application[] };
 
 const JOBS = { inTheCountry: 240, ofTheCast: 24, inOneCommit: 40 };
-
-function played(job: Job, event: JobEvent, at: Date): Job {
-  const outcome = decide(job, event, at);
-  if ('refused' in outcome) throw new Error(`The demo's ${event.type} was refused: ${outcome.refused}.`);
-  return outcome.job;
-}
 
 /** A closed job beside the first of these installers. They share a trade, and may all apply. */
 function pastJob(
@@ -91,20 +85,27 @@ function pastJob(
   return { household, request: { ...request, ...reach }, applications };
 }
 
+function storeApplication(work: Work, request: ServiceRequest, application: Application): void {
+  const { id, installerId } = application;
+  work.set(table('applications').doc(id), application);
+  work.set(applicantRef(request.id, installerId), { installerId });
+  recountApplication(work, null, { request, application });
+  // They let two alerts pass for each that they answered.
+  replaceShare(work, null, inMonthOf(installerId, request.createdAt, ['told', 'told', 'told']));
+}
+
+function storeCounted(work: Work, { request, application }: Job): void {
+  work.set(table('requests').doc(request.id), request);
+  recountRequest(work, null, request);
+  if (application) storeApplication(work, request, application);
+}
+
 function store(work: Work, { household, request, applications }: PastJob): void {
   const sharedUntil = applications.find(({ visit }) => visit)?.visit?.sharedUntil ?? null;
   const sharing = { sharedUntil, sharedWith: sharedUntil && request.acceptedInstallerId };
-  work.set(table('requests').doc(request.id), request);
   work.set(contactRef(request.id), sampleContact(household, request, sharing));
-  recountRequest(work, null, request);
-  for (const application of applications) {
-    const { id, installerId } = application;
-    work.set(table('applications').doc(id), application);
-    work.set(applicantRef(request.id, installerId), { installerId });
-    recountApplication(work, null, { request, application });
-    // They let two alerts pass for each that they answered.
-    replaceShare(work, null, inMonthOf(installerId, request.createdAt, ['told', 'told', 'told']));
-  }
+  storeCounted(work, { request, application: null });
+  for (const application of applications) storeApplication(work, request, application);
 }
 
 async function storeAll(jobs: PastJob[]): Promise<void> {
@@ -142,13 +143,18 @@ export async function seedFigures(
   const [requests, profiles, own, ...others] = await Work.look((work) =>
     Promise.all([
       work.list(table('requests')),
-      work.list(table('installers').limit(JOBS.inTheCountry)),
+      work.list(table('installers')),
       ...cast.map(({ id }) => work.read(table('installers').doc(id))),
     ]),
   );
   if (!own) throw new Error('The cast has no profiles yet.');
-  await Work.run(async (work) => requests.forEach((request) => recountRequest(work, null, request)));
-  await addPastJobs(random, households, profiles);
+  // The logins' own applications are the story's.
+  const strangers = profiles.filter(({ userId }) => !cast.some(({ id }) => id === userId));
+  const posted = requests.map((request) =>
+    isOpen(request, new Date()) ? answeredByNow(random, request, strangers) : { request, application: null },
+  );
+  await Work.run(async (work) => posted.forEach((job) => storeCounted(work, job)));
+  await addPastJobs(random, households, profiles.slice(0, JOBS.inTheCountry));
   const jobs = range(JOBS.ofTheCast).map(() =>
     pastJob(random, random.pick(households), [own, ...compact(others).filter(() => random.chance(0.6))]),
   );
