@@ -12,7 +12,14 @@ export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export type RejectionCause = (typeof REJECTION_CAUSES)[number];
 
 /** An `amount` is fixed or a range. */
-export type Priced = { kind: (typeof PRICED_KINDS)[number]; minLei: number; maxLei: number; plusVat?: true };
+export type Priced = {
+  kind: (typeof PRICED_KINDS)[number];
+  minLei: number;
+  maxLei: number;
+  plusVat?: true;
+  /** For a price by the hour or the piece that is only a floor or a ceiling. */
+  bound?: 'from' | 'up_to';
+};
 
 /** Never binding. */
 export type Estimate = Priced | { kind: (typeof UNPRICED_KINDS)[number] };

@@ -7,6 +7,9 @@ import { problem } from '../input/problems';
 type Fault =
   'unreadable' | 'currency' | 'separators' | 'notPositive' | 'tooLarge' | 'reversed' | 'notOneAmount';
 
+const UNITS = ['hourly', 'each'] as const;
+const BOUNDS = ['from', 'up_to'] as const;
+
 const OTHER_CURRENCY = /[€$£]|(^|[^a-z])(eur|euro|usd|dolari?|gbp|lire|huf|mdl)\b/;
 const LEI = /\s*(de )?(lei|leu|ron)(?![a-z])\.?/g;
 const ROUGHLY = /^(~|cca|circa|cam|aproximativ|aprox|about|around)\.?\s*/;
@@ -37,13 +40,21 @@ function readAmount(text: string): number | Fault {
   return /^\d+[.,][\d.,]*$/.test(text) ? 'separators' : 'unreadable';
 }
 
-function priced(kind: Priced['kind'], minLei: number, maxLei: number, plusVat: boolean): Priced | Fault {
+function priced(
+  kind: Priced['kind'],
+  minLei: number,
+  maxLei: number,
+  plusVat: boolean,
+  bound?: Priced['bound'],
+): Priced | Fault {
   if (minLei <= 0) return 'notPositive';
   if (minLei > maxLei) return 'reversed';
   if (maxLei > MAX_LEI) return 'tooLarge';
-  if (minLei < maxLei && (kind === 'from' || kind === 'up_to')) return 'unreadable';
+  if (minLei < maxLei && (bound || kind === 'from' || kind === 'up_to')) return 'unreadable';
   const isInBani = [minLei, maxLei].every((lei) => Number(lei.toFixed(2)) === lei);
-  return isInBani ? { kind, minLei, maxLei, ...(plusVat && { plusVat }) } : 'separators';
+  if (!isInBani) return 'separators';
+  const isByUnit = UNITS.some((unit) => unit === kind);
+  return { kind, minLei, maxLei, ...(plusVat && { plusVat }), ...(isByUnit && bound && { bound }) };
 }
 
 /** The first of these kinds that the text names, and the text without those words. */
@@ -71,27 +82,32 @@ function readTyped(typed: string): Estimate | Fault | null {
     .replace(ROUGHLY, '')
     .replace(LEI, '  ')
     .trim();
-  const [unit, bounded] = takeKind(bare, ['hourly', 'each']);
-  const [bound, figures] = RANGE.test(bounded) ? [undefined, bounded] : takeKind(bounded, ['from', 'up_to']);
-  if (unit && bound) return 'unreadable';
+  const [unit, bounded] = takeKind(bare, UNITS);
+  const [bound, figures] = RANGE.test(bounded) ? [undefined, bounded] : takeKind(bounded, BOUNDS);
   const [, from = figures, to = from] = RANGE.exec(figures) ?? [];
   const [minLei, maxLei] = [readAmount(from.trim()), readAmount(to)];
   if (typeof minLei === 'string') return minLei;
   return typeof maxLei === 'string'
     ? maxLei
-    : priced(unit ?? bound ?? 'amount', minLei, maxLei, PLUS_VAT.test(text));
+    : priced(unit ?? bound ?? 'amount', minLei, maxLei, PLUS_VAT.test(text), bound);
 }
 
 /** Reads an estimate as Romanians type it, or as a call carries it, and otherwise names what is wrong. */
 export function readEstimate(given: unknown): Estimate | Fault | null {
   if (given === null || given === undefined) return null;
   if (typeof given === 'string') return readTyped(given);
-  const { kind, minLei, maxLei = minLei, plusVat } = given as Record<string, unknown>;
+  const { kind, minLei, maxLei = minLei, plusVat, bound } = given as Record<string, unknown>;
   const unpriced = UNPRICED_KINDS.find((one) => one === kind);
   if (unpriced) return { kind: unpriced };
   const known = PRICED_KINDS.find((one) => one === kind);
   return known && typeof minLei === 'number' && typeof maxLei === 'number'
-    ? priced(known, minLei, maxLei, plusVat === true)
+    ? priced(
+        known,
+        minLei,
+        maxLei,
+        plusVat === true,
+        BOUNDS.find((one) => one === bound),
+      )
     : 'unreadable';
 }
 

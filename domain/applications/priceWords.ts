@@ -24,9 +24,10 @@ export function priceWords(estimate: Terms['estimate'] | undefined, language: La
   const t = translatorFor(language);
   if (!estimate || estimate.kind === 'unknown') return null;
   if (!isPriced(estimate)) return t(`prices.kinds.${estimate.kind}`);
-  const price = t(`prices.kinds.${estimate.kind}`, {
+  const lei = t(`prices.kinds.${estimate.kind}`, {
     lei: leiWords([estimate.minLei, estimate.maxLei], language),
   });
+  const price = estimate.bound ? t(`prices.kinds.${estimate.bound}`, { lei }) : lei;
   return estimate.plusVat ? t('prices.plusVat', { price }) : price;
 }
 

@@ -61,6 +61,7 @@ export function termsOf({ proposedAt, estimate, message, conditions = {} }: Term
     conditions.withMaterials,
     conditions.callOutLei,
     conditions.warrantyMonths,
+    isPriced(estimate) ? estimate.bound : undefined,
   ];
   return JSON.stringify([proposedAt, price, message, ...dropRightWhile(finePrint, isUndefined)]);
 }

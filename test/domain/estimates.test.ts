@@ -4,6 +4,7 @@ import { sampleApplication, sampleProfile, sampleRequest, sampleUser } from '@/d
 import { readEstimate } from '@/domain/applications/estimates';
 import { sortApplications } from '@/domain/applications/order';
 import { leiWords, priceWords } from '@/domain/applications/priceWords';
+import { termsOf } from '@/domain/applications/schema';
 
 test.each([
   ['200', 200, 200],
@@ -33,6 +34,9 @@ test.each([
   ['100 lei la oră', { kind: 'hourly', minLei: 100 }],
   ['100 lei ora', { kind: 'hourly', minLei: 100 }],
   ['100/h', { kind: 'hourly', minLei: 100 }],
+  ['de la 100 lei/ora', { kind: 'hourly', bound: 'from', minLei: 100 }],
+  ['de la 80 la 100 lei pe oră', { kind: 'hourly', minLei: 80, maxLei: 100 }],
+  ['maxim 450 lei bucata + TVA', { kind: 'each', bound: 'up_to', maxLei: 450, plusVat: true }],
   ['max 300', { kind: 'up_to', maxLei: 300 }],
   ['până la 300 lei', { kind: 'up_to', maxLei: 300 }],
   ['450 lei bucata', { kind: 'each', minLei: 450 }],
@@ -67,6 +71,7 @@ test.each([
   [{ kind: 'amount', minLei: 300, maxLei: 200 }, 'reversed'],
   [{ kind: 'amount', minLei: 0.001, maxLei: 200 }, 'separators'],
   [{ kind: 'amount', minLei: '1', maxLei: 2 }, 'unreadable'],
+  [{ kind: 'hourly', bound: 'from', minLei: 1, maxLei: 2 }, 'unreadable'],
   [{ kind: 'barter' }, 'unreadable'],
 ])('%j is refused as %s', (given, fault) => {
   expect(readEstimate(given)).toBe(fault);
@@ -79,11 +84,20 @@ test('an estimate is optional, and carries no other field', () => {
 
 const lei = fc.integer({ min: 1, max: 100_000_000 }).map((bani) => bani / 100);
 const anyPrice = fc
-  .tuple(fc.constantFrom(...PRICED_KINDS), lei, lei, fc.boolean())
-  .map(([kind, one, other, plusVat]) => {
-    const amounts = kind === 'from' || kind === 'up_to' ? [one] : [one, other];
-    return { kind, minLei: Math.min(...amounts), maxLei: Math.max(...amounts), ...(plusVat && { plusVat }) };
+  .tuple(fc.constantFrom(...PRICED_KINDS), lei, lei, fc.boolean(), fc.constantFrom(null, 'from', 'up_to'))
+  .map(([kind, one, other, plusVat, anyBound]) => {
+    const bound = (kind === 'hourly' || kind === 'each') && anyBound;
+    const amounts = bound || kind === 'from' || kind === 'up_to' ? [one] : [one, other];
+    const finePrint = { ...(plusVat && { plusVat }), ...(bound && { bound }) };
+    return { kind, minLei: Math.min(...amounts), maxLei: Math.max(...amounts), ...finePrint };
   });
+
+test('a rate that becomes only a floor is a change of terms', () => {
+  const [rate, floor] = ['100 lei/ora', 'de la 100 lei/ora'].map((typed) =>
+    termsOf({ estimate: readEstimate(typed) }),
+  );
+  expect(floor).not.toBe(rate);
+});
 
 test('whatever is shown reads back as the same price, in both languages', () => {
   const anyEstimate = fc.oneof(anyPrice, fc.constantFrom({ kind: 'free' }, { kind: 'after_inspection' }));
