@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
@@ -13,7 +14,12 @@ export type KnownInstaller = {
   /** Undefined until it has been read; null when it cannot be. */
   profile?: InstallerProfile | null;
   revision: number;
+  /** When their profile was found gone, by the phone's clock. That gives no revision, so `revision` is only a floor. */
+  goneAt?: number;
 };
+
+/** Longer than the phone holds a tile, and than a copy trails its profile. */
+const COPIES_LAG_MS = 2 * millisecondsInMinute;
 
 type Known = KnownInstaller | null | undefined;
 
@@ -27,17 +33,20 @@ const SHARED_WITH_APPLICATIONS = [
 ] as const;
 
 /** Null is a profile that is hidden or deleted: others cannot tell the two apart. */
-export function withProfile(known: Known, profile: InstallerProfile | null): KnownInstaller {
-  const row = profile && !profile.hidden ? rowOf(profile) : null;
+export function withProfile(
+  known: Known,
+  profile: InstallerProfile | null,
+  now = Date.now(),
+): KnownInstaller {
+  if (profile)
+    return { row: profile.hidden ? null : rowOf(profile), profile, revision: profile.revision ?? 0 };
+  if (known && !known.row) return { ...known, profile };
   // Leaving was a change of its own.
-  return {
-    row,
-    profile,
-    revision: profile ? (profile.revision ?? 0) : (known?.revision ?? 0) + Number(Boolean(known?.row)),
-  };
+  return { row: null, profile, revision: known ? known.revision + 1 : 0, goneAt: now };
 }
 
-export function withRow(known: Known, row: InstallerRow): KnownInstaller {
+export function withRow(known: Known, row: InstallerRow, now = Date.now()): KnownInstaller {
+  if (known?.goneAt && Math.abs(now - known.goneAt) < COPIES_LAG_MS) return known;
   if (known && (known.row ? row.revision < known.revision : row.revision <= known.revision)) return known;
   const { name, worksOnHolidays = false, ...facts } = row;
   const old = known?.profile;
@@ -55,7 +64,8 @@ export function withRow(known: Known, row: InstallerRow): KnownInstaller {
   return { row, profile, revision: row.revision };
 }
 
-export function withDeparture(known: Known, revision = known?.revision ?? 0): KnownInstaller {
+export function withDeparture(known: Known, revision?: number): KnownInstaller {
+  if (revision === undefined) return known && !known.row ? known : withProfile(known, null);
   if (known && revision < known.revision) return known;
   // A moderator still reads a hidden profile.
   return { row: null, profile: known?.profile?.hidden ? known.profile : null, revision };

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
 import { rowOf } from '@/domain/directory/rows';
 import { installerCopyOf } from '@/domain/favourites/lists';
+import { withDeparture, withProfile, withRow } from '@/domain/installers/knownInstaller';
 import { createFollower, LIST_KEY } from '@/lib/storage/followList';
 import { keepInstallerRows, recordsIn } from '@/lib/storage/records';
 import { isSaved, whatToSave } from '@/lib/storage/whatToSave';
@@ -206,6 +207,22 @@ test('through changes, delays, cuts and restarts, nothing shown goes back in tim
     { numRuns: 200 },
   );
 });
+
+test.each([undefined, 1])(
+  'a late row does not bring back an installer who has left, last seen at revision %s',
+  (seen) => {
+    const rowAt = (revision: number) => rowOf({ ...profile, revision });
+    const gone = withProfile(seen && withRow(undefined, rowAt(seen)), null);
+    expect(withRow(gone, rowAt(4)).row).toBeNull();
+
+    // One who is restored comes back once no copy can be that late, or as soon as a copy has dated their leaving.
+    expect(withRow(gone, rowAt(6), Date.now() + 120_000).row).toEqual(rowAt(6));
+    expect([4, 6].map((revision) => withRow(withDeparture(gone, 5), rowAt(revision)).row)).toEqual([
+      null,
+      rowAt(6),
+    ]);
+  },
+);
 
 test('paging reads no page twice, though rows keep arriving at the head', async () => {
   const { steps, drain, shown, reads } = world();
