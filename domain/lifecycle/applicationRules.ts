@@ -9,7 +9,7 @@ import { isInReach } from '../jobs/reach';
 import { isInactiveOn } from '../profiles/availability';
 import { applicationIn, rejected, visitIn } from './changes';
 import type { Applicant, Change, Moment, Rules } from './events';
-import { applicationAt, openProposal, requestStatusAt, VISIT_LIVE, type Job } from './state';
+import { applicationAt, hasFailed, openProposal, requestStatusAt, VISIT_LIVE, type Job } from './state';
 import { plannedVisit } from './timers';
 
 const INSTALLER = ['installer'] as const;
@@ -45,9 +45,11 @@ export function admittedToApply(
 ): InstallerProfile | RefusalReason {
   const profile = admitted(applicant);
   if (typeof profile === 'string') return profile;
+  const isAskedFor = request.targetInstallerId === profile.userId;
+  if (!isAskedFor && applicant.earlier?.some(hasFailed)) return 'job_seeks_another';
   if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
   if (isInReach(profile, request)) return profile;
-  if (request.targetInstallerId === profile.userId) return 'job_declined';
+  if (isAskedFor) return 'job_declined';
   return request.onlyTarget ? 'job_unavailable' : 'job_out_of_reach';
 }
 

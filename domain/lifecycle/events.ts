@@ -25,7 +25,12 @@ export const ACTORS = [
 export type Actor = (typeof ACTORS)[number];
 
 /** What bears on a job from outside it: its installer's profile, and a block between the two sides. */
-export type Applicant = { profile: InstallerProfile | undefined; isBlocked: boolean };
+export type Applicant = {
+  profile: InstallerProfile | undefined;
+  isBlocked: boolean;
+  /** Their applications to the request's earlier postings. */
+  earlier?: Application[];
+};
 
 type Payloads = {
   edit: { content: RequestContent; notifiedCount: number };

@@ -147,6 +147,7 @@ export const jobsRefusals = {
   job_completed: 'This job has been completed.',
   job_cancelled: 'This request was cancelled.',
   job_expired: 'This request has expired.',
+  job_seeks_another: 'Your visit did not take place, so the household is looking for another installer.',
   job_unavailable: 'You cannot apply to this request.',
   job_out_of_reach: 'This job is outside your work area or categories.',
   already_applied: 'You have already applied to this request. You can apply only once.',

@@ -152,6 +152,7 @@ export const jobsRefusals = {
   job_completed: 'Această lucrare a fost finalizată.',
   job_cancelled: 'Această cerere a fost anulată.',
   job_expired: 'Această cerere a expirat.',
+  job_seeks_another: 'Vizita dvs. nu a avut loc, iar clientul caută alt meșter.',
   job_unavailable: 'Nu puteți trimite o ofertă la această cerere.',
   job_out_of_reach: 'Lucrarea este în afara zonei sau a categoriilor dvs.',
   already_applied: 'Ați trimis deja o ofertă la această cerere. Puteți trimite una singură.',

@@ -18,6 +18,7 @@ import {
   storedRequest,
 } from '../support/applications';
 import { call, refusalOf } from '../support/calls';
+import { conversationOf } from '../support/conversations';
 import { addInstaller, addUser, kmNorth, requestInput } from '../support/data';
 import { addCast, jobIn, type Cast } from '../support/jobStates';
 import { addVisits } from '../support/longLists';
@@ -268,6 +269,24 @@ describe('finding someone else', () => {
     expect(await job.replace()).toEqual({ notified: 20 });
     expect(await alertKindsOf(far)).toContain('invited_again');
   });
+
+  test.each(['called_off', 'no_show'])(
+    'after %s, that installer cannot answer the next posting unless it asks only them',
+    async (state) => {
+      const { household, installer, rival } = cast;
+      const again = async (fields = {}) =>
+        jobIn('open', cast, { replacesId: (await jobIn(state, cast)).id, ...fields });
+      const next = await again();
+      expect([
+        await refusalOf(next.apply()),
+        await refusalOf(conversationOf(next, installer).say(installer, 'May I try again?')),
+        await refusalOf(next.apply(rival)),
+      ]).toEqual(['job_seeks_another', 'job_seeks_another', 'not refused']);
+
+      const forgiven = await again({ targetInstallerId: installer.id, onlyTarget: true });
+      expect(await refusalOf(forgiven.apply())).toBe('not refused');
+    },
+  );
 
   test('a no-show can be reviewed afterwards, earns no job, and is counted for moderators', async () => {
     await jobIn('scheduled', cast);

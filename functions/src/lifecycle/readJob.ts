@@ -67,10 +67,17 @@ export async function ownJobByApplication(
   return jobOfApplication(work, application);
 }
 
-export async function readApplicant(work: Work, installerId: string, { request }: Job): Promise<Applicant> {
-  const [profile, isBlocked] = await Promise.all([
+export async function readApplicant(
+  work: Work,
+  installerId: string,
+  { request, application }: Job,
+): Promise<Applicant> {
+  const { id, seriesId, householdId } = request;
+  const own = table('applications').where('installerId', '==', installerId);
+  const [profile, isBlocked, earlier] = await Promise.all([
     work.read(table('installers').doc(installerId)),
-    request.householdId !== null && isBlockedBetween(work, installerId, request.householdId),
+    householdId !== null && isBlockedBetween(work, installerId, householdId),
+    application || seriesId === id ? [] : work.list(own.where('seriesId', '==', seriesId)),
   ]);
-  return { profile, isBlocked };
+  return { profile, isBlocked, earlier };
 }
