@@ -142,7 +142,12 @@ export type RequestCalls = {
     input: { requestId: string } & Pick<RequestInput, 'address' | 'placeId' | 'lat' | 'lng' | 'source'>,
   ): void;
   /** From the one installer who was asked. `confirm` takes the agreed time that they were shown. */
-  answerRequest(input: { requestId: string; answer: 'decline' | 'confirm'; at?: string }): void;
+  answerRequest(input: {
+    requestId: string;
+    answer: 'decline' | 'confirm';
+    at?: string;
+    onlyIfFree?: boolean;
+  }): void;
   lookAtRequest(input: { requestId: string }): void;
   cancelRequest(input: { requestId: string }): void;
   /** `cameAfterAll` takes back a reported no-show. */

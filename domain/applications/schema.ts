@@ -39,6 +39,7 @@ export const answerSchema = object({
     .required()
     .oneOf(['decline', 'confirm'] as const),
   at: string().when('answer', { is: 'confirm', then: () => instantField() }),
+  onlyIfFree: boolean(),
 });
 
 export const applicationIdSchema = object({ applicationId: idField() });

@@ -51,6 +51,26 @@ test('from the text, the one installer who was asked declines, or confirms an ag
   expect((await storedRequest(request)).acceptedInstallerId).toBe(installer.id);
 });
 
+test('an agreed time that was taken after the page opened is confirmed only once the page has said so', async () => {
+  const { request, link } = await texted({
+    targetInstallerId: installer.id,
+    onlyTarget: true,
+    agreed: 'call',
+  });
+  const formOn = ({ html }) =>
+    Object.fromEntries(
+      [...html.matchAll(/name="(agreedAt|onlyIfFree)" value="([^"]+)"/g)].map((found) => found.slice(1)),
+    );
+  const opened = await visit(link);
+  await agendaOf(installer).book(await addUser(), '09:00');
+
+  const warned = await visit(link, formOn(opened));
+  expect(warned.html).toContain('This time has just been taken');
+  expect((await storedRequest(request)).status).toBe('open');
+  await visit(link, formOn(warned));
+  expect((await storedRequest(request)).status).toBe('assigned');
+});
+
 test('with the example’s settings, two people who have only a phone get from a request to a visit', async () => {
   const { request, link } = await texted();
   const before = await storedText();

@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 import { answerSchema } from '@/domain/applications/schema';
 import type { JobEvent } from '@/domain/lifecycle/events';
 import type { User } from '@/types/user';
+import { refuseUnseenClash } from '../lifecycle/clashes';
 import { ownJob, readApplicant } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';
 import { asCaller, transactionCall } from '../platform/calls';
@@ -25,7 +26,9 @@ async function answer(work: Work, caller: User, input: InferType<typeof answerSc
           at: new Date(at),
           ...(await readApplicant(work, caller.id, job)),
         };
-  await sendEvent(work, job, event);
+  const isNew = await sendEvent(work, job, event);
+  if (isNew && input.onlyIfFree && event.type === 'take')
+    await refuseUnseenClash(work, caller.id, job, event.at);
 }
 
 export const answerRequest = transactionCall(ANSWERING, answer);

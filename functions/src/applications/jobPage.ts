@@ -78,6 +78,12 @@ function declining({ onlyTarget }: ServiceRequest, t: TFunction): PageForm['othe
   return onlyTarget ? { name: 'decline', label: t('homes.only.decline') } : undefined;
 }
 
+/** Unless the page warns that a time is taken, the server is to refuse one that is. */
+function onlyIfFree(diary: Diary, times: Date[]): NonNullable<PageForm['inputs']>[number] {
+  const seemsFree = !times.some((time) => obstacleIn(diary, visitSpan(time)));
+  return { type: 'hidden', name: 'onlyIfFree', value: String(seemsFree) };
+}
+
 export function confirmForm(request: ServiceRequest, diary: Diary, language: Language, now: Date): PageForm {
   const clash = clashAt(diary, request.windowStart, now);
   const t = translatorFor(language);
@@ -86,7 +92,10 @@ export function confirmForm(request: ServiceRequest, diary: Diary, language: Lan
       time: formatterFor(language, now).moment(request.windowStart).toLowerCase(),
     }),
     warning: clash ? clashWords(clash, t) : undefined,
-    inputs: [{ type: 'hidden', name: 'agreedAt', value: request.windowStart.toISOString() }],
+    inputs: [
+      { type: 'hidden', name: 'agreedAt', value: request.windowStart.toISOString() },
+      onlyIfFree(diary, [request.windowStart]),
+    ],
     otherwise: declining(request, t),
   };
 }
@@ -103,7 +112,6 @@ export function applyForm(
   const format = formatterFor(language, now);
   const times = suggestedTimes(request, diary, now);
   const clash = times[0] && clashAt(diary, times[0], now);
-  const seemsFree = !times.some((time) => obstacleIn(diary, visitSpan(time)));
   const options = times.map((time) => ({ value: time.toISOString(), label: format.moment(time) }));
   return {
     submitLabel: t('jobs.apply.send'),
@@ -132,7 +140,7 @@ export function applyForm(
         maxLength: TEXT_LENGTH.applicationMessage.max,
         value: typed.message,
       },
-      { type: 'hidden', name: 'onlyIfFree', value: String(seemsFree) },
+      onlyIfFree(diary, times),
     ],
   };
 }

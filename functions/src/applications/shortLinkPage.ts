@@ -95,10 +95,11 @@ function sendAnswer(
   { user, alert: { targetId: requestId } }: Followed,
   typed: Partial<Record<string, string>>,
 ): Promise<unknown> {
-  const { proposedAt, estimate, message = '', onlyIfFree, agreedAt } = typed;
+  const { proposedAt, estimate, message = '', agreedAt } = typed;
+  const onlyIfFree = typed.onlyIfFree !== 'false';
   if ('decline' in typed) return answerAs(user, { requestId, answer: 'decline' });
-  if (agreedAt) return answerAs(user, { requestId, answer: 'confirm', at: agreedAt });
-  return applyAs(user, { requestId, proposedAt, estimate, message, onlyIfFree: onlyIfFree !== 'false' });
+  if (agreedAt) return answerAs(user, { requestId, answer: 'confirm', at: agreedAt, onlyIfFree });
+  return applyAs(user, { requestId, proposedAt, estimate, message, onlyIfFree });
 }
 
 /** Whatever comes of it, the page then shows the job as it stands, so a second tap sees the first one's application. */
