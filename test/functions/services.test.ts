@@ -94,6 +94,18 @@ test('a note and a photo reach every applicant once, masked, and go with the req
   expect((await collectionsHolding('Zebra')).filter((name) => name !== 'evidence')).toEqual([]);
 });
 
+test('a note that is changed after a lost reply still arrives, once', async () => {
+  const job = await jobIn('applied', cast);
+  const form = { requestId: job.id, id: randomUUID() };
+  const changed = { note: 'Floor 8, no lift', photoKeys: [await addUpload(household)] };
+  for (const typed of [{ note: 'Floor 3' }, changed, changed])
+    await call(household, 'addToRequest', { ...form, ...typed });
+  expect(await storedRequest(job)).toMatchObject({
+    notes: [{ text: 'Floor 3' }, { text: changed.note }],
+    photoKeys: changed.photoKeys,
+  });
+});
+
 test('the address can be corrected within its locality, and only the accepted installer is told', async () => {
   const job = await jobIn('applied', cast);
   const correct = (fields) => call(household, 'correctAddress', { requestId: job.id, ...CLUJ, ...fields });

@@ -9,12 +9,15 @@ import { ownJob } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';
 import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
+import { idOf } from '../platform/ids';
 import { refusal } from '../platform/refusal';
 import { privateContent } from './content';
 
 export const addToRequest = transactionCall(
   { name: 'addToRequest', who: 'household', perHour: 30, schema: additionSchema },
-  async (work, caller, { requestId, id, note, photoKeys }) => {
+  async (work, caller, { requestId, id: formId, note, photoKeys }) => {
+    // A note that was changed after a lost reply is not a retry. Photos that follow a posting keep the request's id.
+    const id = formId === requestId ? formId : idOf('note', formId, note, ...photoKeys);
     const job = await ownJob(work, caller, requestId);
     const { request } = job;
     const text = maskContacts(note);
