@@ -358,6 +358,16 @@ describe('a request for one installer', () => {
     expect([await apply(installer), await apply(rival)]).toEqual(['job_declined', 'not refused']);
   });
 
+  test('brings no news of a refusal across a block', async () => {
+    const request = await askAlone();
+    await call(household, 'blockPerson', { userId: installer.id });
+    expect(await refusalOf(answer(request, 'decline'))).toBe('job_unavailable');
+
+    await ageJob(request, ({ request: { nudgeAt } }) => (nudgeAt - Date.now()) / 3_600_000 + 0.1);
+    await suggestInstallers.run({});
+    expect(await alertKindsOf(household)).toEqual(['request_unanswered']);
+  });
+
   test('can still go to the others once its installer has named a price', async () => {
     const request = await askAlone();
     await call(installer, 'applyToRequest', { requestId: request.id, proposedAt: request.windowStart });

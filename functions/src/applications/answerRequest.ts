@@ -16,6 +16,9 @@ async function answer(work: Work, caller: User, input: InferType<typeof answerSc
   const { requestId, at = '' } = input;
   const job = await ownJob(work, caller, requestId);
   if (job.request.targetInstallerId !== caller.id) throw refusal('not-found', 'not_found');
+  const applicant = await readApplicant(work, caller.id, job);
+  // Not even a no crosses a block. The household hears of the silence instead.
+  if (applicant.isBlocked) throw refusal('failed-precondition', 'job_unavailable');
   const event: JobEvent =
     input.answer === 'decline'
       ? { type: 'turn_down', by: 'installer' }
@@ -24,7 +27,7 @@ async function answer(work: Work, caller: User, input: InferType<typeof answerSc
           by: 'installer',
           id: applicationIdOf(requestId, caller.id),
           at: new Date(at),
-          ...(await readApplicant(work, caller.id, job)),
+          ...applicant,
         };
   const isNew = await sendEvent(work, job, event);
   if (isNew && input.onlyIfFree && event.type === 'take')
