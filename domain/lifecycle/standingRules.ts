@@ -1,6 +1,6 @@
-import { both, callOff, cancel, loseTouch, rejected, stopSharing } from './changes';
+import { both, callOff, cancel, loseTouch, rejected, stopSharing, visitIn } from './changes';
 import type { Actor, Change, Rule, Rules } from './events';
-import { ASSIGNED, CLOSED, VISIT_AHEAD, VISIT_BEHIND, VISIT_FAILED } from './state';
+import { ASSIGNED, CLOSED, openProposal, VISIT_AHEAD, VISIT_BEHIND, VISIT_FAILED } from './state';
 
 // What becomes of a job when a moderator, a block or a deletion comes between its two sides.
 
@@ -86,6 +86,15 @@ export const STANDING_RULES = {
         from: ['open', ...VISIT_AHEAD],
         to: ['cancelled'],
         effect: (moment) => cancel(moment, 'removed'),
+      },
+      // It can still be completed, but the installer must not agree a new visit with someone who cannot answer.
+      {
+        by: MODERATOR,
+        from: VISIT_BEHIND,
+        effect: (moment) => {
+          const proposal = openProposal(visitIn(moment), moment.now);
+          return proposal ? { visit: { proposal: null }, record: 'declined', time: proposal.at } : {};
+        },
       },
       {
         by: ['deletion'],

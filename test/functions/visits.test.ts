@@ -384,6 +384,14 @@ test('fault: suspending an installer with 290 old jobs and 10 ahead alerts 10 ho
   expect((await news()).household).toEqual(Array(10).fill('installer_cannot_come'));
 });
 
+test('a time that a household proposed for a missed visit cannot be agreed once it is suspended', async () => {
+  const job = await jobIn('overdue', cast);
+  await job.proposeOnce(cast.household);
+  await moderate('suspend', 'account', cast.household);
+  expect(await refusalOf(job.confirm(cast.installer))).toBe('no_proposal');
+  expect(await refusalOf(job.done())).toBe('not refused');
+});
+
 test('fault: hiding a profile takes its application away, calls off its visit and ends every shared address', async () => {
   const [completed, booked, applied] = [
     await jobIn('completed', cast),

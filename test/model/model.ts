@@ -400,8 +400,10 @@ const EFFECTS = {
     const { model, person, personId } = scene;
     if (person.standing === 'deleted' || !decide(scene, personId, person, { standing: 'suspended' })) return;
     unlist(model, personId);
-    for (const job of Object.values(model.jobs))
-      if (job.householdId === personId && (job.status === 'open' || isAhead(job))) cancel(model, job);
+    for (const job of Object.values(model.jobs).filter(({ householdId }) => householdId === personId)) {
+      if (job.status === 'open' || isAhead(job)) cancel(model, job);
+      delete job.visit?.proposal;
+    }
   },
   lift: (scene: Scene) =>
     scene.person.standing !== 'deleted' &&
