@@ -273,7 +273,7 @@ describe('finding someone else', () => {
   test.each(['called_off', 'no_show'])(
     'after %s, that installer cannot answer the next posting unless it asks only them',
     async (state) => {
-      const { household, installer, rival } = cast;
+      const { installer, rival } = cast;
       const again = async (fields = {}) =>
         jobIn('open', cast, { replacesId: (await jobIn(state, cast)).id, ...fields });
       const next = await again();
