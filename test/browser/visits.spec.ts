@@ -6,6 +6,7 @@ import { JOB_STATES, stateOf } from '@/domain/lifecycle/state';
 import type { Page } from '@playwright/test';
 import { table } from '@/functions/src/platform/collections';
 import { firestore } from '@/functions/src/platform/firebase';
+import { en } from '@/locales/en';
 import type { User } from '@/types/user';
 import { wallClock } from '@/utils/romanianTime';
 import { storedApplication, storedRequest } from '../support/applications';
@@ -38,6 +39,12 @@ const LABELS = {
 };
 
 const phase = (page: Page) => page.getByTestId('visit-phase').filter({ visible: true });
+
+const aboutInstaller = (toInstaller: string) =>
+  Object.entries(en.visits.toInstaller).reduce(
+    (text, [name, words]) => text.replace(words, en.visits.phases[name].headline),
+    toInstaller,
+  );
 
 /** A review's trigger refreshes the applicant's copied rating a moment later. */
 const ignoringCopies = (_a, _b, field) => field === 'installer' || undefined;
@@ -87,17 +94,27 @@ test('in every state, both screens say the same and offer exactly what the serve
     [...JOB_STATES].sort(),
   );
   const cast = await addCast();
-  const pages = { household: await openApp(cast.household), installer: await openApp(cast.installer) };
+  const labelsOf = (side: string): Record<string, string | RegExp> => ({ ...LABELS[side], ...LABELS.either });
 
+  // With no app open, as the emulator runs each of its queries again after every write.
+  const states = [];
   for (const name of Object.keys(WAYS_TO_STATES)) {
     await Promise.all([restoreJobs({}), firestore.recursiveDelete(table('callRates'))]);
     const job = await jobIn(name, cast);
     const application = (await storedApplication(job.application)) ?? null;
     expect(stateOf({ request: await storedRequest(job), application }, new Date())).toBe(name.split('-')[0]);
+    const allowed = {};
+    for (const side of ROLES)
+      allowed[side] = await allowedByServer(job, cast[side], Object.keys(labelsOf(side)));
+    states.push({ name, job, application, allowed, documents: await storedJobs() });
+  }
 
+  await firestore.recursiveDelete(table('notifications'));
+  const pages = { household: await openApp(cast.household), installer: await openApp(cast.installer) };
+  for (const { name, job, application, allowed, documents } of states) {
+    await restoreJobs(documents);
     for (const side of ROLES) {
-      const labels = { ...LABELS[side], ...LABELS.either };
-      const allowed = await allowedByServer(job, cast[side], Object.keys(labels));
+      const labels = labelsOf(side);
       const page = pages[side];
       await page.goto(`/${side === 'household' ? 'requests' : 'jobs'}/${job.id}`);
       await expect(
@@ -107,10 +124,12 @@ test('in every state, both screens say the same and offer exactly what the serve
         const counts = await Promise.all(Object.values(labels).map((label) => button(page, label).count()));
         return Object.keys(labels).filter((_, index) => counts[index] > 0);
       };
-      await expect.poll(offered, { message: `${name}, for the ${side}` }).toEqual(allowed);
+      await expect.poll(offered, { message: `${name}, for the ${side}` }).toEqual(allowed[side]);
     }
     if (application?.visit)
-      await expect(phase(pages.household)).toHaveText(await phase(pages.installer).textContent());
+      await expect(phase(pages.household)).toHaveText(
+        aboutInstaller(await phase(pages.installer).textContent()),
+      );
   }
 });
 

@@ -9,6 +9,7 @@ import { CLUJ } from '@/dev/sampleDocuments';
 import type { Point } from '@/types/place';
 import { clearData } from '../../support/data';
 import { appUrl } from '../../support/stack';
+import { endLeftChannels } from './channels';
 import { signedInStorage } from './signIn';
 
 type Device = BrowserContextOptions & {
@@ -27,6 +28,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, provide) => {
     await clearData();
     const contexts: BrowserContext[] = [];
+    const channelEnds: (() => Promise<unknown>)[] = [];
     const complaints: string[] = [];
 
     await provide(async (user, { path = '/', at = CLUJ, ...options } = {}) => {
@@ -43,6 +45,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       });
       contexts.push(context);
       const page = await context.newPage();
+      channelEnds.push(endLeftChannels(page));
       page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
@@ -55,6 +58,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
     // A file may still be on its way to a page that is offline.
     await Promise.all(contexts.map((context) => context.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(channelEnds.map((end) => end()));
     expect(complaints, 'the console stays free of errors and warnings').toEqual([]);
   },
 });
