@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountExits } from '@/components/accounts/AccountExits';
@@ -9,12 +9,15 @@ import { ScrollBody } from '@/components/ui/frame/Screen';
 import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { hideToast } from '@/lib/ui/toast';
 
 /** All that a suspended account sees. */
 export function RestrictedScreen(): ReactElement {
   const { t } = useTranslation();
   const { suspension } = useAccount();
   const { bottom } = useSafeAreaInsets();
+  // The refusals of what was open can arrive before the suspension does.
+  useEffect(() => hideToast(), []);
   return (
     <Column grow style={{ paddingBottom: bottom }}>
       <ScrollBody>

@@ -22,6 +22,8 @@ export const i18n = createInstance({
 });
 
 void i18n.init();
+// For a day in the middle of a sentence.
+i18n.services.formatter?.add('lower', (text: string) => text.toLowerCase());
 
 export function translatorFor(language: Language): TFunction {
   return i18n.getFixedT(language);

@@ -31,19 +31,17 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
     show({ view: 'reviews', installer: of });
   };
   const list: EntryListProps = {
-    header: (
+    header: view === 'queue' && (
       <>
         <CountTiles />
-        {view === 'queue' && (
-          <Card>
-            <MenuRow
-              icon="bar-chart-2"
-              label={t('figures.market.title')}
-              detail={t('figures.market.hint')}
-              onPress={() => navigation.navigate('Market')}
-            />
-          </Card>
-        )}
+        <Card>
+          <MenuRow
+            icon="bar-chart-2"
+            label={t('figures.market.title')}
+            detail={t('figures.market.hint')}
+            onPress={() => navigation.navigate('Market')}
+          />
+        </Card>
       </>
     ),
     onOpen: (target, decisionId) => setOpened({ target, decisionId }),

@@ -103,6 +103,7 @@ function Results(props: ResultsProps): ReactElement {
       />
     );
   }
+  const hasRows = Boolean(results.data?.length);
   // With very large text a floating button would hide too much, so it scrolls with the list.
   return (
     <>
@@ -114,29 +115,30 @@ function Results(props: ResultsProps): ReactElement {
           <>
             {header}
             <AfterCall />
-            {isCramped && <NewRequestButton />}
+            {isCramped && <NewRequestButton strong={hasRows} />}
           </>
         }
         footer={
           <>
             {furtherAway}
-            {Boolean(results.data?.length) && <RankingHelp />}
+            {hasRows && <RankingHelp />}
             {!isCramped && <View style={styles.underButton} />}
           </>
         }
         empty={empty}
       />
-      {!isCramped && <NewRequestButton floats />}
+      {!isCramped && <NewRequestButton floats strong={hasRows} />}
     </>
   );
 }
 
-function NewRequestButton({ floats }: { floats?: boolean }): ReactElement {
+/** It is not `strong` where the screen first needs a place, a wider radius or a retry. */
+function NewRequestButton({ floats, strong }: { floats?: boolean; strong?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      variant="primary"
+      variant={strong ? 'primary' : 'outline'}
       icon="plus"
       label={t('find.newRequest')}
       style={floats && styles.floating}

@@ -37,6 +37,7 @@ export function RequestsScreen(): ReactElement {
   const newRequest = (
     <Button
       small={!isEmpty}
+      variant={requests.data ? 'accent' : 'tinted'}
       icon="plus"
       label={t('requests.form.newTitle')}
       onPress={() => navigation.navigate('NewRequest')}

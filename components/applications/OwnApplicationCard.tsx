@@ -52,7 +52,7 @@ export function OwnApplicationCard({
             </Row>
             <Text variant="cardTitle">{request.title || t(`categories.${request.category}.name`)}</Text>
             <Column gap="xs">
-              <IconLine accent icon="map-pin" text={request.city} />
+              {!contact?.address && <IconLine accent icon="map-pin" text={request.city} />}
               {isBooking(application) && <VisitLine booking={application} name={request.householdName} />}
               {isPlanned(application) && <IconLine icon="tag" text={estimateText(application.estimate)} />}
             </Column>

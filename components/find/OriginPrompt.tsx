@@ -23,7 +23,7 @@ export function OriginPrompt({ failure, onChoose }: OriginPromptProps): ReactEle
       <Text variant="cardTitle" heading={1}>
         {t('find.origin.question')}
       </Text>
-      <Text>{t('find.origin.reason')}</Text>
+      {!failure && <Text>{t('find.origin.reason')}</Text>}
       <SearchNearHome onChoose={onChoose} />
       {failure || choosesByHand ? (
         <LocationPicker failure={failure} onChoose={onChoose} />

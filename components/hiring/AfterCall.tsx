@@ -60,7 +60,7 @@ function Question({ calls, onAnswer }: { calls: RecentCall[]; onAnswer(): void }
             key={call.installerId}
             small
             grow
-            variant="primary"
+            variant="outline"
             label={isOne ? t('homes.afterCall.yes') : call.name}
             onPress={() => enter(call)}
           />

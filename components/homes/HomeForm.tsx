@@ -18,6 +18,7 @@ import type { Home } from '@/types/home';
 import { DoorstepFields } from '../requests/DoorstepFields';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { SectionLabel } from '../ui/forms/Field';
 import { Lockable } from '../ui/forms/Lockable';
 import { TextField } from '../ui/forms/TextField';
 import { Notice } from '../ui/Notice';
@@ -81,6 +82,7 @@ export function HomeForm({ start: { address, location, opener = null }, home }: 
             placeholder={t('homes.labelExample')}
             {...form.field('label')}
           />
+          <SectionLabel title={t('requests.form.address')} />
           <DoorstepFields form={form} />
           {underWay && !isEqual([form.values.address, form.values.location], [address, location]) && (
             <Notice

@@ -28,7 +28,7 @@ export function HouseholdContact({
       </Column>
       {withCall && (
         <Button
-          variant="accent"
+          variant="tinted"
           icon="phone"
           label={t('call.action')}
           style={styles.call}

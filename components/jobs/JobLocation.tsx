@@ -43,7 +43,7 @@ export function JobContactCard({ contact, city }: JobContactCardProps): ReactEle
   return (
     <Card title={t('jobs.detail.contact')}>
       <HouseholdContact contact={contact.data} city={city} />
-      <HomeMap point={contact.data} precision={isPinned ? 'exact' : 'approximate'} />
+      {isPinned && <HomeMap point={contact.data} precision="exact" />}
       {isPinned && <PointActions point={contact.data} />}
       {namesBuilding(contact.data.address) && (
         <Text variant="meta">{t(isPinned ? 'jobs.detail.goByAddress' : 'jobs.detail.centreOnly')}</Text>

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { isOpen, isShared, type Job } from '@/domain/lifecycle/state';
+import { hasFailed, isOpen, isShared, type Job } from '@/domain/lifecycle/state';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import type { Point } from '@/types/place';
@@ -25,7 +25,7 @@ export function JobSummary({ request, application, base }: JobSummaryProps): Rea
   return (
     <Card testID="job-summary">
       <Row wrap gap="xs">
-        <RequestStatusPill request={request} />
+        {!(application && hasFailed(application)) && <RequestStatusPill request={request} />}
         <JobPills request={request} />
       </Row>
       <Text variant={application?.visit ? 'cardTitle' : 'detailTitle'} heading={2}>

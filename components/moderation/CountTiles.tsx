@@ -13,26 +13,29 @@ const TILES = ['waiting', 'hiddenProfiles', 'hiddenReviews', 'suspended'] as con
 /** Narrower than this, the tiles stand two by two. */
 const ONE_ROW_WIDTH = 375;
 
-function written(count: number | undefined): string {
-  return count === MAX_COUNTED ? `${MAX_COUNTED - 1}+` : String(count ?? '–');
+function written(count: number): string {
+  return count === MAX_COUNTED ? `${MAX_COUNTED - 1}+` : String(count);
 }
 
-export function CountTiles(): ReactElement {
+/** Only those that have something to count. */
+export function CountTiles(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const flexBasis = width / fontScale < ONE_ROW_WIDTH ? '45%' : '20%';
   const { data } = useModerationTotals();
+  const counted = TILES.filter((name) => data?.[name]);
+  if (!data || counted.length === 0) return null;
   return (
     <Row wrap>
-      {TILES.map((name) => (
+      {counted.map((name) => (
         <View key={name} accessible testID={`count-${name}`} style={[styles.tile, { flexBasis }]}>
-          <Text variant="detailTitle" color={name === 'waiting' && data?.waiting ? 'danger' : 'heading'}>
-            {written(data?.[name])}
+          <Text variant="detailTitle" color={name === 'waiting' ? 'danger' : 'heading'}>
+            {written(data[name])}
           </Text>
           <Text variant="pill" color="onQuiet" centred maxFontSizeMultiplier={1.8}>
-            {t(`moderation.counts.${name}`, { count: data?.[name] ?? 0 })}
+            {t(`moderation.counts.${name}`, { count: data[name] })}
           </Text>
         </View>
       ))}

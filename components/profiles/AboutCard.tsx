@@ -16,7 +16,7 @@ import { PillRow } from '../ui/PillRow';
 export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElement {
   const { t } = useTranslation();
   const { day, weekday } = wallClock(useNow());
-  const { description, city, radiusKm, cui } = profile;
+  const { description, cui } = profile;
   return (
     <Card title={t('profile.about')}>
       <LongText text={description} />
@@ -33,7 +33,6 @@ export function AboutCard({ profile }: { profile: InstallerProfile }): ReactElem
       />
       <Facts
         facts={[
-          { label: t('profile.area'), value: t('profile.areaValue', { city, radiusKm }) },
           {
             label: t('time.today'),
             value: hoursText(

@@ -12,7 +12,6 @@ import type { InstallerProfile } from '@/types/installer';
 import { InactivityNotice } from './InactivityNotice';
 import { InactivitySheet } from './InactivitySheet';
 import { ProfileChecklist } from './ProfileChecklist';
-import { ProfileCounters } from './ProfileCounters';
 import { ProfileHeader } from './ProfileHeader';
 import { ShareCard } from './ShareCard';
 
@@ -29,12 +28,12 @@ export function OwnProfile({ profile }: { profile: InstallerProfile }): ReactEle
       <InactivityNotice profile={profile} onChangeDates={() => setIsChoosingDays(true)} />
       <ProfileHeader profile={profile}>
         <Button
+          variant={timeAway ? 'tinted' : 'accent'}
           icon="edit-2"
           label={t('profile.editor.title')}
           onPress={() => navigation.navigate('ProfileEditor')}
         />
       </ProfileHeader>
-      <ProfileCounters profile={profile} />
       <Card gap="sm">
         <MenuRow
           icon="eye"

@@ -24,6 +24,7 @@ export function RequestCard({ request, booking }: RequestCardProps): ReactElemen
     <Card gap="sm" testID="request-card" onPress={open}>
       <RequestHeading
         underStatus
+        withUnread
         request={request}
         when={booking && <VisitLine booking={booking} name={booking.installer.name} />}
       />

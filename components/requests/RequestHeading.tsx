@@ -19,6 +19,7 @@ type RequestHeadingProps = {
   large?: boolean;
   /** A heading above it says its status already. */
   underStatus?: boolean;
+  withUnread?: boolean;
   /** In place of the window. */
   when?: ReactNode;
 };
@@ -29,6 +30,7 @@ export function RequestHeading({
   address = '',
   large,
   underStatus,
+  withUnread,
   when,
 }: RequestHeadingProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function RequestHeading({
         {!underStatus && <RequestStatusPill request={request} />}
         {request.urgent && <UrgentPill />}
         <Pill label={t(`categories.${request.category}.short`)} />
-        {underStatus && <UnreadPill requestId={request.id} />}
+        {withUnread && <UnreadPill requestId={request.id} />}
       </Row>
       <Text variant={large ? 'detailTitle' : 'cardTitle'} heading={large ? 2 : undefined}>
         {request.title || t('requests.detail.removedTitle')}

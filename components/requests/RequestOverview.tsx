@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PRIVATE_DATA_MONTHS } from '@/constants/requests';
 import { isPriced } from '@/domain/applications/estimates';
 import type { ApplicationOrder } from '@/domain/applications/order';
-import { isOpen, isPending } from '@/domain/lifecycle/state';
+import { isCompletedJob } from '@/domain/lifecycle/outcomes';
+import { hasFailed, isOpen, isPending } from '@/domain/lifecycle/state';
+import { isVisitAhead } from '@/domain/lifecycle/view';
 import { useSeenAlertsAbout } from '@/hooks/alerts/useInbox';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { useKnownHome } from '@/hooks/homes/useHomes';
@@ -58,13 +60,13 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   // While there is something to accept, cancelling steps back behind the applications.
   const isChoosing = pending.length > 0;
 
+  const isFolded =
+    !isUnfolded && (booking.data ? isVisitAhead(booking.data, now) : pending.length > FEW_APPLICATIONS);
   // In words alone, so that the numbers to call below stay in view.
   const none = applications.data ? (
     <Column gap="none" aria-live="polite">
-      <Text variant="section">
-        {t(isWaiting ? 'requests.applications.noneYet' : 'requests.applications.none')}
-      </Text>
-      {isWaiting && <Text variant="meta">{t('requests.detail.waiting')}</Text>}
+      <Text variant="section">{t('requests.applications.noneYet')}</Text>
+      <Text variant="meta">{t('requests.detail.waiting')}</Text>
     </Column>
   ) : (
     <LoadState source={applications} />
@@ -81,11 +83,20 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       ) : (
         hasVisit && <LoadState source={booking} />
       )}
-      {pending.length > FEW_APPLICATIONS && !isUnfolded ? (
-        <FoldedRequest request={request} onPress={() => setIsUnfolded(true)} />
+      {isFolded ? (
+        <FoldedRequest
+          request={request}
+          address={hasVisit ? contact?.address : undefined}
+          onPress={() => setIsUnfolded(true)}
+        />
       ) : (
         <Card testID="request-summary">
-          <RequestHeading large={!hasVisit} request={request} address={contact?.address} />
+          <RequestHeading
+            large={!hasVisit}
+            underStatus={Boolean(booking.data && hasFailed(booking.data))}
+            request={request}
+            address={contact?.address}
+          />
           {request.targetInstallerId !== null && answer === null && !hasVisit && (
             <AskedFor installerId={request.targetInstallerId} />
           )}
@@ -127,7 +138,7 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
           ]}
         />
       )}
-      {!hasVisit && shown.length === 0 && answer === null && none}
+      {isWaiting && shown.length === 0 && answer === null && none}
       {booking.data !== undefined && (
         <AmendMenu job={{ request, application: booking.data }} contact={contact} />
       )}
@@ -135,13 +146,18 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
       {isWaiting && applications.data && !isChoosing && answer !== 'awaited' && (
         <NearestToCall request={request} />
       )}
-      <SaveHomeOffer request={request} contact={contact ?? null} />
+      {/* Not while there is something to decide or to wait at the door for. */}
+      {((isWaiting && !isChoosing) || isCompletedJob(booking.data ?? null)) && (
+        <SaveHomeOffer request={request} contact={contact ?? null} />
+      )}
     </ScrollBody>
   );
 }
 
-/** Leaves the screen to the applications. */
-function FoldedRequest({ request, onPress }: { request: ServiceRequest; onPress(): void }): ReactElement {
+type FoldedRequestProps = { request: ServiceRequest; address?: string; onPress(): void };
+
+/** Leaves the screen to the applications or the visit. */
+function FoldedRequest({ request, address, onPress }: FoldedRequestProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const home = useKnownHome(request.homeId);
@@ -156,7 +172,7 @@ function FoldedRequest({ request, onPress }: { request: ServiceRequest; onPress(
           </Row>
           <Text variant="cardTitle">{request.title}</Text>
           <Text variant="meta">
-            {[home?.label, format.window(request), count > 0 && t('jobs.card.photos', { count })]
+            {[home?.label ?? address, format.window(request), count > 0 && t('jobs.card.photos', { count })]
               .filter(Boolean)
               .join(' · ')}
           </Text>

@@ -30,7 +30,7 @@ export function RequestReview({ request, booking }: RequestReviewProps): ReactEl
   return (
     <>
       {canReview && (
-        <Card title={t('reviews.invitation.title')}>
+        <Card title={t(`reviews.invitation.${hasFailed(booking) ? 'titleAfterFailure' : 'title'}`)}>
           <Text>{t('reviews.invitation.message', { name: installer.name })}</Text>
           <Button
             variant={hasFailed(booking) ? 'tinted' : 'accent'}

@@ -46,7 +46,11 @@ export function VisitHistory({
                 <Text variant="meta">{format.moment(at)}</Text>
               </Row>
               {time && (
-                <Text variant="meta">{t('visits.history.forTime', { time: format.moment(time) })}</Text>
+                <Text variant="meta">
+                  {t(`visits.history.${event === 'on_my_way' ? 'arrival' : 'forTime'}`, {
+                    time: format.moment(time),
+                  })}
+                </Text>
               )}
             </Column>
           </Row>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openProposal } from '@/domain/lifecycle/state';
 import { isPlanned } from '@/domain/lifecycle/view';
+import { useAccount } from '@/hooks/accounts/useAccount';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useVisitWords } from '@/hooks/visits/useVisitWords';
@@ -15,6 +16,7 @@ type VisitLineProps = { booking: Booking; name: string };
 /** A visit in a list: when or how it stands, with whom, and any time that awaits an answer. */
 export function VisitLine({ booking, name }: VisitLineProps): ReactElement {
   const { t } = useTranslation();
+  const { role } = useAccount();
   const format = useFormat();
   const { headline, technician } = useVisitWords(booking);
   const proposal = openProposal(booking.visit, useNow());
@@ -26,7 +28,9 @@ export function VisitLine({ booking, name }: VisitLineProps): ReactElement {
         <Row>
           <Pill
             tone="warning"
-            label={t(`visits.proposal.by.${proposal.by}`, { time: format.moment(proposal.at) })}
+            label={t(`visits.proposal.by.${proposal.by === role ? 'you' : proposal.by}`, {
+              time: format.moment(proposal.at),
+            })}
           />
         </Row>
       )}

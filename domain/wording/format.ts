@@ -81,9 +81,9 @@ export function formatterFor(language: Language, now: Date): Formatter {
     window: ({ windowStart, windowEnd, agreed }) => {
       if (agreed) return formatter.moment(windowStart);
       const end = wallClock(windowEnd);
-      const until =
-        wallClock(windowStart).day === end.day ? `–${end.time}` : ` – ${formatter.moment(windowEnd)}`;
-      return formatter.moment(windowStart) + until;
+      if (wallClock(windowStart).day === end.day) return `${formatter.moment(windowStart)}–${end.time}`;
+      const until = formatter.moment(windowEnd);
+      return `${formatter.moment(windowStart)} – ${language === 'ro' ? until.toLowerCase() : until}`;
     },
     whereabouts: ({ county, commune }) => {
       const name = countyByCode(county)?.name ?? county;

@@ -3,6 +3,7 @@ import type { Tone } from '@/constants/theme';
 import { visitPhase, type VisitPhase } from '@/domain/lifecycle/view';
 import type { Booking } from '@/types/application';
 import { wallClock } from '@/utils/romanianTime';
+import { useAccount } from '../accounts/useAccount';
 import { useFormat } from '../ui/useFormat';
 import { useNow } from '../ui/useNow';
 
@@ -41,13 +42,17 @@ const TECHNICIAN_WORDS: Partial<Record<VisitPhase, 'coming' | 'named'>> = {
   completed: 'named',
 };
 
-/** Where a visit stands. Both sides read these same words. */
+/** Their headlines speak of the installer, who is spoken to instead. */
+const ABOUT_INSTALLER = ['on_the_way', 'done', 'no_show'] as const;
+
+/** Where a visit stands. Both sides are told the same. */
 export function useVisitWords(booking: Booking): VisitWords {
   const { t } = useTranslation();
   const format = useFormat();
   const phase = visitPhase(booking, useNow());
   const { at, arrivesAt } = booking.visit;
-  const headline = t(`visits.phases.${phase}.headline`, {
+  const own = useAccount().role === 'installer' && ABOUT_INSTALLER.find((one) => one === phase);
+  const headline = t(own ? `visits.toInstaller.${own}` : `visits.phases.${phase}.headline`, {
     time: at ? format.moment(at) : t('visits.phases.unscheduled.headline'),
     arrival: arrivesAt && wallClock(arrivesAt).time,
   });

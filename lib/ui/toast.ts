@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useSession } from '../accounts/session';
 import { announce } from '../device/announce';
 import { describeError, isDenied } from '../server/errors';
 
@@ -21,6 +22,7 @@ export function showError(error: unknown): void {
   showToast(describeError(error));
 }
 
+/** A suspended account is denied everything, on a screen that says why. */
 export function showIfDenied(error: unknown): void {
-  if (isDenied(error)) showError(error);
+  if (isDenied(error) && !useSession.getState().account?.suspension) showError(error);
 }

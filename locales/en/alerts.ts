@@ -17,7 +17,7 @@ export const alerts = {
   },
   kinds: {
     new_request: { title: 'New request', advice: 'See the job and apply.' },
-    new_application: { title: 'You have a new application', advice: 'You can accept it in the app.' },
+    new_application: { title: 'You have a new application', advice: 'You can accept it, or wait for more.' },
     application_accepted: {
       title: 'Your application was accepted',
       advice: 'See the address and call the household.',
@@ -86,11 +86,11 @@ export const alerts = {
       title: 'A request closed by itself',
       advice: 'The address and phone number are no longer shared.',
     },
-    new_message: { title: 'New message', advice: 'Read it and answer in the app.' },
+    new_message: { title: 'New message', advice: 'Open the conversation to answer.' },
     request_amended: { title: 'The household added details', advice: 'See the new note or photos.' },
     address_corrected: {
       title: 'The address was corrected',
-      advice: 'Check it in the app before you set off.',
+      advice: 'Check it before you set off.',
     },
     review_answered: { title: 'The installer replied to your review', advice: 'The reply is public.' },
     request_declined: {

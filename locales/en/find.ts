@@ -59,11 +59,11 @@ export const find = {
     title: 'How results are ranked',
     nearest: {
       title: 'By distance',
-      text: '“Nearest” measures a straight line from your location to the installer’s base. Ties are decided by rating, then by the number of reviews.',
+      text: 'The nearest come first. We measure a straight line from your location to the installer’s base. Ties are decided by rating, then by the number of reviews.',
     },
     topRated: {
       title: 'By rating',
-      text: '“Top rated” shows only installers with at least {{reviews}}, ordered by average rating, then by the number of reviews, then by distance. Only a household whose job was completed through the app can leave a review.',
+      text: '“Top rated” shows only installers with at least {{reviews}}, ordered by average rating, then by the number of reviews, then by distance. Only a household that chose the installer through the app can leave a review.',
     },
     listed: {
       title: 'Who is listed',

@@ -8,7 +8,7 @@ export const jobs = {
   },
   empty: {
     title: 'No jobs in your area right now',
-    message: 'We will alert you when one is posted. A wider radius or more categories bring more jobs.',
+    message: 'A wider radius or more categories bring more jobs.',
     editArea: 'Change my work area',
     filtered: 'No jobs match these filters',
     showAll: 'Show all jobs',
@@ -43,7 +43,7 @@ export const jobs = {
     contact: 'Address and phone',
     exact: 'Job location',
     goByAddress: 'Go by the address: the pin may be approximate.',
-    centreOnly: 'Go by the address: the pin is only the centre of the locality.',
+    centreOnly: 'Go by the address: the household placed no pin.',
     pinOnly: 'The household marked the place on the map.',
     contactEnded: 'You no longer have access to the address and phone number.',
     otherJobs: 'See other jobs',

@@ -18,7 +18,7 @@ export const prices = {
   months_one: '{{count}} month',
   months_other: '{{count}} months',
   form: {
-    conditions: 'Optional, and remembered',
+    conditions: 'Conditions (optional)',
     materials: 'Materials',
     callOut: 'Call-out fee in lei',
     callOutHint: 'On top of the price. Write 0 if it is free.',

@@ -104,7 +104,6 @@ export const profile = {
   },
   own: {
     preview: 'Preview',
-    rating: 'Rating',
     figuresHint: 'Jobs told of, applied to and won',
     reviewsHint: 'Read them and reply',
   },

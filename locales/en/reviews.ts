@@ -12,6 +12,7 @@ export const reviews = {
   repeat: 'Repeat customer',
   invitation: {
     title: 'How did the job go?',
+    titleAfterFailure: 'Tell others what happened',
     message: 'Your review of {{name}} helps other households choose.',
     action: 'Leave a review',
   },
@@ -50,8 +51,8 @@ export const reviews = {
   whyReal: {
     title: 'Why reviews are real',
     job: {
-      title: 'Only after a job',
-      text: 'A review can come only from the household that posted a request, chose this installer and marked the job completed.',
+      title: 'Only from customers',
+      text: 'A review can come only from the household that chose this installer, once the job is over or if the installer did not come.',
     },
     once: {
       title: 'One for each job',
@@ -62,8 +63,8 @@ export const reviews = {
       text: 'Reviews from the same household are marked. From its third in a year, each waits for a moderator.',
     },
     unpaid: {
-      title: 'Nobody pays',
-      text: 'Other reviews appear at once, newest first, good or bad. The rating is the plain average of their stars.',
+      title: 'Bad ones show too',
+      text: 'Other reviews appear at once, newest first, and nobody can pay us to change them. The rating is the plain average of their stars.',
     },
     moderated: {
       title: 'Abuse is removed',

@@ -14,6 +14,11 @@ export const visits = {
     cancelled: { label: 'Called off', headline: 'The visit is off' },
     unknown: { label: 'Visit', headline: 'Update the app to see this' },
   },
+  toInstaller: {
+    on_the_way: 'Arriving around {{arrival}}',
+    done: 'You have finished',
+    no_show: 'The household says that you did not come',
+  },
   hints: {
     household: {
       out_of_touch:
@@ -29,7 +34,7 @@ export const visits = {
       overdue: 'Have you finished? Tell the household, so that they can confirm it.',
       done: 'The household can now confirm it and leave a review.',
       called_off: 'You are no longer expected.',
-      no_show: 'The household reported this, and no longer expects you.',
+      no_show: 'You are no longer expected.',
       cancelled: 'The request was cancelled. You are no longer expected.',
     },
   },
@@ -103,6 +108,7 @@ export const visits = {
   history: {
     title: 'History',
     forTime: 'For: {{time}}',
+    arrival: 'Arriving: {{time}}',
     stillToCome: 'Next: the job is finished',
     posted: 'Request posted',
     edited: 'Request edited',
@@ -117,7 +123,11 @@ export const visits = {
     expired: 'Request expired',
     accepted: 'Installer chosen',
     proposed: 'New time proposed',
-    proposedBy: { household: 'Household proposed a time', installer: 'Installer proposed a time' },
+    proposedBy: {
+      you: 'You proposed a time',
+      household: 'Household proposed a time',
+      installer: 'Installer proposed a time',
+    },
     agreed: 'New time agreed',
     declined: 'Proposal dropped',
     on_my_way: 'Installer set off',

@@ -142,7 +142,7 @@ export const account = {
     action: 'Ieși din cont',
     title: 'Ieșiți din cont?',
     message:
-      'Copiile pentru folosirea fără semnal și ciornele netrimise se șterg de pe acest dispozitiv. Contul rămâne neschimbat.',
+      'Datele salvate și ciornele netrimise se șterg de pe acest dispozitiv. Contul rămâne neschimbat.',
   },
   deletion: {
     action: 'Șterge contul',

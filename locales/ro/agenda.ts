@@ -72,7 +72,7 @@ export const agenda = {
   technician: { coming: 'Vine {{name}}', named: 'Tehnician: {{name}}' },
   team: {
     title: 'Tehnicieni',
-    hint: 'Puteți avea în același timp câte o vizită pentru fiecare. Nu le trebuie cont. Dacă mergeți și dvs. la lucrări, treceți-vă pe listă.',
+    hint: 'Tehnicienii pot avea vizite la aceeași oră. Nu le trebuie cont. Dacă mergeți și dvs. la lucrări, treceți-vă pe listă.',
     name: 'Tehnician nou',
     newName: 'Nume nou pentru {{name}}',
     nameHint: 'Clientul vede acest nume. Prenumele este de ajuns.',

@@ -18,7 +18,10 @@ export const alerts = {
   },
   kinds: {
     new_request: { title: 'Cerere nouă', advice: 'Vedeți lucrarea și trimiteți o ofertă.' },
-    new_application: { title: 'Ați primit o ofertă', advice: 'O puteți accepta din aplicație.' },
+    new_application: {
+      title: 'Ați primit o ofertă',
+      advice: 'O puteți accepta sau puteți aștepta și altele.',
+    },
     application_accepted: {
       title: 'Oferta dvs. a fost acceptată',
       advice: 'Vedeți adresa și sunați clientul.',
@@ -84,11 +87,11 @@ export const alerts = {
       title: 'O cerere s-a închis automat',
       advice: 'Adresa și telefonul nu mai sunt vizibile meșterului.',
     },
-    new_message: { title: 'Mesaj nou', advice: 'Îl citiți și răspundeți în aplicație.' },
+    new_message: { title: 'Mesaj nou', advice: 'Deschideți conversația ca să răspundeți.' },
     request_amended: { title: 'Clientul a adăugat detalii', advice: 'Vedeți nota sau fotografiile noi.' },
     address_corrected: {
       title: 'Adresa a fost corectată',
-      advice: 'Verificați-o în aplicație înainte să porniți.',
+      advice: 'Verificați-o înainte să porniți.',
     },
     review_answered: { title: 'Meșterul a răspuns la recenzia dvs.', advice: 'Răspunsul este public.' },
     request_declined: {
@@ -113,7 +116,7 @@ export const alerts = {
     },
     installers_to_call: {
       title: 'Încă nicio ofertă: sunați un meșter',
-      advice: 'Sunt în timpul programului sau preiau urgențe. Cererea rămâne deschisă.',
+      advice: 'Am ales meșteri care lucrează acum sau preiau urgențe. Cererea rămâne deschisă.',
     },
     unknown: { title: 'Aveți o notificare nouă', advice: 'Actualizați aplicația ca să o citiți.' },
   },

@@ -62,11 +62,11 @@ export const find = {
     title: 'Cum ordonăm rezultatele',
     nearest: {
       title: 'După distanță',
-      text: 'La „Cei mai apropiați” măsurăm în linie dreaptă, de la locul ales până la sediul meșterului. La aceeași distanță contează nota, apoi numărul de recenzii.',
+      text: 'Întâi apar cei mai apropiați. Măsurăm în linie dreaptă, de la locul ales până la sediul meșterului. La aceeași distanță contează nota, apoi numărul de recenzii.',
     },
     topRated: {
       title: 'După notă',
-      text: 'La „Cei mai apreciați” apar doar meșterii cu cel puțin {{reviews}}. Contează nota medie, apoi numărul de recenzii, apoi distanța. Poate lăsa o recenzie doar cine a încheiat o lucrare prin aplicație.',
+      text: 'La „Cei mai apreciați” apar doar meșterii cu cel puțin {{reviews}}. Contează nota medie, apoi numărul de recenzii, apoi distanța. Poate lăsa o recenzie doar cine a ales meșterul prin aplicație.',
     },
     listed: {
       title: 'Cine apare în listă',

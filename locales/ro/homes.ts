@@ -159,7 +159,7 @@ export const homes = {
   agreed: {
     title: 'Vizită stabilită direct',
     description: 'Am discutat deja despre lucrare și am stabilit o vizită.',
-    help: 'Confirmă vizita dintr-o atingere, apoi vede adresa și telefonul. Nimeni altcineva nu este anunțat.',
+    help: 'Meșterul confirmă vizita, apoi vă vede adresa și telefonul. Nu anunțăm pe nimeni altcineva.',
     time: 'Data stabilită',
     waiting: 'Vă anunțăm când confirmă vizita.',
     alert: { title: 'Confirmați o vizită', advice: 'Un client spune că ați stabilit-o împreună.' },

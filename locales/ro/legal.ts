@@ -114,7 +114,7 @@ export const legal = {
     ],
   },
   privacy: {
-    title: 'Date personale',
+    title: 'Confidențialitate',
     fullTitle: 'Politica de confidențialitate',
     about: 'Ce păstrăm, cine vede și ce drepturi aveți',
     summary:
@@ -129,7 +129,7 @@ export const legal = {
       {
         heading: 'Ce folosim și de ce',
         paragraphs: [
-          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, mesajele, sumele pe care spuneți că le-ați plătit, recenziile, favoriții și fotografiile autorizațiilor, pe care le văd doar moderatorii; notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
+          'Ca să vă oferim serviciul cerut (art. 6 alin. 1 lit. b din RGPD): numele, rolul, telefonul, e-mailul, limba și preferințele; profilul, cererile, adresele, fotografiile, ofertele, mesajele, sumele pe care spuneți că le-ați plătit, recenziile și favoriții; fotografiile autorizațiilor (văzute doar de moderatori); notificările, momentul trimiterii lor și identificatorii dispozitivelor care le primesc; pentru meșteri, cererile pe care le-ați deschis, clientul văzând doar câți meșteri le-au deschis.',
           'Dacă salvați o locuință, păstrăm adresa, aparatele, termenele, lucrările și fotografiile lor, precum și numele și numărul celui care deschide ușa; vă rugăm să îl informați. Pentru un meșter păstrăm programările proprii, numele tehnicienilor și, timp de 12 luni, cifre despre lucrările sale; profilul arată în cât timp răspunde de obicei și câte dintre ultimele vizite le-a respectat. Pe cine ați sunat rămâne notat doar în telefonul dvs.',
           'În interesul nostru legitim de a avea un serviciu sigur și funcțional (art. 6 alin. 1 lit. f): raportările, blocările și deciziile moderatorilor; numărul de încercări pentru fiecare cont și adresă IP; jurnale tehnice; rapoarte de eroare, din care eliminăm datele personale.',
           'Cu permisiunea dvs., poziția dispozitivului ordonează rezultatele căutării. Păstrăm o poziție doar când o puneți într-o cerere sau în profil. Din fotografii eliminăm datele de localizare.',

@@ -20,7 +20,7 @@ export const prices = {
   months_few: '{{count}} luni',
   months_other: '{{count}} de luni',
   form: {
-    conditions: 'Opționale; le ținem minte',
+    conditions: 'Condiții (opțional)',
     materials: 'Materiale',
     callOut: 'Taxa de deplasare, în lei',
     callOutHint: 'Se adaugă la preț. Scrieți 0 dacă este gratuită.',
@@ -29,7 +29,7 @@ export const prices = {
   greeting: {
     title: 'Salutul meu',
     label: 'Salut',
-    hint: 'Cu el începe fiecare ofertă și pleacă la „Trimite acum”. Nu numiți niciun client în el.',
+    hint: 'Apare la începutul fiecărei oferte, inclusiv la „Trimite acum”. Nu scrieți nume de clienți.',
     example: 'Bună ziua! Am 12 ani de experiență și vin cu piesele uzuale.',
   },
   paid: {
@@ -41,8 +41,8 @@ export const prices = {
   },
   usual: {
     title: 'De obicei {{lei}}',
-    source_one: 'După cât spun clienții că au plătit pentru {{count}} lucrare.',
-    source_few: 'După cât spun clienții că au plătit pentru {{count}} lucrări întregi, mari și mici.',
-    source_other: 'După cât spun clienții că au plătit pentru {{count}} de lucrări întregi, mari și mici.',
+    source_one: 'Din suma declarată pentru {{count}} lucrare.',
+    source_few: 'Din sumele declarate de clienți pentru {{count}} lucrări, mari și mici.',
+    source_other: 'Din sumele declarate de clienți pentru {{count}} de lucrări, mari și mici.',
   },
 };

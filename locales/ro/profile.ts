@@ -106,7 +106,6 @@ export const profile = {
   },
   own: {
     preview: 'Vezi profilul public',
-    rating: 'Nota medie',
     figuresHint: 'Cereri primite, oferte trimise, lucrări câștigate',
     reviewsHint: 'Citiți-le și răspundeți',
   },

@@ -19,6 +19,7 @@ export const reviews = {
   repeat: 'Client care a revenit',
   invitation: {
     title: 'Cum a decurs lucrarea?',
+    titleAfterFailure: 'Spuneți-le și altora ce s-a întâmplat',
     message: 'Părerea dvs. despre {{name}} îi ajută pe alții să aleagă.',
     action: 'Lasă o recenzie',
   },
@@ -56,8 +57,8 @@ export const reviews = {
   whyReal: {
     title: 'De ce recenziile sunt reale',
     job: {
-      title: 'Doar după o lucrare',
-      text: 'Poate scrie o recenzie doar clientul care a publicat o cerere, a ales acest meșter și a marcat lucrarea ca finalizată.',
+      title: 'Doar de la clienți',
+      text: 'Poate scrie o recenzie doar clientul care a ales acest meșter, după încheierea lucrării sau dacă meșterul nu a venit.',
     },
     once: {
       title: 'Una pentru fiecare lucrare',
@@ -68,8 +69,8 @@ export const reviews = {
       text: 'Recenziile aceluiași client sunt marcate. De la a treia într-un an, fiecare așteaptă un moderator.',
     },
     unpaid: {
-      title: 'Nimeni nu plătește',
-      text: 'Celelalte recenzii apar imediat, bune sau rele, începând cu cele mai noi. Nota este media simplă a stelelor.',
+      title: 'Le arătăm și pe cele rele',
+      text: 'Celelalte recenzii apar imediat, începând cu cele mai noi, și nimeni nu ne poate plăti ca să le schimbăm. Nota este media simplă a stelelor.',
     },
     moderated: {
       title: 'Abuzurile sunt înlăturate',

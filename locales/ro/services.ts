@@ -1,7 +1,7 @@
 export const services = {
   all: 'Toate serviciile',
   none: 'Niciunul dintre acestea',
-  search: 'Caută un serviciu',
+  search: 'Căutați un serviciu',
   nothingFound: 'Niciun serviciu nu se numește așa, deci le vedeți pe toate.',
   label: 'Serviciu',
   any: 'Orice serviciu',

@@ -14,6 +14,11 @@ export const visits = {
     cancelled: { label: 'Vizită anulată', headline: 'Vizita nu mai are loc' },
     unknown: { label: 'Vizită', headline: 'Actualizați aplicația ca să vedeți detaliile' },
   },
+  toInstaller: {
+    on_the_way: 'Ajungeți pe la {{arrival}}',
+    done: 'Ați terminat lucrarea',
+    no_show: 'Clientul spune că nu ați venit',
+  },
   hints: {
     household: {
       out_of_touch:
@@ -29,12 +34,12 @@ export const visits = {
       overdue: 'Ați terminat? Anunțați clientul, ca să poată confirma.',
       done: 'Clientul poate acum să confirme și să lase o recenzie.',
       called_off: 'Clientul nu vă mai așteaptă.',
-      no_show: 'Clientul a semnalat acest lucru și nu vă mai așteaptă.',
+      no_show: 'Clientul nu vă mai așteaptă.',
       cancelled: 'Cererea a fost anulată. Clientul nu vă mai așteaptă.',
     },
   },
   closesOn: 'Cererea se închide automat pe {{date}}.',
-  findAnotherHint: 'Trimitem aceeași cerere altor meșteri, pentru: {{window}}',
+  findAnotherHint: 'Trimitem aceeași cerere altor meșteri, pentru: {{window, lower}}',
   steps: {
     propose: 'Propune altă oră',
     proposeFirst: 'Propune o oră',
@@ -49,13 +54,13 @@ export const visits = {
   },
   proposal: {
     by: {
-      you: 'Ați propus: {{time}}',
-      household: 'Clientul propune: {{time}}',
-      installer: 'Meșterul propune: {{time}}',
+      you: 'Ați propus: {{time, lower}}',
+      household: 'Clientul propune: {{time, lower}}',
+      installer: 'Meșterul propune: {{time, lower}}',
     },
     oldTimeStands: 'Până la confirmare, rămâne ora stabilită.',
     notAgreedYet: 'Ora este valabilă după confirmare.',
-    standsUntilConfirmed: 'Până la confirmare, vizita rămâne: {{time}}',
+    standsUntilConfirmed: 'Până la confirmare, vizita rămâne: {{time, lower}}',
     field: 'Când v-ar conveni?',
     send: 'Trimite propunerea',
     confirm: 'Confirmă',
@@ -102,7 +107,8 @@ export const visits = {
   },
   history: {
     title: 'Istoric',
-    forTime: 'Pentru: {{time}}',
+    forTime: 'Pentru: {{time, lower}}',
+    arrival: 'Sosire: {{time, lower}}',
     stillToCome: 'Urmează finalizarea lucrării',
     posted: 'Cerere publicată',
     edited: 'Cerere modificată',
@@ -117,7 +123,11 @@ export const visits = {
     expired: 'Cerere expirată',
     accepted: 'Ofertă acceptată',
     proposed: 'Oră nouă propusă',
-    proposedBy: { household: 'Clientul a propus o oră', installer: 'Meșterul a propus o oră' },
+    proposedBy: {
+      you: 'Ați propus o oră',
+      household: 'Clientul a propus o oră',
+      installer: 'Meșterul a propus o oră',
+    },
     agreed: 'Oră nouă stabilită',
     declined: 'Propunere anulată',
     on_my_way: 'Meșterul a pornit',

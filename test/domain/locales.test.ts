@@ -11,7 +11,7 @@ function strings(tree: object, prefix = ''): [string, string][] {
 
 function placeholdersByKey(tree: object) {
   const plain = strings(tree).filter(([key]) => !/_(one|few)$/.test(key));
-  return Object.fromEntries(plain.map(([key, text]) => [key, [...new Set(text.match(/{{\w+}}/g))].sort()]));
+  return Object.fromEntries(plain.map(([key, text]) => [key, [...new Set(text.match(/{{\w+/g))].sort()]));
 }
 
 test('both languages have the same keys and placeholders', () => {

@@ -20,8 +20,9 @@ const SECTIONS = [
   { title: 'profile.editor.what', Fields: TradeFields },
   { title: 'profile.editor.where', Fields: AreaFields },
   { title: 'profile.schedule.title', Fields: ScheduleFields },
-  { title: 'profile.inactivity.title', Fields: TimeAwayFields },
 ] as const;
+
+const TIME_AWAY = { title: 'profile.inactivity.title', Fields: TimeAwayFields } as const;
 
 /** With no profile yet, this is the first-run set-up. */
 export function ProfileEditor({ profile }: { profile: InstallerProfile | null }): ReactElement {
@@ -35,7 +36,7 @@ export function ProfileEditor({ profile }: { profile: InstallerProfile | null })
           <Notice tone="info" title={t('profile.setUp.welcome')} message={t('profile.setUp.essentials')} />
         )}
         <Lockable isLocked={form.isSubmitting}>
-          {SECTIONS.map(({ title, Fields }) => (
+          {(profile ? [...SECTIONS, TIME_AWAY] : SECTIONS).map(({ title, Fields }) => (
             <Card key={title}>
               <SectionLabel title={t(title)} />
               <Fields form={form} />

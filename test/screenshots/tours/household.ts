@@ -141,7 +141,7 @@ export const asking: Tour = {
     requestDetail(
       'request-cancelled',
       ({ requests }) => requests.cancelled.title,
-      ({ page, t }) => page.getByText(t('requests.applications.none')),
+      ({ page, t }) => page.getByRole('button', { name: t('requests.detail.postAgain') }),
     ),
   ],
 };

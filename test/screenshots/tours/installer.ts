@@ -48,7 +48,7 @@ export const installer: Tour = {
       name: 'own-profile',
       alsoOffline: true,
       act: ({ press, t }) => press(t('tabs.Profile'), 'tab'),
-      shows: ({ page }) => page.getByTestId('profile-counters'),
+      shows: ({ page }) => page.getByTestId('profile-header'),
     },
     dialog('time-away', ({ press, t }) => press(t('profile.inactivity.start'))),
     {
