@@ -13,7 +13,7 @@ import { useWake } from '@/hooks/forms/useWake';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import { useDiary } from '@/hooks/visits/useDiary';
-import { isOnline, useIsOnline } from '@/lib/server/connection';
+import { useIsOnline } from '@/lib/server/connection';
 import { showToast } from '@/lib/ui/toast';
 import type { Terms } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
@@ -41,23 +41,23 @@ export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactE
     send({ requestId: request.id, message, estimate, conditions, proposedAt: time.toISOString() }),
   );
   const terms = [priceLine({ estimate: estimate ?? null, conditions }), message].filter(Boolean).join(' · ');
-  const isWaitingForDiary = useIsOnline() && !diary;
+  const isOnline = useIsOnline();
 
   return (
     <Card gap="sm" title={t(earlier ? 'jobs.apply.titleAgain' : 'jobs.apply.title')}>
       <Button
-        variant="accent"
+        variant={isOnline ? 'accent' : 'quiet'}
         label={t('jobs.apply.action')}
         disabled={quickApply.isRunning}
-        onPress={() => (isOnline() ? onApply() : showToast(t('refusals.offline')))}
+        onPress={() => (isOnline ? onApply() : showToast(t('refusals.offline')))}
       />
       <Button
         small
-        variant="tinted"
+        variant={isOnline ? 'tinted' : 'quiet'}
         icon="zap"
         label={t('jobs.apply.quick', { time: format.moment(time) })}
         busy={quickApply.isRunning}
-        disabled={isWaitingForDiary}
+        disabled={isOnline && !diary}
         onPress={quickApply.run}
       />
       <Text variant="meta" centred>

@@ -107,7 +107,7 @@ export function SearchPanel(props: SearchPanelProps): ReactElement {
         </Row>
       )}
       <TradeGrid
-        withSafety
+        aboveResults
         value={filters.categories}
         onChange={(categories) => setFilters(withCategories(filters, categories))}
       />

@@ -16,8 +16,8 @@ import { Touchable } from '../ui/Touchable';
 type TradeGridProps = {
   value: Category[];
   onChange(categories: Category[]): void;
-  /** Ends with the way to the safety card. */
-  withSafety?: boolean;
+  /** Above the results it has one word for each trade, and ends with the way to the safety card. */
+  aboveResults?: boolean;
 };
 
 type TileProps = ComponentProps<typeof Touchable> & { icon: IconName; label: string; ink: ColorName };
@@ -29,7 +29,7 @@ const TILE_WIDTH = 80;
 const MAX_TILE_SCALE = 1.8;
 
 /** Every trade at once, four to a line. */
-export function TradeGrid({ value, onChange, withSafety }: TradeGridProps): ReactElement {
+export function TradeGrid({ value, onChange, aboveResults }: TradeGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -47,13 +47,13 @@ export function TradeGrid({ value, onChange, withSafety }: TradeGridProps): Reac
           aria-label={t(`categories.${category}.short`)}
           aria-checked={value.includes(category)}
           icon={CATEGORY_ICONS[category]}
-          label={t(`find.trades.${category}`)}
+          label={t(aboveResults ? `find.trades.${category}` : `categories.${category}.short`)}
           ink={value.includes(category) ? 'onSelected' : 'body'}
           style={value.includes(category) && styles.chosen}
           onPress={() => toggle(category)}
         />
       ))}
-      {withSafety && (
+      {aboveResults && (
         <Tile
           aria-label={t('safety.link.title')}
           icon="alert-triangle"

@@ -39,6 +39,9 @@ type InstallerCardProps = SearchContext & {
   children?: ReactNode;
 };
 
+/** As many as fit on the row's line. */
+const TRADES_NAMED = 2;
+
 export function InstallerCard({
   installer,
   sought = [],
@@ -57,9 +60,13 @@ export function InstallerCard({
 
   const distance = km !== undefined && format.distanceTo({ distanceKm: km, isAtCentre }, isOriginExact);
   const trades = new Set([...sought.filter((category) => categories.includes(category)), ...categories]);
+  const unnamed = trades.size - TRADES_NAMED;
   const notes = [
     home && distanceKm(home, installer) <= installer.radiusKm && t('availability.coversYou'),
-    [...trades].map((category) => t(`find.trades.${category}`)).join(', '),
+    [...trades]
+      .slice(0, TRADES_NAMED)
+      .map((category) => t(`find.trades.${category}`))
+      .join(', ') + (unnamed > 0 ? ` +${unnamed}` : ''),
   ];
   const callButton = !isAway && phone !== '' && (
     <Button

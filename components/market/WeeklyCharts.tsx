@@ -59,7 +59,7 @@ function WeeklyChart({ measure, weeks }: { measure: Measure; weeks: MarketWeek[]
     const value = measure.of(week);
     const text = value === null ? null : written(value, unit, t);
     return {
-      label: `${Number(week.monday.slice(8))}.${week.monday.slice(5, 7)}`,
+      label: `${Number(week.monday.slice(8))}/${week.monday.slice(5, 7)}`,
       value: value ?? 0,
       text: text ?? '–',
       spoken: t('figures.market.weeks.spoken', {

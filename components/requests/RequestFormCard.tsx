@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UploadProgress } from '@/components/photos/UploadStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { useIsOnline } from '@/lib/server/connection';
 import { SectionLabel } from '../ui/forms/Field';
 import { Lockable } from '../ui/forms/Lockable';
 import type { RequestDraft } from '@/domain/requests/draft';
@@ -38,7 +39,12 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
       </Lockable>
       {form.isSubmitting && <UploadProgress photos={form.values.photos} />}
       <PostNowButton draftId={form.values.id} />
-      <Button label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
+      <Button
+        variant={useIsOnline() ? 'accent' : 'quiet'}
+        label={submitLabel}
+        busy={form.isSubmitting}
+        onPress={onSubmit}
+      />
     </Card>
   );
 }

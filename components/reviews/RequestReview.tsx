@@ -31,7 +31,10 @@ export function RequestReview({ request, booking }: RequestReviewProps): ReactEl
     <>
       {canReview && (
         <Card title={t(`reviews.invitation.${hasFailed(booking) ? 'titleAfterFailure' : 'title'}`)}>
-          <Text>{t('reviews.invitation.message', { name: installer.name })}</Text>
+          <Text>
+            {t('reviews.invitation.message', { name: installer.name })}
+            {booking.visit.closesAt && ` ${t('reviews.invitation.closes')}`}
+          </Text>
           <Button
             variant={hasFailed(booking) ? 'tinted' : 'accent'}
             icon="star"

@@ -14,8 +14,8 @@ export const account = {
     sentTo: { provedPhone: 'We sent an SMS to', email: 'We sent an e-mail to' },
     label: '{{digits}}-digit code',
     hint: {
-      provedPhone: 'It works for {{minutes}} minutes.',
-      email: 'It works for {{minutes}} minutes. Check your spam folder too.',
+      provedPhone: 'It is valid for {{minutes}} minutes.',
+      email: 'It is valid for {{minutes}} minutes. Check your spam folder too.',
     },
     confirm: 'Confirm',
     resend: 'Send a new code',
@@ -27,7 +27,7 @@ export const account = {
   },
   signUp: {
     title: 'Create your account',
-    noAccount: 'No account signs in with {{identifier}} yet',
+    noAccount: 'There is no account for {{identifier}} yet',
     usedOther: {
       provedPhone:
         'Did you sign up with an e-mail before? Sign in with it, then add this number under Account.',
@@ -76,7 +76,7 @@ export const account = {
     },
     alsoPublic: 'Show it on my public profile too',
     waiting: 'Changing to {{identifier}}',
-    waitingDetail: 'It takes effect by itself on {{date}}, at about {{time}}.',
+    waitingDetail: 'It takes effect automatically on {{date}}, at about {{time}}.',
     vouchTitle: 'Confirm that it is you',
     vouchIntro: 'To change it now, enter a code sent to where you sign in today.',
     vouchWith: 'Code to {{identifier}}',
@@ -161,12 +161,12 @@ export const account = {
       'Delete your Vine Meșterul account and its data here, without the app. First we send a code to the phone number or e-mail that you sign in with.',
     household: 'If you are a household',
     installer: 'If you are an installer',
-    noAccount: 'No account signs in with {{identifier}}, so there was nothing to delete.',
+    noAccount: 'There is no account for {{identifier}}, so there was nothing to delete.',
     kept: 'For 12 months we keep only reported content, a suspension, blocks against the account, and how many reviews and jobs it had with each installer. You can create a new account at any time.',
     startAgain: 'Start again',
   },
   message: {
-    sms: '{{code}} is your Vine Meșterul code. It works for {{minutes}} minutes. Never share it with anyone.',
+    sms: '{{code}} is your Vine Meșterul code. It is valid for {{minutes}} minutes. Never share it with anyone.',
     subject: '{{code}} is your Vine Meșterul code',
     heading: 'Your code',
     lifetime: 'It works once, for {{minutes}} minutes. Never share it: nobody from our team will ask for it.',
@@ -205,6 +205,6 @@ export const accountRefusals = {
   identifier_cannot_vouch: 'This number or address cannot confirm the change.',
   no_change_waiting: 'No change is waiting any more.',
   warning_not_sent:
-    'We could not tell your present number or e-mail, so nothing has changed. Ask for a new code and try again later.',
+    'We could not notify your current number or e-mail, so nothing has changed. Ask for a new code and try again later.',
   identifier_already_set: 'Your account already has another one for signing in.',
 };

@@ -57,7 +57,7 @@ export const agenda = {
     firstDay: 'First day',
     lastDay: 'Last day',
     address: 'Address',
-    phone: "Customer's phone",
+    phone: 'Customer’s phone',
     saved: 'Saved in your agenda',
     remove: 'Delete from the agenda',
     removeMessage: 'Times in this period can then be suggested again.',
@@ -98,7 +98,7 @@ export const agenda = {
     takenBack: 'The visit has no technician now',
   },
   share: {
-    action: 'Send the details',
+    action: 'Share the job’s details',
     point: 'On the map: {{point}}',
     contact: 'Contact: {{name}}, {{phone}}',
   },

@@ -79,11 +79,11 @@ export const alerts = {
       advice: 'If you have not been yet, call before you go.',
     },
     closing_soon: {
-      title: 'A request will soon close by itself',
+      title: 'A request will soon close automatically',
       advice: 'Open it if anything is left to settle.',
     },
     request_closed: {
-      title: 'A request closed by itself',
+      title: 'A request closed automatically',
       advice: 'The address and phone number are no longer shared.',
     },
     new_message: { title: 'New message', advice: 'Open the conversation to answer.' },
@@ -180,7 +180,7 @@ export const alerts = {
     smsHint: 'News of visits and, up to a daily limit, jobs and applications.',
     quietHours: 'Quiet hours',
     quietHint:
-      'Between {{from}} and {{until}} we alert you only to a visit that is near, or to your own urgent request.',
+      'Between {{from}} and {{until}} we alert you only to an imminent visit, or to your own urgent request.',
     inboxAlways: 'You can always find every alert under the bell.',
     needsEmail: 'Add an e-mail address to your account to get these.',
     needsPhone: 'Confirm a mobile number for your account to get these.',
@@ -189,7 +189,7 @@ export const alerts = {
   permission: {
     askable: 'Allow notifications to hear as soon as there is news.',
     allow: 'Allow notifications',
-    denied: 'Notifications are off in this device’s settings. You will find them under the bell.',
+    denied: 'Notifications are off in this device’s settings. Your alerts still appear under the bell.',
   },
   mail: {
     open: 'Open in the app',

@@ -144,9 +144,9 @@ export const common = {
     tooLong_other: 'Shorten this by {{count}} characters.',
     tooManyPhotos: 'You can add at most {{max}} photos.',
     category: 'Choose a category.',
-    place: 'Choose the locality.',
+    place: 'Choose the town or village.',
     outsideRomania: 'That point is outside Romania.',
-    farFromPlace: 'That point is far from {{place}}. Move it or choose another locality.',
+    farFromPlace: 'That point is far from {{place}}. Move it or choose another town or village.',
     phone: {
       invalid: 'Enter one 10-digit number that starts with 07, 02 or 03.',
       short: 'That is a short number. Enter a mobile or landline number.',

@@ -2,7 +2,7 @@ export const figures = {
   title: 'My figures',
   periods: { month: 'This month', quarter: '3 months', year: '12 months' },
   since: 'Since {{date}}. Applications to jobs that you found in the list count too.',
-  counts: { told: 'Jobs told of', applied: 'Applied to', won: 'Won', completed: 'Completed' },
+  counts: { told: 'Job alerts', applied: 'Applied to', won: 'Won', completed: 'Completed' },
   outcomes: {
     title: 'What became of your applications',
     none: 'No applications in this period. After your first, you will see here what you won and why you lost the rest.',
@@ -14,10 +14,10 @@ export const figures = {
     withdrawn: 'Withdrawn',
     other: 'Another reason',
   },
-  seeJobs: 'See the jobs',
+  seeJobs: 'See jobs',
   record: {
     title: 'What households see on your profile',
-    answerLater: 'Your time to answer shows after {{least}} applications to jobs that you were alerted to',
+    answerLater: 'Your response time shows after {{least}} applications to jobs that you were alerted to',
     keptLater: 'Your share of visits kept shows after {{least}} visits',
     rules:
       'The time runs from the alert to your application. A visit is not kept if you did not come, or called it off once its time was agreed. The latest {{latest}} count, with at most {{repeats}} applications and {{repeats}} visits for one household.',
@@ -86,7 +86,7 @@ export const figures = {
       answered: { title: 'Requests answered', hint: 'They had at least one application.' },
       wait: {
         title: 'Time to the first application',
-        hint: 'Half of the answered requests waited no longer.',
+        hint: 'The median wait of the requests that were answered.',
       },
       completed: { title: 'Requests completed', hint: 'The household or the installer confirmed the work.' },
     },

@@ -29,7 +29,7 @@ export const find = {
     question: 'Where do you need an installer?',
     reason: 'We use the location to show you the nearest installers. They do not see where you search from.',
     locating: 'Finding your location…',
-    choose: 'Choose the locality',
+    choose: 'Choose the town or village',
     you: 'You',
     centre: 'Centre',
     lastKnown: 'We could not tell where you are now, so we search near your last position.',

@@ -47,7 +47,7 @@ export const homes = {
     make: 'Make',
     model: 'Model',
     year: 'Year fitted',
-    plate: 'Photo of its plate',
+    plate: 'Photo of the rating plate',
     remove: 'Remove this appliance',
     removal: {
       title: 'Remove this appliance?',
@@ -76,9 +76,9 @@ export const homes = {
       rule: 'Required every 2 years, by an ANRE-authorised firm (ANRE Order 179/2015).',
     },
     gasRevision: {
-      name: 'Revision',
-      title: 'Revision of the gas installation',
-      description: 'The gas installation is due for its 10-year revision.',
+      name: 'Full inspection',
+      title: 'Full inspection of the gas installation',
+      description: 'The gas installation is due for its 10-year full inspection.',
       rule: 'Required every 10 years, and after 6 months unused, by an ANRE-authorised firm (ANRE Order 179/2015).',
     },
     cleaning: {

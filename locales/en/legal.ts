@@ -29,7 +29,7 @@ export const legal = {
       {
         heading: 'Are installers checked?',
         paragraphs: [
-          'Each installer declares their authorisations. “Document seen” means that a moderator saw a photo of one; we do not check with its issuer. Ask to see the papers, above all for work on gas, boilers and wiring. A review can come only from a household whose request that installer completed.',
+          'Each installer declares their authorisations. “Document seen” means that a moderator saw a photo of one; we do not check with its issuer. Ask to see the papers, above all for work on gas, boilers and wiring. A review can come only from a household that chose that installer in the app.',
         ],
       },
       {
@@ -129,7 +129,7 @@ export const legal = {
         heading: 'What we use, and why',
         paragraphs: [
           'To provide the service that you asked for (GDPR article 6(1)(b)): your name, role, phone number, e-mail, language and preferences; your profile, requests, addresses, photos, applications, messages, any amount that you say you paid, reviews and favourites; any photo of an authorisation (seen only by moderators); your alerts, when they were sent, and the tokens of the devices that receive them; for an installer, which requests you have opened, of which a household sees only a count.',
-          'If you save a home, we keep its address, appliances, due dates, past jobs and their photos, and the name and number of whoever opens the door; please tell that person. For an installer we keep their own appointments, their technicians’ names and, for 12 months, figures about their jobs; the profile shows their usual time to answer and the share of their latest visits kept. Whom you called is noted only on your phone.',
+          'If you save a home, we keep its address, appliances, due dates, past jobs and their photos, and the name and number of whoever opens the door; please tell that person. For an installer we keep their own appointments, their technicians’ names and, for 12 months, figures about their jobs; the profile shows their usual response time and the share of their latest visits kept. Whom you called is noted only on your phone.',
           'For our legitimate interest in a safe, working service (article 6(1)(f)): reports, blocks and moderators’ decisions; counts of attempts for each account and IP address; technical logs; and crash reports, from which personal data is removed.',
           'With your permission, the device’s position orders the search results. We store a position only when you put it in a request or a profile. Location data is removed from photos.',
         ],
@@ -138,7 +138,7 @@ export const legal = {
         heading: 'Who sees it',
         paragraphs: [
           'All signed-in users see an installer’s profile, including its phone number and map pin, and its reviews with each author’s first name and initial. If the installer turns on their public page, anyone, search engines included, sees the profile without its pin, and the newest reviews with only their authors’ initials.',
-          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes by itself, or for 30 days after it is completed. Moderators never see them. Phone numbers, e-mails and addresses in a request’s text or a household’s name are hidden from all but that installer. A closed request is shown only to those who applied to it.',
+          'Installers see a request’s text and photos, the household’s first name and initial, and a point rounded to about 1 km. Only the accepted installer sees the exact address and phone number, until the visit is called off or the request closes automatically, or for 30 days after it is completed. Moderators never see them. Phone numbers, e-mails and addresses in a request’s text or a household’s name are hidden from all but that installer. A closed request is shown only to those who applied to it.',
           'Only you see your homes and their history. A request shows the appliance that you choose for it, and the accepted installer sees who opens the door. A request for one installer only is shown to no other.',
           'Only its two sides read a conversation. If a message is reported, moderators see it and the two before and after it.',
         ],

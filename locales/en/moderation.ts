@@ -70,7 +70,7 @@ export const moderation = {
       application: 'Report this application',
       message: 'Report this message',
     },
-    intro: 'A moderator will look at it. We do not tell its author who reported it.',
+    intro: 'A moderator will look at it. They will not be told who reported it.',
     chooseReason: 'Choose a reason.',
     details: 'Details',
     explain: 'Tell us what is wrong.',
@@ -233,7 +233,7 @@ export const moderation = {
       profile: {
         title: 'Your profile is hidden',
         effect:
-          'Households cannot find you, and you cannot see new jobs or apply. Your pending applications were withdrawn, and your visits ahead called off.',
+          'Households cannot find you, and you cannot see new jobs or apply. Your pending applications were withdrawn, and your upcoming visits called off.',
       },
       review: {
         title: 'Your review was hidden',

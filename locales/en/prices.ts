@@ -27,7 +27,7 @@ export const prices = {
   greeting: {
     title: 'My greeting',
     label: 'Greeting',
-    hint: 'It begins each application, and goes with “Send now”. Name no household in it.',
+    hint: 'It begins each application, and goes with “Send now”. Leave out customers’ names.',
     example: 'Hello! I have 12 years of experience and bring the usual parts.',
   },
   paid: {
@@ -40,6 +40,6 @@ export const prices = {
   usual: {
     title: 'Usually {{lei}}',
     source_one: 'From what households say they paid for {{count}} job.',
-    source_other: 'From what households say they paid for {{count}} whole jobs, large and small.',
+    source_other: 'From what households say they paid for {{count}} jobs, large and small.',
   },
 };

@@ -41,11 +41,11 @@ export const profile = {
     endOf: '{{day}}: end time',
     endsNextDay: 'Ends the next day.',
     holidays: {
-      label: 'I work as usual on legal holidays',
+      label: 'I work as usual on public holidays',
       hint: 'Otherwise your Sunday hours apply on them.',
-      today: 'Today is a legal holiday.',
-      asSunday: 'Sunday’s hours apply on legal holidays.',
-      asUsual: 'Works as usual on legal holidays.',
+      today: 'Today is a public holiday.',
+      asSunday: 'Sunday’s hours apply on public holidays.',
+      asUsual: 'Works as usual on public holidays.',
     },
     copyHours: 'Use {{hours}} on every working day',
   },
@@ -80,7 +80,7 @@ export const profile = {
     authorisationsHint: 'Shown as declared by you. Choose only those that you hold.',
     where: 'Where you work',
     base: 'Base location',
-    baseHint: 'County, city and pin. The pin is public, so it need not be your home.',
+    baseHint: 'County, city and pin. The pin is public. It does not have to be your home.',
     radius: 'Work radius (km)',
     radiusHint: 'You are alerted to requests within this distance.',
     emergencies: 'I take emergencies',
@@ -104,7 +104,7 @@ export const profile = {
   },
   own: {
     preview: 'Preview',
-    figuresHint: 'Jobs told of, applied to and won',
+    figuresHint: 'Job alerts, applications and wins',
     reviewsHint: 'Read them and reply',
   },
   checklist: {

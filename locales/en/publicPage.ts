@@ -1,4 +1,5 @@
 export const publicPage = {
+  rating: 'Rating',
   services: 'Services',
   request: 'Request this installer in the app',
   open: 'See the profile in the app',
@@ -22,7 +23,7 @@ export const publicPage = {
     action: 'Continue in the app',
   },
   card: {
-    title: 'Bring your customers',
+    title: 'Invite your customers',
     switch: 'Public page',
     whenOff:
       'A web page with your profile, number and reviews, without your map pin. Anyone can see it, search engines included.',

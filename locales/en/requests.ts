@@ -21,7 +21,7 @@ export const requests = {
   },
   form: {
     newTitle: 'New Request',
-    editTitle: 'Edit request',
+    editTitle: 'Edit Request',
     what: 'What you need',
     where: 'Where',
     when: 'When',
@@ -34,7 +34,7 @@ export const requests = {
     photos: 'Photos',
     masking:
       'We will hide the phone number, e-mail or address in your text. Only the installer you accept will read it.',
-    locality: 'Locality',
+    locality: 'Town or village',
     address: 'Address',
     addressPrivacy: 'Only the installer you accept sees your exact address and phone number.',
     addressParts: {
@@ -50,7 +50,7 @@ export const requests = {
     landmarkExample: 'e.g. green gate, past the church',
     dropped: {
       pin: {
-        message: 'We removed the pin of the old address. Tap the locality to mark the new spot.',
+        message: 'We removed the pin of the old address. Tap the town or village to mark the new spot.',
         keep: 'Keep the old pin',
       },
       address: {
@@ -92,7 +92,7 @@ export const requests = {
   },
   problems: {
     moment: 'Choose a day and a time.',
-    addressOrPin: 'Write the street or house number, or tap the locality to mark the spot on a map.',
+    addressOrPin: 'Write the street or house number, or tap the town or village to mark the spot on a map.',
     startsTooLate: 'The start can be at most {{days}} days from now.',
     startedTooLongAgo: 'The start can be at most {{hours}} hours ago.',
     tooLong: 'The window can last at most {{days}} days.',
@@ -118,7 +118,7 @@ export const requests = {
       household_deleted: 'The request was cancelled when the account was deleted.',
       installer_deleted: 'The request was cancelled because the installer deleted their account.',
       removed: 'A moderator removed this request. The reason is in your notifications.',
-      left_alone: 'The request was cancelled by itself, some time after the visit was called off.',
+      left_alone: 'The request was cancelled automatically, some time after the visit was called off.',
     },
     removedTitle: 'Removed request',
     erased: 'The address and photos were erased {{months}} months after the request closed.',
@@ -178,7 +178,7 @@ export const requestsRefusals = {
   request_has_enough_notes: 'You have added to this request five times. Write to the installer instead.',
   request_has_enough_photos: 'A request holds at most 6 photos. Send further ones in a message.',
   address_in_another_locality:
-    'Installers applied for this locality. For another, cancel the request and post a new one.',
+    'Installers applied for this town or village. For another, cancel the request and post a new one.',
   payment_not_asked: 'You can say what you paid once a job for a named service is completed.',
   request_past_editing: 'The request is no longer open, so it cannot be edited.',
   request_already_posted:

@@ -14,6 +14,7 @@ export const reviews = {
     title: 'How did the job go?',
     titleAfterFailure: 'Tell others what happened',
     message: 'Your review of {{name}} helps other households choose.',
+    closes: 'Sending it closes this request.',
     action: 'Leave a review',
   },
   own: {
@@ -36,7 +37,7 @@ export const reviews = {
     saved: 'Review saved.',
   },
   reply: {
-    title: "Installer's reply",
+    title: 'Installer’s reply',
     action: 'Reply',
     whyHidden: 'The reason is in your notifications.',
     outdated: 'The review was edited after this reply.',
@@ -59,7 +60,7 @@ export const reviews = {
       text: 'Its author can change it for {{days}} days. The installer can reply once, and cannot change or remove it.',
     },
     repeat: {
-      title: 'One customer cannot make a rating',
+      title: 'One customer cannot skew a rating',
       text: 'Reviews from the same household are marked. From its third in a year, each waits for a moderator.',
     },
     unpaid: {

@@ -30,7 +30,7 @@ export const legal = {
       {
         heading: 'Meșterii sunt verificați?',
         paragraphs: [
-          'Autorizațiile sunt declarate de fiecare meșter. „Document văzut” înseamnă că un moderator a văzut o fotografie a actului; nu îl verificăm la emitent. Cereți să vedeți actele, mai ales pentru lucrări la gaze, centrale și instalații electrice. O recenzie poate fi scrisă doar de un client a cărui cerere a fost finalizată cu acel meșter.',
+          'Autorizațiile sunt declarate de fiecare meșter. „Document văzut” înseamnă că un moderator a văzut o fotografie a actului; nu îl verificăm la emitent. Cereți să vedeți actele, mai ales pentru lucrări la gaze, centrale și instalații electrice. O recenzie poate fi scrisă doar de un client care a ales acel meșter în aplicație.',
         ],
       },
       {

@@ -1,4 +1,5 @@
 export const publicPage = {
+  rating: 'Nota medie',
   services: 'Servicii',
   request: 'Cere o ofertă în aplicație',
   open: 'Vezi profilul în aplicație',

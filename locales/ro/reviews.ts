@@ -21,6 +21,7 @@ export const reviews = {
     title: 'Cum a decurs lucrarea?',
     titleAfterFailure: 'Spuneți-le și altora ce s-a întâmplat',
     message: 'Părerea dvs. despre {{name}} îi ajută pe alții să aleagă.',
+    closes: 'Când o trimiteți, cererea se închide.',
     action: 'Lasă o recenzie',
   },
   own: {

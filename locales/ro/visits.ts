@@ -72,7 +72,7 @@ export const visits = {
     hint: 'Anunțați clientul dintr-o atingere.',
     minutes: '{{minutes}} min',
   },
-  countsAsMissed: 'Procentul de vizite respectate de pe profil va scădea.',
+  countsAsMissed: 'Dacă renunțați, procentul de vizite respectate de pe profil va scădea.',
   questions: {
     done: {
       title: 'Ați terminat lucrarea?',

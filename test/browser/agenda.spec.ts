@@ -47,7 +47,7 @@ test('four visits fit on one screen, each with Call and its step, and a company 
   await expect(page.getByRole('radio', { name: /^Dan/ })).toContainText('Has a job at 10:00');
   await page.getByRole('radio', { name: /^Sorin/ }).click();
   await expect(page.getByRole('radio', { name: /^Sorin/ })).toBeChecked();
-  await button(page, 'Send the details').click();
+  await button(page, 'Share the job’s details').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(
@@ -81,10 +81,10 @@ test('an appointment and time off move the suggested time, and open offline', as
   await input(page, 'Job').fill('Kitchen tap');
   await page.getByLabel('From: day').fill(dayIn(2));
   await page.getByLabel('From: time').selectOption('09:30');
-  await input(page, "Customer's phone").fill('0722');
+  await input(page, 'Customer’s phone').fill('0722');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog').getByRole('alert').first()).toBeVisible();
-  await input(page, "Customer's phone").fill('0722 000 333');
+  await input(page, 'Customer’s phone').fill('0722 000 333');
   await button(page, 'Save').click();
   await expect(cards(page)).toHaveText([/^09:30Kitchen tapOwn appointment/]);
   await expect(button(page, 'Technicians')).toHaveCount(0);

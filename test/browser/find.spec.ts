@@ -89,7 +89,7 @@ test('acceptance 3: with location denied, distances are from the centre of the c
   await expect(rows(page)).toHaveText([/Termo Aiud/]);
 
   await button(page, 'Search near: Alba Iulia · 100 km').click();
-  await page.getByRole('textbox', { name: 'Search for the locality' }).fill('cluj');
+  await page.getByRole('textbox', { name: 'Search for the town or village' }).fill('cluj');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Cluj-Napoca/ })

@@ -118,7 +118,7 @@ test('on Easter Monday only an installer who says so is working now', async ({ o
   const keen = await addInstaller({ displayName: 'Keen', ...kmNorth(2) });
   const editor = await openApp(keen, { path: '/profile' });
   await button(editor, 'Edit profile').click();
-  await editor.getByRole('switch', { name: 'I work as usual on legal holidays' }).click();
+  await editor.getByRole('switch', { name: 'I work as usual on public holidays' }).click();
   await button(editor, 'Save').click();
   await expect.poll(async () => (await profileOf(keen)).worksOnHolidays).toBe(true);
 

@@ -55,7 +55,7 @@ test('fault: during a slow save nothing can be typed in vain, and a failure keep
 test('a sheet asks before it drops a moved pin or a typed address', async ({ openApp }) => {
   const page = await editRequest(openApp);
   await button(page, /^Address/).click();
-  await button(page, /^Locality/).click();
+  await button(page, /^Town or village/).click();
   await page.getByTestId('map').click({ position: { x: 100, y: 100 } });
   await button(page, 'Close').click();
   await button(page, 'Discard changes').click();
@@ -71,7 +71,7 @@ test('a sheet asks before it drops a moved pin or a typed address', async ({ ope
 
 test('the search key chooses a locality only when no namesake can be meant', async ({ openApp }) => {
   const page = await openApp(await addUser(), { at: null });
-  const search = input(page, 'Search for the locality');
+  const search = input(page, 'Search for the town or village');
   // With no position, even Mociu may be another county's village that is not bundled.
   for (const typed of ['Poiana', 'Mociu', 'Mociu, Cluj']) {
     const [name] = typed.split(',');

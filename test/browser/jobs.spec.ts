@@ -180,7 +180,7 @@ test('the agenda keeps addresses offline, warns of a clash, and drops a job that
   await button(page, 'Back').click();
   await openTab(page, 'My Applications');
   await button(page, /^09:00 Boiler will not start/).click();
-  await button(page, "I can't come").click();
+  await button(page, 'I can’t come').click();
   await button(page, 'Tell the household').click();
   await button(page, 'Back').click();
   await expect(page.getByText('Nothing planned')).toBeVisible();

@@ -32,7 +32,7 @@ test('acceptance 7: only the installer whose radius reaches the request is told'
       'Choose a category.',
       'Fill in this field.',
       'Write at least 10 more characters.',
-      'Write the street or house number, or tap the locality to mark the spot on a map.',
+      'Write the street or house number, or tap the town or village to mark the spot on a map.',
       'The end must be later than the start.',
     ])
       await expect(page.getByText(problem)).toBeVisible();

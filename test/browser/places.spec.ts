@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 
 const WEST_OF_IASI = { lat: 47.17, lng: 27.545 };
 
-const search = (page: Page) => input(page, 'Search for the locality');
+const search = (page: Page) => input(page, 'Search for the town or village');
 
 async function startRequest(page: Page) {
   await button(page, /^Search near/).waitFor();
@@ -43,8 +43,8 @@ test('fault: a village that is not bundled is kept under its commune, with a lan
 }) => {
   const page = await openApp(await addUser(), { at: WEST_OF_IASI });
   await startRequest(page);
-  await button(page, /^Locality/).click();
-  await button(page, /Change locality/).click();
+  await button(page, /^Town or village/).click();
+  await button(page, /Change the place/).click();
 
   await search(page).fill('poiana');
   const offered = page.getByRole('dialog').getByRole('button', { name: /^Poiana/ });
@@ -72,7 +72,7 @@ test('fault: a village that is not bundled is kept under its commune, with a lan
 
   await button(page, 'Edit').click();
   await button(page, /^Address/).click();
-  await expect(button(page, /^Locality: sat Vișan, com. Bârnova/)).toBeVisible();
+  await expect(button(page, /^Town or village: sat Vișan, com. Bârnova/)).toBeVisible();
   await expect(input(page, 'Landmark')).toHaveValue('poarta verde');
 });
 
@@ -94,8 +94,8 @@ test('fault: a new street drops the remembered pin, and a new locality the remem
   await page.goto('/find');
   await startRequest(page);
   await button(page, /^Address/).click();
-  await button(page, /^Locality/).click();
-  await button(page, /Change locality/).click();
+  await button(page, /^Town or village/).click();
+  await button(page, /Change the place/).click();
   await search(page).fill('Sibiu');
   await search(page).press('Enter');
   await button(page, 'Done').click();

@@ -23,7 +23,7 @@ test('a new installer is led through the set-up, then previews and edits the pro
   await page.getByRole('checkbox', { name: 'Thermal' }).click();
   await page.getByRole('checkbox', { name: 'ISCIR' }).click();
   await page.getByRole('button', { name: 'Base location' }).click();
-  await input(page, 'Search for the locality').fill('cluj');
+  await input(page, 'Search for the town or village').fill('cluj');
   await page
     .getByRole('button', { name: /Cluj-Napoca/ })
     .first()

@@ -103,7 +103,7 @@ test('fault: someone who lost a phone signs it out, moves to a new number, and d
   await askForCode(page, next, 'Mobile number');
   await enterCode(page, next);
   await button(page, 'I have no access: wait 3 days').click();
-  await shows(page, 'It takes effect by itself');
+  await shows(page, 'It takes effect automatically');
   await button(page, 'Confirm now').click();
   await button(page, `Code to ${user.email}`).click();
   await enterCode(page, user.email);
@@ -124,7 +124,7 @@ test('fault: typing a contact phone at Welcome shows the number, and leads back 
   const page = await openApp(null);
   await askForCode(page, phone);
   await enterCode(page, phone);
-  await shows(page, `No account signs in with ${formatPhone(phone)} yet`);
+  await shows(page, `There is no account for ${formatPhone(phone)} yet`);
 
   await button(page, 'Sign in with my e-mail').click();
   await askForCode(page, email);

@@ -25,17 +25,21 @@ const LABELS = {
     complete: /^(Mark as completed|They came after all)$/,
     replace: /^(Post again|Find someone else|Hire Ioan Mureșan again)$/,
     review: 'Leave a review',
-    no_show: "They didn't come",
+    no_show: 'They didn’t come',
   },
   installer: {
     apply: 'Apply',
     revise: 'Edit',
     withdraw: 'Withdraw',
-    cannot_come: "I can't come",
+    cannot_come: 'I can’t come',
     on_my_way: /^(On my way|Change the arrival time)$/,
     done: 'Done',
   },
-  either: { propose: /^Propose (a|another) time$/, confirm: 'Confirm', decline: /^(Decline|Take it back)$/ },
+  either: {
+    propose: /^Propose (a|another) time$/,
+    confirm: 'Confirm',
+    decline: /^(Decline|Withdraw proposal)$/,
+  },
 };
 
 const phase = (page: Page) => page.getByTestId('visit-phase').filter({ visible: true });
@@ -183,8 +187,8 @@ test('after a no-show, one tap finds someone else, and an earlier applicant send
   await job.timeComes();
   const household = await openApp(cast.household, { path: `/requests/${job.id}` });
 
-  await button(household, "They didn't come").click();
-  await button(household, "Yes, they didn't come").click();
+  await button(household, 'They didn’t come').click();
+  await button(household, 'Yes, they didn’t come').click();
   await button(household, 'Find someone else').click();
   await shows(household, 'We alerted one installer.');
   await expect(household.getByTestId('installer-card').filter({ visible: true })).toHaveText([/Vasile Pop/]);
@@ -218,7 +222,7 @@ test('fault: a time that has gone to another visit shows as taken on both sides,
   await button(pages[0], /^Accept:/).click();
   await expect(pages[0].locator('[aria-modal]')).toContainText('This time has gone to another job');
   await button(pages[0], 'Yes, accept').click();
-  for (const page of pages) await expect(phase(page)).toContainText('No time is agreed');
+  for (const page of pages) await expect(phase(page)).toContainText('No time agreed yet');
 });
 
 test('fault: after cancelling a visit, the household can still call', async ({ openApp }) => {

@@ -53,7 +53,7 @@ test.each([
 test('the set-up needs only a category and a place', () => {
   expect(messagesFor(inputOf(firstValues(user)))).toMatchObject({
     categories: 'Choose at least one category.',
-    placeId: 'Choose the locality.',
+    placeId: 'Choose the town or village.',
   });
   const { location } = valuesOf(profile, TODAY);
   expect(messagesFor(inputOf({ ...firstValues(user), categories: ['water'], location }))).toEqual({});

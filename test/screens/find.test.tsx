@@ -58,7 +58,7 @@ test('nobody has to wait for a slow location: the wheels choose a county and cit
   hangLocationOnce();
   await openApp(await addUser());
 
-  await press('button', 'Choose the locality');
+  await press('button', 'Choose the town or village');
   await pickOption('County', 'RO-CJ');
   await pickOption(en.places.city, String(CLUJ.placeId));
   await screen.findByText(/\b2\skm$/);

@@ -80,7 +80,7 @@ test('the agenda keeps its customers in the secure store, and hands a visit to t
 
   await press('Choose who goes');
   await screen.findByText(/^Has a job at/);
-  await press('Send the details');
+  await press('Share the job’s details');
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(/Teilor.*Maria P\., \+40\s722\s000\s111/s),
   });

@@ -6,6 +6,7 @@ import { confirming, homes } from './tours/homes';
 import { asking, finding } from './tours/household';
 import { installer } from './tours/installer';
 import { moderated, moderator } from './tours/moderation';
+import { rarerForHousehold, rarerForInstaller } from './tours/rarer';
 import { sharing } from './tours/sharing';
 import { unansweredFind, unansweredHousehold, unansweredInstaller } from './tours/unanswered';
 import { companyAgenda, householdVisits, installerVisits } from './tours/visits';
@@ -34,5 +35,11 @@ export const TOURS = [
   unansweredFind,
 ];
 
-/** One component draws these states on every screen, so the accessibility test needs only a sample. */
-export const PICTURED_TOURS = [...TOURS, unansweredHousehold, unansweredInstaller];
+/** These are drawn by parts that the other tours have, so the accessibility test leaves them out. */
+export const PICTURED_TOURS = [
+  ...TOURS,
+  unansweredHousehold,
+  unansweredInstaller,
+  rarerForHousehold,
+  rarerForInstaller,
+];

@@ -19,5 +19,5 @@ export async function askForCode(page: Page, identifier: string, label = 'Phone 
 export async function enterCode(page: Page, identifier: string, codeFor = lastCodeSentTo) {
   const field = page.getByLabel('6-digit code');
   await field.waitFor();
-  await field.fill(`${await codeFor(identifier)} is your code. It works for 10 minutes.`);
+  await field.fill(`${await codeFor(identifier)} is your code. It is valid for 10 minutes.`);
 }

@@ -25,6 +25,8 @@ function visitScenes(side: Role): Scene[] {
   return STATES.map((state) => ({
     name: `visit-${side}-${state}`,
     act: async ({ page, maria, ioan, rival, words: { title, description, address } }) => {
+      // The emulator would run each query of the last scene again after every write.
+      await page.goto('about:blank');
       const { id } = await jobIn(
         state,
         { household: maria, installer: ioan, rival },

@@ -28,7 +28,7 @@ function logoHtml({ userId, photoKey, name }: Shown): Html {
 
 function ratingHtml({ ratingAvg, ratingCount }: Shown, { t, format }: Reader): Html | string {
   if (ratingCount === 0) return t('rating.none');
-  const star = html`<span class="stars" role="img" aria-label="${t('profile.own.rating')}">★</span>`;
+  const star = html`<span class="stars" role="img" aria-label="${t('publicPage.rating')}">★</span>`;
   return html`${star} <b>${format.decimal(ratingAvg)}</b> · ${t('rating.reviews', { count: ratingCount })}`;
 }
 
