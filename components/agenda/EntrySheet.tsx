@@ -5,6 +5,7 @@ import { displacedBy, obstacleIn } from '@/domain/agenda/workload';
 import { formatPhone } from '@/domain/input/phones';
 import { useDecision } from '@/hooks/forms/useDecision';
 import { useForm } from '@/hooks/forms/useForm';
+import { useStoredValues } from '@/hooks/forms/useStoredValues';
 import { useWorkload } from '@/hooks/visits/useDiary';
 import { changeAgenda } from '@/lib/agenda/changeAgenda';
 import { callServer } from '@/lib/server/callServer';
@@ -20,13 +21,17 @@ import { DaysFields, HoursFields } from './SpanFields';
 /** A new entry comes with its id, so that a retry finds the first attempt. */
 type EntrySheetProps = { entry: AgendaEntry; onClose(): void; onSaved(start: Date): void };
 
+function valuesOf(entry: AgendaEntry): AgendaEntry & { phone: string } {
+  return { ...entry, phone: entry.phone ? formatPhone(entry.phone) : '' };
+}
+
 export function EntrySheet({ entry, onClose, onSaved }: EntrySheetProps): ReactElement {
   const { id, kind } = entry;
   const { t } = useTranslation();
   const { technicians, entries } = useWorkload();
   const form = useForm({
     schema: entrySchema,
-    initialValues: { ...entry, phone: entry.phone ? formatPhone(entry.phone) : '' },
+    initialValues: valuesOf(entry),
     toInput: (values) => ({ ...values, start: values.start.toISOString(), end: values.end.toISOString() }),
     onSubmit: async (input) => {
       await changeAgenda({ action: 'save_entry', ...input }, t('agenda.entry.saved'));
@@ -34,6 +39,8 @@ export function EntrySheet({ entry, onClose, onSaved }: EntrySheetProps): ReactE
       onClose();
     },
   });
+  const stored = entries.find((one) => one.id === id);
+  useStoredValues(form, stored ? valuesOf(stored) : null, ['start', 'end']);
   const removal = useDecision(
     {
       title: t(`agenda.${kind}.removeTitle`),
@@ -81,7 +88,7 @@ export function EntrySheet({ entry, onClose, onSaved }: EntrySheetProps): ReactE
           />
         </>
       )}
-      {entries.some((stored) => stored.id === id) && (
+      {stored && (
         <Button small variant="dangerTinted" icon="trash-2" label={t('agenda.entry.remove')} {...removal} />
       )}
     </FormSheet>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/forms/useAction';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useSeemsFree } from '@/hooks/visits/useDiary';
 import { haptics } from '@/lib/device/haptics';
 import { callServer } from '@/lib/server/callServer';
 import type { ServiceRequest } from '@/types/request';
@@ -35,8 +36,10 @@ export function ConfirmCard({
   const { id: requestId, windowStart: at, householdName: name } = request;
   const { t } = useTranslation();
   const time = useFormat().moment(at).toLowerCase();
+  const seemsFree = useSeemsFree();
   const confirm = useAction(async () => {
-    await callServer('answerRequest', { requestId, answer: 'confirm', at: at.toISOString() });
+    const onlyIfFree = seemsFree(requestId, at.toISOString());
+    await callServer('answerRequest', { requestId, answer: 'confirm', at: at.toISOString(), onlyIfFree });
     haptics.success();
   });
 

@@ -36,10 +36,11 @@ export function JobApplication(props: JobApplicationProps): ReactElement {
   // Held here, so that what was typed stays when the request changes behind the sheet.
   const [isApplying, setIsApplying] = useState(false);
   const { request } = props;
-  const earlier = useEarlierApplications(request)?.find((one) => isCounted(one) && !hasFailed(one));
+  const sentBefore = useEarlierApplications(request);
+  const earlier = sentBefore?.find((one) => isCounted(one) && !hasFailed(one));
   return (
     <>
-      <Standing {...props} earlier={earlier} onApply={() => setIsApplying(true)} />
+      <Standing {...props} sentBefore={sentBefore} earlier={earlier} onApply={() => setIsApplying(true)} />
       {isApplying && (
         <ApplySheet
           requestId={request.id}
@@ -52,13 +53,15 @@ export function JobApplication(props: JobApplicationProps): ReactElement {
   );
 }
 
-function Standing(props: JobApplicationProps & { earlier?: Terms; onApply(): void }): ReactElement {
-  const { request, profile, application, earlier, onApply } = props;
+function Standing(
+  props: JobApplicationProps & { sentBefore?: Application[]; earlier?: Terms; onApply(): void },
+): ReactElement {
+  const { request, profile, application, sentBefore, earlier, onApply } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isBlocked = useBlockedIds().has(request.householdId ?? '');
-  const refusal = obstacleToApplying(request, { profile, isBlocked }, useNow());
+  const refusal = obstacleToApplying(request, { profile, isBlocked, earlier: sentBefore }, useNow());
 
   if (application.data) {
     return (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { obstacleTo } from '@/domain/lifecycle/table';
 import { askToDiscard } from '@/hooks/forms/useUnsavedGuard';
+import { useArrivingPhotos } from '@/hooks/requests/useArrivingPhotos';
 import { useIsPosted } from '@/hooks/requests/useOwnRequests';
 import { useDraftOpener, type DraftOrigin, type OpenedDraft } from '@/hooks/requests/useRequestDraft';
 import { useRequestForm } from '@/hooks/requests/useRequestForm';
@@ -44,6 +45,7 @@ function DraftForm({ open, original, onSaved, onDiscarded }: DraftFormProps): Re
     if (edited) showToast(t('requests.form.saved'));
     onSaved(requestId);
   });
+  useArrivingPhotos(form, edited?.photoKeys);
   const isPosted = useIsPosted(isResumed && !edited ? form.values.id : null) && !form.isSubmitting;
   const obstacle = edited && obstacleTo('edit', { request: edited, application: null }, 'household', now);
 

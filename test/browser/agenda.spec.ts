@@ -89,6 +89,13 @@ test('an appointment and time off move the suggested time, and open offline', as
   await expect(cards(page)).toHaveText([/^09:30Kitchen tapOwn appointment/]);
   await expect(button(page, 'Technicians')).toHaveCount(0);
 
+  // What another device adds to an open entry is not saved over.
+  await cards(page).getByText('Kitchen tap').click();
+  const agenda = agendaOf(installer);
+  await agenda.save({ ...(await agenda.stored()).entries.at(-1), address: 'Str. Morii 7' });
+  await expect(input(page, 'Address')).toHaveValue('Str. Morii 7');
+  await button(page, 'Close').click();
+
   await openTab(page, 'Jobs');
   await page.getByTestId('job-card').click();
   await expect(button(page, /^Send now: (?!Tomorrow).*11:30$/)).toBeVisible();

@@ -132,7 +132,9 @@ test('a call becomes a job, which is confirmed in one tap and reviewed', async (
 
   const phone = await openApp(installer, { path: '/inbox' });
   await inView(phone, 'alert').getByText('Confirm a visit').click();
+  const sent = phone.waitForRequest('**/answerRequest');
   await button(phone, /^Confirm: .*09:00$/).click();
+  expect((await sent).postDataJSON().data.onlyIfFree).toBe(true);
   await shows(phone, /Str. Morii nr. 2/);
 
   const [{ id: requestId }] = await storedRequests();

@@ -1,8 +1,9 @@
 import type { Page, Route } from '@playwright/test';
+import { table } from '@/functions/src/platform/collections';
 import { en } from '@/locales/en';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import { jobIn } from '../support/jobStates';
-import { plainPicture, storedKeysOf } from '../support/pictures';
+import { addUpload, plainPicture, storedKeysOf } from '../support/pictures';
 import { button, input, inView, openTab, shows } from './support/controls';
 import { chooseFromGallery, openNewRequest, photoFile, UPLOAD_URL } from './support/photos';
 import { fillRequest, storedRequests } from './support/requests';
@@ -64,6 +65,21 @@ test('a post need not wait for its photos, which follow even after a restart', a
     .poll(async () => (await storedRequests()).map(({ photoKeys }) => photoKeys.length))
     .toEqual([1]);
   await expect(page.getByText(en.outbox.following)).toBeHidden();
+});
+
+test('a photo that follows from another device outlasts an edit that was open meanwhile', async ({
+  openApp,
+}) => {
+  const household = await addUser();
+  const { id } = await addRequest(household);
+  const page = await openApp(household, { path: `/requests/${id}` });
+  await button(page, 'Edit').click();
+  await input(page, 'Title').fill('Edited meanwhile');
+  const photoKeys = [await addUpload(household)];
+  await table('requests').doc(id).update({ photoKeys });
+  await shows(page, '1 of 6');
+  await button(page, 'Save').click();
+  await expect.poll(storedRequests).toMatchObject([{ title: 'Edited meanwhile', photoKeys }]);
 });
 
 test('fault: photos that were not ready when the app closed are named and removed', async ({ openApp }) => {
