@@ -20,12 +20,12 @@ const rename = transactionCall(
 const attempt = (user, data, path = '/') =>
   refusalOf(rename.run({ data, auth: { uid: user.id, token: { role: user.role } }, rawRequest: { path } }));
 
-async function post(path: string) {
+async function post(path: string, data = {}) {
   const headers = { 'content-type': 'application/json' };
   const response = await fetch(`${process.env.FUNCTIONS_URL}/${path}`, {
     method: 'POST',
     headers,
-    body: '{"data":{}}',
+    body: JSON.stringify({ data }),
   });
   return response.json();
 }
@@ -63,6 +63,14 @@ test('at its address, a call that shares a function answers, refuses and wakes l
   }
   for (const path of ['calls', 'calls/postRequest', 'calls/constructor'])
     expect((await post(path)).error.status).toBe('NOT_FOUND');
+});
+
+test('a value that Firebase cannot decode is bad input, while a text may name its key', async () => {
+  for (const path of ['listJobs', 'postRequest'].map(callPath)) {
+    for (const data of [{ '@type': 'x' }, { title: [{ '@type': 'x' }] }])
+      expect((await post(path, data)).error.status).toBe('INVALID_ARGUMENT');
+    expect((await post(path, { title: '{"@type":"x"}' })).error.details.reason).toBe('signed_out');
+  }
 });
 
 test('only a call with a function of its own can be defined with a runtime', () => {

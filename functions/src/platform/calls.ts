@@ -1,10 +1,4 @@
-import {
-  HttpsError,
-  onCall,
-  type CallableFunction,
-  type CallableOptions,
-  type CallableRequest,
-} from 'firebase-functions/https';
+import { HttpsError, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
 import type { Schema } from 'yup';
 import { WAKE_SUFFIX } from '@/constants/calls';
 import type { CallName, CallResult } from '@/types/calls';
@@ -15,12 +9,11 @@ import { table } from './collections';
 import { connectToFirestore } from './firebase';
 import { cleanInput, refuseUnusable } from './input';
 import { logFailure } from './log';
+import { onPlainCall, type Callable } from './onPlainCall';
 import { refusal } from './refusal';
 import { RUNTIME } from './runtime';
 import { isSessionOf, type Claims } from './session';
 import { Work } from './work';
-
-type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 /** An adapter may add calls that the app's own source does not know. */
 type ResultOf<Name> = Name extends CallName ? CallResult<Name> : unknown;
@@ -49,7 +42,7 @@ function guarded(
     throw new Error(
       `${name} sets a runtime, so it needs a function of its own. Take it out of SHARED_CALLS.`,
     );
-  return onCall({ ...RUNTIME, ...runtime }, async (request) => {
+  return onPlainCall({ ...RUNTIME, ...runtime }, async (request) => {
     try {
       if (request.rawRequest?.path?.endsWith(WAKE_SUFFIX)) {
         warmUp?.();
