@@ -29,7 +29,7 @@ export type Stack = {
 export const LOOPBACK = '127.0.0.1';
 
 /** Holds the stack's built functions, data and logs. */
-export function folderOf({ projectId }: Stack): string {
+export function folderOf({ projectId }: { projectId: string }): string {
   return path.join(ROOT, '.run', projectId);
 }
 
