@@ -21,10 +21,10 @@ export function RestrictedScreen(): ReactElement {
   return (
     <Column grow style={{ paddingBottom: bottom }}>
       <ScrollBody>
+        <SafetyLink />
         {suspension && (
           <Explanation action="suspend" kind="account" reason={suspension.reason} createdAt={suspension.at} />
         )}
-        <SafetyLink />
         <AccountExits />
         <Text variant="meta" centred>
           {t('moderation.notice.outlives')}

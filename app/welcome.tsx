@@ -13,26 +13,30 @@ import { ScreenToast } from '@/components/ui/overlays/Toast';
 import { Text } from '@/components/ui/Text';
 import { APP_NAME } from '@/constants/app';
 import { SPACE } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <LinearGradient colors={[colors.accentTint, colors.page]} locations={[0, 0.5]} style={styles.fill}>
       <SafeAreaView style={styles.fill}>
         <AboveKeyboard>
           <ScrollBody>
             <Column gap="lg" style={styles.column}>
-              <Column centred gap="sm" style={styles.brand}>
-                <Logo size={80} />
-                <Text variant="brand" heading={1} centred>
+              <Column centred gap="sm" style={!isCramped && styles.brand}>
+                {!isCramped && <Logo size={80} />}
+                <Text variant="brand" heading={1} centred maxFontSizeMultiplier={1.2}>
                   {APP_NAME}
                 </Text>
-                <Text variant="input" color="onQuiet" centred>
-                  {t('account.tagline')}
-                </Text>
+                {!isCramped && (
+                  <Text variant="input" color="onQuiet" centred>
+                    {t('account.tagline')}
+                  </Text>
+                )}
               </Column>
               <SignInCard />
               <SafetyLink />

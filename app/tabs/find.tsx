@@ -115,14 +115,14 @@ function Results(props: ResultsProps): ReactElement {
           <>
             {header}
             <AfterCall />
-            {isCramped && <NewRequestButton strong={hasRows} />}
+            {isCramped && hasRows && <NewRequestButton strong />}
           </>
         }
         footer={
           <>
             {furtherAway}
             {hasRows && <RankingHelp />}
-            {!isCramped && <View style={styles.underButton} />}
+            {isCramped ? !hasRows && <NewRequestButton /> : <View style={styles.underButton} />}
           </>
         }
         empty={empty}

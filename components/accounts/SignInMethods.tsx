@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatIdentifier, identifierKind, identifiersOf } from '@/domain/accounts/identifiers';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { settings } from '@/lib/settings';
 import type { IdentifierKind } from '@/types/user';
 import { Button } from '../ui/Button';
@@ -21,6 +22,7 @@ const ICONS = { provedPhone: 'smartphone', email: 'mail' } as const;
 export function SignInMethods(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
+  const isCramped = useIsCramped();
   const [adding, setAdding] = useState<IdentifierKind | null>(null);
   const [changing, setChanging] = useState<IdentifierKind | 'confirm' | null>(null);
   const [confirm, close] = [(): void => setChanging('confirm'), (): void => setChanging(null)];
@@ -28,11 +30,11 @@ export function SignInMethods(): ReactElement {
   return (
     <Card title={t('account.methods.title')}>
       {identifiersOf(account).map((identifier) => (
-        <Row key={identifier} gap="md">
+        <Row key={identifier} wrap={isCramped} gap="md">
           <Ornament>
             <Icon name={ICONS[identifierKind(identifier)]} color="muted" />
           </Ornament>
-          <Column grow>
+          <Column grow={!isCramped}>
             <Text color="heading">{formatIdentifier(identifier)}</Text>
           </Column>
           {!account.pendingChange && offered.includes(identifierKind(identifier)) && (

@@ -56,7 +56,7 @@ export function AssignSheet({ booking, contact, onClose }: AssignSheetProps): Re
   return (
     <Sheet title={t('agenda.assign.title')} onClose={onClose} actions={send}>
       <Column gap="xs">
-        <Text variant="label" color="heading">
+        <Text variant="label" color="heading" numberOfLines={2}>
           {[time && format.moment(time), booking.request.title].filter(Boolean).join(' · ')}
         </Text>
         <Text>{t('agenda.assign.hint')}</Text>

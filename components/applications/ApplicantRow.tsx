@@ -32,7 +32,9 @@ export function ApplicantRow({ application, detail }: ApplicantRowProps): ReactE
             <Avatar name={name} photoKey={installer.photoKey} size={44} />
           </Ornament>
           <Column gap="none" style={styles.words}>
-            <Text variant="section">{name}</Text>
+            <Text variant="section" numberOfLines={2}>
+              {name}
+            </Text>
             <Text variant="meta">{detail}</Text>
           </Column>
         </Row>

@@ -6,6 +6,7 @@ import { MAX_FONT_SCALE, SPACE } from '@/constants/theme';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useWriting } from '@/hooks/conversations/useWriting';
 import { usePhotoPicking } from '@/hooks/photos/usePhotoPicking';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { arePhotosAvailable } from '@/lib/photos/sources';
 import { describeError } from '@/lib/server/errors';
@@ -36,6 +37,7 @@ export function Composer({ conversationId, phrases, obstacle }: ComposerProps): 
   const { t } = useTranslation();
   const { role } = useAccount();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const field = useFieldStyles();
   const { draft, problem, change, sendDraft, sendPhrase } = useWriting(conversationId);
   const photos = {
@@ -108,7 +110,7 @@ export function Composer({ conversationId, phrases, obstacle }: ComposerProps): 
             numberOfLines={Math.min(lines, MAX_LINES)}
             aria-label={t('conversations.write')}
             aria-invalid={Boolean(problem)}
-            placeholder={t('conversations.write')}
+            placeholder={t(isCramped ? 'conversations.open' : 'conversations.write')}
             placeholderTextColor={colors.muted}
             {...fontScaleLimit(MAX_FONT_SCALE.input)}
             value={draft.text}

@@ -8,6 +8,7 @@ import { useAccount } from '@/hooks/accounts/useAccount';
 import { usePriceLine } from '@/hooks/applications/useEstimateText';
 import { useAcceptApplication } from '@/hooks/requests/useRequestActions';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { useNow } from '@/hooks/ui/useNow';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import type { Application } from '@/types/application';
@@ -16,6 +17,9 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** The bar does not scroll, so it must leave the messages their room. A tap on it opens the whole. */
+const BRIEF = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 /** Stays above the messages: the job, its terms, and the one step that moves it on. */
 export function TermsBar({ job }: { job: Job }): ReactElement {
@@ -27,6 +31,7 @@ export function TermsBar({ job }: { job: Job }): ReactElement {
   const format = useFormat();
   const priceLine = usePriceLine();
   const now = useNow();
+  const isCramped = useIsCramped();
   const [isApplying, setIsApplying] = useState(false);
   const time = application && (application.visit ? application.visit.at : application.proposedAt);
   const when = application ? time && format.moment(time) : format.window(request);
@@ -38,12 +43,14 @@ export function TermsBar({ job }: { job: Job }): ReactElement {
     );
 
   return (
-    <Row testID="terms" style={styles.bar}>
-      <Touchable style={styles.words} onPress={openJob}>
-        <Text variant="label" color="heading">
+    <Row wrap gap="xs" testID="terms" style={styles.bar}>
+      <Touchable style={[styles.words, isCramped && styles.ownLine]} onPress={openJob}>
+        <Text variant="label" color="heading" {...BRIEF}>
           {application ? priceLine(application) : request.title}
         </Text>
-        <Text variant="meta">{[when, application && request.title].filter(Boolean).join(' · ')}</Text>
+        <Text variant="meta" {...BRIEF} numberOfLines={1}>
+          {[when, application && request.title].filter(Boolean).join(' · ')}
+        </Text>
       </Touchable>
       {application && may('accept', job, role, now) && <AcceptButton application={application} />}
       {may(application ? 'revise' : 'apply', job, role, now) && (
@@ -87,4 +94,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   words: { flex: 1 },
+  ownLine: { minWidth: '100%' },
 }));

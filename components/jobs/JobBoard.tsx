@@ -29,7 +29,7 @@ export function JobBoard({ profile }: { profile: InstallerProfile }): ReactEleme
       <TabTitle title={t('tabs.Jobs')} action={<ViewToggle value={view} onChange={setView} />} />
       <JobFilterBar area={profile} value={filters} onChange={setFilters} />
       <InactiveNotice range={profile} />
-      <UnreachableNotice />
+      {view === 'list' && <UnreachableNotice />}
     </>
   );
 

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useNow } from '@/hooks/ui/useNow';
 import type { Point } from '@/types/place';
 import { RequestAdditions } from '../requests/RequestAdditions';
+import { LongText } from '../ui/LongText';
 import { JobActivity, JobPills, JobWhereabouts } from './JobFacts';
 
 type JobSummaryProps = Job & { base: Point };
@@ -36,7 +37,7 @@ export function JobSummary({ request, application, base }: JobSummaryProps): Rea
         <IconLine icon="clock" text={format.window(request)} />
         {householdName !== '' && <IconLine icon="user" text={householdName} />}
       </Column>
-      {description !== '' && <Text selectable>{description}</Text>}
+      <LongText text={description} />
       <RequestAdditions request={request} />
       {seesPhotos && photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
       <JobActivity request={request} />

@@ -31,10 +31,10 @@ export function InactiveRangeFields({ from, until }: Record<'from' | 'until', Da
     : undefined;
   return (
     <>
-      <Text>{t('profile.inactivity.explanation')}</Text>
       <DayField label={t('profile.inactivity.from')} {...from} />
       <DayField label={t('profile.inactivity.until')} hint={backOn} {...until} />
       <PauseWarning range={{ inactiveFrom: from.value, inactiveUntil: until.value }} />
+      <Text>{t('profile.inactivity.explanation')}</Text>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { themedStyles } from '@/hooks/ui/useTheme';
 
 const ICONS = { gas: 'wind', monoxide: 'alert-octagon', fire: 'zap', flood: 'droplet' } as const;
@@ -14,6 +15,9 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, signs, steps } = t(`safety.hazards.${hazard}`, { returnObjects: true });
+  // With very large text, the first step must still be whole on the first screen.
+  const isCramped = useIsCramped();
+  const signsText = <Text variant="meta">{signs}</Text>;
   return (
     <Card gap="sm" testID={`hazard-${hazard}`}>
       <Row>
@@ -24,7 +28,7 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
           {title}
         </Text>
       </Row>
-      <Text variant="meta">{signs}</Text>
+      {!isCramped && signsText}
       <Column role="list" gap="sm">
         {steps.map((step, index) => (
           <Row key={step} role="listitem" accessible top>
@@ -37,6 +41,7 @@ export function HazardCard({ hazard }: { hazard: keyof typeof ICONS }): ReactEle
           </Row>
         ))}
       </Column>
+      {isCramped && signsText}
     </Card>
   );
 }

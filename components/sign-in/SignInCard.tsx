@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { formatIdentifier } from '@/domain/accounts/identifiers';
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useSignIn } from '@/hooks/accounts/useSignIn';
+import { useIsCramped } from '@/hooks/ui/useIsCramped';
 import { setLanguage, useLanguage } from '@/lib/accounts/language';
 import { settings } from '@/lib/settings';
 import { CodeForm } from './CodeForm';
@@ -17,11 +18,12 @@ import { SignUpForm } from './SignUpForm';
 export function SignInCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCramped = useIsCramped();
   const { step, identifier, code, lapsed, awaitCode, startOver, verify } = useSignIn();
   useAndroidBack(step === 'code' ? startOver : null);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCramped && styles.cramped]}>
       <Text variant="detailTitle" color="primary" heading={2} centred aria-live="polite">
         {t(`account.${step}.title`)}
       </Text>
@@ -57,4 +59,5 @@ export function SignInCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 20, paddingBottom: SPACE.sm, borderRadius: RADIUS.signIn },
+  cramped: { paddingHorizontal: SPACE.sm },
 });

@@ -15,7 +15,9 @@ export function LongText({ text }: { text: string }): ReactElement | null {
   const isFolded = !isOpen && text.length > FOLDED.overCharacters;
   return (
     <Column gap="none">
-      <Text numberOfLines={isFolded ? FOLDED.lines : undefined}>{text}</Text>
+      <Text selectable={!isFolded} numberOfLines={isFolded ? FOLDED.lines : undefined}>
+        {text}
+      </Text>
       {isFolded && (
         <Button
           variant="link"

@@ -39,7 +39,9 @@ export function InstallerVisit({ request, booking }: InstallerVisitProps): React
       </Ornament>
       <Column grow gap="none">
         <Text variant="section">{name}</Text>
-        <Text variant="meta">{[booking.request.title, priceLine(booking)].filter(Boolean).join(' · ')}</Text>
+        <Text variant="meta" numberOfLines={3}>
+          {[priceLine(booking), booking.request.title].filter(Boolean).join(' · ')}
+        </Text>
       </Column>
     </Row>
   );

@@ -15,8 +15,8 @@ export function useVisitDecision(
     {
       title: t(`visits.questions.${step}.title`),
       message: compact([
-        t(`visits.questions.${step}.message`, { days: CLOSING_DAYS.afterDone }),
         step === 'cannot_come' && visit.at && t('visits.countsAsMissed'),
+        t(`visits.questions.${step}.message`, { days: CLOSING_DAYS.afterDone }),
       ]).join('\n\n'),
       confirmLabel: t(`visits.questions.${step}.confirm`),
       cancelLabel: t(`visits.questions.${step}.keep`),

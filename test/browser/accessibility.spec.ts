@@ -48,6 +48,20 @@ function overflowingTexts(page: Page) {
   );
 }
 
+/** Bars that do not scroll can push a control off the screen for good. */
+function controlsOutOfReach(page: Page) {
+  return page.locator('button, textarea, input').evaluateAll((controls) =>
+    controls
+      .filter((control) => {
+        if (control.getBoundingClientRect().bottom <= innerHeight + 1) return false;
+        for (let holder = control.parentElement; holder; holder = holder.parentElement)
+          if (getComputedStyle(holder).overflowY === 'auto') return false;
+        return true;
+      })
+      .map((control) => `out of reach: ${control.ariaLabel ?? control.textContent}`),
+  );
+}
+
 async function focusEscapes(page: Page) {
   const dialog = page.getByRole('dialog');
   if (!(await dialog.isVisible())) return [];
@@ -82,7 +96,7 @@ for (const tour of TOURS) {
       const problems = [await violations(page, 'dark'), await violations(page, 'light')];
       problems.push(await smallTargets(page), await focusEscapes(page));
       await showOn(page, DISPLAYS['large-text']);
-      problems.push(await overflowingTexts(page));
+      problems.push(await overflowingTexts(page), await controlsOutOfReach(page));
       await showOn(page, DISPLAYS.phone);
       expect.soft(problems.flat(), name).toEqual([]);
     }

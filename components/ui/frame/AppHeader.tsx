@@ -47,7 +47,7 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
   );
   return (
     <Bar back={back} action={action}>
-      <Text variant="cardTitle" heading={1} centred maxFontSizeMultiplier={1.2}>
+      <Text variant="cardTitle" heading={1} centred numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
     </Bar>

@@ -45,7 +45,9 @@ export function GroupedList<T>({
       >
         <Row>
           <Row grow>
-            <Text variant="cardTitle">{title}</Text>
+            <Text variant="cardTitle" maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
             <Pill tone={tone} label={String(rows.length)} />
           </Row>
           <Icon name={collapsed[title] ? 'chevron-down' : 'chevron-up'} color="muted" />

@@ -12,6 +12,7 @@ import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
+import { Ornament } from '../Ornament';
 import { Text } from '../Text';
 
 export type EmptyStateProps = { icon: IconName; title: string; message?: string; action?: ReactNode };
@@ -59,9 +60,11 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <Column centred aria-live="polite" style={styles.empty}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} color="accent" />
-      </View>
+      <Ornament>
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} color="accent" />
+        </View>
+      </Ornament>
       <Text variant="section" heading={heading} centred>
         {title}
       </Text>

@@ -40,7 +40,7 @@ export const BASE_STYLE = `
 body { max-width: ${COLUMN_WIDTH}px; margin: auto; padding: 0 12px; font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere }
 .brand { display: flex; align-items: center; justify-content: center; gap: 8px; padding: 12px 0; font-size: 1.125rem; font-weight: 800 }
 .card { margin-bottom: 12px; padding: 16px; border-radius: ${RADIUS.card}px; box-shadow: ${SHADOW} }
-h1 { margin: 0; font-size: 1.375rem; font-weight: 800; line-height: 1.25 }
+h1 { margin: 0; font-size: min(1.375rem, 8vw); font-weight: 800; line-height: 1.25 }
 footer { padding-bottom: 16px; font-size: 0.8125rem; text-align: center }
 .pill { display: inline-block; margin: 0 6px 8px 0; padding: 2px 10px; border-radius: ${RADIUS.round}px; font-size: 0.75rem; font-weight: 700 }
 .photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px; margin-top: 12px }

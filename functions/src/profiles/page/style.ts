@@ -37,7 +37,7 @@ img.logo { width: auto; min-width: 84px; max-width: 240px; aspect-ratio: auto; o
 
 export const SHEET_STYLE = `
 main { text-align: center }
-h1 { font-size: 2rem }
+h1 { font-size: min(2rem, 8vw) }
 p { margin: 8px 0 }
 .code svg { display: block; width: 100%; max-width: 11cm; margin: 8px auto; border-radius: ${RADIUS.card}px }
 .large { font-size: 1.5rem; font-weight: 800; line-height: 1.25 }
