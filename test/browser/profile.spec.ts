@@ -40,7 +40,7 @@ test('a new installer is led through the set-up, then previews and edits the pro
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByTestId('profile-header')).toContainText(/Termo Ardeal SRL.*New.*Emergencies/);
   await page.getByRole('button', { name: 'Preview' }).click();
-  for (const fact of ['ISCIR (declared)', 'RO18547290', 'Cluj-Napoca, 35 km'])
+  for (const fact of ['ISCIR (declared)', 'RO18547290', /^Works up to 35\skm from Cluj-Napoca/])
     await expect(page.getByText(fact, { exact: true })).toBeVisible();
   await expect(page.getByTestId('schedule-day')).toContainText([
     'Thursday08:00–18:00',

@@ -47,10 +47,20 @@ function allShown(target) {
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 
+/** Looking on every frame would take processor time from the app that is being timed. */
+function nextChange() {
+  return new Promise((resolve) => {
+    const changes = new MutationObserver(() => resolve(changes.disconnect()));
+    changes.observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
+    setTimeout(resolve, 1000);
+  });
+}
+
 async function shown(target) {
   const deadline = performance.now() + 60_000;
   while (allShown(target).length === 0) {
     if (performance.now() > deadline) throw new Error(`"${target}" did not appear on ${location.pathname}.`);
+    await nextChange();
     await nextFrame();
   }
   return allShown(target);
