@@ -40,8 +40,8 @@ export function App(): ReactElement | null {
 
   useEffect(() => syncConnection(), []);
   useEffect(() => (isRestored ? onceServerAllowed(syncAccount) : undefined), [isRestored]);
-  useEffect(() => onceServerAllowed(syncRelease), []);
-  useEffect(() => onceServerAllowed(syncClock), []);
+  useEffect(() => afterFirstScreen(syncRelease), []);
+  useEffect(() => afterFirstScreen(syncClock), []);
   useEffect(() => afterFirstScreen(startCrashReports), []);
   // The navigator allows it sooner than this, unless the app starts in the background and draws nothing.
   useEffect(() => afterFirstScreen(allowServer), []);

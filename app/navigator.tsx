@@ -2,7 +2,6 @@ import {
   DefaultTheme,
   getStateFromPath,
   NavigationContainer,
-  useNavigationContainerRef,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -15,7 +14,7 @@ import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { allowServer } from '@/lib/server/gate';
 import { useIsOutdated } from '@/lib/server/release';
-import { afterPaint, firstScreenServed } from '@/lib/ui/firstScreen';
+import { afterPaint, screenDrawn } from '@/lib/ui/firstScreen';
 import { showToast } from '@/lib/ui/toast';
 import { i18n } from '@/locales';
 import type { StackRoutes } from '@/types/navigation';
@@ -49,8 +48,6 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** A pushed screen draws its own header, with its title. */
 const WITH_WORDMARK = { headerShown: true, header: (): ReactElement => <AppHeader /> };
-
-const FIRST_SCREENS: unknown[] = ['Tabs', 'Find', 'Jobs'];
 
 /** The screens that only one role has, below. */
 const ROLE_OF_SCREEN: Partial<Record<string, Role>> = {
@@ -98,17 +95,12 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
   const [initialState] = useState(
     () => getStateFromPath(openingPath, linking.config) ?? { routes: [{ name: home }] },
   );
-  const navigation = useNavigationContainerRef();
-  const noteScreen = (): void => {
-    if (account && !FIRST_SCREENS.includes(navigation.getCurrentRoute()?.name)) firstScreenServed();
-  };
   const isOutdated = useIsOutdated();
   // A suspended account, like an outdated app, keeps only the explanation and the pages that anyone may read.
   const member = isOutdated || account?.suspension ? null : account;
 
   return (
     <NavigationContainer
-      ref={navigation}
       theme={theme}
       linking={linking}
       initialState={initialState}
@@ -117,9 +109,9 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
         turnsAway(account, openingPath);
         hide();
         afterPaint(allowServer);
-        noteScreen();
+        screenDrawn();
       }}
-      onStateChange={noteScreen}
+
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <BellContext value={member && <InboxBell />}>

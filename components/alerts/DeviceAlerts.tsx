@@ -10,7 +10,7 @@ import { setReminders } from '@/lib/alerts/reminders';
 import { tray } from '@/lib/alerts/tray';
 import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
-import { onceServerAllowed } from '@/lib/server/gate';
+import { afterFirstScreen } from '@/lib/ui/firstScreen';
 import type { PushAlert } from '@/types/alert';
 import { AfterFirstScreen } from '../storage/FirstScreen';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
@@ -32,10 +32,10 @@ export function DeviceAlerts(): ReactElement | null {
   });
 
   useEffect(() => tray.onTap((link) => void open(link)), []);
-  useEffect(() => onceServerAllowed(() => pushGateway?.onReceive((alert) => show(alert))), []);
+  useEffect(() => afterFirstScreen(() => pushGateway?.onReceive((alert) => show(alert))), []);
   // Even with push turned off, so that the token is taken from whoever used this phone before.
   useEffect(() => {
-    return isAllowed && isOnline ? onceServerAllowed(() => void registerDevice(id)) : undefined;
+    return isAllowed && isOnline ? afterFirstScreen(() => void registerDevice(id)) : undefined;
   }, [id, isAllowed, isOnline]);
   useEffect(() => {
     if (!alerts.push) setReminders([]);

@@ -8,13 +8,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MAX_BELL_COUNT } from '@/constants/alerts';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useUnread } from '@/hooks/alerts/useInbox';
+import { useIsAfterFirstScreen } from '@/hooks/ui/useIsAfterFirstScreen';
 import { themedStyles } from '@/hooks/ui/useTheme';
 
 export function InboxBell(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useUnread().length;
+  const count = useUnread({ enabled: useIsAfterFirstScreen() }).length;
   const [shown, spoken] =
     count > MAX_BELL_COUNT
       ? [`${MAX_BELL_COUNT}+`, t('alerts.bell.many', { max: MAX_BELL_COUNT })]

@@ -1,6 +1,6 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useFindAhead } from '@/hooks/find/useFindAhead';
-import { afterFirstScreen } from '@/lib/ui/firstScreen';
+import { useIsAfterFirstScreen } from '@/hooks/ui/useIsAfterFirstScreen';
 
 /** So that Find's very first drawing has the saved rows. */
 export function OnceFindIsRemembered({ children }: { children: ReactNode }): ReactNode {
@@ -12,7 +12,5 @@ export function OnceFindIsRemembered({ children }: { children: ReactNode }): Rea
 }
 
 export function AfterFirstScreen({ children }: { children: ReactNode }): ReactNode {
-  const [isTime, setIsTime] = useState(false);
-  useEffect(() => afterFirstScreen(() => setIsTime(true)), []);
-  return isTime ? children : null;
+  return useIsAfterFirstScreen() ? children : null;
 }

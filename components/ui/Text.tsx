@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { MAX_FONT_SCALE, TYPE, type ColorName } from '@/constants/theme';
@@ -16,9 +17,10 @@ type TextProps = NativeTextProps & {
 
 const QUIETER_COLORS: Partial<Record<Variant, ColorName>> = { body: 'body', label: 'body', meta: 'muted' };
 
+const inkOf = memoize((color: string) => StyleSheet.create({ ink: { color } }).ink);
+
 export function Text({ variant = 'body', color, centred, heading, style, ...rest }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const ink = { color: colors[color ?? QUIETER_COLORS[variant] ?? 'heading'] };
+  const ink = inkOf(useTheme().colors[color ?? QUIETER_COLORS[variant] ?? 'heading']);
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}

@@ -1,8 +1,9 @@
 import type { Place, Point } from '@/types/place';
 import { CAPITAL_ID } from './areas';
-import { allPlaces, knownPlace, sizeOf } from './bundle';
+import { knownPlace, sizeOf } from './bundle';
 import { BUCHAREST } from './counties';
 import { exactKm } from './distance';
+import { placeOfRow, placeRows } from './rows';
 import { townKey } from './towns';
 
 const TOWNS_OFFERED = 3;
@@ -16,10 +17,12 @@ const NEAR_DEGREES = 0.5;
 const TOWN_REACH_KM = 12;
 
 function byLikelihood(point: Point): Place[] {
-  const near = allPlaces().filter(
-    ({ lat, lng }) => Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
+  const near = placeRows().filter(
+    ({ 4: lat, 5: lng }) =>
+      Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
   );
-  return (near.length > 0 ? near : allPlaces())
+  return (near.length > 0 ? near : placeRows())
+    .map(placeOfRow)
     .map((place) => ({ place, remoteness: exactKm(point, place) / sizeOf(place) ** SIZE_POWER }))
     .sort((a, b) => a.remoteness - b.remoteness)
     .map(({ place }) => place);

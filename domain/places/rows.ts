@@ -8,9 +8,8 @@ export function placeOfRow(row: PlaceRow): SearchablePlace {
   return { id, name, county, commune, lat, lng, population, keys, isUrban: isUrban === 1 };
 }
 
+/** Read on first use, not before the first screen. */
+export const placeRows = once(() => require('@/assets/places/localities.json') as PlaceRow[]);
+
 /** Every bundled locality, in alphabetical order. */
-export const allPlaces = once((): SearchablePlace[] => {
-  // Read on first use, not before the first screen.
-  const rows = require('@/assets/places/localities.json') as PlaceRow[];
-  return rows.map(placeOfRow);
-});
+export const allPlaces = once(() => placeRows().map(placeOfRow));

@@ -29,10 +29,12 @@ export function useInbox(): Paged<Alert> {
 }
 
 /** The newest, up to just past `MAX_BELL_COUNT`. */
-export function useUnread(): Alert[] {
+export function useUnread({ enabled = true } = {}): Alert[] {
   const { id } = useAccount();
   const source = inPages('notifications', () => unreadOf(id), UNREAD_WATCHED);
-  return useList({ key: ['unreadAlerts'], source, keep: 'saved' }).data?.filter(({ read }) => !read) ?? [];
+  return (
+    useList({ key: ['unreadAlerts'], source, keep: 'saved', enabled }).data?.filter(({ read }) => !read) ?? []
+  );
 }
 
 /** Once the server has taken it. Only the inbox's first page would learn of it by itself. */

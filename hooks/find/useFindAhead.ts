@@ -13,7 +13,6 @@ import { blocksOf } from '../moderation/useBlocks';
 import { useRememberedOrigin } from '../places/useKnownOrigin';
 import { DEVICE_POSITION } from '../places/useOrigin';
 import { useRecentCalls } from '../requests/useRecentCalls';
-import { useFollowing } from '../storage/useList';
 import { useRememberedRadius, useRememberedTrades } from './useFindChoices';
 import { useLastSearch } from './useInstallerSearch';
 
@@ -43,12 +42,13 @@ export function useFindAhead(): { isRemembered: boolean; hasSearched: boolean } 
   ];
 
   const isFirstSearch = lastSearch === null;
-  useFollowing(blocksOf(id));
   useEffect(() => {
-    if (!isFirstSearch) return;
+    if (!isFirstSearch) return undefined;
     allowServer();
     // Find's own search reports a failure.
     fetchFirstSearch(queryClient, id).catch(noop);
+    // Firestore hands the answer on to Find's own listener.
+    return blocksOf(id).source.watchHead(noop, noop);
   }, [id, isFirstSearch, queryClient]);
 
   return {

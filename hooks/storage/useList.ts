@@ -48,24 +48,16 @@ function followerOf<Name extends Kind>(
   return follower;
 }
 
-/** Keeps a list current. Its changes draw nothing again. */
-export function useFollowing<Name extends Kind>(
-  options: ListOptions<Name>,
-): { follower: Follower; isFollowed: boolean } {
-  const follower = followerOf(useQueryClient(), options);
-  const isFollowed = useIsOnline() && options.enabled !== false;
-  useEffect(() => (isFollowed ? onceServerAllowed(follower.follow) : undefined), [follower, isFollowed]);
-  return { follower, isFollowed };
-}
-
 /** The one way to show documents: a live head and fetched history, drawn from the shared records. */
 export function useList<Name extends Kind>(options: ListOptions<Name>): Paged<RecordOf<Name>> {
-  const { key, source } = options;
-  const { follower, isFollowed } = useFollowing(options);
+  const { key, source, enabled = true } = options;
+  const follower = followerOf(useQueryClient(), options);
   const { isCurrent, isReadingMore, error } = useStore(follower.status);
   const { data: list } = useQuery<IdList>({ queryKey: [LIST_KEY, ...key], queryFn: skipToken });
   const records = useRecords(source.kind);
+  const isFollowed = useIsOnline() && enabled;
 
+  useEffect(() => (isFollowed ? onceServerAllowed(follower.follow) : undefined), [follower, isFollowed]);
   useEffect(() => showIfDenied(error), [error]);
   useCatchingUp(isFollowed && !isCurrent && !isDenied(error));
 

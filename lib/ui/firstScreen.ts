@@ -1,37 +1,51 @@
-import { onAccountLeft } from '../accounts/session';
+import { useSession } from '../accounts/session';
 
-/** Its rows may never come: there may be no position, or no signal. */
+/** Its rows may never come: there may be no signal, or nothing may be drawn. */
 const PATIENCE_MS = 5000;
 
 const waiting = new Set<() => void>();
 let isServed = false;
+let holds = 0;
 
-onAccountLeft(() => (isServed = false));
-
-function release(): void {
-  isServed = true;
-  waiting.forEach((start) => start());
-}
+useSession.subscribe(({ account }, before) => {
+  if (account?.id !== before.account?.id) isServed = false;
+});
 
 /** The next frame shows what has just been drawn, and the one after it is free again. */
 export function afterPaint(work: () => void): void {
   requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(work)));
 }
 
-/** The first screen has its rows, or the person has gone to another. */
-export function firstScreenServed(): void {
-  if (!isServed) afterPaint(release);
+/** The first screen is served once it is drawn with nothing in view still loading. */
+export function screenDrawn(): void {
+  if (isServed) return;
+  afterPaint(() => {
+    if (holds > 0) return;
+    isServed = true;
+    waiting.forEach((start) => start());
+  });
 }
 
-/** For work that would take the processor or the signal from the first screen. Returns the way to call it off. */
-export function afterFirstScreen(work: () => void): () => void {
+/** For what is loading. Returns the way to say that it no longer is. */
+export function holdFirstScreen(): () => void {
+  holds += 1;
+  return () => {
+    holds -= 1;
+    screenDrawn();
+  };
+}
+
+/** For work that would take the processor or the signal from the first screen. Returns the way to stop it. */
+export function afterFirstScreen(work: () => (() => void) | void): () => void {
+  let stop: ReturnType<typeof work>;
   const cancel = (): void => {
     clearTimeout(timer);
     waiting.delete(start);
+    stop?.();
   };
   const start = (): void => {
     cancel();
-    work();
+    stop = work();
   };
   const timer = setTimeout(start, isServed ? 0 : PATIENCE_MS);
   waiting.add(start);

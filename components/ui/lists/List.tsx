@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useIsOnline } from '@/lib/server/connection';
-import { firstScreenServed } from '@/lib/ui/firstScreen';
 import type { Loadable, Paged } from '@/types/loadable';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -30,11 +29,6 @@ export function List<T>({ source, keyOf, renderRow, empty, header, footer }: Lis
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasMore = isOnline && source.hasNextPage === true;
   const isOutdated = isOnline && source.data !== undefined && Boolean(source.error);
-
-  const hasAnswer = source.data !== undefined;
-  useEffect(() => {
-    if (hasAnswer) firstScreenServed();
-  }, [hasAnswer]);
 
   const refresh = async (): Promise<void> => {
     setIsRefreshing(true);

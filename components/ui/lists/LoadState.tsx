@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useAnnounced } from '@/hooks/ui/useAnnounced';
 import { themedStyles, useTheme } from '@/hooks/ui/useTheme';
 import { useIsOnline } from '@/lib/server/connection';
 import { describeError } from '@/lib/server/errors';
+import { holdFirstScreen } from '@/lib/ui/firstScreen';
 import type { Loadable } from '@/types/loadable';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -78,6 +80,7 @@ const Skeleton = memo(function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  useFocusEffect(holdFirstScreen);
   return (
     <Column>
       {[0, 1, 2].map((row) => (
