@@ -1,4 +1,9 @@
+import { FUNCTIONS_REGION } from '@/constants/app';
 import { SHARED_CALLS, SHARED_FUNCTION } from '@/constants/calls';
+
+export function deployedFunctionsUrl(projectId: string): string {
+  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
+}
 
 export function isSharedCall(name: string): name is (typeof SHARED_CALLS)[number] {
   return SHARED_CALLS.some((shared) => shared === name);

@@ -1,5 +1,4 @@
 import { string, ValidationError, type AnyObject, type ObjectSchema, type StringSchema } from 'yup';
-import { FUNCTIONS_REGION } from '../../constants/app';
 import type { Environment, Operator } from '../../types/settings';
 
 export function requiredSetting(): StringSchema<string> {
@@ -34,8 +33,4 @@ export function checkSettings<T extends AnyObject>(schema: ObjectSchema<T>, env:
     if (!ValidationError.isError(error)) throw error;
     throw new Error(`Check the settings (docs/settings.md):\n- ${error.errors.join('\n- ')}`);
   }
-}
-
-export function deployedFunctionsUrl(projectId: string): string {
-  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
 }

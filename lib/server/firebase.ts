@@ -3,7 +3,7 @@ import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/constants/app';
-import { deployedFunctionsUrl } from '@/domain/input/settings';
+import { deployedFunctionsUrl } from '@/utils/callPath';
 import { authPersistence } from '../accounts/authPersistence';
 import { settings } from '../settings';
 

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { deployedFunctionsUrl } from '@/domain/input/settings';
+import { deployedFunctionsUrl } from '@/utils/callPath';
 import { requireAdminCredentials } from '../credentials';
 import { ROOT } from '../gateways';
 import { listFunctions } from '../listFunctions';
