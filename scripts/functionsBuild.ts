@@ -40,6 +40,7 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     loader: { '.json': 'copy' },
     assetNames: '[name]',
     plugins: [onlyUsedModules],
+    logOverride: { 'ignored-bare-import': 'error' },
   };
 }
 

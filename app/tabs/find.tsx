@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
-import { memo, useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FurtherAway } from '@/components/find/FurtherAway';
@@ -20,10 +20,11 @@ import type { EmptyStateProps } from '@/components/ui/lists/LoadState';
 import { Text } from '@/components/ui/Text';
 import { PAGE_SIZE } from '@/constants/limits';
 import { SHADOW, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { furtherFilters } from '@/domain/find/search';
 import { useFindChoices } from '@/hooks/find/useFindChoices';
-import { useFurtherInstallers } from '@/hooks/find/useFurtherInstallers';
 import { useInstallerSearch } from '@/hooks/find/useInstallerSearch';
 import { useIsCramped } from '@/hooks/ui/useIsCramped';
+import { useIsOnline } from '@/lib/server/connection';
 import type { Origin } from '@/types/search';
 
 const PAGE_SIZES: Record<ResultsView, number> = { list: PAGE_SIZE, map: 100 };
@@ -70,12 +71,15 @@ function Results(props: ResultsProps): ReactElement {
   const isCramped = useIsCramped();
   const [showsFurther, setShowsFurther] = useState(false);
   const results = useInstallerSearch(origin, filters, PAGE_SIZES[view]);
-  const further = useFurtherInstallers(origin, filters, results.isWhole);
+  const further = useMemo(() => furtherFilters(filters), [filters]);
+  // Only then are those further away looked for, so a search in a city reads nothing for them.
+  const hasRunOut = !useIsOnline() || results.isWhole;
   const context = { sought: filters.categories, home, isOriginExact: origin.source !== 'centre' };
 
-  const furtherAway = (
+  const furtherAway = further && hasRunOut && (
     <FurtherAway
-      source={further}
+      origin={origin}
+      filters={further}
       context={context}
       isOpen={showsFurther && view === 'list'}
       onToggle={() => {

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FurtherInstallers } from '@/hooks/find/useFurtherInstallers';
+import { FURTHER_PAGE_SIZE } from '@/domain/find/search';
+import { useInstallerSearch } from '@/hooks/find/useInstallerSearch';
+import type { Point } from '@/types/place';
+import type { Filters } from '@/types/search';
 import { useIsOnline } from '@/lib/server/connection';
 import { InstallerCard, type SearchContext } from '../installers/InstallerCard';
 import { Button } from '../ui/Button';
@@ -11,16 +14,25 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 type FurtherAwayProps = {
-  source: FurtherInstallers;
+  origin: Point;
+  /** From `furtherFilters`. */
+  filters: Filters;
   context: SearchContext;
   isOpen: boolean;
   onToggle(): void;
 };
 
 /** One row that counts those who come from further away, and opens them. */
-export function FurtherAway({ source, context, isOpen, onToggle }: FurtherAwayProps): ReactElement | null {
+export function FurtherAway({
+  origin,
+  filters,
+  context,
+  isOpen,
+  onToggle,
+}: FurtherAwayProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const source = useInstallerSearch(origin, filters, FURTHER_PAGE_SIZE, 'further');
   const { data = [], isWhole } = source;
   if (data.length === 0) return null;
   return (

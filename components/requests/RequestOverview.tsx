@@ -60,8 +60,10 @@ export function RequestOverview({ request }: { request: ServiceRequest }): React
   // While there is something to accept, cancelling steps back behind the applications.
   const isChoosing = pending.length > 0;
 
+  const isOnlyWords = request.photoKeys.length === 0 && !request.notes?.length;
   const isFolded =
-    !isUnfolded && (booking.data ? isVisitAhead(booking.data, now) : pending.length > FEW_APPLICATIONS);
+    !isUnfolded &&
+    (booking.data ? isOnlyWords && isVisitAhead(booking.data, now) : pending.length > FEW_APPLICATIONS);
   // In words alone, so that the numbers to call below stay in view.
   const none = applications.data ? (
     <Column gap="none" aria-live="polite">
@@ -172,7 +174,7 @@ function FoldedRequest({ request, address, onPress }: FoldedRequestProps): React
           </Row>
           <Text variant="cardTitle">{request.title}</Text>
           <Text variant="meta">
-            {[home?.label ?? address, format.window(request), count > 0 && t('jobs.card.photos', { count })]
+            {[home?.label, address, format.window(request), count > 0 && t('jobs.card.photos', { count })]
               .filter(Boolean)
               .join(' · ')}
           </Text>

@@ -35,6 +35,8 @@ export type RequestDraft = Need &
   Timing & {
     id: string;
     photos: DraftPhoto[];
+    /** The stored request's that this draft has known. Any other has reached the request since. */
+    seenPhotoKeys?: string[];
     targetInstallerId: string | null;
     onlyTarget?: boolean;
     replacesId: string | null;
@@ -107,6 +109,7 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
     category: request.category === 'unknown' ? null : request.category,
     ...(contact ? doorstepOf(request.placeId, contact) : unaddressed(null)),
     photos: request.photoKeys.map((key) => ({ key })),
+    seenPhotoKeys: request.photoKeys,
     ...knownChoice(request),
     preset: null,
     replacesId: null,

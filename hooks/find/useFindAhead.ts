@@ -33,13 +33,7 @@ export function useFindAhead(): { isRemembered: boolean; hasSearched: boolean } 
   const { id } = useAccount();
   const queryClient = useQueryClient();
   const [lastSearch] = useLastSearch('find');
-  const others = [
-    useLastSearch('further'),
-    useRememberedOrigin(),
-    useRememberedRadius(),
-    useRememberedTrades(),
-    useRecentCalls(),
-  ];
+  const others = [useRememberedOrigin(), useRememberedRadius(), useRememberedTrades(), useRecentCalls()];
 
   const isFirstSearch = lastSearch === null;
   useEffect(() => {

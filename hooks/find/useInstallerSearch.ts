@@ -27,7 +27,7 @@ import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller, InstallerRow, Search } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
-import { useAreBlocksAwaited, useBlockedIds } from '../moderation/useBlocks';
+import { useBlocked, useBlockedIds } from '../moderation/useBlocks';
 import { useCatchingUp } from '../storage/useCatchingUp';
 import { useRecords } from '../storage/useRecords';
 import { useRemembered, type Remembered } from '../storage/useRemembered';
@@ -77,10 +77,9 @@ export function useInstallerSearch(
 ): Paged<FoundInstaller> & { isWhole: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
-  const blocked = useBlockedIds();
+  const { blocked, isAwaited: areBlocksAwaited } = useBlocked();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const areBlocksAwaited = useAreBlocksAwaited();
   const now = useNow();
   const known = useRecords('installers');
   const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });

@@ -16,7 +16,7 @@ import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
-import { useAreBlocksAwaited, useBlockedIds } from '../moderation/useBlocks';
+import { useBlocked } from '../moderation/useBlocks';
 import { useList } from '../storage/useList';
 import { useNow } from '../ui/useNow';
 
@@ -31,7 +31,7 @@ function useJobPages(area: WorkArea, filters: JobFilters, enabled: boolean): Pag
 
 /** The open requests in an installer's work area, live. */
 export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
-  const blocked = useBlockedIds();
+  const { blocked, isAwaited } = useBlocked();
   const now = useNow();
   const filtered = useJobPages(area, filters, true);
   const saved = useJobPages(area, NO_JOB_FILTERS, false).data;
@@ -64,7 +64,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
         })),
     [read, pending, area, filters, now, blocked],
   );
-  return { ...filtered, data: useAreBlocksAwaited() ? undefined : jobs, fetchNextPage };
+  return { ...filtered, data: isAwaited ? undefined : jobs, fetchNextPage };
 }
 
 /** For a request that this installer may not read. */

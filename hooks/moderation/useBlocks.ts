@@ -16,14 +16,15 @@ export function useBlocks(): Loadable<Block[]> {
   return useList(blocksOf(useAccount().id));
 }
 
-/** On a phone that has just signed in, a list of strangers waits for the blocks, or it would show the blocked. */
-export function useAreBlocksAwaited(): boolean {
+/** The people to leave out of this account's lists. On a phone that has just signed in, a list of strangers waits for them. */
+export function useBlocked(): { blocked: ReadonlySet<string>; isAwaited: boolean } {
   const { data, error } = useBlocks();
-  return useIsOnline() && !data && !error;
+  return {
+    blocked: useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]),
+    isAwaited: useIsOnline() && !data && !error,
+  };
 }
 
-/** The people to leave out of this account's lists. */
 export function useBlockedIds(): ReadonlySet<string> {
-  const { data } = useBlocks();
-  return useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]);
+  return useBlocked().blocked;
 }

@@ -23,7 +23,7 @@ export const legal = {
       {
         heading: 'Who sees my address and phone number?',
         paragraphs: [
-          'Only the installer you accept. The others see your locality and a point rounded to about 1 km.',
+          'Only the installer you accept. The others see your town or village and a point rounded to about 1 km.',
         ],
       },
       {

@@ -70,7 +70,7 @@ export const moderation = {
       application: 'Report this application',
       message: 'Report this message',
     },
-    intro: 'A moderator will look at it. They will not be told who reported it.',
+    intro: 'A moderator will look at it. The person whom you report is not told who did.',
     chooseReason: 'Choose a reason.',
     details: 'Details',
     explain: 'Tell us what is wrong.',

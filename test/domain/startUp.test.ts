@@ -7,7 +7,9 @@ test('every module that restores itself, or clears up at sign-out, runs at the s
     readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),
   )
     .filter((file) => /\.tsx?$/.test(file))
-    .filter((file) => /^(onAccountLeft| {2}persist)\(/m.test(readFileSync(file, 'utf8')))
+    .filter((file) =>
+      /^(onAccountLeft|useSession\.subscribe| {2}persist)\(/m.test(readFileSync(file, 'utf8')),
+    )
     .map((file) => file.replace(/\..*/, ''));
   const started = readFileSync('app/run-at-start.ts', 'utf8').match(/(?<=^import '@\/)[^']+/gm);
 

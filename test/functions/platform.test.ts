@@ -66,9 +66,10 @@ test('at its address, a call that shares a function answers, refuses and wakes l
 });
 
 test('a value that Firebase cannot decode is bad input, while a text may name its key', async () => {
+  const deep = JSON.parse('['.repeat(1000) + ']'.repeat(1000));
   for (const path of ['listJobs', 'postRequest'].map(callPath)) {
-    for (const data of [{ '@type': 'x' }, { title: [{ '@type': 'x' }] }])
-      expect((await post(path, data)).error.status).toBe('INVALID_ARGUMENT');
+    for (const data of [{ '@type': 'x' }, { title: [{ '@type': 'x' }] }, deep])
+      expect((await post(path, data)).error).toEqual({ status: 'INVALID_ARGUMENT', message: 'Bad Request' });
     expect((await post(path, { title: '{"@type":"x"}' })).error.details.reason).toBe('signed_out');
   }
 });

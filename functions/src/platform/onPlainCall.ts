@@ -14,6 +14,7 @@ function isPlain(value: unknown, depth = 0): boolean {
   if (typeof value !== 'object' || value === null) return true;
   return (
     depth < DECODABLE_DEPTH &&
+    !Buffer.isBuffer(value) &&
     !('@type' in value) &&
     Object.values(value).every((inner) => isPlain(inner, depth + 1))
   );
