@@ -3,9 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { OnceFindIsRemembered } from '@/components/storage/FirstScreen';
 import { AccountContext } from '@/hooks/accounts/useAccount';
-import { allowServer } from '@/lib/server/gate';
 import { createQueryClient } from '@/lib/storage/queryClient';
-import { RECORDS_KEY } from '@/lib/storage/records';
 import { savedListsOf } from '@/lib/storage/savedLists';
 import type { User } from '@/types/user';
 
@@ -30,10 +28,5 @@ function OnceRestored({ children }: { children: ReactNode }): ReactNode {
   const queryClient = useQueryClient();
   // Inside the provider, so that it has stopped saving before the cache is emptied.
   useEffect(() => () => queryClient.clear(), [queryClient]);
-  const isRestoring = useIsRestoring();
-  useEffect(() => {
-    // With no saved rows, there is nothing to draw before the server answers.
-    if (!isRestoring && !queryClient.getQueryData(RECORDS_KEY)) allowServer();
-  }, [isRestoring, queryClient]);
-  return isRestoring ? null : children;
+  return useIsRestoring() ? null : children;
 }

@@ -1,13 +1,14 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { PAGE_SIZE } from '@/constants/limits';
-import { searchDirectory } from '@/domain/directory/search';
 import { DEFAULT_FILTERS, findSearch } from '@/domain/find/search';
 import { isLocationAllowed } from '@/lib/device/location';
 import { directoryOf } from '@/lib/directory/ownDirectory';
+import { searchAndSave } from '@/lib/directory/savedRows';
 import { serverNow } from '@/lib/server/clock';
-import { allowServer } from '@/lib/server/gate';
+import type { Page } from '@/lib/storage/followList';
+import { afterFirstScreen } from '@/lib/ui/firstScreen';
 import { useAccount } from '../accounts/useAccount';
 import { blocksOf } from '../moderation/useBlocks';
 import { useRememberedOrigin } from '../places/useKnownOrigin';
@@ -16,34 +17,41 @@ import { useRecentCalls } from '../requests/useRecentCalls';
 import { useRememberedRadius, useRememberedTrades } from './useFindChoices';
 import { useLastSearch } from './useInstallerSearch';
 
-async function fetchFirstSearch(queryClient: QueryClient, userId: string): Promise<void> {
-  const directory = directoryOf(userId);
-  const [device] = await Promise.all([
-    // Asking for permission is left to Find, where the reason shows.
-    isLocationAllowed().then((isAllowed) => (isAllowed ? queryClient.fetchQuery(DEVICE_POSITION) : null)),
-    directory.tree(true),
-  ]);
-  if (!device?.point) return;
-  const asker = { origin: device.point, blocked: new Set<string>(), now: serverNow() };
-  await searchDirectory(directory, findSearch(DEFAULT_FILTERS, PAGE_SIZE, asker));
-}
-
-/** Reads all that Find remembers. A phone that has never searched also fetches what its first search needs. */
+/** Reads all that Find remembers. A phone that has never searched does so now, while the screen is being drawn. */
 export function useFindAhead(): { isRemembered: boolean; hasSearched: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
-  const [lastSearch] = useLastSearch('find');
+  const [lastSearch, rememberLast] = useLastSearch('find');
   const others = [useRememberedOrigin(), useRememberedRadius(), useRememberedTrades(), useRecentCalls()];
+
+  const search = useEffectEvent(async (blocks: Promise<Page<'blocks'>>) => {
+    const [device, { found }] = await Promise.all([
+      // Asking for permission is left to Find, where the reason shows.
+      isLocationAllowed().then((isAllowed) => (isAllowed ? queryClient.fetchQuery(DEVICE_POSITION) : null)),
+      blocks,
+      directoryOf(id).tree(true),
+    ]);
+    const origin = device?.point;
+    if (!origin) return;
+    const blocked = new Set(found.flatMap(({ document }) => document?.blockedId ?? []));
+    await searchAndSave(
+      queryClient,
+      id,
+      findSearch(DEFAULT_FILTERS, PAGE_SIZE, { origin, blocked, now: serverNow() }),
+    );
+    rememberLast({ origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
+  });
 
   const isFirstSearch = lastSearch === null;
   useEffect(() => {
     if (!isFirstSearch) return undefined;
-    allowServer();
+    let stop = noop;
+    const blocks = new Promise<Page<'blocks'>>((...ends) => (stop = blocksOf(id).source.watchHead(...ends)));
     // Find's own search reports a failure.
-    fetchFirstSearch(queryClient, id).catch(noop);
-    // Firestore hands the answer on to Find's own listener.
-    return blocksOf(id).source.watchHead(noop, noop);
-  }, [id, isFirstSearch, queryClient]);
+    search(blocks).catch(noop);
+    // Until then, Firestore hands the same answer to Find's own listener, and bills it once.
+    return () => void afterFirstScreen(stop);
+  }, [id, isFirstSearch]);
 
   return {
     isRemembered: lastSearch !== undefined && others.every(([value]) => value !== undefined),

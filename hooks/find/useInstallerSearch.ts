@@ -4,27 +4,26 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isEqual, omit, pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { answerAmong } from '@/domain/directory/ranking';
-import { findSearch, NO_FILTERS, rowsToSave } from '@/domain/find/search';
+import { findSearch, NO_FILTERS } from '@/domain/find/search';
 import { searchDirectory, widestSearch } from '@/domain/directory/search';
 import { distanceKm } from '@/domain/places/distance';
 import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
+import { rowsOf, SAVED_ROWS, searchAndSave } from '@/lib/directory/savedRows';
 import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
 import { serverAllowed } from '@/lib/server/gate';
-import { LIST_KEY, type IdList } from '@/lib/storage/followList';
-import { keepInstallerRows, recordsIn, type Records } from '@/lib/storage/records';
+import type { IdList } from '@/lib/storage/followList';
 import type { Paged } from '@/types/loadable';
 import type { Point } from '@/types/place';
-import type { Filters, FoundInstaller, InstallerRow, Search } from '@/types/search';
+import type { Filters, FoundInstaller } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
 import { useBlocked, useBlockedIds } from '../moderation/useBlocks';
@@ -32,9 +31,6 @@ import { useCatchingUp } from '../storage/useCatchingUp';
 import { useRecords } from '../storage/useRecords';
 import { useRemembered, type Remembered } from '../storage/useRemembered';
 import { useNow } from '../ui/useNow';
-
-// A search's own key holds its origin, so it is never saved; the rows of recent searches are.
-const SAVED_ROWS = [LIST_KEY, 'foundInstallers'];
 
 /** A position moves by less than this between two starts at home. */
 const SAME_ORIGIN_KM = 1;
@@ -48,21 +44,6 @@ type SearchName = 'find' | 'further' | 'meanwhile';
 
 export function useLastSearch(name: SearchName): Remembered<Asked> {
   return useRemembered<Asked>(`lastSearch.${name}`, { secure: true });
-}
-
-function rowsOf(ids: string[], known: Records['installers']): InstallerRow[] {
-  return ids.flatMap((id) => known?.[id]?.row ?? []);
-}
-
-function keepAnswer(queryClient: QueryClient, answer: FoundInstaller[], search: Search): void {
-  keepInstallerRows(
-    queryClient,
-    answer.map((found) => omit(found, ['distanceKm'])),
-  );
-  queryClient.setQueryData<IdList>(SAVED_ROWS, (saved) => {
-    const rows = rowsToSave(answer, rowsOf(saved?.ids ?? [], recordsIn(queryClient).installers), search);
-    return { kind: 'installers', keep: 'pinned', ids: rows.map(({ userId }) => userId), hasMore: false };
-  });
 }
 
 /**
@@ -88,10 +69,9 @@ export function useInstallerSearch(
   const findFirst = async (count: number, from: Point): Promise<string[]> => {
     const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });
     await serverAllowed;
-    const answer = await searchDirectory(directoryOf(id), search);
-    keepAnswer(queryClient, answer, search);
+    const found = await searchAndSave(queryClient, id, search);
     rememberLast({ origin: pick(from, ['lat', 'lng']), filters, pageSize });
-    return answer.map(({ userId }) => userId);
+    return found;
   };
 
   // Each page is the whole list, a little longer, so no row is doubled or skipped when ranks change.
