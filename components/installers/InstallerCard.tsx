@@ -68,6 +68,7 @@ export function InstallerCard({
       .map((category) => t(`find.trades.${category}`))
       .join(', ') + (unnamed > 0 ? ` +${unnamed}` : ''),
   ];
+  const besideCall = !isCramped && styles.besideCall;
   const callButton = !isAway && phone !== '' && (
     <Button
       iconOnly={!isCramped}
@@ -81,29 +82,30 @@ export function InstallerCard({
 
   return (
     <Card gap="sm" testID="installer-card" style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}>
-        <Row gap="md" top>
-          <Ornament>
-            <Avatar name={name} photoKey={installer.photoKey} size={TOUCH_TARGET} />
-          </Ornament>
-          <Column grow gap="none">
-            <Column gap="none" style={!isCramped && styles.besideCall}>
-              <Text variant="section">{name}</Text>
-              <Row wrap gap="none" style={styles.facts}>
-                <RatingLine brief rating={installer} />
-                <Text variant="metaBold" color="accent">
-                  {[distance, city !== home?.city && city].filter(Boolean).join(' · ')}
-                </Text>
-              </Row>
-            </Column>
-            <Text variant="meta" numberOfLines={isCramped ? undefined : 1} style={styles.notes}>
-              {notes.filter(Boolean).join(' · ')}
+      <Touchable
+        style={styles.row}
+        onPress={() => navigation.navigate('InstallerProfile', { installerId: userId })}
+      >
+        <Ornament>
+          <Avatar name={name} photoKey={installer.photoKey} size={TOUCH_TARGET} />
+        </Ornament>
+        <Column grow gap="none">
+          <Text variant="section" style={besideCall}>
+            {name}
+          </Text>
+          <Row wrap gap="none" style={[styles.facts, besideCall]}>
+            <RatingLine brief rating={installer} />
+            <Text variant="metaBold" color="accent">
+              {[distance, city !== home?.city && city].filter(Boolean).join(' · ')}
             </Text>
-            <Row wrap gap="xs">
-              <AvailabilityPills installer={installer} />
-            </Row>
-          </Column>
-        </Row>
+          </Row>
+          <Text variant="meta" numberOfLines={isCramped ? undefined : 1} style={styles.notes}>
+            {notes.filter(Boolean).join(' · ')}
+          </Text>
+          <Row wrap gap="xs">
+            <AvailabilityPills installer={installer} />
+          </Row>
+        </Column>
       </Touchable>
       {callButton}
       {children}
@@ -116,6 +118,7 @@ const CARD_INSET = 10;
 // Call lies over the row's corner, so that the lines under it have the card's whole width.
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.md, paddingVertical: CARD_INSET },
+  row: { flexDirection: 'row', gap: SPACE.md },
   call: { position: 'absolute', top: SPACE.sm, right: CARD_INSET, width: TOUCH_TARGET, height: TOUCH_TARGET },
   besideCall: { marginRight: TOUCH_TARGET + SPACE.xs },
   facts: { columnGap: SPACE.sm },

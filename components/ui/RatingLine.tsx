@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/ui/useFormat';
 import type { Rating } from '@/types/installer';
-import { OnFirstLine } from './IconLine';
-import { Row } from './Layout';
-import { Star } from './Star';
 import { Text } from './Text';
 
 /** `brief` gives the count of reviews in brackets, for a row that has more to say on the line. */
@@ -15,14 +12,12 @@ export function RatingLine({ rating, brief }: { rating: Rating; brief?: boolean 
 
   const reviews = t('rating.reviews', { count: rating.ratingCount });
   return (
-    <Row top accessible role="img" aria-label={t('rating.summary', { average, reviews })} gap="xs">
-      <OnFirstLine>
-        <Star />
-      </OnFirstLine>
-      <Text variant="meta">
-        <Text variant="metaBold">{average}</Text>
-        {brief ? ` (${rating.ratingCount})` : ` · ${reviews}`}
+    <Text variant="meta" role="img" aria-label={t('rating.summary', { average, reviews })}>
+      <Text variant="meta" color="star">
+        {'★\u00a0'}
       </Text>
-    </Row>
+      <Text variant="metaBold">{average}</Text>
+      {brief ? ` (${rating.ratingCount})` : ` · ${reviews}`}
+    </Text>
   );
 }
