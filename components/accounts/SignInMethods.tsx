@@ -34,7 +34,7 @@ export function SignInMethods(): ReactElement {
           <Ornament>
             <Icon name={ICONS[identifierKind(identifier)]} color="muted" />
           </Ornament>
-          <Column grow={!isCramped}>
+          <Column grow style={isCramped && { minWidth: '100%' }}>
             <Text color="heading">{formatIdentifier(identifier)}</Text>
           </Column>
           {!account.pendingChange && offered.includes(identifierKind(identifier)) && (

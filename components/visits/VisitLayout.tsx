@@ -16,7 +16,7 @@ type VisitLayoutProps = Omit<ComponentProps<typeof VisitCard>, 'lead'> & {
   /** Missing offline, for a job that was never opened. */
   request: ServiceRequest | null | undefined;
   controls: Partial<Record<VisitStep, StepControl>>;
-  /** Between the visit and its other steps. */
+  /** Between the visit and its history. */
   children: ReactNode;
 };
 
@@ -52,11 +52,11 @@ export function VisitLayout({ request, controls, children, ...card }: VisitLayou
     <>
       <VisitCard {...card} lead={lead ? controls[lead] : undefined} />
       {children}
-      <StepMenu steps={menu} />
       <VisitHistory
         entries={job ? historyOf(job) : booking.history}
         isUnfinished={booking.visit.closesAt !== null && !hasFailed(booking)}
       />
+      <StepMenu steps={menu} />
     </>
   );
 }

@@ -58,7 +58,7 @@ export function useInstallerSearch(
 ): Paged<FoundInstaller> & { isWhole: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
-  const { blocked, isAwaited: areBlocksAwaited } = useBlocked();
+  const { blocked, isAwaited: areBlocksAwaited, failure: blocksFailure } = useBlocked();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const now = useNow();
@@ -111,7 +111,8 @@ export function useInstallerSearch(
 
   return {
     data: foundIds ? rows : standIn.length > 0 ? standIn : undefined,
-    error,
+    // The search starts only then, and nobody should wait out a second timeout.
+    error: error ?? (foundIds ? null : blocksFailure),
     isWhole: foundIds !== undefined && !hasNextPage,
     hasNextPage,
     isFetchingNextPage,
