@@ -19,13 +19,12 @@ import { UnreachableNotice } from './UnreachableNotice';
 export function AlertSettings(): ReactElement {
   const { t } = useTranslation();
   const { alerts } = useAccount();
-  const isDenied = useAlertPermission().permission === 'denied';
   return (
     <Card title={t('alerts.title')} gap="sm">
       <Text variant="meta">{t('alerts.settings.inboxAlways')}</Text>
       <Preference
         name="push"
-        hint={settings.pushReachesClosedApp || isDenied ? undefined : t('alerts.settings.pushHint')}
+        hint={settings.pushReachesClosedApp ? undefined : t('alerts.settings.pushHint')}
       />
       {pushGateway && alerts.push && <MissingPermission />}
       <Preference name="email" />

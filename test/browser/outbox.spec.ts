@@ -67,7 +67,7 @@ test('a post need not wait for its photos, which follow even after a restart', a
   await expect(page.getByText(en.outbox.following)).toBeHidden();
 });
 
-test('a photo that follows from another device outlasts an edit that was open meanwhile', async ({
+test('photos that follow from another device outlast an edit, whether it was open or put aside', async ({
   openApp,
 }) => {
   const household = await addUser();
@@ -78,6 +78,14 @@ test('a photo that follows from another device outlasts an edit that was open me
   const photoKeys = [await addUpload(household)];
   await table('requests').doc(id).update({ photoKeys });
   await shows(page, '1 of 6');
+  await expect.poll(() => savedFor(page, household, 'outbox')).toContain(photoKeys[0]);
+
+  const form = page.url();
+  await page.goto('about:blank');
+  photoKeys.push(await addUpload(household));
+  await table('requests').doc(id).update({ photoKeys });
+  await page.goto(form);
+  await shows(page, '2 of 6');
   await button(page, 'Save').click();
   await expect.poll(storedRequests).toMatchObject([{ title: 'Edited meanwhile', photoKeys }]);
 });

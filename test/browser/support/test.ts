@@ -95,6 +95,8 @@ export async function stallFirestore(page: Page) {
 export async function restartOffline(page: Page) {
   await cutConnection(page);
   await page.reload();
+  // Chromium tells a new page that it is online, so the app learns better only once Firestore has tried.
+  await expect(page.getByTestId('offline-banner').first()).toBeAttached();
 }
 
 /** The text that the device holds for an account: its saved lists, unless another name is given. */
