@@ -17,7 +17,7 @@ test('an installer’s figures follow their jobs live, and open offline', async 
   const lost = page.getByRole('img', { name: 'The household chose another installer: 1' });
   await expect(lost).toBeVisible();
   await expect(page.getByTestId(/^figure-/)).toHaveText([
-    /told of2$/,
+    /Job alerts2$/,
     /Applied to2$/,
     /Won1$/,
     /Completed1$/,

@@ -195,7 +195,7 @@ test('after a no-show, one tap finds someone else, and an earlier applicant send
 
   const rival = await openApp(cast.rival, { path: '/inbox' });
   await button(rival, /A household is looking again/).click();
-  await shows(rival, /with your earlier terms: 180\slei/);
+  await shows(rival, /earlier terms are sent: 180\slei/);
   await button(rival, /^Send now/).click();
   await expect(household.getByTestId('application-card').filter({ visible: true })).toHaveText([
     /Vasile Pop.*180\slei/,

@@ -14,6 +14,7 @@ import { mediaStore as localMediaStore } from '@/dev/gateways/localMediaStore';
 import { table } from '@/functions/src/platform/collections';
 import { auth as adminAuth } from '@/functions/src/platform/auth';
 import { useDropUnsharedPhotos } from '@/hooks/photos/useDropUnsharedPhotos';
+import { allowServer } from '@/lib/server/gate';
 import { accountStorage } from '@/lib/storage/accountStorage';
 import { auth } from '@/lib/server/firebase';
 import { onDevice } from '@/lib/photos/onDevice';
@@ -213,6 +214,7 @@ test('a draft whose upload was swept sends it again', async () => {
 });
 
 test('an avatar asks for a thumbnail that the phone may cache, and only a live account gets it', async () => {
+  allowServer();
   await mediaStore.upload({ uri: scratchFile(await locatedPhoto()), mimeType: 'image/jpeg' }, 'portrait');
   render(
     <SignedIn>
