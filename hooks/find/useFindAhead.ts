@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { PAGE_SIZE } from '@/constants/limits';
 import { DEFAULT_FILTERS, findSearch } from '@/domain/find/search';
+import { signedInUid } from '@/lib/accounts/session';
 import { isLocationAllowed } from '@/lib/device/location';
 import { directoryOf } from '@/lib/directory/ownDirectory';
 import { searchAndSave } from '@/lib/directory/savedRows';
@@ -24,7 +25,7 @@ export function useFindAhead(): { isRemembered: boolean; hasSearched: boolean } 
   const [lastSearch, rememberLast] = useLastSearch('find');
   const others = [useRememberedOrigin(), useRememberedRadius(), useRememberedTrades(), useRecentCalls()];
 
-  const search = useEffectEvent(async (blocks: Promise<Page<'blocks'>>) => {
+  const search = useEffectEvent(async (blocks: Promise<Page<'blocks'>>, overtaken: AbortSignal) => {
     const [device, { found }] = await Promise.all([
       // Asking for permission is left to Find, where the reason shows.
       isLocationAllowed().then((isAllowed) => (isAllowed ? queryClient.fetchQuery(DEVICE_POSITION) : null)),
@@ -32,25 +33,30 @@ export function useFindAhead(): { isRemembered: boolean; hasSearched: boolean } 
       directoryOf(id).tree(true),
     ]);
     const origin = device?.point;
-    if (!origin) return;
+    if (!origin || overtaken.aborted) return;
     const blocked = new Set(found.flatMap(({ document }) => document?.blockedId ?? []));
     await searchAndSave(
       queryClient,
       id,
       findSearch(DEFAULT_FILTERS, PAGE_SIZE, { origin, blocked, now: serverNow() }),
     );
-    rememberLast({ origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
+    if (!overtaken.aborted) rememberLast({ origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
   });
 
   const isFirstSearch = lastSearch === null;
   useEffect(() => {
     if (!isFirstSearch) return undefined;
+    const overtaking = new AbortController();
     let stop = noop;
     const blocks = new Promise<Page<'blocks'>>((...ends) => (stop = blocksOf(id).source.watchHead(...ends)));
     // Find's own search reports a failure.
-    search(blocks).catch(noop);
-    // Until then, Firestore hands the same answer to Find's own listener, and bills it once.
-    return () => void afterFirstScreen(stop);
+    search(blocks, overtaking.signal).catch(noop);
+    return (): void => {
+      overtaking.abort();
+      // Meanwhile Firestore hands the same answer to Find's own listener, and bills it once.
+      if (signedInUid() === id) afterFirstScreen(stop);
+      else stop();
+    };
   }, [id, isFirstSearch]);
 
   return {

@@ -58,7 +58,7 @@ export function useInstallerSearch(
 ): Paged<FoundInstaller> & { isWhole: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
-  const { blocked, isAwaited: areBlocksAwaited, failure: blocksFailure } = useBlocked();
+  const { blocked, isAwaited: areBlocksAwaited, failure: blocksFailure, retry: retryBlocks } = useBlocked();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const now = useNow();
@@ -111,15 +111,15 @@ export function useInstallerSearch(
 
   return {
     data: foundIds ? rows : standIn.length > 0 ? standIn : undefined,
-    // The search starts only then, and nobody should wait out a second timeout.
-    error: error ?? (foundIds ? null : blocksFailure),
+    // The search starts only once the blocks have failed, and nobody should wait out a second timeout.
+    error: areBlocksAwaited ? null : (error ?? (foundIds ? null : blocksFailure)),
     isWhole: foundIds !== undefined && !hasNextPage,
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,
     refetch: () => {
       directoryOf(id).forget();
-      return origin && refetch();
+      return blocksFailure && !foundIds ? retryBlocks() : origin && refetch();
     },
   };
 }

@@ -17,12 +17,18 @@ export function useBlocks(): Loadable<Block[]> {
 }
 
 /** The people to leave out of this account's lists. On a phone that has just signed in, a list of strangers waits for them. */
-export function useBlocked(): { blocked: ReadonlySet<string>; isAwaited: boolean; failure: unknown } {
-  const { data, error } = useBlocks();
+export function useBlocked(): {
+  blocked: ReadonlySet<string>;
+  isAwaited: boolean;
+  failure: unknown;
+  retry(): unknown;
+} {
+  const { data, error, refetch } = useBlocks();
   return {
     blocked: useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]),
     isAwaited: useIsOnline() && !data && !error,
     failure: data ? null : error,
+    retry: refetch,
   };
 }
 

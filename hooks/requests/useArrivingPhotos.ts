@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, unionBy } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '../forms/useForm';
@@ -6,10 +6,10 @@ import type { Form } from '../forms/useForm';
 /** Takes in the photos that reach a request while it is being edited, which saving would otherwise remove. */
 export function useArrivingPhotos(form: Form<RequestDraft>, storedKeys: string[] | undefined): void {
   const takeIn = useEffectEvent((keys: string[] = []) => {
-    const { photos, seenPhotoKeys = keys } = form.values;
-    const arrived = difference(keys, [...seenPhotoKeys, ...photos.map(({ key }) => key)]);
+    const { photos, seenPhotoKeys = [] } = form.values;
+    const arrived = difference(keys, seenPhotoKeys).map((key) => ({ key }));
     if (arrived.length > 0)
-      form.change({ photos: [...photos, ...arrived.map((key) => ({ key }))], seenPhotoKeys: keys });
+      form.change({ photos: unionBy(photos, arrived, ({ key }) => key), seenPhotoKeys: keys });
   });
   useEffect(() => takeIn(storedKeys), [storedKeys]);
 }

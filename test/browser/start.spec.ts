@@ -1,4 +1,7 @@
+import { TIMEOUT_MS } from '@/constants/limits';
 import { ROLES } from '@/constants/signIn';
+import { en } from '@/locales/en';
+import { loseAnswers } from '../screenshots/tours/unanswered';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import { button, inView } from './support/controls';
 import { expect, savedFor, stallFirestore, test } from './support/test';
@@ -28,6 +31,22 @@ test('after a restart, saved rows are drawn before any heavy code has run', asyn
     expect(heavyIn(await bundle.text())).toEqual(Object.keys(HEAVY_CODE));
     expect.soft(heavyIn(await page.evaluate('codeBeforeFirstRow')), role).toEqual([]);
   }
+});
+
+test('a new phone whose blocks never come says so after one timeout, and a retry asks for them again', async ({
+  openApp,
+}) => {
+  await addInstaller();
+  const page = await openApp(await addUser(), { path: 'about:blank' });
+  await page.clock.install();
+  await loseAnswers(page);
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(inView(page, 'catchingUp-banner')).toBeVisible();
+  await page.clock.fastForward(TIMEOUT_MS);
+
+  await button(page, en.common.retry).click({ timeout: TIMEOUT_MS / 2 });
+  await expect(page.getByRole('progressbar')).toBeVisible();
 });
 
 test('after a restart, Find has a row to call before the server has answered', async ({ openApp }) => {

@@ -42,9 +42,9 @@ export async function factsOf(file: Buffer) {
 }
 
 /** Stores an upload of this user's, and resolves to its key. */
-export async function addUpload({ id }: { id: string }) {
+export async function addUpload({ id }: { id: string }, picture?: Buffer) {
   const key = randomUUID();
-  await storePhoto(id, key, await plainPicture(80, 60).jpeg().toBuffer());
+  await storePhoto(id, key, picture ?? (await plainPicture(80, 60).jpeg().toBuffer()));
   return key;
 }
 

@@ -1,3 +1,4 @@
+import { drawPicture } from '@/dev/seed/pictures';
 import { daysFromNow } from '@/dev/sampleDocuments';
 import { mediaKeeper } from '@/adapters/media/server';
 import { messagesOf, table } from '@/functions/src/platform/collections';
@@ -27,7 +28,10 @@ async function addTalk({ maria, ioan, rival, words: { title, description } }: St
     });
   const talk = conversationOf(job, ioan);
   await talk.say(ioan, 'Bună ziua! La ce etaj este și din ce e peretele?');
-  const [answerId, photoKeys] = [await talk.say(maria, 'Etajul 8, beton.'), [await addUpload(maria)]];
+  const [answerId, photoKeys] = [
+    await talk.say(maria, 'Etajul 8, beton.'),
+    [await addUpload(maria, await drawPicture('boiler'))],
+  ];
   await Work.run(async (work) => {
     const ref = messagesOf(talk.id).doc(answerId);
     await mediaKeeper.changePhotos(work, {

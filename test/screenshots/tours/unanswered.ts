@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { table } from '@/functions/src/platform/collections';
 import { cutConnection } from '../../browser/support/test';
@@ -8,7 +8,7 @@ import type { World } from '../world';
 type Paths = Record<string, (world: World) => string>;
 
 /** The account's listener works, so the app is online. Every other answer comes under an id that it does not know. */
-function loseAnswers(page: Page) {
+export function loseAnswers(page: Page) {
   return page.route(/Listen\/channel/, (route) => {
     const sent = route.request().postData();
     if (!sent) return route.continue();
@@ -25,7 +25,14 @@ function statesOf([name, path]: [string, Scene['path']]): Scene[] {
     { name: `${name}-loading`, path, shows: ({ page }) => page.getByRole('progressbar') },
     {
       name: `${name}-error`,
-      act: ({ page }) => page.clock.fastForward(TIMEOUT_MS),
+      // A list is asked for only once its screen is drawn.
+      act: ({ page, t }) =>
+        expect(async () => {
+          await page.clock.fastForward(TIMEOUT_MS);
+          await expect(page.getByRole('button', { name: t('common.retry') }).first()).toBeVisible({
+            timeout: 2000,
+          });
+        }).toPass(),
       shows: ({ page, t }) => page.getByRole('button', { name: t('common.retry') }),
     },
     {
