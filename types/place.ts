@@ -41,5 +41,5 @@ export type PlaceRow = [
   lng: number,
   population: number,
   searchKeys: string,
-  isUrban?: 1,
+  isUrban: 0 | 1,
 ];

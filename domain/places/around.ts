@@ -3,7 +3,7 @@ import { CAPITAL_ID } from './areas';
 import { knownPlace, sizeOf } from './bundle';
 import { BUCHAREST } from './counties';
 import { exactKm } from './distance';
-import { placeOfRow, placeRows } from './rows';
+import { allPlaces, placesWhere } from './rows';
 import { townKey } from './towns';
 
 const TOWNS_OFFERED = 3;
@@ -17,12 +17,10 @@ const NEAR_DEGREES = 0.5;
 const TOWN_REACH_KM = 12;
 
 function byLikelihood(point: Point): Place[] {
-  const near = placeRows().filter(
-    ({ 4: lat, 5: lng }) =>
-      Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
+  const near = placesWhere(
+    (_, lat, lng) => Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
   );
-  return (near.length > 0 ? near : placeRows())
-    .map(placeOfRow)
+  return (near.length > 0 ? near : allPlaces())
     .map((place) => ({ place, remoteness: exactKm(point, place) / sizeOf(place) ** SIZE_POWER }))
     .sort((a, b) => a.remoteness - b.remoteness)
     .map(({ place }) => place);

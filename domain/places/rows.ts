@@ -8,8 +8,17 @@ export function placeOfRow(row: PlaceRow): SearchablePlace {
   return { id, name, county, commune, lat, lng, population, keys, isUrban: isUrban === 1 };
 }
 
-/** Read on first use, not before the first screen. */
-export const placeRows = once(() => require('@/assets/places/localities.json') as PlaceRow[]);
+const ROW_LENGTH: PlaceRow['length'] = 9;
 
-/** Every bundled locality, in alphabetical order. */
-export const allPlaces = once(() => placeRows().map(placeOfRow));
+/** In alphabetical order. The bundle holds the fields of all its rows in one array, and is read on first use. */
+export function placesWhere(isWanted: (id: number, lat: number, lng: number) => boolean): SearchablePlace[] {
+  const fields = require('@/assets/places/localities.json') as PlaceRow[number][];
+  const places: SearchablePlace[] = [];
+  for (let at = 0; at < fields.length; at += ROW_LENGTH) {
+    if (isWanted(fields[at] as number, fields[at + 4] as number, fields[at + 5] as number))
+      places.push(placeOfRow(fields.slice(at, at + ROW_LENGTH) as PlaceRow));
+  }
+  return places;
+}
+
+export const allPlaces = once(() => placesWhere(() => true));

@@ -10,7 +10,8 @@ const localities = once(() => readFileSync(path.join(__dirname, 'localities.json
 /** A call needs one locality or two, so it parses their rows and not the thousands of others. */
 export function placeById(id: number): Place | undefined {
   const file = localities();
-  const start = file.indexOf(`[${id},`);
+  const start = file.indexOf(`\n${id},`);
   if (start < 0) return undefined;
-  return placeOfRow(JSON.parse(file.toString('utf8', start, file.indexOf(']', start) + 1)) as PlaceRow);
+  const line = file.toString('utf8', start, file.indexOf('\n', start + 1));
+  return placeOfRow(JSON.parse(`[${line.replace(/,$/, '')}]`) as PlaceRow);
 }
