@@ -3,7 +3,7 @@ import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { FORMAT_VERSION } from '@/constants/app';
 import { shortName } from '@/domain/accounts/names';
 import { applicantCopyOf, requestCopyOf } from '@/domain/applications/copies';
-import { postedRequest } from '@/domain/lifecycle/requestRules';
+import { postedRequest } from '@/domain/lifecycle/postedRequest';
 import { nameWordsOf } from '@/domain/moderation/nameWords';
 import { locate } from '@/domain/places';
 import { approximatePoint } from '@/domain/places/distance';

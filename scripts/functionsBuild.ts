@@ -8,6 +8,12 @@ import { ROOT, serverGateways } from './gateways';
 const SOURCE = path.join(ROOT, 'functions/src');
 const INDEX = path.join(SOURCE, 'index.ts');
 
+/** Heavy modules that few calls need. Each is a bundle of its own, which Node compiles only when it is asked for. */
+const ON_DEMAND = {
+  postAgain: path.join(SOURCE, 'requests/postAgain.ts'),
+  numberingPlan: path.join(ROOT, 'domain/input/numberingPlan.ts'),
+};
+
 /** No module of ours is imported only for what it does as it loads, so one whose exports go unused is left out. */
 const onlyUsedModules: Plugin = {
   name: 'only-used-modules',
@@ -28,6 +34,8 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     bundle: true,
     platform: 'node',
     target: 'node20',
+    // A package's ES build can be bundled without what goes unused.
+    mainFields: ['module', 'main'],
     sourcemap: true,
     sourcesContent: false,
     // Names stay, for the frames in the logs.
@@ -73,10 +81,15 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
       }));
     },
   };
+  const { external = [], ...options } = singleBundle(env, folder);
   return {
-    ...singleBundle(env, folder),
+    ...options,
+    external: [...external, ...Object.keys(ON_DEMAND).map((name) => `./${name}`)],
+    // As `require`, since Node's own `import()` would first start its loader of ES modules.
+    supported: { 'dynamic-import': false },
     entryPoints: {
       ...Object.fromEntries(Object.keys(modules).map((name) => [name, `function:${name}`])),
+      ...ON_DEMAND,
       all: INDEX,
       index: path.join(SOURCE, 'main.ts'),
     },

@@ -17,7 +17,8 @@ export function characterCount(text: string): number {
 
 /** Whether it has no letter, digit or emoji. */
 export function saysNothing(text: string): boolean {
-  return !/[\p{L}\p{N}\p{So}]/u.test(text);
+  // The first spares most texts the compiling of the second.
+  return !/[a-z]/i.test(text) && !/[\p{L}\p{N}\p{So}]/u.test(text);
 }
 
 /** The source of a regular expression that matches any of these. */

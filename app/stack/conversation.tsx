@@ -6,7 +6,7 @@ import { TermsBar } from '@/components/conversations/TermsBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/frame/Screen';
 import { obstacleToWriting } from '@/domain/conversations/access';
-import { keyOfConversation } from '@/domain/conversations/schema';
+import { keyOfConversation } from '@/domain/conversations/ids';
 import { otherSide } from '@/domain/lifecycle/changes';
 import { requestAsKnown } from '@/domain/lifecycle/impliedStatus';
 import { isShared } from '@/domain/lifecycle/state';

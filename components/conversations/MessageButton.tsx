@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { conversationIdOf } from '@/domain/conversations/schema';
+import { conversationIdOf } from '@/domain/conversations/ids';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { useConversation, useUnreadMessages } from '@/hooks/conversations/useConversations';
 import type { ConversationKey } from '@/types/conversation';

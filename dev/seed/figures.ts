@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { compact, range } from 'es-toolkit';
+import { chunk, compact, range } from 'es-toolkit';
 import { MARKET_WEEKS } from '@/constants/market';
 import { waitInMinutes } from '@/domain/figures/counts';
 import { withAnswer, withVisit } from '@/domain/figures/trackRecord';
@@ -17,7 +17,6 @@ import type { Application } from '@/types/application';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
-import { chunks } from '@/utils/chunks';
 import type { Random } from '../random';
 import { daysFromNow, sampleContact, sampleRequest } from '../sampleDocuments';
 import type { Cast } from './cast';
@@ -109,7 +108,7 @@ function store(work: Work, { household, request, applications }: PastJob): void 
 }
 
 async function storeAll(jobs: PastJob[]): Promise<void> {
-  for (const some of chunks(jobs, JOBS.inOneCommit))
+  for (const some of chunk(jobs, JOBS.inOneCommit))
     await Work.run(async (work) => some.forEach((job) => store(work, job)));
 }
 

@@ -1,6 +1,6 @@
 import { object, string, type StringSchema } from 'yup';
 import { MESSAGE_LENGTH } from '@/constants/conversations';
-import type { ConversationKey, MessageInput } from '@/types/conversation';
+import type { MessageInput } from '@/types/conversation';
 import { idField, paragraphsField, photoKeysField } from '../input/fields';
 import { problem } from '../input/problems';
 
@@ -24,13 +24,4 @@ export function joinedIdField(): StringSchema<string> {
   return string()
     .required()
     .matches(/^[A-Za-z0-9-]{1,64}(_[A-Za-z0-9-]{1,64}){0,2}$/);
-}
-
-export function conversationIdOf({ requestId, installerId }: ConversationKey): string {
-  return `${requestId}_${installerId}`;
-}
-
-export function keyOfConversation(id: string): ConversationKey {
-  const [requestId = '', installerId = ''] = id.split('_');
-  return { requestId, installerId };
 }

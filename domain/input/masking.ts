@@ -1,3 +1,4 @@
+import { once } from '@/utils/once';
 import { anyOf, withoutDiacritics } from '@/utils/text';
 import { digitsSpelledIn, NUMBER_WORD, SPELLED_NUMBER } from './spelledNumber';
 import { ADDRESS_SIGN, STREET_ADDRESS } from './streetAddress';
@@ -12,16 +13,14 @@ const DOT = ' ?(?:[.,]|[([](?:dot|punct|\\.)[)\\]]| (?:dot|punct) ) ?';
 const ENDING = `${DOT}(?:ro|com|net|org|eu)\\b`;
 const PROVIDER = '(?:gmail|yahoo|ymail|hotmail|outlook|icloud|protonmail)\\b';
 
-const EMAIL = new RegExp(
+const EMAIL =
   MAILBOX +
-    anyOf(
-      `@(?:${HOST}\\.){1,4}[a-z]{2,}`,
-      // Once spaced or spelled out, only a known provider or ending tells an address from "2 bar @ 60. Apoi".
-      `(?:${AT}| at )${PROVIDER}(?:${ENDING}|(?:\\.[a-z]{2,3}\\b)*)`,
-      `${AT}${HOST}${ENDING}`,
-    ),
-  'gi',
-);
+  anyOf(
+    `@(?:${HOST}\\.){1,4}[a-z]{2,}`,
+    // Once spaced or spelled out, only a known provider or ending tells an address from "2 bar @ 60. Apoi".
+    `(?:${AT}| at )${PROVIDER}(?:${ENDING}|(?:\\.[a-z]{2,3}\\b)*)`,
+    `${AT}${HOST}${ENDING}`,
+  );
 
 const GAP = '[\\s()./_*\\u2010-\\u2015-]{0,3}';
 // The letter O is often typed for a zero.
@@ -49,14 +48,14 @@ const HARMLESS = anyOf(
   '\\b(?:cod(?:ul)?|model(?:ul)?|seri[ea]|serial|s/?n)[ :.#]{0,3}(?![0o]7|0{0,2}407)[a-z]{0,4}\\d+',
 );
 
-const NUMBER = new RegExp(`(${HARMLESS})|(?:\\((?=[+\\d]{2,5}\\)))?(?<!\\d)${PHONE}(?!\\d)`, 'gi');
+const NUMBER = `(${HARMLESS})|(?:\\((?=[+\\d]{2,5}\\)))?(?<!\\d)${PHONE}(?!\\d)`;
 
-const SPELLED = new RegExp(`(${HARMLESS})|${SPELLED_NUMBER}`, 'gi');
+const SPELLED = `(${HARMLESS})|${SPELLED_NUMBER}`;
 
 const MAP_LINK =
   /(?:https?:\/\/)?(?:www\.|ul\.)?(?:maps\.(?:app\.goo\.gl|google\.|apple)|(?:google\.[a-z.]{2,6}|goo\.gl)\/maps|waze\.com|\bgeo:(?=\d))(?:\S*\w)?/;
 const POINT_IN_ROMANIA = /\b4[3-8][.,]\d{4,15}°? ?N?[,; ]{1,3}2\d[.,]\d{4,15}/;
-const SHARED_PIN = new RegExp(anyOf(MAP_LINK.source, POINT_IN_ROMANIA.source), 'gi');
+const SHARED_PIN = anyOf(MAP_LINK.source, POINT_IN_ROMANIA.source);
 
 /** Without diacritics or wide forms, letter for letter, so that a match has the same place in the text. */
 function plainLetters(text: string): string {
@@ -70,7 +69,7 @@ type ContactKind = {
   /** Found in every text with such a contact. Most texts lack it, which spares compiling the long pattern. */
   sign: RegExp;
   /** What its first group matches is harmless. */
-  pattern: RegExp;
+  pattern: () => RegExp;
   isPrivate?: (found: string) => boolean;
 };
 
@@ -80,7 +79,7 @@ function hide(text: string, { sign, pattern, isPrivate = () => true }: ContactKi
   let masked = '';
   let from = 0;
   // Not `matchAll`, for which a new server instance would compile each of these long patterns twice.
-  plain.replace(pattern, (found, ...groupsIndexAndText: unknown[]) => {
+  plain.replace(pattern(), (found, ...groupsIndexAndText: unknown[]) => {
     const isHarmless = typeof groupsIndexAndText[0] === 'string';
     if (isHarmless || found.length < MASK.length || !isPrivate(found)) return found;
     const index = groupsIndexAndText.at(-2) as number;
@@ -95,12 +94,14 @@ function spellsPhone(found: string): boolean {
   return /[a-z]/i.test(found) && /0[237]\d{7}|^7\d{8}/.test(digitsSpelledIn(found));
 }
 
+const compiled = (source: string, flags: string): (() => RegExp) => once(() => new RegExp(source, flags));
+
 export const CONTACT_KINDS: ContactKind[] = [
-  { sign: /maps|waze|geo:|[.,]\d{4}/i, pattern: SHARED_PIN },
-  { sign: new RegExp(anyOf(AT, ' at '), 'i'), pattern: EMAIL },
-  { sign: /\d/, pattern: NUMBER },
-  { sign: new RegExp(NUMBER_WORD, 'i'), pattern: SPELLED, isPrivate: spellsPhone },
-  { sign: ADDRESS_SIGN, pattern: STREET_ADDRESS },
+  { sign: /maps|waze|geo:|[.,]\d{4}/i, pattern: compiled(SHARED_PIN, 'gi') },
+  { sign: new RegExp(anyOf(AT, ' at '), 'i'), pattern: compiled(EMAIL, 'gi') },
+  { sign: /\d/, pattern: compiled(NUMBER, 'gi') },
+  { sign: new RegExp(NUMBER_WORD, 'i'), pattern: compiled(SPELLED, 'gi'), isPrivate: spellsPhone },
+  { sign: ADDRESS_SIGN, pattern: compiled(STREET_ADDRESS, 'g') },
 ];
 
 /** Hides phone numbers, e-mails, street addresses and shared pins. Error codes, model numbers, dates and prices stay. */

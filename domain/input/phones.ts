@@ -1,12 +1,12 @@
-import { parsePhoneNumberFromString, type MetadataJson, type NumberType } from 'libphonenumber-js/core';
-import romanianPlan from '@/assets/phone-plan.json';
+import type { NumberType } from 'libphonenumber-js/core';
 import { cleanLine } from '@/utils/text';
 
 type CallableKind = 'mobile' | 'landline';
 type RefusedKind = 'short' | 'premium' | 'toll_free' | 'shared_cost' | 'foreign' | 'invalid';
 export type ParsedPhone = { e164: string; kind: CallableKind } | { e164: null; kind: RefusedKind };
 
-const PLAN = romanianPlan as unknown as MetadataJson;
+/** Loaded on first use, as most calls to the server hold no number. */
+const plan = (): typeof import('./numberingPlan') => require('./numberingPlan');
 const SERVICE_KINDS: Partial<Record<NonNullable<NumberType>, RefusedKind>> = {
   PREMIUM_RATE: 'premium',
   TOLL_FREE: 'toll_free',
@@ -38,7 +38,7 @@ export function parsePhone(typed: string): ParsedPhone {
   if (SHORT.test(digits)) return { e164: null, kind: 'short' };
   if (/^\+(?!40)/.test(digits) || MOLDOVAN_MOBILE.test(digits)) return { e164: null, kind: 'foreign' };
 
-  const number = parsePhoneNumberFromString(digits, 'RO', PLAN);
+  const number = plan().romanianNumber(digits);
   const type = number?.getType();
   if (number && type === 'MOBILE') return { e164: number.number, kind: 'mobile' };
   // The plan files 037x, the landlines of no county that companies use, with service numbers.
@@ -49,5 +49,6 @@ export function parsePhone(typed: string): ParsedPhone {
 
 /** `+40 722 123 456`, never split between lines. Anything else, such as 112, is shown as it is. */
 export function formatPhone(e164: string): string {
-  return parsePhoneNumberFromString(e164, PLAN)?.formatInternational().replaceAll(' ', '\u00a0') ?? e164;
+  const number = e164.startsWith('+') ? plan().romanianNumber(e164) : undefined;
+  return number?.formatInternational().replaceAll(' ', '\u00a0') ?? e164;
 }

@@ -89,4 +89,4 @@ const START = anyOf(
   FLAT,
 );
 
-export const STREET_ADDRESS = new RegExp(`${START}(?:${GAP}${anyOf(FLAT_PART, FLOOR, NAMED_NUMBER)})*`, 'g');
+export const STREET_ADDRESS = `${START}(?:${GAP}${anyOf(FLAT_PART, FLOOR, NAMED_NUMBER)})*`;

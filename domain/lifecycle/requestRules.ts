@@ -1,8 +1,7 @@
 import { min } from 'date-fns/min';
-import { FORMAT_VERSION } from '@/constants/app';
 import { CONTACT_SHARED_DAYS, MAX_REDIRECTS } from '@/constants/requests';
 import type { RefusalReason } from '@/locales';
-import type { RequestContent, ServiceRequest } from '@/types/request';
+import type { RequestContent } from '@/types/request';
 import { isRedirect } from '../requests/matching';
 import { silenceEndsAt } from '../requests/window';
 import { both, cancel, complete } from './changes';
@@ -42,32 +41,6 @@ function waitAfterEdit({ request, now }: Moment, content: RequestContent): Chang
   const endsAt = silenceEndsAt(content, now);
   if (!isSameTarget || !request.onlyTarget) return { declinedAt, nudgeAt: endsAt };
   return request.nudgeAt ? { nudgeAt: min([request.nudgeAt, endsAt]) } : {};
-}
-
-/** Where every job begins. */
-export function postedRequest(
-  fields: RequestContent &
-    Pick<ServiceRequest, 'id' | 'seriesId' | 'householdId' | 'householdName' | 'notifiedCount' | 'notes'>,
-  now: Date,
-): ServiceRequest {
-  return {
-    ...fields,
-    ...(fields.onlyTarget && { nudgeAt: silenceEndsAt(fields, now) }),
-    status: 'open',
-    cancelReason: null,
-    acceptedApplicationId: null,
-    acceptedInstallerId: null,
-    replacedById: null,
-    lookedCount: 0,
-    applicationCount: 0,
-    redirectCount: 0,
-    reviewId: null,
-    history: [{ event: 'posted', by: 'household', at: now, time: null }],
-    formatVersion: FORMAT_VERSION,
-    createdAt: now,
-    closedAt: null,
-    erasedAt: null,
-  };
 }
 
 export const REQUEST_RULES = {

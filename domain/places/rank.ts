@@ -1,4 +1,4 @@
-import { chunks } from '@/utils/chunks';
+import { chunk } from 'es-toolkit';
 import { allPlaces, placesInCounty, sizeOf, type SearchablePlace } from './bundle';
 
 /** Places with their keys joined, so that one look rules them all out. */
@@ -14,7 +14,7 @@ const blocksByCounty = new Map<string | undefined, Block[]>();
 function blocksOf(county: string | undefined): Block[] {
   const blocks =
     blocksByCounty.get(county) ??
-    chunks(county ? placesInCounty(county) : allPlaces(), BLOCK_SIZE).map((places) => ({
+    chunk(county ? placesInCounty(county) : allPlaces(), BLOCK_SIZE).map((places) => ({
       places,
       keys: places.map(({ keys }) => keys).join(''),
     }));

@@ -112,17 +112,3 @@ export function windowSchemaKeeping(
 export type CheckedRequest = InferType<typeof requestSchema>;
 
 export const requestIdSchema = object({ requestId: idField() });
-
-export const additionSchema = requestIdSchema.shape({
-  id: idField().uuid(),
-  photoKeys: photoKeysField(),
-  note: paragraphsField(TEXT_LENGTH.requestNote).test(
-    'says something',
-    problem('conversations.empty'),
-    (note, { parent }) => note !== '' || Boolean((parent as RequestInput).photoKeys?.length),
-  ),
-});
-
-export const addressCorrectionSchema = requestSchema
-  .pick(['placeId', 'lat', 'lng', 'source', 'address'])
-  .concat(requestIdSchema);

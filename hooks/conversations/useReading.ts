@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { retry } from 'es-toolkit';
 import { useEffect, useSyncExternalStore } from 'react';
-import { keyOfConversation } from '@/domain/conversations/schema';
+import { keyOfConversation } from '@/domain/conversations/ids';
 import { bestEffort } from '@/lib/alerts/bestEffort';
 import { tray } from '@/lib/alerts/tray';
 import { callServer } from '@/lib/server/callServer';

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValidationError } from 'yup';
 import { useStore } from 'zustand';
-import { keyOfConversation, messageSchema } from '@/domain/conversations/schema';
+import { keyOfConversation } from '@/domain/conversations/ids';
+import { messageSchema } from '@/domain/conversations/schema';
 import { checkInput } from '@/domain/input/fields';
 import { describeProblem, problemsOf } from '@/domain/input/problems';
 import {

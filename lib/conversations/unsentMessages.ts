@@ -2,7 +2,7 @@ import { omit, throttle } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { keyOfConversation } from '@/domain/conversations/schema';
+import { keyOfConversation } from '@/domain/conversations/ids';
 import type { DraftPhoto } from '@/types/photo';
 import { oneAtATime } from '@/utils/oneAtATime';
 import { onAccountLeft, signedInUid } from '../accounts/session';

@@ -136,7 +136,7 @@ test('no contact is passed over for lack of its sign', () => {
     fc.property(fc.array(piece, { maxLength: 3 }), (pieces) => {
       const text = withoutDiacritics(pieces.flat().join(' '));
       for (const { sign, pattern, isPrivate = () => true } of CONTACT_KINDS) {
-        const isFound = [...text.matchAll(pattern)].some(
+        const isFound = [...text.matchAll(pattern())].some(
           ([found, harmless]) => !harmless && isPrivate(found),
         );
         if (isFound) expect(text).toMatch(sign);

@@ -5,8 +5,11 @@ import { promisify } from 'node:util';
 import { build, type Metafile } from 'esbuild';
 import { allPlaces } from '@/domain/places';
 import * as functions from '@/functions/src';
+import { contactRef, table } from '@/functions/src/platform/collections';
 import { functionsBuild, singleBundle } from '@/scripts/functionsBuild';
 import { listFunctions } from '@/scripts/listFunctions';
+import type { RequestInput } from '@/types/request';
+import { addUser, requestInput } from '../support/data';
 
 // The emulator runs one bundle of everything, so only these tests run the bundles that are deployed.
 
@@ -58,6 +61,36 @@ test.each(['postRequest', 'applyToRequest'])('%s loads no dictionary, page or e-
   const files = Object.keys(bundleOf(name).inputs);
   expect(files).toContain('functions/src/platform/calls.ts');
   expect(files.filter((file) => /^locales|i18next|hono|src\/(email|pages)\//.test(file))).toEqual([]);
+});
+
+test('posting loads the life cycle and the numbering plan only for a request that needs them', async () => {
+  const { id: uid, role } = await addUser();
+  const post = (data: RequestInput) =>
+    inInstance(
+      { FUNCTION_TARGET: 'postRequest' },
+      `loaded.postRequest.run(${JSON.stringify({ data, auth: { uid, token: { role } } })})
+        .then(() => Object.keys(require.cache).join().match(/postAgain|numberingPlan/g))`,
+    );
+  const [first, second] = [requestInput(), requestInput()];
+  const stored = async () => (await table('requests').doc(first.id).get()).data();
+
+  expect(Object.keys(bundleOf('postRequest').inputs).join()).not.toMatch(/libphonenumber|lifecycle\/table/);
+  expect(await post(first)).toBeNull();
+  const opener = { name: 'Ana', phone: '0722 123 456' };
+  expect(await post({ ...first, opener })).toEqual(['numberingPlan', 'postAgain']);
+  expect((await contactRef(first.id).get()).data().phone).toBe('+40722123456');
+
+  await table('requests').doc(first.id).update({ status: 'expired' });
+  expect(await post({ ...second, replacesId: first.id })).toEqual(['postAgain']);
+  expect(await stored()).toMatchObject({ replacedById: second.id });
+});
+
+test('a function that needs a bad setting stops, and its log names the setting', async () => {
+  const asking = inInstance(
+    { FUNCTION_TARGET: 'requestCode', SMTP_URL: '' },
+    `loaded.requestCode.run({ data: { identifier: 'ana@example.com', language: 'en' }, rawRequest: { headers: {} } })`,
+  );
+  await expect(asking).rejects.toThrow(/SMTP_URL is missing.*server_failed/s);
 });
 
 test('built for the server, a look-up finds each locality as the app does', async () => {

@@ -1,3 +1,4 @@
+import { Transaction } from 'firebase-admin/firestore';
 import { object, string } from 'yup';
 import { WAKE_SUFFIX } from '@/constants/calls';
 import { transactionCall } from '@/functions/src/platform/calls';
@@ -91,6 +92,29 @@ test.each([
   ['deep', { to: 'Ana', extra: [[[[0]]]] }],
 ])('input that is too %s is refused', async (_, data) => {
   expect(await attempt(await addUser(), data)).toBe('input_too_large');
+});
+
+test('what a call reads ahead travels with its caller, and is fetched once', async () => {
+  const [user, other] = [await addUser(), await addUser()];
+  const read = (work, { id }) => work.read(table('users').doc(id));
+  const look = transactionCall(
+    {
+      name: 'look',
+      who: 'household',
+      perHour: 3,
+      schema: object({ id: string().required() }),
+      readAhead: (work, input) => [read(work, input)],
+    },
+    async (work, _, input) => (await read(work, input)).id,
+  );
+  const ask = ({ id: uid, role }, data) => look.run({ data, auth: { uid, token: { role } } });
+  const getAll = jest.spyOn(Transaction.prototype, 'getAll');
+
+  expect(await ask(user, { id: other.id })).toBe(other.id);
+  expect(getAll.mock.calls.map((refs) => refs.map(({ id }) => id))).toEqual([[other.id, user.id]]);
+  getAll.mockRestore();
+  expect(await refusalOf(ask(user, {}))).toBe('invalid_input');
+  expect(await refusalOf(ask(await addUser({ role: 'installer' }), {}))).toBe('wrong_role');
 });
 
 test('missing settings are named', () => {

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import {
   daysFromNow,
@@ -15,7 +16,6 @@ import { applicationIdOf } from '@/functions/src/platform/ids';
 import type { InstallerProfile } from '@/types/installer';
 import type { ServiceRequest } from '@/types/request';
 import type { User } from '@/types/user';
-import { chunks } from '@/utils/chunks';
 import { sampleAlert } from './alerts';
 import { addInstaller, addRequest, addUser, kmNorth, sampleVisit, type Installer } from './data';
 
@@ -37,7 +37,7 @@ export const requestEntries = (household: User, request: ServiceRequest): Entry[
 ];
 
 export async function storeAll(entries: Entry[]) {
-  for (const some of chunks(entries, 500)) {
+  for (const some of chunk(entries, 500)) {
     const batch = firestore.batch();
     some.forEach(([path, document]) => batch.set(firestore.doc(path), document));
     await batch.commit();

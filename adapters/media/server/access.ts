@@ -1,5 +1,5 @@
 import { isInTouch } from '@/domain/conversations/access';
-import { keyOfConversation } from '@/domain/conversations/schema';
+import { keyOfConversation } from '@/domain/conversations/ids';
 import { isOpenTo, isShared } from '@/domain/lifecycle/state';
 import { isBlockedBetween } from '@/functions/src/blocks/lookUp';
 import { findInstallerJob, readApplicant } from '@/functions/src/lifecycle/readJob';

@@ -1,4 +1,5 @@
-import { conversationIdOf, readingSchema } from '@/domain/conversations/schema';
+import { conversationIdOf } from '@/domain/conversations/ids';
+import { readingSchema } from '@/domain/conversations/schema';
 import { transactionCall } from '../platform/calls';
 import { messagesOf, table } from '../platform/collections';
 import { refusal } from '../platform/refusal';

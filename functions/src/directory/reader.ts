@@ -4,6 +4,7 @@ import { NO_TREE, parseTree } from '@/domain/directory/tree';
 import type { Tile } from '@/types/search';
 import { table } from '../platform/collections';
 import { firestore } from '../platform/firebase';
+import { readUnlocked } from '../platform/readTogether';
 
 export const treeRef = table('directory').doc('tree');
 export const listings = table('listings');
@@ -14,7 +15,7 @@ let heldTree = NO_TREE;
 /** Reads outside any transaction, so that posting a request never holds up a profile's save. */
 export const directoryReader: DirectoryReader = {
   tree: async (reload) => {
-    if (reload) heldTree = parseTree((await treeRef.get()).data());
+    if (reload || heldTree === NO_TREE) heldTree = parseTree((await readUnlocked(treeRef)).data());
     return heldTree;
   },
   tiles: async (ids) => {

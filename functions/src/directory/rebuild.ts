@@ -1,4 +1,4 @@
-import { countBy, identity } from 'es-toolkit';
+import { chunk, countBy, identity } from 'es-toolkit';
 import type { QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { listingOf } from '@/domain/directory/listings';
 import { encodeRow } from '@/domain/directory/rows';
@@ -7,7 +7,6 @@ import { storedTree, type Tree } from '@/domain/directory/tree';
 import { marksOfProfile } from '@/domain/market/totals';
 import type { Counts } from '@/types/figures';
 import type { InstallerProfile } from '@/types/installer';
-import { chunks } from '@/utils/chunks';
 import { supplyRef } from '../figures/recount';
 import { changeTotals } from '../figures/tally';
 import { table } from '../platform/collections';
@@ -22,7 +21,7 @@ type Profiles = Map<string, QueryDocumentSnapshot<InstallerProfile>>;
 const BATCH_SIZE = 100;
 
 async function writeAll<T>(items: T[], write: (batch: WriteBatch, item: T) => unknown): Promise<void> {
-  for (const some of chunks(items, BATCH_SIZE)) {
+  for (const some of chunk(items, BATCH_SIZE)) {
     const batch = firestore.batch();
     some.forEach((item) => write(batch, item));
     await batch.commit();

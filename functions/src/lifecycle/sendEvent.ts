@@ -2,14 +2,13 @@ import { isEqual, uniqBy } from 'es-toolkit';
 import { FORMAT_VERSION } from '@/constants/app';
 import { happeningTo } from '@/domain/alerts/facts';
 import { requestCopyOf } from '@/domain/applications/copies';
-import { conversationIdOf } from '@/domain/conversations/schema';
+import { conversationIdOf } from '@/domain/conversations/ids';
 import { otherSide } from '@/domain/lifecycle/changes';
 import type { JobEvent } from '@/domain/lifecycle/events';
-import { postedRequest } from '@/domain/lifecycle/requestRules';
 import { isCounted, stopsBeingOpen, type Job } from '@/domain/lifecycle/state';
 import { decide } from '@/domain/lifecycle/table';
 import type { Application } from '@/types/application';
-import type { RequestContact, ServiceRequest } from '@/types/request';
+import type { ServiceRequest } from '@/types/request';
 import { eraseTitleFromAlerts, notify } from '../alerts/notify';
 import { recountApplication, recountRequest } from '../figures/recount';
 import { applicantRef, contactRef, table } from '../platform/collections';
@@ -149,15 +148,4 @@ export async function sendToEach(work: Work, applications: Application[], event:
   const distinct = uniqBy(applications, ({ id }) => id);
   const jobs = await Promise.all(distinct.map((application) => jobOfApplication(work, application)));
   await Promise.all(jobs.map((job) => sendEvent(work, job, event)));
-}
-
-export function openJob(
-  work: Work,
-  fields: Parameters<typeof postedRequest>[0],
-  contact: Omit<RequestContact, 'sharedWith' | 'sharedUntil'>,
-): void {
-  const request = postedRequest(fields, work.now);
-  work.set(table('requests').doc(fields.id), request);
-  recountRequest(work, null, request);
-  work.set(contactRef(fields.id), { ...contact, sharedWith: null, sharedUntil: null });
 }

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 import { table } from './collections';
+import { readUnlocked } from './readTogether';
 import { refusal } from './refusal';
 import type { Work } from './work';
 
@@ -15,7 +16,7 @@ export function callRate(userId: string, name: string, perHour: number): CallRat
   const ref = table('callRates').doc(`${userId}_${name}_${hour}`);
   return {
     refuseIfSpent: async () => {
-      if (((await ref.get()).data()?.count ?? 0) >= perHour)
+      if (((await readUnlocked(ref)).data()?.count ?? 0) >= perHour)
         throw refusal('resource-exhausted', 'too_many_calls');
     },
     count: (work) =>

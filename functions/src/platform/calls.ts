@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+import { once } from '@/utils/once';
 import { HttpsError, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
 import type { Schema } from 'yup';
 import { WAKE_SUFFIX } from '@/constants/calls';
@@ -25,6 +27,8 @@ type Definition<Name, Input> = {
   runtime?: CallableOptions;
   /** Run when the function is woken, to spare its first call the work. It reads nothing from Firestore. */
   warmUp?: () => void;
+  /** Starts reads that the handler will repeat, so that they travel with the caller's own. */
+  readAhead?(work: Work, input: Input): Promise<unknown>[];
 };
 
 type Access = {
@@ -79,7 +83,7 @@ type Asking = { auth?: { uid: string; token: Claims }; data: unknown };
 type Handler<Input, Result> = (work: Work, caller: User, input: Input) => Promise<Result>;
 
 async function runCall<Input, Result>(
-  { name, schema, who, perHour }: Definition<string, Input> & Access,
+  { name, schema, who, perHour, readAhead }: Definition<string, Input> & Access,
   { auth, data }: Asking,
   handle: Handler<Input, Result>,
   isProved: typeof isSessionOf = isSessionOf,
@@ -89,12 +93,19 @@ async function runCall<Input, Result>(
   let mustCount = false;
   try {
     return await Work.run(async (work) => {
-      const [user] = await Promise.all([work.read(table('users').doc(auth.uid)), rate.refuseIfSpent()]);
+      const input = once(() => cleanInput(schema, data, work.now));
+      // Bad input is refused below, once the caller is known.
+      const [, readsAhead] = attempt(() => readAhead?.(work, input()));
+      const [user] = await Promise.all([
+        work.read(table('users').doc(auth.uid)),
+        rate.refuseIfSpent(),
+        ...(readsAhead ?? []),
+      ]);
       if (!user || !isProved(user, auth.token)) throw refusal('unauthenticated', 'signed_out');
       const caller = admit(user, who);
       mustCount = true;
       rate.count(work);
-      return handle(work, caller, cleanInput(schema, data, work.now));
+      return handle(work, caller, input());
     });
   } catch (error) {
     // The refusal has undone the count along with everything else.

@@ -1,3 +1,4 @@
+import { error as logError } from 'firebase-functions/logger';
 import { boolean, number, object, string, type InferType, type NumberSchema, type AnyObject } from 'yup';
 import { APP_SCHEME } from '@/constants/app';
 import { checkSettings, OPERATOR_SETTINGS, requiredSetting } from '@/domain/input/settings';
@@ -40,4 +41,13 @@ export function readServerSettings(env: Environment): ServerSettings {
   return checkSettings(SERVER_SETTINGS, env);
 }
 
-export const settings = once(() => readServerSettings(process.env));
+/** Checked on first use, as they do not exist yet while the CLI lists the functions. */
+export const settings = once(() => {
+  try {
+    return readServerSettings(process.env);
+  } catch (fault) {
+    // No other log gives an error's message, and this one names the setting.
+    logError((fault as Error).message);
+    throw fault;
+  }
+});

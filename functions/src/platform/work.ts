@@ -1,13 +1,7 @@
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-  Transaction,
-  UpdateData,
-} from 'firebase-admin/firestore';
+import { memoize } from 'es-toolkit';
+import type { DocumentReference, Query, Transaction, UpdateData } from 'firebase-admin/firestore';
 import { firestore } from './firebase';
-
-type Reads = { refs: DocumentReference<unknown>[]; found: Promise<DocumentSnapshot<unknown>[]> };
+import { readTogether, type Read } from './readTogether';
 
 /**
  * One transaction. Firestore wants every read before the first write, so writes wait here until the
@@ -15,12 +9,14 @@ type Reads = { refs: DocumentReference<unknown>[]; found: Promise<DocumentSnapsh
  */
 export class Work {
   private readonly writes: (() => unknown)[] = [];
-  private unsentReads: Reads | undefined;
+  private readonly snapshotOf: Read;
 
   private constructor(
     private readonly transaction: Transaction,
     readonly now: Date,
-  ) {}
+  ) {
+    this.snapshotOf = memoize(readTogether(transaction), { getCacheKey: ({ path }) => path });
+  }
 
   /** The steps may run more than once, so they must send nothing. */
   static run<T>(steps: (work: Work) => Promise<T>): Promise<T> {
@@ -39,20 +35,9 @@ export class Work {
     });
   }
 
-  /** Documents that are asked for together travel in one request. */
+  /** A document is fetched once, however many steps read it. */
   async read<T>(ref: DocumentReference<T>): Promise<T | undefined> {
-    const { refs, found } = (this.unsentReads ??= this.gatherReads());
-    const index = refs.push(ref) - 1;
-    return (await found)[index]?.data() as T | undefined;
-  }
-
-  private gatherReads(): Reads {
-    const refs: Reads['refs'] = [];
-    const found = Promise.resolve().then(() => {
-      this.unsentReads = undefined;
-      return this.transaction.getAll(...refs);
-    });
-    return { refs, found };
+    return (await this.snapshotOf(ref)).data();
   }
 
   async list<T>(query: Query<T>): Promise<T[]> {

@@ -3,7 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { maskContacts } from '@/domain/input/masking';
 import { isPending } from '@/domain/lifecycle/state';
 import { approximatePoint } from '@/domain/places/distance';
-import { additionSchema, addressCorrectionSchema } from '@/domain/requests/schema';
+import { additionSchema, addressCorrectionSchema } from '@/domain/requests/amendments';
 import { notify } from '../alerts/notify';
 import { ownJob } from '../lifecycle/readJob';
 import { sendEvent } from '../lifecycle/sendEvent';

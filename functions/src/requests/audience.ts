@@ -7,6 +7,7 @@ import { matchingSearch, takesRequests } from '@/domain/requests/matching';
 import type { Alert } from '@/types/alert';
 import type { InstallerProfile } from '@/types/installer';
 import type { Point } from '@/types/place';
+import type { RequestContent } from '@/types/request';
 import { alertAfresh, notify, takeBackAlert } from '../alerts/notify';
 import { blockedEitherWay } from '../blocks/lookUp';
 import { directoryReader } from '../directory/reader';
@@ -89,17 +90,16 @@ export function alertsOf(work: Work, requestId: string): Promise<Alert[]> {
 /** Leaves exactly the audience with an alert for the request. Nobody who holds one already is alerted again. */
 export async function alertAudience(
   work: Work,
-  input: SettledRequest,
+  request: RequestContent & { id: string },
   audience: Audience,
   held: Alert[] = [],
 ): Promise<void> {
-  const request = publicContent(input);
   for (const alert of held) if (!audience.has(alert.userId)) takeBackAlert(work, alert);
   for (const [userId, { installer, kind, place }] of audience) {
     const lead = leadFor(installer, request, { place, since: work.now, now: work.now });
     const own = held.find((alert) => alert.userId === userId);
     if (!own) {
-      await notify(work, { userId, kind, targetId: input.id, request, lead });
+      await notify(work, { userId, kind, targetId: request.id, request, lead });
       continue;
     }
     if (request.urgent && !own.about?.urgent) {

@@ -70,7 +70,7 @@ export async function reviseRequest(
   const audience = await audienceOf(work, input, earlier, keeping);
   refuseIfForNobody(input, audience);
   await sendEvent(work, job, { type, by: 'household', content, notifiedCount: audience.size });
-  await alertAudience(work, input, audience, held);
+  await alertAudience(work, { ...content, id }, audience, held);
   work.update(contactRef(id), contact);
   return { notified: audience.size };
 }

@@ -6,8 +6,9 @@ import { shortName } from '@/domain/accounts/names';
 import { originalWords } from '@/domain/input/originalWords';
 import { isOpen } from '@/domain/lifecycle/state';
 import { requestSchema, windowSchemaKeeping } from '@/domain/requests/schema';
+import { directoryReader } from '../directory/reader';
 import { findHouseholdJob, ownJob } from '../lifecycle/readJob';
-import { openJob, sendEvent } from '../lifecycle/sendEvent';
+import { openJob } from '../lifecycle/openJob';
 import { transactionCall } from '../platform/calls';
 import { contactRef, table } from '../platform/collections';
 import { cleanInput } from '../platform/input';
@@ -15,9 +16,10 @@ import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { alertAudience, audienceOf, refuseIfForNobody } from './audience';
 import { privateContent, publicContent, settle } from './content';
-import { reviseRequest } from './editRequest';
 import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
 import { warmUp } from './warmUp';
+
+const postAgain = (): Promise<typeof import('./postAgain')> => import('./postAgain');
 
 /** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
 async function quotaRefusal(work: Work, householdId: string): Promise<Error | null> {
@@ -36,7 +38,14 @@ async function quotaRefusal(work: Work, householdId: string): Promise<Error | nu
 }
 
 export const postRequest = transactionCall(
-  { name: 'postRequest', who: 'household', perHour: 60, schema: requestSchema, warmUp },
+  {
+    name: 'postRequest',
+    who: 'household',
+    perHour: 60,
+    schema: requestSchema,
+    warmUp,
+    readAhead: (work, { id }) => [work.read(table('requests').doc(id)), directoryReader.tree(false)],
+  },
   async (work, caller, typed) => {
     const { id, photoKeys, replacesId } = typed;
     const householdId = caller.id;
@@ -53,7 +62,8 @@ export const postRequest = transactionCall(
       audienceOf(work, input, earlier),
     ]);
     // The reply to an earlier try was lost, and the form may have been changed since.
-    if (stored) return reviseRequest(work, caller, stored, input, 'request_already_posted');
+    if (stored)
+      return (await postAgain()).reviseRequest(work, caller, stored, input, 'request_already_posted');
     const alreadyPostedId = replaced?.request.replacedById;
     if (alreadyPostedId)
       return {
@@ -66,15 +76,15 @@ export const postRequest = transactionCall(
 
     const usedBy = table('requests').doc(id).path;
     await mediaKeeper.changePhotos(work, { ownerId: householdId, usedBy, before: [], after: photoKeys });
-    if (replaced) await sendEvent(work, replaced, { type: 'replace', by: 'household', byId: id });
-    await alertAudience(work, input, audience);
+    if (replaced) await (await postAgain()).markReplaced(work, replaced, id);
+    const content = { ...publicContent(input), id };
+    await alertAudience(work, content, audience);
     const notes = replaced?.request.notes;
     const originalNotes = notes && (await work.read(contactRef(replaced.request.id)))?.originalNotes;
     openJob(
       work,
       {
-        ...publicContent(input),
-        id,
+        ...content,
         seriesId: replaced?.request.seriesId ?? id,
         householdId,
         householdName: shortName(caller.displayName),

@@ -2,7 +2,7 @@ import { mediaKeeper } from '@gateway/media-keeper';
 import { omit } from 'es-toolkit';
 import { REPORTED_CONTEXT } from '@/constants/conversations';
 import { installerName } from '@/domain/accounts/names';
-import { conversationIdOf, keyOfConversation } from '@/domain/conversations/schema';
+import { conversationIdOf, keyOfConversation } from '@/domain/conversations/ids';
 import { maskContacts } from '@/domain/input/masking';
 import { otherSide } from '@/domain/lifecycle/changes';
 import type { Message } from '@/types/conversation';
