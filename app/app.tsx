@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/components/ui/overlays/Overlays';
 import { COLUMN_WIDTH } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
@@ -25,6 +25,12 @@ import { AccountScope } from './account-scope';
 import { CrashBoundary } from './crash-boundary';
 import { Navigator } from './navigator';
 import './run-at-start';
+
+/** Without them the account's data would not be read until the window was measured. Nothing is drawn that soon. */
+const UNMEASURED = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 void preventAutoHideAsync();
 
@@ -49,7 +55,7 @@ export function App(): ReactElement | null {
   if (!isRestored) return null;
   return (
     <View style={styles.window}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={UNMEASURED}>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
           <View role="main" style={styles.column}>

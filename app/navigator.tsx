@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  getStateFromPath,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide } from 'expo-splash-screen';
 import { useState, type ReactElement } from 'react';
@@ -12,14 +7,14 @@ import { InboxBell } from '@/components/alerts/InboxBell';
 import { AppHeader, BellContext } from '@/components/ui/frame/AppHeader';
 import { APP_NAME, APP_SCHEME } from '@/constants/app';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { allowServer } from '@/lib/server/gate';
+import { allowServerOnceDrawn } from '@/lib/server/gate';
 import { useIsOutdated } from '@/lib/server/release';
-import { afterPaint, screenDrawn } from '@/lib/ui/firstScreen';
+import { screenDrawn } from '@/lib/ui/firstScreen';
 import { showToast } from '@/lib/ui/toast';
 import { i18n } from '@/locales';
 import type { StackRoutes } from '@/types/navigation';
 import type { Role, User } from '@/types/user';
-import { forgetLink, LINKS, pathOf, screenAt, takeOpeningPath, watchLinks } from './opening-link';
+import { forgetLink, LINKS, pathOf, screenAt, stateAt, takeOpeningPath, watchLinks } from './opening-link';
 import { OutdatedScreen } from './outdated';
 import { RestrictedScreen } from './restricted';
 import { BlockedScreen } from './stack/blocked';
@@ -90,11 +85,10 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
     prefixes: [`${APP_SCHEME}://`],
     subscribe: (follow) => watchLinks((url) => turnsAway(account, pathOf(url)) || follow(url)),
     config: LINKS[home],
+    getStateFromPath: stateAt,
   };
   const [openingPath] = useState(takeOpeningPath);
-  const [initialState] = useState(
-    () => getStateFromPath(openingPath, linking.config) ?? { routes: [{ name: home }] },
-  );
+  const [initialState] = useState(() => stateAt(openingPath, linking.config) ?? { routes: [{ name: home }] });
   const isOutdated = useIsOutdated();
   // A suspended account, like an outdated app, keeps only the explanation and the pages that anyone may read.
   const member = isOutdated || account?.suspension ? null : account;
@@ -108,10 +102,9 @@ export function Navigator({ account }: { account: User | null }): ReactElement {
         if (account) forgetLink();
         turnsAway(account, openingPath);
         hide();
-        afterPaint(allowServer);
+        allowServerOnceDrawn();
         screenDrawn();
       }}
-
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <BellContext value={member && <InboxBell />}>

@@ -21,8 +21,12 @@ export function pathOf(url: string): string {
   return url.replace(/^(https?:\/\/[^/]+|[\w+-]+:\/)/, '');
 }
 
+/** Most starts have no link, and need not compile the paths. */
+export const stateAt: typeof getStateFromPath = (path, config) =>
+  path === '/' ? undefined : getStateFromPath(path, config);
+
 export function screenAt(path: string): string | undefined {
-  return getStateFromPath<StackRoutes>(path, LINKS.Tabs)?.routes.at(-1)?.name;
+  return stateAt<StackRoutes>(path, LINKS.Tabs)?.routes.at(-1)?.name;
 }
 
 /** A link outlasts the sign-in that it leads to, and a restart in the middle of that. */

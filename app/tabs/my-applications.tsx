@@ -21,7 +21,7 @@ const GROUPS = Object.keys(APPLICATION_TONES) as ApplicationGroup[];
 
 export function MyApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [lastView, setView] = useRemembered<'all' | 'agenda'>('applicationsView');
+  const [lastView, setView] = useRemembered<'all' | 'agenda'>({ name: 'applicationsView' });
   const view = lastView ?? 'all';
   const views = (
     <Segments<typeof view>

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { AfterFirstScreen } from '@/components/storage/FirstScreen';
+import { AfterFirstScreen } from '@/components/storage/AfterFirstScreen';
 import { KeptOffline } from '@/components/storage/KeptOffline';
 import { TabBar, TabPane } from '@/components/ui/frame/TabBar';
 import { ScreenToast } from '@/components/ui/overlays/Toast';

@@ -12,7 +12,7 @@ import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
 import { afterFirstScreen } from '@/lib/ui/firstScreen';
 import type { PushAlert } from '@/types/alert';
-import { AfterFirstScreen } from '../storage/FirstScreen';
+import { AfterFirstScreen } from '../storage/AfterFirstScreen';
 import { TimelyPermissionRequest } from './TimelyPermissionRequest';
 import { VisitReminders } from './VisitReminders';
 

@@ -25,7 +25,7 @@ function OncePosted(): ReactElement | null {
 
 function AskOnce(): null {
   const ask = useEffectEvent(useAlertPermission().ask);
-  const [hasAsked, rememberAsking] = useRemembered<true>('askedForAlerts');
+  const [hasAsked, rememberAsking] = useRemembered<true>({ name: 'askedForAlerts' });
   useEffect(() => {
     if (hasAsked !== null) return;
     rememberAsking(true);

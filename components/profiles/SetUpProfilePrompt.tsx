@@ -9,7 +9,7 @@ import { useRemembered } from '@/hooks/storage/useRemembered';
 export function SetUpProfilePrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [wasOffered, rememberOffer] = useRemembered<true>('profileSetUpOffered');
+  const [wasOffered, rememberOffer] = useRemembered<true>({ name: 'profileSetUpOffered' });
 
   useEffect(() => {
     if (wasOffered !== null) return;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_PADDING, RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
+import { GAPS } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ type CardProps = {
 };
 
 export function Card({ children, title, gap = 'md', onPress, style, testID }: CardProps): ReactElement {
-  const frame = { style: [useStyles().card, { gap: SPACE[gap] }, style], testID };
+  const frame = { style: [useStyles().card, GAPS[gap], style], testID };
   const content = (
     <>
       {title !== undefined && (

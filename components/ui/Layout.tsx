@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/theme';
@@ -14,12 +15,7 @@ type RowProps = ColumnProps & { wrap?: boolean; spread?: boolean; top?: boolean 
 export function Column({ gap = 'md', grow, centred, style, ...rest }: ColumnProps): ReactElement {
   return (
     <View
-      style={[
-        gap !== 'none' && { gap: SPACE[gap] },
-        grow && styles.grow,
-        centred && styles.centredColumn,
-        style,
-      ]}
+      style={[gap !== 'none' && GAPS[gap], grow && styles.grow, centred && styles.centredColumn, style]}
       {...rest}
     />
   );
@@ -35,6 +31,8 @@ export function Row({ gap = 'sm', wrap, spread, top, centred, style, ...rest }: 
   ];
   return <Column gap={gap} style={[layout, style]} {...rest} />;
 }
+
+export const GAPS = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -14,7 +14,7 @@ import { useRemembered } from '../storage/useRemembered';
 
 // It holds customers' addresses and numbers, so the phone's one copy is in the secure store.
 function useKeptAgenda(): ReturnType<typeof useRemembered<Agenda>> {
-  return useRemembered<Agenda>('agenda', { secure: true });
+  return useRemembered<Agenda>({ name: 'agenda', secure: true });
 }
 
 /** Keeps the phone's copy up to date. */

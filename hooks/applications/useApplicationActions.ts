@@ -18,8 +18,8 @@ type Applying = {
 
 export function useApplying(): Applying {
   const { t } = useTranslation();
-  const [greeting, saveGreeting] = useRemembered<string>('greeting');
-  const [usualConditions, rememberConditions] = useRemembered<Conditions>('priceConditions');
+  const [greeting, saveGreeting] = useRemembered<string>({ name: 'greeting' });
+  const [usualConditions, rememberConditions] = useRemembered<Conditions>({ name: 'priceConditions' });
 
   const seemsFree = useSeemsFree();
   const guarded = (input: ApplicationInput): ApplicationInput => ({

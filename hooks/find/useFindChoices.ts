@@ -3,10 +3,11 @@ import { DEFAULT_RADIUS_KM } from '@/constants/limits';
 import { DEFAULT_FILTERS, NO_FILTERS, originFor } from '@/domain/find/search';
 import { locate } from '@/domain/places';
 import { ANYWHERE, isInArea } from '@/domain/places/areas';
+import type { Slot } from '@/lib/storage/remembered';
 import type { Category } from '@/types/category';
 import type { Filters, Origin } from '@/types/search';
 import { useOrigin, type OriginState } from '../places/useOrigin';
-import { useRemembered, type Remembered } from '../storage/useRemembered';
+import { useRemembered } from '../storage/useRemembered';
 
 export type FindChoices = OriginState & {
   /** Where the household is. It is the origin too, unless a chosen area lies elsewhere. */
@@ -16,8 +17,8 @@ export type FindChoices = OriginState & {
   setFilters(filters: Filters): void;
 };
 
-export const useRememberedRadius = (): Remembered<number> => useRemembered('findRadius');
-export const useRememberedTrades = (): Remembered<Category[]> => useRemembered('findTrades');
+export const FIND_RADIUS: Slot = { name: 'findRadius' };
+export const FIND_TRADES: Slot = { name: 'findTrades' };
 
 /**
  * Find's origin and filters, which never contradict each other. The place, the radius and the trades are
@@ -25,8 +26,8 @@ export const useRememberedTrades = (): Remembered<Category[]> => useRemembered('
  */
 export function useFindChoices(): FindChoices {
   const { origin: home, failure, moveTo } = useOrigin();
-  const [radiusKm, rememberRadius] = useRememberedRadius();
-  const [trades, rememberTrades] = useRememberedTrades();
+  const [radiusKm, rememberRadius] = useRemembered<number>(FIND_RADIUS);
+  const [trades, rememberTrades] = useRemembered<Category[]>(FIND_TRADES);
   const [passing, setPassing] = useState<Filters>(DEFAULT_FILTERS);
   const ownRadiusKm = radiusKm ?? DEFAULT_RADIUS_KM;
 

@@ -21,15 +21,16 @@ import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
 import { serverAllowed } from '@/lib/server/gate';
 import type { IdList } from '@/lib/storage/followList';
+import type { Slot } from '@/lib/storage/remembered';
 import type { Paged } from '@/types/loadable';
 import type { Point } from '@/types/place';
 import type { Filters, FoundInstaller } from '@/types/search';
 import { wallClock } from '@/utils/romanianTime';
 import { useAccount } from '../accounts/useAccount';
-import { useBlocked, useBlockedIds } from '../moderation/useBlocks';
+import { useBlockedIds } from '../moderation/useBlocks';
 import { useCatchingUp } from '../storage/useCatchingUp';
 import { useRecords } from '../storage/useRecords';
-import { useRemembered, type Remembered } from '../storage/useRemembered';
+import { useRemembered } from '../storage/useRemembered';
 import { useNow } from '../ui/useNow';
 
 /** A position moves by less than this between two starts at home. */
@@ -38,12 +39,12 @@ const SAME_ORIGIN_KM = 1;
 /** Working hours begin on the quarter. */
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 
-type Asked = { origin: Point; filters: Filters; pageSize: number };
+export type Asked = { origin: Point; filters: Filters; pageSize: number };
 
 type SearchName = 'find' | 'further' | 'meanwhile';
 
-export function useLastSearch(name: SearchName): Remembered<Asked> {
-  return useRemembered<Asked>(`lastSearch.${name}`, { secure: true });
+export function lastSearchOf(name: SearchName): Slot {
+  return { name: `lastSearch.${name}`, secure: true };
 }
 
 /**
@@ -58,13 +59,13 @@ export function useInstallerSearch(
 ): Paged<FoundInstaller> & { isWhole: boolean } {
   const { id } = useAccount();
   const queryClient = useQueryClient();
-  const { blocked, isAwaited: areBlocksAwaited, failure: blocksFailure, retry: retryBlocks } = useBlocked();
+  const blocked = useBlockedIds();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const now = useNow();
   const known = useRecords('installers');
   const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });
-  const [last, rememberLast] = useLastSearch(name);
+  const [last, rememberLast] = useRemembered<Asked>(lastSearchOf(name));
 
   const findFirst = async (count: number, from: Point): Promise<string[]> => {
     const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });
@@ -82,7 +83,7 @@ export function useInstallerSearch(
     getNextPageParam: (found, _, count) => (found.length < count ? null : count + pageSize),
     maxPages: 1,
     staleTime: DIRECTORY_FRESH_MS,
-    enabled: isFocused && !areBlocksAwaited,
+    enabled: isFocused,
   });
   const foundIds = data?.pages[0];
 
@@ -111,15 +112,14 @@ export function useInstallerSearch(
 
   return {
     data: foundIds ? rows : standIn.length > 0 ? standIn : undefined,
-    // The search starts only once the blocks have failed, and nobody should wait out a second timeout.
-    error: areBlocksAwaited ? null : (error ?? (foundIds ? null : blocksFailure)),
+    error,
     isWhole: foundIds !== undefined && !hasNextPage,
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,
     refetch: () => {
       directoryOf(id).forget();
-      return blocksFailure && !foundIds ? retryBlocks() : origin && refetch();
+      return origin && refetch();
     },
   };
 }

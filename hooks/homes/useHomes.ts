@@ -12,7 +12,7 @@ import { useLive } from '../storage/useLive';
 import { useRemembered } from '../storage/useRemembered';
 
 function useSavedHomes(): ReturnType<typeof useRemembered<Home[]>> {
-  return useRemembered<Home[]>('homes', { secure: true });
+  return useRemembered<Home[]>({ name: 'homes', secure: true });
 }
 
 const HOMES_KEY = ['homes'];

@@ -16,7 +16,7 @@ import { useRemembered } from '../storage/useRemembered';
 const OVERDUE_DAYS = 7;
 
 export function useSavedContacts(): ReturnType<typeof useRemembered<JobContacts>> {
-  return useRemembered<JobContacts>('jobContacts', { secure: true });
+  return useRemembered<JobContacts>({ name: 'jobContacts', secure: true });
 }
 
 /**

@@ -16,7 +16,7 @@ import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
-import { useBlocked } from '../moderation/useBlocks';
+import { useBlockedIds, useBlocks } from '../moderation/useBlocks';
 import { useList } from '../storage/useList';
 import { useNow } from '../ui/useNow';
 
@@ -31,13 +31,15 @@ function useJobPages(area: WorkArea, filters: JobFilters, enabled: boolean): Pag
 
 /** The open requests in an installer's work area, live. */
 export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
-  const { blocked, isAwaited } = useBlocked();
+  const blocks = useBlocks();
+  const blocked = useBlockedIds();
+  const isOnline = useIsOnline();
   const now = useNow();
   const filtered = useJobPages(area, filters, true);
   const saved = useJobPages(area, NO_JOB_FILTERS, false).data;
   const pending = usePendingApplications().data;
   // Offline, a filter narrows the saved list.
-  const read = useIsOnline() ? filtered.data : (saved ?? filtered.data);
+  const read = isOnline ? filtered.data : (saved ?? filtered.data);
 
   // Only the first page is live, and jobs close fast.
   const readFurtherAt = useRef(Infinity);
@@ -64,7 +66,9 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
         })),
     [read, pending, area, filters, now, blocked],
   );
-  return { ...filtered, data: isAwaited ? undefined : jobs, fetchNextPage };
+  // A phone that has just signed in does not know yet whom to leave out.
+  const areBlocksAwaited = isOnline && !blocks.data && !blocks.error;
+  return { ...filtered, data: areBlocksAwaited ? undefined : jobs, fetchNextPage };
 }
 
 /** For a request that this installer may not read. */

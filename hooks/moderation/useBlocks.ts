@@ -1,37 +1,20 @@
 import { orderBy, where } from 'firebase/firestore';
 import { useMemo } from 'react';
-import { useIsOnline } from '@/lib/server/connection';
+import { BLOCKS_LIST } from '@/lib/moderation/blocks';
 import { whole } from '@/lib/server/listSources';
 import type { Loadable } from '@/types/loadable';
 import type { Block } from '@/types/moderation';
 import { useAccount } from '../accounts/useAccount';
-import { useList, type ListOptions } from '../storage/useList';
-
-export function blocksOf(userId: string): ListOptions<'blocks'> {
-  const source = whole('blocks', () => [where('blockerId', '==', userId), orderBy('createdAt', 'desc')]);
-  return { key: ['blocks'], source, keep: 'pinned' };
-}
+import { useList } from '../storage/useList';
 
 export function useBlocks(): Loadable<Block[]> {
-  return useList(blocksOf(useAccount().id));
+  const { id } = useAccount();
+  const source = whole('blocks', () => [where('blockerId', '==', id), orderBy('createdAt', 'desc')]);
+  return useList({ ...BLOCKS_LIST, source });
 }
 
-/** The people to leave out of this account's lists. On a phone that has just signed in, a list of strangers waits for them. */
-export function useBlocked(): {
-  blocked: ReadonlySet<string>;
-  isAwaited: boolean;
-  failure: unknown;
-  retry(): unknown;
-} {
-  const { data, error, refetch } = useBlocks();
-  return {
-    blocked: useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]),
-    isAwaited: useIsOnline() && !data && !error,
-    failure: data ? null : error,
-    retry: refetch,
-  };
-}
-
+/** The people to leave out of this account's lists. */
 export function useBlockedIds(): ReadonlySet<string> {
-  return useBlocked().blocked;
+  const { data } = useBlocks();
+  return useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]);
 }

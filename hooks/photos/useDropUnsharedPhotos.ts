@@ -11,7 +11,7 @@ type SharedUntil = Partial<Record<string, Date | null>>;
 
 /** Drops an installer's copies of a job's photos when they lose them. expo-image can only empty its cache whole. */
 export function useDropUnsharedPhotos(applications: Application[] | undefined): void {
-  const [known, remember] = useRemembered<SharedUntil>('sharedPhotos');
+  const [known, remember] = useRemembered<SharedUntil>({ name: 'sharedPhotos' });
   const now = useNow();
 
   useEffect(() => {

@@ -1,11 +1,14 @@
 import { withCall, type RecentCall } from '@/domain/requests/recentCalls';
 import { dial } from '@/lib/device/dialler';
 import { serverNow } from '@/lib/server/clock';
+import type { Slot } from '@/lib/storage/remembered';
 import type { InstallerRow } from '@/types/search';
-import { useRemembered } from '../storage/useRemembered';
+import { useRemembered, type Remembered } from '../storage/useRemembered';
 
-export function useRecentCalls(): ReturnType<typeof useRemembered<RecentCall[]>> {
-  return useRemembered<RecentCall[]>('recentCalls');
+export const RECENT_CALLS: Slot = { name: 'recentCalls' };
+
+export function useRecentCalls(): Remembered<RecentCall[]> {
+  return useRemembered(RECENT_CALLS);
 }
 
 /** Dials an installer, and notes it on this phone so that it can ask later what came of it. */

@@ -83,5 +83,5 @@ export function useDraftOpener({
 }
 
 export function useLastDoorstep(): ReturnType<typeof useRemembered<Whereabouts>> {
-  return useRemembered<Whereabouts>('lastHome', { secure: true });
+  return useRemembered<Whereabouts>({ name: 'lastHome', secure: true });
 }

@@ -1,5 +1,5 @@
 import { accountStorage } from '../storage/accountStorage';
-import { firestore } from '../server/firebase';
+import { firestoreLite } from '../server/firestoreLite';
 import { onAccountLeft } from '../accounts/session';
 import { cachedReader, type CachedReader } from './cachedReader';
 import { createDirectoryReader } from './reader';
@@ -10,7 +10,7 @@ onAccountLeft(() => readers.clear());
 
 /** One reader for all of an account's screens, so that they share the tiles. */
 export function directoryOf(uid: string): CachedReader {
-  const reader = readers.get(uid) ?? cachedReader(createDirectoryReader(firestore, accountStorage(uid)));
+  const reader = readers.get(uid) ?? cachedReader(createDirectoryReader(firestoreLite, accountStorage(uid)));
   readers.set(uid, reader);
   return reader;
 }

@@ -1,9 +1,10 @@
+import { chunk } from 'es-toolkit';
 import {
   collection,
   doc,
   documentId,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
   orderBy,
   query,
@@ -11,7 +12,7 @@ import {
   where,
   type Firestore,
   type Query,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { FORMAT_VERSION } from '@/constants/app';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { rankOf, type ListingsPage } from '@/domain/directory/listings';
@@ -20,8 +21,7 @@ import type { DirectoryReader } from '@/domain/directory/search';
 import { NO_TREE, parseTree, type Tree } from '@/domain/directory/tree';
 import type { RankedRow, StoredTree, Tile } from '@/types/search';
 import type { TextStorage } from '@/types/storage';
-import { chunks } from '@/utils/chunks';
-import { withinTime } from '@/utils/timeout';
+import { untilAnswered } from '../server/untilAnswered';
 
 const TREE_KEY = `directoryTree.${FORMAT_VERSION}`;
 
@@ -51,7 +51,7 @@ export function createDirectoryReader(
   timeout = TIMEOUT_MS,
 ): Required<DirectoryReader> {
   const readEntries = async <T>(from: Query): Promise<[id: string, document: T][]> => {
-    const { docs } = await withinTime(getDocsFromServer(from), timeout);
+    const { docs } = await untilAnswered(() => getDocs(from), timeout);
     return docs.map((found) => [found.id, found.data() as T]);
   };
 
@@ -59,7 +59,7 @@ export function createDirectoryReader(
     parseTree(JSON.parse((await storage.getItem(TREE_KEY)) ?? 'null') as StoredTree | null);
 
   const fetchTree = async (): Promise<Tree> => {
-    const found = await withinTime(getDocFromServer(doc(firestore, 'directory/tree')), timeout);
+    const found = await untilAnswered(() => getDoc(doc(firestore, 'directory/tree')), timeout);
     const stored = (found.data() ?? null) as StoredTree | null;
     // A phone with no room left can still search.
     await storage.setItem(TREE_KEY, JSON.stringify(stored)).catch(() => undefined);
@@ -69,7 +69,7 @@ export function createDirectoryReader(
   return {
     tree: (reload) => (reload ? fetchTree() : keptTree().catch(() => NO_TREE)),
     tiles: async (ids) => {
-      const queries = chunks(ids, TILES_PER_QUERY).map((some) =>
+      const queries = chunk(ids, TILES_PER_QUERY).map((some) =>
         query(collection(firestore, 'tiles'), where(documentId(), 'in', some), limit(some.length)),
       );
       const tiles = (await Promise.all(queries.map(readEntries<Tile>))).flat();

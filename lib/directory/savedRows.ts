@@ -3,6 +3,7 @@ import { omit } from 'es-toolkit';
 import { searchDirectory } from '@/domain/directory/search';
 import { rowsToSave } from '@/domain/find/search';
 import type { InstallerRow, Search } from '@/types/search';
+import { learnBlocks } from '../moderation/blocks';
 import { LIST_KEY, type IdList } from '../storage/followList';
 import { keepInstallerRows, recordsIn, type Records } from '../storage/records';
 import { directoryOf } from './ownDirectory';
@@ -14,13 +15,16 @@ export function rowsOf(ids: string[], known: Records['installers']): InstallerRo
   return ids.flatMap((id) => known?.[id]?.row ?? []);
 }
 
-/** Resolves to the ids of those found. */
+/** Resolves to the ids of those found. Nobody is shown or saved before the phone knows whom to leave out. */
 export async function searchAndSave(
   queryClient: QueryClient,
   userId: string,
   search: Search,
 ): Promise<string[]> {
-  const answer = await searchDirectory(directoryOf(userId), search);
+  const [answer] = await Promise.all([
+    searchDirectory(directoryOf(userId), search),
+    learnBlocks(queryClient, userId),
+  ]);
   keepInstallerRows(
     queryClient,
     answer.map((found) => omit(found, ['distanceKm'])),

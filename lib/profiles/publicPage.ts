@@ -5,7 +5,7 @@ import { pageLink } from '@/domain/profiles/pageLinks';
 import { i18n } from '@/locales';
 import type { InstallerProfile } from '@/types/installer';
 import { shareText } from '../device/share';
-import { functionsUrl } from '../server/firebase';
+import { functionsUrl } from '../server/functions';
 import { showError, showToast } from '../ui/toast';
 
 /** Hands the share sheet a line and its link. It needs no signal. */

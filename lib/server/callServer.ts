@@ -5,7 +5,8 @@ import { TIMEOUT_MS } from '@/constants/limits';
 import type { CallInput, CallName, CallResult } from '@/types/calls';
 import { callPath } from '@/utils/callPath';
 import { withinTime } from '@/utils/timeout';
-import { auth, functions, functionsUrl } from './firebase';
+import { auth } from './firebase';
+import { functions, functionsUrl } from './functions';
 
 /** Cloud Functions keeps an idle instance for up to 15 minutes. */
 const STAYS_AWAKE_MS = 5 * millisecondsInMinute;

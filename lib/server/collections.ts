@@ -3,7 +3,7 @@ import { decoderOf } from '@/domain/storage/decode';
 import type { Documents } from '@/types/documents';
 import type { RequestContact } from '@/types/request';
 import { dateConverter } from '@/utils/storedDates';
-import { firestore } from './firebase';
+import { firestore } from './firestore';
 
 export function table<Name extends keyof Documents>(
   name: Name,

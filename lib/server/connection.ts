@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { firestore } from './firebase';
+import { firestore } from './firestore';
 import { onceServerAllowed } from './gate';
 import { onNetworkChange } from './network';
 

@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { withinTime } from '@/utils/timeout';
-import { firestore } from './firebase';
+import { firestore } from './firestore';
 
 // Offline, Firestore answers from an empty cache, which would wipe a saved list. Everything here
 // passes on only what the server has confirmed.

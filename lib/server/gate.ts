@@ -1,5 +1,12 @@
+import { delay } from 'es-toolkit';
+import { afterPaint } from '../ui/firstScreen';
+
 // Firebase is the heaviest code in the app, so a phone that has saved rows draws them before loading it.
 
+/** What takes longer is waiting for the signal or the position, and leaves the processor free. */
+const HEAD_START_MS = 1000;
+
+let ahead: Promise<unknown> | undefined;
 let isOpen = false;
 let open: () => void;
 
@@ -8,6 +15,15 @@ export const serverAllowed = new Promise<void>((resolve) => (open = resolve));
 export function allowServer(): void {
   isOpen = true;
   open();
+}
+
+/** For a first search, which the rest of Firebase would slow down. */
+export function goBeforeServer(work: Promise<unknown>): void {
+  ahead = work;
+}
+
+export function allowServerOnceDrawn(): void {
+  void Promise.race([ahead, delay(HEAD_START_MS)]).then(() => setTimeout(() => afterPaint(allowServer)));
 }
 
 /** Starts something that needs Firebase, now or once that is allowed. Returns the way to stop it. */

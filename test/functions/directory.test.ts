@@ -26,7 +26,7 @@ import { searchOf } from '../benchmarks/search/questions';
 import { idsOf } from '../domain/support/memoryDirectory';
 import { addInstaller, addUser, clearData, kmNorth } from '../support/data';
 import { memoryStorage } from '../support/memoryStorage';
-import { phoneFirestore } from '../support/phoneFirestore';
+import { phoneFirestoreLite } from '../support/phoneFirestore';
 
 const B = { placeId: 683506, county: 'RO-B', city: 'București', lat: 44.4268, lng: 26.1025 };
 
@@ -175,7 +175,7 @@ describe('a phone, through the rules', () => {
 
   test('keeps the tree across restarts, and reloads it once a tile has split', async () => {
     const event = await overfill();
-    const [phone, storage] = [phoneFirestore(await addUser()), memoryStorage()];
+    const [phone, storage] = [phoneFirestoreLite(await addUser()), memoryStorage()];
     const restarted = () => createDirectoryReader(phone, storage);
     const before = await found(CLUJ, {}, restarted());
 
@@ -188,7 +188,9 @@ describe('a phone, through the rules', () => {
   test('pages through listings to the same answer as brute force', async () => {
     const profiles = installersOf(new Random(3), 400, 0.4);
     await buildFrom(profiles);
-    const read = jest.fn(createDirectoryReader(phoneFirestore(await addUser()), memoryStorage()).listings);
+    const read = jest.fn(
+      createDirectoryReader(phoneFirestoreLite(await addUser()), memoryStorage()).listings,
+    );
     const asked = question(B, { order: 'topRated', radiusKm: 100, emergencies: true });
     expect(idsOf(await searchListings(read, searchOf(asked), 9))).toEqual(findAmong(profiles, asked));
     expect(read.mock.calls.length).toBeGreaterThan(1);

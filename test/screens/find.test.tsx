@@ -2,7 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { App } from '@/app/app';
 import { CLUJ } from '@/dev/sampleDocuments';
-import { firestore } from '@/lib/server/firebase';
+import { firestore } from '@/lib/server/firestore';
 import { en } from '@/locales/en';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { openApp } from './support/app';

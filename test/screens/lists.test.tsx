@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { PAGE_SIZE } from '@/constants/limits';
 import { table } from '@/functions/src/platform/collections';
 import { useReviews } from '@/hooks/reviews/useReviews';
-import { firestore } from '@/lib/server/firebase';
+import { firestore } from '@/lib/server/firestore';
 import { allowServer } from '@/lib/server/gate';
 import { createQueryClient } from '@/lib/storage/queryClient';
 import { addInstaller, addUser } from '../support/data';

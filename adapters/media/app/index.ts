@@ -1,7 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
 import { UPLOAD_TIMEOUT_MS } from '@/constants/photos';
 import { renewToken } from '@/lib/server/callServer';
-import { functions, functionsUrl } from '@/lib/server/firebase';
+import { functions, functionsUrl } from '@/lib/server/functions';
 import type { MediaStore, StoredMedia } from '@/lib/gateways/MediaStore';
 import { photoUrl, type UploadInput } from '../protocol';
 import { readBase64 } from './readBase64';

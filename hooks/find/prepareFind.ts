@@ -1,0 +1,61 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { noop, pick } from 'es-toolkit';
+import { PAGE_SIZE } from '@/constants/limits';
+import { DEFAULT_FILTERS, findSearch, originAtFix } from '@/domain/find/search';
+import { isLocationAllowed } from '@/lib/device/location';
+import { directoryOf } from '@/lib/directory/ownDirectory';
+import { searchAndSave } from '@/lib/directory/savedRows';
+import { learnBlocks } from '@/lib/moderation/blocks';
+import { serverNow } from '@/lib/server/clock';
+import { goBeforeServer } from '@/lib/server/gate';
+import { recall, remember, rememberedQuery } from '@/lib/storage/remembered';
+import type { Origin } from '@/types/search';
+import { FIND_ORIGIN } from '../places/useKnownOrigin';
+import { DEVICE_POSITION } from '../places/useOrigin';
+import { RECENT_CALLS } from '../requests/useRecentCalls';
+import { FIND_RADIUS, FIND_TRADES } from './useFindChoices';
+import { lastSearchOf, type Asked } from './useInstallerSearch';
+
+const LAST_SEARCH = lastSearchOf('find');
+
+function hasNeverSearched(queryClient: QueryClient): boolean {
+  return recall(queryClient, LAST_SEARCH) === null;
+}
+
+/** Asking for permission is left to Find, where the reason shows. */
+async function learnOrigin(queryClient: QueryClient, uid: string): Promise<void> {
+  const isUnknown = (): boolean => recall(queryClient, FIND_ORIGIN) === null;
+  if (!isUnknown() || !(await isLocationAllowed())) return;
+  const { point } = await queryClient.fetchQuery(DEVICE_POSITION);
+  if (point && isUnknown()) remember(queryClient, uid, FIND_ORIGIN, originAtFix(null, point));
+}
+
+/** Leaves the phone as an earlier search would have, unless Find's own search gets there first. */
+async function searchAhead(queryClient: QueryClient, uid: string): Promise<void> {
+  await Promise.all([
+    learnOrigin(queryClient, uid),
+    directoryOf(uid).tree(true),
+    learnBlocks(queryClient, uid),
+  ]);
+  const home = recall<Origin>(queryClient, FIND_ORIGIN);
+  if (!home || !hasNeverSearched(queryClient)) return;
+  const origin = pick(home, ['lat', 'lng']);
+  // Find leaves the blocked out of saved rows.
+  const search = findSearch(DEFAULT_FILTERS, PAGE_SIZE, { origin, blocked: new Set(), now: serverNow() });
+  await searchAndSave(queryClient, uid, search);
+  if (hasNeverSearched(queryClient))
+    remember<Asked>(queryClient, uid, LAST_SEARCH, { origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
+}
+
+/**
+ * Reads all that Find remembers, so that its very first drawing has the saved rows. A phone that has never
+ * searched starts to, while the screen is being drawn. Resolves to whether it has.
+ */
+export async function prepareFind(queryClient: QueryClient, uid: string): Promise<boolean> {
+  const slots = [LAST_SEARCH, FIND_ORIGIN, FIND_RADIUS, FIND_TRADES, RECENT_CALLS];
+  await Promise.all(slots.map((slot) => queryClient.prefetchQuery(rememberedQuery(uid, slot))));
+  if (!hasNeverSearched(queryClient)) return false;
+  // Find's own search reports a failure.
+  goBeforeServer(searchAhead(queryClient, uid).catch(noop));
+  return true;
+}
