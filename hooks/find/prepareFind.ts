@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { noop, pick } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { PAGE_SIZE } from '@/constants/limits';
 import { DEFAULT_FILTERS, findSearch, originAtFix } from '@/domain/find/search';
 import { isLocationAllowed } from '@/lib/device/location';
@@ -9,7 +9,7 @@ import { learnBlocks } from '@/lib/moderation/blocks';
 import { serverNow } from '@/lib/server/clock';
 import { goBeforeServer } from '@/lib/server/gate';
 import { recall, remember, rememberedQuery } from '@/lib/storage/remembered';
-import type { Origin } from '@/types/search';
+import type { Point } from '@/types/place';
 import { FIND_ORIGIN } from '../places/useKnownOrigin';
 import { DEVICE_POSITION } from '../places/useOrigin';
 import { RECENT_CALLS } from '../requests/useRecentCalls';
@@ -18,30 +18,33 @@ import { lastSearchOf, type Asked } from './useInstallerSearch';
 
 const LAST_SEARCH = lastSearchOf('find');
 
+/** Auth reads the phone's storage several times before its first request leaves, and drawing would hold up each read. */
+const SENDING_MS = 80;
+
 function hasNeverSearched(queryClient: QueryClient): boolean {
   return recall(queryClient, LAST_SEARCH) === null;
 }
 
 /** Asking for permission is left to Find, where the reason shows. */
-async function learnOrigin(queryClient: QueryClient, uid: string): Promise<void> {
-  const isUnknown = (): boolean => recall(queryClient, FIND_ORIGIN) === null;
-  if (!isUnknown() || !(await isLocationAllowed())) return;
-  const { point } = await queryClient.fetchQuery(DEVICE_POSITION);
-  if (point && isUnknown()) remember(queryClient, uid, FIND_ORIGIN, originAtFix(null, point));
+async function positionIfAllowed(queryClient: QueryClient): Promise<Point | undefined> {
+  return (await isLocationAllowed()) ? (await queryClient.fetchQuery(DEVICE_POSITION)).point : undefined;
 }
 
 /** Leaves the phone as an earlier search would have, unless Find's own search gets there first. */
 async function searchAhead(queryClient: QueryClient, uid: string): Promise<void> {
-  await Promise.all([
-    learnOrigin(queryClient, uid),
+  const [origin] = await Promise.all([
+    positionIfAllowed(queryClient),
     directoryOf(uid).tree(true),
     learnBlocks(queryClient, uid),
   ]);
-  const home = recall<Origin>(queryClient, FIND_ORIGIN);
-  if (!home || !hasNeverSearched(queryClient)) return;
-  const origin = pick(home, ['lat', 'lng']);
+  if (!origin || !hasNeverSearched(queryClient)) return;
   // Find leaves the blocked out of saved rows.
   const search = findSearch(DEFAULT_FILTERS, PAGE_SIZE, { origin, blocked: new Set(), now: serverNow() });
+  // Loading the localities takes a while, so it waits until the request has left.
+  setTimeout(() => {
+    if (recall(queryClient, FIND_ORIGIN) === null)
+      remember(queryClient, uid, FIND_ORIGIN, originAtFix(null, origin));
+  });
   await searchAndSave(queryClient, uid, search);
   if (hasNeverSearched(queryClient))
     remember<Asked>(queryClient, uid, LAST_SEARCH, { origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
@@ -57,5 +60,6 @@ export async function prepareFind(queryClient: QueryClient, uid: string): Promis
   if (!hasNeverSearched(queryClient)) return false;
   // Find's own search reports a failure.
   goBeforeServer(searchAhead(queryClient, uid).catch(noop));
+  await delay(SENDING_MS);
   return true;
 }

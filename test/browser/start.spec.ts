@@ -1,14 +1,18 @@
+import { noop } from 'es-toolkit';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { ROLES } from '@/constants/signIn';
 import { en } from '@/locales/en';
+import { openApp } from '../screens/support/app';
 import { loseAnswers } from '../screenshots/tours/unanswered';
+import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import { button, inView } from './support/controls';
-import { expect, savedFor, stallFirestore, test } from './support/test';
+import { expect, savedFor, SEARCH_REQUESTS, stallFirestore, test } from './support/test';
 
 /** A text that only its own code holds. */
 const HEAVY_CODE = {
-  Firestore: 'INTERNAL ASSERTION FAILED',
+  'live Firestore': 'Could not reach Cloud Firestore backend',
+  'Firestore Lite': 'Not supported by FetchConnection',
   Auth: 'identitytoolkit.googleapis.com',
   Sentry: '__SENTRY__',
   'the localities': 'Zimnicea',
@@ -16,10 +20,11 @@ const HEAVY_CODE = {
   'the forms': 'must be a valid email',
 };
 
+const heavyIn = (code: string) => Object.keys(HEAVY_CODE).filter((name) => code.includes(HEAVY_CODE[name]));
+
 test('after a restart, saved rows are drawn before any heavy code has run', async ({ openApp }) => {
   const accounts = { installer: await addInstaller(), household: await addUser() };
   const rows = { household: accounts.installer, installer: await addRequest(accounts.household) };
-  const heavyIn = (code: string) => Object.keys(HEAVY_CODE).filter((name) => code.includes(HEAVY_CODE[name]));
 
   for (const role of ROLES) {
     const page = await openApp(accounts[role]);
@@ -33,7 +38,22 @@ test('after a restart, saved rows are drawn before any heavy code has run', asyn
   }
 });
 
-test('a new phone whose blocks never come says so after one timeout, and a retry asks for them again', async ({
+test('a new phone needs no listener for its rows, shows nobody blocked, and outlasts dropped requests', async ({
+  openApp,
+}) => {
+  const [household, blocked] = [await addUser(), await addInstaller({ displayName: 'Radu Blocat' })];
+  await addInstaller();
+  await call(household, 'blockPerson', { userId: blocked.id });
+  const page = await openApp(household, { path: 'about:blank' });
+  await page.route(/Firestore\/Listen/, noop);
+  await page.route(SEARCH_REQUESTS, (route) => route.abort(), { times: 2 });
+  await page.goto('/');
+
+  await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
+  expect(await inView(page, 'installer-card').count()).toBe(1);
+});
+
+test('a new phone whose search is never answered says so after one timeout, and a retry asks again', async ({
   openApp,
 }) => {
   await addInstaller();
@@ -44,9 +64,11 @@ test('a new phone whose blocks never come says so after one timeout, and a retry
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(inView(page, 'catchingUp-banner')).toBeVisible();
   await page.clock.fastForward(TIMEOUT_MS);
+  await expect(button(page, en.common.retry)).toBeVisible({ timeout: TIMEOUT_MS / 2 });
 
-  await button(page, en.common.retry).click({ timeout: TIMEOUT_MS / 2 });
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.unroute(SEARCH_REQUESTS);
+  await button(page, en.common.retry).click();
+  await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
 });
 
 test('after a restart, Find has a row to call before the server has answered', async ({ openApp }) => {

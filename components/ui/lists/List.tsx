@@ -20,7 +20,7 @@ export type ListProps<T> = {
 };
 
 /** As many cards as fill a phone. The rest follow a moment later. */
-const ROWS_IN_VIEW = 5;
+const ROWS_IN_VIEW = 4;
 
 /** A virtualised list with its loading, empty and error states, pull to refresh and paging. */
 export function List<T>({ source, keyOf, renderRow, empty, header, footer }: ListProps<T>): ReactElement {

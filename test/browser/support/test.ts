@@ -82,11 +82,14 @@ export async function setServerTime(page: Page, time: Date | string) {
   await page.clock.setSystemTime(time);
 }
 
+/** The requests of Firestore Lite, which a search makes. */
+export const SEARCH_REQUESTS = /documents:(runQuery|batchGet)/;
+
 /** Holds back all that the app asks of Firestore from now on. Resolves to the way to let it through. */
 export async function stallFirestore(page: Page) {
   let release: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(/Firestore\/Listen/, (route) =>
+  await page.route(new RegExp(`Firestore/Listen|${SEARCH_REQUESTS.source}`), (route) =>
     route.request().method() === 'POST' ? released.then(() => route.fallback()) : route.fallback(),
   );
   return release;

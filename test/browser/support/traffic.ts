@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { SEARCH_REQUESTS } from './test';
 
 /** The parts of google.firestore.v1's ListenRequest and ListenResponse that matter here. */
 type Message = {
@@ -29,6 +30,15 @@ export async function watchTraffic(page: Page) {
       among(targetChange?.targetIds).forEach((query) => (query.isAnswered = true));
   };
   await page.exposeFunction('onFirestoreMessages', (messages: Message[]) => messages.forEach(record));
+  await page.route(SEARCH_REQUESTS, async (route) => {
+    const query = { text: route.request().postData()!, documents: new Set<string>(), isAnswered: false };
+    asked.push(query);
+    const response = await route.fetch();
+    for (const { document, found = document } of await response.json())
+      if (found) query.documents.add(found.name);
+    query.isAnswered = true;
+    await route.fulfill({ response });
+  });
 
   return {
     openListeners: () => open.size,

@@ -1,15 +1,17 @@
 import { expect, type Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { table } from '@/functions/src/platform/collections';
-import { cutConnection } from '../../browser/support/test';
+import { cutConnection, SEARCH_REQUESTS } from '../../browser/support/test';
 import type { Scene, Tour } from '../scene';
 import type { World } from '../world';
 
 type Paths = Record<string, (world: World) => string>;
 
-/** The account's listener works, so the app is online. Every other answer comes under an id that it does not know. */
-export function loseAnswers(page: Page) {
-  return page.route(/Listen\/channel/, (route) => {
+/** The account's listener works, so the app is online. Other listeners get their answers under a wrong id, and searches none. */
+export async function loseAnswers(page: Page) {
+  await page.route(SEARCH_REQUESTS, noop);
+  await page.route(/Listen\/channel/, (route) => {
     const sent = route.request().postData();
     if (!sent) return route.continue();
     const fields = [...new URLSearchParams(sent)].map(([name, message]) => [
