@@ -19,6 +19,7 @@ import type { Terms } from '@/types/application';
 import type { ServiceRequest } from '@/types/request';
 import { MessageButton } from '../conversations/MessageButton';
 import { Row } from '../ui/Layout';
+import { OnlineButton } from '../ui/OnlineButton';
 import { ClashWarning } from './ClashWarning';
 import { GreetingSheet } from './GreetingSheet';
 
@@ -45,15 +46,14 @@ export function ApplyCard({ request, earlier, onApply }: ApplyCardProps): ReactE
 
   return (
     <Card gap="sm" title={t(earlier ? 'jobs.apply.titleAgain' : 'jobs.apply.title')}>
-      <Button
-        variant={isOnline ? 'accent' : 'quiet'}
+      <OnlineButton
         label={t('jobs.apply.action')}
         disabled={quickApply.isRunning}
         onPress={() => (isOnline ? onApply() : showToast(t('refusals.offline')))}
       />
-      <Button
+      <OnlineButton
         small
-        variant={isOnline ? 'tinted' : 'quiet'}
+        variant="tinted"
         icon="zap"
         label={t('jobs.apply.quick', { time: format.moment(time) })}
         busy={quickApply.isRunning}

@@ -35,7 +35,7 @@ export function ConfirmCard({
 }): ReactElement {
   const { id: requestId, windowStart: at, householdName: name } = request;
   const { t } = useTranslation();
-  const time = useFormat().moment(at).toLowerCase();
+  const time = useFormat().moment(at);
   const seemsFree = useSeemsFree();
   const confirm = useAction(async () => {
     const onlyIfFree = seemsFree(requestId, at.toISOString());

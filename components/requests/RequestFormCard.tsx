@@ -1,13 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadProgress } from '@/components/photos/UploadStatus';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useIsOnline } from '@/lib/server/connection';
 import { SectionLabel } from '../ui/forms/Field';
 import { Lockable } from '../ui/forms/Lockable';
 import type { RequestDraft } from '@/domain/requests/draft';
 import type { Form } from '@/hooks/forms/useForm';
+import { OnlineButton } from '../ui/OnlineButton';
 import { FaultFields } from './FaultFields';
 import { PostNowButton } from './LaterPhotos';
 import { TargetNotice } from '../hiring/TargetNotice';
@@ -39,12 +38,7 @@ export function RequestFormCard({ form, submitLabel, onSubmit }: RequestFormCard
       </Lockable>
       {form.isSubmitting && <UploadProgress photos={form.values.photos} />}
       <PostNowButton draftId={form.values.id} />
-      <Button
-        variant={useIsOnline() ? 'accent' : 'quiet'}
-        label={submitLabel}
-        busy={form.isSubmitting}
-        onPress={onSubmit}
-      />
+      <OnlineButton label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
     </Card>
   );
 }

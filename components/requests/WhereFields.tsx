@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NO_OPENER_YET } from '@/domain/homes/door';
+import { NO_OPENER_YET, typedOpener } from '@/domain/homes/door';
 import { carrying } from '@/domain/homes/fillings';
 import { isForeignNumber } from '@/domain/input/phones';
 import { atHome, homeAt, type Doorstep, type RequestDraft } from '@/domain/requests/draft';
@@ -30,7 +30,7 @@ export function WhereFields({ form }: { form: Form<RequestDraft> }): ReactElemen
 
   const noAppliance = carrying(undefined, values.photos);
   const choose = (chosen: Home): void => {
-    const opener = chosen.opener ?? (isAbroad ? NO_OPENER_YET : null);
+    const opener = typedOpener(chosen.opener) ?? (isAbroad ? NO_OPENER_YET : null);
     form.change({ ...atHome(chosen), opener, ...(chosen.id !== values.homeId && noAppliance) });
     setChoices(choices + 1);
     setAsksForOpener(false);
@@ -41,7 +41,7 @@ export function WhereFields({ form }: { form: Form<RequestDraft> }): ReactElemen
     const leaving = home &&
       homeId !== home.id && {
         ...noAppliance,
-        ...(isEqual(values.opener, home.opener) && { opener: isAbroad ? NO_OPENER_YET : null }),
+        ...(isEqual(values.opener, typedOpener(home.opener)) && { opener: isAbroad ? NO_OPENER_YET : null }),
       };
     form.change({ ...doorstep, homeId, ...leaving });
   };

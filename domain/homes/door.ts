@@ -4,7 +4,7 @@ import type { Point } from '@/types/place';
 import type { RequestContact } from '@/types/request';
 import { foldText } from '@/utils/text';
 import { holdsContacts } from '../input/masking';
-import { isForeignNumber } from '../input/phones';
+import { formatPhone, isForeignNumber } from '../input/phones';
 import { splitAddress, villageIn } from '../places/address';
 import { distanceKm } from '../places/distance';
 
@@ -41,6 +41,11 @@ export function doorContact(
 ): Required<Pick<RequestContact, 'phone' | 'openerName'>> | null {
   if (opener) return { phone: opener.phone, openerName: opener.name };
   return isForeignNumber(ownPhone) ? null : { phone: ownPhone, openerName: null };
+}
+
+/** As a form shows it. */
+export function typedOpener(opener: Opener | null): Opener | null {
+  return opener && { ...opener, phone: formatPhone(opener.phone) };
 }
 
 export function openerOf({ openerName, phone }: RequestContact): Opener | null {

@@ -9,7 +9,7 @@ import { isInReach } from '../jobs/reach';
 import { isInactiveOn } from '../profiles/availability';
 import { applicationIn, rejected, visitIn } from './changes';
 import type { Applicant, Change, Moment, Rules } from './events';
-import { applicationAt, hasFailed, openProposal, requestStatusAt, VISIT_LIVE, type Job } from './state';
+import { applicationAt, openProposal, requestStatusAt, seeksAnother, VISIT_LIVE, type Job } from './state';
 import { plannedVisit } from './timers';
 
 const INSTALLER = ['installer'] as const;
@@ -46,7 +46,7 @@ export function admittedToApply(
   const profile = admitted(applicant);
   if (typeof profile === 'string') return profile;
   const isAskedFor = request.targetInstallerId === profile.userId;
-  if (!isAskedFor && applicant.earlier?.some(hasFailed)) return 'job_seeks_another';
+  if (seeksAnother(request, applicant.earlier ?? [])) return 'job_seeks_another';
   if (isInactiveOn(profile, wallClock(now).day)) return 'applicant_inactive';
   if (isInReach(profile, request)) return profile;
   if (isAskedFor) return 'job_declined';

@@ -126,3 +126,10 @@ export function stateOf({ request, application }: Job, now: Date): JobState {
 export function isIn(job: Job, states: readonly JobState[], now: Date): boolean {
   return states.includes(stateOf(job, now));
 }
+
+/** Whether one installer's applications show that they let this request down before. Asking for them forgives it. */
+export function seeksAnother({ seriesId, targetInstallerId }: ServiceRequest, own: Application[]): boolean {
+  return own.some(
+    (one) => one.seriesId === seriesId && one.installerId !== targetInstallerId && hasFailed(one),
+  );
+}

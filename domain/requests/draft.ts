@@ -6,7 +6,7 @@ import type { DraftPhoto } from '@/types/photo';
 import type { ChosenLocation, Point } from '@/types/place';
 import type { AddressParts, RequestContact, ServiceRequest, TimeWindow } from '@/types/request';
 import { wallClock } from '@/utils/romanianTime';
-import { isSameDoor, openerOf } from '../homes/door';
+import { isSameDoor, openerOf, typedOpener } from '../homes/door';
 import { composeAddress, isLocalityCentre, splitAddress, villageIn } from '../places/address';
 import { knownChoice, type Need } from '../services/choice';
 import {
@@ -88,7 +88,7 @@ function doorstepOf(
 }
 
 export function atHome(home: Home): Required<Whereabouts> & { location: ChosenLocation } {
-  return { ...doorstepOf(home.placeId, home), homeId: home.id, opener: home.opener };
+  return { ...doorstepOf(home.placeId, home), homeId: home.id, opener: typedOpener(home.opener) };
 }
 
 /** The saved home at this doorstep. Of two at one door, the one that was chosen. */
@@ -104,7 +104,7 @@ export function draftToEdit({ request, contact }: WholeRequest): RequestDraft {
     ...pick(request, ['id', 'title', 'description', 'windowStart', 'windowEnd', 'targetInstallerId']),
     ...pick(request, ['onlyTarget', 'agreed', 'homeId', 'check']),
     applianceId: request.appliance?.id ?? null,
-    opener: contact && openerOf(contact),
+    opener: contact && typedOpener(openerOf(contact)),
     ...(contact?.original && pick(contact.original, ['title', 'description'])),
     category: request.category === 'unknown' ? null : request.category,
     ...(contact ? doorstepOf(request.placeId, contact) : unaddressed(null)),

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 import { NO_JOB_FILTERS } from '@/domain/jobs/reach';
+import { seeksAnother } from '@/domain/lifecycle/state';
 import { JOBS_PAGE_SIZE, jobsQuery } from '@/lib/jobs/jobQueries';
 import { jobsSource } from '@/lib/jobs/jobsSource';
 import { listedJobs } from '@/lib/jobs/listedJobs';
@@ -18,6 +19,7 @@ import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
 import { useBlockedIds, useBlocks } from '../moderation/useBlocks';
 import { useList } from '../storage/useList';
+import { useRecords } from '../storage/useRecords';
 import { useNow } from '../ui/useNow';
 
 /** For this long, someone back from a job far down the list keeps their place. */
@@ -55,16 +57,18 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
     return filtered.fetchNextPage();
   };
 
+  const applications = useRecords('applications');
   const jobs = useMemo(
     () =>
       read &&
       listedJobs(read, area, filters, now)
         .filter((job) => !blocked.has(job.householdId ?? ''))
+        .filter((job) => !seeksAnother(job, compact(Object.values(applications))))
         .map((job) => ({
           ...job,
           hasApplied: pending?.some(({ requestId }) => requestId === job.id) ?? false,
         })),
-    [read, pending, area, filters, now, blocked],
+    [read, pending, applications, area, filters, now, blocked],
   );
   // A phone that has just signed in does not know yet whom to leave out.
   const areBlocksAwaited = isOnline && !blocks.data && !blocks.error;

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { haptics } from '@/lib/device/haptics';
 import { callServer } from '@/lib/server/callServer';
 import { refusalOf } from '@/lib/server/errors';
-import { inPages } from '@/lib/server/listSources';
+import { emptyIfDenied, inPages } from '@/lib/server/listSources';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { Review, ReviewInput } from '@/types/review';
 import { useList, useRecord } from '../storage/useList';
@@ -15,7 +15,7 @@ export function useReviews(installerId: string): Paged<Review> {
     where('hidden', '==', false),
     orderBy('createdAt', 'desc'),
   ]);
-  const list = useList({ key: ['reviewsOf', installerId], source, keep: 'saved' });
+  const list = useList({ key: ['reviewsOf', installerId], source: emptyIfDenied(source), keep: 'saved' });
   // Its author may have learnt that one on an earlier page is hidden.
   return { ...list, data: list.data?.filter(({ hidden }) => !hidden) };
 }

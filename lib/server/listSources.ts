@@ -95,6 +95,17 @@ export function whole<Name extends Kind>(kind: Name, wanted: () => QueryConstrai
   );
 }
 
+/** For rows that go with something else, whose absence the screen explains. */
+export function emptyIfDenied<Name extends Kind>(source: ListSource<Name>): ListSource<Name> {
+  return {
+    ...source,
+    watchHead: (onData, onError) =>
+      source.watchHead(onData, (error) =>
+        isDenied(error) ? onData({ found: [], readNext: null }) : onError(error),
+      ),
+  };
+}
+
 export function oneDocument<Name extends Kind>(kind: Name, id: string): ListSource<Name> {
   return sourceOf(kind, (onData, onError) => {
     const give = (document: Documents[Name] | null): void =>

@@ -164,7 +164,7 @@ export const homes = {
     waiting: 'Vă anunțăm când confirmă vizita.',
     alert: { title: 'Confirmați o vizită', advice: 'Un client spune că ați stabilit-o împreună.' },
     says: '{{name}} spune că ați stabilit această vizită. Confirmați-o ca să vedeți adresa.',
-    confirm: 'Confirmă: {{time}}',
+    confirm: 'Confirmă: {{time, lower}}',
     pill: 'Lucrare stabilită direct',
   },
   afterCall: {

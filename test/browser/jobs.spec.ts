@@ -4,7 +4,15 @@ import { table } from '@/functions/src/platform/collections';
 import { wallClock } from '@/utils/romanianTime';
 import { addAcceptedJob, alertTypesOf } from '../support/applications';
 import { call } from '../support/calls';
-import { addApplication, addInstaller, addRequest, addUser, kmNorth, requestInput } from '../support/data';
+import {
+  addApplication,
+  addInstaller,
+  addRequest,
+  addUser,
+  kmNorth,
+  requestInput,
+  sampleVisit,
+} from '../support/data';
 import { entry, storeAll, times } from '../support/longLists';
 import { button, openTab, radio } from './support/controls';
 import { expect, restartOffline, savedFor, test } from './support/test';
@@ -214,4 +222,20 @@ test('a job appears in the open list with its alert, which opening the job clear
 
   await page.getByTestId('job-card').click();
   await expect(button(page, 'Notifications')).toBeVisible();
+});
+
+test('a request that is posted again is not listed for the installer who called it off', async ({
+  openApp,
+}) => {
+  const [household, installer] = await Promise.all([addUser(), addInstaller()]);
+  const first = await addRequest(household, { status: 'cancelled' });
+  const visit = { ...sampleVisit(first), stage: 'called_off' } as const;
+  await addApplication(installer, first, { status: 'accepted', visit });
+  await addRequest(household, { seriesId: first.seriesId, title: 'Posted again' });
+  await addRequest(household, { title: 'Something new' });
+
+  const page = await openApp(installer, { path: '/applications' });
+  await expect(page.getByTestId('own-application-card')).toHaveCount(1);
+  await openTab(page, 'Jobs');
+  await expect(page.getByTestId('job-card')).toHaveText([/Something new/]);
 });

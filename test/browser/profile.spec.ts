@@ -1,9 +1,12 @@
 import { formatterFor } from '@/domain/wording/format';
+import { en } from '@/locales/en';
 import { instantAt, shiftDay } from '@/utils/romanianTime';
 import { addInstaller, addUser, kmNorth } from '../support/data';
 import { profileOf } from '../support/profiles';
 import { button, input } from './support/controls';
 import { expect, setServerTime, test } from './support/test';
+import { PROBE } from './support/tour';
+import { watchTraffic } from './support/traffic';
 
 test('a new installer is led through the set-up, then previews and edits the profile', async ({
   openApp,
@@ -110,4 +113,14 @@ test('a company on two devices: saving on one keeps what the other has just chan
       description: 'Boilers and radiators since 2009.',
       inactiveUntil: expect.any(String),
     });
+});
+
+test('a profile that is gone says so, and nothing about access', async ({ openApp }) => {
+  const page = await openApp(await addUser(), { path: 'about:blank' });
+  await page.addInitScript(PROBE);
+  const traffic = await watchTraffic(page);
+  await page.goto('/installers/gone');
+  await expect(page.getByText(en.profile.gone.title)).toBeVisible();
+  await traffic.cost();
+  expect(await page.getByText(en.errors.denied).count()).toBe(0);
 });

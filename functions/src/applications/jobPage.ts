@@ -89,7 +89,7 @@ export function confirmForm(request: ServiceRequest, diary: Diary, language: Lan
   const t = translatorFor(language);
   return {
     submitLabel: t('homes.agreed.confirm', {
-      time: formatterFor(language, now).moment(request.windowStart).toLowerCase(),
+      time: formatterFor(language, now).moment(request.windowStart),
     }),
     warning: clash ? clashWords(clash, t) : undefined,
     inputs: [
