@@ -27,7 +27,7 @@ import { Navigator } from './navigator';
 import './run-at-start';
 
 /** Without them the account's data would not be read until the window was measured. Nothing is drawn that soon. */
-const UNMEASURED = initialWindowMetrics ?? {
+const INITIAL_METRICS = initialWindowMetrics ?? {
   frame: { x: 0, y: 0, width: 0, height: 0 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
@@ -55,7 +55,7 @@ export function App(): ReactElement | null {
   if (!isRestored) return null;
   return (
     <View style={styles.window}>
-      <SafeAreaProvider initialMetrics={UNMEASURED}>
+      <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
           <View role="main" style={styles.column}>

@@ -1,20 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { delay, noop } from 'es-toolkit';
 import { PAGE_SIZE } from '@/constants/limits';
-import { DEFAULT_FILTERS, findSearch, originAtFix } from '@/domain/find/search';
+import { DEFAULT_FILTERS, originAtFix } from '@/domain/find/search';
 import { isLocationAllowed } from '@/lib/device/location';
 import { directoryOf } from '@/lib/directory/ownDirectory';
-import { searchAndSave } from '@/lib/directory/savedRows';
-import { learnBlocks } from '@/lib/moderation/blocks';
-import { serverNow } from '@/lib/server/clock';
-import { goBeforeServer } from '@/lib/server/gate';
+import { searchAndSave, type Asked } from '@/lib/directory/savedRows';
+import { blockedIds } from '@/lib/moderation/blocks';
+import { goBeforeServer, isServerAllowed } from '@/lib/server/gate';
 import { recall, remember, rememberedQuery } from '@/lib/storage/remembered';
 import type { Point } from '@/types/place';
 import { FIND_ORIGIN } from '../places/useKnownOrigin';
 import { DEVICE_POSITION } from '../places/useOrigin';
 import { RECENT_CALLS } from '../requests/useRecentCalls';
 import { FIND_RADIUS, FIND_TRADES } from './useFindChoices';
-import { lastSearchOf, type Asked } from './useInstallerSearch';
+import { lastSearchOf } from './useInstallerSearch';
 
 const LAST_SEARCH = lastSearchOf('find');
 
@@ -35,31 +34,29 @@ async function searchAhead(queryClient: QueryClient, uid: string): Promise<void>
   const [origin] = await Promise.all([
     positionIfAllowed(queryClient),
     directoryOf(uid).tree(true),
-    learnBlocks(queryClient, uid),
+    blockedIds(queryClient, uid),
   ]);
   if (!origin || !hasNeverSearched(queryClient)) return;
-  // Find leaves the blocked out of saved rows.
-  const search = findSearch(DEFAULT_FILTERS, PAGE_SIZE, { origin, blocked: new Set(), now: serverNow() });
+  const asked = { origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE };
   // Loading the localities takes a while, so it waits until the request has left.
   setTimeout(() => {
     if (recall(queryClient, FIND_ORIGIN) === null)
       remember(queryClient, uid, FIND_ORIGIN, originAtFix(null, origin));
   });
-  await searchAndSave(queryClient, uid, search);
-  if (hasNeverSearched(queryClient))
-    remember<Asked>(queryClient, uid, LAST_SEARCH, { origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE });
+  await searchAndSave(queryClient, uid, asked);
+  if (hasNeverSearched(queryClient)) remember<Asked>(queryClient, uid, LAST_SEARCH, asked);
 }
 
 /**
  * Reads all that Find remembers, so that its very first drawing has the saved rows. A phone that has never
- * searched starts to, while the screen is being drawn. Resolves to whether it has.
+ * searched starts to, while the screen is being drawn. Resolves to true if that search is under way.
  */
 export async function prepareFind(queryClient: QueryClient, uid: string): Promise<boolean> {
   const slots = [LAST_SEARCH, FIND_ORIGIN, FIND_RADIUS, FIND_TRADES, RECENT_CALLS];
   await Promise.all(slots.map((slot) => queryClient.prefetchQuery(rememberedQuery(uid, slot))));
   if (!hasNeverSearched(queryClient)) return false;
   // Find's own search reports a failure.
-  goBeforeServer(searchAhead(queryClient, uid).catch(noop));
-  await delay(SENDING_MS);
+  goBeforeServer(searchAhead(queryClient, uid)).catch(noop);
+  if (!isServerAllowed()) await delay(SENDING_MS);
   return true;
 }

@@ -16,10 +16,10 @@ import { searchDirectory, widestSearch } from '@/domain/directory/search';
 import { distanceKm } from '@/domain/places/distance';
 import { DIRECTORY_FRESH_MS } from '@/lib/directory/cachedReader';
 import { directoryOf } from '@/lib/directory/ownDirectory';
-import { rowsOf, SAVED_ROWS, searchAndSave } from '@/lib/directory/savedRows';
+import { rowsOf, SAVED_ROWS, searchAndSave, type Asked } from '@/lib/directory/savedRows';
 import { serverNow } from '@/lib/server/clock';
 import { useIsOnline } from '@/lib/server/connection';
-import { serverAllowed } from '@/lib/server/gate';
+import { goBeforeServer, serverAllowed } from '@/lib/server/gate';
 import type { IdList } from '@/lib/storage/followList';
 import type { Slot } from '@/lib/storage/remembered';
 import type { Paged } from '@/types/loadable';
@@ -38,8 +38,6 @@ const SAME_ORIGIN_KM = 1;
 
 /** Working hours begin on the quarter. */
 const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
-
-export type Asked = { origin: Point; filters: Filters; pageSize: number };
 
 type SearchName = 'find' | 'further' | 'meanwhile';
 
@@ -67,18 +65,29 @@ export function useInstallerSearch(
   const { data: saved } = useQuery<IdList>({ queryKey: SAVED_ROWS, queryFn: skipToken });
   const [last, rememberLast] = useRemembered<Asked>(lastSearchOf(name));
 
-  const findFirst = async (count: number, from: Point): Promise<string[]> => {
-    const search = findSearch(filters, count, { origin: from, blocked, now: serverNow() });
-    await serverAllowed;
-    const found = await searchAndSave(queryClient, id, search);
-    rememberLast({ origin: pick(from, ['lat', 'lng']), filters, pageSize });
+  const isRepeat =
+    last &&
+    origin &&
+    distanceKm(last.origin, origin) <= SAME_ORIGIN_KM &&
+    last.pageSize >= pageSize &&
+    // What was kept has lost the filters that are undefined.
+    isEqual({ ...NO_FILTERS, ...last.filters }, { ...NO_FILTERS, ...filters });
+
+  const findFirst = async (count: number, from: Point, dropped: AbortSignal): Promise<string[]> => {
+    const asked = { origin: pick(from, ['lat', 'lng']), filters, pageSize };
+    // At a start, saved rows are drawn first. With none to stand in, the search goes first.
+    if (isRepeat) await serverAllowed;
+    const found = await goBeforeServer(searchAndSave(queryClient, id, { ...asked, pageSize: count }));
+    if (!dropped.aborted) rememberLast(asked);
     return found;
   };
 
   // Each page is the whole list, a little longer, so no row is doubled or skipped when ranks change.
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['installerSearch', origin?.lat, origin?.lng, filters, pageSize, [...blocked]],
-    queryFn: origin ? ({ pageParam }): Promise<string[]> => findFirst(pageParam, origin) : skipToken,
+    queryFn: origin
+      ? ({ pageParam, signal }): Promise<string[]> => findFirst(pageParam, origin, signal)
+      : skipToken,
     initialPageParam: pageSize,
     getNextPageParam: (found, _, count) => (found.length < count ? null : count + pageSize),
     maxPages: 1,
@@ -92,13 +101,6 @@ export function useInstallerSearch(
   const searchAgain = useEffectEvent(() => foundIds && isFocused && refetch());
   useEffect(() => void searchAgain(), [period]);
 
-  const isRepeat =
-    last &&
-    origin &&
-    distanceKm(last.origin, origin) <= SAME_ORIGIN_KM &&
-    last.pageSize >= pageSize &&
-    // What was kept has lost the filters that are undefined.
-    isEqual({ ...NO_FILTERS, ...last.filters }, { ...NO_FILTERS, ...filters });
   const ids = foundIds ?? (isRepeat || !isOnline ? saved?.ids : undefined);
   const rows = useMemo(
     () =>

@@ -58,12 +58,13 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   };
 
   const applications = useRecords('applications');
+  const own = useMemo(() => compact(Object.values(applications)), [applications]);
   const jobs = useMemo(
     () =>
       read &&
       listedJobs(read, area, filters, now)
         .filter((job) => !blocked.has(job.householdId ?? ''))
-        .filter((job) => !seeksAnother(job, compact(Object.values(applications))))
+        .filter((job) => !seeksAnother(job, own))
         .map((job) => ({
           ...job,
           hasApplied: pending?.some(({ requestId }) => requestId === job.id) ?? false,

@@ -1,5 +1,6 @@
 import { orderBy, where } from 'firebase/firestore';
 import { useRef } from 'react';
+import { signedInUid } from '@/lib/accounts/session';
 import { haptics } from '@/lib/device/haptics';
 import { callServer } from '@/lib/server/callServer';
 import { refusalOf } from '@/lib/server/errors';
@@ -10,12 +11,14 @@ import { useList, useRecord } from '../storage/useList';
 
 /** An installer's visible reviews, newest first. */
 export function useReviews(installerId: string): Paged<Review> {
-  const source = inPages('reviews', () => [
+  const pages = inPages('reviews', () => [
     where('installerId', '==', installerId),
     where('hidden', '==', false),
     orderBy('createdAt', 'desc'),
   ]);
-  const list = useList({ key: ['reviewsOf', installerId], source: emptyIfDenied(source), keep: 'saved' });
+  // The rules deny the reviews of an installer who has left.
+  const source = signedInUid() === installerId ? pages : emptyIfDenied(pages);
+  const list = useList({ key: ['reviewsOf', installerId], source, keep: 'saved' });
   // Its author may have learnt that one on an earlier page is hidden.
   return { ...list, data: list.data?.filter(({ hidden }) => !hidden) };
 }

@@ -1,9 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { omit } from 'es-toolkit';
 import { searchDirectory } from '@/domain/directory/search';
-import { rowsToSave } from '@/domain/find/search';
-import type { InstallerRow, Search } from '@/types/search';
-import { learnBlocks } from '../moderation/blocks';
+import { findSearch, rowsToSave } from '@/domain/find/search';
+import type { Point } from '@/types/place';
+import type { Filters, InstallerRow } from '@/types/search';
+import { blockedIds } from '../moderation/blocks';
+import { serverNow } from '../server/clock';
 import { LIST_KEY, type IdList } from '../storage/followList';
 import { keepInstallerRows, recordsIn, type Records } from '../storage/records';
 import { directoryOf } from './ownDirectory';
@@ -15,16 +17,17 @@ export function rowsOf(ids: string[], known: Records['installers']): InstallerRo
   return ids.flatMap((id) => known?.[id]?.row ?? []);
 }
 
-/** Resolves to the ids of those found. Nobody is shown or saved before the phone knows whom to leave out. */
+export type Asked = { origin: Point; filters: Filters; pageSize: number };
+
+/** Resolves to the ids of those found. */
 export async function searchAndSave(
   queryClient: QueryClient,
   userId: string,
-  search: Search,
+  { origin, filters, pageSize }: Asked,
 ): Promise<string[]> {
-  const [answer] = await Promise.all([
-    searchDirectory(directoryOf(userId), search),
-    learnBlocks(queryClient, userId),
-  ]);
+  const blocked = await blockedIds(queryClient, userId);
+  const search = findSearch(filters, pageSize, { origin, blocked, now: serverNow() });
+  const answer = await searchDirectory(directoryOf(userId), search);
   keepInstallerRows(
     queryClient,
     answer.map((found) => omit(found, ['distanceKm'])),

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import {
   collection,
   getDocs,
@@ -15,7 +16,7 @@ import { dateConverter } from '@/utils/storedDates';
 import { firestoreLite } from '../server/firestoreLite';
 import { untilAnswered } from '../server/untilAnswered';
 import { LIST_KEY, type IdList } from '../storage/followList';
-import { keepFound, type Found } from '../storage/records';
+import { keepFound, recordsIn, type Found } from '../storage/records';
 
 export const BLOCKS_LIST = { key: ['blocks'], keep: 'pinned' } as const;
 
@@ -32,16 +33,30 @@ async function fetchBlocks(userId: string, after?: QueryDocumentSnapshot<Block>)
   return [...docs.map((found) => ({ id: found.id, document: found.data() })), ...rest];
 }
 
-/** Resolves once the phone knows whom its account has blocked. A new phone does not wait for the listener. */
-export async function learnBlocks(queryClient: QueryClient, userId: string): Promise<void> {
+/** Whom the account has blocked. A new phone fetches that, unless the listener is open already and answers first. */
+export async function blockedIds(queryClient: QueryClient, userId: string): Promise<Set<string>> {
   const listKey = [LIST_KEY, ...BLOCKS_LIST.key];
-  if (queryClient.getQueryData(listKey)) return;
-  const found = await queryClient.fetchQuery({
-    queryKey: ['firstBlocks'],
-    queryFn: () => fetchBlocks(userId),
-  });
-  if (queryClient.getQueryData(listKey)) return;
-  keepFound(queryClient, 'blocks', found);
-  const ids = found.map(({ id }) => id);
-  queryClient.setQueryData<IdList>(listKey, { kind: 'blocks', keep: BLOCKS_LIST.keep, ids, hasMore: false });
+  const listed = (): string[] | undefined => queryClient.getQueryData<IdList>(listKey)?.ids;
+  const keep = (found: Found<'blocks'>[]): void => {
+    if (listed()) return;
+    keepFound(queryClient, 'blocks', found);
+    const ids = found.map(({ id }) => id);
+    queryClient.setQueryData<IdList>(listKey, {
+      kind: 'blocks',
+      keep: BLOCKS_LIST.keep,
+      ids,
+      hasMore: false,
+    });
+  };
+
+  if (!listed()) {
+    let stopWatching = noop;
+    await new Promise<void>((resolve, reject) => {
+      stopWatching = queryClient.getQueryCache().subscribe(() => listed() && resolve());
+      queryClient
+        .fetchQuery({ queryKey: ['firstBlocks'], queryFn: () => fetchBlocks(userId) })
+        .then(keep, reject);
+    }).finally(stopWatching);
+  }
+  return new Set(listed()?.flatMap((id) => recordsIn(queryClient).blocks?.[id]?.blockedId ?? []));
 }

@@ -35,21 +35,16 @@ export function isDenied(error: unknown): boolean {
   return codeOf(error) === 'permission-denied';
 }
 
+/** A call that never reaches the server fails as `internal`, and a search as `unknown`. */
+export function isUnreachable(error: unknown): boolean {
+  return ['internal', 'unknown', 'unavailable', 'network-request-failed'].includes(codeOf(error));
+}
+
 /** The one place where a failure becomes words. */
 export function describeError(error: unknown): string {
   const reason = refusalOf(error);
   if (reason) return i18n.t(`refusals.${reason}`, detailsOf(error).values ?? {});
-  switch (codeOf(error)) {
-    case 'permission-denied':
-      return i18n.t('errors.denied');
-    case 'deadline-exceeded':
-      return i18n.t('errors.timeout');
-    // A call that never reaches the server fails as `internal`.
-    case 'internal':
-    case 'unavailable':
-    case 'network-request-failed':
-      return i18n.t('errors.unreachable');
-    default:
-      return i18n.t('errors.unknown');
-  }
+  if (isDenied(error)) return i18n.t('errors.denied');
+  if (codeOf(error) === 'deadline-exceeded') return i18n.t('errors.timeout');
+  return i18n.t(isUnreachable(error) ? 'errors.unreachable' : 'errors.unknown');
 }

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { afterPaint } from '../ui/firstScreen';
 
 // Firebase is the heaviest code in the app, so a phone that has saved rows draws them before loading it.
@@ -12,14 +12,19 @@ let open: () => void;
 
 export const serverAllowed = new Promise<void>((resolve) => (open = resolve));
 
+export function isServerAllowed(): boolean {
+  return isOpen;
+}
+
 export function allowServer(): void {
   isOpen = true;
   open();
 }
 
-/** For a first search, which the rest of Firebase would slow down. */
-export function goBeforeServer(work: Promise<unknown>): void {
-  ahead = work;
+/** For a search that the first screen waits for, which the rest of Firebase would slow down. */
+export function goBeforeServer<T>(work: Promise<T>): Promise<T> {
+  ahead = work.catch(noop);
+  return work;
 }
 
 export function allowServerOnceDrawn(): void {

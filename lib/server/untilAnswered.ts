@@ -1,20 +1,19 @@
 import { retry } from 'es-toolkit';
-import type { FirestoreError } from 'firebase/firestore/lite';
 import { TIMEOUT_MS } from '@/constants/limits';
-import { withinTime } from '@/utils/timeout';
+import { TimeoutError, withinTime } from '@/utils/timeout';
+import { isUnreachable } from './errors';
 
 const PAUSE_MS = 1000;
 
-/** A request that never reaches the server fails as `unknown`. */
-const UNANSWERED: FirestoreError['code'][] = ['unknown', 'unavailable'];
-
-/** For a read through Firestore Lite, which sends a request only once. A weak signal drops some. */
+/** For a read through Firestore Lite, which sends a request only once. A weak signal drops some, and leaves some hanging. */
 export function untilAnswered<T>(read: () => Promise<T>, timeout = TIMEOUT_MS): Promise<T> {
   const givingUp = new AbortController();
-  const answer = retry(read, {
-    delay: PAUSE_MS,
-    signal: givingUp.signal,
-    shouldRetry: (error) => UNANSWERED.includes((error as FirestoreError).code),
+  const firstAnswer = new Promise<T>((resolve, reject) => {
+    retry(() => withinTime(read().then(resolve), timeout / 2), {
+      delay: PAUSE_MS,
+      signal: givingUp.signal,
+      shouldRetry: (error) => error instanceof TimeoutError || isUnreachable(error),
+    }).catch(reject);
   });
-  return withinTime(answer, timeout).finally(() => givingUp.abort());
+  return withinTime(firstAnswer, timeout).finally(() => givingUp.abort());
 }

@@ -1,8 +1,6 @@
-import { noop } from 'es-toolkit';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { ROLES } from '@/constants/signIn';
 import { en } from '@/locales/en';
-import { openApp } from '../screens/support/app';
 import { loseAnswers } from '../screenshots/tours/unanswered';
 import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser } from '../support/data';
@@ -20,6 +18,7 @@ const HEAVY_CODE = {
   'the forms': 'must be a valid email',
 };
 
+const MODULES_RUN = { path: `${__dirname}/support/modulesRun.js` };
 const heavyIn = (code: string) => Object.keys(HEAVY_CODE).filter((name) => code.includes(HEAVY_CODE[name]));
 
 test('after a restart, saved rows are drawn before any heavy code has run', async ({ openApp }) => {
@@ -29,7 +28,7 @@ test('after a restart, saved rows are drawn before any heavy code has run', asyn
   for (const role of ROLES) {
     const page = await openApp(accounts[role]);
     await expect.poll(() => savedFor(page, accounts[role])).toContain(rows[role].id);
-    await page.addInitScript({ path: `${__dirname}/support/modulesRun.js` });
+    await page.addInitScript(MODULES_RUN);
     await page.reload();
 
     const bundle = await page.request.get(await page.locator('script[src]').getAttribute('src'));
@@ -38,17 +37,45 @@ test('after a restart, saved rows are drawn before any heavy code has run', asyn
   }
 });
 
-test('a new phone needs no listener for its rows, shows nobody blocked, and outlasts dropped requests', async ({
+test('a new phone has its rows before the live client has loaded', async ({ openApp }) => {
+  await addInstaller();
+  const page = await openApp(await addUser(), { path: 'about:blank' });
+  await page.addInitScript(MODULES_RUN);
+  // A slow answer lets the live client load, so a busy machine gets more tries.
+  await expect(async () => {
+    await page.goto('/metadata.json');
+    await page.evaluate(() =>
+      Object.keys(localStorage).forEach((key) => key.includes('account.') && localStorage.removeItem(key)),
+    );
+    await page.goto('/');
+    expect(heavyIn(await page.evaluate('codeBeforeFirstRow'))).toEqual([
+      'Firestore Lite',
+      'Auth',
+      'the localities',
+    ]);
+  }).toPass({ timeout: 60_000 });
+});
+
+test('a new phone lists nobody until it knows its blocks, and asks again for what is dropped or hangs', async ({
   openApp,
 }) => {
   const [household, blocked] = [await addUser(), await addInstaller({ displayName: 'Radu Blocat' })];
   await addInstaller();
   await call(household, 'blockPerson', { userId: blocked.id });
   const page = await openApp(household, { path: 'about:blank' });
-  await page.route(/Firestore\/Listen/, noop);
-  await page.route(SEARCH_REQUESTS, (route) => route.abort(), { times: 2 });
+  await page.clock.install();
+  await loseAnswers(page);
+  let tries = 0;
+  await page.route(SEARCH_REQUESTS, (route) => {
+    if (!route.request().postData()?.includes('"blocks"') || ++tries > 2) return route.continue();
+    return tries === 1 && route.abort();
+  });
   await page.goto('/');
 
+  await expect.poll(() => tries).toBe(2);
+  await expect(inView(page, 'catchingUp-banner')).toBeVisible();
+  expect(await inView(page, 'installer-card').count()).toBe(0);
+  await page.clock.fastForward(TIMEOUT_MS / 2);
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
   expect(await inView(page, 'installer-card').count()).toBe(1);
 });

@@ -27,7 +27,7 @@ type Definition<Name, Input> = {
   runtime?: CallableOptions;
   /** Run when the function is woken, to spare its first call the work. It reads nothing from Firestore. */
   warmUp?: () => void;
-  /** Starts reads that the handler will repeat, so that they travel with the caller's own. */
+  /** Starts reads that the handler will repeat, so that they travel with the caller's own. For a call of one role. */
   readAhead?(work: Work, input: Input): Promise<unknown>[];
 };
 
@@ -95,7 +95,7 @@ async function runCall<Input, Result>(
     return await Work.run(async (work) => {
       const input = once(() => cleanInput(schema, data, work.now));
       // Bad input is refused below, once the caller is known.
-      const [, readsAhead] = attempt(() => readAhead?.(work, input()));
+      const [, readsAhead] = attempt(() => (auth.token.role === who ? readAhead?.(work, input()) : []));
       const [user] = await Promise.all([
         work.read(table('users').doc(auth.uid)),
         rate.refuseIfSpent(),

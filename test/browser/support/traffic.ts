@@ -14,6 +14,7 @@ type Query = { text: string; documents: Set<string>; isAnswered: boolean };
 /** What a page asks of Firestore, as seen on the wire. Call it before the page loads. */
 export async function watchTraffic(page: Page) {
   const open = new Map<number, Query>();
+  const fetched: Query[] = [];
   let asked: Query[] = [];
   const among = (ids: number[] = []) => ids.flatMap((id) => open.get(id) ?? []);
 
@@ -33,6 +34,7 @@ export async function watchTraffic(page: Page) {
   await page.route(SEARCH_REQUESTS, async (route) => {
     const query = { text: route.request().postData()!, documents: new Set<string>(), isAnswered: false };
     asked.push(query);
+    fetched.push(query);
     const response = await route.fetch();
     for (const { document, found = document } of await response.json())
       if (found) query.documents.add(found.name);
@@ -45,7 +47,7 @@ export async function watchTraffic(page: Page) {
     /** Waits for every answer, and counts from the call before. A query that finds nothing is billed one read. */
     async cost() {
       await expect
-        .poll(() => [...open.values()].every(({ isAnswered }) => isAnswered), { timeout: 60_000 })
+        .poll(() => [...open.values(), ...fetched].every(({ isAnswered }) => isAnswered), { timeout: 60_000 })
         .toBe(true);
       const queries = asked;
       asked = [];
