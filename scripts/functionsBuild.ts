@@ -85,8 +85,7 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
   return {
     ...options,
     external: [...external, ...Object.keys(ON_DEMAND).map((name) => `./${name}`)],
-    // As `require`, since Node's own `import()` would first start its loader of ES modules.
-    supported: { 'dynamic-import': false },
+
     entryPoints: {
       ...Object.fromEntries(Object.keys(modules).map((name) => [name, `function:${name}`])),
       ...ON_DEMAND,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { CARD_PADDING, RADIUS, SHADOW, SPACE } from '@/constants/theme';
+import { CARD_PADDING, RADIUS, SHADOW } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/useTheme';
 import { GAPS } from './Layout';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 type CardProps = {
   children: ReactNode;
   title?: string;
-  gap?: keyof typeof SPACE;
+  gap?: keyof typeof GAPS;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?(): unknown;
   style?: StyleProp<ViewStyle>;

@@ -1,12 +1,14 @@
 import type { NumberType } from 'libphonenumber-js/core';
 import { cleanLine } from '@/utils/text';
+import type * as NumberingPlan from './numberingPlan';
 
 type CallableKind = 'mobile' | 'landline';
 type RefusedKind = 'short' | 'premium' | 'toll_free' | 'shared_cost' | 'foreign' | 'invalid';
 export type ParsedPhone = { e164: string; kind: CallableKind } | { e164: null; kind: RefusedKind };
 
 /** Loaded on first use, as most calls to the server hold no number. */
-const plan = (): typeof import('./numberingPlan') => require('./numberingPlan');
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const plan = (): typeof NumberingPlan => require('./numberingPlan');
 const SERVICE_KINDS: Partial<Record<NonNullable<NumberType>, RefusedKind>> = {
   PREMIUM_RATE: 'premium',
   TOLL_FREE: 'toll_free',

@@ -69,7 +69,7 @@ export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
           ...job,
           hasApplied: pending?.some(({ requestId }) => requestId === job.id) ?? false,
         })),
-    [read, pending, applications, area, filters, now, blocked],
+    [read, pending, own, area, filters, now, blocked],
   );
   // A phone that has just signed in does not know yet whom to leave out.
   const areBlocksAwaited = isOnline && !blocks.data && !blocks.error;
