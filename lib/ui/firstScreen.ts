@@ -1,4 +1,4 @@
-import { useSession } from '../accounts/session';
+import { signedInUid, useSession } from '../accounts/session';
 
 /** Its rows may never come: there may be no signal, or nothing may be drawn. */
 const PATIENCE_MS = 5000;
@@ -19,8 +19,9 @@ export function afterPaint(work: () => void): void {
 /** The first screen is served once it is drawn with nothing in view still loading. */
 export function screenDrawn(): void {
   if (isServed) return;
+  const drawnFor = signedInUid();
   afterPaint(() => {
-    if (holds > 0) return;
+    if (holds > 0 || drawnFor !== signedInUid()) return;
     isServed = true;
     waiting.forEach((start) => start());
   });
