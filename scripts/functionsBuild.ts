@@ -85,7 +85,6 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
   return {
     ...options,
     external: [...external, ...Object.keys(ON_DEMAND).map((name) => `./${name}`)],
-
     entryPoints: {
       ...Object.fromEntries(Object.keys(modules).map((name) => [name, `function:${name}`])),
       ...ON_DEMAND,

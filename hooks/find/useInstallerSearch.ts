@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { isEqual, pick } from 'es-toolkit';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { RADII_KM } from '@/constants/limits';
 import { answerAmong } from '@/domain/directory/ranking';
 import { findSearch, NO_FILTERS } from '@/domain/find/search';
@@ -73,10 +73,17 @@ export function useInstallerSearch(
     // What was kept has lost the filters that are undefined.
     isEqual({ ...NO_FILTERS, ...last.filters }, { ...NO_FILTERS, ...filters });
 
+  const rowsAmong = useCallback(
+    (ids: string[] = []) =>
+      origin ? answerAmong(rowsOf(ids, known), findSearch(filters, Infinity, { origin, blocked, now })) : [],
+    [known, origin, filters, blocked, now],
+  );
+
   const findFirst = async (count: number, from: Point, dropped: AbortSignal): Promise<string[]> => {
     const asked = { origin: pick(from, ['lat', 'lng']), filters, pageSize };
-    // At a start, saved rows are drawn first. With none to stand in, the search goes first.
-    if (isRepeat) await serverAllowed;
+    // At a start, only Find with no saved rows to show goes before the rest.
+    if (name !== 'find' || (isRepeat && rowsAmong(saved?.ids).length > 0)) await serverAllowed;
+    if (dropped.aborted) return [];
     const found = await goBeforeServer(searchAndSave(queryClient, id, { ...asked, pageSize: count }));
     if (!dropped.aborted) rememberLast(asked);
     return found;
@@ -102,13 +109,7 @@ export function useInstallerSearch(
   useEffect(() => void searchAgain(), [period]);
 
   const ids = foundIds ?? (isRepeat || !isOnline ? saved?.ids : undefined);
-  const rows = useMemo(
-    () =>
-      ids && origin
-        ? answerAmong(rowsOf(ids, known), findSearch(filters, Infinity, { origin, blocked, now }))
-        : [],
-    [ids, known, origin, filters, blocked, now],
-  );
+  const rows = useMemo(() => rowsAmong(ids), [rowsAmong, ids]);
   const standIn = isOnline ? rows.slice(0, pageSize) : rows;
   useCatchingUp(isOnline && isFocused && !foundIds && standIn.length > 0);
 

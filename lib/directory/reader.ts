@@ -51,7 +51,7 @@ export function createDirectoryReader(
   timeout = TIMEOUT_MS,
 ): Required<DirectoryReader> {
   const readEntries = async <T>(from: Query): Promise<[id: string, document: T][]> => {
-    const { docs } = await untilAnswered(() => getDocs(from), timeout);
+    const { docs } = await untilAnswered(() => getDocs(from), { timeout, isLarge: true });
     return docs.map((found) => [found.id, found.data() as T]);
   };
 
@@ -59,7 +59,7 @@ export function createDirectoryReader(
     parseTree(JSON.parse((await storage.getItem(TREE_KEY)) ?? 'null') as StoredTree | null);
 
   const fetchTree = async (): Promise<Tree> => {
-    const found = await untilAnswered(() => getDoc(doc(firestore, 'directory/tree')), timeout);
+    const found = await untilAnswered(() => getDoc(doc(firestore, 'directory/tree')), { timeout });
     const stored = (found.data() ?? null) as StoredTree | null;
     // A phone with no room left can still search.
     await storage.setItem(TREE_KEY, JSON.stringify(stored)).catch(() => undefined);

@@ -41,19 +41,18 @@ test('a new phone has its rows before the live client has loaded', async ({ open
   await addInstaller();
   const page = await openApp(await addUser(), { path: 'about:blank' });
   await page.addInitScript(MODULES_RUN);
-  // A slow answer lets the live client load, so a busy machine gets more tries.
-  await expect(async () => {
-    await page.goto('/metadata.json');
-    await page.evaluate(() =>
-      Object.keys(localStorage).forEach((key) => key.includes('account.') && localStorage.removeItem(key)),
-    );
-    await page.goto('/');
-    expect(heavyIn(await page.evaluate('codeBeforeFirstRow'))).toEqual([
-      'Firestore Lite',
-      'Auth',
-      'the localities',
-    ]);
-  }).toPass({ timeout: 60_000 });
+  // Timers run ten times slower, so that a busy machine does not use up the search's head start.
+  await page.addInitScript(`{
+    const set = setTimeout;
+    window.setTimeout = (work, ms = 0, ...rest) => set(work, Math.min(ms * 10, 2 ** 31 - 1), ...rest);
+  }`);
+  await page.goto('/');
+
+  expect(heavyIn(await page.evaluate('codeBeforeFirstRow'))).toEqual([
+    'Firestore Lite',
+    'Auth',
+    'the localities',
+  ]);
 });
 
 test('a new phone lists nobody until it knows its blocks, and asks again for what is dropped or hangs', async ({
@@ -73,7 +72,7 @@ test('a new phone lists nobody until it knows its blocks, and asks again for wha
   await page.goto('/');
 
   await expect.poll(() => tries).toBe(2);
-  await expect(inView(page, 'catchingUp-banner')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   expect(await inView(page, 'installer-card').count()).toBe(0);
   await page.clock.fastForward(TIMEOUT_MS / 2);
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();

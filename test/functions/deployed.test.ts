@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { build, type Metafile } from 'esbuild';
+import { WAKE_SUFFIX } from '@/constants/calls';
 import { allPlaces } from '@/domain/places';
 import * as functions from '@/functions/src';
 import { contactRef, table } from '@/functions/src/platform/collections';
@@ -83,6 +84,14 @@ test('posting loads the life cycle and the numbering plan only for a request tha
   await table('requests').doc(first.id).update({ status: 'expired' });
   expect(await post({ ...second, replacesId: first.id })).toEqual(['postAgain']);
   expect(await stored()).toMatchObject({ replacedById: second.id });
+});
+
+test('waking the function loads both', async () => {
+  const loaded = await inInstance(
+    { FUNCTION_TARGET: 'postRequest' },
+    `loaded.postRequest.run({ rawRequest: { path: '${WAKE_SUFFIX}' } }).then(() => Object.keys(require.cache).join())`,
+  );
+  expect(loaded).toMatch(/postAgain.*numberingPlan/);
 });
 
 test('a function that needs a bad setting stops, and its log names the setting', async () => {

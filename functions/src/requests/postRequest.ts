@@ -16,8 +16,9 @@ import { refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { alertAudience, audienceOf, refuseIfForNobody } from './audience';
 import { privateContent, publicContent, settle } from './content';
+import { loadPostAgain } from './loadPostAgain';
 import { earlierInstallers, NOBODY_EARLIER, withoutFailedTarget } from './series';
-import { postAgain, warmUp } from './warmUp';
+import { warmUp } from './warmUp';
 
 /** Counted inside the transaction, so that requests posted at the same moment cannot pass together. */
 async function quotaRefusal(work: Work, householdId: string): Promise<Error | null> {
@@ -60,7 +61,7 @@ export const postRequest = transactionCall(
       audienceOf(work, input, earlier),
     ]);
     // The reply to an earlier try was lost, and the form may have been changed since.
-    if (stored) return postAgain().reviseRequest(work, caller, stored, input, 'request_already_posted');
+    if (stored) return loadPostAgain().reviseRequest(work, caller, stored, input, 'request_already_posted');
     const alreadyPostedId = replaced?.request.replacedById;
     if (alreadyPostedId)
       return {
@@ -73,7 +74,7 @@ export const postRequest = transactionCall(
 
     const usedBy = table('requests').doc(id).path;
     await mediaKeeper.changePhotos(work, { ownerId: householdId, usedBy, before: [], after: photoKeys });
-    if (replaced) await postAgain().markReplaced(work, replaced, id);
+    if (replaced) await loadPostAgain().markReplaced(work, replaced, id);
     const content = { ...publicContent(input), id };
     await alertAudience(work, content, audience);
     const notes = replaced?.request.notes;
