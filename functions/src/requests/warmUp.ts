@@ -3,7 +3,6 @@ import { CONTACT_KINDS } from '@/domain/input/masking';
 import { parsePhone } from '@/domain/input/phones';
 import { placeById } from '@/domain/places/bundle';
 import { loadPostAgain } from './loadPostAgain';
-import type * as PostAgain from './postAgain';
 
 /** Loads all that a post may need, and compiles the masks, which Node does apart for text with and without diacritics. */
 export function warmUp(): void {
