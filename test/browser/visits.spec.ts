@@ -14,7 +14,7 @@ import { call, refusalOf } from '../support/calls';
 import { addApplication, addRequest, addUser } from '../support/data';
 import { addCast, jobIn, WAYS_TO_STATES, type Cast } from '../support/jobStates';
 import { addVisits } from '../support/longLists';
-import { button, openTab, radio, shows } from './support/controls';
+import { button, radio, shows } from './support/controls';
 import { expect, restartOffline, savedFor, test, type OpenApp } from './support/test';
 
 const LABELS = {
@@ -206,8 +206,7 @@ test('after a no-show, one tap finds someone else, and an earlier applicant send
   const installer = await openApp(cast.installer, { path: '/applications' });
   await expect(button(installer, 'Called off (1)')).toBeVisible();
   await expect(button(installer, 'Call')).toHaveCount(0);
-  await openTab(installer, 'Jobs');
-  await installer.getByTestId('job-card').click();
+  await installer.goto(`/jobs/${(await table('requests').doc(job.id).get()).data().replacedById}`);
   await shows(installer, 'the household is looking for another installer');
   const moderator = await openApp(await addUser({ moderator: true }), { path: '/moderation' });
   await radio(moderator, 'No-shows').click();
