@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { LongText } from '@/components/ui/LongText';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { reasonForReader } from '@/domain/moderation/reasons';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { ModerationNotice } from '@/types/moderation';
 import { Appeal } from './Appeal';
@@ -43,7 +44,7 @@ export function Explanation({
         effect={t(`moderation.notice.${words}.effect`)}
         createdAt={createdAt}
       />
-      <Facts facts={[{ label: t('moderation.reason'), value: reason }]} />
+      <Facts facts={[{ label: t('moderation.reason'), value: reasonForReader(reason, t) }]} />
       {excerpt ? (
         <Column gap="xs" style={[styles.excerpt, { borderColor: colors.chipBorder }]}>
           <Text variant="label">{t(`moderation.kinds.${kind}`)}</Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
+import { reasonForReader } from '@/domain/moderation/reasons';
 import { Appeal } from './Appeal';
 
 export function HiddenProfileNotice({ reason }: { reason: string | null }): ReactElement {
@@ -15,7 +16,9 @@ export function HiddenProfileNotice({ reason }: { reason: string | null }): Reac
         title={t('moderation.notice.taken.profile.title')}
         message={t('moderation.notice.taken.profile.effect')}
       />
-      {reason !== null && <Facts facts={[{ label: t('moderation.reason'), value: reason }]} />}
+      {reason !== null && (
+        <Facts facts={[{ label: t('moderation.reason'), value: reasonForReader(reason, t) }]} />
+      )}
       <Appeal />
     </Card>
   );

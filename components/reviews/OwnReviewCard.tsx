@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { reasonForReader } from '@/domain/moderation/reasons';
 import { editableUntil, isEditableAt } from '@/domain/reviews/schema';
 import { wallClock } from '@/utils/romanianTime';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -29,7 +30,7 @@ export function OwnReviewCard({ review, onEdit }: OwnReviewCardProps): ReactElem
           tone="warning"
           icon="eye-off"
           title={t('reviews.own.hidden')}
-          message={review.hiddenReason ?? undefined}
+          message={review.hiddenReason ? reasonForReader(review.hiddenReason, t) : undefined}
         />
       )}
       <ReviewBody review={review} />

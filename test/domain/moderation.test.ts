@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { checkInput } from '@/domain/input/fields';
 import { decisionSchema, reportSchema } from '@/domain/moderation/schema';
 import { nameWordsOf, wordsOf } from '@/domain/moderation/nameWords';
+import { reasonForReader } from '@/domain/moderation/reasons';
 import { describeProblem, problemsOf } from '@/domain/input/problems';
 import { byVersion, contentBy } from '@/domain/moderation/content';
 import { withoutDiacritics } from '@/utils/text';
@@ -62,4 +63,16 @@ test('each report is shown once, under the version that it reported', () => {
       );
     }),
   );
+});
+
+test('a ready-made reason is read in the reader’s language, and the moderator’s own words as written', () => {
+  const english =
+    'Advertising and unrelated content are not allowed. Al treilea anunț. The photo cannot be read.';
+  const romanian = reasonForReader(english, translatorFor('ro'));
+
+  expect(romanian).toBe(
+    'Reclamele și conținutul fără legătură cu lucrarea nu sunt permise. Al treilea anunț. Fotografia nu se poate citi.',
+  );
+  expect(reasonForReader(romanian, translatorFor('ro'))).toBe(romanian);
+  expect(reasonForReader(romanian, translatorFor('en'))).toBe(english);
 });
