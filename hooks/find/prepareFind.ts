@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { delay, noop } from 'es-toolkit';
+import { delay, noop, pick } from 'es-toolkit';
 import { PAGE_SIZE } from '@/constants/limits';
 import { DEFAULT_FILTERS, originAtFix } from '@/domain/find/search';
 import { isLocationAllowed } from '@/lib/device/location';
@@ -9,10 +9,11 @@ import { blockedIds } from '@/lib/moderation/blocks';
 import { goBeforeServer, isServerAllowed } from '@/lib/server/gate';
 import { recall, remember, rememberedQuery } from '@/lib/storage/remembered';
 import type { Point } from '@/types/place';
+import type { Origin } from '@/types/search';
 import { FIND_ORIGIN } from '../places/useKnownOrigin';
-import { DEVICE_POSITION } from '../places/useOrigin';
+import { DEVICE_POSITION, isFromDevice } from '../places/useOrigin';
 import { RECENT_CALLS } from '../requests/useRecentCalls';
-import { FIND_RADIUS, FIND_TRADES } from './useFindChoices';
+import { FIND_RADIUS, FIND_TRADES, withRemembered } from './useFindChoices';
 import { lastSearchOf } from './useInstallerSearch';
 
 const LAST_SEARCH = lastSearchOf('find');
@@ -25,19 +26,26 @@ function hasNeverSearched(queryClient: QueryClient): boolean {
 }
 
 /** Asking for permission is left to Find, where the reason shows. */
-async function positionIfAllowed(queryClient: QueryClient): Promise<Point | undefined> {
+async function originIfKnown(queryClient: QueryClient): Promise<Point | undefined> {
+  const remembered = recall<Origin>(queryClient, FIND_ORIGIN);
+  if (remembered && !isFromDevice(remembered)) return pick(remembered, ['lat', 'lng']);
   return (await isLocationAllowed()) ? (await queryClient.fetchQuery(DEVICE_POSITION)).point : undefined;
 }
 
 /** Leaves the phone as an earlier search would have, unless Find's own search gets there first. */
 async function searchAhead(queryClient: QueryClient, uid: string): Promise<void> {
   const [origin] = await Promise.all([
-    positionIfAllowed(queryClient),
+    originIfKnown(queryClient),
     directoryOf(uid).tree(true),
     blockedIds(queryClient, uid),
   ]);
   if (!origin || !hasNeverSearched(queryClient)) return;
-  const asked = { origin, filters: DEFAULT_FILTERS, pageSize: PAGE_SIZE };
+  const filters = withRemembered(
+    DEFAULT_FILTERS,
+    recall(queryClient, FIND_RADIUS),
+    recall(queryClient, FIND_TRADES),
+  );
+  const asked = { origin, filters, pageSize: PAGE_SIZE };
   // Loading the localities takes a while, so it waits until the request has left.
   setTimeout(() => {
     if (recall(queryClient, FIND_ORIGIN) === null)

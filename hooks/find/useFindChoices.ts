@@ -20,6 +20,18 @@ export type FindChoices = OriginState & {
 export const FIND_RADIUS: Slot = { name: 'findRadius' };
 export const FIND_TRADES: Slot = { name: 'findTrades' };
 
+export function withRemembered(
+  passing: Filters,
+  radiusKm?: number | null,
+  trades?: Category[] | null,
+): Filters {
+  return {
+    ...passing,
+    categories: trades ?? NO_FILTERS.categories,
+    radiusKm: passing.area.county ? passing.radiusKm : (radiusKm ?? DEFAULT_RADIUS_KM),
+  };
+}
+
 /**
  * Find's origin and filters, which never contradict each other. The place, the radius and the trades are
  * remembered. An area moves the origin and changes the radius only for as long as it is chosen.
@@ -31,14 +43,7 @@ export function useFindChoices(): FindChoices {
   const [passing, setPassing] = useState<Filters>(DEFAULT_FILTERS);
   const ownRadiusKm = radiusKm ?? DEFAULT_RADIUS_KM;
 
-  const filters = useMemo(
-    () => ({
-      ...passing,
-      categories: trades ?? NO_FILTERS.categories,
-      radiusKm: passing.area.county ? passing.radiusKm : ownRadiusKm,
-    }),
-    [passing, trades, ownRadiusKm],
-  );
+  const filters = useMemo(() => withRemembered(passing, ownRadiusKm, trades), [passing, ownRadiusKm, trades]);
   const origin = useMemo(() => {
     const centre = home && originFor(passing.area, home);
     return centre ? { ...centre, ...locate(centre) } : home;

@@ -23,11 +23,15 @@ export const DEVICE_POSITION = queryOptions({
   staleTime: 5 * millisecondsInMinute,
 });
 
+export function isFromDevice(remembered: Origin | null | undefined): boolean {
+  return remembered === null || remembered?.source === 'device';
+}
+
 /** Where Find measures from: the device, until the household chooses a place. */
 export function useOrigin(): OriginState {
   const queryClient = useQueryClient();
   const [remembered, remember] = useRememberedOrigin();
-  const followsDevice = remembered === null || remembered?.source === 'device';
+  const followsDevice = isFromDevice(remembered);
   const { data: device } = useQuery({ ...DEVICE_POSITION, enabled: followsDevice });
   const { point, failure } = (followsDevice && device) || {};
   const origin = useMemo(() => (point ? originAtFix(remembered, point) : remembered), [point, remembered]);

@@ -1,5 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { TIMEOUT_MS } from '@/constants/limits';
 import { ROLES } from '@/constants/signIn';
+import { CLUJ } from '@/dev/sampleDocuments';
+import { locate } from '@/domain/places';
 import { en } from '@/locales/en';
 import { loseAnswers } from '../screenshots/tours/unanswered';
 import { call } from '../support/calls';
@@ -94,6 +97,35 @@ test('a new phone whose search is never answered says so after one timeout, and 
 
   await page.unroute(SEARCH_REQUESTS);
   await button(page, en.common.retry).click();
+  await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
+});
+
+test('a first search survives a lost renewal of the sign-in', async ({ openApp }) => {
+  await addInstaller();
+  const page = await openApp(await addUser(), { path: 'about:blank' });
+  await page.clock.setSystemTime(Date.now() + 2 * millisecondsInHour);
+  let renewals = 0;
+  // Auth loses the first as it starts, and the search the second.
+  await page.route(/securetoken/, (route) => (++renewals > 2 ? route.continue() : route.abort()));
+  await page.goto('/');
+
+  await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
+  expect(renewals).toBeGreaterThan(2);
+});
+
+test('a first search from a chosen place does not ask the device where it is', async ({ openApp }) => {
+  const household = await addUser();
+  await addInstaller();
+  const page = await openApp(household, { path: 'about:blank' });
+  await page.addInitScript(
+    ([key, origin]) => {
+      localStorage.setItem(key, origin);
+      navigator.geolocation.getCurrentPosition = () => console.error('The device was asked.');
+    },
+    [`account.${household.id}.findOrigin`, JSON.stringify({ ...locate(CLUJ), source: 'centre' })],
+  );
+  await page.goto('/');
+
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
 });
 
