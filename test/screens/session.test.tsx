@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { table } from '@/functions/src/platform/collections';
+import { useSession } from '@/lib/accounts/session';
 import { auth } from '@/lib/server/firebase';
 import { secureStorage } from '@/lib/storage/secureStorage';
+import { afterFirstScreen, afterPaint, screenDrawn } from '@/lib/ui/firstScreen';
 import { addUser } from '../support/data';
 import { openApp } from './support/app';
 import { keychainText, plainText } from './support/storage';
@@ -27,6 +29,20 @@ test('an account deleted elsewhere is signed out and wiped here', async () => {
 
   await waitFor(() => expect(keychainText()).not.toContain(household.id));
   expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+});
+
+test('a screen drawn before a sign-in does not pass for the account’s first', async () => {
+  const [account, work] = [await addUser(), jest.fn()];
+  const painted = () => new Promise<void>(afterPaint);
+  screenDrawn();
+  useSession.setState({ account });
+  afterFirstScreen(work);
+  await painted();
+  expect(work).not.toHaveBeenCalled();
+
+  screenDrawn();
+  await painted();
+  expect(work).toHaveBeenCalledTimes(1);
 });
 
 test('the secure store takes long text whole, and forgets it after a reinstall', async () => {
