@@ -8,6 +8,7 @@ import { seeksAnother } from '@/domain/lifecycle/state';
 import { JOBS_PAGE_SIZE, jobsQuery } from '@/lib/jobs/jobQueries';
 import { jobsSource } from '@/lib/jobs/jobsSource';
 import { listedJobs } from '@/lib/jobs/listedJobs';
+import { blockedBy } from '@/lib/moderation/blocks';
 import { callServer } from '@/lib/server/callServer';
 import { table } from '@/lib/server/collections';
 import { useIsOnline } from '@/lib/server/connection';
@@ -17,7 +18,7 @@ import type { JobFilters, ListedJob, WorkArea } from '@/types/job';
 import type { Loadable, Paged } from '@/types/loadable';
 import type { ServiceRequest } from '@/types/request';
 import { usePendingApplications } from '../applications/useOwnApplications';
-import { useBlockedIds, useBlocks } from '../moderation/useBlocks';
+import { useBlocks } from '../moderation/useBlocks';
 import { useList } from '../storage/useList';
 import { useRecords } from '../storage/useRecords';
 import { useNow } from '../ui/useNow';
@@ -34,7 +35,7 @@ function useJobPages(area: WorkArea, filters: JobFilters, enabled: boolean): Pag
 /** The open requests in an installer's work area, live. */
 export function useJobs(area: WorkArea, filters: JobFilters): Paged<ListedJob> {
   const blocks = useBlocks();
-  const blocked = useBlockedIds();
+  const blocked = useMemo(() => blockedBy(blocks.data), [blocks.data]);
   const isOnline = useIsOnline();
   const now = useNow();
   const filtered = useJobPages(area, filters, true);

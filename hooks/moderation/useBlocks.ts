@@ -1,6 +1,6 @@
 import { orderBy, where } from 'firebase/firestore';
 import { useMemo } from 'react';
-import { BLOCKS_LIST } from '@/lib/moderation/blocks';
+import { blockedBy, BLOCKS_LIST } from '@/lib/moderation/blocks';
 import { whole } from '@/lib/server/listSources';
 import type { Loadable } from '@/types/loadable';
 import type { Block } from '@/types/moderation';
@@ -16,5 +16,5 @@ export function useBlocks(): Loadable<Block[]> {
 /** The people to leave out of this account's lists. */
 export function useBlockedIds(): ReadonlySet<string> {
   const { data } = useBlocks();
-  return useMemo(() => new Set(data?.map((block) => block.blockedId)), [data]);
+  return useMemo(() => blockedBy(data), [data]);
 }

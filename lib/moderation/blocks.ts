@@ -11,18 +11,23 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import { MAX_LIST_SIZE } from '@/constants/limits';
+import { decoderOf } from '@/domain/storage/decode';
 import type { Block } from '@/types/moderation';
 import { dateConverter } from '@/utils/storedDates';
 import { firestoreLite } from '../server/firestoreLite';
 import { untilAnswered } from '../server/untilAnswered';
-import { LIST_KEY, type IdList } from '../storage/followList';
-import { keepFound, recordsIn, type Found } from '../storage/records';
+import { keepList, LIST_KEY, type IdList } from '../storage/followList';
+import { recordsIn, type Found } from '../storage/records';
 
 export const BLOCKS_LIST = { key: ['blocks'], keep: 'pinned' } as const;
 
+export function blockedBy(blocks: Block[] = []): Set<string> {
+  return new Set(blocks.map((block) => block.blockedId));
+}
+
 async function fetchBlocks(userId: string, after?: QueryDocumentSnapshot<Block>): Promise<Found<'blocks'>[]> {
   const page = query(
-    collection(firestoreLite, 'blocks').withConverter<Block>(dateConverter<Block>()),
+    collection(firestoreLite, 'blocks').withConverter<Block>(dateConverter(decoderOf('blocks'))),
     where('blockerId', '==', userId),
     orderBy('createdAt', 'desc'),
     ...(after ? [startAfter(after)] : []),
@@ -38,15 +43,8 @@ export async function blockedIds(queryClient: QueryClient, userId: string): Prom
   const listKey = [LIST_KEY, ...BLOCKS_LIST.key];
   const listed = (): string[] | undefined => queryClient.getQueryData<IdList>(listKey)?.ids;
   const keep = (found: Found<'blocks'>[]): void => {
-    if (listed()) return;
-    keepFound(queryClient, 'blocks', found);
-    const ids = found.map(({ id }) => id);
-    queryClient.setQueryData<IdList>(listKey, {
-      kind: 'blocks',
-      keep: BLOCKS_LIST.keep,
-      ids,
-      hasMore: false,
-    });
+    const list = { keep: BLOCKS_LIST.keep, ids: found.map(({ id }) => id), hasMore: false };
+    if (!listed()) keepList(queryClient, listKey, { kind: 'blocks', ...list }, found);
   };
 
   if (!listed()) {
@@ -58,5 +56,5 @@ export async function blockedIds(queryClient: QueryClient, userId: string): Prom
         .then(keep, reject);
     }).finally(stopWatching);
   }
-  return new Set(listed()?.flatMap((id) => recordsIn(queryClient).blocks?.[id]?.blockedId ?? []));
+  return blockedBy(listed()?.flatMap((id) => recordsIn(queryClient).blocks?.[id] ?? []));
 }

@@ -95,23 +95,18 @@ export function whole<Name extends Kind>(kind: Name, wanted: () => QueryConstrai
   );
 }
 
+function orIfDenied<T>(watch: Watch<T>, absence: T): Watch<T> {
+  return (onData, onError) => watch(onData, (error) => (isDenied(error) ? onData(absence) : onError(error)));
+}
+
 /** For rows that go with something else, whose absence the screen explains. */
 export function emptyIfDenied<Name extends Kind>(source: ListSource<Name>): ListSource<Name> {
-  return {
-    ...source,
-    watchHead: (onData, onError) =>
-      source.watchHead(onData, (error) =>
-        isDenied(error) ? onData({ found: [], readNext: null }) : onError(error),
-      ),
-  };
+  return { ...source, watchHead: orIfDenied(source.watchHead, { found: [], readNext: null }) };
 }
 
 export function oneDocument<Name extends Kind>(kind: Name, id: string): ListSource<Name> {
   return sourceOf(kind, (onData, onError) => {
-    const give = (document: Documents[Name] | null): void =>
-      onData({ found: [{ id, document }], readNext: null });
-    return watchDocument(doc(table(kind), id))(give, (error) =>
-      isDenied(error) ? give(null) : onError(error),
-    );
+    const watch = orIfDenied(watchDocument(doc(table(kind), id)), null);
+    return watch((document) => onData({ found: [{ id, document }], readNext: null }), onError);
   });
 }

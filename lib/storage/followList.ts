@@ -35,6 +35,16 @@ export type Follower = {
 
 export const LIST_KEY = 'list';
 
+export function keepList<Name extends Kind>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  list: IdList & { kind: Name },
+  found: Found<Name>[],
+): void {
+  keepFound(queryClient, list.kind, found);
+  queryClient.setQueryData<IdList>(queryKey, list);
+}
+
 /** For each client, the ids that a live head is keeping current. */
 const headsByClient = new WeakMap<QueryClient, Set<Set<string>>>();
 
@@ -59,10 +69,8 @@ export function createFollower<Name extends Kind>(
   let tail: { readNext: Page<Name>['readNext']; isFetched: boolean } = { readNext: null, isFetched: false };
 
   const listedIds = (): string[] => queryClient.getQueryData<IdList>(queryKey)?.ids ?? [];
-  const store = (found: Found<Name>[], ids: string[]): void => {
-    keepFound(queryClient, kind, found);
-    queryClient.setQueryData<IdList>(queryKey, { kind, keep, ids, hasMore: tail.readNext !== null });
-  };
+  const store = (found: Found<Name>[], ids: string[]): void =>
+    keepList(queryClient, queryKey, { kind, keep, ids, hasMore: tail.readNext !== null }, found);
 
   // A row leaves a list because it has changed, and the list does not say how.
   const unexplained = new Set<string>();
