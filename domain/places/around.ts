@@ -18,7 +18,7 @@ const TOWN_REACH_KM = 12;
 
 function byLikelihood(point: Point): Place[] {
   const near = placesWhere(
-    (_, lat, lng) => Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
+    (lat, lng) => Math.abs(lat - point.lat) < NEAR_DEGREES && Math.abs(lng - point.lng) < NEAR_DEGREES,
   );
   return (near.length > 0 ? near : allPlaces())
     .map((place) => ({ place, remoteness: exactKm(point, place) / sizeOf(place) ** SIZE_POWER }))

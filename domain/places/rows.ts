@@ -10,15 +10,28 @@ export function placeOfRow(row: PlaceRow): SearchablePlace {
 
 const ROW_LENGTH: PlaceRow['length'] = 9;
 
-/** In alphabetical order. The bundle holds the fields of all its rows in one array, and is read on first use. */
-export function placesWhere(isWanted: (id: number, lat: number, lng: number) => boolean): SearchablePlace[] {
-  const fields = require('@/assets/places/localities.json') as PlaceRow[number][];
+/** The fields of all the rows, in one array that is read on first use. */
+const bundledFields = (): PlaceRow[number][] => require('@/assets/places/localities.json');
+
+export function placeAt(rowStart: number): SearchablePlace {
+  return placeOfRow(bundledFields().slice(rowStart, rowStart + ROW_LENGTH) as PlaceRow);
+}
+
+/** In alphabetical order. */
+export function placesWhere(isWanted: (lat: number, lng: number) => boolean): SearchablePlace[] {
+  const fields = bundledFields();
   const places: SearchablePlace[] = [];
-  for (let at = 0; at < fields.length; at += ROW_LENGTH) {
-    if (isWanted(fields[at] as number, fields[at + 4] as number, fields[at + 5] as number))
-      places.push(placeOfRow(fields.slice(at, at + ROW_LENGTH) as PlaceRow));
-  }
+  for (let at = 0; at < fields.length; at += ROW_LENGTH)
+    if (isWanted(fields[at + 4] as number, fields[at + 5] as number)) places.push(placeAt(at));
   return places;
 }
 
 export const allPlaces = once(() => placesWhere(() => true));
+
+/** A search in the countryside meets a hundred localities, too many to scan the rows for each. */
+export const rowStartsById = once(() => {
+  const fields = bundledFields();
+  const starts = new Map<number, number>();
+  for (let at = 0; at < fields.length; at += ROW_LENGTH) starts.set(fields[at] as number, at);
+  return starts;
+});
