@@ -17,6 +17,8 @@ export const i18n = createInstance({
     },
   },
   initAsync: false,
+  // There is one namespace, so no key need be searched for another.
+  nsSeparator: false,
   // React escapes what it draws; e-mails and pages escape their own HTML.
   interpolation: { escapeValue: false },
 });

@@ -8,12 +8,10 @@ import { Text } from '../ui/Text';
 
 const TOPICS = ['nearest', 'topRated', 'listed', 'unpaid'] as const;
 
-/** A link to how results are ranked. Inside a sheet it unfolds `inPlace`. */
-export function RankingHelp({ inPlace }: { inPlace?: boolean }): ReactElement {
+function Topics(): ReactElement[] {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const reviews = t('rating.reviews', { count: TOP_RATED_MIN_REVIEWS });
-  const topics = TOPICS.map((topic) => (
+  return TOPICS.map((topic) => (
     <Column key={topic} gap="xs">
       <Text variant="section" heading={2}>
         {t(`find.ranking.${topic}.title`)}
@@ -21,13 +19,19 @@ export function RankingHelp({ inPlace }: { inPlace?: boolean }): ReactElement {
       <Text>{t(`find.ranking.${topic}.text`, { reviews })}</Text>
     </Column>
   ));
+}
+
+/** A link to how results are ranked. Inside a sheet it unfolds `inPlace`. */
+export function RankingHelp({ inPlace }: { inPlace?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button variant="link" icon="info" label={t('find.ranking.title')} onPress={() => setIsOpen(!isOpen)} />
-      {isOpen && inPlace && topics}
+      {isOpen && inPlace && <Topics />}
       {isOpen && !inPlace && (
         <Sheet title={t('find.ranking.title')} onClose={() => setIsOpen(false)}>
-          {topics}
+          <Topics />
         </Sheet>
       )}
     </>
