@@ -1,6 +1,7 @@
 import type { ChosenLocation, Point } from '@/types/place';
 import type { AddressParts } from '@/types/request';
-import { allPlaces, knownPlace, placeById } from './bundle';
+import { knownPlace, placeById } from './bundle';
+import { placesWhere } from './rows';
 import { villageUnder } from './towns';
 import { cleanLine, foldText } from '@/utils/text';
 
@@ -97,6 +98,6 @@ export function isLocalityCentre({ placeId, lat, lng }: Point & { placeId: numbe
 }
 
 /** The same, for a point that comes without its locality. */
-export function isAnyLocalityCentre({ lat, lng }: Point): boolean {
-  return allPlaces().some((place) => place.lat === lat && place.lng === lng);
+export function isAnyLocalityCentre(point: Point): boolean {
+  return placesWhere((lat, lng) => lat === point.lat && lng === point.lng).length > 0;
 }

@@ -12,6 +12,13 @@ export function searchKeysOf(names: string[], otherNames: string[] = []): string
   return `|${own.join('|')}|${others.length > 0 ? `~${others.join('~')}~` : ''}`;
 }
 
+/** Weighs keys against folded text. Only keys that hold the `wordStartOf` its first letter may weigh anything. */
+export type Matcher = (text: string) => (keys: string) => number;
+
+export function wordStartOf(initial: string): RegExp {
+  return new RegExp(`[|~ ]${initial}`);
+}
+
 /** Whether folded text is a whole name among the keys, and not only the beginning of one. */
 export function namesWhole(text: string, keys: string): boolean {
   return keys.includes(`|${text}|`) || keys.includes(`~${text}~`);

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { allPlaces, placesInCounty, sizeOf, type SearchablePlace } from './bundle';
+import { wordStartOf, type Matcher } from './keys';
 
 /** Places with their keys joined, so that one look rules them all out. */
 type Block = { places: SearchablePlace[]; keys: string };
@@ -9,24 +10,29 @@ const BLOCK_SIZE = 64;
 /** More than the commonest name has bearers. */
 const MAX_RESULTS = 30;
 
-const blocksByCounty = new Map<string | undefined, Block[]>();
+const knownBlocks = new Map<string, Block[]>();
 
-function blocksOf(county: string | undefined): Block[] {
-  const blocks =
-    blocksByCounty.get(county) ??
-    chunk(county ? placesInCounty(county) : allPlaces(), BLOCK_SIZE).map((places) => ({
-      places,
-      keys: places.map(({ keys }) => keys).join(''),
-    }));
-  blocksByCounty.set(county, blocks);
+function blocksOf(initial: string, county: string | undefined): Block[] {
+  const known = knownBlocks.get(initial + county);
+  if (known) return known;
+  const wordStart = wordStartOf(initial);
+  const candidates = (county ? placesInCounty(county) : allPlaces()).filter(({ keys }) =>
+    wordStart.test(keys),
+  );
+  const blocks = chunk(candidates, BLOCK_SIZE).map((places) => ({
+    places,
+    keys: places.map(({ keys }) => keys).join(''),
+  }));
+  knownBlocks.set(initial + county, blocks);
   return blocks;
 }
 
 /** The places whose keys weigh anything, the closest match and largest place first. */
-export function rank(weigh: (keys: string) => number, county: string | undefined): SearchablePlace[] {
+export function rank(text: string, matcher: Matcher, county: string | undefined): SearchablePlace[] {
+  const weigh = matcher(text);
   let best: { place: SearchablePlace; score: number }[] = [];
   let scoreToBeat = 0;
-  for (const { places, keys } of blocksOf(county)) {
+  for (const { places, keys } of blocksOf(text.charAt(0), county)) {
     if (weigh(keys) === 0) continue;
     places.forEach((place) => {
       const weight = weigh(place.keys);

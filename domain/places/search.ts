@@ -4,12 +4,10 @@ import { foldText } from '@/utils/text';
 import { villageName } from './address';
 import type { SearchablePlace } from './bundle';
 import { exactKm } from './distance';
-import { keyMatcher, looseKeyMatcher, namesWhole, searchKeysOf } from './keys';
+import { keyMatcher, looseKeyMatcher, namesWhole, searchKeysOf, type Matcher } from './keys';
 import { readingsOf, type Reading } from './query';
 import { rank } from './rank';
 import { townKey, townName } from './towns';
-
-type Matcher = (text: string) => (keys: string) => number;
 
 /** `isWhole`: no name in the text is only begun. `isPlaced`: the text names its commune or county too. */
 type Found = PlaceMatch & { isWhole: boolean; isPlaced: boolean };
@@ -25,7 +23,9 @@ const wholeMatcher: Matcher = (text) => (keys) => Number(namesWhole(text, keys))
 /** For each town of this name, the place that stands for it. */
 function townsNamed(text: string, county: string | undefined, matcher: Matcher): SearchablePlace[] {
   const weigh = matcher(text);
-  const towns = rank(weigh, county).filter(({ commune }) => !commune || weigh(searchKeysOf([commune])) > 0);
+  const towns = rank(text, matcher, county).filter(
+    ({ commune }) => !commune || weigh(searchKeysOf([commune])) > 0,
+  );
   const whole = towns.filter((town) => namesWhole(text, searchKeysOf([townName(town)])));
   return whole.length > 0 ? whole : towns;
 }
@@ -38,7 +38,7 @@ function find(
   const scope = county ?? within;
   if (town === '') {
     const isPlaced = scope !== undefined;
-    return rank(matcher(name), scope).map((place) => ({
+    return rank(name, matcher, scope).map((place) => ({
       place,
       isWhole: namesWhole(name, place.keys),
       isPlaced,
@@ -49,7 +49,7 @@ function find(
   if (name === '' && towns.length === 0)
     return find({ name: town, written, town: '', county }, matcher, within);
 
-  const named = name === '' || towns.length === 0 ? [] : rank(keyMatcher(name), scope);
+  const named = name === '' || towns.length === 0 ? [] : rank(name, keyMatcher, scope);
   const found = towns.flatMap((seat): Found[] => {
     const isWhole = namesWhole(town, seat.keys);
     if (name === '') return [{ place: seat, isWhole, isPlaced: true }];
@@ -69,7 +69,7 @@ function find(
 
 /** "Valea" or "Gura" begins many names, so what follows it is the rest of one, and no commune. */
 function beginsNames({ name }: Reading): boolean {
-  return rank((keys) => Number(keys.includes(`|${name} `)), undefined).length > 1;
+  return rank(name, (text) => (keys) => Number(keys.includes(`|${text} `)), undefined).length > 1;
 }
 
 function findTyped({ readings, guesses }: ReturnType<typeof readingsOf>, within?: string): Found[] {
