@@ -25,6 +25,20 @@ const onlyUsedModules: Plugin = {
   },
 };
 
+/** For the binary search of `platform/placeById.ts`. */
+const localitiesById: Plugin = {
+  name: 'localities-by-id',
+  setup(build) {
+    build.onLoad({ filter: /localities\.json$/ }, (file) => {
+      const rows = readFileSync(file.path, 'utf8').match(/^\d.*\d/gm) ?? [];
+      return {
+        contents: `[\n${rows.sort((a, b) => parseInt(a) - parseInt(b)).join(',\n')}\n]`,
+        loader: 'copy',
+      };
+    });
+  },
+};
+
 /** Bundles all the functions as one, with the shared rules and the chosen gateways, into `<folder>/lib`. */
 export function singleBundle(env: Environment, folder: string, entryPoint = INDEX): BuildOptions {
   return {
@@ -47,7 +61,7 @@ export function singleBundle(env: Environment, folder: string, entryPoint = INDE
     // Data stays in files of its own, which Node reads faster than code, and only when they are needed.
     loader: { '.json': 'copy' },
     assetNames: '[name]',
-    plugins: [onlyUsedModules],
+    plugins: [onlyUsedModules, localitiesById],
     logOverride: { 'ignored-bare-import': 'error' },
   };
 }
@@ -81,7 +95,7 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
       }));
     },
   };
-  const { external = [], ...options } = singleBundle(env, folder);
+  const { external = [], plugins = [], ...options } = singleBundle(env, folder);
   return {
     ...options,
     external: [...external, ...Object.keys(ON_DEMAND).map((name) => `./${name}`)],
@@ -91,6 +105,6 @@ export function functionsBuild(env: Environment, folder: string): BuildOptions {
       all: INDEX,
       index: path.join(SOURCE, 'main.ts'),
     },
-    plugins: [oneFunction, onlyUsedModules],
+    plugins: [oneFunction, ...plugins],
   };
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { build, type Metafile } from 'esbuild';
 import { WAKE_SUFFIX } from '@/constants/calls';
+import { CONTACT_KINDS } from '@/domain/input/masking';
 import { allPlaces } from '@/domain/places';
 import * as functions from '@/functions/src';
 import { contactRef, table } from '@/functions/src/platform/collections';
@@ -86,12 +87,19 @@ test('posting loads the life cycle and the numbering plan only for a request tha
   expect(await stored()).toMatchObject({ replacedById: second.id });
 });
 
-test('waking the function loads both', async () => {
-  const loaded = await inInstance(
+test('waking the function loads the life cycle and the numbering plan, and compiles the masks of both bundles', async () => {
+  const { files, compiled } = await inInstance(
     { FUNCTION_TARGET: 'postRequest' },
-    `loaded.postRequest.run({ rawRequest: { path: '${WAKE_SUFFIX}' } }).then(() => Object.keys(require.cache).join())`,
+    `(async () => {
+      const compiled = [];
+      globalThis.RegExp = new Proxy(RegExp, { construct: (Plain, given) => (compiled[compiled.length] = new Plain(...given)) });
+      await loaded.postRequest.run({ rawRequest: { path: '${WAKE_SUFFIX}' } });
+      return { files: Object.keys(require.cache).join(), compiled: compiled.map(String) };
+    })()`,
   );
-  expect(loaded).toMatch(/postAgain.*numberingPlan/);
+  expect(files.match(/postAgain|numberingPlan/g).sort()).toEqual(['numberingPlan', 'postAgain']);
+  for (const { pattern } of CONTACT_KINDS)
+    expect(compiled.filter((mask) => mask === String(pattern()))).toHaveLength(2);
 });
 
 test('a function that needs a bad setting stops, and its log names the setting', async () => {

@@ -4,19 +4,29 @@ import { placeOfRow } from '@/domain/places/rows';
 import type { Place, PlaceRow } from '@/types/place';
 import { once } from '@/utils/once';
 
-// The build copies it beside the bundles.
+// The build puts it beside the bundles, with its lines in the order of their ids.
 const localities = once(() => readFileSync(path.join(__dirname, 'localities.json')));
+
+const NEWLINE = 10;
+
+function lineOf(id: number): string | undefined {
+  const file = localities();
+  for (let [low, high] = [file.indexOf(NEWLINE), file.lastIndexOf(NEWLINE)]; low < high;) {
+    const start = file.lastIndexOf(NEWLINE, (low + high) >> 1);
+    const end = file.indexOf(NEWLINE, start + 1);
+    const line = file.toString('utf8', start, end);
+    if (parseInt(line) === id) return line;
+    if (parseInt(line) < id) low = end;
+    else high = start;
+  }
+  return undefined;
+}
 
 const found = new Map<number, Place>();
 
-/** A call needs few localities, so it parses their lines and not the thousands of others. */
+/** A call needs a small share of the localities, so it parses only their lines. */
 export function placeById(id: number): Place | undefined {
-  if (found.has(id)) return found.get(id);
-  const file = localities();
-  const start = file.indexOf(`\n${id},`);
-  if (start < 0) return undefined;
-  const line = file.toString('utf8', start, file.indexOf('\n', start + 1));
-  const place = placeOfRow(JSON.parse(`[${line.replace(/,\s*$/, '')}]`) as PlaceRow);
-  found.set(id, place);
-  return place;
+  const line = found.has(id) ? undefined : lineOf(id);
+  if (line) found.set(id, placeOfRow(JSON.parse(`[${line.replace(/,$/, '')}]`) as PlaceRow));
+  return found.get(id);
 }
