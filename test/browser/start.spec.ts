@@ -113,20 +113,31 @@ test('a first search survives a lost renewal of the sign-in', async ({ openApp }
   expect(renewals).toBeGreaterThan(2);
 });
 
-test('a first search from a chosen place does not ask the device where it is', async ({ openApp }) => {
+test('a first search is the one that Find shows: the remembered place, radius and trades', async ({
+  openApp,
+}) => {
   const household = await addUser();
   await addInstaller();
+  const electrician = await addInstaller({ displayName: 'Dan Ionescu', categories: ['electrical'] });
   const page = await openApp(household, { path: 'about:blank' });
+  const remembered = {
+    findOrigin: { ...locate(CLUJ), source: 'centre' },
+    findRadius: 25,
+    findTrades: ['thermal'],
+  };
   await page.addInitScript(
-    ([key, origin]) => {
-      localStorage.setItem(key, origin);
+    ({ id, remembered }) => {
+      for (const [name, value] of Object.entries(remembered))
+        localStorage.setItem(`account.${id}.${name}`, JSON.stringify(value));
       navigator.geolocation.getCurrentPosition = () => console.error('The device was asked.');
     },
-    [`account.${household.id}.findOrigin`, JSON.stringify({ ...locate(CLUJ), source: 'centre' })],
+    { id: household.id, remembered },
   );
   await page.goto('/');
 
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
+  await expect.poll(() => savedFor(page, household)).toContain('Ioan Mureșan');
+  expect(await savedFor(page, household)).not.toContain(electrician.id);
 });
 
 test('after a restart, Find has a row to call before the server has answered', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { reasonForReader } from '@/domain/moderation/reasons';
 import { table } from '@/functions/src/platform/collections';
 import type { ModerationAction, ModerationTarget } from '@/types/moderation';
 import { call } from '../../support/calls';
@@ -65,7 +66,7 @@ export const moderated: Tour = {
     {
       name: 'profile-hidden',
       act: ({ rival, words }) => decide('hide', { kind: 'profile', id: rival.id }, words),
-      shows: ({ page, words }) => page.getByText(words.reason),
+      shows: ({ page, words, t }) => page.getByText(reasonForReader(words.reason, t)),
     },
     {
       name: 'moderation-notice',
