@@ -12,7 +12,7 @@ export function searchKeysOf(names: string[], otherNames: string[] = []): string
   return `|${own.join('|')}|${others.length > 0 ? `~${others.join('~')}~` : ''}`;
 }
 
-/** Weighs keys against folded text. Only keys that hold the `wordStartOf` its first letter may weigh anything. */
+/** Weighs keys against folded text. A match must start a word with the text's first letter, as `rank` skips all other places. */
 export type Matcher = (text: string) => (keys: string) => number;
 
 export function wordStartOf(initial: string): RegExp {

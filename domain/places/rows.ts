@@ -17,7 +17,7 @@ export function placeAt(rowStart: number): SearchablePlace {
   return placeOfRow(bundledFields().slice(rowStart, rowStart + ROW_LENGTH) as PlaceRow);
 }
 
-/** In alphabetical order. */
+/** By name in the app, and by id on the server. */
 export function placesWhere(isWanted: (lat: number, lng: number) => boolean): SearchablePlace[] {
   const fields = bundledFields();
   const places: SearchablePlace[] = [];

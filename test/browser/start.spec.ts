@@ -6,7 +6,7 @@ import { locate } from '@/domain/places';
 import { en } from '@/locales/en';
 import { loseAnswers } from '../screenshots/tours/unanswered';
 import { call } from '../support/calls';
-import { addInstaller, addRequest, addUser } from '../support/data';
+import { addInstaller, addRequest, addUser, kmNorth } from '../support/data';
 import { button, inView } from './support/controls';
 import { expect, savedFor, SEARCH_REQUESTS, stallFirestore, test } from './support/test';
 
@@ -118,11 +118,12 @@ test('a first search is the one that Find shows: the remembered place, radius an
 }) => {
   const household = await addUser();
   await addInstaller();
-  const electrician = await addInstaller({ displayName: 'Dan Ionescu', categories: ['electrical'] });
+  await addInstaller({ displayName: 'Dan Electrician', categories: ['electrical'] });
+  await addInstaller({ displayName: 'Dan Departe', ...kmNorth(7) });
   const page = await openApp(household, { path: 'about:blank' });
   const remembered = {
     findOrigin: { ...locate(CLUJ), source: 'centre' },
-    findRadius: 25,
+    findRadius: 5,
     findTrades: ['thermal'],
   };
   await page.addInitScript(
@@ -137,7 +138,7 @@ test('a first search is the one that Find shows: the remembered place, radius an
 
   await expect(button(page, 'Call Ioan Mureșan')).toBeVisible();
   await expect.poll(() => savedFor(page, household)).toContain('Ioan Mureșan');
-  expect(await savedFor(page, household)).not.toContain(electrician.id);
+  expect(await savedFor(page, household)).not.toMatch(/Dan Electrician|Dan Departe/);
 });
 
 test('after a restart, Find has a row to call before the server has answered', async ({ openApp }) => {
