@@ -119,7 +119,7 @@ test('a first search is the one that Find shows: the remembered place, radius an
   const household = await addUser();
   await addInstaller();
   await addInstaller({ displayName: 'Dan Electrician', categories: ['electrical'] });
-  await addInstaller({ displayName: 'Dan Departe', ...kmNorth(7) });
+  await addInstaller({ displayName: 'Dan Departe', radiusKm: 5, ...kmNorth(7) });
   const page = await openApp(household, { path: 'about:blank' });
   const remembered = {
     findOrigin: { ...locate(CLUJ), source: 'centre' },
