@@ -45,7 +45,8 @@ async function migrateDemo(): Promise<void> {
 
 async function startServer(): Promise<void> {
   const mailbox = await startMailbox(demoStack);
-  await startEmulators(demoStack, KEEP_DATA);
+  const functions = await startEmulators(demoStack, KEEP_DATA);
+  await functions.watch();
   await restoreSignIns(demoStack);
   await seedDemo();
   await migrateDemo();

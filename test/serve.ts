@@ -3,7 +3,8 @@ import { startServices } from './support/services';
 import { appUrl } from './support/stack';
 
 runCommand(async () => {
-  await startServices();
+  const functions = await startServices();
+  await functions.watch();
   console.log(
     `Test services are up; the last web build is at ${appUrl}. Run jest or playwright beside them.`,
   );

@@ -3,7 +3,7 @@ import { copyFileSync, mkdirSync, openSync, readFileSync, writeFileSync } from '
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { once } from 'es-toolkit';
-import { context } from 'esbuild';
+import { context, type BuildContext } from 'esbuild';
 import manifest from '@/functions/package.json';
 import { readServerSettings, SECRET_NAMES } from '@/functions/src/platform/settings';
 import { singleBundle } from '@/scripts/functionsBuild';
@@ -15,7 +15,7 @@ const MISSING_JAVA = `The Firestore emulator needs Java 17 or newer. Install it 
   sudo apt install default-jre-headless
   brew install --cask temurin`;
 
-async function buildFunctions(folder: string, entryPoint?: string): Promise<void> {
+async function buildFunctions(folder: string, entryPoint?: string): Promise<BuildContext> {
   readServerSettings(process.env);
   mkdirSync(folder, { recursive: true });
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(manifest));
@@ -27,7 +27,7 @@ async function buildFunctions(folder: string, entryPoint?: string): Promise<void
   const build = await context(singleBundle(process.env, folder, entryPoint));
   onShutdown(() => build.dispose());
   await build.rebuild();
-  await build.watch();
+  return build;
 }
 
 function writeConfiguration(stack: Stack): void {
@@ -60,12 +60,19 @@ function pathPreferringInstalled(): string {
   return [...folders, path.join(ROOT, 'node_modules/.bin')].join(path.delimiter);
 }
 
-/** Resolves once Auth, Firestore and Functions answer. The stack's environment must be set already. */
-export async function startEmulators(stack: Stack, flags: string[] = [], entryPoint?: string): Promise<void> {
+/**
+ * Resolves once Auth, Firestore and Functions answer, to the functions' build, whose `watch` follows edits.
+ * The stack's environment must be set already.
+ */
+export async function startEmulators(
+  stack: Stack,
+  flags: string[] = [],
+  entryPoint?: string,
+): Promise<BuildContext> {
   if (spawnSync('java', ['-version']).status !== 0) throw new Error(MISSING_JAVA);
   const folder = folderOf(stack);
   const logFile = path.join(folder, 'emulators.log');
-  await buildFunctions(path.join(folder, 'functions'), entryPoint);
+  const build = await buildFunctions(path.join(folder, 'functions'), entryPoint);
   writeConfiguration(stack);
 
   // With the inspector on, all functions share one process instead of cold-starting one each.
@@ -89,6 +96,7 @@ export async function startEmulators(stack: Stack, flags: string[] = [], entryPo
         ...process.env,
         PATH: pathPreferringInstalled(),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        NODE_OPTIONS: `--require "${require.resolve('./newConnections.cjs')}" ${process.env.NODE_OPTIONS ?? ''}`,
       },
       stdio: ['ignore', log, log],
     },
@@ -103,4 +111,5 @@ export async function startEmulators(stack: Stack, flags: string[] = [], entryPo
       throw new Error(`The emulators did not start:\n${output.slice(-3000)}`);
   }
   emulators.on('exit', () => fail(`The emulators have stopped. See ${logFile}.`));
+  return build;
 }

@@ -1,9 +1,10 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { folderOf, LOOPBACK } from '@/dev/stack/stack';
+import { freePorts } from './freePorts';
 import { plainShell } from './settings';
 
 // The demo's launcher with one small service, which like the emulators takes a moment to stop.
@@ -19,12 +20,6 @@ const LAUNCHER = `const { runCommand, startProcess } = require('./dev/stack/proc
 
 const stack = { projectId: 'demo-launcher-test', listenOn: LOOPBACK, ports: { app: 0, mailbox: 0 } };
 const started: ReturnType<typeof spawn>[] = [];
-
-async function listening(port = 0) {
-  const server = createServer().listen(port, LOOPBACK);
-  await once(server, 'listening');
-  return { server, port: (server.address() as AddressInfo).port };
-}
 
 /** `outcome` is `ready`, or why it did not start. */
 async function launch() {
@@ -46,9 +41,7 @@ function demoPorts(DEMO_PORT_OFFSET?: string) {
 }
 
 beforeEach(async () => {
-  const [app, mailbox] = [await listening(), await listening()];
-  stack.ports = { app: app.port, mailbox: mailbox.port };
-  [app, mailbox].forEach(({ server }) => server.close());
+  stack.ports = await freePorts(['app', 'mailbox']);
 });
 
 afterEach(() => {
@@ -66,7 +59,9 @@ test('after kill -9 of its process group its children end, and the next start wa
 });
 
 test('a port that is taken is named, with the way out', async () => {
-  const { server, port } = await listening(stack.ports.app);
+  const port = stack.ports.app;
+  const server = createServer().listen(port, LOOPBACK);
+  await once(server, 'listening');
   const { outcome } = await launch().finally(() => server.close());
   expect(outcome).toContain(`port ${port} (app)`);
   expect(outcome).toContain('DEMO_PORT_OFFSET=10 npm start');

@@ -8,16 +8,17 @@ import { testStack } from './stack';
 
 export const WEB_BUILD = '.run/web';
 
-/** The emulators, the mailbox and a server for the exported web app. */
+/** The emulators, the mailbox and a server for the exported web app. Resolves to the functions' build. */
 export async function startServices(functionsEntry?: string) {
   mkdirSync(WEB_BUILD, { recursive: true });
   const web = createServer(sirv(WEB_BUILD, { single: true, dev: true, etag: true })).listen(
     testStack.ports.app,
     testStack.listenOn,
   );
-  await Promise.all([
+  const [functions] = await Promise.all([
+    startEmulators(testStack, [], functionsEntry),
     once(web, 'listening'),
     startMailbox(testStack),
-    startEmulators(testStack, [], functionsEntry),
   ]);
+  return functions;
 }
