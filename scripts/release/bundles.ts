@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { build, transformSync } from 'esbuild';
 import type { Environment } from '@/types/settings';
 import { functionsBuild } from '../functionsBuild';
 import { ROOT } from '../gateways';
@@ -20,7 +20,8 @@ function refuseDevTraces(folder: string): void {
   );
   if (scripts.length === 0) throw new Error(`No bundle was built in ${folder}.`);
   for (const file of scripts) {
-    const code = readFileSync(path.join(folder, file), 'utf8');
+    // Without the comments, in which libraries give examples.
+    const { code } = transformSync(readFileSync(path.join(folder, file)), { minifyWhitespace: true });
     for (const [trace, pattern] of Object.entries(DEV_TRACES)) {
       const found = pattern.exec(code);
       if (found) throw new Error(`${file} contains ${trace}: ${found[0]}`);
@@ -35,9 +36,10 @@ export async function buildFunctions(env: Environment, folder: string): Promise<
   writeFileSync(path.join(folder, 'package-lock.json'), JSON.stringify(functionsLock(), null, 2));
 }
 
-/** As JavaScript rather than bytecode, so that it can be searched. Metro itself refuses a dev module. */
+/** As the JavaScript that Hermes would compile, so that it can be searched. Metro itself refuses a dev module. */
 export function exportApp(env: Environment, folder: string): void {
-  execSync(`npx expo export --platform android --platform ios --no-bytecode --output-dir "${folder}"`, {
+  const flags = '--platform android --platform ios --no-bytecode --no-minify';
+  execSync(`npx expo export ${flags} --output-dir "${folder}"`, {
     cwd: ROOT,
     env: {
       ...env,
