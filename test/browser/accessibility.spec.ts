@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { en } from '@/locales/en';
@@ -7,16 +6,14 @@ import { DISPLAYS, showOn, showTheme } from '../screenshots/display';
 import { walk } from '../screenshots/scene';
 import { LONGEST_WORDS } from '../screenshots/words';
 import { addUser } from '../support/data';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/test';
 
 async function violations(page: Page, theme: 'light' | 'dark') {
   await showTheme(page, theme);
-  // Loading axe afresh for each look would take longer than the look.
-  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
-  // The app has no frames, so axe needs no second page. A theme changes only colours.
-  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await (theme === 'dark' ? axe.withRules('color-contrast') : axe).analyze();
-  return violations.map(({ id, nodes }) => `${id}, ${theme}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+  // A theme changes only colours.
+  const found = await violationsOn(page, theme === 'dark' ? 'color-contrast' : undefined);
+  return found.map((violation) => `${theme}, ${violation}`);
 }
 
 function smallTargets(page: Page) {

@@ -1,10 +1,10 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { table } from '@/functions/src/platform/collections';
 import { addRequest } from '../support/data';
 import { addAccount, newEmail, newMobile, passMinutes, wrongCodeFor } from '../support/signIn';
+import { violationsOn } from './support/axe';
 import { askForCode, enterCode } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
@@ -155,7 +155,7 @@ test('the served privacy page leads to a page that deletes an account', async ({
   await enterCode(page, email, wrongCodeFor);
   await press(page, 'Delete for good');
   await expect(page.getByRole('alert')).toContainText('That code is wrong.');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   expect((await table('users').doc(id).get()).exists).toBe(true);
 
   await enterCode(page, email);

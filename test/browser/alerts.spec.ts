@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { randomInt, randomUUID } from 'node:crypto';
 import { DEFAULT_ALERTS } from '@/constants/alerts';
 import { sampleProfile, sampleUser } from '@/dev/sampleDocuments';
@@ -9,6 +8,7 @@ import { call } from '../support/calls';
 import { addInstaller, addRequest, addUser, inboxOf, requestInput } from '../support/data';
 import { messagesTo } from '../support/mailbox';
 import { addAccount, newEmail, newMobile } from '../support/signIn';
+import { violationsOn } from './support/axe';
 import { askForCode, button, enterCode, radio } from './support/controls';
 import { expect, restartOffline, test } from './support/test';
 
@@ -141,7 +141,7 @@ test('an installer with no app and no script applies from the text in two taps, 
 
   await expect.poll(() => messagesTo(provedPhone)).toHaveLength(1);
   const path = (await messagesTo(provedPhone))[0]!.text.split(' ').at(-1);
-  expect((await new AxeBuilder({ page: await openApp(null, { path }) }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(await openApp(null, { path }))).toEqual([]);
   const page = await openApp(null, { path, javaScriptEnabled: false });
   await button(page, 'Send application').click();
   await expect(page.getByRole('heading')).toHaveText('Application sent');

@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { table } from '@/functions/src/platform/collections';
 import { addInstaller, addRequest, addUser } from '../support/data';
 import { addModerator, report } from '../support/moderation';
 import { addReview } from '../support/profiles';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/test';
 
 const press = (within: Page | Locator, name: string) =>
@@ -18,8 +18,7 @@ async function decide(page: Page, action: string, reason: string) {
 }
 
 async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 }
 
 test('a household reports and blocks an installer, a moderator hides the profile, and the installer reads why', async ({

@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { call } from '../support/calls';
 import { addInstaller, addUser } from '../support/data';
 import { addUpload } from '../support/pictures';
 import { showOnProfile } from '../support/profilePhotos';
 import { addReview, profileOf } from '../support/profiles';
+import { violationsOn } from './support/axe';
 import { button } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -52,7 +52,7 @@ test('signed out and with scripts off, a shared link shows the profile and dials
 
   // Axe is itself a script.
   await household.goto(link);
-  expect((await new AxeBuilder({ page: household }).setLegacyMode().analyze()).violations).toEqual([]);
+  expect(await violationsOn(household)).toEqual([]);
 
   await pageSwitch.click();
   await expect(button(own, 'Share')).toBeHidden();
