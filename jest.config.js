@@ -13,9 +13,13 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.run'],
 };
 
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+// These need only to become CommonJS, which takes Babel far longer.
+const ES_MODULES = 'supercluster|kdbush|@firebase/firestore';
+
 const node = {
   ...shared,
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.ts$': swc },
   setupFiles: ['<rootDir>/test/support/seededProperties.ts'],
 };
 
@@ -26,8 +30,9 @@ const screensOn = (platform) => ({
   testMatch: [`<rootDir>/test/screens/{,${platform}/}*.test.tsx`],
   testEnvironment: '<rootDir>/test/screens/support/environment.js',
   resolver: '<rootDir>/test/screens/support/resolver.js',
+  transform: { [`/node_modules/(${ES_MODULES})/`]: swc },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(supercluster|kdbush|@firebase/firestore|'),
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
   ),
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.tsx'],
 });

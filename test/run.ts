@@ -30,6 +30,10 @@ const STEPS: Record<string, Step> = {
   indexes: { command: 'tsx test/indexes/check.ts', needsServices: true },
 };
 
+// On two cores, Node's collector and Java's optimising compiler take the processor that the tests need.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+process.env.JAVA_TOOL_OPTIONS = `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
+
 async function passes(name: string) {
   const started = Date.now();
   console.log(`\n▶ ${name}`);

@@ -8,6 +8,7 @@ export const releaseSettings = parseEnv(readFileSync(SETTINGS_FILE, 'utf8'));
 export const plainShell = {
   PATH: process.env.PATH,
   HOME: process.env.HOME,
+  NODE_OPTIONS: process.env.NODE_OPTIONS,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DOTENV: '1',
