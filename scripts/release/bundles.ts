@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { identity } from 'es-toolkit';
 import { build, transformSync } from 'esbuild';
 import type { Environment } from '@/types/settings';
 import { functionsBuild } from '../functionsBuild';
@@ -9,19 +10,19 @@ import { functionsLock } from './functionsLock';
 import { refuseDevModule } from './settings';
 
 // Every test login is on a reserved `.example` domain, and every emulator project starts with `demo-`.
+// A domain or a host may stand apart from the rest, as a template's `${part}`.
 const DEV_TRACES = {
-  'a test login': /@[\w.-]+\.example\b/,
-  'an emulator address': /demo-vine-mesterul|(localhost|127\.0\.0\.1|10\.0\.2\.2):(5001|8025|8080|9099)\b/,
+  'a test login': /(@[\w.-]+|vinemesterul)\.example\b/,
+  'an emulator address': /demo-vine-mesterul|(localhost|127\.0\.0\.1|10\.0\.2\.2|\}):(5001|8025|8080|9099)\b/,
 };
 
-function refuseDevTraces(folder: string): void {
+function refuseDevTraces(folder: string, searchable: (code: string) => string = identity): void {
   const scripts = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.js'),
   );
   if (scripts.length === 0) throw new Error(`No bundle was built in ${folder}.`);
   for (const file of scripts) {
-    // Without the comments, in which libraries give examples.
-    const { code } = transformSync(readFileSync(path.join(folder, file)), { minifyWhitespace: true });
+    const code = searchable(readFileSync(path.join(folder, file), 'utf8'));
     for (const [trace, pattern] of Object.entries(DEV_TRACES)) {
       const found = pattern.exec(code);
       if (found) throw new Error(`${file} contains ${trace}: ${found[0]}`);
@@ -51,5 +52,6 @@ export function exportApp(env: Environment, folder: string): void {
     },
     stdio: 'inherit',
   });
-  refuseDevTraces(folder);
+  // Without the comments, in which libraries give examples.
+  refuseDevTraces(folder, (code) => transformSync(code, { minifyWhitespace: true }).code);
 }

@@ -133,6 +133,12 @@ test.each([
     "export { LOGINS as pushGateway } from '../../dev/logins';",
     'must not contain dev/logins.ts',
   ],
+  [
+    'the app',
+    'PUSH_GATEWAY_MODULE',
+    "const HOST = '10.0.2.2'; export const pushGateway = { at: `${HOST}:8080` };",
+    'contains an emulator address',
+  ],
 ])('the check fails on a fault planted in %s (%#)', (_, setting, source, cause) => {
   expect(checkWith(`${setting}=${plant('gateway.ts', source)}`)).toEqual(failure(cause));
 });
