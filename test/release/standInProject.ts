@@ -105,7 +105,7 @@ export async function startStandInProject() {
     cli: { run, read: run },
     shell: {
       PATH: `${folder}:${process.env.PATH}`,
-      NODE_OPTIONS: `--require ${plant('redirect.cjs', redirect)}`,
+      NODE_OPTIONS: `--require ${plant('redirect.cjs', redirect)} ${process.env.NODE_OPTIONS ?? ''}`,
       GOOGLE_APPLICATION_CREDENTIALS: plant('credentials.json', JSON.stringify(credentials)),
       // Google's library would otherwise look the project up.
       GOOGLE_CLOUD_PROJECT: 'stand-in',
