@@ -45,8 +45,7 @@ async function migrateDemo(): Promise<void> {
 
 async function startServer(): Promise<void> {
   const mailbox = await startMailbox(demoStack);
-  const functions = await startEmulators(demoStack, KEEP_DATA);
-  await functions.watch();
+  await startEmulators(demoStack, KEEP_DATA);
   await restoreSignIns(demoStack);
   await seedDemo();
   await migrateDemo();

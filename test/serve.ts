@@ -3,8 +3,7 @@ import { startServices } from './support/services';
 import { appUrl } from './support/stack';
 
 runCommand(async () => {
-  const functions = await startServices();
-  await functions.watch();
+  await startServices();
   console.log(
     `Test services are up; the last web build is at ${appUrl}. Run jest or playwright beside them.`,
   );

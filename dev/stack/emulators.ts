@@ -3,19 +3,19 @@ import { copyFileSync, mkdirSync, openSync, readFileSync, writeFileSync } from '
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { once } from 'es-toolkit';
-import { context, type BuildContext } from 'esbuild';
+import { build } from 'esbuild';
 import manifest from '@/functions/package.json';
 import { readServerSettings, SECRET_NAMES } from '@/functions/src/platform/settings';
 import { singleBundle } from '@/scripts/functionsBuild';
 import { ROOT } from '@/scripts/gateways';
-import { fail, hasEnded, onShutdown, startProcess } from './processes';
+import { fail, hasEnded, startProcess } from './processes';
 import { folderOf, LOOPBACK, type Stack } from './stack';
 
 const MISSING_JAVA = `The Firestore emulator needs Java 17 or newer. Install it with one of:
   sudo apt install default-jre-headless
   brew install --cask temurin`;
 
-async function buildFunctions(folder: string, entryPoint?: string): Promise<BuildContext> {
+async function buildFunctions(folder: string, entryPoint?: string): Promise<void> {
   readServerSettings(process.env);
   mkdirSync(folder, { recursive: true });
   writeFileSync(path.join(folder, 'package.json'), JSON.stringify(manifest));
@@ -24,10 +24,7 @@ async function buildFunctions(folder: string, entryPoint?: string): Promise<Buil
     path.join(folder, '.secret.local'),
     SECRET_NAMES.map((name) => `${name}=${process.env[name]}\n`).join(''),
   );
-  const build = await context(singleBundle(process.env, folder, entryPoint));
-  onShutdown(() => build.dispose());
-  await build.rebuild();
-  return build;
+  await build(singleBundle(process.env, folder, entryPoint));
 }
 
 function writeConfiguration(stack: Stack): void {
@@ -60,19 +57,12 @@ function pathPreferringInstalled(): string {
   return [...folders, path.join(ROOT, 'node_modules/.bin')].join(path.delimiter);
 }
 
-/**
- * Resolves once Auth, Firestore and Functions answer, to the functions' build, whose `watch` follows edits.
- * The stack's environment must be set already.
- */
-export async function startEmulators(
-  stack: Stack,
-  flags: string[] = [],
-  entryPoint?: string,
-): Promise<BuildContext> {
+/** Resolves once Auth, Firestore and Functions answer. The stack's environment must be set already. */
+export async function startEmulators(stack: Stack, flags: string[] = [], entryPoint?: string): Promise<void> {
   if (spawnSync('java', ['-version']).status !== 0) throw new Error(MISSING_JAVA);
   const folder = folderOf(stack);
   const logFile = path.join(folder, 'emulators.log');
-  const build = await buildFunctions(path.join(folder, 'functions'), entryPoint);
+  await buildFunctions(path.join(folder, 'functions'), entryPoint);
   writeConfiguration(stack);
 
   // With the inspector on, all functions share one process instead of cold-starting one each.
@@ -111,5 +101,4 @@ export async function startEmulators(
       throw new Error(`The emulators did not start:\n${output.slice(-3000)}`);
   }
   emulators.on('exit', () => fail(`The emulators have stopped. See ${logFile}.`));
-  return build;
 }

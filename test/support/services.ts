@@ -8,17 +8,16 @@ import { testStack } from './stack';
 
 export const WEB_BUILD = '.run/web';
 
-/** The emulators, the mailbox and a server for the exported web app. Resolves to the functions' build. */
+/** The emulators, the mailbox and a server for the exported web app. */
 export async function startServices(functionsEntry?: string) {
   mkdirSync(WEB_BUILD, { recursive: true });
   const web = createServer(sirv(WEB_BUILD, { single: true, dev: true, etag: true })).listen(
     testStack.ports.app,
     testStack.listenOn,
   );
-  const [functions] = await Promise.all([
-    startEmulators(testStack, [], functionsEntry),
+  await Promise.all([
     once(web, 'listening'),
     startMailbox(testStack),
+    startEmulators(testStack, [], functionsEntry),
   ]);
-  return functions;
 }
