@@ -69,7 +69,7 @@ test('acceptance 7: only the installer whose radius reaches the request is told'
   expect([await alertTypesOf(near), await alertTypesOf(far)]).toEqual([['new_request'], []]);
 });
 
-test('taps: Find to a posted request in at most six, with no typing', async ({ openApp }) => {
+test('taps: Find to a posted request in four, with no typing', async ({ openApp }) => {
   await addInstaller({ ...kmNorth(8), radiusKm: 5, categories: ['sanitary'] });
   const page = await openApp(await addUser());
   await describeBoilerFault(page);
